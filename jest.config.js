@@ -1,0 +1,35 @@
+const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const SCRIPTS = "\\.[jt]sx?$";
+
+const common = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  // These two are published as ES modules only.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", "(?!(ensure-string|@exodus|"),
+  ),
+};
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  // The platform presets expect a Babel config file, which this project does not need.
+  transform: {
+    [SCRIPTS]: [
+      "babel-jest",
+      { ...transform[SCRIPTS][1], caller: { name: "metro", bundler: "metro", platform } },
+    ],
+  },
+  testMatch: ["<rootDir>/**/*.test.tsx"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/phone-setup.ts"],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...common, displayName: "logic", transform, testMatch: ["<rootDir>/**/*.test.ts"] },
+    phone("ios"),
+    phone("android"),
+  ],
+};
