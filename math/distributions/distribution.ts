@@ -1,0 +1,64 @@
+import { chiSquareLaw } from "./chi-square";
+import { exponentialLaw } from "./exponential";
+import { fisherLaw } from "./fisher";
+import type { Law } from "./law";
+import { normalLaw } from "./normal";
+import { studentLaw } from "./student";
+import { uniformLaw } from "./uniform";
+
+export type Distribution =
+  | { readonly kind: "normal"; readonly mean: number; readonly sd: number }
+  | { readonly kind: "t"; readonly df: number }
+  | { readonly kind: "chiSquare"; readonly df: number }
+  | { readonly kind: "f"; readonly df1: number; readonly df2: number }
+  | { readonly kind: "exponential"; readonly rate: number }
+  | { readonly kind: "uniform"; readonly min: number; readonly max: number };
+
+function above(value: number, bound: number): number {
+  if (value > bound && value < Infinity) return value;
+  throw new RangeError(`Expected a finite number above ${bound}, not ${value}.`);
+}
+
+/** Throws a RangeError for parameters that describe no distribution. */
+export function lawOf(d: Distribution): Law {
+  switch (d.kind) {
+    case "t":
+      return studentLaw(above(d.df, 0));
+    case "normal":
+      return normalLaw(above(d.mean, -Infinity), above(d.sd, 0));
+    case "chiSquare":
+      return chiSquareLaw(above(d.df, 0));
+    case "f":
+      return fisherLaw(above(d.df1, 0), above(d.df2, 0));
+    case "exponential":
+      return exponentialLaw(above(d.rate, 0));
+    case "uniform":
+      return uniformLaw(above(d.min, -Infinity), above(d.max, d.min));
+  }
+}
+
+function point(x: number): number {
+  if (Number.isNaN(x)) throw new RangeError("Expected a number.");
+  return x;
+}
+
+export function density(d: Distribution, x: number): number {
+  return lawOf(d).density(point(x));
+}
+
+/** P(X ≤ x). */
+export function cdf(d: Distribution, x: number): number {
+  return lawOf(d).cdf(point(x));
+}
+
+/** P(X > x), with its own digits however small it is. */
+export function upperTail(d: Distribution, x: number): number {
+  return lawOf(d).upperTail(point(x));
+}
+
+export function quantile(d: Distribution, p: number): number {
+  const law = lawOf(d);
+  if (p > 0 && p < 1) return law.quantile(p);
+  if (p === 0 || p === 1) return law.support[p];
+  throw new RangeError(`Expected a probability, not ${p}.`);
+}

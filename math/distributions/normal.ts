@@ -1,0 +1,19 @@
+import { gammaTails } from "../special/incomplete-gamma";
+import { SQRT_2PI } from "../special/stirling";
+import { type Law, WHOLE_LINE } from "./law";
+import { standardQuantile } from "./normal-quantile";
+
+function standardCdf(z: number): number {
+  const beyond = gammaTails(0.5, (z * z) / 2).upper / 2;
+  return z < 0 ? beyond : 1 - beyond;
+}
+
+export function normalLaw(mean: number, sd: number): Law {
+  return {
+    support: WHOLE_LINE,
+    density: (x) => Math.exp(-0.5 * ((x - mean) / sd) ** 2) / SQRT_2PI / sd,
+    cdf: (x) => standardCdf((x - mean) / sd),
+    upperTail: (x) => standardCdf((mean - x) / sd),
+    quantile: (p) => mean + sd * standardQuantile(p),
+  };
+}

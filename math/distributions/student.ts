@@ -1,0 +1,64 @@
+import { betaTails } from "../special/incomplete-beta";
+import { matchTails } from "../special/root-search";
+import { SQRT_2PI, stirlingError } from "../special/stirling";
+import type { Tails } from "../special/tails";
+import { boundedDf, type Law, WHOLE_LINE } from "./law";
+import { standardQuantile } from "./normal-quantile";
+import { seriesIsExact, studentSeries } from "./student-series";
+
+/** Beyond this t² may overflow, and the tail is a pure power of t. */
+const POWER_LAW_FROM = 1e100;
+
+/** The tails of |T|, from T²/df having the odds of a beta(½, df/2) variable. */
+function foldedTails(df: number, t: number): Tails {
+  if (t > POWER_LAW_FROM) {
+    const upper = foldedTails(df, POWER_LAW_FROM).upper * (POWER_LAW_FROM / t) ** df;
+    return { lower: 1 - upper, upper, slope: df * upper, bend: -df };
+  }
+  const { lower, upper, slope, bend } = betaTails(0.5, df / 2, (t * t) / df);
+  return { lower, upper, slope: 2 * slope, bend: 2 * bend };
+}
+
+function peakDensity(df: number): number {
+  const a = df / 2;
+  const exponent = a * Math.log1p(1 / df) - 0.5 + stirlingError(a + 0.5) - stirlingError(a);
+  return Math.exp(exponent) / SQRT_2PI;
+}
+
+/** The t > 0 with P(|T| ≤ t) = `inside` and P(|T| > t) = `outside`. */
+export function criticalT(df: number, inside: number, outside: number): number {
+  if (df === 2) return inside * Math.sqrt(2 / (outside * (1 + inside)));
+  if (df === 1) {
+    const angle = (Math.PI / 2) * Math.min(inside, outside);
+    return inside < outside ? Math.tan(angle) : 1 / Math.tan(angle);
+  }
+  const z = -standardQuantile(outside / 2);
+  if (seriesIsExact(df, z)) return studentSeries(df, z);
+  const start =
+    z * z < 3 * df
+      ? studentSeries(df, z)
+      : Math.sqrt(df) * ((2 * peakDensity(df)) / (Math.sqrt(df) * outside)) ** (1 / df);
+  return matchTails((t) => foldedTails(df, t), inside, outside, start);
+}
+
+function studentQuantile(df: number, p: number): number {
+  if (p === 0.5) return 0;
+  const outside = 2 * Math.min(p, 1 - p);
+  const t = criticalT(df, 1 - outside, outside);
+  return p < 0.5 ? -t : t;
+}
+
+export function studentLaw(degrees: number): Law {
+  const df = boundedDf(degrees);
+  const cdf = (t: number): number => {
+    const beyond = foldedTails(df, Math.abs(t)).upper / 2;
+    return t < 0 ? beyond : 1 - beyond;
+  };
+  return {
+    support: WHOLE_LINE,
+    density: (t) => peakDensity(df) * Math.exp((-(df + 1) / 2) * Math.log1p((t * t) / df)),
+    cdf,
+    upperTail: (t) => cdf(-t),
+    quantile: (p) => studentQuantile(df, p),
+  };
+}

@@ -1,0 +1,16 @@
+import type { Law } from "./law";
+
+export function uniformLaw(min: number, max: number): Law {
+  // Halving keeps max − min finite for the widest bounds.
+  const scale = Number.isFinite(max - min) ? 1 : 0.5;
+  const width = max * scale - min * scale;
+  const share = (from: number, to: number): number =>
+    Math.min(1, Math.max(0, (to * scale - from * scale) / width));
+  return {
+    support: [min, max],
+    density: (x) => (x < min || x > max ? 0 : scale / width),
+    cdf: (x) => share(min, x),
+    upperTail: (x) => share(x, max),
+    quantile: (p) => (p < 0.5 ? min + (p * width) / scale : max - ((1 - p) * width) / scale),
+  };
+}

@@ -1,0 +1,30 @@
+/** Both tails of a positive variable X at a point x. The smaller one is computed directly. */
+export interface Tails {
+  readonly lower: number;
+  readonly upper: number;
+  /** x·f(x), which is the density of ln X. */
+  readonly slope: number;
+  /** The derivative of ln(slope) by ln x. */
+  readonly bend: number;
+}
+
+export const AT_ZERO: Tails = { lower: 0, upper: 1, slope: 0, bend: 0 };
+export const AT_INFINITY: Tails = { lower: 1, upper: 0, slope: 0, bend: 0 };
+
+/** Series and continued fractions need about 9√shape terms, and stop at this many. */
+export const TERM_CAP = 20_000;
+
+/** Past this shape the saddle-point formula takes over; its relative error is below 1e-10. */
+export const HUGE_SHAPE = 1e6;
+
+export function tailsFrom(
+  side: "lower" | "upper",
+  area: number,
+  slope: number,
+  bend: number,
+): Tails {
+  const near = Math.min(area, 1);
+  return side === "lower"
+    ? { lower: near, upper: 1 - near, slope, bend }
+    : { lower: 1 - near, upper: near, slope, bend };
+}
