@@ -1,0 +1,42 @@
+import { z } from "zod";
+
+import { MAX_NAME } from "../limits";
+
+export type NameRule = z.ZodType<string, string>;
+
+interface Named {
+  readonly id: string;
+  readonly name: string;
+}
+
+/** The one rule for names, used by the forms and by the library. */
+export function nameRule(
+  siblings: readonly Named[],
+  ownId?: string,
+  maxLength: number = MAX_NAME,
+): NameRule {
+  return z
+    .string()
+    .trim()
+    .min(1, "Enter a name.")
+    .max(maxLength, `A name has at most ${maxLength} characters.`)
+    .refine(
+      (name) => !siblings.some((item) => item.name === name && item.id !== ownId),
+      "That name is already in use.",
+    );
+}
+
+/** `wanted`, cut to length and numbered if need be so that it is not among `taken`. */
+export function freeName(wanted: string, taken: ReadonlySet<string>): string {
+  const base = wanted.replace(/[\s\u0000-\u001f]+/g, " ").trim();
+  let name = base.slice(0, MAX_NAME).trim();
+  for (let number = 2; taken.has(name); number++) {
+    const suffix = ` (${number})`;
+    name = base.slice(0, MAX_NAME - suffix.length).trim() + suffix;
+  }
+  return name;
+}
+
+export function namesOf(items: readonly Named[]): Set<string> {
+  return new Set(items.map(({ name }) => name));
+}

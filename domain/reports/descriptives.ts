@@ -1,0 +1,60 @@
+import { type Summary, TOO_FEW } from "@/math";
+
+import { OUT_OF_RANGE } from "../numbers/display";
+import { type Cell, countCell, fixedCell, type Report, resolvedCell, tableOf } from "./report";
+
+export const ZERO_VARIANCE_NOTE =
+  "This sample has zero variance: all its values are equal. Its intervals have zero width, and the fit, the tests and the histogram are disabled.";
+
+/** A figure that only rounding keeps from 0, such as the skewness of 0.1, 0.2, …, 0.5, reads as 0. */
+export function cellAboveNoise(value: number, noise: number, resolution: number = 0): Cell {
+  return Math.abs(value) < noise ? fixedCell(value) : resolvedCell(value, resolution);
+}
+
+/** The size of the rounding error that the values took on when they became doubles. */
+function valueNoise({ min, max }: Summary): number {
+  return Number.EPSILON * Math.max(-min, max);
+}
+
+export function shapeNoise(summary: Summary): number {
+  return Math.min(1e-6, (8 * valueNoise(summary)) / summary.sd);
+}
+
+export function meanCell(summary: Summary, resolution: number): Cell {
+  return cellAboveNoise(summary.mean, valueNoise(summary) / 2, resolution);
+}
+
+/** The square of a tiny SD is too small for a double, and must not read as 0. */
+export function varianceCell(variance: number, { sd }: Summary, resolution: number = 0): Cell {
+  return sd > 0 && sd < 1e-150 ? OUT_OF_RANGE : resolvedCell(variance, resolution);
+}
+
+export function sampleParams(name: string, { n }: Pick<Summary, "n">): Report["params"] {
+  return [
+    ["Sample", name],
+    ["n", n],
+  ];
+}
+
+export function descriptivesReport(name: string, summary: Summary): Report {
+  const { n, sd, min, max } = summary;
+  const missing = n < 4 ? TOO_FEW.unavailable : "zero variance";
+  const shape = (value: number | null): Cell =>
+    value === null ? missing : cellAboveNoise(value, shapeNoise(summary));
+  const rows = [
+    ["n", countCell(n)],
+    ["Mean", meanCell(summary, sd / Math.sqrt(n))],
+    ["Variance s²", varianceCell(summary.variance, summary)],
+    ["SD s", sd],
+    ["Skewness G1", shape(summary.skewness)],
+    ["Kurtosis G2", shape(summary.kurtosis)],
+    ["Minimum", resolvedCell(min, sd)],
+    ["Maximum", resolvedCell(max, sd)],
+  ];
+  return {
+    title: "Descriptives",
+    params: sampleParams(name, summary),
+    tables: [tableOf("", ["Statistic", "Value"], rows)],
+    notes: [],
+  };
+}
