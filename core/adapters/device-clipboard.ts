@@ -1,0 +1,15 @@
+import { getStringAsync, setStringAsync } from "expo-clipboard";
+
+import { Refusal } from "@/domain/refusal";
+
+import type { TextClipboard } from "../state/workbench";
+
+export const deviceClipboard: TextClipboard = {
+  read: () =>
+    getStringAsync().catch(() => {
+      throw new Refusal("The clipboard could not be read. Paste into the box instead.");
+    }),
+  write: async (text) => {
+    if (!(await setStringAsync(text))) throw new Refusal("The text could not be copied.");
+  },
+};

@@ -1,0 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { KeyValueStore } from "../storage/key-value-store";
+
+// multiSet is atomic on Android alone, so nothing here relies on it.
+export const deviceStore: KeyValueStore = {
+  get: (key) => AsyncStorage.getItem(key),
+  set: (key, value) => AsyncStorage.setItem(key, value),
+  remove: (keys) => AsyncStorage.multiRemove(keys),
+  keys: () => AsyncStorage.getAllKeys(),
+};

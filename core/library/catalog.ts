@@ -1,0 +1,113 @@
+import { z } from "zod";
+
+import {
+  type Folder,
+  folderSchema,
+  histogramSchema,
+  matrixSchema,
+  resultSchema,
+  sampleSchema,
+} from "@/domain/records/entries";
+import { FIRST_SETTINGS, type Settings, settingsSchema } from "@/domain/records/settings";
+import {
+  bulkOf,
+  type Collection,
+  COLLECTIONS,
+  type Shelf,
+  withoutOrphanHistograms,
+} from "@/domain/records/shelf";
+import { Refusal } from "@/domain/refusal";
+
+import { BULK_PREFIX, bulkKeys, freshId } from "../storage/bulk";
+import type { Ledger } from "../storage/ledger";
+
+export const FORMAT_VERSION = 1;
+
+/** Every index in the store, held in memory. It has no sample values. */
+export interface Catalog {
+  readonly folders: readonly Folder[];
+  readonly settings: Settings;
+  /** By folder id; null for a folder that could not be read. */
+  readonly shelves: Readonly<Record<string, Shelf | null>>;
+}
+
+export const UNREADABLE_FOLDER =
+  "This folder’s contents could not be read. They have been left as they are. Reopen the app to try again, or use another folder.";
+
+const foldersSchema = z
+  .array(folderSchema)
+  .refine((folders) => folders.filter(({ isActive }) => isActive).length === 1);
+
+export function indexKey(collection: Collection, folderId: string): string {
+  return `${collection}:${folderId}`;
+}
+
+export function keysOfFolder(folderId: string, shelf: Shelf | null): string[] {
+  const indexes = COLLECTIONS.map((collection) => indexKey(collection, folderId));
+  return shelf ? indexes.concat(bulkOf(shelf).flatMap(bulkKeys)) : indexes;
+}
+
+export function newFolder(name: string, isActive: boolean): Folder {
+  return { id: freshId(), name, createdAt: new Date().toISOString(), isActive };
+}
+
+export function activeFolder({ folders }: Catalog): Folder {
+  return folders.find(({ isActive }) => isActive) ?? folders[0];
+}
+
+function isItemKey(key: string): boolean {
+  return key.startsWith(BULK_PREFIX) || COLLECTIONS.some((name) => key.startsWith(`${name}:`));
+}
+
+async function readShelf(ledger: Ledger, folderId: string): Promise<Shelf | null> {
+  const read = async <T>(collection: Collection, entry: z.ZodType<T>): Promise<T[]> =>
+    (await ledger.readIndex(indexKey(collection, folderId), z.array(entry).parse)) ?? [];
+  try {
+    return withoutOrphanHistograms({
+      samples: await read("samples", sampleSchema),
+      matrices: await read("matrices", matrixSchema),
+      results: await read("results", resultSchema),
+      histograms: await read("histograms", histogramSchema),
+    });
+  } catch {
+    return null;
+  }
+}
+
+async function readFolders(ledger: Ledger, hasItems: boolean): Promise<Folder[]> {
+  const version = await ledger.readIndex("format", z.int().min(1).parse);
+  if (version !== null && version > FORMAT_VERSION) {
+    throw new Refusal(
+      "Your data was saved by a newer version of this app. It has been left as it is. Update the app to open it.",
+    );
+  }
+  const stored = await ledger.readIndex("folders", foldersSchema.parse);
+  if (stored) return stored;
+  if (hasItems)
+    throw new Refusal("The list of folders is missing. Your other data has been left as it is.");
+  const folders = [newFolder("Default", true)];
+  await ledger.commit({
+    indexes: [
+      ["format", FORMAT_VERSION],
+      ["folders", folders],
+    ],
+  });
+  return folders;
+}
+
+/** Reads every index, and only if all of them were readable sweeps away orphaned keys. */
+export async function readCatalog(ledger: Ledger): Promise<Catalog> {
+  const itemKeys = (await ledger.keys()).filter(isItemKey);
+  const folders = await readFolders(ledger, itemKeys.length > 0);
+  const settings = (await ledger.readIndex("settings", settingsSchema.parse)) ?? FIRST_SETTINGS;
+  const shelves = await Promise.all(folders.map(({ id }) => readShelf(ledger, id)));
+  if (!shelves.includes(null)) {
+    const live = new Set(folders.flatMap(({ id }, i) => keysOfFolder(id, shelves[i])));
+    await ledger.discard(itemKeys.filter((key) => !live.has(key)));
+  }
+  return {
+    folders,
+    settings,
+    shelves: Object.fromEntries(folders.map(({ id }, i) => [id, shelves[i]])),
+  };
+}

@@ -1,0 +1,107 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { MAX_ITEMS } from "@/domain/limits";
+import { showCount } from "@/domain/numbers/display";
+import type { BulkRef } from "@/domain/records/entries";
+import type { NameRule } from "@/domain/records/names";
+import { bulkOf, type Collection, COLLECTIONS, type Shelf } from "@/domain/records/shelf";
+import { Refusal } from "@/domain/refusal";
+
+import { bulkKeys } from "../storage/bulk";
+import type { KeyValueStore } from "../storage/key-value-store";
+import { type Change, Ledger } from "../storage/ledger";
+import { type Catalog, indexKey, readCatalog, UNREADABLE_FOLDER } from "./catalog";
+
+interface CatalogChange extends Change {
+  readonly next: Partial<Catalog>;
+}
+
+export interface ShelfChange extends Pick<Change, "bulk" | "onProgress"> {
+  readonly shelf: Shelf;
+  readonly order?: readonly Collection[];
+}
+
+/** The user's saved data. Changes run one at a time, and show in `catalog` once they are stored. */
+export class Library {
+  private queue: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly ledger: Ledger,
+    readonly catalog: StoreApi<Catalog>,
+  ) {}
+
+  static async open(store: KeyValueStore): Promise<Library> {
+    const ledger = new Ledger(store);
+    const catalog = await readCatalog(ledger);
+    return new Library(
+      ledger,
+      createStore(() => catalog),
+    );
+  }
+
+  /** Reads queue too, so that no change removes the bulk from under them. */
+  read<T>(ref: BulkRef, check: (parts: unknown[]) => T): Promise<T> {
+    return this.enqueue(() => this.ledger.readBulk(ref, check));
+  }
+
+  change(plan: (catalog: Catalog) => CatalogChange): Promise<void> {
+    return this.enqueue(async () => {
+      const change = plan(this.catalog.getState());
+      await this.ledger.commit(change);
+      this.catalog.setState(change.next);
+    });
+  }
+
+  /** Writes the lists that `plan` replaced, and removes the bulk that they no longer point at. */
+  changeShelf(folderId: string, plan: (shelf: Shelf) => ShelfChange): Promise<void> {
+    return this.change(({ shelves }) => {
+      const before = shelves[folderId];
+      if (!before)
+        throw new Refusal(before === null ? UNREADABLE_FOLDER : "That folder has been deleted.");
+      const { shelf, order = COLLECTIONS, bulk, onProgress } = plan(before);
+      const changed = order.filter((collection) => shelf[collection] !== before[collection]);
+      for (const collection of changed)
+        checkRoom(shelf[collection].length, `${collection} in a folder`);
+      const live = new Set(bulkOf(shelf).map(({ id }) => id));
+      return {
+        bulk,
+        onProgress,
+        indexes: changed.map((collection) => [indexKey(collection, folderId), shelf[collection]]),
+        obsolete: bulkOf(before)
+          .filter(({ id }) => !live.has(id))
+          .flatMap(bulkKeys),
+        next: { shelves: { ...shelves, [folderId]: shelf } },
+      };
+    });
+  }
+
+  private enqueue<T>(job: () => Promise<T>): Promise<T> {
+    const done = this.queue.then(job);
+    this.queue = done.catch(() => undefined);
+    return done;
+  }
+}
+
+export function checkRoom(count: number, what: string): void {
+  if (count > MAX_ITEMS)
+    throw new Refusal(`The limit is ${showCount(MAX_ITEMS)} ${what}. Delete some first.`);
+}
+
+export function checkedName(rule: NameRule, name: string): string {
+  const checked = rule.safeParse(name);
+  if (!checked.success) throw new Refusal(checked.error.issues[0].message);
+  return checked.data;
+}
+
+export function replaced<T extends { id: string }>(
+  items: readonly T[],
+  id: string,
+  update: (item: T) => T,
+): T[] {
+  if (!items.some((item) => item.id === id)) throw new Refusal("That item has been deleted.");
+  return items.map((item) => (item.id === id ? update(item) : item));
+}
+
+export function without<T extends { id: string }>(items: readonly T[], id: string): T[] {
+  return items.filter((item) => item.id !== id);
+}

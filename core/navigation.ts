@@ -1,0 +1,35 @@
+import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Samples: undefined;
+  Factors: undefined;
+  Distributions: undefined;
+  Folders: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SampleEditor: { sampleId?: string };
+  Analysis: { sampleId: string };
+  Fit: { sampleId: string };
+  CsvIntake: { target: "samples" | "matrix" };
+  Correlation: { sampleIds: readonly string[] };
+  MatrixEditor: { matrixId?: string };
+  Factorization: { matrixId: string };
+  FolderResults: { folderId: string };
+  SavedResult: { folderId: string; id: string };
+  SavedHistogram: { folderId: string; id: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = Readonly<
+  Pick<NativeStackScreenProps<StackParams, Name>, "route">
+>;
+
+export function useStack(): NativeStackNavigationProp<StackParams> {
+  return useNavigation();
+}

@@ -1,0 +1,16 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Alpha, Confidence } from "@/domain/records/settings";
+
+/** Choices that last until the app closes. */
+export interface Session {
+  /** Null while the default from Settings applies. */
+  readonly confidence: Confidence | null;
+  readonly alpha: Alpha | null;
+  /** Ids of the samples picked for a correlation matrix; null when not picking. */
+  readonly selection: readonly string[] | null;
+}
+
+export function startSession(): StoreApi<Session> {
+  return createStore<Session>(() => ({ confidence: null, alpha: null, selection: null }));
+}

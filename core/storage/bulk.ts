@@ -1,0 +1,36 @@
+import { exactText } from "@/domain/numbers/token";
+import type { BulkRef } from "@/domain/records/entries";
+
+/** At most 26 characters a number, so a part stays under 650 kB. */
+const NUMBERS_PER_PART = 25_000;
+
+export const BULK_PREFIX = "bulk:";
+
+/** Data to be written under fresh keys. Its text is made a part at a time. */
+export interface Bulk {
+  readonly ref: BulkRef;
+  readonly part: (index: number) => string;
+}
+
+export function freshId(): string {
+  return Array.from({ length: 10 }, () => Math.floor(Math.random() * 36).toString(36)).join("");
+}
+
+export function bulkKeys({ id, parts }: BulkRef): string[] {
+  return Array.from({ length: parts }, (_, index) => `${BULK_PREFIX}${id}:${index}`);
+}
+
+export function recordBulk(record: object): Bulk {
+  return { ref: { id: freshId(), parts: 1 }, part: () => JSON.stringify(record) };
+}
+
+export function numberBulk(numbers: readonly number[]): Bulk {
+  return {
+    ref: { id: freshId(), parts: Math.ceil(numbers.length / NUMBERS_PER_PART) },
+    part: (index) => {
+      const part = numbers.slice(index * NUMBERS_PER_PART, (index + 1) * NUMBERS_PER_PART);
+      // JSON.stringify would drop the sign of −0, which JSON.parse keeps.
+      return `[${part.map(exactText).join(",")}]`;
+    },
+  };
+}
