@@ -1,0 +1,55 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { Library } from "@/core/library/library";
+import { startSession } from "@/core/state/session";
+import { type Workbench, WorkbenchContext } from "@/core/state/workbench";
+import type { KeyValueStore } from "@/core/storage/key-value-store";
+import { useColors } from "@/shared/theme/colors";
+
+import { CrashGuard } from "./crash-guard";
+import { FailurePage } from "./failure-page";
+import { Navigators } from "./navigators";
+
+interface Props extends Omit<Workbench, "library" | "session"> {
+  readonly store: KeyValueStore;
+  /** Called once there is something to show in place of the splash screen. */
+  readonly onShown?: () => void;
+}
+
+export function Root({ store, clipboard, onShown }: Props): ReactElement {
+  const { ground } = useColors();
+  const [launch, setLaunch] = useState<Workbench | Error | null>(null);
+
+  useEffect(() => {
+    if (launch) onShown?.();
+    else
+      Library.open(store).then(
+        (library) => setLaunch({ library, session: startSession(), clipboard }),
+        setLaunch,
+      );
+  }, [launch, store, clipboard, onShown]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+      <SafeAreaProvider>
+        {launch instanceof Error ? (
+          <FailurePage
+            title="Your data could not be opened"
+            message={launch.message}
+            onRetry={() => setLaunch(null)}
+          />
+        ) : (
+          launch && (
+            <WorkbenchContext value={launch}>
+              <CrashGuard>
+                <Navigators />
+              </CrashGuard>
+            </WorkbenchContext>
+          )
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from "react";
+
+import {
+  activateFolder,
+  addFolder,
+  deleteFolder,
+  folderNameRule,
+  renameFolder,
+} from "@/core/library/folders";
+import { useCatalog, useWorkbench } from "@/core/state/workbench";
+import { counted } from "@/domain/numbers/display";
+import type { Folder } from "@/domain/records/entries";
+import type { NameRule } from "@/domain/records/names";
+import type { Shelf } from "@/domain/records/shelf";
+import type { ItemStep, ManagedItem } from "@/shared/components/item-sheet";
+import { useAttempt } from "@/shared/hooks/use-attempt";
+
+export interface FolderList {
+  readonly folders: readonly Folder[];
+  readonly contentsOf: (folder: Folder) => string;
+  readonly problem: string | null;
+  readonly activate: (folder: Folder) => void;
+  readonly managed: ManagedItem | null;
+  readonly manage: (folder: Folder, step: ItemStep) => void;
+  readonly stopManaging: () => void;
+  readonly creating: boolean;
+  readonly setCreating: (creating: boolean) => void;
+  readonly newNameRule: NameRule;
+  readonly create: (name: string) => Promise<void>;
+}
+
+function contents(shelf: Shelf | null): string {
+  if (!shelf) return "contents that could not be read";
+  return [
+    counted(shelf.samples.length, "sample"),
+    counted(shelf.matrices.length, "matrix", "matrices"),
+    counted(shelf.results.length, "result"),
+    counted(shelf.histograms.length, "histogram"),
+  ].join(", ");
+}
+
+export function useFolderList(): FolderList {
+  const { library } = useWorkbench();
+  const { folders, shelves } = useCatalog((catalog) => catalog);
+  const [managed, setManaged] = useState<ManagedItem | null>(null);
+  const [creating, setCreating] = useState(false);
+  const { attempt, problem } = useAttempt();
+  return {
+    folders,
+    contentsOf: ({ id }) => contents(shelves[id]),
+    problem,
+    activate: ({ id }) => attempt(() => activateFolder(library, id)),
+    managed,
+    manage: ({ id, name }, step) =>
+      setManaged({
+        name,
+        step,
+        nameRule: folderNameRule(folders, id),
+        consequence: `Everything in it is deleted too: ${contents(shelves[id])}.`,
+        rename: (newName) => renameFolder(library, id, newName),
+        remove: () => deleteFolder(library, id),
+      }),
+    stopManaging: () => setManaged(null),
+    creating,
+    setCreating,
+    newNameRule: folderNameRule(folders),
+    create: (name) => addFolder(library, name),
+  };
+}

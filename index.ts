@@ -1,0 +1,5 @@
+import { registerRootComponent } from "expo";
+
+import { DeviceRoot } from "@/app/device-root";
+
+registerRootComponent(DeviceRoot);

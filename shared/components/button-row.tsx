@@ -1,0 +1,8 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
+
+import { layout } from "../theme/measures";
+
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return <View style={[layout.wrap, { rowGap: 8 }]}>{children}</View>;
+}

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from "react";
+import type { ZodType } from "zod";
+
+import { NameForm } from "../forms/name-form";
+import { ConfirmDelete } from "./confirm-delete";
+import { PillButton } from "./pill-button";
+import { SlideSheet } from "./slide-sheet";
+
+export type ItemStep = "menu" | "rename" | "delete";
+
+export interface ManagedItem {
+  readonly name: string;
+  readonly step: ItemStep;
+  readonly nameRule: ZodType<string, string>;
+  /** What else goes when this is deleted. */
+  readonly consequence: string;
+  readonly extra?: { readonly label: string; readonly run: () => void };
+  readonly rename: (name: string) => Promise<void>;
+  readonly remove: () => Promise<void>;
+}
+
+interface Props {
+  readonly item: ManagedItem;
+  readonly onClose: () => void;
+}
+
+/** One modal for all steps: iOS cannot present a second while the first is closing. */
+export function ItemSheet({ item, onClose }: Props): ReactElement {
+  const [step, setStep] = useState(item.step);
+  const { name, extra } = item;
+  const titles = { menu: name, rename: "Rename", delete: `Delete “${name}”?` };
+  return (
+    <SlideSheet title={titles[step]} onClose={onClose}>
+      {step === "menu" && (
+        <>
+          {extra && (
+            <PillButton
+              look="outlined"
+              label={extra.label}
+              onPress={() => {
+                onClose();
+                extra.run();
+              }}
+            />
+          )}
+          <PillButton look="outlined" label="Rename" onPress={() => setStep("rename")} />
+          <PillButton look="outlined" label="Delete" onPress={() => setStep("delete")} />
+        </>
+      )}
+      {step === "rename" && (
+        <NameForm name={name} rule={item.nameRule} save={item.rename} onSaved={onClose} />
+      )}
+      {step === "delete" && (
+        <ConfirmDelete consequence={item.consequence} remove={item.remove} onDone={onClose} />
+      )}
+    </SlideSheet>
+  );
+}

@@ -1,0 +1,98 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useColors } from "../theme/colors";
+import { GUTTER, layout } from "../theme/measures";
+import { GlyphButton } from "./glyph-button";
+import { Words } from "./words";
+
+interface Props extends PropsWithChildren {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** At the right of the title. */
+  readonly action?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  readonly footer?: ReactNode;
+  /** The child is a list that scrolls by itself. */
+  readonly hasList?: boolean;
+}
+
+/** The room that scrolled content leaves for the tab bar or the home bar. */
+export function useBottomRoom(): number {
+  const { bottom } = useSafeAreaInsets();
+  return GUTTER + (useContext(BottomTabBarHeightContext) ?? bottom);
+}
+
+export function Page({ title, subtitle, action, footer, hasList, children }: Props): ReactElement {
+  const colors = useColors();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = useBottomRoom();
+  const frame = {
+    backgroundColor: colors.ground,
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    // Android draws edge to edge, so the keyboard covers the window there as it does on iOS.
+    <KeyboardAvoidingView behavior="padding" style={[layout.fill, frame]}>
+      <View style={[layout.column, styles.header, { paddingLeft: isTab ? GUTTER : 6 }]}>
+        {!isTab && (
+          <GlyphButton label="Back" icon="arrow-left" ink="text" onPress={navigation.goBack} />
+        )}
+        <View style={isTab ? styles.tabTitle : layout.fill}>
+          <Words voice="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Words>
+          {subtitle && (
+            <Words ink="secondary" numberOfLines={1}>
+              {subtitle}
+            </Words>
+          )}
+        </View>
+        {action}
+      </View>
+      {hasList ? (
+        <View style={[layout.fill, layout.column]}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.column, styles.content, { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View
+          style={{
+            backgroundColor: colors.card,
+            borderColor: colors.border,
+            borderTopWidth: 1,
+            paddingBottom: bottom,
+          }}
+        >
+          <View style={[layout.column, styles.footer]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: 68,
+    paddingRight: 12,
+    paddingVertical: 8,
+  },
+  tabTitle: { flexGrow: 1, paddingRight: 8 },
+  content: { paddingHorizontal: GUTTER, gap: GUTTER },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+});

@@ -1,0 +1,42 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { GUTTER, layout } from "../theme/measures";
+import { useBottomRoom } from "./page";
+
+interface Props<T> {
+  readonly items: readonly T[];
+  readonly row: (item: T) => ReactElement;
+  readonly header?: ReactElement | false;
+  readonly empty?: ReactElement;
+}
+
+export function RowList<T extends { readonly id: string }>({
+  items,
+  row,
+  header,
+  empty,
+}: Props<T>): ReactElement {
+  const paddingBottom = useBottomRoom();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      // The key stops a recycled row from keeping another item's swipe.
+      renderItem={({ item }) => (
+        <View key={item.id} style={{ paddingBottom: 10 }}>
+          {row(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        header ? <View style={[layout.stack, { paddingBottom: GUTTER }]}>{header}</View> : null
+      }
+      ListEmptyComponent={empty}
+      // Left on, this would hold a new first item out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+    />
+  );
+}

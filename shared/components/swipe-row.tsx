@@ -1,0 +1,82 @@
+import { type ReactElement, useRef, useState } from "react";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
+// The classic Swipeable needs no Reanimated. It is deprecated, so only this file knows of it.
+import Swipeable from "react-native-gesture-handler/Swipeable";
+
+import { useColors } from "../theme/colors";
+import { CORNER, layout, touchFeedback } from "../theme/measures";
+import { Glyph } from "./glyph";
+import type { ItemStep } from "./item-sheet";
+import { ListRow, type RowProps } from "./list-row";
+import { Words } from "./words";
+
+const BLOCKS = [
+  { step: "rename", label: "Rename", icon: "pencil-outline", fill: "accent" },
+  { step: "delete", label: "Delete", icon: "trash-can-outline", fill: "bad" },
+] as const;
+
+interface Props extends Omit<RowProps, "onMore"> {
+  readonly onManage: (step: ItemStep) => void;
+}
+
+export function SwipeRow({ onManage, onPress, onLongPress, ...row }: Props): ReactElement {
+  const colors = useColors();
+  const swipeable = useRef<Swipeable>(null);
+  const [open, setOpen] = useState(false);
+  const blocks = (): ReactElement => (
+    <View style={styles.blocks}>
+      {open &&
+        BLOCKS.map(({ step, label, icon, fill }) => (
+          <Pressable
+            key={step}
+            role="button"
+            aria-label={`${label} ${row.title}`}
+            onPress={() => {
+              swipeable.current?.close();
+              onManage(step);
+            }}
+            style={({ pressed }) => [
+              layout.fill,
+              layout.centred,
+              { backgroundColor: colors[fill] },
+              touchFeedback(pressed),
+            ]}
+          >
+            <Glyph name={icon} ink="onAccent" />
+            <Words voice="tag" ink="onAccent" maxFontSizeMultiplier={1.4}>
+              {label}
+            </Words>
+          </Pressable>
+        ))}
+    </View>
+  );
+  // On the web a swipe with a mouse also counts as a press.
+  const unlessOpen = (action?: () => void) => () => (open ? undefined : action?.());
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      useNativeAnimations={Platform.OS !== "web"}
+      renderRightActions={blocks}
+      onSwipeableOpenStartDrag={() => setOpen(true)}
+      onSwipeableClose={() => setOpen(false)}
+    >
+      <ListRow
+        {...row}
+        onPress={unlessOpen(onPress)}
+        onLongPress={onLongPress && unlessOpen(onLongPress)}
+        onMore={() => onManage("menu")}
+      />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: {
+    width: 2 * 84,
+    flexDirection: "row",
+    borderRadius: CORNER,
+    overflow: "hidden",
+    marginLeft: 8,
+  },
+});

@@ -1,0 +1,17 @@
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList needs native layout to place its rows.
+jest.mock("@shopify/flash-list", () => {
+  const { createElement } = jest.requireActual("react");
+  const { FlatList } = jest.requireActual("react-native");
+  return {
+    FlashList: (props) =>
+      createElement(FlatList, { ...props, maintainVisibleContentPosition: undefined }),
+  };
+});
+
+// The app loads its fonts before the first screen.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
