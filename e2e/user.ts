@@ -1,0 +1,87 @@
+import { test as base, expect, type Page } from "@playwright/test";
+
+export const SAMPLE_A = "2, 4, 4, 4, 5, 5, 7, 9";
+
+/** What a person can do with the app, in the words on its screens. */
+export class User {
+  constructor(readonly page: Page) {}
+
+  /** The open sheet if there is one, else the whole screen. */
+  async front() {
+    const sheet = this.page.locator("[aria-modal=true]");
+    return (await sheet.count()) > 0 ? sheet.last() : this.page;
+  }
+
+  button(name, scope = this.page) {
+    return scope.getByRole("button", { name, exact: true });
+  }
+
+  field(name) {
+    return this.page.getByRole("textbox", { name, exact: true });
+  }
+
+  panel(name) {
+    return this.page.getByRole("region", { name, exact: true });
+  }
+
+  text(text) {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  row(title, role = "button") {
+    return this.page.getByRole(role, { name: new RegExp(`^${title},`) });
+  }
+
+  async tap(...names) {
+    for (const name of names) await this.button(name, await this.front()).click();
+  }
+
+  async choose(name) {
+    await (await this.front()).getByRole("radio", { name, exact: true }).click();
+  }
+
+  async tab(name) {
+    await this.page.getByRole("tab", { name }).click();
+  }
+
+  async paste(field, text) {
+    await this.page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await this.field(field).press("ControlOrMeta+V");
+  }
+
+  async createSample(name, values) {
+    await this.tap("New sample");
+    await this.field("Name").fill(name);
+    await this.field("Values").fill(values);
+    await this.tap("Save");
+    await expect(this.panel("Interval for the mean")).toBeVisible();
+  }
+
+  /** The cells of the table row with this heading. */
+  cells(scope, heading) {
+    return scope
+      .getByRole("row")
+      .filter({ has: this.page.getByRole("rowheader", { name: heading, exact: true }) })
+      .getByRole("cell");
+  }
+}
+
+/** Starts on a fresh install. Any page error, or request beyond the app's own files, fails the test. */
+export const test = base.extend<{ user: User }>({
+  user: async ({ page, baseURL }, run) => {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.message));
+    page.on("websocket", (socket) => faults.push(socket.url()));
+    const ownFile = new RegExp(`^${baseURL}/($|_expo/static/|assets/|favicon\\.ico$)[^?]*$`);
+    page.context().on("request", (request) => {
+      const local = /^(blob|data):/.test(request.url());
+      if (!local && !(request.method() === "GET" && ownFile.test(request.url())))
+        faults.push(request.url());
+    });
+    await page.goto("/");
+    await run(new User(page));
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
