@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 export function expectClose(actual, expected, tolerance, context = "") {
   const error = actual === expected ? 0 : Math.abs(actual / expected - 1);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { expectClose, holds } from "@/testing/close-to";
 import reference from "@/testing/fixtures/reference/samples.json";
