@@ -18,3 +18,27 @@ export {
 } from "./sample/histogram";
 export { summarize, type Summary } from "./sample/summary";
 export { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "./unavailable";
+export { correlate, correlationSteps } from "./factor/correlation";
+export {
+  ABOVE_ONE,
+  type Factorization,
+  factorize,
+  type FactorOptions,
+  type Unfactorable,
+} from "./factor/factorize";
+export {
+  type FittedLaws,
+  fittedLaws,
+  type FitTests,
+  fitTests,
+  fitTestsOfSorted,
+} from "./inference/fit-tests";
+export {
+  type Alternative,
+  meanTest,
+  sdTest,
+  shapeTests,
+  type Test,
+} from "./inference/hypothesis-tests";
+export { empiricalCdf, type OrderStatistics, orderStatistics } from "./sample/order-statistics";
+export { finish } from "./steps";

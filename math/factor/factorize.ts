@@ -1,0 +1,80 @@
+import type { Unavailable } from "../unavailable";
+import { decompose, dot, eigenvaluesOf, type Matrix } from "./jacobi";
+import { arranged, communalitiesOf, leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
+import { type Extraction, principalFactors } from "./principal-factors";
+import { varimax } from "./varimax";
+
+export interface FactorOptions {
+  readonly method: "components" | "principalFactors";
+  readonly rotation: "none" | "varimax";
+  /** Without it, as many as have an eigenvalue above 1, and at least one. */
+  readonly factors?: number;
+}
+
+export interface Factorization extends Omit<Extraction, "factors"> {
+  /** Of the original matrix, largest first. */
+  readonly eigenvalues: number[];
+  /** A row for each variable. */
+  readonly loadings: number[][];
+  readonly communalities: number[];
+  /** Each factor's sum of squared loadings, before and after rotation. */
+  readonly extractedVariance: number[];
+  readonly rotatedVariance: number[];
+  readonly heywood: boolean;
+}
+
+export interface Unfactorable extends Unavailable {
+  readonly smallestEigenvalue?: number;
+}
+
+const SEMIDEFINITE_FROM = -1e-8;
+/** An eigenvalue or a communality exceeds 1 only if it does so by more than rounding. */
+export const ABOVE_ONE = 1 + 1e-9;
+
+function isCorrelationMatrix(matrix: Matrix): boolean {
+  const near = (x: number, y: number): boolean => Math.abs(x - y) <= NEGLIGIBLE;
+  const fits = (r: number, i: number, j: number): boolean =>
+    Math.abs(r) <= 1 + NEGLIGIBLE && near(r, i === j ? 1 : matrix[j][i]);
+  return (
+    matrix.length >= 2 &&
+    matrix.every((row) => row.length === matrix.length) &&
+    matrix.every((row, i) => row.every((r, j) => fits(r, i, j)))
+  );
+}
+
+export function factorize(
+  matrix: Matrix,
+  { method, rotation, factors: wanted }: FactorOptions,
+): Factorization | Unfactorable {
+  if (!isCorrelationMatrix(matrix)) return { unavailable: "not a correlation matrix" };
+  const k = matrix.length;
+  const system = decompose(matrix);
+  const smallestEigenvalue = system.a[k - 1][k - 1];
+  if (smallestEigenvalue < SEMIDEFINITE_FROM)
+    return { unavailable: "not positive semidefinite", smallestEigenvalue };
+  const eigenvalues = eigenvaluesOf(system).map((value) => (value < 1e-14 ? 0 : value));
+  const count = wanted ?? Math.max(1, eigenvalues.filter((value) => value > ABOVE_ONE).length);
+  if (!Number.isInteger(count) || count < 1 || count > k)
+    return { unavailable: `the number of factors must be 1 to ${k}` };
+  const { factors, ...extraction }: Extraction =
+    method === "principalFactors"
+      ? principalFactors(matrix, system, count)
+      : {
+          factors: leadingFactors(system, count),
+          initialCommunalities: matrix.map(() => 1),
+          iterations: 0,
+          converged: true,
+          singular: false,
+        };
+  const final = arranged(rotation === "varimax" ? varimax(factors) : factors);
+  const communalities = communalitiesOf(factors);
+  return {
+    ...extraction,
+    eigenvalues,
+    loadings: transpose(final),
+    communalities,
+    extractedVariance: factors.map((factor) => dot(factor, factor)),
+    rotatedVariance: final.map((factor) => dot(factor, factor)),
+    heywood: method === "principalFactors" && communalities.some((h) => h > ABOVE_ONE),
+  };
+}

@@ -1,0 +1,98 @@
+import { type Distribution, lawOf } from "../distributions/distribution";
+import { binValues, type Histogram } from "../sample/histogram";
+import { type OrderStatistics, orderStatistics } from "../sample/order-statistics";
+import { summarize, type Summary } from "../sample/summary";
+import { isUnavailable, type Outcome, type Unavailable } from "../unavailable";
+import { type Test, varying } from "./hypothesis-tests";
+import { kolmogorovTest } from "./kolmogorov";
+import { type PearsonTest, pearsonTest } from "./pearson";
+import { type Correction, stephensCorrection } from "./stephens";
+
+export interface FittedLaws {
+  readonly normal: Distribution;
+  readonly uniform: Distribution;
+  readonly exponential: Outcome<Distribution>;
+}
+
+export interface FitTests {
+  readonly pearson: Readonly<Record<"normal" | "uniform", Outcome<PearsonTest>>>;
+  readonly kolmogorov: {
+    readonly normal: Outcome<Test & Correction>;
+    readonly uniform: Outcome<Test>;
+    readonly exponential: Outcome<Test & Correction>;
+  };
+}
+
+/** Normal by x̄ and s, uniform by min and max, exponential by 1/x̄. */
+export function fittedLaws(summary: Outcome<Summary>): Outcome<FittedLaws> {
+  const sample = varying(summary);
+  if (isUnavailable(sample)) return sample;
+  const { mean, sd, min, max } = sample;
+  if (!(sd > 1e-300 && sd < Infinity)) return { unavailable: "out of range" };
+  return {
+    normal: { kind: "normal", mean, sd },
+    uniform: { kind: "uniform", min, max },
+    exponential:
+      min < 0 ? { unavailable: "not applicable" } : { kind: "exponential", rate: 1 / mean },
+  };
+}
+
+function noFit(reason: Unavailable): FitTests {
+  return {
+    pearson: { normal: reason, uniform: reason },
+    kolmogorov: { normal: reason, uniform: reason, exponential: reason },
+  };
+}
+
+function pearsonTests(bins: Outcome<Histogram>, normal: Distribution): FitTests["pearson"] {
+  if (isUnavailable(bins)) return { normal: bins, uniform: bins };
+  const { edges, counts } = bins;
+  // The outer two bins are open-ended.
+  const below = [0, ...edges.slice(1, -1).map(lawOf(normal).cdf), 1];
+  return {
+    normal: pearsonTest(
+      counts,
+      counts.map((_, i) => below[i + 1] - below[i]),
+    ),
+    uniform: pearsonTest(
+      counts,
+      counts.map(() => 1 / counts.length),
+    ),
+  };
+}
+
+/** `fitTests` for a caller that keeps the costly parts while α or the bins change. */
+export function fitTestsOfSorted(
+  sorted: OrderStatistics,
+  summary: Summary,
+  bins: Outcome<Histogram>,
+  alpha: number,
+): FitTests {
+  const laws = fittedLaws(summary);
+  if (isUnavailable(laws)) return noFit(laws);
+  const corrected = (kind: "normal" | "exponential"): Outcome<Test & Correction> => {
+    const law = laws[kind];
+    if (isUnavailable(law)) return law;
+    const test = kolmogorovTest(sorted, lawOf(law).cdf);
+    return { ...test, ...stephensCorrection(kind, test.statistic, summary.n, alpha) };
+  };
+  return {
+    pearson: pearsonTests(bins, laws.normal),
+    kolmogorov: {
+      normal: corrected("normal"),
+      uniform: kolmogorovTest(sorted, lawOf(laws.uniform).cdf),
+      exponential: corrected("exponential"),
+    },
+  };
+}
+
+export function fitTests(values: ArrayLike<number>, alpha: number, binCount?: number): FitTests {
+  const summary = summarize(values);
+  if (isUnavailable(summary)) return noFit(summary);
+  return fitTestsOfSorted(
+    orderStatistics(values, summary),
+    summary,
+    binValues(values, summary, binCount),
+    alpha,
+  );
+}
