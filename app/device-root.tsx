@@ -9,7 +9,9 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
 import { deviceClipboard } from "@/core/adapters/device-clipboard";
+import { clearTemporaryFiles, deviceFiles } from "@/core/adapters/device-files";
 import { deviceStore } from "@/core/adapters/device-store";
+import "@/core/adapters/text-decoder";
 
 import { Root } from "./root";
 
@@ -22,6 +24,7 @@ const FONTS = {
 };
 
 void preventAutoHideAsync();
+clearTemporaryFiles();
 
 export function DeviceRoot(): ReactElement | null {
   const [loaded, failure] = useFonts(FONTS);
@@ -30,7 +33,7 @@ export function DeviceRoot(): ReactElement | null {
   return (
     <>
       <StatusBar style="auto" />
-      <Root store={deviceStore} clipboard={deviceClipboard} onShown={hide} />
+      <Root store={deviceStore} files={deviceFiles} clipboard={deviceClipboard} onShown={hide} />
     </>
   );
 }

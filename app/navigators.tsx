@@ -5,7 +5,18 @@ import type { ReactElement } from "react";
 
 import type { StackParams, TabParams } from "@/core/navigation";
 import { AnalysisScreen } from "@/features/analysis/screens/analysis-screen";
+import { FitScreen } from "@/features/analysis/screens/fit-screen";
+import { DistributionsScreen } from "@/features/distributions/screens/distributions-screen";
+import { CorrelationScreen } from "@/features/factors/screens/correlation-screen";
+import { FactorizationScreen } from "@/features/factors/screens/factorization-screen";
+import { FactorsScreen } from "@/features/factors/screens/factors-screen";
+import { MatrixEditorScreen } from "@/features/factors/screens/matrix-editor-screen";
 import { FoldersScreen } from "@/features/folders/screens/folders-screen";
+import { SettingsScreen } from "@/features/folders/screens/settings-screen";
+import { IntakeScreen } from "@/features/intake/screens/intake-screen";
+import { FolderResultsScreen } from "@/features/results/screens/folder-results-screen";
+import { SavedHistogramScreen } from "@/features/results/screens/saved-histogram-screen";
+import { SavedResultScreen } from "@/features/results/screens/saved-result-screen";
 import { SampleEditorScreen } from "@/features/samples/screens/sample-editor-screen";
 import { SamplesScreen } from "@/features/samples/screens/samples-screen";
 import { useColors } from "@/shared/theme/colors";
@@ -22,6 +33,8 @@ function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Samples" component={SamplesScreen} />
+      <Tab.Screen name="Factors" component={FactorsScreen} />
+      <Tab.Screen name="Distributions" component={DistributionsScreen} />
       <Tab.Screen name="Folders" component={FoldersScreen} />
     </Tab.Navigator>
   );
@@ -38,6 +51,15 @@ export function Navigators(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />
+        <Stack.Screen name="Fit" component={FitScreen} />
+        <Stack.Screen name="CsvIntake" component={IntakeScreen} />
+        <Stack.Screen name="Correlation" component={CorrelationScreen} />
+        <Stack.Screen name="MatrixEditor" component={MatrixEditorScreen} />
+        <Stack.Screen name="Factorization" component={FactorizationScreen} />
+        <Stack.Screen name="FolderResults" component={FolderResultsScreen} />
+        <Stack.Screen name="SavedResult" component={SavedResultScreen} />
+        <Stack.Screen name="SavedHistogram" component={SavedHistogramScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -18,7 +18,7 @@ interface Props extends Omit<Workbench, "library" | "session"> {
   readonly onShown?: () => void;
 }
 
-export function Root({ store, clipboard, onShown }: Props): ReactElement {
+export function Root({ store, files, clipboard, onShown }: Props): ReactElement {
   const { ground } = useColors();
   const [launch, setLaunch] = useState<Workbench | Error | null>(null);
 
@@ -26,10 +26,10 @@ export function Root({ store, clipboard, onShown }: Props): ReactElement {
     if (launch) onShown?.();
     else
       Library.open(store).then(
-        (library) => setLaunch({ library, session: startSession(), clipboard }),
+        (library) => setLaunch({ library, session: startSession(), files, clipboard }),
         setLaunch,
       );
-  }, [launch, store, clipboard, onShown]);
+  }, [launch, store, files, clipboard, onShown]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>

@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from "@playwright/test";
+import { readFileSync } from "node:fs";
 
 export const SAMPLE_A = "2, 4, 4, 4, 5, 5, 7, 9";
 
@@ -57,6 +58,39 @@ export class User {
     await expect(this.panel("Interval for the mean")).toBeVisible();
   }
 
+  async openCsv(name, content) {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap("Import CSV");
+    await (await chooser).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
+  }
+
+  async createMatrix(name, size, correlations) {
+    await this.tab("Factors");
+    await this.tap("New matrix");
+    await this.field("Name").fill(name);
+    await this.field("Size k").fill(String(size));
+    await this.field("V1 × V2").click();
+    for (const [i, r] of correlations.entries()) {
+      await this.page.keyboard.type(String(r));
+      if (i === correlations.length - 1) break;
+      await this.page.keyboard.press("Enter");
+      await expect(this.page.locator("input:focus")).toHaveValue("");
+    }
+    await this.tap("Save");
+  }
+
+  async saveResult(panel) {
+    await this.button("Save result", this.panel(panel)).click();
+    await expect(this.panel(panel)).toContainText("Saved.");
+  }
+
+  /** Presses the button, and gives the text of the file that leaves the app. */
+  async fileFrom(button) {
+    const download = this.page.waitForEvent("download");
+    await button.click();
+    return readFileSync(await (await download).path(), "utf8");
+  }
+
   /** The cells of the table row with this heading. */
   cells(scope, heading) {
     return scope
@@ -83,5 +117,20 @@ export const test = base.extend<{ user: User }>({
     expect(faults).toEqual([]);
   },
 });
+
+/** Lifts the browser's 5 MB limit, which a phone does not have, for the life of the page. */
+export function roomyStorage() {
+  const data = new Map();
+  const storage = {
+    getItem: (key) => data.get(key) ?? null,
+    setItem: (key, value) => data.set(key, value),
+    removeItem: (key) => data.delete(key),
+    key: (index) => [...data.keys()][index],
+    get length() {
+      return data.size;
+    },
+  };
+  Object.defineProperty(window, "localStorage", { value: storage });
+}
 
 export { expect };

@@ -16,11 +16,10 @@ export {
   MAX_BINS,
   MIN_BINS,
 } from "./sample/histogram";
-export { summarize, type Summary } from "./sample/summary";
+export { extentOf, summarize, type Summary } from "./sample/summary";
 export { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "./unavailable";
 export { correlate, correlationSteps } from "./factor/correlation";
 export {
-  ABOVE_ONE,
   type Factorization,
   factorize,
   type FactorOptions,

@@ -1,7 +1,7 @@
 import { transformSync } from "@babel/core";
-import { buildSync } from "esbuild";
+import { build, type Plugin } from "esbuild";
 import { execFileSync } from "node:child_process";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -15,16 +15,26 @@ const binary = BINARIES[`${process.platform} ${process.arch}`];
 
 export const hasHermes: boolean = binary !== undefined;
 
+/** Metro follows this package's "react-native" field, where esbuild follows "browser". */
+const nativeBuilds: Plugin = {
+  name: "native builds",
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /@exodus.*\.browser\.js$/ }, ({ path }) => ({
+      contents: readFileSync(path.replace(/browser\.js$/, "native.js")),
+    })),
+};
+
 /** Runs a TypeScript entry on the Hermes VM, with `input` as the global INPUT. Returns its prints. */
-export function runOnHermes(entry: string, input: unknown): string {
+export async function runOnHermes(entry: string, input: unknown): Promise<string> {
   if (!binary) throw new Error("hermes-engine-cli has no VM for this machine.");
-  const { outputFiles } = buildSync({
+  const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,
     write: false,
     format: "iife",
     target: "es2019",
-    conditions: ["react-native"],
+    supported: { "async-await": false },
+    plugins: [nativeBuilds],
     logLevel: "error",
     banner: { js: `var INPUT = JSON.parse(${JSON.stringify(JSON.stringify(input))});` },
   });

@@ -15,3 +15,12 @@ jest.mock("@shopify/flash-list", () => {
 
 // The app loads its fonts before the first screen.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+// A phone has no Buffer. With one in sight, this library takes Expo's TextDecoder for Node's.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const node = { Buffer: globalThis.Buffer };
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  Object.assign(globalThis, node);
+  return library;
+});

@@ -3,8 +3,9 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Root } from "@/app/root";
 
 import { MemoryStore } from "./memory-store";
+import { RecordingFiles } from "./recording-files";
 
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 70)));
 
 /** The whole app, on stand-ins for the device. */
 export async function launch(store = new MemoryStore()) {
@@ -13,10 +14,11 @@ export async function launch(store = new MemoryStore()) {
     read: async () => clipboard.text,
     write: async (text) => void (clipboard.text = text),
   };
-  render(<Root store={store} clipboard={clipboard} />);
+  const files = new RecordingFiles();
+  render(<Root store={store} files={files} clipboard={clipboard} />);
   await settle();
   await settle();
-  return { store, clipboard };
+  return { store, files, clipboard };
 }
 
 export async function press(name, role = "button") {

@@ -2,12 +2,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { MAX_ITEMS } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
-import type { BulkRef } from "@/domain/records/entries";
+import type { BulkRef, ResultEntry } from "@/domain/records/entries";
 import type { NameRule } from "@/domain/records/names";
 import { bulkOf, type Collection, COLLECTIONS, type Shelf } from "@/domain/records/shelf";
 import { Refusal } from "@/domain/refusal";
 
-import { bulkKeys } from "../storage/bulk";
+import { type Bulk, bulkKeys, freshId } from "../storage/bulk";
 import type { KeyValueStore } from "../storage/key-value-store";
 import { type Change, Ledger } from "../storage/ledger";
 import { type Catalog, indexKey, readCatalog, UNREADABLE_FOLDER } from "./catalog";
@@ -104,4 +104,12 @@ export function replaced<T extends { id: string }>(
 
 export function without<T extends { id: string }>(items: readonly T[], id: string): T[] {
   return items.filter((item) => item.id !== id);
+}
+
+/** The fields that every item in a folder starts with. */
+export function newItem(
+  folderId: string,
+  bulk: Bulk,
+): Pick<ResultEntry, "id" | "folderId" | "bulk" | "createdAt"> {
+  return { id: freshId(), folderId, bulk: bulk.ref, createdAt: new Date().toISOString() };
 }

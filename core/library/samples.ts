@@ -5,7 +5,7 @@ import { type Gaps, listFigures, type SampleDraft } from "@/domain/records/sampl
 import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/shelf";
 
 import { type Bulk, freshId, numberBulk } from "../storage/bulk";
-import { checkedName, type Library, replaced, type ShelfChange, without } from "./library";
+import { checkedName, type Library, newItem, replaced, type ShelfChange, without } from "./library";
 
 function readNumbers(library: Library, ref: BulkRef, count?: number): Promise<number[]> {
   return library.read(ref, (parts) => {
@@ -31,17 +31,15 @@ function newSample(
 ): { entry: SampleEntry; bulk: Bulk[] } {
   const values = numberBulk(draft.values);
   const gaps = draft.gaps?.length ? numberBulk(draft.gaps) : null;
-  const now = new Date().toISOString();
+  const item = newItem(folderId, values);
   const entry = {
-    id: freshId(),
-    folderId,
+    ...item,
     name: draft.name,
     ...listFigures(draft.values),
-    bulk: values.ref,
+
     fileId,
     gaps: gaps?.ref ?? null,
-    createdAt: now,
-    updatedAt: now,
+    updatedAt: item.createdAt,
   };
   return { entry, bulk: gaps ? [values, gaps] : [values] };
 }

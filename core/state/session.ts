@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Alpha, Confidence } from "@/domain/records/settings";
 
+import type { PickedFile } from "../files/file-gateway";
+
 /** Choices that last until the app closes. */
 export interface Session {
   /** Null while the default from Settings applies. */
@@ -9,8 +11,15 @@ export interface Session {
   readonly alpha: Alpha | null;
   /** Ids of the samples picked for a correlation matrix; null when not picking. */
   readonly selection: readonly string[] | null;
+  /** The file in the import preview. */
+  readonly pickedFile: PickedFile | null;
 }
 
 export function startSession(): StoreApi<Session> {
-  return createStore<Session>(() => ({ confidence: null, alpha: null, selection: null }));
+  return createStore<Session>(() => ({
+    confidence: null,
+    alpha: null,
+    selection: null,
+    pickedFile: null,
+  }));
 }

@@ -38,3 +38,12 @@ export function useStored<Entry extends { bulk: BulkRef }, Content>(
     ? { ready: true, entry, content: reading.content }
     : { ready: false, problem: reading.problem };
 }
+
+/** For an editor: its first reading stays, so that saving does not take the form away. */
+export function useFirstReading<Entry, Content>(
+  stored: Stored<Entry, Content>,
+): Stored<Entry, Content> {
+  const [first, setFirst] = useState(stored);
+  if (stored.ready && !first.ready) setFirst(stored);
+  return first.ready ? first : stored;
+}

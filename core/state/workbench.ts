@@ -4,6 +4,7 @@ import { type StoreApi, useStore } from "zustand";
 import type { Folder } from "@/domain/records/entries";
 import type { Shelf } from "@/domain/records/shelf";
 
+import type { FileGateway } from "../files/file-gateway";
 import { activeFolder, type Catalog } from "../library/catalog";
 import type { Library } from "../library/library";
 import type { Session } from "./session";
@@ -17,6 +18,7 @@ export interface TextClipboard {
 export interface Workbench {
   readonly library: Library;
   readonly session: StoreApi<Session>;
+  readonly files: FileGateway;
   readonly clipboard: TextClipboard;
 }
 

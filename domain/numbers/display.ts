@@ -70,3 +70,13 @@ export function showBrief(value: number, resolution: number): string {
     all.includes("e") ? all : kept.replace(/\.$/, ""),
   );
 }
+
+export function showAlpha(alpha: number): string {
+  return alpha.toFixed(2);
+}
+
+/** No-break spaces keep each label with its figure. */
+export function showRange({ n, min, max }: Readonly<Record<"n" | "min" | "max", number>>): string {
+  const [low, high] = [min, max].map((value) => Number(value.toPrecision(12)));
+  return `n\u00a0${showCount(n)} · min\u00a0${low} · max\u00a0${high}`;
+}

@@ -34,7 +34,8 @@ export function parseToken(text: string): number {
   if (value % 1 > 0 || value % 1 < 0) return value;
   const first = text.charCodeAt(0);
   if ((first > 48 && first < 58 && value > 0 && value < Infinity) || text === "0") return value;
-  return parseCarefully(text);
+  // A letter or nothing at the start rules it out, with no need for a pattern.
+  return (first > 64 && first < 123) || text === "" ? NaN : parseCarefully(text);
 }
 
 /** As `parseToken`, with the given decimal mark and any thousands marks that go with it. */

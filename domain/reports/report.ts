@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { isUnavailable, type Outcome, type Test } from "@/math";
+
 import { OUT_OF_RANGE, showCount, showFigure, showFixed, SMALLEST_P } from "../numbers/display";
 
 /** How a number is shown. A number here is the resolution that `showFigure` takes. */
@@ -34,7 +36,7 @@ export const resolvedCell = (value: number, resolution: number): Cell => ({
   value,
   format: resolution,
 });
-export const pCell = (p: number): Cell => (p < SMALLEST_P ? `< ${SMALLEST_P}` : p);
+const pCell = (p: number): Cell => (p < SMALLEST_P ? `< ${SMALLEST_P}` : p);
 
 function valueOf(cell: Cell): string | number {
   const value = typeof cell === "object" ? cell.value : cell;
@@ -93,4 +95,21 @@ export function showReport(
       ),
     })),
   };
+}
+
+/** A labelled row of figures, or the reason why there are none. */
+export function rowOf<T extends object>(
+  label: string,
+  outcome: Outcome<T>,
+  cells: (result: T) => Cell[],
+): Cell[] {
+  return [label, ...(isUnavailable(outcome) ? [outcome.unavailable] : cells(outcome))];
+}
+
+export function verdict(rejected: boolean): string {
+  return rejected ? "Reject" : "Accept";
+}
+
+export function decisionCells({ p }: Test, alpha: number): Cell[] {
+  return [pCell(p), verdict(p < alpha)];
 }

@@ -29,7 +29,7 @@ export interface Unfactorable extends Unavailable {
 
 const SEMIDEFINITE_FROM = -1e-8;
 /** An eigenvalue or a communality exceeds 1 only if it does so by more than rounding. */
-export const ABOVE_ONE = 1 + 1e-9;
+const ABOVE_ONE = 1 + 1e-9;
 
 function isCorrelationMatrix(matrix: Matrix): boolean {
   const near = (x: number, y: number): boolean => Math.abs(x - y) <= NEGLIGIBLE;

@@ -11,7 +11,7 @@ export interface Extraction {
   readonly singular: boolean;
 }
 
-export const ITERATION_CAP = 100;
+const ITERATION_CAP = 100;
 const CONVERGED_BELOW = 1e-4;
 const SINGULAR_BELOW = 1e-8;
 /** Far below the change at which the iteration stops. */

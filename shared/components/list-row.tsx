@@ -15,9 +15,19 @@ export interface RowProps {
   readonly badge?: { readonly text: string; readonly tone: Tone } | false;
   /** Makes the row a tick box. */
   readonly ticked?: boolean;
+  readonly disabled?: boolean;
   readonly onPress: () => void;
   readonly onLongPress?: () => void;
   readonly onMore?: () => void;
+}
+
+function TickMark({ ticked, disabled }: Pick<RowProps, "ticked" | "disabled">): ReactElement {
+  if (disabled) return <Glyph name="cancel" ink="secondary" />;
+  return ticked ? (
+    <Glyph name="checkbox-marked" ink="accent" />
+  ) : (
+    <Glyph name="checkbox-blank-outline" ink="secondary" />
+  );
 }
 
 export function ListRow({
@@ -27,6 +37,7 @@ export function ListRow({
   rail = "accent",
   badge,
   ticked,
+  disabled,
   onPress,
   onLongPress,
   onMore,
@@ -43,16 +54,14 @@ export function ListRow({
       <Pressable
         role={isTickBox ? "checkbox" : "button"}
         aria-checked={ticked}
+        disabled={disabled}
         aria-label={[title, badge && badge.text, figures, detail].filter(Boolean).join(", ")}
         onPress={onPress}
         onLongPress={onLongPress}
         style={({ pressed }) => [styles.body, touchFeedback(pressed)]}
       >
         {isTickBox ? (
-          <Glyph
-            name={ticked ? "checkbox-marked" : "checkbox-blank-outline"}
-            ink={ticked ? "accent" : "secondary"}
-          />
+          <TickMark ticked={ticked} disabled={disabled} />
         ) : (
           <View style={[styles.rail, { backgroundColor: colors[rail] }]} />
         )}
@@ -70,9 +79,11 @@ export function ListRow({
             )}
           </View>
           {figures && <Words voice="cell">{figures}</Words>}
-          <Words voice="small" ink="secondary">
-            {detail}
-          </Words>
+          {detail !== "" && (
+            <Words voice="small" ink="secondary">
+              {detail}
+            </Words>
+          )}
         </View>
       </Pressable>
       {onMore && (

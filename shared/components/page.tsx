@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from "react";
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useRef,
+} from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,10 +20,14 @@ interface Props extends PropsWithChildren {
   readonly subtitle?: string;
   /** At the right of the title. */
   readonly action?: ReactNode;
+  /** Stays in view, under the title. */
+  readonly toolbar?: ReactNode;
   /** Stays in view, above the keyboard. */
   readonly footer?: ReactNode;
   /** The child is a list that scrolls by itself. */
   readonly hasList?: boolean;
+  /** Content added at the end is scrolled into view. */
+  readonly showEnd?: boolean;
 }
 
 /** The room that scrolled content leaves for the tab bar or the home bar. */
@@ -26,12 +36,22 @@ export function useBottomRoom(): number {
   return GUTTER + (useContext(BottomTabBarHeightContext) ?? bottom);
 }
 
-export function Page({ title, subtitle, action, footer, hasList, children }: Props): ReactElement {
+export function Page({
+  title,
+  subtitle,
+  action,
+  toolbar,
+  footer,
+  hasList,
+  showEnd,
+  children,
+}: Props): ReactElement {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = useBottomRoom();
+  const scroller = useRef<ScrollView>(null);
   const frame = {
     backgroundColor: colors.ground,
     paddingTop: top,
@@ -57,10 +77,13 @@ export function Page({ title, subtitle, action, footer, hasList, children }: Pro
         </View>
         {action}
       </View>
+      {toolbar && <View style={[layout.column, styles.toolbar]}>{toolbar}</View>}
       {hasList ? (
         <View style={[layout.fill, layout.column]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scroller}
+          onContentSizeChange={() => showEnd && scroller.current?.scrollToEnd()}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[layout.column, styles.content, { paddingBottom }]}
         >
@@ -92,6 +115,7 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 8,
   },
+  toolbar: { paddingHorizontal: GUTTER, paddingBottom: 12, gap: 8 },
   tabTitle: { flexGrow: 1, paddingRight: 8 },
   content: { paddingHorizontal: GUTTER, gap: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },

@@ -23,6 +23,7 @@ export function SwipeRow({ onManage, onPress, onLongPress, ...row }: Props): Rea
   const colors = useColors();
   const swipeable = useRef<Swipeable>(null);
   const [open, setOpen] = useState(false);
+  const selecting = row.ticked !== undefined;
   const blocks = (): ReactElement => (
     <View style={styles.blocks}>
       {open &&
@@ -55,6 +56,7 @@ export function SwipeRow({ onManage, onPress, onLongPress, ...row }: Props): Rea
   return (
     <Swipeable
       ref={swipeable}
+      enabled={!selecting}
       overshootRight={false}
       useNativeAnimations={Platform.OS !== "web"}
       renderRightActions={blocks}
@@ -65,7 +67,7 @@ export function SwipeRow({ onManage, onPress, onLongPress, ...row }: Props): Rea
         {...row}
         onPress={unlessOpen(onPress)}
         onLongPress={onLongPress && unlessOpen(onLongPress)}
-        onMore={() => onManage("menu")}
+        onMore={selecting ? undefined : () => onManage("menu")}
       />
     </Swipeable>
   );

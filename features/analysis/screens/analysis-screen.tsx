@@ -1,23 +1,22 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { type ScreenProps, useStack } from "@/core/navigation";
-import { useDecimals } from "@/core/state/workbench";
 import { counted } from "@/domain/numbers/display";
-import { descriptivesReport } from "@/domain/reports/descriptives";
-import { showReport } from "@/domain/reports/report";
 import { GlyphButton } from "@/shared/components/glyph-button";
 import { Page } from "@/shared/components/page";
-import { Panel } from "@/shared/components/panel";
-import { ReportView } from "@/shared/components/report-view";
 import { WaitingPage } from "@/shared/components/waiting-page";
 
+import { EstimatePanels } from "../components/estimate-panels";
 import { MeanIntervalPanels } from "../components/mean-interval-panels";
+import { TestPanels } from "../components/test-panels";
+import { ValuesAndSaved } from "../components/values-and-saved";
 import { useSubject } from "../hooks/use-subject";
 
 export function AnalysisScreen({ route: { params } }: ScreenProps<"Analysis">): ReactElement {
   const stack = useStack();
-  const decimals = useDecimals();
   const { subject, problem } = useSubject(params.sampleId);
+  // The interval is drawn first; the sections below the fold follow.
+  const showRest = useDeferredValue(subject !== null);
   if (!subject) return <WaitingPage title="Sample" problem={problem} />;
   const edit = (
     <GlyphButton
@@ -30,11 +29,13 @@ export function AnalysisScreen({ route: { params } }: ScreenProps<"Analysis">): 
   return (
     <Page title={subject.entry.name} subtitle={counted(subject.entry.n, "value")} action={edit}>
       <MeanIntervalPanels subject={subject} />
-      <Panel title="Descriptives">
-        <ReportView
-          shown={showReport(descriptivesReport(subject.entry.name, subject.summary), decimals)}
-        />
-      </Panel>
+      {showRest && (
+        <>
+          <EstimatePanels subject={subject} />
+          <TestPanels subject={subject} />
+          <ValuesAndSaved subject={subject} />
+        </>
+      )}
     </Page>
   );
 }

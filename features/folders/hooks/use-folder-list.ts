@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { activeFolder } from "@/core/library/catalog";
 import {
   activateFolder,
   addFolder,
@@ -7,6 +8,7 @@ import {
   folderNameRule,
   renameFolder,
 } from "@/core/library/folders";
+import { useStack } from "@/core/navigation";
 import { useCatalog, useWorkbench } from "@/core/state/workbench";
 import { counted } from "@/domain/numbers/display";
 import type { Folder } from "@/domain/records/entries";
@@ -27,6 +29,8 @@ export interface FolderList {
   readonly setCreating: (creating: boolean) => void;
   readonly newNameRule: NameRule;
   readonly create: (name: string) => Promise<void>;
+  readonly openResults: () => void;
+  readonly openSettings: () => void;
 }
 
 function contents(shelf: Shelf | null): string {
@@ -41,7 +45,10 @@ function contents(shelf: Shelf | null): string {
 
 export function useFolderList(): FolderList {
   const { library } = useWorkbench();
-  const { folders, shelves } = useCatalog((catalog) => catalog);
+  const stack = useStack();
+  const catalog = useCatalog((all) => all);
+  const { folders, shelves } = catalog;
+  const openResults = (folderId: string): void => stack.navigate("FolderResults", { folderId });
   const [managed, setManaged] = useState<ManagedItem | null>(null);
   const [creating, setCreating] = useState(false);
   const { attempt, problem } = useAttempt();
@@ -57,6 +64,7 @@ export function useFolderList(): FolderList {
         step,
         nameRule: folderNameRule(folders, id),
         consequence: `Everything in it is deleted too: ${contents(shelves[id])}.`,
+        extra: { label: "Saved results", run: () => openResults(id) },
         rename: (newName) => renameFolder(library, id, newName),
         remove: () => deleteFolder(library, id),
       }),
@@ -65,5 +73,7 @@ export function useFolderList(): FolderList {
     setCreating,
     newNameRule: folderNameRule(folders),
     create: (name) => addFolder(library, name),
+    openResults: () => openResults(activeFolder(catalog).id),
+    openSettings: () => stack.navigate("Settings"),
   };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/shared/components/banner";
 import { ButtonRow } from "@/shared/components/button-row";
+import { GlyphButton } from "@/shared/components/glyph-button";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
@@ -19,12 +20,20 @@ export function FoldersScreen(): ReactElement {
     <>
       <ButtonRow>
         <PillButton grow label="New folder" icon="plus" onPress={() => list.setCreating(true)} />
+        <PillButton grow look="outlined" label="Saved results" onPress={list.openResults} />
       </ButtonRow>
       <Banner tone="bad" text={list.problem} />
     </>
   );
   return (
-    <Page title="Folders" subtitle="Tap a folder to work in it." hasList>
+    <Page
+      title="Folders"
+      subtitle="Tap a folder to work in it."
+      hasList
+      action={
+        <GlyphButton label="Settings" icon="cog-outline" ink="text" onPress={list.openSettings} />
+      }
+    >
       <RowList
         items={list.folders}
         header={header}

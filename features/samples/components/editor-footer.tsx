@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { counted, showCount } from "@/domain/numbers/display";
+import { counted, showRange } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import { awaitsChoice } from "@/domain/numbers/value-entry";
 import { VALUE_RANGE } from "@/domain/records/sample";
@@ -16,10 +16,6 @@ interface Props {
   readonly form: SampleForm;
   readonly onShowRow: (index: number) => void;
   readonly onShowTop: () => void;
-}
-
-function brief(value: number): string {
-  return String(Number(value.toPrecision(10)));
 }
 
 export function EditorFooter({ form, onShowRow, onShowTop }: Props): ReactElement {
@@ -50,9 +46,7 @@ export function EditorFooter({ form, onShowRow, onShowTop }: Props): ReactElemen
       )}
       <View style={layout.row}>
         <View style={layout.fill}>
-          {n > 0 && (
-            <Words voice="cell">{`n\u00a0${showCount(n)} · min\u00a0${brief(min)} · max\u00a0${brief(max)}`}</Words>
-          )}
+          {n > 0 && <Words voice="cell">{showRange({ n, min, max })}</Words>}
           {!complete && next === undefined && (
             <Words voice="small" ink="secondary">
               {hint}

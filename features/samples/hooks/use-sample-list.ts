@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { addSample, deleteSample, renameSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
+import { useCsvPick } from "@/core/state/use-csv-pick";
 import { useActiveShelf, useDecimals, useWorkbench } from "@/core/state/workbench";
 import { showCount, showFigure } from "@/domain/numbers/display";
 import type { SampleEntry } from "@/domain/records/entries";
@@ -9,6 +10,8 @@ import { EXAMPLE_SAMPLE } from "@/domain/records/example";
 import { nameRule } from "@/domain/records/names";
 import type { ItemStep, ManagedItem } from "@/shared/components/item-sheet";
 import { useAttempt } from "@/shared/hooks/use-attempt";
+
+import { type Selection, useSelection } from "./use-selection";
 
 export interface SampleList {
   readonly folderName: string;
@@ -21,6 +24,8 @@ export interface SampleList {
   readonly stopManaging: () => void;
   readonly open: (sampleId: string) => void;
   readonly create: () => void;
+  readonly importCsv: () => void;
+  readonly selection: Selection;
   readonly loadExample: () => void;
   readonly openFolders: () => void;
 }
@@ -32,6 +37,7 @@ export function useSampleList(): SampleList {
   const { folder, shelf } = useActiveShelf();
   const [managed, setManaged] = useState<ManagedItem | null>(null);
   const { attempt, problem } = useAttempt();
+  const pick = useCsvPick("samples");
   const samples = shelf?.samples ?? null;
   const open = (sampleId: string): void => stack.navigate("Analysis", { sampleId });
   return {
@@ -58,6 +64,8 @@ export function useSampleList(): SampleList {
     stopManaging: () => setManaged(null),
     open,
     create: () => stack.navigate("SampleEditor", {}),
+    importCsv: () => attempt(pick),
+    selection: useSelection(samples ?? []),
     loadExample: () => attempt(() => addSample(library, folder.id, EXAMPLE_SAMPLE).then(open)),
     openFolders: () => stack.navigate("Tabs", { screen: "Folders" }),
   };

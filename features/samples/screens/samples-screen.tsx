@@ -2,9 +2,11 @@ import type { ReactElement } from "react";
 
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
+import type { SampleEntry } from "@/domain/records/entries";
 import { EXAMPLE_CREDIT } from "@/domain/records/example";
 import { Banner } from "@/shared/components/banner";
 import { BlankSlate } from "@/shared/components/blank-slate";
+import { ButtonRow } from "@/shared/components/button-row";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
@@ -13,48 +15,68 @@ import { RowList } from "@/shared/components/row-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 import { Words } from "@/shared/components/words";
 
-import { useSampleList } from "../hooks/use-sample-list";
+import { SelectionBar } from "../components/selection-bar";
+import { type SampleList, useSampleList } from "../hooks/use-sample-list";
+
+function NoSamples({ list }: { readonly list: SampleList }): ReactElement {
+  return (
+    <BlankSlate
+      icon="flask-outline"
+      title="No samples yet"
+      hint="Add a sample to see its mean, its confidence interval and more."
+    >
+      <PillButton label="New sample" icon="plus" onPress={list.create} />
+      <PillButton look="outlined" label="Import CSV" onPress={list.importCsv} />
+      <PillButton look="outlined" label="Load the example" onPress={list.loadExample} />
+      <Banner tone="bad" text={list.problem} />
+      <Words voice="small" ink="secondary" style={{ textAlign: "center" }}>
+        {EXAMPLE_CREDIT}
+      </Words>
+    </BlankSlate>
+  );
+}
 
 export function SamplesScreen(): ReactElement {
   const list = useSampleList();
-  const { samples } = list;
+  const { samples, selection } = list;
   const hasList = samples !== null && samples.length > 0;
+  const row = (sample: SampleEntry): ReactElement => (
+    <SwipeRow
+      title={sample.name}
+      figures={list.figuresOf(sample)}
+      detail={showTime(sample.updatedAt)}
+      ticked={selection.ids?.includes(sample.id)}
+      onPress={() => (selection.ids ? selection.toggle(sample.id) : list.open(sample.id))}
+      onLongPress={() => selection.toggle(sample.id)}
+      onManage={(step) => list.manage(sample, step)}
+    />
+  );
+  const toolbar =
+    hasList &&
+    (selection.ids ? (
+      <SelectionBar selection={selection} allIds={samples.map(({ id }) => id)} />
+    ) : (
+      <>
+        <ButtonRow>
+          <PillButton grow label="New sample" onPress={list.create} />
+          <PillButton grow look="outlined" label="Import CSV" onPress={list.importCsv} />
+          {samples.length > 1 && (
+            <PillButton grow look="outlined" label="Select" onPress={() => selection.start([])} />
+          )}
+        </ButtonRow>
+        <Banner tone="bad" text={list.problem} />
+      </>
+    ));
   return (
     <Page
       title="Samples"
       hasList={hasList}
+      toolbar={toolbar}
       action={<FolderPicker name={list.folderName} onPress={list.openFolders} />}
     >
       {samples === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
-      {samples?.length === 0 && (
-        <BlankSlate
-          icon="chart-bell-curve"
-          title="No samples yet"
-          hint="Add a sample to see its mean, its confidence interval and more."
-        >
-          <PillButton label="New sample" icon="plus" onPress={list.create} />
-          <PillButton look="outlined" label="Load the example" onPress={list.loadExample} />
-          <Banner tone="bad" text={list.problem} />
-          <Words voice="small" ink="secondary" style={{ textAlign: "center" }}>
-            {EXAMPLE_CREDIT}
-          </Words>
-        </BlankSlate>
-      )}
-      {hasList && (
-        <RowList
-          items={samples}
-          header={<PillButton label="New sample" icon="plus" onPress={list.create} />}
-          row={(sample) => (
-            <SwipeRow
-              title={sample.name}
-              figures={list.figuresOf(sample)}
-              detail={showTime(sample.updatedAt)}
-              onPress={() => list.open(sample.id)}
-              onManage={(step) => list.manage(sample, step)}
-            />
-          )}
-        />
-      )}
+      {samples?.length === 0 && <NoSamples list={list} />}
+      {hasList && <RowList items={samples} row={row} />}
       {list.managed && <ItemSheet item={list.managed} onClose={list.stopManaging} />}
     </Page>
   );

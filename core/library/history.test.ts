@@ -1,0 +1,214 @@
+import * as fc from "fast-check";
+
+import { holds } from "@/testing/close-to";
+import { MemoryStore } from "@/testing/memory-store";
+
+import { activeFolder } from "./catalog";
+import { activateFolder, addFolder, deleteFolder, renameFolder } from "./folders";
+import { Library } from "./library";
+import { addMatrix, deleteMatrix, editMatrix, readCorrelations, renameMatrix } from "./matrices";
+import {
+  addSample,
+  deleteSample,
+  editSample,
+  importSamples,
+  readValues,
+  renameSample,
+} from "./samples";
+import { deleteSaved, readHistogram, readResult, saveHistogram, saveResult } from "./saved";
+
+// Every write carries a stamp in its numbers, and every derived item the stamp of its source. So
+// whether an item is outdated can be told from the data, without the library's own marks.
+const matrixWith = (stamp, from = 0) => ({
+  name: `M${stamp}`,
+  varNames: [String(from), "y"],
+  values: [
+    [1, stamp / 1000],
+    [stamp / 1000, 1],
+  ],
+});
+const reportWith = (stamp) => ({ title: "R", params: [["Stamp", stamp]], tables: [], notes: [] });
+
+/** Everything that the user can see, by id. Reading it fails if any bulk is missing. */
+async function contents(library) {
+  const { folders, shelves } = library.catalog.getState();
+  expect(folders.filter(({ isActive }) => isActive)).toHaveLength(1);
+  const seen = new Map(folders.map(({ id, name }) => [id, { name }]));
+  for (const { samples, matrices, results, histograms } of Object.values(shelves)) {
+    const put = (entry, more) =>
+      seen.set(entry.id, { name: entry.name, folder: entry.folderId, stale: entry.stale, ...more });
+    for (const entry of samples) put(entry, { stamp: (await readValues(library, entry))[0] });
+    for (const entry of matrices) {
+      const { varNames, values } = await readCorrelations(library, entry);
+      put(entry, {
+        stamp: Math.round(values[0][1] * 1000),
+        source: entry.sourceSampleIds[0],
+        from: Number(varNames[0]),
+      });
+    }
+    for (const entry of results)
+      put(entry, { source: entry.sourceId, from: (await readResult(library, entry)).params[0][1] });
+    for (const entry of histograms)
+      put(entry, {
+        source: entry.sampleId,
+        from: (await readHistogram(library, entry)).edges[0],
+        isHistogram: true,
+      });
+  }
+  return seen;
+}
+
+function isOutdated(seen, { source, from }) {
+  return (
+    source !== undefined && (seen.get(source)?.stamp !== from || isOutdated(seen, seen.get(source)))
+  );
+}
+
+const withoutMarks = (seen) =>
+  new Map([...seen].map(([id, item]) => [id, { ...item, stale: undefined }]));
+
+/** The changes open to the user: [the id it acts on, how many items it adds, the change]. */
+function moves(library, seen, stamp, pick) {
+  const catalog = library.catalog.getState();
+  const { id: here } = activeFolder(catalog);
+  const [sample, matrix, result, folder] = [
+    catalog.shelves[here].samples,
+    catalog.shelves[here].matrices,
+    catalog.shelves[here].results,
+    catalog.folders,
+  ].map((list) => list[pick % list.length]);
+  const draft = { name: `S${stamp}`, values: [stamp, 0] };
+  const stampOf = ({ id }) => seen.get(id).stamp;
+  return [
+    [null, 1, () => addSample(library, here, draft)],
+    [null, 2, () => importSamples(library, here, [draft, { ...draft, gaps: [0, 1] }])],
+    [null, 1, () => addFolder(library, `F${stamp}`)],
+    [null, 0, () => activateFolder(library, folder.id)],
+    [folder.id, 0, () => renameFolder(library, folder.id, `F${stamp}`)],
+    ...(pick % 3 === 0
+      ? [[folder.id, catalog.folders.length > 1 ? 0 : 1, () => deleteFolder(library, folder.id)]]
+      : []),
+    ...(sample
+      ? [
+          [sample.id, 0, () => editSample(library, sample, draft)],
+          [sample.id, 0, () => renameSample(library, sample, draft.name)],
+          [sample.id, 0, () => deleteSample(library, sample)],
+          [null, 1, () => saveResult(library, sample, "descriptives", reportWith(stampOf(sample)))],
+          [
+            null,
+            1,
+            () =>
+              saveHistogram(library, sample, {
+                edges: [stampOf(sample)],
+                counts: [],
+                fittedDensities: [],
+              }),
+          ],
+          [
+            null,
+            1,
+            () =>
+              addMatrix(library, here, matrixWith(stamp, stampOf(sample)), {
+                origin: "computed",
+                samples: [sample],
+                n: 3,
+              }),
+          ],
+        ]
+      : []),
+    ...(matrix
+      ? [
+          [matrix.id, 0, () => editMatrix(library, matrix, matrixWith(stamp))],
+          [matrix.id, 0, () => renameMatrix(library, matrix, `M${stamp}`)],
+          [matrix.id, 0, () => deleteMatrix(library, matrix)],
+          [
+            null,
+            1,
+            () => saveResult(library, matrix, "factorization", reportWith(stampOf(matrix))),
+          ],
+          [
+            null,
+            1,
+            () => saveResult(library, matrix, "factorization", reportWith(stampOf(matrix))),
+          ],
+        ]
+      : []),
+    ...(result ? [[result.id, 0, () => deleteSaved(library, result)]] : []),
+  ];
+}
+
+/** All but the target, and what goes with it, is as it was; and the change came whole or not at all. */
+function expectNothingLost(before, after, [target, adds], failed) {
+  const [old, now] = [withoutMarks(before), withoutMarks(after)];
+  const goesWithTarget = (item) =>
+    !now.has(target) && (item.folder === target || (item.isHistogram && item.source === target));
+  for (const [id, item] of old)
+    if (id !== target && !goesWithTarget(item)) expect(now.get(id)).toEqual(item);
+  expect(failed ? [0, adds] : [adds]).toContain(
+    [...now.keys()].filter((id) => !old.has(id)).length,
+  );
+}
+
+const step = fc.record({
+  move: fc.nat(999),
+  pick: fc.nat(20),
+  fault: fc.option(fc.record({ after: fc.nat(5), lasting: fc.boolean(), lands: fc.boolean() }), {
+    freq: 2,
+  }),
+  restart: fc.boolean(),
+});
+
+test("through any changes, failed writes and restarts, nothing is lost and nothing outdated looks fresh", () =>
+  holds(
+    fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 40 }), async (steps) => {
+      const store = new MemoryStore();
+      let library = await Library.open(store);
+      for (const [i, { move, pick, fault, restart }] of steps.entries()) {
+        const before = await contents(library);
+        const open = moves(library, before, i + 1, pick);
+        const chosen = open[move % open.length];
+        store.fault = fault && { ...fault };
+        const failed = await chosen[2]().then(
+          () => false,
+          (error) => error.message.startsWith("Could not save") || Promise.reject(error),
+        );
+        store.fault = null;
+        const shown = await contents(library);
+        if (failed) expect(shown).toEqual(before);
+        // A restart on a copy shows what the store holds, whether or not this run restarts.
+        const reopened = await Library.open(
+          restart ? store : Object.assign(new MemoryStore(), { data: new Map(store.data) }),
+        );
+        const stored = await contents(reopened);
+        if (!failed || !fault.lasting) expect(stored).toEqual(shown);
+        expectNothingLost(before, stored, chosen, failed);
+        for (const seen of [shown, stored]) {
+          expect(
+            [...seen.values()].filter((item) => isOutdated(seen, item) && !item.stale),
+          ).toEqual([]);
+        }
+        if (restart) library = reopened;
+      }
+    }),
+    120,
+  ));
+
+test("renaming, and saving the same numbers, make nothing stale", async () => {
+  const library = await Library.open(new MemoryStore());
+  const { id } = activeFolder(library.catalog.getState());
+  const shelf = () => library.catalog.getState().shelves[id];
+  await addSample(library, id, { name: "A", values: [1, 2] });
+  await addMatrix(library, id, matrixWith(1), {
+    origin: "computed",
+    samples: shelf().samples,
+    n: 3,
+  });
+  await saveResult(library, shelf().matrices[0], "factorization", reportWith(1));
+  await renameSample(library, shelf().samples[0], "B");
+  await editSample(library, shelf().samples[0], { name: "C", values: [1, 2] });
+  await editMatrix(library, shelf().matrices[0], { ...matrixWith(1), varNames: ["p", "q"] });
+  expect([...shelf().matrices, ...shelf().results].map(({ stale }) => stale)).toEqual([
+    false,
+    false,
+  ]);
+});

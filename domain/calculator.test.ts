@@ -1,0 +1,81 @@
+import * as fc from "fast-check";
+
+import { holds } from "@/testing/close-to";
+
+import { answer, KINDS, readQuery } from "./calculator";
+import { densityPlot } from "./plots/density-plot";
+
+const ask = (kind, mode, texts) => answer(readQuery(kind, mode, texts).query);
+
+test("answers have 6 digits, and a tail is 0 only where it truly is", () => {
+  expect(ask("t", "quantile", { df: "7", p: "0,975" }).value).toBe("2.36462");
+  expect(ask("chiSquare", "cdf", { df: "4", x: "161.1336015828745" }).otherTail.value).toBe(
+    "8.35211e-34",
+  );
+  expect(ask("normal", "cdf", { mean: "0", sd: "1", x: "-50" }).value).toBe("< 1e-300");
+  expect(ask("exponential", "cdf", { rate: "1", x: "-1" }).value).toBe("0");
+  expect(ask("t", "quantile", { df: "0.001", p: "0.99" }).value).toBe("out of range");
+});
+
+test.each([
+  ["normal", "cdf", { mean: "0", sd: "0", x: "1" }, { sd: "σ must be above 0." }],
+  ["f", "cdf", { df1: "2", df2: "-1", x: "1" }, { df2: "df2 must be above 0." }],
+  [
+    "uniform",
+    "quantile",
+    { min: "2", max: "2", p: "1" },
+    { max: "b must be above a.", p: expect.stringContaining("between 0 and 1") },
+  ],
+])("invalid %s input names its field", (kind, mode, texts, errors) => {
+  expect(readQuery(kind, mode, texts)).toEqual({ query: null, errors });
+});
+
+test.each([
+  { kind: "chiSquare", df: 1 },
+  { kind: "chiSquare", df: 1e15 },
+  { kind: "t", df: 1 },
+  { kind: "f", df1: 1, df2: 1 },
+  { kind: "f", df1: 1e9, df2: 1e9 },
+])("the curve of %j fills its frame", (law) => {
+  const {
+    span: [from, to],
+    top,
+    series,
+  } = densityPlot(law, 1);
+  const tall = Array.from({ length: 100 }, (_, i) =>
+    series[0].shape(from + ((to - from) * (i + 0.5)) / 100),
+  ).filter((y) => y > top / 4);
+  expect(tall.length).toBeGreaterThan(3);
+});
+
+test("any valid input gives an answer in words or digits, and a finite frame or none", () => {
+  const size = fc.integer({ min: -6, max: 300 }).map((e) => `1e${e}`);
+  holds(
+    fc.property(
+      fc.constantFrom(...KINDS),
+      fc.constantFrom("cdf", "quantile"),
+      size,
+      size,
+      size,
+      fc.constantFrom("1e-200", "0.5", "0.999999"),
+      (kind, mode, a, b, x, p) => {
+        const { query } = readQuery(kind, mode, {
+          mean: a,
+          sd: b,
+          df: a,
+          df1: a,
+          df2: b,
+          rate: a,
+          min: `-${a}`,
+          max: b,
+          x,
+          p,
+        });
+        const found = answer(query);
+        const plot = densityPlot(query.distribution, found.x);
+        expect(found.value).toMatch(/^(out of range|(< )?-?[\d.]+(e-?\d+)?)$/);
+        expect(plot === null || [...plot.span, plot.top].every(Number.isFinite)).toBe(true);
+      },
+    ),
+  );
+});

@@ -1,0 +1,26 @@
+import type { DecimalMark } from "../numbers/token";
+
+export const SEPARATOR_NAMES = {
+  comma: "Comma",
+  semicolon: "Semicolon",
+  tab: "Tab",
+  spaces: "Spaces",
+  none: "One column",
+} as const;
+export const DECIMAL_NAMES: Record<DecimalMark, string> = { point: "Point", comma: "Comma" };
+export const ENCODING_NAMES = {
+  "utf-8": "UTF-8",
+  "utf-16le": "UTF-16",
+  "windows-1252": "Windows-1252",
+  "windows-1250": "Windows-1250",
+  "windows-1251": "Windows-1251",
+} as const;
+
+export type Separator = keyof typeof SEPARATOR_NAMES;
+
+/** What is left out is found from the file. */
+export interface CsvOptions {
+  readonly separator?: Separator;
+  readonly decimal?: DecimalMark;
+  readonly encoding?: keyof typeof ENCODING_NAMES;
+}

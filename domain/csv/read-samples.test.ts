@@ -1,0 +1,209 @@
+import * as fc from "fast-check";
+import { readFileSync } from "node:fs";
+
+import "@/core/adapters/text-decoder";
+import { finish } from "@/math";
+import { holds } from "@/testing/close-to";
+import expected from "@/testing/fixtures/inputs/expected.json";
+
+import { Refusal } from "../refusal";
+import { valuesCsv } from "../reports/csv-export";
+import { isTickedAtFirst, readSamples } from "./read-samples";
+import { columnRemark } from "./remarks";
+
+const sheet = (content, options) => finish(readSamples(Buffer.from(content), options));
+const ticked = (content, options) =>
+  Object.fromEntries(
+    sheet(content, options)
+      .columns.filter(isTickedAtFirst)
+      .map(({ name, values }) => [name, values]),
+  );
+
+test.each(Object.entries(expected).filter(([, { samples }]) => samples))(
+  "%s reads with no setting changed",
+  (file, { samples }) => {
+    expect(ticked(readFileSync(`testing/fixtures/inputs/${file}`))).toEqual(samples);
+  },
+);
+
+test.each([
+  ["mixed line ends and empty rows", "x,y\r\n1.5,20\r\r,\n2.5,30\n\n"],
+  ["aligned spaces", "   x     y\n 1.5    20\n 2.5    30\n"],
+  ["spaces and decimal commas", "x y\n1,5 20\n2,5 30"],
+  ["R's write.table", '"x" "y"\n"1" 1.5 20\n"2" 2.5 30\n'],
+  ["a pandas index", ",x,y\n0,1.5,20\n1,2.5,30\n"],
+  ["a commented header", "# made by rig 4\n# x y\n1.5 20\n2.5 30\n"],
+  ["Excel's separator line", "sep=;\nx;y\n1,5;20\n2,5;30"],
+  ["a title with commas", "Run 4, Monday, cold\nx;y\n1,5;20\n2,5;30"],
+  ["settings above the table", "Operator,Ann\nRate,100\nx,y\n1.5,20\n2.5,30"],
+  ["settings above named rows", "Rate,100\n\nid,x,y\na,1.5,20\nb,2.5,30"],
+  ["a row of group names", "Details,Values\nx,y\n1.5,20\n2.5,30"],
+  ["units in brackets", "x,y\n[furlong],[widget]\n1.5,20\n2.5,30"],
+  ["a rule under the header", "x y\n--- ---\n1.5 20\n2.5 30"],
+  ["totals under the table", "id,x,y\na,1.5,20\nb,2.5,30\n\nMean,2,25\nSD,0.7,7\n"],
+  ["a footer", "x,y\n1.5,20\n2.5,30\nSource: our lab"],
+  ["names that end in a number", "Plot name,x,y\nPlot 1,1.5,20\nPlot 2,2.5,30"],
+  ["quoted decimal commas", 'x,y\n"1,5",20\n"2,5",30'],
+  ["spaces before quotes", '"x", "y"\n"1.5", "20"\n2.5, 30'],
+  ["a line break in a cell", 'x,note,y\n1.5,"a\nb",20\n2.5,c,30'],
+  ["both decimal marks", "x;y\n1,5;20\n2.5;30"],
+  ["a first row with nothing in it", "id,x,y\na,NA,\nb,1.5,20\nc,2.5,30"],
+  ["a row of errors", "id,x,y\na,1.5,20\nb,err,err\nc,2.5,30"],
+  ["a repeated header", "x,y\n1.5,20\n\nx,y\n2.5,30"],
+])("a file with %s reads as a clean one", (_, content) => {
+  expect(ticked(content)).toEqual({ x: [1.5, 2.5], y: [20, 30] });
+});
+
+test.each([
+  ["x,x\n1,2\n3,4", { x: [1, 3], "x (2)": [2, 4] }],
+  ["Country,2019,2020\nFrance,1.2,3.4\nPeru,5,6", { 2019: [1.2, 5], 2020: [3.4, 6] }],
+  ["x,2020\n1.2,3.4\n5,6", { x: [1.2, 5], 2020: [3.4, 6] }],
+  ["a,1,2\nb,5,7\nc,6,9", { "Column 2": [1, 5, 6], "Column 3": [2, 7, 9] }],
+  ["My run\n1.5,2\n3.5,4", { "Column 1": [1.5, 3.5], "Column 2": [2, 4] }],
+  ["My run\nMass\nkg\n1\n2", { Mass: [1, 2] }],
+  ["Mass\nabout 1.5\n1\n2", { Mass: [1, 2] }],
+  ["36,7681\n35,02", { "Column 1": [36.7681, 35.02] }],
+  ["100 200\n150 300", { "Column 1": [100, 150], "Column 2": [200, 300] }],
+  ["a,b\n1,2\n3,4\n5\n6\n7\n8", { a: [1, 3, 5, 6, 7, 8], b: [2, 4] }],
+  ['Cost\n"1,234"\n980', { Cost: [1234, 980] }],
+  ["a;b\n1,234;1\n2,345;2", { a: [1.234, 2.345], b: [1, 2] }],
+  ["a;b\n1.234;1,5\n987;2,5", { a: [1234, 987], b: [1.5, 2.5] }],
+  ["x\n(1.5)\n2-\n3", { x: [-1.5, -2, 3] }],
+  ["rating,x\nAverage,1\nGood,2\nAverage,3", { x: [1, 2, 3] }],
+  [
+    "Data: 3 values\n 1 Response : y\n 0 Predictors\nMean: 2\n\nY\n-----\n1\n3\n2",
+    { Y: [1, 3, 2] },
+  ],
+])("%j reads as %j", (content, samples) => expect(ticked(content)).toEqual(samples));
+
+test.each([
+  ["1,20\n2,30", "Choose the separator", { separator: "none" }, { "Column 1": [1.2, 2.3] }],
+  ["Mass, g\n1,5\n2,5", "Choose the separator", { separator: "none" }, { "Mass, g": [1.5, 2.5] }],
+  [
+    "a\tb\n1,234\t1\n2,345\t2",
+    "“1,234” in column “a”",
+    { decimal: "point" },
+    { a: [1234, 2345], b: [1, 2] },
+  ],
+  [
+    "a;b\n1.234;1\n987;2",
+    "Choose the decimal mark",
+    { decimal: "comma" },
+    { a: [1234, 987], b: [1, 2] },
+  ],
+])("%j is asked about, and the answer is followed", (content, question, options, samples) => {
+  expect(() => sheet(content)).toThrow(question);
+  expect(ticked(content, options)).toEqual(samples);
+});
+
+test.each([
+  ["PK\u0003\u0004\u0014\u0000workbook", "not a text file"],
+  [" \n", "empty"],
+  ["a,b\n1,234.5,2\n3,4", "Row 2 has 3 cells"],
+  ["a b c\n1 2 3\n4 5\n6 7 8\n9 10 11", "Row 3 has 2 cells"],
+  ['a,b\n1,2\n3,"4\n5,6', "Row 3 has a quotation mark"],
+  ["a\n1", "“a” has 1 value"],
+  [`a\n${"1\n".repeat(100_002)}`, "“a” has 100,002 values"],
+])("case %# is refused with its cause", (content, cause) =>
+  expect(() => sheet(content)).toThrow(cause),
+);
+
+test("skipped cells are reported by the file's row, and remembered as gaps", () => {
+  const [x] = sheet("Title\n\nx,y\n1,1\n,2\n\nabc,3\n4,4\n,5").columns;
+  expect(columnRemark(x)).toBe("3 cells skipped: row 5 (empty), row 7 (“abc”), row 9 (empty).");
+  expect(x.gaps).toEqual([1, 2]);
+});
+
+test("a decimal mark that shows only far down applies to the rows above", () => {
+  expect(ticked(`a\tb\n${"1,250\t1\n".repeat(2000)}0,5\t1`).a.slice(-2)).toEqual([1.25, 0.5]);
+});
+
+test("a long file with line breaks in its cells loses no row, and reports progress", () => {
+  const content = `n,note\n${Array.from({ length: 20_000 }, (_, i) => `${i},"a\nb\nc"`).join("\n")}`;
+  expect(ticked(content).n).toEqual(Array.from({ length: 20_000 }, (_, i) => i));
+  expect([...readSamples(Buffer.from(content))].length).toBeGreaterThan(2);
+});
+
+test("any table comes back, in any dialect", () => {
+  const cell = fc.option(
+    fc.integer({ min: -1e6, max: 1e6 }).map((x) => x / 100),
+    { freq: 8 },
+  );
+  const dialect = fc.constantFrom(
+    [",", "."],
+    [";", ","],
+    [";", "."],
+    ["\t", ","],
+    ["\t", "."],
+    [" ", "."],
+    [" ", ","],
+  );
+  holds(
+    fc.property(
+      fc.array(fc.tuple(cell, cell, cell)),
+      dialect,
+      fc.constantFrom("\n", "\r\n", "\r"),
+      fc.boolean(),
+      (more, [gap, mark], end, titled) => {
+        const rows = [...more, [1, 2, 3], [4, 5, 6]];
+        const lines = rows.map((row) =>
+          row.map((x) => (x === null ? "NA" : String(x).replace(".", mark))).join(gap),
+        );
+        const content = [
+          ...(titled ? ["Results of run 7", ""] : []),
+          ["a", "b", "c"].join(gap),
+          ...lines,
+        ].join(end);
+        const [a, b, c] = [0, 1, 2].map((i) => rows.map((row) => row[i]).filter((x) => x !== null));
+        expect(ticked(content)).toEqual({ a, b, c });
+      },
+    ),
+  );
+});
+
+test("exported values import back bit for bit, under their name", () => {
+  const values = fc.array(
+    fc.oneof(fc.double({ min: -1e150, max: 1e150, noNaN: true }), fc.constantFrom(1.234, 12, -1.5)),
+    { minLength: 2 },
+  );
+  const name = fc.constantFrom(
+    "A",
+    "=1+1",
+    "-x",
+    "2024",
+    "1,5",
+    "(3)",
+    "Mass, g",
+    'say "hi"',
+    "a;b",
+    "Run 4",
+    "<b>x</b>",
+    "Größe",
+    "PM 2.5",
+    "Total",
+  );
+  holds(
+    fc.property(
+      name,
+      values,
+      (title, list) => void expect(ticked(valuesCsv(title, list))).toEqual({ [title]: list }),
+    ),
+  );
+});
+
+test("any text is read or refused, and never crashes the reader", () => {
+  holds(
+    fc.property(
+      fc.string({ unit: fc.constantFrom(...'12,,;.\n\n\t "a-#'), maxLength: 40, size: "max" }),
+      (content) => {
+        try {
+          return sheet(content).columns.every(({ values }) => values.every(Number.isFinite));
+        } catch (error) {
+          if (error instanceof Refusal) return true;
+          throw error;
+        }
+      },
+    ),
+    5000,
+  );
+});

@@ -1,0 +1,21 @@
+import { z } from "zod";
+
+import { fieldProblem, parseField } from "./token";
+
+export type NumberField = z.ZodType<number, string>;
+
+/** A form's text, parsed at validation. `complaint` names what is wrong with a number, if anything. */
+export function numberField(
+  complaint: (value: number) => string | false = () => false,
+): NumberField {
+  return z.string().transform((text, context) => {
+    const value = parseField(text);
+    const message = Number.isNaN(value) ? fieldProblem(text) : complaint(value);
+    if (message) context.addIssue({ code: "custom", message });
+    return value;
+  });
+}
+
+export function positiveField(name: string): NumberField {
+  return numberField((value) => value <= 0 && `${name} must be above 0.`);
+}

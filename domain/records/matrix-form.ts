@@ -1,0 +1,85 @@
+import { z } from "zod";
+
+import { MAX_VARIABLES, MIN_VARIABLES } from "../limits";
+import { numberField } from "../numbers/number-field";
+import { exactText } from "../numbers/token";
+import { cellName, type Correlations, defaultVariable, mirrored } from "./matrix";
+import { type NameRule, nameRule } from "./names";
+
+/** Holds text for all 30 variables, so that changing the size loses nothing. */
+export interface MatrixFields {
+  name: string;
+  size: string;
+  names: string[];
+  /** Only cells[i][j] with j > i are used. */
+  cells: string[][];
+}
+
+export interface MatrixDraft extends Correlations {
+  readonly name: string;
+}
+
+export type Pair = readonly [i: number, j: number];
+
+const FIRST_SIZE = 3;
+const PAIRS_PER_PAGE = 30;
+const ALL = Array.from({ length: MAX_VARIABLES }, (_, i) => i);
+const CORRELATION = numberField((r) => Math.abs(r) > 1 && "It must be from −1 to 1.");
+
+export const SIZE_RULE = numberField(
+  (k) =>
+    !(Number.isInteger(k) && k >= MIN_VARIABLES && k <= MAX_VARIABLES) &&
+    `Enter a whole number from ${MIN_VARIABLES} to ${MAX_VARIABLES}.`,
+);
+
+export function matrixFields(draft: MatrixDraft | null): MatrixFields {
+  const text = (r: number | undefined): string => (r === undefined ? "" : exactText(r));
+  return {
+    name: draft?.name ?? "",
+    size: String(draft?.varNames.length ?? FIRST_SIZE),
+    names: ALL.map((i) => draft?.varNames[i] ?? defaultVariable(i)),
+    cells: ALL.map((i) => ALL.map((j) => (j > i ? text(draft?.values[i]?.[j]) : ""))),
+  };
+}
+
+/** The upper triangle in reading order, cut between rows into pages of a screen or two. */
+export function pairPages(k: number): Pair[][] {
+  const pages: Pair[][] = [];
+  for (let i = 0; i < k - 1; i++) {
+    const row = ALL.slice(i + 1, k).map((j): Pair => [i, j]);
+    const page = pages[pages.length - 1];
+    if (page && page.length + row.length <= PAIRS_PER_PAGE) page.push(...row);
+    else pages.push(row);
+  }
+  return pages;
+}
+
+export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixDraft, MatrixFields> {
+  return z.custom<MatrixFields>().transform((fields, context) => {
+    const check = <T>(
+      rule: z.ZodType<T, string>,
+      text: string,
+      path: (string | number)[],
+      subject: string = "",
+    ): T | undefined => {
+      const { data, error } = rule.safeParse(text);
+      if (error)
+        context.addIssue({ code: "custom", path, message: subject + error.issues[0].message });
+      return data;
+    };
+    const name = check(ownName, fields.name, ["name"]) ?? "";
+    const k = check(SIZE_RULE, fields.size, ["size"]) ?? 0;
+    const typed = fields.names.slice(0, k).map((text, i) => ({ id: String(i), name: text.trim() }));
+    const varNames = typed.map(
+      (item, i) =>
+        check(nameRule(typed.slice(0, i)), item.name, ["names", i]) ?? defaultVariable(i),
+    );
+    const values = mirrored(
+      k,
+      (i, j) =>
+        check(CORRELATION, fields.cells[i][j], ["cells", i, j], `${cellName(varNames, i, j)}: `) ??
+        0,
+    );
+    return { name, varNames, values };
+  });
+}

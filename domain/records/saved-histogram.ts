@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+import { type Distribution, type FittedLaws, type Histogram, isUnavailable } from "@/math";
+
+export const FITS = ["normal", "uniform", "exponential"] as const;
+export type FitName = (typeof FITS)[number];
+
+export const FIT_PARAMETERS: Record<FitName, readonly string[]> = {
+  normal: ["mean", "sd"],
+  uniform: ["min", "max"],
+  exponential: ["rate"],
+};
+
+export const binnedSchema = z.object({
+  edges: z.array(z.number()),
+  counts: z.array(z.int()),
+  /** The curves that were on, with parameters in the order of FIT_PARAMETERS. */
+  fittedDensities: z.array(z.object({ dist: z.enum(FITS), params: z.array(z.number()) })),
+});
+
+/** A histogram with its curves: all that is needed to draw it again. */
+export type Binned = z.infer<typeof binnedSchema>;
+export type FittedDensity = Binned["fittedDensities"][number];
+
+export function withCurves(bins: Histogram, laws: FittedLaws, shown: readonly FitName[]): Binned {
+  const fittedDensities = FITS.flatMap((dist) => {
+    const law: object = laws[dist];
+    if (!shown.includes(dist) || isUnavailable(law)) return [];
+    return {
+      dist,
+      params: FIT_PARAMETERS[dist].map((name) => (law as Record<string, number>)[name]),
+    };
+  });
+  return { ...bins, fittedDensities };
+}
+
+export function distributionOf({ dist, params }: FittedDensity): Distribution {
+  return {
+    kind: dist,
+    ...Object.fromEntries(FIT_PARAMETERS[dist].map((name, i) => [name, params[i]])),
+  } as Distribution;
+}
+
+export function totalCount({ counts }: Binned): number {
+  return counts.reduce((sum, count) => sum + count, 0);
+}

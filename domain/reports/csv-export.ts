@@ -1,0 +1,57 @@
+import Papa from "papaparse";
+
+import { isNumber } from "../csv/cells";
+import { exactText } from "../numbers/token";
+import type { Report } from "./report";
+
+const BOM = "\ufeff";
+const LINE_END = "\r\n";
+const FORMULA_START = /^[=+\-@\t\r]/;
+
+/** Papa guards strings alone, so a negative number stays a number. */
+function toCsv(rows: (string | number)[][], escapeFormulae: RegExp = FORMULA_START): string {
+  return Papa.unparse(rows, { newline: LINE_END, escapeFormulae });
+}
+
+/** The first line is the first table's header. The source, settings and notes follow the tables. */
+export function reportCsv({ title, params, tables, notes }: Report): string {
+  const body = tables.flatMap(({ caption, columns, rows }, i) => [
+    ...(i > 0 && caption ? [[caption]] : []),
+    columns,
+    ...rows,
+    [],
+  ]);
+  const first = tables[0].caption ? [["First table", tables[0].caption]] : [];
+  const rows = [
+    ...body,
+    ["Result", title],
+    ...first,
+    ...params,
+    ...notes.map((note) => ["Note", note]),
+  ];
+  return BOM + toCsv(rows) + LINE_END;
+}
+
+/** One column under the sample's name. A name such as 2024 is guarded too, or it would be a value. */
+export function valuesCsv(name: string, values: readonly number[]): string {
+  const header = toCsv([[name]], isNumber(name) ? /^/ : FORMULA_START);
+  return BOM + [header].concat(values.map(exactText), "").join(LINE_END);
+}
+
+/** Without the characters that a path, a URI or a shell gives meaning to, and short in UTF-8. */
+export function csvFileName(...parts: readonly string[]): string {
+  const safe = parts.map((part) =>
+    Array.from(
+      part
+        .replace(
+          /[\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069<>:"/\\|?*#%&=+@$`^[\]{}~;\s.-]+/g,
+          " ",
+        )
+        .trim(),
+    )
+      .slice(0, 40)
+      .join("")
+      .trim(),
+  );
+  return `${safe.filter((part) => part !== "").join(" - ")}.csv`;
+}

@@ -1,0 +1,118 @@
+import type { Factorization, FactorOptions, Unfactorable } from "@/math";
+
+import { showFigure } from "../numbers/display";
+import type { MatrixEntry } from "../records/entries";
+import type { Correlations } from "../records/matrix";
+import { countCell, fixedCell, type Report, type Table, tableOf } from "./report";
+
+export const METHOD_NAMES: Record<FactorOptions["method"], string> = {
+  components: "Principal components",
+  principalFactors: "Principal factors",
+};
+export const ROTATION_NAMES: Record<FactorOptions["rotation"], string> = {
+  none: "None",
+  varimax: "Varimax",
+};
+
+function varianceTable(
+  caption: string,
+  [unit, measure]: readonly [string, string],
+  variances: readonly number[],
+  k: number,
+): Table {
+  let sum = 0;
+  const rows = variances.map((variance, i) => {
+    sum += variance;
+    return [
+      countCell(i + 1),
+      variance,
+      fixedCell((100 * variance) / k),
+      fixedCell((100 * sum) / k),
+    ];
+  });
+  return tableOf(caption, [unit, measure, "% of variance", "Cum. %"], rows);
+}
+
+function flags(
+  { heywood, converged, singular, iterations, communalities, extractedVariance }: Factorization,
+  varNames: readonly string[],
+): string[] {
+  const highest = varNames[communalities.indexOf(Math.max(...communalities))];
+  return [
+    heywood &&
+      `Heywood case: the communality of “${highest}” is above 1, so this solution is not proper.`,
+    !converged &&
+      `Not converged: the communalities were still changing after ${iterations} iterations.`,
+    singular &&
+      "The matrix is singular, so each initial communality is the largest |r| in its row.",
+    extractedVariance.includes(0) && "A factor with no positive eigenvalue has zero loadings.",
+  ].filter((flag) => flag !== false);
+}
+
+export function factorizationReport(
+  { name, n }: Pick<MatrixEntry, "name" | "n">,
+  varNames: readonly string[],
+  options: FactorOptions,
+  result: Factorization,
+): Report {
+  const k = varNames.length;
+  const count = result.extractedVariance.length;
+  const iterated = options.method === "principalFactors";
+  const rotated = options.rotation === "varimax" && count > 1;
+  const unit = iterated ? "Factor" : "Component";
+  const columns = result.extractedVariance.map((_, f) => `${iterated ? "F" : "PC"}${f + 1}`);
+  const sums = ["No.", "Sum of squares"] as const;
+  const params: Report["params"] = [
+    ["Matrix", name],
+    ["Variables", k],
+    ["Method", METHOD_NAMES[options.method]],
+    [`${unit}s kept`, `${count} (${options.factors ? "by hand" : "eigenvalue > 1"})`],
+    ["Rotation", ROTATION_NAMES[options.rotation]],
+  ];
+  if (n !== null) params.splice(1, 0, ["n", n]);
+  if (iterated) params.push(["Iterations", result.iterations]);
+  return {
+    title: METHOD_NAMES[options.method],
+    params,
+    tables: [
+      varianceTable("Initial eigenvalues", ["No.", "Eigenvalue"], result.eigenvalues, k),
+      tableOf(
+        rotated ? "Rotated loadings" : "Loadings",
+        ["Variable", ...columns],
+        varNames.map((variable, i) => [variable, ...result.loadings[i].map(fixedCell)]),
+      ),
+      tableOf(
+        "Communalities",
+        ["Variable", "Initial", "Extracted"],
+        varNames.map((variable, i) => [
+          variable,
+          fixedCell(result.initialCommunalities[i]),
+          fixedCell(result.communalities[i]),
+        ]),
+      ),
+      varianceTable("Extracted variance", sums, result.extractedVariance, k),
+      ...(rotated ? [varianceTable("Rotated variance", sums, result.rotatedVariance, k)] : []),
+    ],
+    notes: flags(result, varNames),
+  };
+}
+
+/** The most that rounding each r to its last written decimal can move an eigenvalue. */
+function roundingReach({ values }: Correlations): number {
+  const places = [2, 3, 4, 5, 6, 7, 8].find((digits) =>
+    values.flat().every((r) => Number(r.toFixed(digits)) === r),
+  );
+  return places === undefined ? 0 : (values.length - 1) * 0.5 * 10 ** -places;
+}
+
+export function unfactorableMessage(
+  { unavailable, smallestEigenvalue }: Unfactorable,
+  matrix: Correlations,
+): string {
+  if (smallestEigenvalue === undefined) return `This cannot be factorized: ${unavailable}.`;
+  const advice =
+    -smallestEigenvalue <= roundingReach(matrix)
+      ? "Rounding of the correlations could be the cause; enter them with more decimals."
+      : "No data can have all these correlations at once; check their values and signs.";
+  return `This matrix is ${unavailable}: its smallest eigenvalue is ${showFigure(smallestEigenvalue, 3)}. ${advice}`;
+}

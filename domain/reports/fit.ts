@@ -1,0 +1,105 @@
+import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
+
+import { LAW_NAMES } from "../distribution-names";
+import { cellAboveNoise, sampleParams, shapeNoise } from "./descriptives";
+import {
+  type Cell,
+  countCell,
+  decisionCells,
+  type Report,
+  rowOf,
+  type Table,
+  tableOf,
+  verdict,
+} from "./report";
+
+const ASYMPTOTIC_FROM = 35;
+
+function shapeTable(summary: Summary, alpha: number): Table {
+  const tests = shapeTests(summary);
+  const cells = (test: Test): Cell[] => [
+    cellAboveNoise(test.statistic, shapeNoise(summary) * Math.sqrt(summary.n)),
+    ...decisionCells(test, alpha),
+  ];
+  return tableOf(
+    "Zero skewness and kurtosis",
+    ["Test", "z", "p", "Decision"],
+    [
+      rowOf("Skewness", tests, ({ skewness }) => cells(skewness)),
+      rowOf("Kurtosis", tests, ({ kurtosis }) => cells(kurtosis)),
+    ],
+  );
+}
+
+function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number): Table[] {
+  const pearsonRows = (["normal", "uniform"] as const).map((law) =>
+    rowOf(LAW_NAMES[law], pearson[law], (test) => [
+      cellAboveNoise(test.statistic, 1e-20),
+      countCell(test.df),
+      ...decisionCells(test, alpha),
+    ]),
+  );
+  const distanceRows = (["normal", "uniform", "exponential"] as const).map((law) =>
+    rowOf<Test>(LAW_NAMES[law], kolmogorov[law], (test) => [
+      test.statistic,
+      ...decisionCells(test, alpha),
+    ]),
+  );
+  const correctedRows = (["normal", "exponential"] as const).map((law) =>
+    rowOf(LAW_NAMES[law], kolmogorov[law], ({ modified, limit, correctedRejected }) =>
+      limit === null ? ["not applicable"] : [modified, limit, verdict(correctedRejected === true)],
+    ),
+  );
+  return [
+    tableOf("Pearson χ²", ["Fit", "χ²", "df", "p", "Decision"], pearsonRows),
+    tableOf(
+      `Kolmogorov–Smirnov${n < ASYMPTOTIC_FROM ? " (p is approximate)" : ""}`,
+      ["Fit", "D", "p", "Decision"],
+      distanceRows,
+    ),
+    tableOf(
+      "KS corrected for fitted parameters",
+      ["Fit", "D*", "Limit", "Decision"],
+      correctedRows,
+    ),
+  ];
+}
+
+function conclusions({ kolmogorov }: FitTests, alpha: number): string[] {
+  const laws = (["normal", "uniform", "exponential"] as const).flatMap((law) => {
+    const test = kolmogorov[law];
+    if (isUnavailable(test)) return [];
+    return { law, rejected: "correctedRejected" in test ? test.correctedRejected : test.p < alpha };
+  });
+  const sentence = (lead: string, rejected: boolean): string[] => {
+    const names = laws.filter((fit) => fit.rejected === rejected).map(({ law }) => law);
+    return names.length > 0 ? [`${lead}: ${names.join(", ")}.`] : [];
+  };
+  if (laws.length === 0) return [];
+  return [
+    [
+      `By the KS test at α = ${alpha}, corrected where it can be.`,
+      ...sentence("Consistent with the data", false),
+      ...sentence("Rejected", true),
+    ].join(" "),
+  ];
+}
+
+interface FitSettings {
+  readonly alpha: number;
+  readonly bins: number;
+}
+
+export function fitReport(
+  name: string,
+  summary: Summary,
+  tests: FitTests,
+  { alpha, bins }: FitSettings,
+): Report {
+  return {
+    title: "Normality/Fit",
+    params: [...sampleParams(name, summary), ["α", alpha], ["Bins", bins]],
+    tables: [shapeTable(summary, alpha), ...fitTables(tests, summary.n, alpha)],
+    notes: conclusions(tests, alpha),
+  };
+}

@@ -1,0 +1,50 @@
+import { type Alternative, isUnavailable, meanTest, sdTest, type Summary } from "@/math";
+
+import { sampleParams } from "./descriptives";
+import { countCell, decisionCells, type Report, rowOf, tableOf } from "./report";
+
+export const ALTERNATIVE_SIGNS: Record<Alternative, string> = {
+  twoSided: "≠",
+  less: "<",
+  greater: ">",
+};
+
+export const TESTED = {
+  mean: { title: "t test of the mean", symbol: "μ", statistic: "t", run: meanTest },
+  sd: { title: "χ² test of the SD", symbol: "σ", statistic: "χ²", run: sdTest },
+} as const;
+
+export interface Hypothesis {
+  readonly about: keyof typeof TESTED;
+  readonly value: number;
+  readonly alternative: Alternative;
+  readonly alpha: number;
+}
+
+export function hypothesisReport(
+  name: string,
+  summary: Summary,
+  { about, value, alternative, alpha }: Hypothesis,
+): Report {
+  const { title, symbol, statistic, run } = TESTED[about];
+  const test = run(summary, value, alternative);
+  const claim = `${symbol} ${ALTERNATIVE_SIGNS[alternative]} ${value}`;
+  const row = rowOf(`${symbol} = ${value}`, test, (result) => [
+    result.statistic,
+    countCell(summary.n - 1),
+    ...decisionCells(result, alpha),
+  ]);
+  const finding =
+    !isUnavailable(test) && test.p < alpha ? "give evidence" : "do not give enough evidence";
+  return {
+    title,
+    params: [
+      ...sampleParams(name, summary),
+      [`${symbol}0`, value],
+      ["Alternative", claim],
+      ["α", alpha],
+    ],
+    tables: [tableOf("", ["H0", statistic, "df", "p", "Decision"], [row])],
+    notes: isUnavailable(test) ? [] : [`At α = ${alpha}, the data ${finding} that ${claim}.`],
+  };
+}

@@ -1,0 +1,40 @@
+import { isUnavailable, meanInterval, sdInterval, type Summary, varianceInterval } from "@/math";
+
+import { showLevel } from "../numbers/display";
+import { meanCell, sampleParams, varianceCell, ZERO_VARIANCE_NOTE } from "./descriptives";
+import { intervalCaution } from "./mean-interval";
+import { type Cell, countCell, type Report, resolvedCell, rowOf, tableOf } from "./report";
+
+export function intervalsReport(name: string, summary: Summary, confidence: number): Report {
+  const mean = meanInterval(summary, confidence);
+  const limits = [
+    rowOf("Mean", mean, ({ lower, upper, margin }) => [
+      meanCell(summary, margin),
+      resolvedCell(lower, margin),
+      resolvedCell(upper, margin),
+    ]),
+    rowOf("Variance", varianceInterval(summary, confidence), ({ lower, upper }) =>
+      [summary.variance, lower, upper].map((value) =>
+        varianceCell(value, summary, (upper - lower) / 2),
+      ),
+    ),
+    rowOf("SD", sdInterval(summary, confidence), ({ lower, upper }) =>
+      [summary.sd, lower, upper].map((value) => resolvedCell(value, (upper - lower) / 2)),
+    ),
+  ];
+  const tables = [tableOf("", ["Parameter", "Estimate", "Lower", "Upper"], limits)];
+  if (!isUnavailable(mean)) {
+    const working: Cell[] = [mean.standardError, countCell(mean.df), mean.critical, mean.margin];
+    tables.push(
+      tableOf("", ["Of", "Std. error", "df", "Critical t", "Margin"], [["Mean", ...working]]),
+    );
+  }
+  const note =
+    summary.min === summary.max ? ZERO_VARIANCE_NOTE : intervalCaution(summary, confidence);
+  return {
+    title: "Intervals",
+    params: [...sampleParams(name, summary), ["Confidence", showLevel(confidence)]],
+    tables,
+    notes: note ? [note] : [],
+  };
+}

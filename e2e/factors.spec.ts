@@ -1,0 +1,134 @@
+import { readFileSync } from "node:fs";
+
+import { expect, roomyStorage, test } from "./user";
+
+test("acceptance 6: unequal samples are listed, and no matrix is made", async ({ user }) => {
+  await user.createSample("Five", "1 2 3 4 5");
+  await user.tap("Back");
+  await user.createSample("Six", "1 2 3 4 5 7");
+  await user.tap("Back");
+  await user.row("Five").click({ delay: 700 });
+  await user.row("Six", "checkbox").click();
+  await user.tap("Build correlation matrix");
+  await expect(user.text("equal lengths")).toContainText("Six: n = 6; Five: n = 5");
+  await user.tap("Back");
+  await user.tab("Factors");
+  await expect(user.text("No matrices yet")).toBeVisible();
+});
+
+test("acceptance 7: r = 0.6 gives eigenvalues 1.6 and 0.4, and 80% for the first", async ({
+  user,
+  page,
+}) => {
+  await user.createMatrix("M", 2, [0.6]);
+  await user.choose("Principal components");
+  const table = page.getByRole("table", { name: "Initial eigenvalues" });
+  await expect(user.cells(table, "1")).toHaveText(["1.600", "80.000", "80.000"]);
+  await expect(user.cells(table, "2")).toHaveText(["0.400", "20.000", "100.000"]);
+});
+
+test("acceptance 8: a matrix that is not positive semidefinite gives no result", async ({
+  user,
+}) => {
+  await user.createMatrix("Bad", 3, [0.9, 0.9, -0.9]);
+  await expect(user.text("not positive semidefinite")).toContainText("-0.800");
+  await expect(user.panel("Solution")).toHaveCount(0);
+  await user.tap("Edit matrix");
+  await user.field("V2 × V3").fill("0,9");
+  await user.tap("Save");
+  await expect(user.panel("Solution")).toContainText("2.800");
+});
+
+test("acceptance 11: a saved factorization is shared as a CSV with the screen's headers", async ({
+  user,
+  page,
+}) => {
+  await user.createMatrix("M", 3, [0.8, 0.7, 0.4]);
+  await user.choose("Principal factors");
+  await user.saveResult("Solution");
+  await user.row("Principal factors").click();
+  await expect(user.button("Delete result")).toBeVisible();
+  await expect(user.text("Heywood case")).toBeVisible();
+  const lines = (await user.fileFrom(user.button("Share"))).replace("\ufeff", "").split("\r\n");
+  const tables = await page.getByRole("table").all();
+  const headers = await Promise.all(
+    tables.map(async (table) => (await table.getByRole("columnheader").allInnerTexts()).join()),
+  );
+  expect(headers).toHaveLength(4);
+  expect(lines[0]).toBe(headers[0]);
+  expect(lines).toEqual(expect.arrayContaining(headers));
+});
+
+test("gaps are aligned once the user agrees, and editing a sample makes the factorization stale", async ({
+  user,
+}) => {
+  await user.openCsv("gaps.csv", readFileSync("testing/fixtures/inputs/gaps.csv"));
+  await expect(user.row("x", "checkbox")).toContainText("row 3 (empty)");
+  await user.tap("Import 2 samples");
+  await user.tab("Factors");
+  await user.tap(
+    "From samples",
+    "Select all",
+    "Build correlation matrix",
+    "Use the 4 complete rows",
+  );
+  await expect(user.cells(user.panel("Correlation matrix"), "x")).toHaveText(["1.000", "1.000"]);
+  await expect(user.panel("Solution")).toContainText("n: 4");
+  await user.saveResult("Solution");
+  await user.tap("Back");
+  await expect(user.row("x, y")).toBeVisible();
+  await user.tab("Samples");
+  await user.tap("Actions for x", "Edit values");
+  await user.field("Value 1").fill("4");
+  await user.tap("Save", "Back");
+  await user.tab("Factors");
+  await user.row("x, y, Stale").click();
+  await expect(user.row("Principal components, Stale")).toBeVisible();
+});
+
+test("the editor keeps what was typed as k changes, turns its page on Next, and finds a bad cell", async ({
+  user,
+}) => {
+  await user.tab("Factors");
+  await user.tap("New matrix");
+  await user.field("Name").fill("Big");
+  await user.field("V2 × V3").fill("1.5");
+  await user.field("Size k").fill("30");
+  await user.field("V1 × V30").press("Enter");
+  await expect(user.field("V2 × V3")).toBeFocused();
+  await expect(user.field("V2 × V3")).toBeInViewport();
+  await expect(user.field("V2 × V3")).toHaveValue("1.5");
+  await user.tap("Save");
+  await expect(user.text("V1 × V2: Enter a number.")).toBeInViewport();
+  await user.tap("Next pairs");
+  await expect(user.text("V2 × V3: It must be from −1 to 1.")).toBeVisible();
+});
+
+test("a long correlation shows progress, and cancelling it makes no matrix", async ({
+  user,
+  page,
+}) => {
+  await page.addInitScript(roomyStorage);
+  await page.reload();
+  const row = (cell) => Array.from({ length: 24 }, (_, c) => cell(c)).join();
+  const rows = Array.from({ length: 100_000 }, (_, r) =>
+    row((c) => (r * (c + 1)) % 7 || 8 + (r % 2)),
+  );
+  await user.openCsv("big.csv", [row((c) => `x${c}`), ...rows].join("\n"));
+  await expect(page.getByRole("progressbar", { name: "Reading" })).toBeVisible();
+  await user.tap("Import 24 samples", "Select", "Select all");
+  // A clock that only moves when told to holds the work between two of its steps.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.evaluate(() => {
+    let now = 0;
+    Date.now = () => (now += 100);
+  });
+  await user.tap("Build correlation matrix");
+  await expect(page.getByRole("progressbar", { name: "Correlating" })).toBeVisible();
+  await user.tap("Cancel");
+  await page.clock.resume();
+  await user.tab("Factors");
+  await page.clock.runFor(5000);
+  await expect(user.text("No matrices yet")).toBeVisible();
+});

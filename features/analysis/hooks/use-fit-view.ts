@@ -1,0 +1,43 @@
+import { useMemo, useState } from "react";
+
+import { numberField } from "@/domain/numbers/number-field";
+import { type FitName, FITS } from "@/domain/records/saved-histogram";
+import { automaticBins, isBinCount, MAX_BINS, MIN_BINS } from "@/math";
+
+import { type Fit, useFit } from "./use-fit";
+import type { Subject } from "./use-subject";
+
+const BIN_RULE = numberField(
+  (bins) => !isBinCount(bins) && `Enter a whole number from ${MIN_BINS} to ${MAX_BINS}.`,
+);
+
+export interface FitView extends Fit {
+  readonly binText: string;
+  readonly setBinText: (text: string) => void;
+  readonly binHelp: string;
+  readonly binError: string | undefined;
+  readonly applicable: readonly FitName[];
+  readonly curves: readonly FitName[];
+  readonly toggle: (fit: FitName) => void;
+}
+
+export function useFitView(subject: Subject): FitView {
+  const { n, min } = subject.summary;
+  const [binText, setBinText] = useState("");
+  const [curves, setCurves] = useState<readonly FitName[]>(FITS);
+  const typed = useMemo(
+    () => (binText.trim() === "" ? null : BIN_RULE.safeParse(binText)),
+    [binText],
+  );
+  return {
+    ...useFit(subject, typed?.data ?? automaticBins(n), curves),
+    binText,
+    setBinText,
+    binHelp: `${MIN_BINS} to ${MAX_BINS}, or empty for automatic (${automaticBins(n)}).`,
+    binError: typed?.error?.issues[0].message,
+    applicable: FITS.filter((fit) => fit !== "exponential" || min >= 0),
+    curves,
+    toggle: (fit) =>
+      setCurves(curves.includes(fit) ? curves.filter((other) => other !== fit) : [...curves, fit]),
+  };
+}

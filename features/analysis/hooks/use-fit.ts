@@ -1,0 +1,47 @@
+import { useMemo } from "react";
+
+import { useAlpha } from "@/core/state/use-levels";
+import { type Binned, type FitName, withCurves } from "@/domain/records/saved-histogram";
+import { fitReport } from "@/domain/reports/fit";
+import type { Report } from "@/domain/reports/report";
+import {
+  binValues,
+  fittedLaws,
+  fitTestsOfSorted,
+  isUnavailable,
+  type OrderStatistics,
+  orderStatistics,
+} from "@/math";
+
+import type { Subject } from "./use-subject";
+
+export interface Fit {
+  readonly report: Report;
+  /** Null when the sample has no spread to bin. */
+  readonly binned: Binned | null;
+  readonly sorted: OrderStatistics;
+}
+
+/** Each pass over the values is kept for as long as its own inputs stay the same. */
+export function useFit(
+  { entry: { name }, values, summary }: Subject,
+  binCount: number,
+  curves: readonly FitName[],
+): Fit {
+  const [alpha] = useAlpha();
+  const sorted = useMemo(() => orderStatistics(values, summary), [values, summary]);
+  const bins = useMemo(() => binValues(values, summary, binCount), [values, summary, binCount]);
+  const report = useMemo(
+    () =>
+      fitReport(name, summary, fitTestsOfSorted(sorted, summary, bins, alpha), {
+        alpha,
+        bins: binCount,
+      }),
+    [name, sorted, summary, bins, alpha, binCount],
+  );
+  const binned = useMemo(() => {
+    const laws = fittedLaws(summary);
+    return isUnavailable(bins) || isUnavailable(laws) ? null : withCurves(bins, laws, curves);
+  }, [bins, summary, curves]);
+  return { report, binned, sorted };
+}

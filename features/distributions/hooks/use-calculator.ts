@@ -1,0 +1,60 @@
+import { useState } from "react";
+
+import {
+  type Answer,
+  answer,
+  type FieldName,
+  FIELDS,
+  fieldsOf,
+  type Kind,
+  type Mode,
+  readQuery,
+} from "@/domain/calculator";
+import { densityPlot } from "@/domain/plots/density-plot";
+import type { PlotData } from "@/domain/plots/plot-data";
+import type { EntryProps } from "@/shared/forms/entry-field";
+
+interface Input extends Record<FieldName, string> {
+  readonly kind: Kind;
+  readonly mode: Mode;
+}
+
+export interface Calculator {
+  readonly input: Input;
+  readonly change: (change: Partial<Input>) => void;
+  readonly fields: readonly EntryProps[];
+  /** Null while the input is invalid. */
+  readonly compute: (() => void) | null;
+  readonly result: (Answer & { readonly plot: PlotData | null }) | null;
+}
+
+const START = {
+  kind: "normal",
+  mode: "cdf",
+  ...Object.fromEntries(Object.entries(FIELDS).map(([name, { start }]) => [name, start])),
+} as Input;
+
+export function useCalculator(): Calculator {
+  const [input, setInput] = useState(START);
+  const [result, setResult] = useState<Calculator["result"]>(null);
+  const { query, errors } = readQuery(input.kind, input.mode, input);
+  const change: Calculator["change"] = (changed) => {
+    setInput((last) => ({ ...last, ...changed }));
+    setResult(null);
+  };
+  const compute =
+    query &&
+    ((): void => {
+      const found = answer(query);
+      setResult({ ...found, plot: densityPlot(query.distribution, found.x) });
+    });
+  const fields = fieldsOf(input.kind, input.mode).map((name): EntryProps => ({
+    label: FIELDS[name].label,
+    value: input[name],
+    // A field that has not been filled in yet is asked for, not marked wrong.
+    [input[name] === "" ? "help" : "error"]: errors[name],
+    onChangeText: (text) => change({ [name]: text }),
+    onSubmitEditing: () => compute?.(),
+  }));
+  return { input, change, fields, compute, result };
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+
+import { UNREADABLE_FOLDER } from "@/core/library/catalog";
+import { showTime } from "@/domain/numbers/display";
+import { matrixFacts } from "@/domain/reports/matrix-table";
+import { Banner } from "@/shared/components/banner";
+import { BlankSlate } from "@/shared/components/blank-slate";
+import { ButtonRow } from "@/shared/components/button-row";
+import { FolderPicker } from "@/shared/components/folder-picker";
+import { ItemSheet } from "@/shared/components/item-sheet";
+import { Page } from "@/shared/components/page";
+import { PillButton } from "@/shared/components/pill-button";
+import { RowList } from "@/shared/components/row-list";
+import { SwipeRow } from "@/shared/components/swipe-row";
+
+import { useMatrixList } from "../hooks/use-matrix-list";
+
+export function FactorsScreen(): ReactElement {
+  const list = useMatrixList();
+  const { matrices } = list;
+  const hasList = matrices !== null && matrices.length > 0;
+  const actions = (
+    <>
+      <PillButton grow label="New matrix" onPress={list.create} />
+      <PillButton grow look="outlined" label="Import CSV" onPress={list.importCsv} />
+      <PillButton grow look="outlined" label="From samples" onPress={list.pickSamples} />
+    </>
+  );
+  const problem = <Banner tone="bad" text={list.problem} />;
+  return (
+    <Page
+      title="Factors"
+      hasList={hasList}
+      action={<FolderPicker name={list.folderName} onPress={list.openFolders} />}
+    >
+      {matrices === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
+      {matrices?.length === 0 && (
+        <BlankSlate
+          icon="view-grid-outline"
+          title="No matrices yet"
+          hint="Add a correlation matrix to extract its components or factors."
+        >
+          {actions}
+          {problem}
+        </BlankSlate>
+      )}
+      {hasList && (
+        <RowList
+          items={matrices}
+          header={
+            <>
+              <ButtonRow>{actions}</ButtonRow>
+              {problem}
+            </>
+          }
+          row={(matrix) => (
+            <SwipeRow
+              title={matrix.name}
+              detail={`${matrixFacts(matrix)}\n${showTime(matrix.updatedAt)}`}
+              rail="second"
+              badge={matrix.stale && { text: "Stale", tone: "caution" }}
+              onPress={() => list.open(matrix.id)}
+              onManage={(step) => list.manage(matrix, step)}
+            />
+          )}
+        />
+      )}
+      {list.managed && <ItemSheet item={list.managed} onClose={list.stopManaging} />}
+    </Page>
+  );
+}

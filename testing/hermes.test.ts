@@ -1,0 +1,81 @@
+import { readFileSync } from "node:fs";
+
+import { hasHermes, runOnHermes } from "@/scripts/hermes";
+
+import { expectClose } from "./close-to";
+import inputs from "./fixtures/inputs/expected.json";
+import distributions from "./fixtures/reference/distributions.json";
+import factorizations from "./fixtures/reference/factorizations.json";
+import samples from "./fixtures/reference/samples.json";
+import quantiles from "./fixtures/reference/t-quantiles.json";
+
+// Node hides what Hermes lacks. There is no Hermes VM for Linux on Arm.
+(hasHermes ? describe : describe.skip)("on Hermes", () => {
+  let got;
+
+  beforeAll(async () => {
+    const files = Object.keys(inputs).map((name) => ({
+      bytes: [...readFileSync(`testing/fixtures/inputs/${name}`)],
+      isMatrix: name.startsWith("matrix"),
+    }));
+    const paste = Array.from({ length: 100_000 }, (_, i) => i + 1).join("\n");
+    got = JSON.parse(
+      await runOnHermes("testing/on-hermes.ts", {
+        quantiles,
+        distributions,
+        samples,
+        factorizations,
+        files,
+        paste,
+      }),
+    );
+  });
+
+  test("quantiles, tails and densities meet the reference", () => {
+    quantiles.forEach((row, i) =>
+      expectClose(
+        got.quantiles[i],
+        row.x,
+        [0.95, 0.975, 0.995].includes(row.p) ? 4e-15 : 1e-12,
+        row,
+      ),
+    );
+    distributions.forEach((row, i) =>
+      Object.entries(got.distributions[i]).forEach(([key, value]) =>
+        expectClose(value, row[key], 1e-10, row),
+      ),
+    );
+  });
+
+  test("the analysis of each sample meets the reference", () => {
+    samples.forEach((sample, i) => {
+      const { summary, interval, counts, fits } = got.samples[i];
+      expectClose(summary.variance, sample.variance, 1e-13);
+      expectClose(interval.lower, sample.intervals[1].mean[0], 1e-13);
+      expectClose(fits.kolmogorov.normal.p, sample.kolmogorov.normal.p, 1e-6);
+      expect(counts).toEqual(sample.histogram.counts);
+    });
+  });
+
+  test("correlation and factorization meet the reference", () => {
+    expect(got.r).toBe(0.5);
+    factorizations.forEach(({ principalFactors: { varimax } }, i) => {
+      expect(got.factorizations[i].loadings).toEqual(
+        varimax.map((row) => row.map((x) => expect.closeTo(x, 4))),
+      );
+    });
+  });
+
+  test("every input file reads right", () => {
+    Object.values(inputs).forEach(({ correlation, refused, ...reading }, i) => {
+      expect(got.files[i]).toEqual(
+        refused ? { refused: expect.stringContaining(refused) } : reading,
+      );
+    });
+  });
+
+  test("100,000 pasted values reach the report line", () => {
+    // From R: t.test(1:100000).
+    expect(got.reportLine).toBe("Long: mean 50000.500, 95% CI [49821.578, 50179.422], n = 100,000");
+  });
+});

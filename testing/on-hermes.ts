@@ -1,0 +1,60 @@
+// The entry that hermes.test.ts bundles and runs on the Hermes VM.
+import "./expo-text-decoder";
+import "@/core/adapters/text-decoder";
+import { readMatrix } from "@/domain/csv/read-matrix";
+import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
+import { typeInBox, entryOf } from "@/domain/numbers/value-entry";
+import { intervalWording } from "@/domain/reports/mean-interval";
+import * as math from "@/math";
+
+declare const INPUT;
+declare function print(line: string): void;
+
+function read({ bytes, isMatrix }) {
+  try {
+    if (isMatrix) {
+      const { varNames, values } = readMatrix(Uint8Array.from(bytes));
+      return { names: varNames, matrix: values };
+    }
+    const columns = math
+      .finish(readSamples(Uint8Array.from(bytes)))
+      .columns.filter(isTickedAtFirst);
+    return { samples: Object.fromEntries(columns.map(({ name, values }) => [name, values])) };
+  } catch (error) {
+    return { refused: error.message };
+  }
+}
+
+function analyze(values) {
+  const summary = math.summarize(values);
+  return {
+    summary,
+    interval: math.meanInterval(summary, 0.95),
+    counts: math.histogram(values).counts,
+    fits: math.fitTests(values, 0.05),
+  };
+}
+
+const pasted = analyze(typeInBox(entryOf([]), INPUT.paste).values);
+
+print(
+  JSON.stringify({
+    quantiles: INPUT.quantiles.map(({ df, p }) => math.quantile({ kind: "t", df }, p)),
+    distributions: INPUT.distributions.map(({ distribution: d, p, x }) => ({
+      x: math.quantile(d, p),
+      cdf: math.cdf(d, x),
+      upperTail: math.upperTail(d, x),
+      density: math.density(d, x),
+    })),
+    samples: INPUT.samples.map(({ values }) => analyze(values)),
+    factorizations: INPUT.factorizations.map(({ matrix }) =>
+      math.factorize(matrix, { method: "principalFactors", rotation: "varimax" }),
+    ),
+    r: math.correlate([
+      [1, 2, 3],
+      [1, 3, 2],
+    ]).matrix[0][1],
+    files: INPUT.files.map(read),
+    reportLine: intervalWording({ name: "Long", ...pasted, confidence: 0.95 }, 3).reportLine,
+  }),
+);
