@@ -3,7 +3,7 @@ import { isUnavailable, meanInterval, sdInterval, type Summary, varianceInterval
 import { showLevel } from "../numbers/display";
 import { meanCell, sampleParams, varianceCell, ZERO_VARIANCE_NOTE } from "./descriptives";
 import { intervalCaution } from "./mean-interval";
-import { type Cell, countCell, type Report, resolvedCell, rowOf, tableOf } from "./report";
+import { countCell, type Report, resolvedCell, rowOf, tableOf } from "./report";
 
 export function intervalsReport(name: string, summary: Summary, confidence: number): Report {
   const mean = meanInterval(summary, confidence);
@@ -24,10 +24,13 @@ export function intervalsReport(name: string, summary: Summary, confidence: numb
   ];
   const tables = [tableOf("", ["Parameter", "Estimate", "Lower", "Upper"], limits)];
   if (!isUnavailable(mean)) {
-    const working: Cell[] = [mean.standardError, countCell(mean.df), mean.critical, mean.margin];
-    tables.push(
-      tableOf("", ["Of", "Std. error", "df", "Critical t", "Margin"], [["Mean", ...working]]),
-    );
+    const working = [
+      ["Standard error", mean.standardError],
+      ["df", countCell(mean.df)],
+      ["Critical t", mean.critical],
+      ["Margin", mean.margin],
+    ];
+    tables.push(tableOf("", ["For the mean", "Value"], working));
   }
   const note =
     summary.min === summary.max ? ZERO_VARIANCE_NOTE : intervalCaution(summary, confidence);

@@ -42,7 +42,7 @@ test("a name is plain text in CSV and in print, and a negative number stays a nu
   expect(csv).toContain("\r\nMean,-1.5\r\n");
   expect(csv).toContain(`\r\nSample,"'=1+1"\r\n`);
   expect(printPage(showReport(describing("<b>x</b>", [1, 2]), 3))).toContain(
-    "Sample: &#60;b&#62;x&#60;/b&#62;",
+    "Sample:\u00a0&#60;b&#62;x&#60;/b&#62;",
   );
 });
 

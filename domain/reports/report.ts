@@ -82,7 +82,7 @@ export function showReport(
   return {
     title,
     subtitle: params
-      .map(([label, value]) => `${label}: ${label === "n" ? showCount(Number(value)) : value}`)
+      .map(([label, value]) => `${label}:\u00a0${label === "n" ? showCount(Number(value)) : value}`)
       .join(" · "),
     notes,
     tables: tables.map(({ caption, columns, rows, formats }) => ({

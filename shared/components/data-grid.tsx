@@ -1,11 +1,11 @@
-import { memo, type ReactElement, useState } from "react";
-import { Animated, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { memo, type ReactElement, useMemo, useState } from "react";
+import { Animated, Platform, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { useMeasuredWidth } from "../hooks/use-measured-width";
 import { type Ink, useColors } from "../theme/colors";
 import { layout } from "../theme/measures";
-import { CELL_GAP, columnWidths, isFigure } from "./grid-columns";
-import { Words } from "./words";
+import { CELL_GAP, columnWidths, fittedWidths, isFigure } from "./grid-columns";
+import { voices, Words } from "./words";
 
 export interface GridContent {
   readonly caption: string;
@@ -33,8 +33,21 @@ function Row({ cells: [label, ...cells], widths, scroll, isHead }: RowProps): Re
     backgroundColor: colors.card,
     transform: [{ translateX: scroll }],
   };
-  const widthOf = (c: number): number =>
-    c < cells.length ? widths[c] : widths.slice(c).reduce((sum, width) => sum + width);
+  const cell = (text: string, i: number): ReactElement => {
+    const spanned = widths.slice(i + 1, i + 1 < cells.length ? i + 2 : undefined);
+    const verdict = isHead ? undefined : VERDICT_INK.get(text);
+    const voice = isHead || verdict ? voices.tag : voices[isFigure(text) ? "cell" : "small"];
+    const own = {
+      width: spanned.reduce((sum, width) => sum + width),
+      flexGrow: spanned.length,
+      color: colors[verdict ?? "text"],
+    };
+    return (
+      <Text key={i} role={isHead ? "columnheader" : "cell"} style={[voice, styles.cell, own]}>
+        {text}
+      </Text>
+    );
+  };
   return (
     <View
       role="row"
@@ -45,38 +58,40 @@ function Row({ cells: [label, ...cells], widths, scroll, isHead }: RowProps): Re
           {label}
         </Words>
       </Animated.View>
-      {cells.map((text, i) => (
-        <Words
-          key={i}
-          role={isHead ? "columnheader" : "cell"}
-          voice={isHead || VERDICT_INK.has(text) ? "tag" : isFigure(text) ? "cell" : "small"}
-          ink={isHead ? "text" : VERDICT_INK.get(text)}
-          style={[styles.cell, { width: widthOf(i + 1) }]}
-        >
-          {text}
-        </Words>
-      ))}
+      {cells.map(cell)}
     </View>
   );
 }
 
+const sameList = <T,>(a: readonly T[], b: readonly T[]): boolean =>
+  a.length === b.length && a.every((item, i) => item === b[i]);
+
+// A change of setting rebuilds a whole report, though most of its rows stay as they were.
+const StableRow = memo(Row, (a, b) => sameList(a.cells, b.cells) && sameList(a.widths, b.widths));
+
 /** Scrolls sideways when it is too wide; the first column stays in view. */
-export const DataGrid = memo(function DataGrid({
-  caption,
-  columns,
-  rows,
-}: GridContent): ReactElement {
+export function DataGrid({ caption, columns, rows }: GridContent): ReactElement {
   const [available, onLayout] = useMeasuredWidth();
   const [scroll] = useState(() => new Animated.Value(0));
-  const natural = columnWidths(columns, rows, useWindowDimensions().fontScale);
-  const total = natural.reduce((sum, width) => sum + width);
-  const overflows = available > 0 && total > available;
-  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scroll } } }], {
-    useNativeDriver: Platform.OS !== "web",
-  });
+  const { fontScale } = useWindowDimensions();
+  const natural = useMemo(() => columnWidths(columns, rows, fontScale), [columns, rows, fontScale]);
+  const overflows = available > 0 && natural.reduce((sum, width) => sum + width) > available;
+  const widths = fittedWidths(natural, available);
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scroll } } }], {
+        useNativeDriver: Platform.OS !== "web",
+      }),
+    [scroll],
+  );
   return (
     <View onLayout={onLayout} style={layout.tight}>
       {caption !== "" && <Words voice="strong">{caption}</Words>}
+      {overflows && (
+        <Words voice="tag" ink="accentText" style={{ textAlign: "right" }}>
+          Scroll for more columns →
+        </Words>
+      )}
       <Animated.ScrollView
         horizontal
         tabIndex={overflows ? 0 : undefined}
@@ -86,20 +101,15 @@ export const DataGrid = memo(function DataGrid({
         contentContainerStyle={styles.grow}
       >
         <View role="table" aria-label={caption || undefined} style={styles.grow}>
-          <Row isHead cells={columns} widths={natural} scroll={scroll} />
+          <StableRow isHead cells={columns} widths={widths} scroll={scroll} />
           {rows.map((cells, i) => (
-            <Row key={i} cells={cells} widths={natural} scroll={scroll} />
+            <StableRow key={i} cells={cells} widths={widths} scroll={scroll} />
           ))}
         </View>
       </Animated.ScrollView>
-      {overflows && (
-        <Words voice="small" ink="secondary" style={{ textAlign: "right" }}>
-          Scroll sideways for more →
-        </Words>
-      )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },

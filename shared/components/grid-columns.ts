@@ -29,3 +29,15 @@ export function columnWidths(
     return Math.ceil(widest * fontScale) + CELL_GAP + 1;
   });
 }
+
+/**
+ * Shares the spare width among the columns that fit whole. A table that is too wide then ends at
+ * a column's edge, where a figure cut short could be misread.
+ */
+export function fittedWidths(widths: readonly number[], available: number): readonly number[] {
+  let used = 0;
+  let whole = 0;
+  while (whole < widths.length && used + widths[whole] <= available) used += widths[whole++];
+  if (whole < 2 || whole === widths.length) return widths;
+  return widths.map((width, c) => (c < whole ? width + (available - used) / whole : width));
+}

@@ -1,9 +1,12 @@
-import { Fragment, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { type Actions, ActionStrip } from "./action-strip";
 import { Banner } from "./banner";
 import { DataGrid, type GridContent } from "./data-grid";
 import { Words } from "./words";
+
+/** Under more rows than this the actions would be screens away, so they come first. */
+const LONG_REPORT = 20;
 
 interface Props extends Actions {
   readonly shown: {
@@ -11,27 +14,27 @@ interface Props extends Actions {
     readonly tables: readonly GridContent[];
     readonly notes: readonly string[];
   };
-  /** Drawn after the first table. */
   readonly chart?: ReactNode;
   /** The notes are warnings, and come before the tables. */
   readonly warnings?: boolean;
 }
 
 export function ReportView({ shown, chart, warnings, ...actions }: Props): ReactElement {
+  const long = shown.tables.flatMap(({ rows }) => rows).length > LONG_REPORT;
+  const strip = <ActionStrip {...actions} content={shown} />;
   return (
     <>
       <Words voice="small" ink="secondary">
         {shown.subtitle}
       </Words>
       {warnings && shown.notes.map((note) => <Banner key={note} tone="caution" text={note} />)}
+      {chart}
+      {long && strip}
       {shown.tables.map((table, i) => (
-        <Fragment key={i}>
-          <DataGrid {...table} />
-          {i === 0 && chart}
-        </Fragment>
+        <DataGrid key={i} {...table} />
       ))}
       {!warnings && shown.notes.map((note) => <Words key={note}>{note}</Words>)}
-      <ActionStrip {...actions} content={shown} />
+      {!long && strip}
     </>
   );
 }

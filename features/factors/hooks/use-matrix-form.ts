@@ -84,7 +84,7 @@ export function useMatrixForm(original: StoredMatrix | null): MatrixForm {
     pages,
     page,
     focused: place.focused,
-    turnTo: (target) => setPlace({ page: target, focused: null }),
+    turnTo: (target) => setPlace({ page: target, focused: pages[target][0] }),
     next: ([row, column]) =>
       goTo(pages.flat().find(([i, j]) => i > row || (i === row && j > column))),
     unsaved: formState.isDirty,

@@ -40,7 +40,9 @@ function contents(shelf: Shelf | null): string {
     counted(shelf.matrices.length, "matrix", "matrices"),
     counted(shelf.results.length, "result"),
     counted(shelf.histograms.length, "histogram"),
-  ].join(", ");
+  ]
+    .map((part) => part.replace(" ", "\u00a0"))
+    .join(", ");
 }
 
 export function useFolderList(): FolderList {

@@ -40,8 +40,11 @@ export function SavedPage({ entry, report, chart }: Props): ReactElement {
     <Page title={report.title} subtitle={`Saved ${showTime(entry.createdAt)}`} action={bin}>
       {entry.stale && <Banner tone="caution" text={STALE_NOTE} />}
       <Panel>
-        {chart}
-        <ReportView {...outlets} warnings={"kind" in entry && entry.kind === "factorization"} />
+        <ReportView
+          {...outlets}
+          chart={chart}
+          warnings={"kind" in entry && entry.kind === "factorization"}
+        />
       </Panel>
       {deleting && (
         <SlideSheet title="Delete this result?" onClose={close}>
