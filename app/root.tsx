@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
+import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -6,7 +7,7 @@ import { Library } from "@/core/library/library";
 import { startSession } from "@/core/state/session";
 import { type Workbench, WorkbenchContext } from "@/core/state/workbench";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
-import { useColors } from "@/shared/theme/colors";
+import { ColorsContext, colorsFor } from "@/shared/theme/colors";
 
 import { CrashGuard } from "./crash-guard";
 import { FailurePage } from "./failure-page";
@@ -19,7 +20,7 @@ interface Props extends Omit<Workbench, "library" | "session"> {
 }
 
 export function Root({ store, files, clipboard, onShown }: Props): ReactElement {
-  const { ground } = useColors();
+  const colors = colorsFor(useColorScheme() === "dark");
   const [launch, setLaunch] = useState<Workbench | Error | null>(null);
 
   useEffect(() => {
@@ -32,24 +33,26 @@ export function Root({ store, files, clipboard, onShown }: Props): ReactElement 
   }, [launch, store, files, clipboard, onShown]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
-      <SafeAreaProvider>
-        {launch instanceof Error ? (
-          <FailurePage
-            title="Your data could not be opened"
-            message={launch.message}
-            onRetry={() => setLaunch(null)}
-          />
-        ) : (
-          launch && (
-            <WorkbenchContext value={launch}>
-              <CrashGuard>
-                <Navigators />
-              </CrashGuard>
-            </WorkbenchContext>
-          )
-        )}
-      </SafeAreaProvider>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
+      <ColorsContext value={colors}>
+        <SafeAreaProvider>
+          {launch instanceof Error ? (
+            <FailurePage
+              title="Your data could not be opened"
+              message={launch.message}
+              onRetry={() => setLaunch(null)}
+            />
+          ) : (
+            launch && (
+              <WorkbenchContext value={launch}>
+                <CrashGuard>
+                  <Navigators />
+                </CrashGuard>
+              </WorkbenchContext>
+            )
+          )}
+        </SafeAreaProvider>
+      </ColorsContext>
     </GestureHandlerRootView>
   );
 }

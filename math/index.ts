@@ -12,7 +12,6 @@ export {
   binValues,
   type Histogram,
   histogram,
-  isBinCount,
   MAX_BINS,
   MIN_BINS,
 } from "./sample/histogram";
@@ -21,6 +20,7 @@ export { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "./unavai
 export { correlate, correlationSteps } from "./factor/correlation";
 export {
   type Factorization,
+  factorizationSteps,
   factorize,
   type FactorOptions,
   type Unfactorable,

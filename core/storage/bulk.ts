@@ -30,7 +30,8 @@ export function numberBulk(numbers: readonly number[]): Bulk {
     part: (index) => {
       const part = numbers.slice(index * NUMBERS_PER_PART, (index + 1) * NUMBERS_PER_PART);
       // JSON.stringify would drop the sign of −0, which JSON.parse keeps.
-      return `[${part.map(exactText).join(",")}]`;
+      const hasMinusZero = part.includes(0) && part.some((x) => x === 0 && 1 / x < 0);
+      return hasMinusZero ? `[${part.map(exactText).join(",")}]` : JSON.stringify(part);
     },
   };
 }

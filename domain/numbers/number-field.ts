@@ -19,3 +19,11 @@ export function numberField(
 export function positiveField(name: string): NumberField {
   return numberField((value) => value <= 0 && `${name} must be above 0.`);
 }
+
+export function wholeField(least: number, most: number): NumberField {
+  return numberField(
+    (value) =>
+      !(Number.isInteger(value) && value >= least && value <= most) &&
+      `Enter a whole number from ${least} to ${most}.`,
+  );
+}

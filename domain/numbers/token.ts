@@ -20,6 +20,8 @@ function tidy(text: string): string {
 }
 
 function parseCarefully(text: string): number {
+  // A letter or nothing at the start rules it out, with no need for a pattern.
+  if (text === "" || (text > "A" && text < "{")) return NaN;
   const token = tidy(text);
   if (!DECIMAL.test(token)) return NaN;
   const value = Number(token);
@@ -31,11 +33,13 @@ function parseCarefully(text: string): number {
 export function parseToken(text: string): number {
   const value = +text;
   // Unary plus accepts too much, but all of that comes out whole or infinite.
-  if (value % 1 > 0 || value % 1 < 0) return value;
+  const fraction = value % 1;
+  if (fraction > 0 || fraction < 0) return value;
+  // It is safe too after a minus or a digit from 1 to 9, unless it has underflowed.
   const first = text.charCodeAt(0);
-  if ((first > 48 && first < 58 && value > 0 && value < Infinity) || text === "0") return value;
-  // A letter or nothing at the start rules it out, with no need for a pattern.
-  return (first > 64 && first < 123) || text === "" ? NaN : parseCarefully(text);
+  if ((first > 48 || first === 45) && value !== 0 && fraction === 0 && first < 58) return value;
+  if (text === "0") return 0;
+  return parseCarefully(text);
 }
 
 /** As `parseToken`, with the given decimal mark and any thousands marks that go with it. */

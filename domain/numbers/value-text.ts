@@ -9,8 +9,9 @@ export interface CommaReading {
 }
 
 // A no-break space before three digits may be a thousands mark, so it stays inside its token.
-const CHUNK_BREAK = /(?:[^\S\u00a0\u202f]|;)+/;
-const TOKEN_BREAK = /(?:[^\S\u00a0\u202f]|[;,])+/;
+const SPACES = "\\t-\\r \\u2000-\\u200a\\u2028\\u2029\\u3000\\ufeff";
+const CHUNK_BREAK = new RegExp(`[${SPACES};]+`);
+const TOKEN_BREAK = new RegExp(`[${SPACES};,]+`);
 const PLAIN_NO_BREAK_SPACE = /[\u00a0\u202f](?!\d{3}(?!\d))/g;
 
 /** Splitting stops just past the limit, so an oversized paste costs no more than a full one. */

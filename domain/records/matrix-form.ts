@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "../limits";
-import { numberField } from "../numbers/number-field";
+import { numberField, wholeField } from "../numbers/number-field";
 import { exactText } from "../numbers/token";
 import { cellName, type Correlations, defaultVariable, mirrored } from "./matrix";
 import { type NameRule, nameRule } from "./names";
@@ -26,11 +26,7 @@ const PAIRS_PER_PAGE = 30;
 const ALL = Array.from({ length: MAX_VARIABLES }, (_, i) => i);
 const CORRELATION = numberField((r) => Math.abs(r) > 1 && "It must be from −1 to 1.");
 
-export const SIZE_RULE = numberField(
-  (k) =>
-    !(Number.isInteger(k) && k >= MIN_VARIABLES && k <= MAX_VARIABLES) &&
-    `Enter a whole number from ${MIN_VARIABLES} to ${MAX_VARIABLES}.`,
-);
+export const SIZE_RULE = wholeField(MIN_VARIABLES, MAX_VARIABLES);
 
 export function matrixFields(draft: MatrixDraft | null): MatrixFields {
   const text = (r: number | undefined): string => (r === undefined ? "" : exactText(r));

@@ -1,3 +1,4 @@
+import { finish } from "../steps";
 import type { Unavailable } from "../unavailable";
 import { decompose, dot, eigenvaluesOf, type Matrix } from "./jacobi";
 import { arranged, communalitiesOf, leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
@@ -42,10 +43,15 @@ function isCorrelationMatrix(matrix: Matrix): boolean {
   );
 }
 
-export function factorize(
+export function factorize(matrix: Matrix, options: FactorOptions): Factorization | Unfactorable {
+  return finish(factorizationSteps(matrix, options));
+}
+
+/** Yields after each iteration, with the share of the cap on iterations that has been used. */
+export function* factorizationSteps(
   matrix: Matrix,
   { method, rotation, factors: wanted }: FactorOptions,
-): Factorization | Unfactorable {
+): Generator<number, Factorization | Unfactorable> {
   if (!isCorrelationMatrix(matrix)) return { unavailable: "not a correlation matrix" };
   const k = matrix.length;
   const system = decompose(matrix);
@@ -58,7 +64,7 @@ export function factorize(
     return { unavailable: `the number of factors must be 1 to ${k}` };
   const { factors, ...extraction }: Extraction =
     method === "principalFactors"
-      ? principalFactors(matrix, system, count)
+      ? yield* principalFactors(matrix, system, count)
       : {
           factors: leadingFactors(system, count),
           initialCommunalities: matrix.map(() => 1),

@@ -15,7 +15,7 @@ const ITERATION_CAP = 100;
 const CONVERGED_BELOW = 1e-4;
 const SINGULAR_BELOW = 1e-8;
 /** Far below the change at which the iteration stops. */
-const EIGEN_TOLERANCE = 1e-9;
+const EIGEN_TOLERANCE = 1e-8;
 
 /** 1 − 1/(R⁻¹)ᵢᵢ, with the inverse's diagonal from the eigenpairs. */
 function squaredMultipleCorrelations({ a, vectors }: Eigensystem): number[] {
@@ -29,7 +29,11 @@ function largestCorrelations(matrix: Matrix): number[] {
 }
 
 /** Iterated principal axes. `system` starts as the matrix's decomposition, and is used up. */
-export function principalFactors(matrix: Matrix, system: Eigensystem, count: number): Extraction {
+export function* principalFactors(
+  matrix: Matrix,
+  system: Eigensystem,
+  count: number,
+): Generator<number, Extraction> {
   const singular = Math.min(...eigenvaluesOf(system)) < SINGULAR_BELOW;
   const initialCommunalities = singular
     ? largestCorrelations(matrix)
@@ -46,5 +50,6 @@ export function principalFactors(matrix: Matrix, system: Eigensystem, count: num
     const converged = change.every((step) => Math.abs(step) < CONVERGED_BELOW);
     if (converged || iterations === ITERATION_CAP)
       return { factors, initialCommunalities, iterations, converged, singular };
+    yield iterations / ITERATION_CAP;
   }
 }

@@ -14,7 +14,7 @@ export function automaticBins(n: number): number {
   return Math.min(MAX_BINS, Math.max(MIN_BINS, 33 - Math.clz32(n - 1)));
 }
 
-export function isBinCount(bins: number): boolean {
+function isBinCount(bins: number): boolean {
   return Number.isInteger(bins) && bins >= MIN_BINS && bins <= MAX_BINS;
 }
 

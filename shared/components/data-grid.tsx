@@ -4,7 +4,7 @@ import { Animated, Platform, StyleSheet, Text, useWindowDimensions, View } from 
 import { useMeasuredWidth } from "../hooks/use-measured-width";
 import { type Ink, useColors } from "../theme/colors";
 import { layout } from "../theme/measures";
-import { CELL_GAP, columnWidths, fittedWidths, isFigure } from "./grid-columns";
+import { CELL_GAP, CELL_SIZE, columnWidths, fitGrid, isFigure } from "./grid-columns";
 import { voices, Words } from "./words";
 
 export interface GridContent {
@@ -22,22 +22,25 @@ const VERDICT_INK = new Map<string, Ink>([
 interface RowProps {
   readonly cells: readonly string[];
   readonly widths: readonly number[];
-  readonly scroll: Animated.Value;
+  /** Keeps the first cell in view; null in a table that does not scroll. */
+  readonly scroll: Animated.Value | null;
+  readonly scale: number;
   readonly isHead?: boolean;
 }
 
-function Row({ cells: [label, ...cells], widths, scroll, isHead }: RowProps): ReactElement {
+function Row({ cells: [label, ...cells], widths, scale, scroll, isHead }: RowProps): ReactElement {
   const colors = useColors();
-  const pinned = {
-    width: widths[0],
-    backgroundColor: colors.card,
-    transform: [{ translateX: scroll }],
-  };
+  const Label = scroll ? Animated.Text : Text;
+  const fontSize = CELL_SIZE * scale;
+  const labelStyle = { fontSize, width: widths[0], color: isHead ? colors.text : colors.secondary };
+  const pinned = scroll && { backgroundColor: colors.card, transform: [{ translateX: scroll }] };
   const cell = (text: string, i: number): ReactElement => {
     const spanned = widths.slice(i + 1, i + 1 < cells.length ? i + 2 : undefined);
     const verdict = isHead ? undefined : VERDICT_INK.get(text);
     const voice = isHead || verdict ? voices.tag : voices[isFigure(text) ? "cell" : "small"];
     const own = {
+      fontSize,
+      paddingLeft: (CELL_GAP - 4) * scale,
       width: spanned.reduce((sum, width) => sum + width),
       flexGrow: spanned.length,
       color: colors[verdict ?? "text"],
@@ -53,11 +56,12 @@ function Row({ cells: [label, ...cells], widths, scroll, isHead }: RowProps): Re
       role="row"
       style={[styles.row, isHead && { borderBottomWidth: 1, borderColor: colors.border }]}
     >
-      <Animated.View role={isHead ? "columnheader" : "rowheader"} style={[styles.label, pinned]}>
-        <Words voice={isHead ? "tag" : "small"} ink={isHead ? "text" : "secondary"}>
-          {label}
-        </Words>
-      </Animated.View>
+      <Label
+        role={isHead ? "columnheader" : "rowheader"}
+        style={[isHead ? voices.tag : voices.small, styles.label, labelStyle, pinned]}
+      >
+        {label}
+      </Label>
       {cells.map(cell)}
     </View>
   );
@@ -67,7 +71,10 @@ const sameList = <T,>(a: readonly T[], b: readonly T[]): boolean =>
   a.length === b.length && a.every((item, i) => item === b[i]);
 
 // A change of setting rebuilds a whole report, though most of its rows stay as they were.
-const StableRow = memo(Row, (a, b) => sameList(a.cells, b.cells) && sameList(a.widths, b.widths));
+const StableRow = memo(
+  Row,
+  (a, b) => sameList(a.cells, b.cells) && sameList(a.widths, b.widths) && a.scroll === b.scroll,
+);
 
 /** Scrolls sideways when it is too wide; the first column stays in view. */
 export function DataGrid({ caption, columns, rows }: GridContent): ReactElement {
@@ -75,8 +82,8 @@ export function DataGrid({ caption, columns, rows }: GridContent): ReactElement 
   const [scroll] = useState(() => new Animated.Value(0));
   const { fontScale } = useWindowDimensions();
   const natural = useMemo(() => columnWidths(columns, rows, fontScale), [columns, rows, fontScale]);
-  const overflows = available > 0 && natural.reduce((sum, width) => sum + width) > available;
-  const widths = fittedWidths(natural, available);
+  const { widths, scale, scrolls } = fitGrid(natural, available, fontScale);
+  const shape = { widths, scale, scroll: scrolls ? scroll : null };
   const onScroll = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: scroll } } }], {
@@ -87,23 +94,23 @@ export function DataGrid({ caption, columns, rows }: GridContent): ReactElement 
   return (
     <View onLayout={onLayout} style={layout.tight}>
       {caption !== "" && <Words voice="strong">{caption}</Words>}
-      {overflows && (
+      {scrolls && (
         <Words voice="tag" ink="accentText" style={{ textAlign: "right" }}>
           Scroll for more columns →
         </Words>
       )}
       <Animated.ScrollView
         horizontal
-        tabIndex={overflows ? 0 : undefined}
+        tabIndex={scrolls ? 0 : undefined}
         bounces={false}
         scrollEventThrottle={16}
         onScroll={onScroll}
         contentContainerStyle={styles.grow}
       >
         <View role="table" aria-label={caption || undefined} style={styles.grow}>
-          <StableRow isHead cells={columns} widths={widths} scroll={scroll} />
+          <StableRow isHead cells={columns} {...shape} />
           {rows.map((cells, i) => (
-            <StableRow key={i} cells={cells} widths={widths} scroll={scroll} />
+            <StableRow key={i} cells={cells} {...shape} />
           ))}
         </View>
       </Animated.ScrollView>
@@ -115,5 +122,5 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   row: { flexDirection: "row" },
   label: { flexGrow: 1, zIndex: 1, paddingVertical: 5, paddingRight: 4 },
-  cell: { paddingVertical: 5, paddingLeft: CELL_GAP - 2, textAlign: "right" },
+  cell: { paddingVertical: 5, textAlign: "right" },
 });

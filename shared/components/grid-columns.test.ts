@@ -1,4 +1,4 @@
-import { columnWidths, fittedWidths } from "./grid-columns";
+import { columnWidths, fitGrid } from "./grid-columns";
 
 test("a column is as wide as its longest figure, and a spanning message widens nothing", () => {
   const [, narrow, wide] = columnWidths(
@@ -14,6 +14,14 @@ test("a column is as wide as its longest figure, and a spanning message widens n
 });
 
 test("a table that is too wide ends at a column's edge", () => {
-  expect(fittedWidths([100, 50, 50, 50], 230)).toEqual([110, 60, 60, 50]);
-  expect(fittedWidths([100, 50], 230)).toEqual([100, 50]);
+  expect(fitGrid([100, 50, 50, 90], 230, 1)).toEqual({
+    widths: [110, 60, 60, 90],
+    scale: 1,
+    scrolls: true,
+  });
+});
+
+test("a table that nearly fits gets smaller type, but not from a user who asked for large text", () => {
+  expect(fitGrid([100, 100], 180, 1)).toEqual({ widths: [90, 90], scale: 0.9, scrolls: false });
+  expect(fitGrid([100, 100], 180, 1.3)).toMatchObject({ scale: 1, scrolls: true });
 });

@@ -1,9 +1,10 @@
 import { MONO_ADVANCE } from "../theme/measures";
 
 export const CELL_GAP = 10;
-const SIZE = 13;
+export const CELL_SIZE = 13;
+const SMALLEST_SIZE = 10.5;
 const LETTER = 7.4;
-const WIDEST_LABEL = 124;
+const WIDEST_LABEL = 104;
 
 export function isFigure(text: string): boolean {
   return /^(< )?-?\d[\d.,e-]*$/.test(text);
@@ -23,21 +24,37 @@ export function columnWidths(
     const widest = Math.max(
       ...heading.split(" ").map(textWidth),
       ...cells.map((text) =>
-        isFigure(text) ? text.length * SIZE * MONO_ADVANCE : textWidth(text),
+        isFigure(text) ? text.length * CELL_SIZE * MONO_ADVANCE : textWidth(text),
       ),
     );
     return Math.ceil(widest * fontScale) + CELL_GAP + 1;
   });
 }
 
+export interface GridFit {
+  readonly widths: readonly number[];
+  /** Of the type, from 1 down. */
+  readonly scale: number;
+  readonly scrolls: boolean;
+}
+
 /**
- * Shares the spare width among the columns that fit whole. A table that is too wide then ends at
- * a column's edge, where a figure cut short could be misread.
+ * A table that is a little too wide gets smaller type, unless the user asked for large text. A
+ * wider one scrolls, and ends at a column's edge, since a figure cut short could be misread.
  */
-export function fittedWidths(widths: readonly number[], available: number): readonly number[] {
+export function fitGrid(widths: readonly number[], available: number, fontScale: number): GridFit {
+  const scale = available / widths.reduce((sum, width) => sum + width);
+  if (available === 0 || scale >= 1) return { widths, scale: 1, scrolls: false };
+  if (fontScale <= 1 && scale * CELL_SIZE >= SMALLEST_SIZE) {
+    return { widths: widths.map((width) => width * scale), scale, scrolls: false };
+  }
   let used = 0;
   let whole = 0;
-  while (whole < widths.length && used + widths[whole] <= available) used += widths[whole++];
-  if (whole < 2 || whole === widths.length) return widths;
-  return widths.map((width, c) => (c < whole ? width + (available - used) / whole : width));
+  while (used + widths[whole] <= available) used += widths[whole++];
+  const spare = whole < 2 ? 0 : (available - used) / whole;
+  return {
+    widths: widths.map((width, c) => (c < whole ? width + spare : width)),
+    scale: 1,
+    scrolls: true,
+  };
 }

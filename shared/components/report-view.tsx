@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 
 import { type Actions, ActionStrip } from "./action-strip";
 import { Banner } from "./banner";
@@ -21,6 +21,9 @@ interface Props extends Actions {
 
 export function ReportView({ shown, chart, warnings, ...actions }: Props): ReactElement {
   const long = shown.tables.flatMap(({ rows }) => rows).length > LONG_REPORT;
+  // Of a long report, the tables that are screens away are drawn a moment later.
+  const complete = useDeferredValue(true, !long);
+  const tables = complete ? shown.tables : shown.tables.slice(0, 2);
   const strip = <ActionStrip {...actions} content={shown} />;
   return (
     <>
@@ -30,7 +33,7 @@ export function ReportView({ shown, chart, warnings, ...actions }: Props): React
       {warnings && shown.notes.map((note) => <Banner key={note} tone="caution" text={note} />)}
       {chart}
       {long && strip}
-      {shown.tables.map((table, i) => (
+      {tables.map((table, i) => (
         <DataGrid key={i} {...table} />
       ))}
       {!warnings && shown.notes.map((note) => <Words key={note}>{note}</Words>)}

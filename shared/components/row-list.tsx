@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useHeldWhileHidden } from "../hooks/use-held-while-hidden";
 import { GUTTER, layout } from "../theme/measures";
 import { useBottomRoom } from "./page";
 
@@ -19,9 +20,10 @@ export function RowList<T extends { readonly id: string }>({
   empty,
 }: Props<T>): ReactElement {
   const paddingBottom = useBottomRoom();
-  return (
+  const list = (
     <FlashList
       data={items}
+      drawDistance={120}
       keyExtractor={({ id }) => id}
       // The key stops a recycled row from keeping another item's swipe.
       renderItem={({ item }) => (
@@ -39,4 +41,6 @@ export function RowList<T extends { readonly id: string }>({
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
+  // On the web a hidden list measures its rows as empty, and would draw every one of them.
+  return <>{useHeldWhileHidden<ReactElement | null>(list, null)}</>;
 }

@@ -1,4 +1,4 @@
-import { useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
 
 const LIGHT = {
   ground: "#F4F8FB",
@@ -46,8 +46,14 @@ const DARK: Colors = {
   scrim: "rgba(0,0,0,0.45)",
 };
 
+export const ColorsContext = createContext(LIGHT);
+
+export function colorsFor(dark: boolean): Colors {
+  return dark ? DARK : LIGHT;
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK : LIGHT;
+  return useContext(ColorsContext);
 }
 
 /** The text colour that reaches 4.5:1 on a tone's tint. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 
 import { useConfidence } from "@/core/state/use-levels";
 import { descriptivesReport } from "@/domain/reports/descriptives";
@@ -13,7 +13,8 @@ export function EstimatePanels({
 }: {
   readonly subject: Subject;
 }): ReactElement {
-  const [confidence] = useConfidence();
+  // The lead card, where the level is chosen, is drawn first.
+  const confidence = useDeferredValue(useConfidence()[0]);
   const descriptives = useMemo(
     () => descriptivesReport(entry.name, summary),
     [entry.name, summary],

@@ -1,15 +1,13 @@
 import { useMemo, useState } from "react";
 
-import { numberField } from "@/domain/numbers/number-field";
+import { wholeField } from "@/domain/numbers/number-field";
 import { type FitName, FITS } from "@/domain/records/saved-histogram";
-import { automaticBins, isBinCount, MAX_BINS, MIN_BINS } from "@/math";
+import { automaticBins, MAX_BINS, MIN_BINS } from "@/math";
 
 import { type Fit, useFit } from "./use-fit";
 import type { Subject } from "./use-subject";
 
-const BIN_RULE = numberField(
-  (bins) => !isBinCount(bins) && `Enter a whole number from ${MIN_BINS} to ${MAX_BINS}.`,
-);
+const BIN_RULE = wholeField(MIN_BINS, MAX_BINS);
 
 export interface FitView extends Fit {
   readonly binText: string;

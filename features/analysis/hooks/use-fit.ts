@@ -12,6 +12,7 @@ import {
   type OrderStatistics,
   orderStatistics,
 } from "@/math";
+import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
 import type { Subject } from "./use-subject";
 
@@ -28,7 +29,7 @@ export function useFit(
   binCount: number,
   curves: readonly FitName[],
 ): Fit {
-  const [alpha] = useAlpha();
+  const alpha = useHeldWhileHidden(useAlpha()[0]);
   const sorted = useMemo(() => orderStatistics(values, summary), [values, summary]);
   const bins = useMemo(() => binValues(values, summary, binCount), [values, summary, binCount]);
   const report = useMemo(

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 
 import { saveHistogram } from "@/core/library/saved";
@@ -58,9 +58,11 @@ function Cumulative({
   readonly binned: Binned;
   readonly sorted: OrderStatistics;
 }): ReactElement {
+  // The histogram, beside the toggles, is drawn first.
+  const settled = useDeferredValue(binned);
   return (
     <Panel title="Empirical and fitted CDF">
-      <Plot content={useMemo(() => cumulativePlot(binned, sorted), [binned, sorted])} />
+      <Plot content={useMemo(() => cumulativePlot(settled, sorted), [settled, sorted])} />
     </Panel>
   );
 }

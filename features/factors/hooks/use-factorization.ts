@@ -1,40 +1,43 @@
-import { useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 
-import { numberField } from "@/domain/numbers/number-field";
+import { usePaced } from "@/core/state/use-paced";
+import { wholeField } from "@/domain/numbers/number-field";
 import type { PlotData } from "@/domain/plots/plot-data";
 import { screePlot } from "@/domain/plots/scree-plot";
 import { factorizationReport, unfactorableMessage } from "@/domain/reports/factorization";
 import type { Report } from "@/domain/reports/report";
-import { factorize, type FactorOptions, isUnavailable } from "@/math";
+import { factorizationSteps, type FactorOptions, isUnavailable } from "@/math";
 
 import type { StoredMatrix } from "./use-matrix";
 
-export interface Choices extends Omit<FactorOptions, "factors"> {
+/** Most solutions take less, and then need no progress line. */
+const HEAD_START_MS = 150;
+
+interface Choices extends Omit<FactorOptions, "factors"> {
   readonly byHand: boolean;
   readonly count: string;
 }
 
-export interface FactorizationView {
-  readonly choices: Choices;
-  readonly choose: (change: Partial<Choices>) => void;
+interface Outcome {
   readonly countError?: string;
   readonly problem?: string;
   readonly solution?: { readonly report: Report; readonly scree: PlotData };
 }
 
-function solve(
+export interface FactorizationView extends Outcome {
+  readonly choices: Choices;
+  readonly choose: (change: Partial<Choices>) => void;
+  readonly progress?: number;
+}
+
+function* solve(
   { entry, content }: StoredMatrix,
   { method, rotation, byHand, count }: Choices,
-): Omit<FactorizationView, "choices" | "choose"> {
-  const rule = numberField(
-    (m) =>
-      !(Number.isInteger(m) && m >= 1 && m <= entry.k) &&
-      `Enter a whole number from 1 to ${entry.k}.`,
-  );
-  const typed = byHand ? rule.safeParse(count) : undefined;
+): Generator<number, Outcome> {
+  const typed = byHand ? wholeField(1, entry.k).safeParse(count) : undefined;
   if (typed?.error) return { countError: typed.error.issues[0].message };
   const options = { method, rotation, factors: typed?.data };
-  const result = factorize(content.values, options);
+  const result = yield* factorizationSteps(content.values, options);
   if (isUnavailable(result)) return { problem: unfactorableMessage(result, content) };
   return {
     solution: {
@@ -51,6 +54,7 @@ export function useFactorization({ entry, content }: StoredMatrix): Factorizatio
     byHand: false,
     count: "2",
   });
-  const outcome = useMemo(() => solve({ entry, content }, choices), [entry, content, choices]);
-  return { ...outcome, choices, choose: (change) => setChoices({ ...choices, ...change }) };
+  const start = useCallback(() => solve({ entry, content }, choices), [entry, content, choices]);
+  const { value, ...rest } = usePaced(start, HEAD_START_MS);
+  return { ...rest, ...value, choices, choose: (change) => setChoices({ ...choices, ...change }) };
 }

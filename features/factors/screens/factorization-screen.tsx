@@ -14,6 +14,7 @@ import { Banner } from "@/shared/components/banner";
 import { GlyphButton } from "@/shared/components/glyph-button";
 import { Page } from "@/shared/components/page";
 import { Panel } from "@/shared/components/panel";
+import { ProgressLine } from "@/shared/components/progress-line";
 import { ReportView } from "@/shared/components/report-view";
 import { SavedList } from "@/shared/components/saved-list";
 import { WaitingPage } from "@/shared/components/waiting-page";
@@ -44,7 +45,7 @@ function FactorizationPage({ matrix }: { readonly matrix: StoredMatrix }): React
   const { entry, content } = matrix;
   const stack = useStack();
   const saved = useSavedRows(entry.folderId, entry.id);
-  const { choices, choose, countError, problem, solution } = useFactorization(matrix);
+  const { choices, choose, countError, problem, progress, solution } = useFactorization(matrix);
   const edit = (
     <GlyphButton
       label="Edit matrix"
@@ -94,6 +95,7 @@ function FactorizationPage({ matrix }: { readonly matrix: StoredMatrix }): React
           />
         </Panel>
       )}
+      {progress !== undefined && <ProgressLine label="Iterating" share={progress} />}
       {solution && <Solution entry={entry} {...solution} />}
       <MatrixPanel matrix={content} />
       <SavedList rows={saved} />

@@ -26,10 +26,10 @@ const SETTINGS: readonly { key: keyof CsvOptions; label: string; names: Record<s
 export function ReadingPanel({ intake }: { readonly intake: Intake<CsvOptions> }): ReactElement {
   const { options, setOptions, progress, sheet, problem } = intake;
   const [opened, setOpened] = useState(false);
-  const open = opened || problem !== null || Object.keys(options).length > 0;
+  const open = opened || problem !== undefined || Object.keys(options).length > 0;
   return (
     <Panel>
-      {progress !== null && <ProgressLine label="Reading" share={progress} />}
+      {progress !== undefined && <ProgressLine label="Reading" share={progress} />}
       <Banner tone="bad" text={problem} />
       {sheet && (
         <Words ink="secondary">

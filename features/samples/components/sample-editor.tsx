@@ -28,6 +28,7 @@ export function SampleEditor({ original }: { readonly original: Original | null 
       <FlashList
         ref={list}
         data={texts}
+        drawDistance={120}
         // The key stops a recycled row from taking another row's typing.
         renderItem={({ item, index }) => (
           <ValueRow
