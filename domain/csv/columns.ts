@@ -7,7 +7,7 @@ import { type Evidence, noteCell } from "./decimal-mark";
 import type { Layout } from "./layout";
 import type { Separator } from "./options";
 import { isBlankRow, type Row, rowSlices } from "./rows";
-import { totalsFrom } from "./totals";
+import { footerFrom } from "./footer";
 
 export const SKIPS_LISTED = 50;
 /** After this many words and no number, a column gets only the quick check. */
@@ -33,7 +33,7 @@ export interface Scan {
   readonly columns: RawColumn[];
   /** The file's row number for each data row. */
   readonly rowNumbers: number[];
-  totalsRow: number | null;
+  footerRow: number | null;
 }
 
 export interface ScanPlan {
@@ -130,10 +130,10 @@ function addRows(
 
 /** One pass over the data rows, yielding the share done. */
 export function* scanColumns(text: string, plan: ScanPlan): Generator<number, Scan> {
-  const scan: Scan = { columns: [], rowNumbers: [], totalsRow: null };
+  const scan: Scan = { columns: [], rowNumbers: [], footerRow: null };
   for (const { rows, first, share } of rowSlices(text, plan.separator)) {
-    const end = share === 1 ? totalsFrom(rows) : rows.length;
-    if (end < rows.length) scan.totalsRow = first + end + 1;
+    const end = share === 1 ? footerFrom(rows) : rows.length;
+    if (end < rows.length) scan.footerRow = first + end + 1;
     addRows(scan, rows.slice(0, end), first, plan);
     yield share;
   }

@@ -1,4 +1,5 @@
 import { isNumber, isNumbering, isWord } from "./cells";
+import { firstData, type Line, SPOILED_VALUE } from "./data-start";
 import type { Separator } from "./options";
 import { commonestWidth, filledCells, isBlankRow, type Row } from "./rows";
 
@@ -13,81 +14,18 @@ export interface Layout {
   readonly preamble: number;
 }
 
-interface Line {
-  readonly index: number;
-  readonly cells: Row;
-  readonly filled: number;
-  readonly hasNumber: boolean;
-  readonly afterBlank: boolean;
-}
-
 const UNIT_SYMBOL =
   "(?:[kcmµμunpMG]?(?:m|g|s|l|L|V|A|W|Wh|J|N|Pa|Hz|mol|Ω|ohm|bar|B)|°\\s?[CF]?|deg\\s?[CF]?|[KCF%‰$€£h-]|min|sec|hr|yr|years?|days?|rpm|ppm|psi|dB|lbs?|ft|in|USD|EUR|counts?|units?)[²³23]?";
 const UNIT = new RegExp(`^(?:[[(].*[\\])]|${UNIT_SYMBOL}(?:[/·*]${UNIT_SYMBOL})*)$`);
-/** A value with a remark, such as "about 1.5" or "<2". */
-const SPOILED_VALUE = /^[<>~≈]\s*\d|(?:^|\s)-?\d+[.,]\d/;
 const COMMENT = /^\s*(?:#\s|#\w.*:|\/\/)/;
 
 function linesOf(rows: readonly Row[]): Line[] {
   return rows.flatMap((cells, index) => {
     if (isBlankRow(cells)) return [];
     const afterBlank = index > 0 && rows[index - 1].join("").trim() === "";
-    return {
-      index,
-      cells,
-      filled: filledCells(cells),
-      hasNumber: cells.some(isNumber),
-      afterBlank,
-    };
+    const numeric = cells.flatMap((cell, c) => (isNumber(cell) ? c : []));
+    return { index, cells, filled: filledCells(cells), numeric, afterBlank };
   });
-}
-
-/** Whether the rows above `at` are settings such as "Rate,100", and `at` starts the real table. */
-function endsSettings(lines: readonly Line[], first: number, at: number): boolean {
-  const next = lines.slice(at).find(({ hasNumber }) => hasNumber);
-  if (!next) return false;
-  const { filled, afterBlank } = lines[at];
-  const hadHeader = first > 0 && lines[first - 1].filled >= filled;
-  const isFullest = lines.slice(0, at).every((line) => line.filled < filled);
-  return (
-    isFullest || isNumber(next.cells[0]) || (afterBlank && !hadHeader && filled >= next.filled)
-  );
-}
-
-/** Names that are numbers, as in "Country,2019,2020". */
-function isNumberedHeader(line: Line, below: readonly Line[]): boolean {
-  const numbered = ({ cells }: Line): boolean =>
-    isNumbering(cells.slice(1).filter((cell) => cell !== ""));
-  const [corner, ...names] = line.cells;
-  const areYears = names.every((name) => /^(?:19|20)\d\d$/.test(name.trim()));
-  const areItems =
-    line.filled > 3 && Number(names[0]) <= 1 && Number(names[1]) === Number(names[0]) + 1;
-  const plausible = corner.trim() === "" || (isWord(corner) && (areYears || areItems));
-  return plausible && numbered(line) && !below.every(numbered);
-}
-
-/** The place of the first line of numbers that is data. */
-function firstData(lines: readonly Line[]): number {
-  const first = lines.findIndex(({ hasNumber }) => hasNumber);
-  if (first < 0) return Math.min(1, lines.length);
-  let labelled = first;
-  for (; labelled < lines.length && isWord(lines[labelled].cells[0]); labelled++) {
-    if (!lines[labelled].hasNumber && endsSettings(lines, first, labelled)) {
-      return labelled + firstData(lines.slice(labelled));
-    }
-  }
-  if (lines[first].filled > 1 && SPOILED_VALUE.test(lines[first].cells[0])) return first;
-
-  return afterNumberedTitles(lines, first, labelled);
-}
-
-/** `first` holds the first number, and the lines from there up to `labelled` start with a word. */
-function afterNumberedTitles(lines: readonly Line[], first: number, labelled: number): number {
-  if (first > 0 && lines[first - 1].filled >= Math.max(2, lines[first].filled - 1)) return first;
-  // Above a first column of numbers, a line that starts with a word is a title or a header.
-  const numberedBelow = lines.slice(labelled).filter(({ cells }) => isNumber(cells[0])).length;
-  if (labelled > first && numberedBelow > lines.length / 2) return labelled;
-  return isNumberedHeader(lines[first], lines.slice(first + 1)) ? first + 1 : first;
 }
 
 function isUnitsRow({ cells }: Line, numeric: readonly number[]): boolean {
@@ -105,7 +43,8 @@ function findHeader(
   const isTitle = ({ cells, filled }: Line): boolean =>
     width > 1 && filled === 1 && cells[0].trim() !== "" && numeric.length > 1;
   const texts = above.filter(
-    (line) => !isTitle(line) && (line.hasNumber || numeric.some((c) => isWord(line.cells[c]))),
+    (line) =>
+      !isTitle(line) && (line.numeric.length > 0 || numeric.some((c) => isWord(line.cells[c]))),
   );
   const block = texts
     .slice(Math.max(0, texts.map(({ afterBlank }) => afterBlank).lastIndexOf(true)))
@@ -141,9 +80,7 @@ export function findLayout(rows: readonly Row[], separator: Separator): Layout {
   const first = firstData(lines);
   const data = lines.slice(first).map(({ cells }) => cells);
   const width = commonestWidth(data);
-  const numeric = [
-    ...new Set(data.flatMap((row) => row.flatMap((cell, c) => (isNumber(cell) ? c : [])))),
-  ];
+  const numeric = [...new Set(lines.slice(first).flatMap((line) => line.numeric))];
   const header = numeric.length > 0 ? findHeader(lines.slice(0, first), numeric, width) : lines[0];
   if (!header) return { names: [], start: lines[first]?.index ?? 0, width, preamble: first };
   const place = lines.indexOf(header);

@@ -60,6 +60,7 @@ test("every mix of names, triangle, diagonal and dialect gives the same matrix",
 
 test.each([
   ["1\n.62 1\n-.18 .35 1", ["V1", "V2", "V3"]],
+  [",,,,\n,,a,b,c\n,a,1,,\n,b,.62,1,\n,c,-.18,.35,1\n,N,200,200,200", ["a", "b", "c"]],
   ["1 0,62 -0,18\n0,62 1 0,35\n-0,18 0,35 1", ["V1", "V2", "V3"]],
   ['"a" "b" "c"\n"a" 1 .62 -.18\n"b" .62 1 .35\n"c" -.18 .35 1', ["a", "b", "c"]],
   [",0,1,2\n0,1,.62,-.18\n1,.62,1,.35\n2,-.18,.35,1", ["0", "1", "2"]],
@@ -84,6 +85,13 @@ test.each([
 ])("case %# is refused with its cause", (content, cause) =>
   expect(() => read(content)).toThrow(cause),
 );
+
+test("whole correlations are not taken for decimal commas", () => {
+  expect(read("1,0\n0,1").values).toEqual([
+    [1, 0],
+    [0, 1],
+  ]);
+});
 
 test("any text is read or refused, and never crashes the reader", () => {
   holds(

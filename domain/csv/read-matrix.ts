@@ -9,10 +9,10 @@ import {
 } from "../records/matrix";
 import { freeName } from "../records/names";
 import { Refusal } from "../refusal";
-import { headingText, isMissing, isNumber, isNumbering } from "./cells";
+import { headingText, isMissing, isNumber, isNumbering, isWord } from "./cells";
 import { findGrid, type MatrixGrid, withoutStars } from "./matrix-grid";
 import type { CsvOptions, Separator } from "./options";
-import { headOf, isBlankRow, looseRows, type Row, rowSlices } from "./rows";
+import { headOf, isBlankRow, looseRows, occursIn, type Row, rowSlices } from "./rows";
 import { csvText } from "./text";
 
 export interface MatrixSheet extends Correlations {
@@ -24,6 +24,7 @@ export interface MatrixSheet extends Correlations {
 const ROUNDING = 1e-9;
 const MOST_ROWS = 200;
 const SEPARATORS: readonly Separator[] = ["tab", "semicolon", "comma", "spaces"];
+const NOTE = /^\s*(?:[*†]+\s*p\b|notes?\b[.:]|n\s*=|n\s+[1-9]\d|#\s)/i;
 const WRONG_SIZE = `A correlation matrix has ${VARIABLE_RANGE}. If this file holds raw data, import it as samples.`;
 
 function variableNames({ cells, top, left }: MatrixGrid): string[] {
@@ -80,7 +81,11 @@ function filledRows(text: string, separator: Separator): Row[] {
     if (rows.length > MOST_ROWS) throw new Refusal(WRONG_SIZE);
   }
   // Notes under the table, such as "* p < .05", are not part of it.
-  return rows.filter((row) => !/^\s*(?:[*†]+\s*p\b|notes?\b[.:]|n\s*=|#\s)/i.test(row.join(" ")));
+  const table = rows.filter((row) => !NOTE.test(row.join(" ")));
+  // A sheet may leave its first columns empty.
+  const margin = Math.min(...table.map((row) => row.findIndex((cell) => cell.trim() !== "")));
+  const isIndented = table.some((row) => isWord(withoutStars(row[margin])));
+  return isIndented ? table.map((row) => row.slice(margin)) : table;
 }
 
 /** A matrix is almost all numbers, so the separator is the one that yields the most digits in them. */
@@ -92,7 +97,7 @@ function likeliestSeparator(text: string): Separator {
       .map((cell) => withoutStars(cell))
       .filter((cell) => /^\W?(?:[01]?[.,]\d+(?:e.*)?|[01])$/i.test(cell) && isNumber(cell))
       .join("").length;
-  const scores = SEPARATORS.map(score);
+  const scores = SEPARATORS.map((separator) => (occursIn(head, separator) ? score(separator) : 0));
   // Spaces also split names such as "Item 1", so they must win by a clear margin.
   scores[SEPARATORS.indexOf("spaces")] *= 0.7;
   return SEPARATORS[scores.indexOf(Math.max(...scores))];

@@ -146,7 +146,7 @@ export function* readSamples(
     ...(layout.preamble > 0
       ? [`${counted(layout.preamble, "row")} above the table left out.`]
       : []),
-    ...(scan.totalsRow ? [`The totals from row ${scan.totalsRow} on are left out.`] : []),
+    ...(scan.footerRow ? [`The totals or notes from row ${scan.footerRow} on are left out.`] : []),
   ];
   return { columns, separator, decimal: marks.includes("comma") ? "comma" : "point", notes };
 }

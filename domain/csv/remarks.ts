@@ -2,15 +2,23 @@ import { counted, showCount } from "../numbers/display";
 import { quoted } from "../numbers/token";
 import type { CsvColumn } from "./read-samples";
 
-/** What the user should know of a column before importing it; empty if nothing. */
-export function columnRemark({ problem, doubt, skipped, skippedCount }: CsvColumn): string {
-  if (problem) return `Not imported: it ${problem}.`;
-  const cells = skipped.map(
-    ({ row, text }) => `row ${row} (${text === "" ? "empty" : quoted(text)})`,
+function skipRemark({ skipped, skippedCount }: CsvColumn): string {
+  const rowsByText = new Map<string, number[]>();
+  for (const { row, text } of skipped) rowsByText.set(text, [...(rowsByText.get(text) ?? []), row]);
+  const groups = [...rowsByText].map(
+    ([text, rows]) =>
+      `${rows.length > 1 ? "rows" : "row"} ${rows.join(", ")} (${text === "" ? "empty" : quoted(text)})`,
   );
   if (skippedCount > skipped.length)
-    cells.push(`and ${showCount(skippedCount - skipped.length)} more`);
-  const skips =
-    skippedCount > 0 && `${counted(skippedCount, "cell")} skipped: ${cells.join(", ")}.`;
-  return [doubt && `It ${doubt}.`, skips].filter(Boolean).join(" ");
+    groups.push(`and ${showCount(skippedCount - skipped.length)} more`);
+  return `${counted(skippedCount, "cell")} skipped: ${groups.join("; ")}.`;
+}
+
+/** What the user should know of a column before importing it; empty if nothing. */
+export function columnRemark(column: CsvColumn): string {
+  const { problem, doubt, skippedCount } = column;
+  if (problem) return `Not imported: it ${problem}.`;
+  return [doubt && `It ${doubt}.`, skippedCount > 0 && skipRemark(column)]
+    .filter(Boolean)
+    .join(" ");
 }

@@ -17,6 +17,7 @@ const SLICE_LENGTH = 65_536;
 const HEAD_LINES = 300;
 const HEAD_LENGTH = 20_000;
 const LEAST_HEAD_LINES = 12;
+const LONGEST_ROW = 100_000;
 const ENOUGH_DATA_LINES = 20;
 
 function parse(text: string, separator: Separator): Papa.ParseResult<Row> {
@@ -43,10 +44,17 @@ export function looseRows(text: string, separator: Separator): Row[] {
 export function headOf(text: string): string {
   let end = 0;
   let dataLines = 0;
-  for (let lines = 0; lines < HEAD_LINES && dataLines < ENOUGH_DATA_LINES; lines++) {
-    if (end > HEAD_LENGTH && lines >= LEAST_HEAD_LINES) break;
-    const next = text.indexOf("\n", end) + 1;
-    if (next === 0) return text;
+  for (
+    let lines = 0;
+    lines < HEAD_LINES && dataLines < ENOUGH_DATA_LINES && end < text.length;
+    lines++
+  ) {
+    if (end > (lines < LEAST_HEAD_LINES ? LONGEST_ROW : HEAD_LENGTH)) break;
+    const next = text.indexOf("\n", end) + 1 || text.length;
+    if (next - end > LONGEST_ROW)
+      throw new Refusal(
+        `Row ${lines + 1} is longer than the limit of 100,000 characters. Put each sample in a column.`,
+      );
     const start = text.slice(end, Math.min(next, end + 100));
     if (/\d/.test(start) && !/[a-z]{3}/i.test(start)) dataLines++;
     end = next;

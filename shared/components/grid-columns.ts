@@ -3,11 +3,17 @@ import { MONO_ADVANCE } from "../theme/measures";
 export const CELL_GAP = 10;
 export const CELL_SIZE = 13;
 const SMALLEST_SIZE = 10.5;
-const LETTER = 7.4;
+const LETTER = 7;
+const WIDE_EXTRA = 3;
 const WIDEST_LABEL = 104;
 
 export function isFigure(text: string): boolean {
   return /^(< )?-?\d[\d.,e-]*$/.test(text);
+}
+
+function textWidth(text: string): number {
+  const wide = text.match(/[A-Zmw%]|[^\u0000-\u2e7f]/g)?.length ?? 0;
+  return Math.min(text.length * LETTER + wide * WIDE_EXTRA, WIDEST_LABEL);
 }
 
 /** Figures never wrap. Headings wrap between words, and other text past a fixed width. */
@@ -16,7 +22,6 @@ export function columnWidths(
   rows: readonly (readonly string[])[],
   fontScale: number,
 ): number[] {
-  const textWidth = (text: string): number => Math.min(text.length * LETTER, WIDEST_LABEL);
   return columns.map((heading, c) => {
     const cells = rows
       .filter((row) => c < row.length - 1 || row.length === columns.length)

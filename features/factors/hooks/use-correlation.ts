@@ -28,6 +28,11 @@ interface Job {
   readonly onProgress: (share: number) => void;
 }
 
+/** The list shows the newest first. The samples of one file keep the order of its columns. */
+function oldestFirst(samples: SampleEntry[]): SampleEntry[] {
+  return samples.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+}
+
 /** Resolves to the new matrix's id, or to null if cancelled. */
 async function buildMatrix(
   { library }: Workbench,
@@ -66,7 +71,9 @@ export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
   const workbench = useWorkbench();
   const stack = useStack();
   const { shelf } = useActiveShelf();
-  const [samples] = useState(() => shelf?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []);
+  const [samples] = useState(() =>
+    oldestFirst(shelf?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []),
+  );
   const [agreed, setAgreed] = useState(false);
   const [consent, setConsent] = useState<Pairing["consent"]>(null);
   const [progress, setProgress] = useState(0);
