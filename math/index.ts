@@ -30,7 +30,7 @@ export {
   fittedLaws,
   type FitTests,
   fitTests,
-  fitTestsOfSorted,
+  prepareFitTests,
 } from "./inference/fit-tests";
 export {
   type Alternative,

@@ -21,7 +21,7 @@ import { Refusal } from "@/domain/refusal";
 import { BULK_PREFIX, bulkKeys, freshId } from "../storage/bulk";
 import type { Ledger } from "../storage/ledger";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Every index in the store, held in memory. It has no sample values. */
 export interface Catalog {

@@ -3,7 +3,7 @@ import { exponentialLaw } from "./exponential";
 import { fisherLaw } from "./fisher";
 import type { Law } from "./law";
 import { normalLaw } from "./normal";
-import { studentLaw } from "./student";
+import { studentLaw, studentQuantile } from "./student";
 import { uniformLaw } from "./uniform";
 
 export type Distribution =
@@ -57,8 +57,9 @@ export function upperTail(d: Distribution, x: number): number {
 }
 
 export function quantile(d: Distribution, p: number): number {
-  const law = lawOf(d);
-  if (p > 0 && p < 1) return law.quantile(p);
-  if (p === 0 || p === 1) return law.support[p];
+  // Building the whole law would take as long as the t quantile itself.
+  if (p > 0 && p < 1)
+    return d.kind === "t" ? studentQuantile(above(d.df, 0), p) : lawOf(d).quantile(p);
+  if (p === 0 || p === 1) return lawOf(d).support[p];
   throw new RangeError(`Expected a probability, not ${p}.`);
 }

@@ -15,5 +15,6 @@ export const POSITIVE_LINE = [0, Infinity] as const;
  * equal their limiting distributions.
  */
 export function boundedDf(df: number): number {
-  return Math.min(Math.max(df, 1e-100), 1e100);
+  if (df < 1e-100) return 1e-100;
+  return df > 1e100 ? 1e100 : df;
 }

@@ -41,10 +41,10 @@ export function criticalT(df: number, inside: number, outside: number): number {
   return matchTails((t) => foldedTails(df, t), inside, outside, start);
 }
 
-function studentQuantile(df: number, p: number): number {
+export function studentQuantile(df: number, p: number): number {
   if (p === 0.5) return 0;
-  const outside = 2 * Math.min(p, 1 - p);
-  const t = criticalT(df, 1 - outside, outside);
+  const outside = 2 * (p < 0.5 ? p : 1 - p);
+  const t = criticalT(boundedDf(df), 1 - outside, outside);
   return p < 0.5 ? -t : t;
 }
 

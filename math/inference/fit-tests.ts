@@ -61,38 +61,43 @@ function pearsonTests(bins: Outcome<Histogram>, normal: Distribution): FitTests[
   };
 }
 
-/** `fitTests` for a caller that keeps the costly parts while α or the bins change. */
-export function fitTestsOfSorted(
+/** Does the work of `fitTests` that does not depend on α, and returns the rest. */
+export function prepareFitTests(
   sorted: OrderStatistics,
   summary: Summary,
   bins: Outcome<Histogram>,
-  alpha: number,
-): FitTests {
+): (alpha: number) => FitTests {
   const laws = fittedLaws(summary);
-  if (isUnavailable(laws)) return noFit(laws);
-  const corrected = (kind: "normal" | "exponential"): Outcome<Test & Correction> => {
-    const law = laws[kind];
-    if (isUnavailable(law)) return law;
-    const test = kolmogorovTest(sorted, lawOf(law).cdf);
-    return { ...test, ...stephensCorrection(kind, test.statistic, summary.n, alpha) };
-  };
-  return {
-    pearson: pearsonTests(bins, laws.normal),
-    kolmogorov: {
-      normal: corrected("normal"),
-      uniform: kolmogorovTest(sorted, lawOf(laws.uniform).cdf),
-      exponential: corrected("exponential"),
-    },
+  if (isUnavailable(laws)) return () => noFit(laws);
+  const pearson = pearsonTests(bins, laws.normal);
+  const [normal, uniform, exponential] = [laws.normal, laws.uniform, laws.exponential].map((law) =>
+    isUnavailable(law) ? law : kolmogorovTest(sorted, lawOf(law).cdf),
+  );
+  return (alpha) => {
+    const corrected = (
+      kind: "normal" | "exponential",
+      test: Outcome<Test>,
+    ): Outcome<Test & Correction> =>
+      isUnavailable(test)
+        ? test
+        : { ...test, ...stephensCorrection(kind, test.statistic, summary.n, alpha) };
+    return {
+      pearson,
+      kolmogorov: {
+        normal: corrected("normal", normal),
+        uniform,
+        exponential: corrected("exponential", exponential),
+      },
+    };
   };
 }
 
 export function fitTests(values: ArrayLike<number>, alpha: number, binCount?: number): FitTests {
   const summary = summarize(values);
   if (isUnavailable(summary)) return noFit(summary);
-  return fitTestsOfSorted(
+  return prepareFitTests(
     orderStatistics(values, summary),
     summary,
     binValues(values, summary, binCount),
-    alpha,
-  );
+  )(alpha);
 }

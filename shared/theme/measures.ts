@@ -5,7 +5,7 @@ export const CORNER = 14;
 export const PILL = 999;
 export const TOUCH = 44;
 export const CONTROL = 48;
-export const COLUMN_WIDTH = 640;
+const COLUMN_WIDTH = 640;
 /** The width of a character of IBM Plex Mono, as a share of its size. */
 export const MONO_ADVANCE = 0.6;
 

@@ -7,10 +7,10 @@ import type { Report } from "@/domain/reports/report";
 import {
   binValues,
   fittedLaws,
-  fitTestsOfSorted,
   isUnavailable,
   type OrderStatistics,
   orderStatistics,
+  prepareFitTests,
 } from "@/math";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
@@ -32,13 +32,14 @@ export function useFit(
   const alpha = useHeldWhileHidden(useAlpha()[0]);
   const sorted = useMemo(() => orderStatistics(values, summary), [values, summary]);
   const bins = useMemo(() => binValues(values, summary, binCount), [values, summary, binCount]);
+  const testsAt = useMemo(() => prepareFitTests(sorted, summary, bins), [sorted, summary, bins]);
   const report = useMemo(
     () =>
-      fitReport(name, summary, fitTestsOfSorted(sorted, summary, bins, alpha), {
+      fitReport(name, summary, testsAt(alpha), {
         alpha,
         bins: binCount,
       }),
-    [name, sorted, summary, bins, alpha, binCount],
+    [name, summary, testsAt, alpha, binCount],
   );
   const binned = useMemo(() => {
     const laws = fittedLaws(summary);

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useDeferredValue, useRef } from "react";
 
+import type { ValueEntry } from "@/domain/numbers/value-entry";
 import { Page } from "@/shared/components/page";
 import { LeaveGuard } from "@/shared/forms/leave-guard";
 import { GUTTER } from "@/shared/theme/measures";
@@ -10,10 +11,16 @@ import { EditorFooter } from "./editor-footer";
 import { EditorHead } from "./editor-head";
 import { ValueRow } from "./value-row";
 
+type Rows = Pick<ValueEntry, "texts" | "values">;
+
+const NO_ROWS: Rows = { texts: [], values: [] };
+
 export function SampleEditor({ original }: { readonly original: Original | null }): ReactElement {
   const form = useSampleForm(original);
   const list = useRef<FlashListRef<string>>(null);
-  const { texts, values } = form.entry;
+  // A list that changes length is drawn after the count and Save. An edit to a row shows at once.
+  const lagging = useDeferredValue<Rows>(form.entry, NO_ROWS);
+  const { texts, values } = lagging.texts.length === form.entry.texts.length ? form.entry : lagging;
   const footer = (
     <EditorFooter
       form={form}
