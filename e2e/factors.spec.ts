@@ -104,7 +104,7 @@ test("the editor keeps what was typed as k changes, turns its page on Next, and 
   await expect(user.text("V2 × V3: It must be from −1 to 1.")).toBeVisible();
 });
 
-test("a long correlation shows progress, and cancelling it makes no matrix", async ({
+test("a long import and correlation show progress, and cancelling makes no matrix", async ({
   user,
   page,
 }) => {
@@ -114,9 +114,16 @@ test("a long correlation shows progress, and cancelling it makes no matrix", asy
   const rows = Array.from({ length: 100_000 }, (_, r) =>
     row((c) => (r * (c + 1)) % 7 || 8 + (r % 2)),
   );
+  await page.evaluate(() => {
+    window.sawReading = false;
+    const look = () =>
+      (window.sawReading ||=
+        document.querySelector("[role=progressbar][aria-label=Reading]") !== null);
+    new MutationObserver(look).observe(document.body, { childList: true, subtree: true });
+  });
   await user.openCsv("big.csv", [row((c) => `x${c}`), ...rows].join("\n"));
-  await expect(page.getByRole("progressbar", { name: "Reading" })).toBeVisible();
   await user.tap("Import 24 samples", "Select", "Select all");
+  expect(await page.evaluate(() => window.sawReading)).toBe(true);
   // A clock that only moves when told to holds the work between two of its steps.
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);

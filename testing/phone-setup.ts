@@ -9,7 +9,11 @@ jest.mock("@shopify/flash-list", () => {
   const { FlatList } = jest.requireActual("react-native");
   return {
     FlashList: (props) =>
-      createElement(FlatList, { ...props, maintainVisibleContentPosition: undefined }),
+      createElement(FlatList, {
+        ...props,
+        maintainVisibleContentPosition: undefined,
+        updateCellsBatchingPeriod: 0,
+      }),
   };
 });
 
