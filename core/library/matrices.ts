@@ -1,7 +1,7 @@
 import type { MatrixEntry, SampleEntry } from "@/domain/records/entries";
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixDraft } from "@/domain/records/matrix-form";
-import { freeName, nameRule, namesOf } from "@/domain/records/names";
+import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { isCurrent, withStaleDependants } from "@/domain/records/shelf";
 
 import { type Bulk, recordBulk } from "../storage/bulk";
@@ -32,7 +32,7 @@ export async function addMatrix(
   await library.changeShelf(folderId, (shelf) => {
     const entry: MatrixEntry = {
       ...item,
-      name: freeName(draft.name, namesOf(shelf.matrices)),
+      name: claimName(draft.name, namesOf(shelf.matrices)),
       k: draft.varNames.length,
       origin: source.origin,
       sourceSampleIds: samples.map(({ id }) => id),

@@ -1,6 +1,6 @@
 import { sameValues } from "@/domain/numbers/value-entry";
 import type { BulkRef, SampleEntry } from "@/domain/records/entries";
-import { freeName, nameRule, namesOf } from "@/domain/records/names";
+import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { type Gaps, listFigures, type SampleDraft } from "@/domain/records/sample";
 import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/shelf";
 
@@ -68,11 +68,9 @@ export function importSamples(
   const fileId = freshId();
   return library.changeShelf(folderId, (shelf) => {
     const taken = namesOf(shelf.samples);
-    const added = drafts.map((draft) => {
-      const name = freeName(draft.name, taken);
-      taken.add(name);
-      return newSample(folderId, { ...draft, name }, fileId);
-    });
+    const added = drafts.map((draft) =>
+      newSample(folderId, { ...draft, name: claimName(draft.name, taken) }, fileId),
+    );
     const samples = [...added.map(({ entry }) => entry), ...shelf.samples];
     return { shelf: { ...shelf, samples }, bulk: added.flatMap(({ bulk }) => bulk), onProgress };
   });

@@ -23,8 +23,9 @@ const startsWithWord = ({ cells }: Line): boolean => isWord(cells[0]);
  * are settings such as "Rate,100".
  */
 function endsSettings(lines: readonly Line[], first: number, at: number): boolean {
+  if (hasNumber(lines[at])) return false;
   const next = lines.slice(at).find(hasNumber);
-  if (!next || hasNumber(lines[at])) return false;
+  if (!next) return false;
   const { cells, filled, afterBlank } = lines[at];
   const settings = lines.slice(first, at).filter(hasNumber);
   const labelled = settings.every(startsWithWord);

@@ -7,7 +7,7 @@ import {
   mirrored,
   VARIABLE_RANGE,
 } from "../records/matrix";
-import { freeName } from "../records/names";
+import { claimName } from "../records/names";
 import { Refusal } from "../refusal";
 import { headingText, isMissing, isNumber, isNumbering, isWord } from "./cells";
 import { findGrid, type MatrixGrid, withoutStars } from "./matrix-grid";
@@ -40,11 +40,7 @@ function variableNames({ cells, top, left }: MatrixGrid): string[] {
   const [preferred, other] =
     isNumbering(above) && beside.length > 0 ? [beside, above] : [above, beside];
   const taken = new Set<string>();
-  return cells.map((_, i) => {
-    const name = freeName(preferred[i] || other[i] || defaultVariable(i), taken);
-    taken.add(name);
-    return name;
-  });
+  return cells.map((_, i) => claimName(preferred[i] || other[i] || defaultVariable(i), taken));
 }
 
 function correlationsIn(grid: MatrixGrid, mark: DecimalMark | undefined): Correlations {

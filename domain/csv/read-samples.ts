@@ -1,7 +1,7 @@
 import { MAX_MAGNITUDE, MAX_VALUES, MIN_VALUES } from "../limits";
 import { counted } from "../numbers/display";
 import { type DecimalMark, quoted } from "../numbers/token";
-import { freeName } from "../records/names";
+import { claimName } from "../records/names";
 import { type SampleDraft, VALUE_RANGE } from "../records/sample";
 import { Refusal } from "../refusal";
 import { headingText, readingsOf } from "./cells";
@@ -87,10 +87,8 @@ function describeColumns({ columns, rowNumbers }: Scan, layout: Layout): CsvColu
   const taken = new Set<string>();
   return columns.flatMap((column, index) => {
     if (column.count === 0 && ![...column.skippedTexts.values()].some(Boolean)) return [];
-    const name = freeName(nameOf(layout, index), taken);
-    taken.add(name);
     return {
-      name,
+      name: claimName(nameOf(layout, index), taken),
       values: column.values,
       gaps: column.gaps,
       problem: problemOf(column),

@@ -66,8 +66,8 @@ export function showTime(isoTime: string): string {
 
 /** For chart labels: 3 digits, or as many as `resolution` needs, with no trailing zeros. */
 export function showBrief(value: number, resolution: number): string {
-  return showFigure(value, 0, resolution).replace(/(\.\d*?)0+$/, (all, kept: string) =>
-    all.includes("e") ? all : kept.replace(/\.$/, ""),
+  return showFigure(value, 0, resolution).replace(/(\.\d*?)0+$/, (_, kept: string) =>
+    kept.replace(/\.$/, ""),
   );
 }
 

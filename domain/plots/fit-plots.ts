@@ -2,7 +2,7 @@ import { cdf, density, type Distribution, empiricalCdf, type OrderStatistics } f
 
 import { LAW_NAMES } from "../distribution-names";
 import { counted } from "../numbers/display";
-import { type Binned, distributionOf, totalCount } from "../records/saved-histogram";
+import { type Binned, binWidth, distributionOf, totalCount } from "../records/saved-histogram";
 import { type Curve, highestPoint, type PlotData } from "./plot-data";
 
 const STROKES = {
@@ -28,9 +28,9 @@ function curves(
 
 /** Densities are scaled by n times the bin width, so that they read on the bars' axis. */
 export function histogramPlot(binned: Binned): PlotData {
-  const { edges, counts } = binned;
+  const { counts } = binned;
   const span = spanOf(binned);
-  const width = (edges[counts.length] - edges[0]) / counts.length;
+  const width = binWidth(binned);
   const n = totalCount(binned);
   const series = curves(binned, (law, x) => density(law, x) * width * n);
   const tallest = Math.max(...counts);

@@ -26,14 +26,15 @@ export function nameRule(
     );
 }
 
-/** `wanted`, cut to length and numbered if need be so that it is not among `taken`. */
-export function freeName(wanted: string, taken: ReadonlySet<string>): string {
+/** `wanted`, cut to length and numbered if need be so that it is not in `taken`, which it joins. */
+export function claimName(wanted: string, taken: Set<string>): string {
   const base = wanted.replace(/[\s\u0000-\u001f]+/g, " ").trim();
   let name = base.slice(0, MAX_NAME).trim();
   for (let number = 2; taken.has(name); number++) {
     const suffix = ` (${number})`;
     name = base.slice(0, MAX_NAME - suffix.length).trim() + suffix;
   }
+  taken.add(name);
   return name;
 }
 

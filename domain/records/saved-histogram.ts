@@ -41,6 +41,10 @@ export function distributionOf({ dist, params }: FittedDensity): Distribution {
   } as Distribution;
 }
 
+export function binWidth({ edges, counts }: Binned): number {
+  return (edges[counts.length] - edges[0]) / counts.length;
+}
+
 export function totalCount({ counts }: Binned): number {
   return counts.reduce((sum, count) => sum + count, 0);
 }

@@ -16,7 +16,7 @@ export const ROTATION_NAMES: Record<FactorOptions["rotation"], string> = {
 
 function varianceTable(
   caption: string,
-  [unit, measure]: readonly [string, string],
+  measure: string,
   variances: readonly number[],
   k: number,
 ): Table {
@@ -30,7 +30,7 @@ function varianceTable(
       fixedCell((100 * sum) / k),
     ];
   });
-  return tableOf(caption, [unit, measure, "% of variance", "Cum. %"], rows);
+  return tableOf(caption, ["No.", measure, "% of variance", "Cum. %"], rows);
 }
 
 function flags(
@@ -61,7 +61,7 @@ export function factorizationReport(
   const rotated = options.rotation === "varimax" && count > 1;
   const unit = iterated ? "Factor" : "Component";
   const columns = result.extractedVariance.map((_, f) => `${iterated ? "F" : "PC"}${f + 1}`);
-  const sums = ["No.", "Sum of squares"] as const;
+  const sums = "Sum of squares";
   const params: Report["params"] = [
     ["Matrix", name],
     ["Variables", k],
@@ -75,7 +75,7 @@ export function factorizationReport(
     title: METHOD_NAMES[options.method],
     params,
     tables: [
-      varianceTable("Initial eigenvalues", ["No.", "Eigenvalue"], result.eigenvalues, k),
+      varianceTable("Initial eigenvalues", "Eigenvalue", result.eigenvalues, k),
       tableOf(
         rotated ? "Rotated loadings" : "Loadings",
         ["Variable", ...columns],

@@ -1,6 +1,7 @@
 import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
 
 import { LAW_NAMES } from "../distribution-names";
+import { FITS } from "../records/saved-histogram";
 import { cellAboveNoise, sampleParams, shapeNoise } from "./descriptives";
 import {
   type Cell,
@@ -39,7 +40,7 @@ function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number):
       ...decisionCells(test, alpha),
     ]),
   );
-  const distanceRows = (["normal", "uniform", "exponential"] as const).map((law) =>
+  const distanceRows = FITS.map((law) =>
     rowOf<Test>(LAW_NAMES[law], kolmogorov[law], (test) => [
       test.statistic,
       ...decisionCells(test, alpha),
@@ -66,7 +67,7 @@ function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number):
 }
 
 function conclusions({ kolmogorov }: FitTests, alpha: number): string[] {
-  const laws = (["normal", "uniform", "exponential"] as const).flatMap((law) => {
+  const laws = FITS.flatMap((law) => {
     const test = kolmogorov[law];
     if (isUnavailable(test)) return [];
     return { law, rejected: "correctedRejected" in test ? test.correctedRejected : test.p < alpha };

@@ -1,11 +1,11 @@
 import { LAW_NAMES } from "../distribution-names";
-import { type Binned, FIT_PARAMETERS, totalCount } from "../records/saved-histogram";
+import { type Binned, binWidth, FIT_PARAMETERS, totalCount } from "../records/saved-histogram";
 import { cellAboveNoise, sampleParams } from "./descriptives";
 import { type Cell, countCell, type Report, tableOf } from "./report";
 
 export function histogramReport(name: string, binned: Binned): Report {
   const { edges, counts, fittedDensities } = binned;
-  const width = (edges[counts.length] - edges[0]) / counts.length;
+  const width = binWidth(binned);
   const onAxis = (value: number): Cell => cellAboveNoise(value, width * 1e-13, width);
   const bins = counts.map((count, i) => [
     countCell(i + 1),

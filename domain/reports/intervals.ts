@@ -1,7 +1,7 @@
 import { isUnavailable, meanInterval, sdInterval, type Summary, varianceInterval } from "@/math";
 
 import { showLevel } from "../numbers/display";
-import { meanCell, sampleParams, varianceCell, ZERO_VARIANCE_NOTE } from "./descriptives";
+import { meanCell, sampleParams, varianceCell } from "./descriptives";
 import { intervalCaution } from "./mean-interval";
 import { countCell, type Report, resolvedCell, rowOf, tableOf } from "./report";
 
@@ -32,8 +32,7 @@ export function intervalsReport(name: string, summary: Summary, confidence: numb
     ];
     tables.push(tableOf("", ["For the mean", "Value"], working));
   }
-  const note =
-    summary.min === summary.max ? ZERO_VARIANCE_NOTE : intervalCaution(summary, confidence);
+  const note = intervalCaution(summary, confidence);
   return {
     title: "Intervals",
     params: [...sampleParams(name, summary), ["Confidence", showLevel(confidence)]],

@@ -1,7 +1,7 @@
 import { type Doubt, intervalDoubt, type MeanInterval, type Summary } from "@/math";
 
 import { showCount, showFigure, showLevel } from "../numbers/display";
-import { meanCell } from "./descriptives";
+import { meanCell, ZERO_VARIANCE_NOTE } from "./descriptives";
 import { showCell } from "./report";
 
 export interface WorkingStep {
@@ -24,6 +24,7 @@ const DOUBT_CAUSE: Record<Doubt, string> = {
 };
 
 export function intervalCaution(summary: Summary, confidence: number): string | null {
+  if (summary.min === summary.max) return ZERO_VARIANCE_NOTE;
   const doubt = intervalDoubt(summary);
   return (
     doubt &&

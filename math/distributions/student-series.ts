@@ -10,7 +10,7 @@ export function seriesIsExact(df: number, z: number): boolean {
  */
 // prettier-ignore
 export function studentSeries(df: number, z: number): number {
-  const s = +(z * z);
+  const s = z * z;
   const e = 1 / df;
   const g1 = 0.25 * s + 0.25;
   // The later terms diverge at small df.

@@ -61,19 +61,18 @@ function pearsonTests(bins: Outcome<Histogram>, normal: Distribution): FitTests[
   };
 }
 
-/** Does the work of `fitTests` that does not depend on α, and returns the rest. */
+/** Does the work of `fitTests` that depends on neither the bins nor α, and returns the rest. */
 export function prepareFitTests(
   sorted: OrderStatistics,
   summary: Summary,
-  bins: Outcome<Histogram>,
-): (alpha: number) => FitTests {
+): (bins: Outcome<Histogram>, alpha: number) => FitTests {
   const laws = fittedLaws(summary);
   if (isUnavailable(laws)) return () => noFit(laws);
-  const pearson = pearsonTests(bins, laws.normal);
+
   const [normal, uniform, exponential] = [laws.normal, laws.uniform, laws.exponential].map((law) =>
     isUnavailable(law) ? law : kolmogorovTest(sorted, lawOf(law).cdf),
   );
-  return (alpha) => {
+  return (bins, alpha) => {
     const corrected = (
       kind: "normal" | "exponential",
       test: Outcome<Test>,
@@ -82,7 +81,7 @@ export function prepareFitTests(
         ? test
         : { ...test, ...stephensCorrection(kind, test.statistic, summary.n, alpha) };
     return {
-      pearson,
+      pearson: pearsonTests(bins, laws.normal),
       kolmogorov: {
         normal: corrected("normal", normal),
         uniform,
@@ -95,9 +94,6 @@ export function prepareFitTests(
 export function fitTests(values: ArrayLike<number>, alpha: number, binCount?: number): FitTests {
   const summary = summarize(values);
   if (isUnavailable(summary)) return noFit(summary);
-  return prepareFitTests(
-    orderStatistics(values, summary),
-    summary,
-    binValues(values, summary, binCount),
-  )(alpha);
+  const testsAt = prepareFitTests(orderStatistics(values, summary), summary);
+  return testsAt(binValues(values, summary, binCount), alpha);
 }

@@ -7,7 +7,7 @@ import { AT_INFINITY, AT_ZERO, HUGE_SHAPE, type Tails, tailsFrom, TERM_CAP } fro
  * gap = a(1 − x) − bx, it does not cancel when a is huge and x is next to 1.
  */
 function fraction(first: number, second: number, point: number, distance: number): number {
-  // The unary plus tells Hermes that these are numbers, which halves the time of the loop.
+  // The unary plus tells Hermes that these are numbers.
   const a = +first;
   const b = +second;
   const x = +point;

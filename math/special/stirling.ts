@@ -11,7 +11,7 @@ function asymptoticError(a: number): number {
 
 /** atanh(u)/u − 1 for |u| ≤ 1/3, with no cancellation. */
 function atanhExcess(u: number): number {
-  const square = +(u * u);
+  const square = u * u;
   let sum = 0;
   let power = square;
   for (let odd = 3; odd < 41 && power > 1e-17 * square; odd += 2) {

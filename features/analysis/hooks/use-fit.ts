@@ -32,14 +32,10 @@ export function useFit(
   const alpha = useHeldWhileHidden(useAlpha()[0]);
   const sorted = useMemo(() => orderStatistics(values, summary), [values, summary]);
   const bins = useMemo(() => binValues(values, summary, binCount), [values, summary, binCount]);
-  const testsAt = useMemo(() => prepareFitTests(sorted, summary, bins), [sorted, summary, bins]);
+  const testsAt = useMemo(() => prepareFitTests(sorted, summary), [sorted, summary]);
   const report = useMemo(
-    () =>
-      fitReport(name, summary, testsAt(alpha), {
-        alpha,
-        bins: binCount,
-      }),
-    [name, summary, testsAt, alpha, binCount],
+    () => fitReport(name, summary, testsAt(bins, alpha), { alpha, bins: binCount }),
+    [name, summary, testsAt, bins, alpha, binCount],
   );
   const binned = useMemo(() => {
     const laws = fittedLaws(summary);

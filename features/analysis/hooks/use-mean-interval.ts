@@ -4,7 +4,6 @@ import { useConfidence } from "@/core/state/use-levels";
 import { useDecimals, useWorkbench } from "@/core/state/workbench";
 import { showBrief, showLevel } from "@/domain/numbers/display";
 import { type Confidence, CONFIDENCE_LEVELS } from "@/domain/records/settings";
-import { ZERO_VARIANCE_NOTE } from "@/domain/reports/descriptives";
 import {
   intervalCaution,
   type IntervalWording,
@@ -52,8 +51,7 @@ export function useMeanInterval({ entry: { name }, values, summary }: Subject): 
     confidence,
     setConfidence,
     wording,
-    caution:
-      summary.min === summary.max ? ZERO_VARIANCE_NOTE : intervalCaution(summary, confidence),
+    caution: intervalCaution(summary, confidence),
     chart: { summary, spread, levels, confidence, range, spoken },
     copied: copiedLine === wording?.reportLine,
     copy: (line) => attempt(() => clipboard.write(line).then(() => setCopiedLine(line))),
