@@ -28,7 +28,8 @@ export function EditorFooter({ form, onShowRow, onShowTop }: Props): ReactElemen
   const hint = awaitsChoice(entry) ? "Choose how to read the commas." : `Enter ${VALUE_RANGE}.`;
   return (
     <>
-      <Banner tone="bad" text={entry.refusal ?? form.problem} />
+      <Banner tone="bad" text={entry.refusal} />
+      <Banner tone="bad" text={form.problem} />
       {next !== undefined && (
         <View style={layout.row}>
           <Words voice="small" ink="bad" role="alert" style={layout.fill}>

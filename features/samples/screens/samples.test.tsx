@@ -42,6 +42,19 @@ test("a failed save shows an error and keeps the form", async () => {
   expect(screen.getByText("Interval for the mean")).toBeOnTheScreen();
 });
 
+test("a failed save shows its error after a refused paste too", async () => {
+  const { store, clipboard } = await launch();
+  await press("New sample");
+  await fill("Name", "A");
+  await fill("Values", "1 2 3");
+  clipboard.text = "1\n".repeat(100_001);
+  await press("Paste");
+  expect(screen.getByText(/at most 100,000/)).toBeOnTheScreen();
+  store.fault = { after: 0 };
+  await press("Save");
+  expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
+});
+
 test("leaving with unsaved changes asks first", async () => {
   await launch();
   await press("New sample");
