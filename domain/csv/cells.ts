@@ -44,6 +44,11 @@ export function isNumbering(cells: readonly string[]): boolean {
   );
 }
 
+/** Whether these first cells of rows name the rows, and are no data. */
+export function areRowNames(cells: readonly string[]): boolean {
+  return cells.every((cell) => isWord(cell)) || isNumbering(cells);
+}
+
 /** A heading without the apostrophe that our own export puts before a formula or a number. */
 export function headingText(cell: string = ""): string {
   return cell

@@ -1,4 +1,4 @@
-import { isNumber, isNumbering, isWord } from "./cells";
+import { areRowNames, isNumber, isNumbering, isWord } from "./cells";
 import type { Row } from "./rows";
 
 /** A row that is not blank. */
@@ -44,10 +44,12 @@ function isNumberedHeader(line: Line, below: readonly Line[]): boolean {
   const inColumns = ({ cells }: Line): Row => line.numeric.map((c) => cells[c] ?? "");
   const names = inColumns(line);
   const corner = line.cells[0].trim();
-  if (corner === "" && String(names) === "0")
-    return isNumbering(below.map(({ cells }) => cells[0]));
+  const firsts = below.map(({ cells }) => cells[0]);
+  if (corner === "" && String(names) === "0") return isNumbering(firsts);
   if (!isNumbering(names) || below.every((other) => isNumbering(inColumns(other)))) return false;
-  if (corner === "" || names.every((name) => YEAR.test(name))) return true;
+  if (names.every((name) => YEAR.test(name))) return true;
+  // An empty first cell is a header's corner only above row names. Elsewhere it is a missing value.
+  if (corner === "") return areRowNames(firsts);
   const fromOne = /^(?:0,1|1,2)(?:,|$)/.test(String(names.map(Number)));
   const aboveFractions = below.every((other) =>
     inColumns(other).some((cell) => /\d[.,]\d/.test(cell)),

@@ -1,4 +1,4 @@
-import { isNumber, isNumbering, isWord } from "./cells";
+import { areRowNames, isNumber, isWord } from "./cells";
 import { firstData, type Line, SPOILED_VALUE } from "./data-start";
 import type { Separator } from "./options";
 import { commonestWidth, filledCells, isBlankRow, type Row } from "./rows";
@@ -64,8 +64,7 @@ function findHeader(
 }
 
 function namesFor(header: Row, data: readonly Row[], width: number, separator: Separator): Row {
-  const firsts = data.map((row) => row[0]);
-  const hasRowNames = firsts.every((cell) => isWord(cell)) || isNumbering(firsts);
+  const hasRowNames = areRowNames(data.map((row) => row[0]));
   // R leaves out the heading of its row names.
   const shifted = header.length === width - 1 && data.some((row) => row[width - 1]?.trim());
   if (separator !== "comma" && shifted && hasRowNames) return ["", ...header];
