@@ -1,10 +1,7 @@
-import { parseMarked, parseToken } from "../numbers/token";
+import { parseMarked, parseToken, withLeadingMinus } from "@/domain/numbers/token";
 
 const MISSING = /^(?:na|n\/a|nan|-?inf(?:inity)?|null|none|missing|#[a-z/0!?]+|[-–—.*?]*)$/i;
 const NUMBER_CHARACTERS = /^[\s\d()+\-.,'’e\u2010-\u2015\u2212\uff0b-\uff19]+$/i;
-
-/** (1.5) and 1.5- are −1.5, as spreadsheets read them. Skipping them would bias the sample. */
-const LEDGER_NEGATIVE = /^(?:\((.+)\)|(.+)-)$/;
 
 export interface Readings {
   readonly point: number;
@@ -14,7 +11,7 @@ export interface Readings {
 /** The cell under each decimal mark, or null if it is a number under neither. */
 export function readingsOf(cell: string): Readings | null {
   if (!NUMBER_CHARACTERS.test(cell) || cell.endsWith(",")) return null;
-  const signed = cell.trim().replace(LEDGER_NEGATIVE, "-$1$2");
+  const signed = withLeadingMinus(cell.trim());
   const point = parseMarked(signed, "point");
   const comma = parseMarked(signed, "comma");
   return Number.isNaN(point) && Number.isNaN(comma) ? null : { point, comma };

@@ -1,0 +1,134 @@
+import { z } from "zod";
+
+import { MAX_MAGNITUDE } from "@/domain/limits";
+import {
+  parseField,
+  parseGrouped,
+  parseMarked,
+  parseToken,
+  quoted,
+  tidy,
+  withLeadingMinus,
+} from "@/domain/numbers/token";
+
+export const numberStyleSchema = z.object({
+  decimal: z.enum(["point", "comma"]),
+  /** The character between thousands, or "". */
+  thousands: z.string().max(1),
+  /** The sign that the values carry, such as "%" or "€", or "". */
+  unit: z.string().max(4),
+});
+
+export type NumberStyle = z.infer<typeof numberStyleSchema>;
+
+export const PLAIN_STYLE: NumberStyle = { decimal: "point", thousands: "", unit: "" };
+export const ONE_THOUSANDS_POINT = /^[+-]?[1-9]\d{0,2}\.\d{3}$/;
+
+const UNFINISHED = /^[+-]?(?:\.?|(?:\d+[.,]?\d*|[.,]\d+)e[+-]?)$/i;
+const LONGEST_NUMBER = 400;
+
+export function hasThousandsSpaces(style: NumberStyle | null): boolean {
+  return style !== null && /\s/.test(style.thousands);
+}
+
+export function usesCommas(style: NumberStyle | null): boolean {
+  return style !== null && (style.decimal === "comma" || style.thousands === ",");
+}
+
+function withinLimit(value: number): number {
+  return value <= MAX_MAGNITUDE && value >= -MAX_MAGNITUDE ? value : NaN;
+}
+
+/** The text less its unit, or null if it has none before or after its digits. */
+function withoutUnit(text: string, unit: string): string | null {
+  if (text.endsWith(unit)) {
+    return text.slice(0, -unit.length).trim();
+  }
+  const at = text.indexOf(unit);
+  const leads = at === 0 || (at === 1 && "+-−(".includes(text[0]));
+  return leads ? text.slice(0, at) + text.slice(at + unit.length).trim() : null;
+}
+
+function parseInStyle(text: string, { decimal, thousands }: NumberStyle): number {
+  if (thousands !== "" && text.includes(thousands)) {
+    return parseGrouped(text, decimal, thousands);
+  }
+  if (decimal === "point") {
+    return parseToken(text);
+  }
+  return text.includes(".") ? NaN : parseToken(text.replace(",", "."));
+}
+
+/** A trimmed cell of a paste. Unlike `parseValue`, it takes no other style than the given one. */
+export function parseCell(cell: string, style: NumberStyle): number {
+  const text = style.unit === "" ? cell : withoutUnit(cell, style.unit);
+  if (text === null || text.length > LONGEST_NUMBER) {
+    return NaN;
+  }
+  const value = parseInStyle(text, style);
+  if (!Number.isNaN(value)) {
+    return withinLimit(value);
+  }
+  const signed = withLeadingMinus(tidy(text));
+  return signed === text ? NaN : withinLimit(parseInStyle(signed, style));
+}
+
+function numberPart(text: string, style: NumberStyle | null): string {
+  const token = tidy(text);
+  return withLeadingMinus((style?.unit ? withoutUnit(token, style.unit) : null) ?? token);
+}
+
+function parseRow(token: string, style: NumberStyle | null): number {
+  const plain = parseToken(token);
+  if (!Number.isNaN(plain)) {
+    return style?.thousands === "." && ONE_THOUSANDS_POINT.test(token) ? NaN : plain;
+  }
+  if (token.includes(" ") && !hasThousandsSpaces(style)) {
+    return NaN;
+  }
+  return style && usesCommas(style) ? parseMarked(token, style.decimal) : parseField(token);
+}
+
+/** One row as the user edits it; NaN if it is no acceptable value. null: no style chosen. */
+export function parseValue(text: string, style: NumberStyle | null): number {
+  return text.length > LONGEST_NUMBER ? NaN : withinLimit(parseRow(numberPart(text, style), style));
+}
+
+function whyUnread(token: string, style: NumberStyle | null): string {
+  if (ONE_THOUSANDS_POINT.test(token)) {
+    return `reads two ways. Write ${token.replace(".", "")} or ${token}0.`;
+  }
+  if (/^[\d\s.,;+-]*\d(?:[,;]*[\s;][\s,;]*|,,)[\d.+-][\d\s.,;+-]*$/.test(token)) {
+    return "is not one number.";
+  }
+  const point = parseMarked(token, "point");
+  const comma = parseMarked(token, "comma");
+  if (Number.isNaN(point) && Number.isNaN(comma)) {
+    return "is not a number.";
+  }
+  if (usesCommas(style)) {
+    return `does not fit ${style?.decimal === "comma" ? "decimal" : "thousands"} commas.`;
+  }
+  return `reads two ways. Write ${point} or ${comma}.`;
+}
+
+/** Why a cell is marked, in one short sentence. */
+export function valueProblem(text: string, style: NumberStyle | null): string {
+  const shown = quoted(text.slice(0, LONGEST_NUMBER).trim());
+  if (text.length > LONGEST_NUMBER) {
+    return `${shown} is not one number.`;
+  }
+  const token = numberPart(text, style);
+  const value = parseRow(token, style);
+  if (Number.isNaN(value)) {
+    return text.trim() === "" ? "Enter a number." : `${shown} ${whyUnread(token, style)}`;
+  }
+  return Number.isNaN(withinLimit(value))
+    ? `${shown} is beyond the limit of ±1e150.`
+    : `${shown} is written unlike the others.`;
+}
+
+/** The start of a number, such as "", "-", ".", "1e" or "1e-". */
+export function isUnfinishedNumber(text: string): boolean {
+  return text.length <= LONGEST_NUMBER && UNFINISHED.test(tidy(text));
+}

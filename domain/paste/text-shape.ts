@@ -1,0 +1,180 @@
+import {
+  bareNumber,
+  commonest,
+  countOf,
+  hasDigit,
+  isOneNumber,
+  LONE_UNIT_SIGN,
+  partsOf,
+} from "./cell-kinds";
+import { hasThousandsSpaces, type NumberStyle, usesCommas } from "./number-style";
+import { cellsOf, COMMAS, NARROW_SPACES, SEMICOLONS, SPACES, type Splitting } from "./split-cells";
+import { hasCommaHeader, isTabTable, tableSplitting } from "./table-shape";
+
+export interface PasteContext {
+  /** The editor already has values. */
+  readonly continues: boolean;
+  /** What the user chose earlier in this editor. */
+  readonly style: NumberStyle | null;
+}
+
+export interface TextShape {
+  /** "edit" is a lone value, to be read in the style chosen earlier. */
+  readonly kind: "column" | "numbered" | "list" | "table" | "edit";
+  readonly splitting: Splitting;
+}
+
+export const LINE_NUMBER = /^\(?\d+[.):]\s+(?=\S)/;
+
+const LINES: Splitting = { breaks: [] };
+const COLUMN: TextShape = { kind: "column", splitting: LINES };
+const LIST_SEPARATORS = [["\t"], SEMICOLONS, [", ", "， ", "、"], [" ,"]];
+const CHUNK_BREAKS = [...SPACES, ...SEMICOLONS];
+const NUMBERED_ON_ONE_LINE = /^1\.\s+\S*[^\s.](?:\s+2\.\s|$)/;
+const ONE_COMMA_VALUE = /^[^\s,;]+(?:,[^\s,;]*,?|,\s+|\s+,\s*|;)[^\s,;]*$/;
+
+function digitsIn(text: string): number {
+  return text.replace(/\D/g, "").length;
+}
+
+/** The cells that are one number, and those that a finer separator would split. */
+function sortCells(cells: readonly string[]): { single: string[]; several: string[] } {
+  const single: string[] = [];
+  const several: string[] = [];
+  for (const cell of cells) {
+    if (isOneNumber(cell)) {
+      single.push(cell);
+    } else if (hasDigit(cell) && partsOf(cell).length > 1) {
+      several.push(cell);
+    }
+  }
+  return { single, several };
+}
+
+/** Whether a line is a full row above the start of the next, and not one value with a slip. */
+function isRowAbove(line: string, next: string): boolean {
+  const parts = partsOf(line);
+  return (
+    parts.every((part) => /\.\d/.test(part)) ||
+    (parts.length >= 3 && digitsIn(line) >= 1.5 * digitsIn(next)) ||
+    countOf(parts, (part) => /\.\d/.test(part)) >= 3 ||
+    parts.length >= 5
+  );
+}
+
+function isColumn(lines: readonly string[]): boolean {
+  const { single, several } = sortCells(lines);
+  if (single.length === 1 && several.length === 1) {
+    const comesFirst = lines.indexOf(several[0]) < lines.indexOf(single[0]);
+    return !(comesFirst && isRowAbove(several[0], single[0]));
+  }
+  return single.length >= several.length;
+}
+
+function isNumbered(lines: readonly string[]): boolean {
+  const numbers = lines
+    .filter((line) => LINE_NUMBER.test(line) && !line.endsWith("."))
+    .map((line) => parseInt(line.replace("(", ""), 10));
+  const rises = numbers.filter((number, i) => number === numbers[i - 1] + 1).length;
+  return numbers.length > lines.length / 2 && rises >= Math.max(1, (numbers.length - 1) / 2);
+}
+
+function separatesList(excerpt: string, breaks: readonly string[], lineCount: number): boolean {
+  if (!breaks.some((mark) => excerpt.includes(mark))) {
+    return false;
+  }
+  const cells = cellsOf(excerpt, { breaks });
+  const { single, several } = sortCells(cells);
+  const gaps = cells.length - lineCount;
+  return (
+    gaps > 0 &&
+    Math.min(gaps, single.length) >= 2 * several.length &&
+    several.every((cell) => partsOf(cell).length <= 2 || /\d,\d/.test(cell))
+  );
+}
+
+/** The unit that stands apart from its numbers, as in `12 kg 13 kg`, with its space. */
+function unitKeeps(chunks: readonly string[]): string[] {
+  const { item: word, count } = commonest(chunks.filter((chunk) => !hasDigit(chunk)));
+  const numbers = countOf(chunks, hasDigit);
+  if (word === undefined || /^[+.,−-]/.test(word)) {
+    return [];
+  }
+  if (!LONE_UNIT_SIGN.test(word) && count <= numbers / 2) {
+    return [];
+  }
+  if (chunks[0] !== word) {
+    return [` ${word}`];
+  }
+  return LONE_UNIT_SIGN.test(word) ? [`${word} `] : [];
+}
+
+function commasMayBeMarks(chunks: readonly string[], lineCount: number): boolean {
+  const withComma = chunks.filter((chunk) => /[,，]/.test(chunk));
+  const balance = 2 * countOf(withComma, isOneNumber) - withComma.length;
+  const isTie = balance === 0 && withComma.length > 0 && chunks.length > lineCount;
+  return countOf(chunks, hasDigit) > 1 && (balance > 0 || isTie);
+}
+
+function looseSplitting(excerpt: string, lineCount: number): Splitting {
+  const chunks = cellsOf(excerpt, { breaks: CHUNK_BREAKS });
+  const keeps = unitKeeps(chunks);
+  const narrow = chunks.filter((chunk) => /\s/.test(chunk));
+  const narrowGroups =
+    chunks.length > lineCount && 2 * countOf(narrow, isOneNumber) >= narrow.length;
+  const breaks = narrowGroups ? CHUNK_BREAKS : [...CHUNK_BREAKS, ...NARROW_SPACES];
+  if (commasMayBeMarks(cellsOf(excerpt, { breaks }), lineCount)) {
+    return { breaks, keeps: [...keeps, ", ", " ,"] };
+  }
+  // A comma that the excerpt did not show is marked.
+  const hasCommas = COMMAS.some((comma) => excerpt.includes(comma));
+  return { breaks: hasCommas ? [...breaks, ...COMMAS] : breaks, keeps };
+}
+
+function listShape(excerpt: string, lineCount: number): TextShape {
+  const breaks = LIST_SEPARATORS.find((marks) => separatesList(excerpt, marks, lineCount));
+  return { kind: "list", splitting: breaks ? { breaks } : looseSplitting(excerpt, lineCount) };
+}
+
+function mayBeOneValue(line: string, isInDoubt: boolean, style: NumberStyle | null): boolean {
+  if (!isOneNumber(line)) {
+    return false;
+  }
+  const bare = bareNumber(line);
+  if (bare.includes(" ")) {
+    return hasThousandsSpaces(style) || (isInDoubt && /^\D*\d\d? |,/.test(bare));
+  }
+  return isInDoubt || /[^\d.,，+−e-]/i.test(line);
+}
+
+function oneLineShape(excerpt: string, line: string, context: PasteContext): TextShape {
+  if (usesCommas(context.style) && ONE_COMMA_VALUE.test(line)) {
+    return { kind: "edit", splitting: LINES };
+  }
+  const isInDoubt = context.continues || /\S\s*\n/.test(excerpt);
+  if (NUMBERED_ON_ONE_LINE.test(line) || mayBeOneValue(line, isInDoubt, context.style)) {
+    return COLUMN;
+  }
+  return listShape(excerpt, 1);
+}
+
+/** The shape that most of the excerpt has. Its line ends must be plain. */
+export function shapeOf(excerpt: string, context: PasteContext): TextShape {
+  const lines = cellsOf(excerpt, LINES);
+  if (lines.length < 2) {
+    return oneLineShape(excerpt, lines[0] ?? "", context);
+  }
+  if (isNumbered(lines)) {
+    return { kind: "numbered", splitting: LINES };
+  }
+  if (isTabTable(excerpt)) {
+    return { kind: "table", splitting: { breaks: ["\t"], byColumn: true } };
+  }
+  if (isColumn(lines)) {
+    return hasCommaHeader(lines)
+      ? { kind: "table", splitting: { breaks: COMMAS, byColumn: true } }
+      : COLUMN;
+  }
+  const table = tableSplitting(lines);
+  return table ? { kind: "table", splitting: table } : listShape(excerpt, lines.length);
+}
