@@ -66,8 +66,8 @@ export function parseCell(cell: string, style: NumberStyle): number {
     return NaN;
   }
   const value = parseInStyle(text, style);
-  if (!Number.isNaN(value)) {
-    return withinLimit(value);
+  if (value <= MAX_MAGNITUDE && value >= -MAX_MAGNITUDE) {
+    return value;
   }
   const signed = withLeadingMinus(tidy(text));
   return signed === text ? NaN : withinLimit(parseInStyle(signed, style));

@@ -41,7 +41,7 @@ function splitFurther(plan: ReadingPlan, marks: "Commas" | "Spaces"): ReadingPla
   const { keeps = [] } = plan.splitting;
   return {
     label: `${marks} separate values`,
-    style: { ...plan.style, thousands: "" },
+    style: { ...plan.style, thousands: "", unit: "" },
     splitting: {
       breaks: [...plan.splitting.breaks, ...breaks],
       keeps: keeps.filter((keep) => !keep.includes(",")),

@@ -15,6 +15,9 @@ export const SPACES = [" ", "\t", "\u3000", "\u2002", "\u2003", "\ufeff"];
 export const NARROW_SPACES = ["\u00a0", "\u202f", "\u2009", "\u2007", "\u200a"];
 
 const LINE_ENDS = ["\r\n", "\r", "\v", "\f", "\u0085", "\u2028", "\u2029"];
+const ENDS_ITEM: Record<string, boolean> = Object.fromEntries(
+  [...COMMAS, ...SEMICOLONS, ...SPACES].map((mark) => [mark, true]),
+);
 const KEPT_SPACE = "\u0001";
 const ROW_END = "\u0002";
 const BLOCK_LENGTH = 12_000;
@@ -44,11 +47,7 @@ function piecesOf(block: string, { breaks, keeps = [], byColumn }: Splitting): s
 function cellOf(piece: string): string {
   const cell = piece.trim();
   let end = cell.length;
-  while (
-    end > 0 &&
-    !(cell[end - 1] >= "0" && cell[end - 1] <= "9") &&
-    ",;，；、 \t".includes(cell[end - 1])
-  ) {
+  while (ENDS_ITEM[cell[end - 1]] === true) {
     end--;
   }
   return end === cell.length ? cell : cell.slice(0, end);
@@ -91,12 +90,7 @@ function addPieces(columns: Columns, pieces: readonly string[], splitting: Split
 }
 
 function joined(columns: readonly string[][]): string[] {
-  if (columns.length === 1) {
-    return columns[0];
-  }
-  const cells: string[] = [];
-  columns.forEach((column) => column.forEach((cell) => cells.push(cell)));
-  return cells;
+  return columns.length === 1 ? columns[0] : columns.flat();
 }
 
 /** The cells of any text. It stops soon after the limit, so an oversized paste costs no more. */

@@ -49,7 +49,7 @@ function decimalCommaSupport(numbers: readonly string[], withComma: readonly str
 }
 
 function markStylesOf(numbers: readonly string[], unit: string): NumberStyle[] {
-  const withComma = numbers.filter((text) => text.includes(","));
+  const withComma = numbers.filter((text) => /,\S/.test(text));
   const decimalCommas: NumberStyle = {
     decimal: "comma",
     thousands: thousandsMark(numbers, "comma"),

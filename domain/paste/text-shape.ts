@@ -54,12 +54,14 @@ function sortCells(cells: readonly string[]): { single: string[]; several: strin
 /** Whether a line is a full row above the start of the next, and not one value with a slip. */
 function isRowAbove(line: string, next: string): boolean {
   const parts = partsOf(line);
-  return (
-    parts.every((part) => /\.\d/.test(part)) ||
-    (parts.length >= 3 && digitsIn(line) >= 1.5 * digitsIn(next)) ||
-    countOf(parts, (part) => /\.\d/.test(part)) >= 3 ||
-    parts.length >= 5
-  );
+  const fractions = countOf(parts, (part) => /\.\d/.test(part));
+  const nextHasMarks = partsOf(next).length > 1;
+  if (fractions >= 3 || (fractions === parts.length && !nextHasMarks)) {
+    return true;
+  }
+  // 36,736,9 above 37,1 is two values run together.
+  const isRunTogether = nextHasMarks && parts.some((part) => part.length !== parts[0].length);
+  return parts.length >= 3 && digitsIn(line) >= 1.5 * digitsIn(next) && !isRunTogether;
 }
 
 function isColumn(lines: readonly string[]): boolean {
@@ -68,15 +70,20 @@ function isColumn(lines: readonly string[]): boolean {
     const comesFirst = lines.indexOf(several[0]) < lines.indexOf(single[0]);
     return !(comesFirst && isRowAbove(several[0], single[0]));
   }
-  return single.length >= several.length;
+  const hasCommas = single.some((line) => line.includes(","));
+  const slips = hasCommas ? countOf(several, (line) => /^[+-]?\d+, \d+$/.test(line)) : 0;
+  return single.length >= several.length - slips;
 }
 
-function isNumbered(lines: readonly string[]): boolean {
+/** `1. 12.5` is never two values. Line numbers are dropped only if they count up from 1. */
+function numberedShape(lines: readonly string[]): TextShape | null {
   const numbers = lines
     .filter((line) => LINE_NUMBER.test(line) && !line.endsWith("."))
     .map((line) => parseInt(line.replace("(", ""), 10));
-  const rises = numbers.filter((number, i) => number === numbers[i - 1] + 1).length;
-  return numbers.length > lines.length / 2 && rises >= Math.max(1, (numbers.length - 1) / 2);
+  if (numbers.length <= lines.length / 2) {
+    return null;
+  }
+  return numbers[0] === 1 && numbers[1] === 2 ? { kind: "numbered", splitting: LINES } : COLUMN;
 }
 
 function separatesList(excerpt: string, breaks: readonly string[], lineCount: number): boolean {
@@ -131,8 +138,17 @@ function looseSplitting(excerpt: string, lineCount: number): Splitting {
   return { breaks: hasCommas ? [...breaks, ...COMMAS] : breaks, keeps };
 }
 
+/** In `1 234,5 2 345,6` a space has two jobs, so no value is safe to take. */
+function spacesHaveTwoJobs(excerpt: string): boolean {
+  const grouped = excerpt.match(/(?:^|\s)\d{1,3} \d{3},\d/g)?.length ?? 0;
+  return grouped >= 2 && 4 * grouped >= excerpt.split(",").length;
+}
+
 function listShape(excerpt: string, lineCount: number): TextShape {
   const breaks = LIST_SEPARATORS.find((marks) => separatesList(excerpt, marks, lineCount));
+  if (!breaks && spacesHaveTwoJobs(excerpt)) {
+    return COLUMN;
+  }
   return { kind: "list", splitting: breaks ? { breaks } : looseSplitting(excerpt, lineCount) };
 }
 
@@ -142,9 +158,11 @@ function mayBeOneValue(line: string, isInDoubt: boolean, style: NumberStyle | nu
   }
   const bare = bareNumber(line);
   if (bare.includes(" ")) {
-    return hasThousandsSpaces(style) || (isInDoubt && /^\D*\d\d? |,/.test(bare));
+    return (
+      hasThousandsSpaces(style) || bare.includes(",") || (isInDoubt && /^\D*\d\d? /.test(bare))
+    );
   }
-  return isInDoubt || /[^\d.,，+−e-]/i.test(line);
+  return isInDoubt || /[^\d.,，+−e-]|,\d{3}\.\d/i.test(line);
 }
 
 function oneLineShape(excerpt: string, line: string, context: PasteContext): TextShape {
@@ -164,8 +182,9 @@ export function shapeOf(excerpt: string, context: PasteContext): TextShape {
   if (lines.length < 2) {
     return oneLineShape(excerpt, lines[0] ?? "", context);
   }
-  if (isNumbered(lines)) {
-    return { kind: "numbered", splitting: LINES };
+  const numbered = numberedShape(lines);
+  if (numbered) {
+    return numbered;
   }
   if (isTabTable(excerpt)) {
     return { kind: "table", splitting: { breaks: ["\t"], byColumn: true } };
