@@ -3,6 +3,8 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { DraftStore } from "@/core/drafts/draft-store";
+import { mayHoldItem } from "@/core/library/catalog";
 import { Library } from "@/core/library/library";
 import { startSession } from "@/core/state/session";
 import { type Workbench, WorkbenchContext } from "@/core/state/workbench";
@@ -13,10 +15,16 @@ import { CrashGuard } from "./crash-guard";
 import { FailurePage } from "./failure-page";
 import { Navigators } from "./navigators";
 
-interface Props extends Omit<Workbench, "library" | "session"> {
+interface Props extends Pick<Workbench, "files" | "clipboard"> {
   readonly store: KeyValueStore;
   /** Called once there is something to show in place of the splash screen. */
   readonly onShown?: () => void;
+}
+
+async function openStores(store: KeyValueStore): Promise<Pick<Workbench, "library" | "drafts">> {
+  const library = await Library.open(store);
+  const drafts = await DraftStore.open(store, (id) => mayHoldItem(library.catalog.getState(), id));
+  return { library, drafts };
 }
 
 export function Root({ store, files, clipboard, onShown }: Props): ReactElement {
@@ -26,8 +34,8 @@ export function Root({ store, files, clipboard, onShown }: Props): ReactElement 
   useEffect(() => {
     if (launch) onShown?.();
     else
-      Library.open(store).then(
-        (library) => setLaunch({ library, session: startSession(), files, clipboard }),
+      openStores(store).then(
+        (stores) => setLaunch({ ...stores, session: startSession(), files, clipboard }),
         setLaunch,
       );
   }, [launch, store, files, clipboard, onShown]);

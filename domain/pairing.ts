@@ -1,8 +1,7 @@
 import { MAX_VARIABLES, MIN_VARIABLES } from "./limits";
 import { counted, showCount } from "./numbers/display";
 import { quoted } from "./numbers/token";
-import { sameValues } from "./numbers/value-entry";
-import type { Gaps } from "./records/sample";
+import { type Gaps, sameValues } from "./records/sample";
 import { Refusal } from "./refusal";
 
 const LEAST_ROWS = 3;

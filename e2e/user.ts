@@ -50,6 +50,38 @@ export class User {
     await this.field(field).press("ControlOrMeta+V");
   }
 
+  /** Taps the keypad. A space stands for Next, and ⌫ for Backspace. */
+  async keys(text) {
+    const names = {
+      " ": "Next",
+      ".": "Decimal point",
+      "-": "Minus",
+      e: "Exponent",
+      "⌫": "Backspace",
+    };
+    for (const key of text) {
+      await this.button(names[key] ?? key).click();
+    }
+  }
+
+  async slowCpu(rate) {
+    const tools = await this.page.context().newCDPSession(this.page);
+    await tools.send("Emulation.setCPUThrottlingRate", { rate });
+  }
+
+  /** The texts of the editor's rows that are drawn. */
+  rowTexts() {
+    return this.page
+      .getByRole("textbox", { name: /^Value \d/ })
+      .evaluateAll((fields) => fields.map(({ value }) => value));
+  }
+
+  /** The values of the sample whose analysis is open. */
+  async savedValues() {
+    const csv = await this.fileFrom(this.button("Export", this.panel("Values")));
+    return csv.trim().split("\r\n").slice(1).map(Number);
+  }
+
   async createSample(name, values) {
     await this.tap("New sample");
     await this.field("Name").fill(name);
@@ -70,12 +102,7 @@ export class User {
     await this.field("Name").fill(name);
     await this.field("Size k").fill(String(size));
     await this.field("V1 × V2").click();
-    for (const [i, r] of correlations.entries()) {
-      await this.page.keyboard.type(String(r));
-      if (i === correlations.length - 1) break;
-      await this.page.keyboard.press("Enter");
-      await expect(this.page.locator("input:focus")).toHaveValue("");
-    }
+    await this.page.keyboard.type(correlations.join("\n"));
     await this.tap("Save");
   }
 

@@ -15,7 +15,7 @@ export {
   MAX_BINS,
   MIN_BINS,
 } from "./sample/histogram";
-export { extentOf, summarize, type Summary } from "./sample/summary";
+export { type Extent, extentOf, summarize, type Summary } from "./sample/summary";
 export { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "./unavailable";
 export { correlate, correlationSteps } from "./factor/correlation";
 export {

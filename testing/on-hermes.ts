@@ -3,7 +3,7 @@ import "./expo-text-decoder";
 import "@/core/adapters/text-decoder";
 import { readMatrix } from "@/domain/csv/read-matrix";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
-import { typeInBox, entryOf } from "@/domain/numbers/value-entry";
+import { readValueText } from "@/domain/paste/read-values";
 import { intervalWording } from "@/domain/reports/mean-interval";
 import * as math from "@/math";
 
@@ -35,7 +35,9 @@ function analyze(values) {
   };
 }
 
-const pasted = analyze(typeInBox(entryOf([]), INPUT.paste).values);
+const pasted = analyze(
+  math.finish(readValueText(INPUT.paste, { continues: false, style: null })).readings[0].values,
+);
 
 print(
   JSON.stringify({

@@ -3,6 +3,9 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// React Native's own mock of TextInput lacks this method of the real one.
+Object.assign(jest.requireActual("react-native").TextInput.prototype, { setSelection: jest.fn() });
+
 // FlashList needs native layout to place its rows.
 jest.mock("@shopify/flash-list", () => {
   const { createElement } = jest.requireActual("react");

@@ -55,6 +55,13 @@ export function activeFolder({ folders }: Catalog): Folder {
   return folders.find(({ isActive }) => isActive) ?? folders[0];
 }
 
+/** False only if every folder was read, and none holds a sample or matrix with this id. */
+export function mayHoldItem({ shelves }: Catalog, id: string): boolean {
+  return Object.values(shelves).some(
+    (shelf) => !shelf || [...shelf.samples, ...shelf.matrices].some((item) => item.id === id),
+  );
+}
+
 function isItemKey(key: string): boolean {
   return key.startsWith(BULK_PREFIX) || COLLECTIONS.some((name) => key.startsWith(`${name}:`));
 }

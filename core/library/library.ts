@@ -8,6 +8,7 @@ import { bulkOf, type Collection, COLLECTIONS, type Shelf } from "@/domain/recor
 import { Refusal } from "@/domain/refusal";
 
 import { type Bulk, bulkKeys, freshId } from "../storage/bulk";
+import { jobQueue } from "@/core/storage/job-queue";
 import type { KeyValueStore } from "../storage/key-value-store";
 import { type Change, Ledger } from "../storage/ledger";
 import { type Catalog, indexKey, readCatalog, UNREADABLE_FOLDER } from "./catalog";
@@ -23,7 +24,7 @@ export interface ShelfChange extends Pick<Change, "bulk" | "onProgress"> {
 
 /** The user's saved data. Changes run one at a time, and show in `catalog` once they are stored. */
 export class Library {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = jobQueue();
 
   private constructor(
     private readonly ledger: Ledger,
@@ -73,12 +74,6 @@ export class Library {
         next: { shelves: { ...shelves, [folderId]: shelf } },
       };
     });
-  }
-
-  private enqueue<T>(job: () => Promise<T>): Promise<T> {
-    const done = this.queue.then(job);
-    this.queue = done.catch(() => undefined);
-    return done;
   }
 }
 

@@ -1,7 +1,6 @@
-import { sameValues } from "@/domain/numbers/value-entry";
 import type { BulkRef, SampleEntry } from "@/domain/records/entries";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
-import { type Gaps, listFigures, type SampleDraft } from "@/domain/records/sample";
+import { type Gaps, listFigures, sameValues, type SampleDraft } from "@/domain/records/sample";
 import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/shelf";
 
 import { type Bulk, freshId, numberBulk } from "../storage/bulk";

@@ -4,6 +4,10 @@ import type { Alpha, Confidence } from "@/domain/records/settings";
 
 import type { PickedFile } from "../files/file-gateway";
 
+export interface PreviewedFile extends PickedFile {
+  readonly onImported?: () => void;
+}
+
 /** Choices that last until the app closes. */
 export interface Session {
   /** Null while the default from Settings applies. */
@@ -12,7 +16,7 @@ export interface Session {
   /** Ids of the samples picked for a correlation matrix; null when not picking. */
   readonly selection: readonly string[] | null;
   /** The file in the import preview. */
-  readonly pickedFile: PickedFile | null;
+  readonly pickedFile: PreviewedFile | null;
 }
 
 export function startSession(): StoreApi<Session> {

@@ -4,6 +4,7 @@ import { type StoreApi, useStore } from "zustand";
 import type { Folder } from "@/domain/records/entries";
 import type { Shelf } from "@/domain/records/shelf";
 
+import type { DraftStore } from "../drafts/draft-store";
 import type { FileGateway } from "../files/file-gateway";
 import { activeFolder, type Catalog } from "../library/catalog";
 import type { Library } from "../library/library";
@@ -17,6 +18,7 @@ export interface TextClipboard {
 /** What the screens work with. The root builds it, from the device or from a test's stand-ins. */
 export interface Workbench {
   readonly library: Library;
+  readonly drafts: DraftStore;
   readonly session: StoreApi<Session>;
   readonly files: FileGateway;
   readonly clipboard: TextClipboard;

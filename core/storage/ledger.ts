@@ -6,14 +6,17 @@ import type { KeyValueStore } from "./key-value-store";
 
 /** Some Android phones write a larger value but cannot read it back. */
 const MAX_VALUE_BYTES = 1_000_000;
-/** iOS moves a value of 1,024 characters or fewer into its manifest, and can lose it on the way. */
-const MIN_INDEX_LENGTH = 1025;
 
 const UNREADABLE = "Some stored data could not be read. It has been left as it is.";
 const NOT_WRITTEN =
   "Could not save: the device’s storage may be full. Nothing was changed. Free some space and try again.";
 const CHANGED_ELSEWHERE =
   "Could not save: the stored data was changed outside this window. Reopen the app.";
+
+/** iOS moves a value of 1,024 characters or fewer into its manifest, and can lose it on the way. */
+export function padForIos(json: string): string {
+  return json.padEnd(1025);
+}
 
 export interface Change {
   readonly bulk?: readonly Bulk[];
@@ -62,10 +65,7 @@ export class Ledger {
 
   /** Writes the bulk, then the indexes, then removes what is obsolete. A failure is undone. */
   async commit({ bulk = [], indexes, obsolete = [], onProgress }: Change): Promise<void> {
-    const texts = indexes.map(([key, content]) => [
-      key,
-      JSON.stringify(content).padEnd(MIN_INDEX_LENGTH),
-    ]);
+    const texts = indexes.map(([key, content]) => [key, padForIos(JSON.stringify(content))]);
     try {
       await this.settle();
       await this.writeBulk(bulk, onProgress);

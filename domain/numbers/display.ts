@@ -76,7 +76,11 @@ export function showAlpha(alpha: number): string {
 }
 
 /** No-break spaces keep each label with its figure. */
-export function showRange({ n, min, max }: Readonly<Record<"n" | "min" | "max", number>>): string {
+export function showExtremes({ min, max }: Readonly<Record<"min" | "max", number>>): string {
   const [low, high] = [min, max].map((value) => Number(value.toPrecision(12)));
-  return `n\u00a0${showCount(n)} · min\u00a0${low} · max\u00a0${high}`;
+  return `min\u00a0${low} · max\u00a0${high}`;
+}
+
+export function showRange(range: Readonly<Record<"n" | "min" | "max", number>>): string {
+  return `n\u00a0${showCount(range.n)} · ${showExtremes(range)}`;
 }

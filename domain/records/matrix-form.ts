@@ -28,10 +28,22 @@ const CORRELATION = numberField((r) => Math.abs(r) > 1 && "It must be from −1 
 
 export const SIZE_RULE = wholeField(MIN_VARIABLES, MAX_VARIABLES);
 
-export function matrixFields(draft: MatrixDraft | null): MatrixFields {
+const textRow = z.array(z.string()).length(MAX_VARIABLES);
+const fieldsSchema: z.ZodType<MatrixFields> = z.object({
+  name: z.string(),
+  size: z.string(),
+  names: textRow,
+  cells: z.array(textRow).length(MAX_VARIABLES),
+});
+
+export function* readMatrixDraft(json: unknown): Generator<number, MatrixFields> {
+  return fieldsSchema.parse(json);
+}
+
+export function matrixFields(name: string, draft: Correlations | undefined): MatrixFields {
   const text = (r: number | undefined): string => (r === undefined ? "" : exactText(r));
   return {
-    name: draft?.name ?? "",
+    name,
     size: String(draft?.varNames.length ?? FIRST_SIZE),
     names: ALL.map((i) => draft?.varNames[i] ?? defaultVariable(i)),
     cells: ALL.map((i) => ALL.map((j) => (j > i ? text(draft?.values[i]?.[j]) : ""))),

@@ -41,3 +41,13 @@ export function claimName(wanted: string, taken: Set<string>): string {
 export function namesOf(items: readonly Named[]): Set<string> {
   return new Set(items.map(({ name }) => name));
 }
+
+/** "Sample 3" beside two samples, or the next number that is free. */
+export function nextNumberedName(kind: string, siblings: readonly Named[]): string {
+  const taken = namesOf(siblings);
+  let number = siblings.length + 1;
+  while (taken.has(`${kind} ${number}`)) {
+    number++;
+  }
+  return `${kind} ${number}`;
+}

@@ -30,3 +30,7 @@ export function listFigures(
   }
   return { n: summary.n, mean: summary.mean, standardError: summary.sd / Math.sqrt(summary.n) };
 }
+
+export function sameValues(a: readonly number[], b: readonly number[]): boolean {
+  return a.length === b.length && a.every((value, i) => Object.is(value, b[i]));
+}

@@ -1,4 +1,4 @@
-import { type Summary, TOO_FEW } from "@/math";
+import { type Extent, type Summary, TOO_FEW } from "@/math";
 
 import { OUT_OF_RANGE } from "../numbers/display";
 import { type Cell, countCell, fixedCell, type Report, resolvedCell, tableOf } from "./report";
@@ -12,7 +12,7 @@ export function cellAboveNoise(value: number, noise: number, resolution: number 
 }
 
 /** The size of the rounding error that the values took on when they became doubles. */
-function valueNoise({ min, max }: Summary): number {
+function valueNoise({ min, max }: Extent): number {
   return Number.EPSILON * Math.max(-min, max);
 }
 
@@ -20,7 +20,7 @@ export function shapeNoise(summary: Summary): number {
   return Math.min(1e-6, (8 * valueNoise(summary)) / summary.sd);
 }
 
-export function meanCell(summary: Summary, resolution: number): Cell {
+export function meanCell(summary: Extent, resolution: number): Cell {
   return cellAboveNoise(summary.mean, valueNoise(summary) / 2, resolution);
 }
 

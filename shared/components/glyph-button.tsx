@@ -10,13 +10,22 @@ interface Props {
   readonly icon: GlyphName;
   readonly onPress: () => void;
   readonly ink?: Ink;
+  /** It takes no taps for a moment, and looks the same. */
+  readonly resting?: boolean;
 }
 
-export function GlyphButton({ label, icon, onPress, ink = "secondary" }: Props): ReactElement {
+export function GlyphButton({
+  label,
+  icon,
+  onPress,
+  ink = "secondary",
+  resting,
+}: Props): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={resting}
       onPress={() => onPress()}
       style={({ pressed }) => [
         layout.centred,

@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: 12, gap: 8 },
   tabTitle: { flexGrow: 1, paddingRight: 8 },
   content: { paddingHorizontal: GUTTER, gap: GUTTER },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 6 },
 });

@@ -13,6 +13,7 @@ interface Props<T> {
   readonly empty?: ReactElement;
 }
 
+/** Never feed it from useDeferredValue: FlashList then draws rows that its data lacks, and throws. */
 export function RowList<T extends { readonly id: string }>({
   items,
   row,

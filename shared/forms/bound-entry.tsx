@@ -8,24 +8,36 @@ interface Props<Fields extends FieldValues, Output> extends Omit<EntryProps, "re
   readonly name: FieldPath<Fields>;
 }
 
-/** A text field of a react-hook-form form. */
+interface FieldBinding {
+  readonly ref: (field: unknown) => void;
+  readonly value: string;
+  readonly onChangeText: (text: string) => void;
+  readonly onBlur: () => void;
+  readonly error: string | undefined;
+}
+
+/** The props that tie a text field to a react-hook-form form. */
+export function useFieldBinding<Fields extends FieldValues, Output>(
+  control: Control<Fields, unknown, Output>,
+  name: FieldPath<Fields>,
+): FieldBinding {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return {
+    ref,
+    value: value ?? "",
+    onChangeText: onChange,
+    onBlur,
+    error: fieldState.error?.message,
+  };
+}
+
 export function BoundEntry<Fields extends FieldValues, Output>({
   control,
   name,
   ...entry
 }: Props<Fields, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <EntryField
-      ref={ref}
-      value={value ?? ""}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...entry}
-    />
-  );
+  return <EntryField {...useFieldBinding(control, name)} {...entry} />;
 }

@@ -19,6 +19,8 @@ export interface EntryProps extends TextInputProps {
   readonly help?: string;
   /** The label is spoken but not drawn. */
   readonly quiet?: boolean;
+  /** The error colours the field and is spoken, but the screen shows its text elsewhere. */
+  readonly errorShownElsewhere?: boolean;
 }
 
 export function EntryField({
@@ -27,6 +29,7 @@ export function EntryField({
   error,
   help,
   quiet,
+  errorShownElsewhere,
   style,
   ...input
 }: EntryProps): ReactElement {
@@ -46,11 +49,16 @@ export function EntryField({
         autoComplete="off"
         spellCheck={false}
         placeholderTextColor={colors.secondary}
-        style={[styles.input, { fontFamily: numeric ? FACES.mono : FACES.regular }, paint, style]}
+        style={[
+          styles.input,
+          { fontFamily: numeric ? FACES.mono : FACES.regular, outlineColor: colors.accent },
+          paint,
+          style,
+        ]}
         {...(numeric && FOR_NUMBERS)}
         {...input}
       />
-      {note && (
+      {note && !errorShownElsewhere && (
         <Words voice="small" ink={error ? "bad" : "secondary"} aria-live="polite">
           {note}
         </Words>

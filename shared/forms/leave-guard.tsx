@@ -7,16 +7,19 @@ import { Words } from "../components/words";
 
 interface Props {
   readonly unsaved: boolean;
-  /** True once the screen has saved, and is leaving for that reason. */
-  readonly hasSaved: () => boolean;
+  readonly draft: {
+    /** True once the screen has saved or discarded its changes, and is leaving for that reason. */
+    readonly isClosed: () => boolean;
+    readonly discard: () => void;
+  };
 }
 
 /** Asks before the back button, the back gesture or a link drops unsaved changes. */
-export function LeaveGuard({ unsaved, hasSaved }: Props): ReactElement | null {
+export function LeaveGuard({ unsaved, draft }: Props): ReactElement | null {
   const navigation = useNavigation();
   const [blocked, setBlocked] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data: { action } }) =>
-    hasSaved() ? navigation.dispatch(action) : setBlocked(action),
+    draft.isClosed() ? navigation.dispatch(action) : setBlocked(action),
   );
   if (!blocked) return null;
   const stay = (): void => setBlocked(null);
@@ -29,6 +32,7 @@ export function LeaveGuard({ unsaved, hasSaved }: Props): ReactElement | null {
         label="Discard"
         onPress={() => {
           stay();
+          draft.discard();
           navigation.dispatch(blocked);
         }}
       />

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -12,10 +12,13 @@ import { PillButton } from "@/shared/components/pill-button";
 import { Words } from "@/shared/components/words";
 import { BoundEntry } from "@/shared/forms/bound-entry";
 import { LeaveGuard } from "@/shared/forms/leave-guard";
+import { BoundKeypadField } from "@/shared/keypad/bound-keypad-field";
+import { Keypad } from "@/shared/keypad/keypad";
+import { KeypadScope } from "@/shared/keypad/keypad-scope";
 import { layout } from "@/shared/theme/measures";
 
-import type { StoredMatrix } from "../hooks/use-matrix";
-import { type MatrixControl, type MatrixForm, useMatrixForm } from "../hooks/use-matrix-form";
+import { type MatrixControl, type MatrixFormSource, useMatrixForm } from "../hooks/use-matrix-form";
+import type { PairCursor } from "../hooks/use-pair-cursor";
 import { MatrixPanel } from "./matrix-panel";
 
 interface SizedProps {
@@ -23,7 +26,7 @@ interface SizedProps {
   readonly k: number;
 }
 
-function NameFields({ control, k }: SizedProps): ReactElement {
+const NameFields = memo(function NameFields({ control, k }: SizedProps): ReactElement {
   return (
     <View style={styles.fields}>
       {Array.from({ length: k }, (_, i) => (
@@ -33,10 +36,15 @@ function NameFields({ control, k }: SizedProps): ReactElement {
       ))}
     </View>
   );
+});
+
+interface CellFieldsProps {
+  readonly control: MatrixControl;
+  readonly cursor: PairCursor;
 }
 
-function CellFields({ form }: { readonly form: MatrixForm }): ReactElement {
-  const { control, pages, page, focused } = form;
+const CellFields = memo(function CellFields({ control, cursor }: CellFieldsProps): ReactElement {
+  const { pages, page, focused } = cursor;
   const names = useWatch({ control, name: "names" });
   return (
     <Panel title="Correlations">
@@ -44,24 +52,22 @@ function CellFields({ form }: { readonly form: MatrixForm }): ReactElement {
         Enter each pair once. The other triangle mirrors it, and the diagonal is 1.
       </Words>
       <View style={styles.fields}>
-        {pages[page].map(([i, j]) => (
+        {pages[page].map(([i, j], place) => (
           <View key={`${i} ${j}`} style={styles.field}>
-            <BoundEntry
-              numeric
+            <BoundKeypadField
               control={control}
               name={`cells.${i}.${j}`}
               label={cellName(names, i, j)}
-              autoFocus={focused?.[0] === i && focused[1] === j}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.next([i, j])}
+              focusRequest={focused?.cell[0] === i && focused.cell[1] === j && focused}
+              isFallback={place === 0}
+              onNext={() => cursor.next([i, j])}
             />
           </View>
         ))}
       </View>
     </Panel>
   );
-}
+});
 
 function Mirror({ control, k }: SizedProps): ReactElement {
   const [names, cells] = useDeferredValue(useWatch({ control, name: ["names", "cells"] }));
@@ -75,52 +81,50 @@ function Mirror({ control, k }: SizedProps): ReactElement {
   );
 }
 
-export function MatrixEditor({
-  original,
-}: {
-  readonly original: StoredMatrix | null;
-}): ReactElement {
-  const form = useMatrixForm(original);
-  const { control, k, pages, page } = form;
-  const turn = (by: number) => () => form.turnTo((page + by + pages.length) % pages.length);
+export function MatrixEditor(source: MatrixFormSource): ReactElement {
+  const form = useMatrixForm(source);
+  const { control, k, cursor } = form;
+  const { pages, page } = cursor;
+  const turn = (by: number) => () =>
+    cursor.goTo(pages[(page + by + pages.length) % pages.length][0]);
   const footer = (
     <>
       <Banner tone="bad" text={form.problem} />
-      <View style={layout.row}>
-        {pages.length > 1 && (
-          <>
-            <GlyphButton label="Previous pairs" icon="chevron-left" ink="text" onPress={turn(-1)} />
-            <Words
-              voice="small"
-              aria-live="polite"
-              style={{ flexShrink: 1 }}
-            >{`Pairs ${page + 1}/${pages.length}`}</Words>
-            <GlyphButton label="Next pairs" icon="chevron-right" ink="text" onPress={turn(1)} />
-          </>
-        )}
-        <PillButton grow label="Save" icon="check" disabled={form.busy} onPress={form.save} />
-      </View>
+      {pages.length > 1 && (
+        <View style={[layout.row, layout.centred]}>
+          <GlyphButton label="Previous pairs" icon="chevron-left" ink="text" onPress={turn(-1)} />
+          <Words voice="small" aria-live="polite">{`Pairs ${page + 1}/${pages.length}`}</Words>
+          <GlyphButton label="Next pairs" icon="chevron-right" ink="text" onPress={turn(1)} />
+        </View>
+      )}
+      <Keypad />
     </>
   );
   return (
-    <Page title={original ? "Edit matrix" : "New matrix"} footer={footer}>
-      <Panel>
-        <BoundEntry control={control} name="name" label="Name" />
-        <BoundEntry
-          numeric
-          keyboardType="number-pad"
-          control={control}
-          name="size"
-          label="Size k"
-          help={VARIABLE_RANGE}
-          error={form.sizeError}
-        />
-        {k && <NameFields control={control} k={k} />}
-      </Panel>
-      {k && <CellFields form={form} />}
-      {k && <Mirror control={control} k={k} />}
-      <LeaveGuard unsaved={form.unsaved} hasSaved={form.hasSaved} />
-    </Page>
+    <KeypadScope>
+      <Page
+        title={source.original ? "Edit matrix" : "New matrix"}
+        action={<PillButton label="Save" disabled={form.busy} onPress={form.save} />}
+        footer={footer}
+      >
+        <Panel>
+          <Banner tone="accent" text={form.note} />
+          <BoundEntry control={control} name="name" label="Name" selectTextOnFocus />
+          <BoundKeypadField
+            control={control}
+            name="size"
+            label="Size k"
+            help={VARIABLE_RANGE}
+            error={form.sizeError}
+            onNext={() => cursor.next(null)}
+          />
+          {k && <NameFields control={control} k={k} />}
+        </Panel>
+        {k && <CellFields control={control} cursor={cursor} />}
+        {k && <Mirror control={control} k={k} />}
+        <LeaveGuard unsaved={form.unsaved} draft={form.draft} />
+      </Page>
+    </KeypadScope>
   );
 }
 

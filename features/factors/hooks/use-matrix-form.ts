@@ -1,7 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, useState } from "react";
-import { type Control, type FieldErrors, useForm, useWatch } from "react-hook-form";
+import { useEffect, useMemo, useState } from "react";
+import {
+  type Control,
+  type FieldErrors,
+  useForm,
+  type UseFormReturn,
+  useWatch,
+} from "react-hook-form";
 
+import type { DraftPieces } from "@/core/drafts/draft-store";
+import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/use-draft";
 import { addMatrix, editMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useActiveShelf, useWorkbench } from "@/core/state/workbench";
@@ -11,13 +19,13 @@ import {
   matrixFields,
   matrixFormRule,
   type Pair,
-  pairPages,
   SIZE_RULE,
 } from "@/domain/records/matrix-form";
-import { nameRule } from "@/domain/records/names";
+import { nameRule, nextNumberedName } from "@/domain/records/names";
 import { useAttempt } from "@/shared/hooks/use-attempt";
 
 import type { StoredMatrix } from "./use-matrix";
+import { type PairCursor, usePairCursor } from "./use-pair-cursor";
 
 export type MatrixControl = Control<MatrixFields, unknown, MatrixDraft>;
 
@@ -26,71 +34,100 @@ export interface MatrixForm {
   /** Null while the size field holds no valid size. */
   readonly k: number | null;
   readonly sizeError: string | undefined;
-  readonly pages: readonly Pair[][];
-  readonly page: number;
-  /** The cell that takes the focus when its page appears. */
-  readonly focused: Pair | null;
-  readonly turnTo: (page: number) => void;
-  readonly next: (cell: Pair) => void;
+  readonly cursor: PairCursor;
   readonly unsaved: boolean;
-  readonly hasSaved: () => boolean;
+  readonly draft: KeptDraft;
+  /** About the draft: that it was restored, or cannot be kept. */
+  readonly note: string | null;
   readonly busy: boolean;
   readonly problem: string | null;
   readonly save: () => void;
 }
 
-export function useMatrixForm(original: StoredMatrix | null): MatrixForm {
+export interface MatrixFormSource {
+  readonly original: StoredMatrix | null;
+  readonly restored: RestoredDraft<MatrixFields>;
+}
+
+interface DraftedForm extends Pick<MatrixForm, "unsaved" | "draft" | "note"> {
+  readonly form: UseFormReturn<MatrixFields, unknown, MatrixDraft>;
+}
+
+function useDraftedForm({ original, restored }: MatrixFormSource): DraftedForm {
+  const matrices = useActiveShelf().shelf?.matrices ?? [];
+  const [saved] = useState(() =>
+    matrixFields(original?.entry.name ?? nextNumberedName("Matrix", matrices), original?.content),
+  );
+  const form = useForm({
+    defaultValues: restored.content ?? saved,
+    resolver: zodResolver(matrixFormRule(nameRule(matrices, original?.entry.id))),
+  });
+  const [edited, setEdited] = useState<string | null>(null);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => setEdited(JSON.stringify(values)),
+      }),
+    [subscribe],
+  );
+  const [savedJson, firstJson] = useMemo(
+    () => [saved, restored.content ?? saved].map((fields) => JSON.stringify(fields)),
+    [saved, restored],
+  );
+  const json = edited ?? firstJson;
+  const unsaved = json !== savedJson;
+  const pieces = useMemo(
+    (): DraftPieces | null => (unsaved ? () => [json] : null),
+    [unsaved, json],
+  );
+  const draft = useKeptDraft(restored.owner, pieces);
+  return {
+    form,
+    unsaved,
+    draft,
+    note: draft.problem ?? (json === firstJson ? restored.note : null),
+  };
+}
+
+export function useMatrixForm(source: MatrixFormSource): MatrixForm {
+  const { original } = source;
   const { library } = useWorkbench();
   const stack = useStack();
-  const { folder, shelf } = useActiveShelf();
-  const [defaultValues] = useState(() =>
-    matrixFields(original && { ...original.content, name: original.entry.name }),
-  );
-  const resolver = zodResolver(matrixFormRule(nameRule(shelf?.matrices ?? [], original?.entry.id)));
-  const { control, handleSubmit, setFocus, formState } = useForm({ defaultValues, resolver });
+  const { folder } = useActiveShelf();
+  const { form, ...drafted } = useDraftedForm(source);
+  const { control, handleSubmit } = form;
   const size = SIZE_RULE.safeParse(useWatch({ control, name: "size" }));
-  const pages = pairPages(size.data ?? 0);
-  const [place, setPlace] = useState<{ page: number; focused: Pair | null }>({
-    page: 0,
-    focused: null,
-  });
-  const page = Math.min(place.page, Math.max(0, pages.length - 1));
+  const cursor = usePairCursor(size.data ?? 0);
   const { attempt, busy, problem } = useAttempt();
-  const saved = useRef(false);
 
-  const goTo = (cell: Pair | undefined): void => {
-    if (!cell) return;
-    const target = pages.findIndex((pairs) => pairs.includes(cell));
-    if (target === page) setFocus(`cells.${cell[0]}.${cell[1]}`);
-    else setPlace({ page: target, focused: cell });
-  };
   const firstBadCell = ({ cells }: FieldErrors<MatrixFields>): Pair | undefined =>
-    pages.flat().find(([i, j]) => cells?.[i]?.[j]);
+    cursor.pages.flat().find(([i, j]) => cells?.[i]?.[j]);
   const store = async (draft: MatrixDraft): Promise<void> => {
-    if (original) await editMatrix(library, original.entry, draft);
-    const matrixId =
-      original?.entry.id ?? (await addMatrix(library, folder.id, draft, { origin: "entered" }));
-    saved.current = true;
+    const matrixId = await drafted.draft.save(() =>
+      original
+        ? editMatrix(library, original.entry, draft).then(() => original.entry.id)
+        : addMatrix(library, folder.id, draft, { origin: "entered" }),
+    );
     stack.popTo("Factorization", { matrixId });
   };
   const showProblem = (errors: FieldErrors<MatrixFields>): void => {
-    if (!errors.name && !errors.size && !errors.names) goTo(firstBadCell(errors));
+    if (!errors.name && !errors.size && !errors.names) cursor.goTo(firstBadCell(errors));
   };
 
   return {
     control,
     k: size.data ?? null,
     sizeError: size.error?.issues[0].message,
-    pages,
-    page,
-    focused: place.focused,
-    turnTo: (target) => setPlace({ page: target, focused: pages[target][0] }),
-    next: ([row, column]) =>
-      goTo(pages.flat().find(([i, j]) => i > row || (i === row && j > column))),
-    unsaved: formState.isDirty,
-    hasSaved: () => saved.current,
+    cursor,
+    ...drafted,
     busy,
     problem,
-    save: () => handleSubmit((draft) => attempt(() => store(draft)), showProblem)(),
+    save: () =>
+      handleSubmit(
+        (draft) => (drafted.draft.isClosed() ? undefined : attempt(() => store(draft))),
+        showProblem,
+      )(),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { PickedFile } from "@/core/files/file-gateway";
+import type { PreviewedFile } from "@/core/state/session";
 import { counted } from "@/domain/numbers/display";
 import { Banner } from "@/shared/components/banner";
 import { ButtonRow } from "@/shared/components/button-row";
@@ -13,8 +13,8 @@ import { RowList } from "@/shared/components/row-list";
 import { ReadingPanel } from "./reading-panel";
 import { useSampleImport } from "../hooks/use-sample-import";
 
-export function SamplePreview({ file }: { readonly file: PickedFile }): ReactElement {
-  const { intake, rows, chosenCount, tickAll, stored, problem, run } = useSampleImport(file.bytes);
+export function SamplePreview({ file }: { readonly file: PreviewedFile }): ReactElement {
+  const { intake, rows, chosenCount, tickAll, stored, problem, run } = useSampleImport(file);
   const footer = intake.sheet && (
     <>
       <Banner tone="bad" text={problem} />

@@ -3,6 +3,7 @@ import { useMemo, useState } from "react";
 import { importSamples } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { pacer } from "@/core/pacing";
+import type { PreviewedFile } from "@/core/state/session";
 import { useActiveShelf, useWorkbench } from "@/core/state/workbench";
 import {
   type CsvColumn,
@@ -34,7 +35,7 @@ function figuresOf({ values, problem }: CsvColumn): string | undefined {
   return problem ? undefined : showRange({ n: values.length, ...extentOf(values) });
 }
 
-export function useSampleImport(bytes: Uint8Array): SampleImport {
+export function useSampleImport({ bytes, onImported }: PreviewedFile): SampleImport {
   const { library } = useWorkbench();
   const stack = useStack();
   const { folder, shelf } = useActiveShelf();
@@ -73,6 +74,7 @@ export function useSampleImport(bytes: Uint8Array): SampleImport {
       attempt(async () => {
         await importSamples(library, folder.id, chosen, pacer(setStored));
         if (stack.isFocused()) stack.goBack();
+        onImported?.();
       }),
   };
 }

@@ -1,52 +1,73 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { valueProblem } from "@/domain/numbers/value-entry";
+import { showCount } from "@/domain/numbers/display";
+import type { InputActions } from "@/features/samples/hooks/use-sample-input";
 import { GlyphButton } from "@/shared/components/glyph-button";
 import { Words } from "@/shared/components/words";
-import { EntryField } from "@/shared/forms/entry-field";
+import { KeypadField } from "@/shared/keypad/keypad-field";
 import { layout } from "@/shared/theme/measures";
 
 const LONGEST_SHOWN = 400;
 
-interface Props {
-  readonly index: number;
-  readonly text: string;
-  readonly invalid: boolean;
-  readonly onChange: (index: number, text: string | null) => void;
+export interface RowHandlers extends Pick<InputActions, "edit" | "remove" | "pasteInRow"> {
+  readonly focused: (row: number) => void;
+  readonly next: (row: number) => void;
 }
 
+interface ValueRowProps {
+  readonly index: number;
+  readonly text: string;
+  readonly error: string | undefined;
+  readonly height: number;
+  readonly focusRequest: object | false;
+  /** A value has just been removed, and this row may have slid under the finger. */
+  readonly resting: boolean;
+  readonly handlers: RowHandlers;
+}
+
+/** Its height is fixed, so that no row moves when another is marked or mended. */
 export const ValueRow = memo(function ValueRow({
   index,
   text,
-  invalid,
-  onChange,
-}: Props): ReactElement {
+  error,
+  height,
+  focusRequest,
+  resting,
+  handlers,
+}: ValueRowProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height }]}>
       <Words voice="cell" ink="secondary" style={styles.number}>
-        {index + 1}
+        {showCount(index + 1)}
       </Words>
       <View style={layout.fill}>
-        <EntryField
+        <KeypadField
           quiet
-          numeric
+          errorShownElsewhere
+          focusRequest={focusRequest}
           label={`Value ${index + 1}`}
           value={text.slice(0, LONGEST_SHOWN)}
-          error={invalid ? valueProblem(text) : undefined}
-          onChangeText={(typed) => onChange(index, typed)}
+          error={error}
+          onChangeText={(typed) => handlers.edit(index, typed)}
+          onPaste={(paste) => handlers.pasteInRow(index, paste)}
+          onFocus={() => handlers.focused(index)}
+          onNext={() => handlers.next(index)}
+          style={[styles.field, { height: height - 2 }]}
         />
       </View>
       <GlyphButton
         label={`Remove value ${index + 1}`}
         icon="close"
-        onPress={() => onChange(index, null)}
+        resting={resting}
+        onPress={() => handlers.remove(index)}
       />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", paddingBottom: 6 },
-  number: { minWidth: 32, paddingTop: 15, paddingRight: 8, textAlign: "right" },
+  row: { flexDirection: "row", alignItems: "center" },
+  number: { minWidth: 32, paddingRight: 8, textAlign: "right" },
+  field: { minHeight: 0 },
 });

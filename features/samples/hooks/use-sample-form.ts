@@ -1,38 +1,39 @@
-import { useCallback, useMemo, useRef, useState } from "react";
-import type { Control } from "react-hook-form";
+import { useMemo, useState } from "react";
+import { type Control, useWatch } from "react-hook-form";
 
+import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/use-draft";
 import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
-import { useActiveShelf, useWorkbench } from "@/core/state/workbench";
-import {
-  changeRow,
-  chooseCommas,
-  entryOf,
-  type EntryTally,
-  tallyOf,
-  typeInBox,
-  type ValueEntry,
-} from "@/domain/numbers/value-entry";
-import type { CommaReading } from "@/domain/numbers/value-text";
+import { useActiveShelf, useDecimals, useWorkbench } from "@/core/state/workbench";
 import type { SampleEntry } from "@/domain/records/entries";
-import { nameRule } from "@/domain/records/names";
+import { nameRule, nextNumberedName } from "@/domain/records/names";
+import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
+import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
+import { allValues, inputOf, type SampleInput } from "@/domain/sample-input/sample-input";
+import { tallyRows } from "@/domain/sample-input/tally";
 import { useNameForm } from "@/shared/forms/use-name-form";
 import { useAttempt } from "@/shared/hooks/use-attempt";
 
+import { type RowFocus, useRowFocus } from "./use-row-focus";
+import { type InputActions, useSampleInput } from "./use-sample-input";
+
 export interface SampleForm {
   readonly control: Control<{ name: string }>;
-  readonly entry: ValueEntry;
-  readonly tally: EntryTally;
+  readonly input: SampleInput;
+  readonly status: InputStatus;
+  readonly runningMean: string;
+  readonly actions: InputActions;
+  readonly focus: RowFocus;
+  /** The share of a paste that has been read, while that goes on. */
+  readonly progress: number | null;
+  /** About the draft: that it was restored, or cannot be kept. */
+  readonly note: string | null;
+  readonly draft: KeptDraft;
   readonly unsaved: boolean;
   readonly busy: boolean;
   readonly problem: string | null;
-  readonly hasSaved: () => boolean;
-  readonly type: (text: string) => void;
-  readonly paste: () => void;
-  readonly choose: (reading: CommaReading) => void;
-  readonly change: (row: number, text: string | null) => void;
-  readonly clear: () => void;
-  readonly save: (onBadName: () => void) => void;
+  readonly importColumns: () => void;
+  readonly save: () => void;
 }
 
 export interface Original {
@@ -40,51 +41,88 @@ export interface Original {
   readonly content: readonly number[];
 }
 
-export function useSampleForm(original: Original | null): SampleForm {
-  const { library, clipboard } = useWorkbench();
+export interface SampleFormSource {
+  readonly original: Original | null;
+  readonly restored: RestoredDraft<UnsavedSample>;
+}
+
+function hasChanged(input: SampleInput, original: Original | null): boolean {
+  const rowsChanged = original ? input.rows !== original.content : input.rows.length > 0;
+  return rowsChanged || input.open.text !== "";
+}
+
+function useSampleName({ original, restored }: SampleFormSource): {
+  form: ReturnType<typeof useNameForm>;
+  changedName: string | null;
+} {
+  const samples = useActiveShelf().shelf?.samples ?? [];
+  const [first] = useState(() => original?.entry.name ?? nextNumberedName("Sample", samples));
+  const form = useNameForm(restored.content?.name ?? first, nameRule(samples, original?.entry.id));
+  const name = useWatch({ control: form.control, name: "name" });
+  return { form, changedName: name === first ? null : name };
+}
+
+export function useSampleForm(source: SampleFormSource): SampleForm {
+  const { original, restored } = source;
+  const { library, session } = useWorkbench();
   const stack = useStack();
-  const { folder, shelf } = useActiveShelf();
-  const sample = original?.entry;
-  const { control, handleSubmit, formState } = useNameForm(
-    sample?.name ?? "",
-    nameRule(shelf?.samples ?? [], sample?.id),
+  const { folder } = useActiveShelf();
+  const { form, changedName } = useSampleName(source);
+  const [first] = useState(() => restored.content?.input ?? inputOf(original?.content ?? []));
+  const { input, progress, actions } = useSampleInput(first);
+  const focus = useRowFocus();
+  const listed = useMemo(() => tallyRows(input.rows), [input.rows]);
+  const status = inputStatus(input, listed, focus.focusedRow);
+  const unsaved = changedName !== null || hasChanged(input, original);
+  const draft = useKeptDraft(
+    restored.owner,
+    useMemo(
+      () => (unsaved ? () => sampleDraftPieces({ name: changedName, input }) : null),
+      [unsaved, changedName, input],
+    ),
   );
-  const [first] = useState(() => entryOf(original?.content ?? []));
-  const [entry, setEntry] = useState(first);
-  const tally = useMemo(() => tallyOf(entry), [entry]);
   const { attempt, busy, problem } = useAttempt();
-  const saved = useRef(false);
 
   const store = async (name: string): Promise<void> => {
-    const draft = { name, values: entry.values };
-    const sampleId = sample
-      ? await editSample(library, sample, draft).then(() => sample.id)
-      : await addSample(library, folder.id, draft);
-    saved.current = true;
+    const sample = { name, values: allValues(input) };
+    const sampleId = await draft.save(() =>
+      original
+        ? editSample(library, original.entry, sample).then(() => original.entry.id)
+        : addSample(library, folder.id, sample),
+    );
     // This replaces the editor if the analysis is not already beneath it.
     stack.popTo("Analysis", { sampleId });
   };
+  const onImported = (): void => {
+    actions.discardOpenText();
+    if (!original && input.rows.length === 0) {
+      draft.discard();
+      stack.popTo("Tabs", { screen: "Samples" });
+    }
+  };
 
   return {
-    control,
-    entry,
-    tally,
-    unsaved:
-      formState.isDirty ||
-      (entry !== first && (sample !== undefined || entry.box !== "" || entry.listed > 0)),
+    control: form.control,
+    input,
+    status,
+    runningMean: showRunningMean(status.tally, useDecimals()),
+    actions,
+    focus,
+    progress,
+    note: draft.problem ?? (input === first ? restored.note : null),
+    draft,
+    unsaved,
     busy,
     problem,
-    hasSaved: () => saved.current,
-    type: useCallback((text) => setEntry((last) => typeInBox(last, text)), []),
-    paste: () =>
-      attempt(async () => {
-        const text = await clipboard.read();
-        if (text.trim() === "") throw new Error("The clipboard holds no text.");
-        setEntry((last) => typeInBox(last, last.box === "" ? text : `${last.box}\n${text}`));
-      }),
-    choose: (reading) => setEntry((last) => chooseCommas(last, reading)),
-    change: useCallback((row, text) => setEntry((last) => changeRow(last, row, text)), []),
-    clear: () => setEntry(entryOf([])),
-    save: (onBadName) => handleSubmit(({ name }) => attempt(() => store(name)), onBadName)(),
+    importColumns: () => {
+      const bytes = new TextEncoder().encode(input.open.text);
+      session.setState({ pickedFile: { name: "Pasted columns", bytes, onImported } });
+      stack.navigate("CsvIntake", { target: "samples" });
+    },
+    save: () =>
+      form.handleSubmit(
+        ({ name }) => (draft.isClosed() ? undefined : attempt(() => store(name))),
+        focus.showName,
+      )(),
   };
 }

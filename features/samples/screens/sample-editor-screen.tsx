@@ -1,17 +1,24 @@
 import type { ReactElement } from "react";
 
+import { NEW_SAMPLE } from "@/core/drafts/draft-store";
+import { useRestoredDraft } from "@/core/drafts/use-draft";
 import type { ScreenProps } from "@/core/navigation";
 import { useSample } from "@/core/state/use-sample";
 import { useFirstReading } from "@/core/state/use-stored";
+import { readSampleDraft } from "@/domain/sample-input/sample-draft";
+import { SampleEditor } from "@/features/samples/components/sample-editor";
 import { WaitingPage } from "@/shared/components/waiting-page";
-
-import { SampleEditor } from "../components/sample-editor";
 
 export function SampleEditorScreen({
   route: { params },
 }: ScreenProps<"SampleEditor">): ReactElement {
   const sample = useFirstReading(useSample(params.sampleId));
-  if (sample.ready || params.sampleId === undefined)
-    return <SampleEditor original={sample.ready ? sample : null} />;
-  return <WaitingPage title="Edit sample" problem={sample.problem} />;
+  const restored = useRestoredDraft(params.sampleId ?? NEW_SAMPLE, readSampleDraft);
+  if (params.sampleId !== undefined && !sample.ready) {
+    return <WaitingPage title="Edit sample" problem={sample.problem} />;
+  }
+  if (!restored) {
+    return <WaitingPage title={sample.ready ? "Edit sample" : "New sample"} problem={null} />;
+  }
+  return <SampleEditor original={sample.ready ? sample : null} restored={restored} />;
 }

@@ -1,5 +1,4 @@
-import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { MemoryStore } from "@/testing/memory-store";
 import { createSample, fill, launch, layOut, press } from "@/testing/phone";
@@ -14,13 +13,74 @@ test("a sample goes from the editor to its interval and the clipboard", async ()
   expect(screen.getByText("5.000 ± 2.645")).toBeOnTheScreen();
 });
 
-test("the values box has a keyboard with a minus sign", async () => {
+test("the keypad types values, and raises no system keyboard", async () => {
+  const { clipboard } = await launch();
+  await press("New sample");
+  expect(screen.getByLabelText("Values")).toHaveProp("showSoftInputOnFocus", false);
+  await press("Minus");
+  expect(screen.queryByRole("alert")).toBeNull();
+  for (const key of ["1", "Next", "3", "9", "Backspace", "Exponent", "1"]) {
+    await press(key);
+  }
+  await press("Save");
+  await press("Copy report line");
+  expect(clipboard.text).toMatch(/^Sample 1: mean 14.500,.*n = 2$/);
+});
+
+test("a late report of the selection does not move the keypad's caret", async () => {
   await launch();
   await press("New sample");
-  expect(screen.getByLabelText("Values")).toHaveProp(
-    "keyboardType",
-    Platform.OS === "ios" ? "numbers-and-punctuation" : "default",
-  );
+  await press("1");
+  await press("2");
+  const box = screen.getByLabelText("Values");
+  fireEvent(box, "selectionChange", { nativeEvent: { selection: { start: 1, end: 1 } } });
+  await press("3");
+  expect(box).toHaveDisplayValue("123");
+  fireEvent(box, "pressIn");
+  fireEvent(box, "selectionChange", { nativeEvent: { selection: { start: 1, end: 1 } } });
+  await press("Decimal point");
+  expect(box).toHaveDisplayValue("1.23");
+});
+
+test("a long-press paste that the field cuts short is read whole, or not at all", async () => {
+  const { clipboard } = await launch();
+  await press("New sample");
+  const copied = "12.25\r\n".repeat(5000);
+  const taken = copied.slice(0, screen.getByLabelText("Values").props.maxLength);
+  await fill("Values", taken);
+  expect(screen.getByText(/none of it was added/)).toBeOnTheScreen();
+  expect(screen.getByText(/^n.0$/)).toBeOnTheScreen();
+  clipboard.text = copied;
+  await fill("Values", taken);
+  expect(await screen.findByText(/^n.5,000 · mean.12.250$/)).toBeOnTheScreen();
+});
+
+test("a column pasted after a row's value becomes new rows", async () => {
+  await launch();
+  await press("New sample");
+  await fill("Values", "5 7");
+  await fill("Value 1", "5900\n930");
+  expect(screen.getAllByLabelText(/^Value \d/).map(({ props }) => props.value)).toEqual([
+    "5",
+    "900",
+    "930",
+    "7",
+  ]);
+});
+
+test("an unsaved sample comes back after a kill, until it is discarded", async () => {
+  const { store } = await launch();
+  await press("New sample");
+  await fill("Name", "Lab");
+  await fill("Values", "1 x 3");
+  screen.unmount();
+  await launch(store);
+  await press("New sample");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lab");
+  expect(screen.getByLabelText("Value 2")).toHaveDisplayValue("x");
+  await press("Back");
+  await press("Discard");
+  expect([...store.data.keys()].filter((key) => key.startsWith("draft"))).toEqual([]);
 });
 
 test("a long paste leaves the text box for the list", async () => {
@@ -34,10 +94,11 @@ test("a long paste leaves the text box for the list", async () => {
 
 test("a failed save shows an error and keeps the form", async () => {
   const { store } = await launch();
-  store.fault = { after: 1 };
+  store.fault = { after: 0, lasting: true };
   await createSample("A", "1 2 3");
   expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Values")).toHaveDisplayValue("1 2 3");
+  store.fault = null;
   await press("Save");
   expect(screen.getByText("Interval for the mean")).toBeOnTheScreen();
 });

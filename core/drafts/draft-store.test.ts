@@ -1,0 +1,53 @@
+import * as fc from "fast-check";
+
+import { holds } from "@/testing/close-to";
+import { MemoryStore } from "@/testing/memory-store";
+
+import { DraftStore, NEW_SAMPLE } from "./draft-store";
+
+const open = (store) => DraftStore.open(store, (id) => id === "kept");
+const piecesOf = (texts) => () => [
+  "[",
+  ...texts.map((text, i) => (i ? "," : "") + JSON.stringify(text)),
+  "]",
+];
+
+test("a kill at any write leaves the older draft or the newer, whole", () => {
+  const texts = fc.array(
+    fc.constantFrom("a", "b".repeat(3000), "c".repeat(3000), "😀".repeat(300_000)),
+    { maxLength: 3 },
+  );
+  return holds(
+    fc.asyncProperty(texts, texts, fc.nat(6), async (older, newer, after) => {
+      const store = new MemoryStore();
+      const drafts = await open(store);
+      await drafts.write(NEW_SAMPLE, piecesOf(older));
+      store.fault = { after, lasting: true };
+      const failed = await drafts.write(NEW_SAMPLE, piecesOf(newer)).catch(() => true);
+      store.fault = null;
+      const reopened = await open(store);
+      expect(failed ? [older, newer] : [newer]).toContainEqual(await reopened.read(NEW_SAMPLE));
+      await reopened.write(NEW_SAMPLE, null);
+      expect(store.data.size).toBe(0);
+    }),
+    40,
+  );
+});
+
+test("a piece that has not changed is not written again", async () => {
+  const store = new MemoryStore();
+  const drafts = await open(store);
+  await drafts.write("kept", piecesOf(["x".repeat(5000), "1"]));
+  const writes = jest.spyOn(store, "set");
+  await drafts.write("kept", piecesOf(["x".repeat(5000), "12"]));
+  expect(writes.mock.calls.map(([key]) => key)).toEqual(["draft:kept"]);
+});
+
+test("the draft of a deleted item goes at the next launch", async () => {
+  const store = new MemoryStore();
+  const drafts = await open(store);
+  await drafts.write("kept", piecesOf([]));
+  await drafts.write("gone", piecesOf(["x".repeat(5000)]));
+  await open(store);
+  expect([...store.data.keys()]).toEqual(["draft:kept"]);
+});

@@ -1,0 +1,93 @@
+import { useEffect, useRef, useState } from "react";
+
+import { pacer, runPaced } from "@/core/pacing";
+import { useWorkbench } from "@/core/state/workbench";
+
+import type { DraftPieces } from "./draft-store";
+
+const RESTORED = "Restored what you had not saved.";
+const UNREADABLE = "What you had not saved could not be restored.";
+const NOT_KEPT = "Storage is full: save before you close the app.";
+
+export interface RestoredDraft<T> {
+  readonly owner: string;
+  readonly content: T | null;
+  /** What the user is told on opening. */
+  readonly note: string | null;
+}
+
+/** What an editor held when it was last open. Null while that is being read. */
+export function useRestoredDraft<T>(
+  owner: string,
+  parse: (json: unknown) => Generator<number, T>,
+): RestoredDraft<T> | null {
+  const { drafts } = useWorkbench();
+  const [draft, setDraft] = useState<RestoredDraft<T> | null>(() =>
+    drafts.has(owner) ? null : { owner, content: null, note: null },
+  );
+  const isRead = draft !== null;
+
+  useEffect(() => {
+    if (isRead) {
+      return;
+    }
+    drafts
+      .read(owner)
+      .then((json) => (json === null ? null : runPaced(parse(json), pacer())))
+      .then(
+        (content) => setDraft({ owner, content, note: content && RESTORED }),
+        () => setDraft({ owner, content: null, note: UNREADABLE }),
+      );
+  }, [drafts, owner, parse, isRead]);
+
+  return draft;
+}
+
+export interface KeptDraft {
+  /** Set while the draft cannot be written. */
+  readonly problem: string | null;
+  /** Runs the editor's save, and drops the draft once that has succeeded. */
+  readonly save: <T>(job: () => Promise<T>) => Promise<T>;
+  readonly discard: () => void;
+  /** True once it has been saved or discarded. */
+  readonly isClosed: () => boolean;
+}
+
+/** Keeps an editor's state in the store. `pieces` is null while there is nothing unsaved. */
+export function useKeptDraft(owner: string, pieces: DraftPieces | null): KeptDraft {
+  const { drafts } = useWorkbench();
+  const [problem, setProblem] = useState<string | null>(null);
+  const closed = useRef(false);
+  const touched = useRef(false);
+
+  useEffect(() => {
+    // A draft that could not be read is left alone until there is a new one.
+    touched.current ||= pieces !== null;
+    if (touched.current && !closed.current) {
+      drafts.write(owner, pieces).then(
+        () => setProblem(null),
+        () => setProblem(pieces && NOT_KEPT),
+      );
+    }
+  }, [drafts, owner, pieces]);
+
+  const write = (state: DraftPieces | null): Promise<void> =>
+    drafts.write(owner, state).catch(() => undefined);
+  const close = (): Promise<void> => {
+    closed.current = true;
+    return write(null);
+  };
+  const save: KeptDraft["save"] = async (job) => {
+    const result = await job().catch(async (error: unknown) => {
+      if (!drafts.isLarge(owner)) {
+        throw error;
+      }
+      // The draft itself may have taken the room that the save needs.
+      await write(null);
+      return job().catch((again: unknown) => write(pieces).then(() => Promise.reject(again)));
+    });
+    await close();
+    return result;
+  };
+  return { problem, save, discard: () => void close(), isClosed: () => closed.current };
+}

@@ -1,0 +1,58 @@
+import { MIN_VALUES } from "@/domain/limits";
+import { showCount } from "@/domain/numbers/display";
+import { isUnfinishedNumber, valueProblem } from "@/domain/paste/number-style";
+import { meanCell } from "@/domain/reports/descriptives";
+import { showCell } from "@/domain/reports/report";
+
+import { rowText, type ValueRow } from "./rows";
+import { boxRows, chosenReading, editStyle, type SampleInput } from "./sample-input";
+import { joinTallies, type Tally, tallyRows } from "./tally";
+
+/** What the editor shows of its input. */
+export interface InputStatus {
+  readonly tally: Tally;
+  /** The rows in the list. A lone value in the box is not repeated there. */
+  readonly rowCount: number;
+  readonly rowAt: (index: number) => ValueRow;
+  /** The marked rows, less one that is still being typed. */
+  readonly errorRows: readonly number[];
+  readonly errorAt: (index: number) => string | undefined;
+  readonly canSave: boolean;
+}
+
+/** `listed` is the tally of `input.rows`, and `focusedRow` is null while the box has the focus. */
+export function inputStatus(
+  input: SampleInput,
+  listed: Tally,
+  focusedRow: number | null,
+): InputStatus {
+  const { rows, open } = input;
+  const inBox = boxRows(open);
+  const tally = joinTallies(listed, tallyRows(inBox, rows.length));
+  const rowAt = (index: number): ValueRow => rows[index] ?? inBox[index - rows.length];
+  const endsInValue = inBox.length > 0 && /[^\s,;]/.test(open.text.slice(-1));
+  const typing = focusedRow ?? (endsInValue ? rows.length + inBox.length - 1 : -1);
+  const errorRows = tally.markedRows.filter(
+    (index) => index !== typing || !isUnfinishedNumber(rowText(rowAt(index))),
+  );
+  const isLone = inBox.length === 1 && endsInValue;
+  return {
+    tally,
+    rowCount: rows.length + (isLone ? 0 : inBox.length),
+    rowAt,
+    errorRows,
+    errorAt: (index) =>
+      errorRows.includes(index) ? valueProblem(rowText(rowAt(index)), editStyle(input)) : undefined,
+    canSave:
+      tally.n >= MIN_VALUES && tally.markedRows.length === 0 && chosenReading(open) !== undefined,
+  };
+}
+
+export function showRunningMean({ n, sum, min, max }: Tally, decimals: number): string {
+  const count = `n\u00a0${showCount(n)}`;
+  if (n === 0) {
+    return count;
+  }
+  const mean = meanCell({ mean: min === max ? min : sum / n, min, max }, max - min);
+  return `${count} · mean\u00a0${showCell(mean, decimals)}`;
+}

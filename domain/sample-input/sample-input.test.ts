@@ -1,0 +1,125 @@
+import * as fc from "fast-check";
+
+import { finish } from "@/math";
+import { holds } from "@/testing/close-to";
+
+import { inputStatus, showRunningMean } from "./input-status";
+import { readSampleDraft, sampleDraftPieces } from "./sample-draft";
+import {
+  addPaste,
+  allValues,
+  answerQuestion,
+  editRow,
+  finishBox,
+  inputOf,
+  readText,
+  removeRows,
+  typeInBox,
+  undoRemoval,
+} from "./sample-input";
+import { tallyRows } from "./tally";
+
+const typed = (text, values = []) => typeInBox(inputOf(values), text);
+const pasted = (input, text, place = null) =>
+  addPaste(input, { text, read: finish(readText(input, text)), place });
+const statusOf = (input, focusedRow = null) =>
+  inputStatus(input, tallyRows(input.rows), focusedRow);
+
+test("an invalid token is found by row, and blocks saving", () => {
+  expect(statusOf(typed("1, 2, x, 4"))).toMatchObject({
+    tally: { n: 3, min: 1, max: 4 },
+    errorRows: [2],
+    canSave: false,
+  });
+  expect(statusOf(typed("1 2 1e200")).errorRows).toEqual([2]);
+});
+
+test("a value that is still being typed is no error, but cannot be saved", () => {
+  expect(statusOf(typed("-", [1, 2]))).toMatchObject({ errorRows: [], canSave: false });
+  const left = finishBox(typed("-", [1, 2]));
+  expect(statusOf(left).errorRows).toEqual([2]);
+  expect(statusOf(left, 2).errorRows).toEqual([]);
+});
+
+test("the running mean shows no rounding noise", () => {
+  expect(showRunningMean(tallyRows([-0.1, -0.2, 0.3]), 3)).toBe("n\u00a03 · mean\u00a00.000");
+});
+
+test("one decimal-comma value is not split, beside others or at Next", () => {
+  expect(statusOf(typed("36,7", [35, 36])).canSave).toBe(false);
+  expect(allValues(answerQuestion(typed("36,7", [35, 36]), "Decimal commas"))).toEqual([
+    35, 36, 36.7,
+  ]);
+  expect(finishBox(typed("36,7")).open.read.question).not.toBeNull();
+});
+
+test("an answer governs a later value, but not a later paste", () => {
+  const answered = finishBox(answerQuestion(typed("1,5\n2,5"), "Decimal commas"));
+  expect(allValues(typeInBox(answered, "1,201"))).toEqual([1.5, 2.5, 1.201]);
+  expect(statusOf(pasted(answered, "1,250\n1,310\n1,275")).canSave).toBe(false);
+});
+
+test("changing a row keeps what is in the box", () => {
+  expect(allValues(editRow(typed("3 x 5", [1, 2]), 3, "0,4"))).toEqual([1, 2, 3, 0.4, 5]);
+  expect(removeRows(typed("3,5", [1, 2]), 0, 1)).toMatchObject({
+    rows: [2],
+    open: { text: "3,5" },
+  });
+});
+
+test("a paste is never run together with the value in the box", () => {
+  expect(allValues(pasted(typed("3.4"), "5\n6"))).toEqual([3.4, 5, 6]);
+});
+
+test("a long paste moves to the list, after its answer if it needs one", () => {
+  expect(pasted(inputOf([]), "1.5\n".repeat(100_000)).rows).toHaveLength(100_000);
+  const waiting = pasted(inputOf([]), "0,5 , ".repeat(60_000));
+  expect(waiting.rows).toEqual([]);
+  expect(answerQuestion(waiting, "Commas separate values").refusal).toMatch("100,000");
+  expect(answerQuestion(waiting, "Decimal commas").rows).toHaveLength(60_000);
+});
+
+test("typing past the box's capacity cuts no number in two", () => {
+  let input = typed("1 ".repeat(999));
+  for (const key of "12345.5 7") {
+    input = typeInBox(input, input.open.text + key);
+  }
+  expect(allValues(input).slice(-3)).toEqual([1, 12345.5, 7]);
+});
+
+test.each(["1\n", "1,", "1,5\n"])("too many of %p are refused, and nothing is lost", (unit) => {
+  const refused = pasted(typed("1 2"), unit.repeat(100_001));
+  expect(refused.refusal).toMatch("100,000");
+  expect(allValues(refused)).toEqual([1, 2]);
+});
+
+const value = fc.oneof(fc.integer({ min: 1, max: 99 }), fc.constantFrom(-0, 0.1, 1e-300));
+
+test("undoing every removal gives every value back in order, whatever was added since", () => {
+  const move = fc.record({ add: fc.option(fc.integer()), at: fc.nat(5), count: fc.nat(3) });
+  holds(
+    fc.property(fc.array(value), fc.array(move), (first, moves) => {
+      let input = inputOf(first);
+      for (const { add, at, count } of moves) {
+        input = add === null ? removeRows(input, at, count) : finishBox(typeInBox(input, `${add}`));
+      }
+      while (input.removals.length > 0) {
+        input = undoRemoval(input);
+      }
+      expect(allValues(input)).toEqual([...first, ...moves.flatMap(({ add }) => add ?? [])]);
+    }),
+  );
+});
+
+test("a draft gives back the rows, their marks and the text that waits for an answer", () => {
+  const text = fc.constantFrom("", "-", "1 2 x", "1,5\n2,5", "1,5\n".repeat(600));
+  holds(
+    fc.property(fc.array(value, { minLength: 1 }), fc.string(), text, (values, typo, open) => {
+      const edited = editRow(inputOf(Array(300).fill(values).flat()), 0, typo);
+      const input = open === "" ? edited : pasted(edited, open);
+      const json = JSON.parse([...sampleDraftPieces({ name: typo, input })].join(""));
+      expect(finish(readSampleDraft(json))).toEqual({ name: typo, input });
+    }),
+    40,
+  );
+});

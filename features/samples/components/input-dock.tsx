@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { chosenReading } from "@/domain/sample-input/sample-input";
+import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
+import { Banner } from "@/shared/components/banner";
+import { PillButton } from "@/shared/components/pill-button";
+import { useDoubleTapGuard } from "@/shared/hooks/use-double-tap-guard";
+import { Keypad } from "@/shared/keypad/keypad";
+import { KeypadField } from "@/shared/keypad/keypad-field";
+import { CONTROL, layout } from "@/shared/theme/measures";
+
+import { InputStatusLine } from "./input-status-line";
+import { PasteQuestion } from "./paste-question";
+
+interface InputDockProps {
+  readonly form: SampleForm;
+}
+
+function ValuesBox({ form }: InputDockProps): ReactElement {
+  const { input, status, actions, focus } = form;
+  const { resting, guarded } = useDoubleTapGuard();
+  const height = CONTROL * Math.max(1, useWindowDimensions().fontScale);
+  const label = input.rows.length > 0 ? "Add values" : "Values";
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <KeypadField
+          quiet
+          multiline
+          autoFocus
+          isFallback
+          errorShownElsewhere
+          focusRequest={focus.target?.to === "box" && focus.target}
+          label={label}
+          placeholder={label}
+          help="One a line, or split by spaces, commas or semicolons."
+          error={status.errorAt(status.rowCount)}
+          value={input.open.text}
+          onChangeText={(text) => {
+            actions.type(text);
+            focus.showEnd();
+          }}
+          onNext={() => {
+            actions.next();
+            focus.showEnd();
+          }}
+          onPaste={actions.pasteInBox}
+          onFocus={() => focus.setFocusedRow(null)}
+          beforeKey={actions.textForKey}
+          style={[styles.box, /\n|.{16}/.test(input.open.text) && styles.twoLines, { height }]}
+        />
+      </View>
+      <PillButton
+        look="outlined"
+        label="Paste"
+        disabled={resting}
+        onPress={() => guarded(actions.pasteClipboard)}
+      />
+    </View>
+  );
+}
+
+/** Stays under the rows: the running figures, the box that takes new values, and the keypad. */
+export function InputDock({ form }: InputDockProps): ReactElement {
+  const { open, refusal } = form.input;
+  const asking = chosenReading(open) === undefined;
+  return (
+    <>
+      <Banner tone="bad" text={refusal} />
+      <Banner tone="bad" text={form.problem} />
+      {!asking && <InputStatusLine form={form} />}
+      {open.place === null && <ValuesBox form={form} />}
+      {asking ? <PasteQuestion form={form} /> : <Keypad />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { fontSize: 18, lineHeight: 24, paddingVertical: 11, textAlignVertical: "top" },
+  twoLines: { fontSize: 16, lineHeight: 21, paddingVertical: 2 },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MIN_VALUES } from "@/domain/limits";
+import { showCount, showExtremes } from "@/domain/numbers/display";
+import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
+import { ProgressLine } from "@/shared/components/progress-line";
+import { TextButton } from "@/shared/components/text-button";
+import { Words } from "@/shared/components/words";
+import { layout } from "@/shared/theme/measures";
+
+interface InputStatusLineProps {
+  readonly form: SampleForm;
+}
+
+function errorText({ status, focus: { focusedRow } }: SampleForm): string | null {
+  const { errorRows } = status;
+  const row = errorRows.find((index) => index === focusedRow) ?? errorRows[0];
+  if (row === undefined) {
+    return null;
+  }
+  const count = errorRows.length > 1 ? ` (${showCount(errorRows.length)} to mend)` : "";
+  return `Row ${showCount(row + 1)}${count}: ${status.errorAt(row)}`;
+}
+
+function remarkText({ note, input: { open }, status: { tally } }: SampleForm): string {
+  if (note) {
+    return note;
+  }
+  if (open.read.question !== null) {
+    return `Read as: ${open.answer}`;
+  }
+  return tally.n < MIN_VALUES
+    ? `Enter ${MIN_VALUES} or more values, with Next after each.`
+    : showExtremes(tally);
+}
+
+/** The running n and mean, and what needs the user's attention. Its height stays the same. */
+export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
+  const { input, status, focus, actions, progress } = form;
+  const error = errorText(form);
+  const listed = status.errorRows.filter((index) => index < status.rowCount);
+  const nextError = listed.find((index) => index > (focus.focusedRow ?? -1)) ?? listed[0];
+  if (progress) {
+    return (
+      <View style={[styles.line, { justifyContent: "center" }]}>
+        <ProgressLine label="Reading" share={progress} />
+      </View>
+    );
+  }
+  return (
+    <View style={[layout.row, styles.line]}>
+      <View style={layout.fill}>
+        <Words voice="cell" numberOfLines={1}>
+          {form.runningMean}
+        </Words>
+        <Words voice="small" ink={error ? "bad" : "secondary"} role={error ? "alert" : undefined}>
+          {error ?? remarkText(form)}
+        </Words>
+      </View>
+      {nextError !== undefined && (
+        <TextButton label="Show" onPress={() => focus.goToRow(nextError)} />
+      )}
+      {input.open.read.question !== null && (
+        <TextButton label="Change" onPress={() => actions.answer(null)} />
+      )}
+      {input.removals.length > 0 && <TextButton label="Undo" onPress={actions.undo} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { minHeight: 54 } });

@@ -1,0 +1,33 @@
+import type { TextInputProps } from "react-native";
+
+import type { AroundCaret } from "./keypad-keys";
+
+export interface Caret {
+  /** `text`, cut where the field's selection is. */
+  readonly split: (text: string) => AroundCaret;
+  /** Puts the caret at this index of the text that the field is about to show. */
+  readonly moveTo: (index: number, text: string) => void;
+  readonly inputProps: TextInputProps;
+}
+
+export interface Paste extends AroundCaret {
+  readonly text: string;
+  /** The field took only the start of it, so the rest must come from the clipboard. */
+  readonly cutShort: boolean;
+}
+
+export interface PasteOptions {
+  readonly value: string;
+  readonly caret: Caret;
+  readonly onChangeText: (text: string) => void;
+  /** Takes a paste of several values, in place of the field. */
+  readonly onPaste?: (paste: Paste) => void;
+}
+
+/** Android can freeze on a long multi-line field, so a field never holds more than this. */
+export const FIELD_CAPACITY = 4000;
+
+/** Whether pasted text is more than an edit to one number. */
+export function isListPaste(text: string): boolean {
+  return text.length > 100 || /[\s;]/.test(text.trim());
+}

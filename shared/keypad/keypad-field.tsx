@@ -1,0 +1,102 @@
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from "react";
+import type { TextInput } from "react-native";
+
+import { EntryField, type EntryProps } from "@/shared/forms/entry-field";
+
+import type { Paste } from "./caret";
+import { type AroundCaret, withKey } from "./keypad-keys";
+import { KeypadContext, type KeypadTarget } from "./keypad-link";
+import { useCaret } from "./use-caret";
+import { usePaste } from "./use-paste";
+
+export interface KeypadFieldProps extends EntryProps {
+  readonly value: string;
+  readonly onChangeText: (text: string) => void;
+  /** The keypad's Next, and Enter in a field of one line. */
+  readonly onNext: () => void;
+  readonly onPaste?: (paste: Paste) => void;
+  /** Sees a key first, and may give the field other text to type into. */
+  readonly beforeKey?: (text: AroundCaret, key: string) => AroundCaret;
+  /** It takes the keys until another field has had the focus. */
+  readonly isFallback?: boolean;
+  /** Each new object moves the focus here. */
+  readonly focusRequest?: object | false | null;
+}
+
+/** A number field that raises no system keyboard. A hardware keyboard and pasting still work. */
+export function KeypadField({
+  ref,
+  value,
+  onChangeText,
+  onNext,
+  onPaste,
+  beforeKey,
+  isFallback,
+  focusRequest,
+  onFocus,
+  ...field
+}: KeypadFieldProps): ReactElement {
+  const link = useContext(KeypadContext);
+  const input = useRef<TextInput>(null);
+  const caret = useCaret(input, value);
+  const pasteProps = usePaste(input, { value, caret, onChangeText, onPaste });
+  // Two keys can arrive before the first is drawn, so each works on the text that the last left.
+  const latest = useRef({ value, onChangeText, onNext, beforeKey });
+  useLayoutEffect(() => {
+    latest.current = { value, onChangeText, onNext, beforeKey };
+  });
+
+  const target = useMemo(
+    (): KeypadTarget => ({
+      press: (key) => {
+        const split = caret.split(latest.current.value);
+        const { before, after } = withKey(latest.current.beforeKey?.(split, key) ?? split, key);
+        input.current?.focus();
+        caret.moveTo(before.length, before + after);
+        latest.current.value = before + after;
+        latest.current.onChangeText(before + after);
+      },
+      next: () => latest.current.onNext(),
+    }),
+    [caret],
+  );
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  useEffect(() => {
+    if (focusRequest) {
+      // A phone reports the focus late, and a quick key must not go to the field that had it.
+      link.focus(target);
+      input.current?.focus();
+    }
+  }, [link, target, focusRequest]);
+  useEffect(() => {
+    if (isFallback) {
+      link.fallBackTo(target);
+    }
+  }, [link, target, isFallback]);
+  useEffect(() => () => link.release(target), [link, target]);
+
+  return (
+    <EntryField
+      numeric
+      ref={input}
+      value={value}
+      submitBehavior={field.multiline ? "newline" : "submit"}
+      onSubmitEditing={field.multiline ? undefined : onNext}
+      onFocus={(event) => {
+        link.focus(target);
+        onFocus?.(event);
+      }}
+      {...caret.inputProps}
+      {...pasteProps}
+      {...field}
+    />
+  );
+}

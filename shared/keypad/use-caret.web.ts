@@ -1,0 +1,40 @@
+import { type RefObject, useLayoutEffect, useMemo, useRef } from "react";
+import type { TextInput } from "react-native";
+
+import type { Caret } from "./caret";
+import { splitAtSelection } from "./keypad-keys";
+
+export function useCaret(input: RefObject<TextInput | null>, value: string): Caret {
+  const field = input as RefObject<HTMLInputElement | null>;
+  const wanted = useRef<number | null>(null);
+
+  useLayoutEffect(() => {
+    if (wanted.current !== null) {
+      field.current?.setSelectionRange(wanted.current, wanted.current);
+      wanted.current = null;
+    }
+  }, [field, value]);
+
+  return useMemo(
+    () => ({
+      split: (text) => {
+        const shown = field.current?.value === text ? field.current : null;
+        const unknown = wanted.current ?? text.length;
+        return splitAtSelection(
+          text,
+          shown?.selectionStart ?? unknown,
+          shown?.selectionEnd ?? unknown,
+        );
+      },
+      moveTo: (index, text) => {
+        if (field.current?.value === text) {
+          field.current.setSelectionRange(index, index);
+        } else {
+          wanted.current = index;
+        }
+      },
+      inputProps: { inputMode: "none", blurOnSubmit: false },
+    }),
+    [field],
+  );
+}
