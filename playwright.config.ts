@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "./scripts/chromium";
+import { findChromium } from "@/scripts/chromium";
 
 const port = Number(process.env.TEST_PORT ?? 4817);
 

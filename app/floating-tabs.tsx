@@ -6,12 +6,12 @@ import { type ReactElement, useContext } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import type { TabParams } from "@/core/navigation";
-import { Glyph, type GlyphName } from "@/shared/components/glyph";
-import { Words } from "@/shared/components/words";
+import { Icon, type IconName } from "@/shared/components/icon";
+import { ThemedText } from "@/shared/components/themed-text";
 import { useColors } from "@/shared/theme/colors";
-import { layout, touchFeedback } from "@/shared/theme/measures";
+import { layout, touchFeedback } from "@/shared/theme/sizes";
 
-const ICONS: Record<keyof TabParams, GlyphName> = {
+const ICONS: Record<keyof TabParams, IconName> = {
   Samples: "flask-outline",
   Factors: "view-grid-outline",
   Distributions: "chart-bell-curve",
@@ -52,21 +52,21 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
                   active ? { top: -10, backgroundColor: colors.accent } : { top: -2 },
                 ]}
               >
-                <Glyph
+                <Icon
                   name={ICONS[name as keyof TabParams]}
-                  ink={active ? "onAccent" : "secondary"}
+                  color={active ? "onAccent" : "secondary"}
                   size={24}
                 />
               </View>
-              <Words
-                voice="tag"
-                ink={active ? "accentText" : "secondary"}
+              <ThemedText
+                variant="tag"
+                color={active ? "accentText" : "secondary"}
                 maxFontSizeMultiplier={1.2}
                 numberOfLines={1}
                 style={styles.label}
               >
                 {name}
-              </Words>
+              </ThemedText>
             </Pressable>
           );
         })}

@@ -13,7 +13,7 @@ import { FactorsScreen } from "@/features/factors/screens/factors-screen";
 import { MatrixEditorScreen } from "@/features/factors/screens/matrix-editor-screen";
 import { FoldersScreen } from "@/features/folders/screens/folders-screen";
 import { SettingsScreen } from "@/features/folders/screens/settings-screen";
-import { IntakeScreen } from "@/features/intake/screens/intake-screen";
+import { CsvPreviewScreen } from "@/features/csv-import/screens/csv-preview-screen";
 import { FolderResultsScreen } from "@/features/results/screens/folder-results-screen";
 import { SavedHistogramScreen } from "@/features/results/screens/saved-histogram-screen";
 import { SavedResultScreen } from "@/features/results/screens/saved-result-screen";
@@ -41,10 +41,10 @@ function Tabs(): ReactElement {
 }
 
 export function Navigators(): ReactElement {
-  const { ground } = useColors();
+  const { background } = useColors();
   return (
     <NavigationContainer
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: background } }}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -52,7 +52,7 @@ export function Navigators(): ReactElement {
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />
         <Stack.Screen name="Fit" component={FitScreen} />
-        <Stack.Screen name="CsvIntake" component={IntakeScreen} />
+        <Stack.Screen name="CsvPreview" component={CsvPreviewScreen} />
         <Stack.Screen name="Correlation" component={CorrelationScreen} />
         <Stack.Screen name="MatrixEditor" component={MatrixEditorScreen} />
         <Stack.Screen name="Factorization" component={FactorizationScreen} />

@@ -7,29 +7,29 @@ import { DraftStore } from "@/core/drafts/draft-store";
 import { mayHoldItem } from "@/core/library/catalog";
 import { Library } from "@/core/library/library";
 import { startSession } from "@/core/state/session";
-import { type Workbench, WorkbenchContext } from "@/core/state/workbench";
+import { type Services, ServicesContext } from "@/core/state/services";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
 import { ColorsContext, colorsFor } from "@/shared/theme/colors";
 
-import { CrashGuard } from "./crash-guard";
-import { FailurePage } from "./failure-page";
+import { ErrorBoundary } from "./error-boundary";
+import { ErrorPage } from "./error-page";
 import { Navigators } from "./navigators";
 
-interface Props extends Pick<Workbench, "files" | "clipboard"> {
+interface RootProps extends Pick<Services, "files" | "clipboard"> {
   readonly store: KeyValueStore;
   /** Called once there is something to show in place of the splash screen. */
   readonly onShown?: () => void;
 }
 
-async function openStores(store: KeyValueStore): Promise<Pick<Workbench, "library" | "drafts">> {
+async function openStores(store: KeyValueStore): Promise<Pick<Services, "library" | "drafts">> {
   const library = await Library.open(store);
   const drafts = await DraftStore.open(store, (id) => mayHoldItem(library.catalog.getState(), id));
   return { library, drafts };
 }
 
-export function Root({ store, files, clipboard, onShown }: Props): ReactElement {
+export function Root({ store, files, clipboard, onShown }: RootProps): ReactElement {
   const colors = colorsFor(useColorScheme() === "dark");
-  const [launch, setLaunch] = useState<Workbench | Error | null>(null);
+  const [launch, setLaunch] = useState<Services | Error | null>(null);
 
   useEffect(() => {
     if (launch) onShown?.();
@@ -41,22 +41,22 @@ export function Root({ store, files, clipboard, onShown }: Props): ReactElement 
   }, [launch, store, files, clipboard, onShown]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <ColorsContext value={colors}>
         <SafeAreaProvider>
           {launch instanceof Error ? (
-            <FailurePage
+            <ErrorPage
               title="Your data could not be opened"
               message={launch.message}
               onRetry={() => setLaunch(null)}
             />
           ) : (
             launch && (
-              <WorkbenchContext value={launch}>
-                <CrashGuard>
+              <ServicesContext value={launch}>
+                <ErrorBoundary>
                   <Navigators />
-                </CrashGuard>
-              </WorkbenchContext>
+                </ErrorBoundary>
+              </ServicesContext>
             )
           )}
         </SafeAreaProvider>

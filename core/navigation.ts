@@ -16,7 +16,7 @@ export type StackParams = {
   SampleEditor: { sampleId?: string };
   Analysis: { sampleId: string };
   Fit: { sampleId: string };
-  CsvIntake: { target: "samples" | "matrix" };
+  CsvPreview: { target: "samples" | "matrix" };
   Correlation: { sampleIds: readonly string[] };
   MatrixEditor: { matrixId?: string };
   Factorization: { matrixId: string };

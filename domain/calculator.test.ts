@@ -1,9 +1,9 @@
 import * as fc from "fast-check";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 
 import { answer, KINDS, readQuery } from "./calculator";
-import { densityPlot } from "./plots/density-plot";
+import { densityPlot } from "@/domain/plots/density-plot";
 
 const ask = (kind, mode, texts) => answer(readQuery(kind, mode, texts).query);
 
@@ -36,12 +36,12 @@ test.each([
   { kind: "t", df: 1 },
   { kind: "f", df1: 1, df2: 1 },
   { kind: "f", df1: 1e9, df2: 1e9 },
-])("the curve of %j fills its frame", (law) => {
+])("the curve of %j fills its frame", (distribution) => {
   const {
     span: [from, to],
     top,
     series,
-  } = densityPlot(law, 1);
+  } = densityPlot(distribution, 1);
   const tall = Array.from({ length: 100 }, (_, i) =>
     series[0].shape(from + ((to - from) * (i + 0.5)) / 100),
   ).filter((y) => y > top / 4);
@@ -50,7 +50,7 @@ test.each([
 
 test("any valid input gives an answer in words or digits, and a finite frame or none", () => {
   const size = fc.integer({ min: -6, max: 300 }).map((e) => `1e${e}`);
-  holds(
+  assertProperty(
     fc.property(
       fc.constantFrom(...KINDS),
       fc.constantFrom("cdf", "quantile"),

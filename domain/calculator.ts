@@ -1,7 +1,7 @@
 import { cdf, type Distribution, quantile, upperTail } from "@/math";
 
-import { OUT_OF_RANGE, showSignificant, SMALLEST_P } from "./numbers/display";
-import { type NumberField, numberField, positiveField } from "./numbers/number-field";
+import { OUT_OF_RANGE, showSignificant, SMALLEST_P } from "@/domain/numbers/display";
+import { type NumberField, numberField, positiveField } from "@/domain/numbers/number-field";
 
 export type Kind = Distribution["kind"];
 export type Mode = "cdf" | "quantile";

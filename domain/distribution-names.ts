@@ -1,6 +1,6 @@
 import type { Distribution } from "@/math";
 
-export const LAW_NAMES: Record<Distribution["kind"], string> = {
+export const DISTRIBUTION_NAMES: Record<Distribution["kind"], string> = {
   normal: "Normal",
   t: "Student t",
   chiSquare: "χ²",

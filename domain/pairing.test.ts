@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 
 import { pairingOf } from "./pairing";
 
@@ -33,7 +33,7 @@ test("a constant sample is named", () => {
 
 test("samples of one file keep exactly the rows that all of them have", () => {
   const table = fc.array(fc.tuple(fc.boolean(), fc.boolean(), fc.boolean()), { maxLength: 30 });
-  holds(
+  assertProperty(
     fc.property(table, table, (head, tail) => {
       const rows = [...head, ...Array(3).fill([true, true, true]), ...tail];
       const kept = [0, 1, 2].map((c) => rows.flatMap((row, i) => (row[c] ? i : [])));

@@ -1,7 +1,7 @@
 import { MAX_VARIABLES, MIN_VARIABLES } from "./limits";
-import { counted, showCount } from "./numbers/display";
-import { quoted } from "./numbers/token";
-import { type Gaps, sameValues } from "./records/sample";
+import { counted, showCount } from "@/domain/numbers/display";
+import { quoted } from "@/domain/numbers/token";
+import { type Gaps, sameValues } from "@/domain/records/sample";
 import { Refusal } from "./refusal";
 
 const LEAST_ROWS = 3;

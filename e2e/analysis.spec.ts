@@ -22,7 +22,7 @@ test("acceptance 9: the standard normal CDF at 1.96 is 0.975002", async ({ user 
   await user.tap("Compute");
   await expect(user.text("0.975002")).toBeInViewport();
   await user.field("SD σ").fill("0");
-  await expect(user.panel("Result")).toHaveCount(0);
+  await expect(user.card("Result")).toHaveCount(0);
   await expect(user.text("σ must be above 0.")).toBeVisible();
   await expect(user.button("Compute")).toBeDisabled();
 });
@@ -58,5 +58,5 @@ test("settings last, and change what the analysis shows", async ({ user, page })
   }
   await page.reload();
   await user.createSample("A", SAMPLE_A);
-  await expect(user.panel("Interval for the mean")).toContainText("[2.35464, 7.64536]");
+  await expect(user.card("Interval for the mean")).toContainText("[2.35464, 7.64536]");
 });

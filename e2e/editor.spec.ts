@@ -13,7 +13,7 @@ test("typing key by key on a slow phone gives the right sample", async ({ user, 
   }
   await user.field("Name").fill("A");
   await user.tap("Save");
-  await expect(user.panel("Interval for the mean")).toContainText("[3.213, 6.787]");
+  await expect(user.card("Interval for the mean")).toContainText("[3.213, 6.787]");
 });
 
 test.describe("on the smallest phone", () => {
@@ -122,7 +122,7 @@ test("an unsaved sample and matrix come back after a reload", async ({ user, pag
   await user.field("V2 × V3").click();
   await user.keys("3");
   await user.tap("Save");
-  await expect(user.cells(user.panel("Correlation matrix"), "V2")).toHaveText([
+  await expect(user.cells(user.card("Correlation matrix"), "V2")).toHaveText([
     "0.500",
     "1.000",
     "0.300",

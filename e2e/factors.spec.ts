@@ -32,11 +32,11 @@ test("acceptance 8: a matrix that is not positive semidefinite gives no result",
 }) => {
   await user.createMatrix("Bad", 3, [0.9, 0.9, -0.9]);
   await expect(user.text("not positive semidefinite")).toContainText("-0.800");
-  await expect(user.panel("Solution")).toHaveCount(0);
+  await expect(user.card("Solution")).toHaveCount(0);
   await user.tap("Edit matrix");
   await user.field("V2 × V3").fill("0,9");
   await user.tap("Save");
-  await expect(user.panel("Solution")).toContainText("2.800");
+  await expect(user.card("Solution")).toContainText("2.800");
 });
 
 test("acceptance 11: a saved factorization is shared as a CSV with the screen's headers", async ({
@@ -72,8 +72,8 @@ test("gaps are aligned once the user agrees, and editing a sample makes the fact
     "Build correlation matrix",
     "Use the 4 complete rows",
   );
-  await expect(user.cells(user.panel("Correlation matrix"), "x")).toHaveText(["1.000", "1.000"]);
-  await expect(user.panel("Solution")).toContainText("n: 4");
+  await expect(user.cells(user.card("Correlation matrix"), "x")).toHaveText(["1.000", "1.000"]);
+  await expect(user.card("Solution")).toContainText("n: 4");
   await user.saveResult("Solution");
   await user.tap("Back");
   await expect(user.row("x, y")).toBeVisible();

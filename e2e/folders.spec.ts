@@ -54,13 +54,13 @@ test("a deleted sample's result stays, stale, and its histogram goes", async ({ 
 
 test("exported values import back, beside the sample whose name they share", async ({ user }) => {
   await user.createSample("=1+1", "-1.5 0.1 1e-7");
-  const csv = await user.fileFrom(user.button("Export", user.panel("Values")));
+  const csv = await user.fileFrom(user.button("Export", user.card("Values")));
   await user.tap("Back");
   await user.openCsv("values.csv", csv);
   await user.tap("Import 1 sample");
   await user.row("=1\\+1 \\(2\\)").click();
   expect(
-    (await user.fileFrom(user.button("Export", user.panel("Values")))).split("\r\n").slice(1),
+    (await user.fileFrom(user.button("Export", user.card("Values")))).split("\r\n").slice(1),
   ).toEqual(["-1.5", "0.1", "1e-7", ""]);
 });
 

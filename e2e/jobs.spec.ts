@@ -1,4 +1,4 @@
-import { draw, seededRandom } from "@/bench/random";
+import { draw, seededRandom } from "@/testing/random";
 import reference from "@/testing/fixtures/reference/samples.json";
 
 import { expect, test } from "./user";
@@ -11,7 +11,7 @@ test("with no request: ten lab readings become an interval in a printed table", 
 }) => {
   const { values, intervals } = reference.find(({ name }) => name.startsWith("Student"));
   await user.createSample("<b>x</b>", values.join("\n"));
-  await user.button("Print", user.panel("Intervals")).click();
+  await user.button("Print", user.card("Intervals")).click();
   const printed = page.frameLocator("iframe[title=Print]").locator("body");
   await expect(printed).toContainText("Sample: <b>x</b> · n: 10 · Confidence: 95%");
   await expect(printed.locator("tbody tr").first().locator("td")).toHaveText([
@@ -25,8 +25,8 @@ test("with no request: a skewed sample gets its fit verdict", async ({ user, pag
   await user.createSample("Waits", values.join(" "));
   await user.tap("Open histogram and fit");
   await page.getByRole("checkbox", { name: "Uniform" }).click();
-  await expect(user.panel("Empirical and fitted CDF")).not.toContainText("Uniform");
-  await expect(user.panel("Fit tests")).toContainText(
+  await expect(user.card("Empirical and fitted CDF")).not.toContainText("Uniform");
+  await expect(user.card("Fit tests")).toContainText(
     "Consistent with the data: exponential. Rejected: normal, uniform.",
   );
 });

@@ -8,7 +8,7 @@ test("acceptance 1: the first launch has one active Default folder", async ({ us
 
 test("acceptance 2: sample A has mean 5.000, s² 4.571 and s 2.138", async ({ user }) => {
   await user.createSample("A", SAMPLE_A);
-  const table = user.panel("Descriptives");
+  const table = user.card("Descriptives");
   await expect(user.cells(table, "Mean")).toHaveText("5.000");
   await expect(user.cells(table, "Variance s²")).toHaveText("4.571");
   await expect(user.cells(table, "SD s")).toHaveText("2.138");
@@ -16,13 +16,13 @@ test("acceptance 2: sample A has mean 5.000, s² 4.571 and s 2.138", async ({ us
 
 test("acceptance 3: sample A's 95% interval is [3.213, 6.787]", async ({ user, page }) => {
   await user.createSample("A", SAMPLE_A);
-  const card = user.panel("Interval for the mean");
+  const card = user.card("Interval for the mean");
   await user.choose("99%");
   await expect(card).toContainText("[2.355, 7.645]");
   await user.choose("95%");
   await expect(card.getByText("[3.213, 6.787]", { exact: true })).toBeInViewport();
   await expect(card).toBeInViewport({ ratio: 1 });
-  await expect(user.panel("The working")).toContainText("2.365 × 0.756");
+  await expect(user.card("The working")).toContainText("2.365 × 0.756");
   await user.tap("Copy report line");
   await expect(user.button("Copied")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
@@ -47,7 +47,7 @@ test("acceptance 4: an invalid token is highlighted and disables Save", async ({
 
 test("the example loads in one tap, and is there after a restart", async ({ user, page }) => {
   await user.tap("Load the example");
-  await expect(user.panel("Interval for the mean")).toContainText("[836.723, 868.077]");
+  await expect(user.card("Interval for the mean")).toContainText("[836.723, 868.077]");
   await page.reload();
   await expect(user.row("Michelson 1879")).toContainText("n 100 · mean 852.400");
 });
@@ -59,8 +59,8 @@ test("decimal commas wait for a choice", async ({ user }) => {
   await expect(user.button("Save")).toBeDisabled();
   await user.row("Decimal commas", "checkbox").click();
   await user.tap("Save");
-  await expect(user.cells(user.panel("Descriptives"), "Mean")).toHaveText("35.429");
-  await expect(user.cells(user.panel("Descriptives"), "Skewness G1")).toHaveText("n too small");
+  await expect(user.cells(user.card("Descriptives"), "Mean")).toHaveText("35.429");
+  await expect(user.cells(user.card("Descriptives"), "Skewness G1")).toHaveText("n too small");
 });
 
 test("an invalid token deep in 100,000 values can be reached and mended", async ({ user }) => {
@@ -74,7 +74,7 @@ test("an invalid token deep in 100,000 values can be reached and mended", async 
   await expect(user.field("Value 87655")).toBeInViewport();
   await user.field("Value 87655").fill("87655");
   await user.tap("Save");
-  await expect(user.cells(user.panel("Descriptives"), "Mean")).toHaveText("50000.500");
+  await expect(user.cells(user.card("Descriptives"), "Mean")).toHaveText("50000.500");
 });
 
 test("a million values are refused, naming the limit", async ({ user }) => {
@@ -85,13 +85,13 @@ test("a million values are refused, naming the limit", async ({ user }) => {
 
 test("zero variance gives a zero-width interval, and an outlier a caution", async ({ user }) => {
   await user.createSample("Flat", "14.3 ".repeat(7));
-  await expect(user.panel("Interval for the mean")).toContainText(
+  await expect(user.card("Interval for the mean")).toContainText(
     /\[14.300, 14.300\].*zero variance/,
   );
   await user.tap("Edit sample");
   await user.field("Add values").fill("143");
   await user.tap("Save");
-  await expect(user.panel("Interval for the mean")).toContainText(
+  await expect(user.card("Interval for the mean")).toContainText(
     "One value lies far from the rest",
   );
   await user.tap("Back");

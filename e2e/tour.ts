@@ -1,4 +1,4 @@
-import { draw, seededRandom } from "@/bench/random";
+import { draw, seededRandom } from "@/testing/random";
 
 import { expect, type User } from "./user";
 
@@ -9,7 +9,7 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   const { normal, exponential } = seededRandom(2);
   await look("no samples");
   await user.tap("Load the example");
-  await expect(user.panel("Histogram")).toBeVisible();
+  await expect(user.card("Histogram")).toBeVisible();
   await look("analysis");
   await user.saveResult("Intervals");
   await user.tap("Test the mean");
@@ -34,7 +34,7 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
     LONG_NAME,
     draw(100_000, () => (1e7 + exponential()).toFixed(3)).join("\n"),
   );
-  await expect(user.panel("Histogram")).toBeVisible();
+  await expect(user.card("Histogram")).toBeVisible();
   await look("long analysis");
   await user.tap("Back");
   await look("samples");
@@ -62,7 +62,7 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await expect(user.button("Use the 199 complete rows")).toBeVisible();
   await look("consent");
   await user.tap("Use the 199 complete rows");
-  await expect(user.panel("Solution")).toBeVisible();
+  await expect(user.card("Solution")).toBeVisible();
   await user.choose("Varimax");
   await look("factorization");
   await user.tap("Edit matrix");

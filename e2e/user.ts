@@ -21,7 +21,7 @@ export class User {
     return this.page.getByRole("textbox", { name, exact: true });
   }
 
-  panel(name) {
+  card(name) {
     return this.page.getByRole("region", { name, exact: true });
   }
 
@@ -78,7 +78,7 @@ export class User {
 
   /** The values of the sample whose analysis is open. */
   async savedValues() {
-    const csv = await this.fileFrom(this.button("Export", this.panel("Values")));
+    const csv = await this.fileFrom(this.button("Export", this.card("Values")));
     return csv.trim().split("\r\n").slice(1).map(Number);
   }
 
@@ -87,7 +87,7 @@ export class User {
     await this.field("Name").fill(name);
     await this.field("Values").fill(values);
     await this.tap("Save");
-    await expect(this.panel("Interval for the mean")).toBeVisible();
+    await expect(this.card("Interval for the mean")).toBeVisible();
   }
 
   async openCsv(name, content) {
@@ -106,9 +106,9 @@ export class User {
     await this.tap("Save");
   }
 
-  async saveResult(panel) {
-    await this.button("Save result", this.panel(panel)).click();
-    await expect(this.panel(panel)).toContainText("Saved.");
+  async saveResult(card) {
+    await this.button("Save result", this.card(card)).click();
+    await expect(this.card(card)).toContainText("Saved.");
   }
 
   /** Presses the button, and gives the text of the file that leaves the app. */

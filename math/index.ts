@@ -1,5 +1,5 @@
 export { cdf, density, type Distribution, quantile, upperTail } from "./distributions/distribution";
-export { type Doubt, intervalDoubt } from "./inference/interval-doubt";
+export { type IntervalWarning, intervalWarning } from "./inference/interval-warning";
 export {
   type Interval,
   type MeanInterval,
@@ -26,8 +26,8 @@ export {
   type Unfactorable,
 } from "./factor/factorize";
 export {
-  type FittedLaws,
-  fittedLaws,
+  type FittedDistributions,
+  fittedDistributions,
   type FitTests,
   fitTests,
   prepareFitTests,
@@ -40,4 +40,4 @@ export {
   type Test,
 } from "./inference/hypothesis-tests";
 export { empiricalCdf, type OrderStatistics, orderStatistics } from "./sample/order-statistics";
-export { finish } from "./steps";
+export { runToEnd } from "./steps";

@@ -5,7 +5,7 @@ import { checkFileSize } from "@/core/files/file-gateway";
 import { readMatrix } from "@/domain/csv/read-matrix";
 import { columnRemark } from "@/domain/csv/remarks";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
-import { finish } from "@/math";
+import { runToEnd } from "@/math";
 
 function read(path: string | undefined, asMatrix: boolean): object {
   if (!path) throw new Error("Usage: npm run -s read-csv -- FILE [--matrix]");
@@ -14,7 +14,7 @@ function read(path: string | undefined, asMatrix: boolean): object {
     const { varNames, values } = readMatrix(readFileSync(path));
     return { names: varNames, matrix: values };
   }
-  const { columns, notes } = finish(readSamples(readFileSync(path)));
+  const { columns, notes } = runToEnd(readSamples(readFileSync(path)));
   for (const note of notes) console.error(note);
   for (const column of columns)
     if (columnRemark(column)) console.error(`${column.name}: ${columnRemark(column)}`);

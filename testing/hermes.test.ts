@@ -2,12 +2,12 @@ import { readFileSync } from "node:fs";
 
 import { hasHermes, runOnHermes } from "@/scripts/hermes";
 
-import { expectClose } from "./close-to";
-import inputs from "./fixtures/inputs/expected.json";
-import distributions from "./fixtures/reference/distributions.json";
-import factorizations from "./fixtures/reference/factorizations.json";
-import samples from "./fixtures/reference/samples.json";
-import quantiles from "./fixtures/reference/t-quantiles.json";
+import { expectClose } from "./assertions";
+import inputs from "@/testing/fixtures/inputs/expected.json";
+import distributions from "@/testing/fixtures/reference/distributions.json";
+import factorizations from "@/testing/fixtures/reference/factorizations.json";
+import samples from "@/testing/fixtures/reference/samples.json";
+import quantiles from "@/testing/fixtures/reference/t-quantiles.json";
 
 // Node hides what Hermes lacks. There is no Hermes VM for Linux on Arm.
 (hasHermes ? describe : describe.skip)("on Hermes", () => {

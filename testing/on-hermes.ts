@@ -17,7 +17,7 @@ function read({ bytes, isMatrix }) {
       return { names: varNames, matrix: values };
     }
     const columns = math
-      .finish(readSamples(Uint8Array.from(bytes)))
+      .runToEnd(readSamples(Uint8Array.from(bytes)))
       .columns.filter(isTickedAtFirst);
     return { samples: Object.fromEntries(columns.map(({ name, values }) => [name, values])) };
   } catch (error) {
@@ -36,7 +36,7 @@ function analyze(values) {
 }
 
 const pasted = analyze(
-  math.finish(readValueText(INPUT.paste, { continues: false, style: null })).readings[0].values,
+  math.runToEnd(readValueText(INPUT.paste, { continues: false, style: null })).readings[0].values,
 );
 
 print(

@@ -2,7 +2,7 @@ import { getStringAsync, setStringAsync } from "expo-clipboard";
 
 import { Refusal } from "@/domain/refusal";
 
-import type { TextClipboard } from "../state/workbench";
+import type { TextClipboard } from "@/core/state/services";
 
 export const deviceClipboard: TextClipboard = {
   read: () =>

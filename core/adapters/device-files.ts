@@ -4,8 +4,8 @@ import { composeAsync, isAvailableAsync } from "expo-mail-composer";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-import { checkFileSize, type FileGateway, type PickedFile } from "../files/file-gateway";
-import { freshId } from "../storage/bulk";
+import { checkFileSize, type FileGateway, type PickedFile } from "@/core/files/file-gateway";
+import { freshId } from "@/core/storage/bulk";
 
 // With text/csv alone, Android greys out CSV files that were labelled otherwise.
 const CSV_TYPES = [

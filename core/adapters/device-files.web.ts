@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import { checkFileSize, type FileGateway, type PickedFile } from "../files/file-gateway";
+import { checkFileSize, type FileGateway, type PickedFile } from "@/core/files/file-gateway";
 
 const fileNames = new Map<string, string>();
 let printFrame: HTMLIFrameElement | undefined;

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import type { KeyValueStore } from "../storage/key-value-store";
+import type { KeyValueStore } from "@/core/storage/key-value-store";
 
 // multiSet is atomic on Android alone, so nothing here relies on it.
 export const deviceStore: KeyValueStore = {

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 import { MemoryStore } from "@/testing/memory-store";
 
 import { DraftStore, NEW_SAMPLE } from "./draft-store";
@@ -17,7 +17,7 @@ test("a kill at any write leaves the older draft or the newer, whole", () => {
     fc.constantFrom("a", "b".repeat(3000), "c".repeat(3000), "😀".repeat(300_000)),
     { maxLength: 3 },
   );
-  return holds(
+  return assertProperty(
     fc.asyncProperty(texts, texts, fc.nat(6), async (older, newer, after) => {
       const store = new MemoryStore();
       const drafts = await open(store);

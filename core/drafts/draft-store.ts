@@ -4,7 +4,7 @@ import { pacer } from "@/core/pacing";
 import { freshId } from "@/core/storage/bulk";
 import { jobQueue } from "@/core/storage/job-queue";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
-import { padForIos } from "@/core/storage/ledger";
+import { padForIos } from "@/core/storage/transactional-store";
 
 const PREFIX = "draft:";
 const LONGEST_INLINE = 2000;

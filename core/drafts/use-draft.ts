@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { pacer, runPaced } from "@/core/pacing";
-import { useWorkbench } from "@/core/state/workbench";
+import { useServices } from "@/core/state/services";
 
 import type { DraftPieces } from "./draft-store";
 
@@ -21,7 +21,7 @@ export function useRestoredDraft<T>(
   owner: string,
   parse: (json: unknown) => Generator<number, T>,
 ): RestoredDraft<T> | null {
-  const { drafts } = useWorkbench();
+  const { drafts } = useServices();
   const [draft, setDraft] = useState<RestoredDraft<T> | null>(() =>
     drafts.has(owner) ? null : { owner, content: null, note: null },
   );
@@ -55,7 +55,7 @@ export interface KeptDraft {
 
 /** Keeps an editor's state in the store. `pieces` is null while there is nothing unsaved. */
 export function useKeptDraft(owner: string, pieces: DraftPieces | null): KeptDraft {
-  const { drafts } = useWorkbench();
+  const { drafts } = useServices();
   const [problem, setProblem] = useState<string | null>(null);
   const closed = useRef(false);
   const touched = useRef(false);

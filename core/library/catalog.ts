@@ -7,19 +7,19 @@ import {
   matrixSchema,
   resultSchema,
   sampleSchema,
-} from "@/domain/records/entries";
-import { FIRST_SETTINGS, type Settings, settingsSchema } from "@/domain/records/settings";
+} from "@/domain/records/index-records";
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "@/domain/records/settings";
 import {
   bulkOf,
   type Collection,
   COLLECTIONS,
-  type Shelf,
+  type FolderContents,
   withoutOrphanHistograms,
-} from "@/domain/records/shelf";
+} from "@/domain/records/folder-contents";
 import { Refusal } from "@/domain/refusal";
 
-import { BULK_PREFIX, bulkKeys, freshId } from "../storage/bulk";
-import type { Ledger } from "../storage/ledger";
+import { BULK_PREFIX, bulkKeys, freshId } from "@/core/storage/bulk";
+import type { TransactionalStore } from "@/core/storage/transactional-store";
 
 const FORMAT_VERSION = 1;
 
@@ -28,7 +28,7 @@ export interface Catalog {
   readonly folders: readonly Folder[];
   readonly settings: Settings;
   /** By folder id; null for a folder that could not be read. */
-  readonly shelves: Readonly<Record<string, Shelf | null>>;
+  readonly contentsByFolder: Readonly<Record<string, FolderContents | null>>;
 }
 
 export const UNREADABLE_FOLDER =
@@ -42,9 +42,9 @@ export function indexKey(collection: Collection, folderId: string): string {
   return `${collection}:${folderId}`;
 }
 
-export function keysOfFolder(folderId: string, shelf: Shelf | null): string[] {
+export function keysOfFolder(folderId: string, contents: FolderContents | null): string[] {
   const indexes = COLLECTIONS.map((collection) => indexKey(collection, folderId));
-  return shelf ? indexes.concat(bulkOf(shelf).flatMap(bulkKeys)) : indexes;
+  return contents ? indexes.concat(bulkOf(contents).flatMap(bulkKeys)) : indexes;
 }
 
 export function newFolder(name: string, isActive: boolean): Folder {
@@ -56,9 +56,10 @@ export function activeFolder({ folders }: Catalog): Folder {
 }
 
 /** False only if every folder was read, and none holds a sample or matrix with this id. */
-export function mayHoldItem({ shelves }: Catalog, id: string): boolean {
-  return Object.values(shelves).some(
-    (shelf) => !shelf || [...shelf.samples, ...shelf.matrices].some((item) => item.id === id),
+export function mayHoldItem({ contentsByFolder }: Catalog, id: string): boolean {
+  return Object.values(contentsByFolder).some(
+    (contents) =>
+      !contents || [...contents.samples, ...contents.matrices].some((item) => item.id === id),
   );
 }
 
@@ -66,9 +67,12 @@ function isItemKey(key: string): boolean {
   return key.startsWith(BULK_PREFIX) || COLLECTIONS.some((name) => key.startsWith(`${name}:`));
 }
 
-async function readShelf(ledger: Ledger, folderId: string): Promise<Shelf | null> {
-  const read = async <T>(collection: Collection, entry: z.ZodType<T>): Promise<T[]> =>
-    (await ledger.readIndex(indexKey(collection, folderId), z.array(entry).parse)) ?? [];
+async function readContents(
+  storage: TransactionalStore,
+  folderId: string,
+): Promise<FolderContents | null> {
+  const read = async <T>(collection: Collection, record: z.ZodType<T>): Promise<T[]> =>
+    (await storage.readIndex(indexKey(collection, folderId), z.array(record).parse)) ?? [];
   try {
     return withoutOrphanHistograms({
       samples: await read("samples", sampleSchema),
@@ -81,19 +85,19 @@ async function readShelf(ledger: Ledger, folderId: string): Promise<Shelf | null
   }
 }
 
-async function readFolders(ledger: Ledger, hasItems: boolean): Promise<Folder[]> {
-  const version = await ledger.readIndex("format", z.int().min(1).parse);
+async function readFolders(storage: TransactionalStore, hasItems: boolean): Promise<Folder[]> {
+  const version = await storage.readIndex("format", z.int().min(1).parse);
   if (version !== null && version > FORMAT_VERSION) {
     throw new Refusal(
       "Your data was saved by a newer version of this app. It has been left as it is. Update the app to open it.",
     );
   }
-  const stored = await ledger.readIndex("folders", foldersSchema.parse);
+  const stored = await storage.readIndex("folders", foldersSchema.parse);
   if (stored) return stored;
   if (hasItems)
     throw new Refusal("The list of folders is missing. Your other data has been left as it is.");
   const folders = [newFolder("Default", true)];
-  await ledger.commit({
+  await storage.commit({
     indexes: [
       ["format", FORMAT_VERSION],
       ["folders", folders],
@@ -103,18 +107,18 @@ async function readFolders(ledger: Ledger, hasItems: boolean): Promise<Folder[]>
 }
 
 /** Reads every index, and only if all of them were readable sweeps away orphaned keys. */
-export async function readCatalog(ledger: Ledger): Promise<Catalog> {
-  const itemKeys = (await ledger.keys()).filter(isItemKey);
-  const folders = await readFolders(ledger, itemKeys.length > 0);
-  const settings = (await ledger.readIndex("settings", settingsSchema.parse)) ?? FIRST_SETTINGS;
-  const shelves = await Promise.all(folders.map(({ id }) => readShelf(ledger, id)));
-  if (!shelves.includes(null)) {
-    const live = new Set(folders.flatMap(({ id }, i) => keysOfFolder(id, shelves[i])));
-    await ledger.discard(itemKeys.filter((key) => !live.has(key)));
+export async function readCatalog(storage: TransactionalStore): Promise<Catalog> {
+  const itemKeys = (await storage.keys()).filter(isItemKey);
+  const folders = await readFolders(storage, itemKeys.length > 0);
+  const settings = (await storage.readIndex("settings", settingsSchema.parse)) ?? DEFAULT_SETTINGS;
+  const contentsByFolder = await Promise.all(folders.map(({ id }) => readContents(storage, id)));
+  if (!contentsByFolder.includes(null)) {
+    const live = new Set(folders.flatMap(({ id }, i) => keysOfFolder(id, contentsByFolder[i])));
+    await storage.discard(itemKeys.filter((key) => !live.has(key)));
   }
   return {
     folders,
     settings,
-    shelves: Object.fromEntries(folders.map(({ id }, i) => [id, shelves[i]])),
+    contentsByFolder: Object.fromEntries(folders.map(({ id }, i) => [id, contentsByFolder[i]])),
   };
 }

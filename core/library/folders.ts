@@ -1,11 +1,11 @@
 import { MAX_FOLDER_NAME } from "@/domain/limits";
-import type { Folder } from "@/domain/records/entries";
+import type { Folder } from "@/domain/records/index-records";
 import { type NameRule, nameRule } from "@/domain/records/names";
 import type { Settings } from "@/domain/records/settings";
-import { EMPTY_SHELF } from "@/domain/records/shelf";
+import { EMPTY_FOLDER } from "@/domain/records/folder-contents";
 
 import { keysOfFolder, newFolder } from "./catalog";
-import { checkedName, checkRoom, type Library, replaced, without } from "./library";
+import { checkedName, checkRoom, type Library, updateById, removeById } from "./library";
 
 export function folderNameRule(folders: readonly Folder[], ownId?: string): NameRule {
   return nameRule(folders, ownId, MAX_FOLDER_NAME);
@@ -16,16 +16,18 @@ function changeFolders(
   library: Library,
   plan: (folders: readonly Folder[]) => Folder[],
 ): Promise<void> {
-  return library.change(({ folders: before, shelves }) => {
+  return library.change(({ folders: before, contentsByFolder }) => {
     const folders = plan(before);
     checkRoom(folders.length, "folders");
     const kept = Object.fromEntries(
-      folders.map(({ id }) => [id, id in shelves ? shelves[id] : EMPTY_SHELF]),
+      folders.map(({ id }) => [id, id in contentsByFolder ? contentsByFolder[id] : EMPTY_FOLDER]),
     );
     return {
       indexes: [["folders", folders]],
-      obsolete: before.flatMap(({ id }) => (id in kept ? [] : keysOfFolder(id, shelves[id]))),
-      next: { folders, shelves: kept },
+      obsolete: before.flatMap(({ id }) =>
+        id in kept ? [] : keysOfFolder(id, contentsByFolder[id]),
+      ),
+      next: { folders, contentsByFolder: kept },
     };
   });
 }
@@ -39,7 +41,7 @@ export function addFolder(library: Library, name: string): Promise<void> {
 
 export function renameFolder(library: Library, id: string, name: string): Promise<void> {
   return changeFolders(library, (folders) =>
-    replaced(folders, id, (folder) => ({
+    updateById(folders, id, (folder) => ({
       ...folder,
       name: checkedName(folderNameRule(folders, id), name),
     })),
@@ -49,13 +51,13 @@ export function renameFolder(library: Library, id: string, name: string): Promis
 export function activateFolder(library: Library, id: string): Promise<void> {
   return changeFolders(library, (folders) => {
     const inactive = folders.map((folder) => ({ ...folder, isActive: false }));
-    return replaced(inactive, id, (folder) => ({ ...folder, isActive: true }));
+    return updateById(inactive, id, (folder) => ({ ...folder, isActive: true }));
   });
 }
 
 export function deleteFolder(library: Library, id: string): Promise<void> {
   return changeFolders(library, (folders) => {
-    const rest = without(folders, id);
+    const rest = removeById(folders, id);
     if (rest.length === 0) return [newFolder("Default", true)];
     return rest.some(({ isActive }) => isActive)
       ? rest

@@ -11,8 +11,8 @@ import { readHistogram, readResult } from "./saved";
 test("a format 1 store opens whole, and is not rewritten", async () => {
   const store = Object.assign(new MemoryStore(), { data: new Map(Object.entries(stored)) });
   const library = await Library.open(store);
-  const { folders, settings, shelves } = library.catalog.getState();
-  const { samples, matrices, results, histograms } = shelves[folders[0].id];
+  const { folders, settings, contentsByFolder } = library.catalog.getState();
+  const { samples, matrices, results, histograms } = contentsByFolder[folders[0].id];
   expect(folders).toMatchObject([{ name: "Default", isActive: true }, { name: "Other" }]);
   expect(settings.decimals).toBe(5);
   expect(samples.map(({ name }) => name)).toEqual(["A", "x", "y"]);

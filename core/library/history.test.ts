@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 import { MemoryStore } from "@/testing/memory-store";
 
 import { activeFolder } from "./catalog";
@@ -30,28 +30,36 @@ const matrixWith = (stamp, from = 0) => ({
 const reportWith = (stamp) => ({ title: "R", params: [["Stamp", stamp]], tables: [], notes: [] });
 
 /** Everything that the user can see, by id. Reading it fails if any bulk is missing. */
-async function contents(library) {
-  const { folders, shelves } = library.catalog.getState();
+async function visibleItems(library) {
+  const { folders, contentsByFolder } = library.catalog.getState();
   expect(folders.filter(({ isActive }) => isActive)).toHaveLength(1);
   const seen = new Map(folders.map(({ id, name }) => [id, { name }]));
-  for (const { samples, matrices, results, histograms } of Object.values(shelves)) {
-    const put = (entry, more) =>
-      seen.set(entry.id, { name: entry.name, folder: entry.folderId, stale: entry.stale, ...more });
-    for (const entry of samples) put(entry, { stamp: (await readValues(library, entry))[0] });
-    for (const entry of matrices) {
-      const { varNames, values } = await readCorrelations(library, entry);
-      put(entry, {
+  for (const { samples, matrices, results, histograms } of Object.values(contentsByFolder)) {
+    const put = (record, more) =>
+      seen.set(record.id, {
+        name: record.name,
+        folder: record.folderId,
+        stale: record.stale,
+        ...more,
+      });
+    for (const record of samples) put(record, { stamp: (await readValues(library, record))[0] });
+    for (const record of matrices) {
+      const { varNames, values } = await readCorrelations(library, record);
+      put(record, {
         stamp: Math.round(values[0][1] * 1000),
-        source: entry.sourceSampleIds[0],
+        source: record.sourceSampleIds[0],
         from: Number(varNames[0]),
       });
     }
-    for (const entry of results)
-      put(entry, { source: entry.sourceId, from: (await readResult(library, entry)).params[0][1] });
-    for (const entry of histograms)
-      put(entry, {
-        source: entry.sampleId,
-        from: (await readHistogram(library, entry)).edges[0],
+    for (const record of results)
+      put(record, {
+        source: record.sourceId,
+        from: (await readResult(library, record)).params[0][1],
+      });
+    for (const record of histograms)
+      put(record, {
+        source: record.sampleId,
+        from: (await readHistogram(library, record)).edges[0],
         isHistogram: true,
       });
   }
@@ -72,16 +80,16 @@ function moves(library, seen, stamp, pick) {
   const catalog = library.catalog.getState();
   const { id: here } = activeFolder(catalog);
   const [sample, matrix, result, folder] = [
-    catalog.shelves[here].samples,
-    catalog.shelves[here].matrices,
-    catalog.shelves[here].results,
+    catalog.contentsByFolder[here].samples,
+    catalog.contentsByFolder[here].matrices,
+    catalog.contentsByFolder[here].results,
     catalog.folders,
   ].map((list) => list[pick % list.length]);
-  const draft = { name: `S${stamp}`, values: [stamp, 0] };
+  const data = { name: `S${stamp}`, values: [stamp, 0] };
   const stampOf = ({ id }) => seen.get(id).stamp;
   return [
-    [null, 1, () => addSample(library, here, draft)],
-    [null, 2, () => importSamples(library, here, [draft, { ...draft, gaps: [0, 1] }])],
+    [null, 1, () => addSample(library, here, data)],
+    [null, 2, () => importSamples(library, here, [data, { ...data, gaps: [0, 1] }])],
     [null, 1, () => addFolder(library, `F${stamp}`)],
     [null, 0, () => activateFolder(library, folder.id)],
     [folder.id, 0, () => renameFolder(library, folder.id, `F${stamp}`)],
@@ -90,8 +98,8 @@ function moves(library, seen, stamp, pick) {
       : []),
     ...(sample
       ? [
-          [sample.id, 0, () => editSample(library, sample, draft)],
-          [sample.id, 0, () => renameSample(library, sample, draft.name)],
+          [sample.id, 0, () => editSample(library, sample, data)],
+          [sample.id, 0, () => renameSample(library, sample, data.name)],
           [sample.id, 0, () => deleteSample(library, sample)],
           [null, 1, () => saveResult(library, sample, "descriptives", reportWith(stampOf(sample)))],
           [
@@ -159,12 +167,12 @@ const step = fc.record({
 });
 
 test("through any changes, failed writes and restarts, nothing is lost and nothing outdated looks fresh", () =>
-  holds(
+  assertProperty(
     fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 40 }), async (steps) => {
       const store = new MemoryStore();
       let library = await Library.open(store);
       for (const [i, { move, pick, fault, restart }] of steps.entries()) {
-        const before = await contents(library);
+        const before = await visibleItems(library);
         const open = moves(library, before, i + 1, pick);
         const chosen = open[move % open.length];
         store.fault = fault && { ...fault };
@@ -173,13 +181,13 @@ test("through any changes, failed writes and restarts, nothing is lost and nothi
           (error) => error.message.startsWith("Could not save") || Promise.reject(error),
         );
         store.fault = null;
-        const shown = await contents(library);
+        const shown = await visibleItems(library);
         if (failed) expect(shown).toEqual(before);
         // A restart on a copy shows what the store holds, whether or not this run restarts.
         const reopened = await Library.open(
           restart ? store : Object.assign(new MemoryStore(), { data: new Map(store.data) }),
         );
-        const stored = await contents(reopened);
+        const stored = await visibleItems(reopened);
         if (!failed || !fault.lasting) expect(stored).toEqual(shown);
         expectNothingLost(before, stored, chosen, failed);
         for (const seen of [shown, stored]) {
@@ -196,18 +204,18 @@ test("through any changes, failed writes and restarts, nothing is lost and nothi
 test("renaming, and saving the same numbers, make nothing stale", async () => {
   const library = await Library.open(new MemoryStore());
   const { id } = activeFolder(library.catalog.getState());
-  const shelf = () => library.catalog.getState().shelves[id];
+  const contents = () => library.catalog.getState().contentsByFolder[id];
   await addSample(library, id, { name: "A", values: [1, 2] });
   await addMatrix(library, id, matrixWith(1), {
     origin: "computed",
-    samples: shelf().samples,
+    samples: contents().samples,
     n: 3,
   });
-  await saveResult(library, shelf().matrices[0], "factorization", reportWith(1));
-  await renameSample(library, shelf().samples[0], "B");
-  await editSample(library, shelf().samples[0], { name: "C", values: [1, 2] });
-  await editMatrix(library, shelf().matrices[0], { ...matrixWith(1), varNames: ["p", "q"] });
-  expect([...shelf().matrices, ...shelf().results].map(({ stale }) => stale)).toEqual([
+  await saveResult(library, contents().matrices[0], "factorization", reportWith(1));
+  await renameSample(library, contents().samples[0], "B");
+  await editSample(library, contents().samples[0], { name: "C", values: [1, 2] });
+  await editMatrix(library, contents().matrices[0], { ...matrixWith(1), varNames: ["p", "q"] });
+  expect([...contents().matrices, ...contents().results].map(({ stale }) => stale)).toEqual([
     false,
     false,
   ]);

@@ -2,23 +2,28 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { MAX_ITEMS } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
-import type { BulkRef, ResultEntry } from "@/domain/records/entries";
+import type { BulkRef, ResultRecord } from "@/domain/records/index-records";
 import type { NameRule } from "@/domain/records/names";
-import { bulkOf, type Collection, COLLECTIONS, type Shelf } from "@/domain/records/shelf";
+import {
+  bulkOf,
+  type Collection,
+  COLLECTIONS,
+  type FolderContents,
+} from "@/domain/records/folder-contents";
 import { Refusal } from "@/domain/refusal";
 
-import { type Bulk, bulkKeys, freshId } from "../storage/bulk";
+import { type Bulk, bulkKeys, freshId } from "@/core/storage/bulk";
 import { jobQueue } from "@/core/storage/job-queue";
-import type { KeyValueStore } from "../storage/key-value-store";
-import { type Change, Ledger } from "../storage/ledger";
+import type { KeyValueStore } from "@/core/storage/key-value-store";
+import { type Change, TransactionalStore } from "@/core/storage/transactional-store";
 import { type Catalog, indexKey, readCatalog, UNREADABLE_FOLDER } from "./catalog";
 
 interface CatalogChange extends Change {
   readonly next: Partial<Catalog>;
 }
 
-export interface ShelfChange extends Pick<Change, "bulk" | "onProgress"> {
-  readonly shelf: Shelf;
+export interface ContentsChange extends Pick<Change, "bulk" | "onProgress"> {
+  readonly contents: FolderContents;
   readonly order?: readonly Collection[];
 }
 
@@ -27,51 +32,57 @@ export class Library {
   private readonly enqueue = jobQueue();
 
   private constructor(
-    private readonly ledger: Ledger,
+    private readonly storage: TransactionalStore,
     readonly catalog: StoreApi<Catalog>,
   ) {}
 
   static async open(store: KeyValueStore): Promise<Library> {
-    const ledger = new Ledger(store);
-    const catalog = await readCatalog(ledger);
+    const storage = new TransactionalStore(store);
+    const catalog = await readCatalog(storage);
     return new Library(
-      ledger,
+      storage,
       createStore(() => catalog),
     );
   }
 
   /** Reads queue too, so that no change removes the bulk from under them. */
   read<T>(ref: BulkRef, check: (parts: unknown[]) => T): Promise<T> {
-    return this.enqueue(() => this.ledger.readBulk(ref, check));
+    return this.enqueue(() => this.storage.readBulk(ref, check));
   }
 
   change(plan: (catalog: Catalog) => CatalogChange): Promise<void> {
     return this.enqueue(async () => {
       const change = plan(this.catalog.getState());
-      await this.ledger.commit(change);
+      await this.storage.commit(change);
       this.catalog.setState(change.next);
     });
   }
 
   /** Writes the lists that `plan` replaced, and removes the bulk that they no longer point at. */
-  changeShelf(folderId: string, plan: (shelf: Shelf) => ShelfChange): Promise<void> {
-    return this.change(({ shelves }) => {
-      const before = shelves[folderId];
+  changeContents(
+    folderId: string,
+    plan: (contents: FolderContents) => ContentsChange,
+  ): Promise<void> {
+    return this.change(({ contentsByFolder }) => {
+      const before = contentsByFolder[folderId];
       if (!before)
         throw new Refusal(before === null ? UNREADABLE_FOLDER : "That folder has been deleted.");
-      const { shelf, order = COLLECTIONS, bulk, onProgress } = plan(before);
-      const changed = order.filter((collection) => shelf[collection] !== before[collection]);
+      const { contents, order = COLLECTIONS, bulk, onProgress } = plan(before);
+      const changed = order.filter((collection) => contents[collection] !== before[collection]);
       for (const collection of changed)
-        checkRoom(shelf[collection].length, `${collection} in a folder`);
-      const live = new Set(bulkOf(shelf).map(({ id }) => id));
+        checkRoom(contents[collection].length, `${collection} in a folder`);
+      const live = new Set(bulkOf(contents).map(({ id }) => id));
       return {
         bulk,
         onProgress,
-        indexes: changed.map((collection) => [indexKey(collection, folderId), shelf[collection]]),
+        indexes: changed.map((collection) => [
+          indexKey(collection, folderId),
+          contents[collection],
+        ]),
         obsolete: bulkOf(before)
           .filter(({ id }) => !live.has(id))
           .flatMap(bulkKeys),
-        next: { shelves: { ...shelves, [folderId]: shelf } },
+        next: { contentsByFolder: { ...contentsByFolder, [folderId]: contents } },
       };
     });
   }
@@ -88,7 +99,7 @@ export function checkedName(rule: NameRule, name: string): string {
   return checked.data;
 }
 
-export function replaced<T extends { id: string }>(
+export function updateById<T extends { id: string }>(
   items: readonly T[],
   id: string,
   update: (item: T) => T,
@@ -97,7 +108,7 @@ export function replaced<T extends { id: string }>(
   return items.map((item) => (item.id === id ? update(item) : item));
 }
 
-export function without<T extends { id: string }>(items: readonly T[], id: string): T[] {
+export function removeById<T extends { id: string }>(items: readonly T[], id: string): T[] {
   return items.filter((item) => item.id !== id);
 }
 
@@ -105,6 +116,6 @@ export function without<T extends { id: string }>(items: readonly T[], id: strin
 export function newItem(
   folderId: string,
   bulk: Bulk,
-): Pick<ResultEntry, "id" | "folderId" | "bulk" | "createdAt"> {
+): Pick<ResultRecord, "id" | "folderId" | "bulk" | "createdAt"> {
   return { id: freshId(), folderId, bulk: bulk.ref, createdAt: new Date().toISOString() };
 }

@@ -1,21 +1,21 @@
-import type { MatrixEntry, SampleEntry } from "@/domain/records/entries";
+import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
-import type { MatrixDraft } from "@/domain/records/matrix-form";
+import type { MatrixData } from "@/domain/records/matrix-form";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
-import { isCurrent, withStaleDependants } from "@/domain/records/shelf";
+import { isCurrent, withStaleDependants } from "@/domain/records/folder-contents";
 
-import { type Bulk, recordBulk } from "../storage/bulk";
-import { checkedName, type Library, newItem, replaced, without } from "./library";
+import { type Bulk, recordBulk } from "@/core/storage/bulk";
+import { checkedName, type Library, newItem, updateById, removeById } from "./library";
 
 export type MatrixSource =
   | { readonly origin: "entered" | "imported" }
-  | { readonly origin: "computed"; readonly samples: readonly SampleEntry[]; readonly n: number };
+  | { readonly origin: "computed"; readonly samples: readonly SampleRecord[]; readonly n: number };
 
 function matrixBulk(matrix: Correlations): Bulk {
   return recordBulk(correlationsSchema.parse(matrix));
 }
 
-export function readCorrelations(library: Library, { bulk }: MatrixEntry): Promise<Correlations> {
+export function readCorrelations(library: Library, { bulk }: MatrixRecord): Promise<Correlations> {
   return library.read(bulk, ([content]) => correlationsSchema.parse(content));
 }
 
@@ -23,39 +23,39 @@ export function readCorrelations(library: Library, { bulk }: MatrixEntry): Promi
 export async function addMatrix(
   library: Library,
   folderId: string,
-  draft: MatrixDraft,
+  data: MatrixData,
   source: MatrixSource,
 ): Promise<string> {
-  const bulk = matrixBulk(draft);
+  const bulk = matrixBulk(data);
   const item = newItem(folderId, bulk);
   const { samples, n } = source.origin === "computed" ? source : { samples: [], n: null };
-  await library.changeShelf(folderId, (shelf) => {
-    const entry: MatrixEntry = {
+  await library.changeContents(folderId, (contents) => {
+    const record: MatrixRecord = {
       ...item,
-      name: claimName(draft.name, namesOf(shelf.matrices)),
-      k: draft.varNames.length,
+      name: claimName(data.name, namesOf(contents.matrices)),
+      k: data.varNames.length,
       origin: source.origin,
       sourceSampleIds: samples.map(({ id }) => id),
       n,
-      stale: !samples.every((sample) => isCurrent(shelf, sample)),
+      stale: !samples.every((sample) => isCurrent(contents, sample)),
       updatedAt: item.createdAt,
     };
-    return { shelf: { ...shelf, matrices: [entry, ...shelf.matrices] }, bulk: [bulk] };
+    return { contents: { ...contents, matrices: [record, ...contents.matrices] }, bulk: [bulk] };
   });
   return item.id;
 }
 
 function updateMatrix(
   library: Library,
-  { id, folderId }: MatrixEntry,
+  { id, folderId }: MatrixRecord,
   name: string,
   content?: { matrix: Correlations; valuesChanged: boolean },
 ): Promise<void> {
-  return library.changeShelf(folderId, (before) => {
-    const shelf = content?.valuesChanged ? withStaleDependants(before, id) : before;
+  return library.changeContents(folderId, (before) => {
+    const contents = content?.valuesChanged ? withStaleDependants(before, id) : before;
     const bulk = content && matrixBulk(content.matrix);
-    const matrices = replaced(shelf.matrices, id, (entry): MatrixEntry => ({
-      ...entry,
+    const matrices = updateById(contents.matrices, id, (record): MatrixRecord => ({
+      ...record,
       ...(bulk && { bulk: bulk.ref, k: content.matrix.varNames.length }),
       // Once its numbers are changed by hand, it no longer comes from its samples or its file.
       ...(content?.valuesChanged && {
@@ -64,32 +64,32 @@ function updateMatrix(
         n: null,
         stale: false,
       }),
-      name: checkedName(nameRule(shelf.matrices, id), name),
+      name: checkedName(nameRule(contents.matrices, id), name),
       updatedAt: new Date().toISOString(),
     }));
-    return { shelf: { ...shelf, matrices }, bulk: bulk && [bulk] };
+    return { contents: { ...contents, matrices }, bulk: bulk && [bulk] };
   });
 }
 
-export function renameMatrix(library: Library, entry: MatrixEntry, name: string): Promise<void> {
-  return updateMatrix(library, entry, name);
+export function renameMatrix(library: Library, record: MatrixRecord, name: string): Promise<void> {
+  return updateMatrix(library, record, name);
 }
 
 /** New numbers make its saved results stale; new names do not. */
 export async function editMatrix(
   library: Library,
-  entry: MatrixEntry,
-  draft: MatrixDraft,
+  record: MatrixRecord,
+  data: MatrixData,
 ): Promise<void> {
-  const { values } = await readCorrelations(library, entry);
-  await updateMatrix(library, entry, draft.name, {
-    matrix: draft,
-    valuesChanged: String(values) !== String(draft.values),
+  const { values } = await readCorrelations(library, record);
+  await updateMatrix(library, record, data.name, {
+    matrix: data,
+    valuesChanged: String(values) !== String(data.values),
   });
 }
 
-export function deleteMatrix(library: Library, { id, folderId }: MatrixEntry): Promise<void> {
-  return library.changeShelf(folderId, (shelf) => ({
-    shelf: { ...withStaleDependants(shelf, id), matrices: without(shelf.matrices, id) },
+export function deleteMatrix(library: Library, { id, folderId }: MatrixRecord): Promise<void> {
+  return library.changeContents(folderId, (contents) => ({
+    contents: { ...withStaleDependants(contents, id), matrices: removeById(contents.matrices, id) },
   }));
 }

@@ -1,10 +1,17 @@
-import type { BulkRef, SampleEntry } from "@/domain/records/entries";
+import type { BulkRef, SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
-import { type Gaps, listFigures, sameValues, type SampleDraft } from "@/domain/records/sample";
-import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/shelf";
+import { type Gaps, listFigures, sameValues, type SampleData } from "@/domain/records/sample";
+import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/folder-contents";
 
-import { type Bulk, freshId, numberBulk } from "../storage/bulk";
-import { checkedName, type Library, newItem, replaced, type ShelfChange, without } from "./library";
+import { type Bulk, freshId, numberBulk } from "@/core/storage/bulk";
+import {
+  checkedName,
+  type Library,
+  newItem,
+  updateById,
+  type ContentsChange,
+  removeById,
+} from "./library";
 
 function readNumbers(library: Library, ref: BulkRef, count?: number): Promise<number[]> {
   return library.read(ref, (parts) => {
@@ -15,104 +22,108 @@ function readNumbers(library: Library, ref: BulkRef, count?: number): Promise<nu
   });
 }
 
-export function readValues(library: Library, sample: SampleEntry): Promise<readonly number[]> {
+export function readValues(library: Library, sample: SampleRecord): Promise<readonly number[]> {
   return readNumbers(library, sample.bulk, sample.n);
 }
 
-export async function readGaps(library: Library, sample: SampleEntry): Promise<Gaps> {
+export async function readGaps(library: Library, sample: SampleRecord): Promise<Gaps> {
   return sample.gaps ? readNumbers(library, sample.gaps) : [];
 }
 
 function newSample(
   folderId: string,
-  draft: SampleDraft,
+  data: SampleData,
   fileId: string | null,
-): { entry: SampleEntry; bulk: Bulk[] } {
-  const values = numberBulk(draft.values);
-  const gaps = draft.gaps?.length ? numberBulk(draft.gaps) : null;
+): { record: SampleRecord; bulk: Bulk[] } {
+  const values = numberBulk(data.values);
+  const gaps = data.gaps?.length ? numberBulk(data.gaps) : null;
   const item = newItem(folderId, values);
-  const entry = {
+  const record = {
     ...item,
-    name: draft.name,
-    ...listFigures(draft.values),
+    name: data.name,
+    ...listFigures(data.values),
 
     fileId,
     gaps: gaps?.ref ?? null,
     updatedAt: item.createdAt,
   };
-  return { entry, bulk: gaps ? [values, gaps] : [values] };
+  return { record, bulk: gaps ? [values, gaps] : [values] };
 }
 
 /** Resolves to the new sample's id. */
 export async function addSample(
   library: Library,
   folderId: string,
-  draft: SampleDraft,
+  data: SampleData,
 ): Promise<string> {
-  const { entry, bulk } = newSample(folderId, draft, null);
-  await library.changeShelf(folderId, (shelf) => {
-    const name = checkedName(nameRule(shelf.samples), draft.name);
-    return { shelf: { ...shelf, samples: [{ ...entry, name }, ...shelf.samples] }, bulk };
+  const { record, bulk } = newSample(folderId, data, null);
+  await library.changeContents(folderId, (contents) => {
+    const name = checkedName(nameRule(contents.samples), data.name);
+    return { contents: { ...contents, samples: [{ ...record, name }, ...contents.samples] }, bulk };
   });
-  return entry.id;
+  return record.id;
 }
 
 /** Stores all of a file's columns or none. A name that is in use gets a number. */
 export function importSamples(
   library: Library,
   folderId: string,
-  drafts: readonly SampleDraft[],
-  onProgress?: ShelfChange["onProgress"],
+  columns: readonly SampleData[],
+  onProgress?: ContentsChange["onProgress"],
 ): Promise<void> {
   const fileId = freshId();
-  return library.changeShelf(folderId, (shelf) => {
-    const taken = namesOf(shelf.samples);
-    const added = drafts.map((draft) =>
-      newSample(folderId, { ...draft, name: claimName(draft.name, taken) }, fileId),
+  return library.changeContents(folderId, (contents) => {
+    const taken = namesOf(contents.samples);
+    const added = columns.map((data) =>
+      newSample(folderId, { ...data, name: claimName(data.name, taken) }, fileId),
     );
-    const samples = [...added.map(({ entry }) => entry), ...shelf.samples];
-    return { shelf: { ...shelf, samples }, bulk: added.flatMap(({ bulk }) => bulk), onProgress };
+    const samples = [...added.map(({ record }) => record), ...contents.samples];
+    return {
+      contents: { ...contents, samples },
+      bulk: added.flatMap(({ bulk }) => bulk),
+      onProgress,
+    };
   });
 }
 
 /** Renames a sample. Given `values` too, replaces them and marks what derives from it as stale. */
 function updateSample(
   library: Library,
-  { id, folderId }: SampleEntry,
+  { id, folderId }: SampleRecord,
   name: string,
   values?: readonly number[],
 ): Promise<void> {
-  return library.changeShelf(folderId, (shelf) => {
+  return library.changeContents(folderId, (contents) => {
     const bulk = values && numberBulk(values);
-    const samples = replaced(shelf.samples, id, (sample) => ({
+    const samples = updateById(contents.samples, id, (sample) => ({
       ...sample,
       ...(bulk && { ...listFigures(values), bulk: bulk.ref, fileId: null }),
-      name: checkedName(nameRule(shelf.samples, id), name),
+      name: checkedName(nameRule(contents.samples, id), name),
       updatedAt: new Date().toISOString(),
     }));
-    if (!bulk) return { shelf: { ...shelf, samples } };
-    return { shelf: { ...withStaleDependants(shelf, id), samples }, bulk: [bulk] };
+    if (!bulk) return { contents: { ...contents, samples } };
+    return { contents: { ...withStaleDependants(contents, id), samples }, bulk: [bulk] };
   });
 }
 
-export function renameSample(library: Library, sample: SampleEntry, name: string): Promise<void> {
+export function renameSample(library: Library, sample: SampleRecord, name: string): Promise<void> {
   return updateSample(library, sample, name);
 }
 
 export async function editSample(
   library: Library,
-  sample: SampleEntry,
-  { name, values }: SampleDraft,
+  sample: SampleRecord,
+  { name, values }: SampleData,
 ): Promise<void> {
   const unchanged = sameValues(await readValues(library, sample), values);
   await updateSample(library, sample, name, unchanged ? undefined : values);
 }
 
-export function deleteSample(library: Library, { id, folderId }: SampleEntry): Promise<void> {
-  return library.changeShelf(folderId, (shelf) => ({
-    shelf: withoutOrphanHistograms({
-      ...withStaleDependants(shelf, id),
-      samples: without(shelf.samples, id),
+export function deleteSample(library: Library, { id, folderId }: SampleRecord): Promise<void> {
+  return library.changeContents(folderId, (contents) => ({
+    contents: withoutOrphanHistograms({
+      ...withStaleDependants(contents, id),
+      samples: removeById(contents.samples, id),
     }),
     // Its histograms go last: if the app dies before that, the next launch drops them.
     order: ["results", "matrices", "samples", "histograms"],

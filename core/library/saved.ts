@@ -1,67 +1,79 @@
 import type {
-  HistogramEntry,
-  MatrixEntry,
-  ResultEntry,
+  HistogramRecord,
+  MatrixRecord,
+  ResultRecord,
   ResultKind,
-  SampleEntry,
-} from "@/domain/records/entries";
-import { type Binned, binnedSchema } from "@/domain/records/saved-histogram";
-import { isCurrent } from "@/domain/records/shelf";
+  SampleRecord,
+} from "@/domain/records/index-records";
+import { type SavedHistogram, savedHistogramSchema } from "@/domain/records/saved-histogram";
+import { isCurrent } from "@/domain/records/folder-contents";
 import { type Report, reportSchema } from "@/domain/reports/report";
 
-import { recordBulk } from "../storage/bulk";
-import { type Library, newItem, without } from "./library";
+import { recordBulk } from "@/core/storage/bulk";
+import { type Library, newItem, removeById } from "./library";
 
 export function saveResult(
   library: Library,
-  source: SampleEntry | MatrixEntry,
+  source: SampleRecord | MatrixRecord,
   kind: ResultKind,
   report: Report,
 ): Promise<void> {
-  return library.changeShelf(source.folderId, (shelf) => {
+  return library.changeContents(source.folderId, (contents) => {
     const bulk = recordBulk(report);
-    const entry: ResultEntry = {
+    const record: ResultRecord = {
       ...newItem(source.folderId, bulk),
       sourceType: "k" in source ? "matrix" : "sample",
       sourceId: source.id,
       sourceName: source.name,
       kind,
       title: report.title,
-      stale: !isCurrent(shelf, source),
+      stale: !isCurrent(contents, source),
     };
-    return { shelf: { ...shelf, results: [entry, ...shelf.results] }, bulk: [bulk] };
+    return { contents: { ...contents, results: [record, ...contents.results] }, bulk: [bulk] };
   });
 }
 
 export function saveHistogram(
   library: Library,
-  sample: SampleEntry,
-  binned: Binned,
+  sample: SampleRecord,
+  histogram: SavedHistogram,
 ): Promise<void> {
-  return library.changeShelf(sample.folderId, (shelf) => {
-    const bulk = recordBulk(binned);
-    const entry: HistogramEntry = {
+  return library.changeContents(sample.folderId, (contents) => {
+    const bulk = recordBulk(histogram);
+    const record: HistogramRecord = {
       ...newItem(sample.folderId, bulk),
       sampleId: sample.id,
       sourceName: sample.name,
-      binCount: binned.counts.length,
-      stale: !isCurrent(shelf, sample),
+      binCount: histogram.counts.length,
+      stale: !isCurrent(contents, sample),
     };
-    return { shelf: { ...shelf, histograms: [entry, ...shelf.histograms] }, bulk: [bulk] };
+    return {
+      contents: { ...contents, histograms: [record, ...contents.histograms] },
+      bulk: [bulk],
+    };
   });
 }
 
-export function readResult(library: Library, { bulk }: ResultEntry): Promise<Report> {
+export function readResult(library: Library, { bulk }: ResultRecord): Promise<Report> {
   return library.read(bulk, ([content]) => reportSchema.parse(content));
 }
 
-export function readHistogram(library: Library, { bulk }: HistogramEntry): Promise<Binned> {
-  return library.read(bulk, ([content]) => binnedSchema.parse(content));
+export function readHistogram(
+  library: Library,
+  { bulk }: HistogramRecord,
+): Promise<SavedHistogram> {
+  return library.read(bulk, ([content]) => savedHistogramSchema.parse(content));
 }
 
-export function deleteSaved(library: Library, entry: ResultEntry | HistogramEntry): Promise<void> {
-  const collection = "kind" in entry ? "results" : "histograms";
-  return library.changeShelf(entry.folderId, (shelf) => ({
-    shelf: { ...shelf, [collection]: without<{ id: string }>(shelf[collection], entry.id) },
+export function deleteSaved(
+  library: Library,
+  record: ResultRecord | HistogramRecord,
+): Promise<void> {
+  const collection = "kind" in record ? "results" : "histograms";
+  return library.changeContents(record.folderId, (contents) => ({
+    contents: {
+      ...contents,
+      [collection]: removeById<{ id: string }>(contents[collection], record.id),
+    },
   }));
 }

@@ -1,4 +1,4 @@
-import { draw, seededRandom } from "@/bench/random";
+import { draw, seededRandom } from "@/testing/random";
 import { MemoryStore } from "@/testing/memory-store";
 
 import { activeFolder } from "./catalog";
@@ -14,7 +14,8 @@ import {
 } from "./samples";
 
 const folderOf = (library) => activeFolder(library.catalog.getState()).id;
-const samplesOf = (library) => library.catalog.getState().shelves[folderOf(library)].samples;
+const samplesOf = (library) =>
+  library.catalog.getState().contentsByFolder[folderOf(library)].samples;
 
 async function withSampleA() {
   const store = new MemoryStore();
@@ -116,7 +117,7 @@ test.each([
   damage(store, index);
   const before = new Map(store.data);
   const library = await Library.open(store);
-  expect(library.catalog.getState().shelves[folderOf(library)]).toBeNull();
+  expect(library.catalog.getState().contentsByFolder[folderOf(library)]).toBeNull();
   await expect(
     addSample(library, folderOf(library), { name: "B", values: [1, 2] }),
   ).rejects.toThrow("could not be read");
@@ -171,7 +172,7 @@ test.each([
   [{ name: "A", values: [1, 2] }, "already in use"],
   [{ name: " ", values: [1, 2] }, "Enter a name"],
   [{ name: "B", values: [1] }, "2 to 100,000"],
-])("the library refuses %j", async (draft, message) => {
+])("the library refuses %j", async (data, message) => {
   const { library } = await withSampleA();
-  await expect(addSample(library, folderOf(library), draft)).rejects.toThrow(message);
+  await expect(addSample(library, folderOf(library), data)).rejects.toThrow(message);
 });

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Alpha, Confidence } from "@/domain/records/settings";
 
-import type { PickedFile } from "../files/file-gateway";
+import type { PickedFile } from "@/core/files/file-gateway";
 
 export interface PreviewedFile extends PickedFile {
   readonly onImported?: () => void;

@@ -1,9 +1,9 @@
 import type { Alpha, Confidence } from "@/domain/records/settings";
 
-import { useCatalog, useSession, useWorkbench } from "./workbench";
+import { useCatalog, useSession, useServices } from "./services";
 
 export function useConfidence(): [Confidence, (confidence: Confidence) => void] {
-  const { session } = useWorkbench();
+  const { session } = useServices();
   const fallback = useCatalog(({ settings }) => settings.defaultConfidence);
   return [
     useSession(({ confidence }) => confidence) ?? fallback,
@@ -12,7 +12,7 @@ export function useConfidence(): [Confidence, (confidence: Confidence) => void] 
 }
 
 export function useAlpha(): [Alpha, (alpha: Alpha) => void] {
-  const { session } = useWorkbench();
+  const { session } = useServices();
   const fallback = useCatalog(({ settings }) => settings.defaultAlpha);
   return [useSession(({ alpha }) => alpha) ?? fallback, (alpha) => session.setState({ alpha })];
 }

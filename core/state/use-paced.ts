@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 
-import { pacer, runPaced } from "../pacing";
+import { pacer, runPaced } from "@/core/pacing";
 
 /** Exactly one of the three is set. */
 export interface Paced<T> {

@@ -1,13 +1,13 @@
-import type { SampleEntry } from "@/domain/records/entries";
+import type { SampleRecord } from "@/domain/records/index-records";
 
-import { readValues } from "../library/samples";
+import { readValues } from "@/core/library/samples";
 import { type Stored, useStored } from "./use-stored";
-import { useActiveShelf } from "./workbench";
+import { useActiveFolder } from "./services";
 
-export function useSample(id: string | undefined): Stored<SampleEntry, readonly number[]> {
-  const { shelf } = useActiveShelf();
+export function useSample(id: string | undefined): Stored<SampleRecord, readonly number[]> {
+  const { contents } = useActiveFolder();
   return useStored(
-    shelf?.samples.find((sample) => sample.id === id),
+    contents?.samples.find((sample) => sample.id === id),
     readValues,
   );
 }

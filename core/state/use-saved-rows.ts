@@ -1,7 +1,7 @@
 import { counted, showTime } from "@/domain/numbers/display";
 
-import { useStack } from "../navigation";
-import { useCatalog } from "./workbench";
+import { useStack } from "@/core/navigation";
+import { useCatalog } from "./services";
 
 export interface SavedRow {
   readonly id: string;
@@ -14,17 +14,17 @@ export interface SavedRow {
 /** A folder's saved results and histograms, newest first; with `sourceId`, those of one source. */
 export function useSavedRows(folderId: string, sourceId?: string): SavedRow[] {
   const stack = useStack();
-  const shelf = useCatalog(({ shelves }) => shelves[folderId]);
-  if (!shelf) return [];
-  const results = shelf.results.map((entry) => ({ ...entry, route: "SavedResult" as const }));
-  const histograms = shelf.histograms.map((entry) => ({
-    ...entry,
-    sourceId: entry.sampleId,
-    title: `Histogram of ${counted(entry.binCount, "bin")}`,
+  const contents = useCatalog(({ contentsByFolder }) => contentsByFolder[folderId]);
+  if (!contents) return [];
+  const results = contents.results.map((record) => ({ ...record, route: "SavedResult" as const }));
+  const histograms = contents.histograms.map((record) => ({
+    ...record,
+    sourceId: record.sampleId,
+    title: `Histogram of ${counted(record.binCount, "bin")}`,
     route: "SavedHistogram" as const,
   }));
   return [...results, ...histograms]
-    .filter((entry) => sourceId === undefined || entry.sourceId === sourceId)
+    .filter((record) => sourceId === undefined || record.sourceId === sourceId)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
     .map(({ id, title, sourceName, createdAt, stale, route }) => ({
       id,

@@ -1,48 +1,48 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { BulkRef } from "@/domain/records/entries";
+import type { BulkRef } from "@/domain/records/index-records";
 
-import type { Library } from "../library/library";
-import { useWorkbench } from "./workbench";
+import type { Library } from "@/core/library/library";
+import { useServices } from "./services";
 
-export type Stored<Entry, Content> =
-  | { readonly ready: true; readonly entry: Entry; readonly content: Content }
+export type Stored<Item, Content> =
+  | { readonly ready: true; readonly record: Item; readonly content: Content }
   | { readonly ready: false; readonly problem: string | null };
 
 type Reading<Content> = { readonly id: string } & (
   { readonly content: Content } | { readonly problem: string }
 );
 
-/** An entry with its bulk, read again whenever that is replaced. Old bulk is never shown. */
-export function useStored<Entry extends { bulk: BulkRef }, Content>(
-  entry: Entry | undefined,
-  read: (library: Library, entry: Entry) => Promise<Content>,
-): Stored<Entry, Content> {
-  const { library } = useWorkbench();
+/** A record with its bulk, read again whenever that is replaced. Old bulk is never shown. */
+export function useStored<Item extends { bulk: BulkRef }, Content>(
+  record: Item | undefined,
+  read: (library: Library, record: Item) => Promise<Content>,
+): Stored<Item, Content> {
+  const { library } = useServices();
   const [reading, setReading] = useState<Reading<Content>>();
-  const id = entry?.bulk.id;
-  const readEntry = useEffectEvent(() => entry && read(library, entry));
+  const id = record?.bulk.id;
+  const readRecord = useEffectEvent(() => record && read(library, record));
 
   useEffect(() => {
     if (id === undefined) return;
     // The library answers in the order asked, so the last answer is the newest.
-    readEntry()?.then(
+    readRecord()?.then(
       (content) => setReading({ id, content }),
       (error: Error) => setReading({ id, problem: error.message }),
     );
   }, [id]);
 
-  if (!entry) return { ready: false, problem: "This item has been deleted." };
+  if (!record) return { ready: false, problem: "This item has been deleted." };
   if (!reading || reading.id !== id) return { ready: false, problem: null };
   return "content" in reading
-    ? { ready: true, entry, content: reading.content }
+    ? { ready: true, record, content: reading.content }
     : { ready: false, problem: reading.problem };
 }
 
 /** For an editor: its first reading stays, so that saving does not take the form away. */
-export function useFirstReading<Entry, Content>(
-  stored: Stored<Entry, Content>,
-): Stored<Entry, Content> {
+export function useFirstReading<Item, Content>(
+  stored: Stored<Item, Content>,
+): Stored<Item, Content> {
   const [first, setFirst] = useState(stored);
   if (stored.ready && !first.ready) setFirst(stored);
   return first.ready ? first : stored;

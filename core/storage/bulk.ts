@@ -1,5 +1,5 @@
 import { exactText } from "@/domain/numbers/token";
-import type { BulkRef } from "@/domain/records/entries";
+import type { BulkRef } from "@/domain/records/index-records";
 
 /** At most 26 characters a number, so a part stays under 650 kB. */
 const NUMBERS_PER_PART = 25_000;

@@ -3,13 +3,13 @@ import { parseMarked, parseToken, withLeadingMinus } from "@/domain/numbers/toke
 const MISSING = /^(?:na|n\/a|nan|-?inf(?:inity)?|null|none|missing|#[a-z/0!?]+|[-–—.*?]*)$/i;
 const NUMBER_CHARACTERS = /^[\s\d()+\-.,'’e\u2010-\u2015\u2212\uff0b-\uff19]+$/i;
 
-export interface Readings {
+export interface ValuesByMark {
   readonly point: number;
   readonly comma: number;
 }
 
 /** The cell under each decimal mark, or null if it is a number under neither. */
-export function readingsOf(cell: string): Readings | null {
+export function valuesByMark(cell: string): ValuesByMark | null {
   if (!NUMBER_CHARACTERS.test(cell) || cell.endsWith(",")) return null;
   const signed = withLeadingMinus(cell.trim());
   const point = parseMarked(signed, "point");
@@ -18,7 +18,7 @@ export function readingsOf(cell: string): Readings | null {
 }
 
 export function isNumber(cell: string): boolean {
-  return !Number.isNaN(parseToken(cell)) || readingsOf(cell) !== null;
+  return !Number.isNaN(parseToken(cell)) || valuesByMark(cell) !== null;
 }
 
 /** Empty, or one of the usual ways to write that there is no value. */

@@ -1,8 +1,8 @@
-import { MAX_ITEMS, MAX_VALUES } from "../limits";
-import { counted, showCount } from "../numbers/display";
-import { type DecimalMark, parseToken } from "../numbers/token";
-import { Refusal } from "../refusal";
-import { isMissing, isNumber, readingsOf } from "./cells";
+import { MAX_ITEMS, MAX_VALUES } from "@/domain/limits";
+import { counted, showCount } from "@/domain/numbers/display";
+import { type DecimalMark, parseToken } from "@/domain/numbers/token";
+import { Refusal } from "@/domain/refusal";
+import { isMissing, isNumber, valuesByMark } from "./cells";
 import { type Evidence, noteCell } from "./decimal-mark";
 import type { Layout } from "./layout";
 import type { Separator } from "./options";
@@ -48,7 +48,7 @@ export interface ScanPlan {
 
 function readSlowly(column: RawColumn, cell: string, row: number, strict: boolean): number {
   const isText = column.count === 0 && column.words > CLEARLY_TEXT && !cell.includes(",");
-  const readings = cell === "" || isText ? null : readingsOf(cell);
+  const readings = cell === "" || isText ? null : valuesByMark(cell);
   if (readings) {
     noteCell(column.evidence, cell, readings);
     const value = readings[column.mark];

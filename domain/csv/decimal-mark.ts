@@ -1,6 +1,6 @@
-import { type DecimalMark, quoted } from "../numbers/token";
-import { Refusal } from "../refusal";
-import type { Readings } from "./cells";
+import { type DecimalMark, quoted } from "@/domain/numbers/token";
+import { Refusal } from "@/domain/refusal";
+import type { ValuesByMark } from "./cells";
 import type { Separator } from "./options";
 
 /** One example of each kind of cell that a column holds. */
@@ -14,7 +14,7 @@ export interface Evidence {
   bare?: string;
 }
 
-export function noteCell(evidence: Evidence, cell: string, { point, comma }: Readings): void {
+export function noteCell(evidence: Evidence, cell: string, { point, comma }: ValuesByMark): void {
   if (Number.isNaN(comma)) evidence.point ??= cell;
   else if (Number.isNaN(point)) evidence.comma ??= cell;
   else if (point === comma) evidence.bare ??= cell;

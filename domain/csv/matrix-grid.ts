@@ -1,5 +1,5 @@
-import { counted } from "../numbers/display";
-import { Refusal } from "../refusal";
+import { counted } from "@/domain/numbers/display";
+import { Refusal } from "@/domain/refusal";
 import { isMissing, isNumber, isNumbering, isWord } from "./cells";
 import { filledCells, type Row } from "./rows";
 

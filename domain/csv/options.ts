@@ -1,4 +1,4 @@
-import type { DecimalMark } from "../numbers/token";
+import type { DecimalMark } from "@/domain/numbers/token";
 
 export const SEPARATOR_NAMES = {
   comma: "Comma",

@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { readFileSync } from "node:fs";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 import expected from "@/testing/fixtures/inputs/expected.json";
 
-import { Refusal } from "../refusal";
+import { Refusal } from "@/domain/refusal";
 import { readMatrix } from "./read-matrix";
 
 const read = (content) => readMatrix(Buffer.from(content));
@@ -24,7 +24,7 @@ test.each(["matrix-named.csv", "matrix-lower-triangle.csv"])("%s reads right", (
 
 test("every mix of names, triangle, diagonal and dialect gives the same matrix", () => {
   const names = ["Item 1", "Item 2", "Item 3"];
-  holds(
+  assertProperty(
     fc.property(
       fc.boolean(),
       fc.boolean(),
@@ -94,7 +94,7 @@ test("whole correlations are not taken for decimal commas", () => {
 });
 
 test("any text is read or refused, and never crashes the reader", () => {
-  holds(
+  assertProperty(
     fc.property(
       fc.string({
         unit: fc.constantFrom("1", "2", ".5", ",", ",", "\n", "\n", " ", "a", "*"),

@@ -1,14 +1,14 @@
-import { MAX_VARIABLES, MIN_VARIABLES } from "../limits";
-import { type DecimalMark, parseMarked, quoted } from "../numbers/token";
+import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
+import { type DecimalMark, parseMarked, quoted } from "@/domain/numbers/token";
 import {
   cellName,
   type Correlations,
   defaultVariable,
   mirrored,
   VARIABLE_RANGE,
-} from "../records/matrix";
-import { claimName } from "../records/names";
-import { Refusal } from "../refusal";
+} from "@/domain/records/matrix";
+import { claimName } from "@/domain/records/names";
+import { Refusal } from "@/domain/refusal";
 import { headingText, isMissing, isNumber, isNumbering, isWord } from "./cells";
 import { findGrid, type MatrixGrid, withoutStars } from "./matrix-grid";
 import type { CsvOptions, Separator } from "./options";

@@ -2,16 +2,16 @@ import * as fc from "fast-check";
 import { readFileSync } from "node:fs";
 
 import "@/core/adapters/text-decoder";
-import { finish } from "@/math";
-import { holds } from "@/testing/close-to";
+import { runToEnd } from "@/math";
+import { assertProperty } from "@/testing/assertions";
 import expected from "@/testing/fixtures/inputs/expected.json";
 
-import { Refusal } from "../refusal";
-import { valuesCsv } from "../reports/csv-export";
+import { Refusal } from "@/domain/refusal";
+import { valuesCsv } from "@/domain/reports/csv-export";
 import { isTickedAtFirst, readSamples } from "./read-samples";
 import { columnRemark } from "./remarks";
 
-const sheet = (content, options) => finish(readSamples(Buffer.from(content), options));
+const sheet = (content, options) => runToEnd(readSamples(Buffer.from(content), options));
 const ticked = (content, options) =>
   Object.fromEntries(
     sheet(content, options)
@@ -156,7 +156,7 @@ test("any table comes back, in any dialect", () => {
     [" ", "."],
     [" ", ","],
   );
-  holds(
+  assertProperty(
     fc.property(
       fc.array(fc.tuple(cell, cell, cell)),
       dialect,
@@ -200,7 +200,7 @@ test("exported values import back bit for bit, under their name", () => {
     "PM 2.5",
     "Total",
   );
-  holds(
+  assertProperty(
     fc.property(
       name,
       values,
@@ -210,7 +210,7 @@ test("exported values import back bit for bit, under their name", () => {
 });
 
 test("any text is read or refused, and never crashes the reader", () => {
-  holds(
+  assertProperty(
     fc.property(
       fc.string({ unit: fc.constantFrom(...'12,,;.\n\n\t "a-#'), maxLength: 40, size: "max" }),
       (content) => {

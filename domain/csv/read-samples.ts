@@ -1,10 +1,10 @@
-import { MAX_MAGNITUDE, MAX_VALUES, MIN_VALUES } from "../limits";
-import { counted } from "../numbers/display";
-import { type DecimalMark, quoted } from "../numbers/token";
-import { claimName } from "../records/names";
-import { type SampleDraft, VALUE_RANGE } from "../records/sample";
-import { Refusal } from "../refusal";
-import { headingText, readingsOf } from "./cells";
+import { MAX_MAGNITUDE, MAX_VALUES, MIN_VALUES } from "@/domain/limits";
+import { counted } from "@/domain/numbers/display";
+import { type DecimalMark, quoted } from "@/domain/numbers/token";
+import { claimName } from "@/domain/records/names";
+import { type SampleData, VALUE_RANGE } from "@/domain/records/sample";
+import { Refusal } from "@/domain/refusal";
+import { headingText, valuesByMark } from "./cells";
 import { type RawColumn, type Scan, scanColumns, SKIPS_LISTED } from "./columns";
 import { columnMarks, type Evidence, markQuestion, noteCell } from "./decimal-mark";
 import { findLayout, type Layout } from "./layout";
@@ -13,7 +13,7 @@ import { headOf, looseRows, type Row } from "./rows";
 import { findSeparator } from "./separator";
 import { csvText } from "./text";
 
-export interface CsvColumn extends SampleDraft {
+export interface CsvColumn extends SampleData {
   /** Why it cannot be a sample. */
   readonly problem: string | null;
   /** Why it is left out unless the user ticks it. */
@@ -43,7 +43,7 @@ function evidenceIn(rows: readonly Row[]): Evidence[] {
   for (const row of rows) {
     row.forEach((cell, c) => {
       evidence[c] ??= {};
-      const readings = readingsOf(cell);
+      const readings = valuesByMark(cell);
       if (readings) noteCell(evidence[c], cell, readings);
     });
   }

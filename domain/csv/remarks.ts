@@ -1,5 +1,5 @@
-import { counted, showCount } from "../numbers/display";
-import { quoted } from "../numbers/token";
+import { counted, showCount } from "@/domain/numbers/display";
+import { quoted } from "@/domain/numbers/token";
 import type { CsvColumn } from "./read-samples";
 
 function skipRemark({ skipped, skippedCount }: CsvColumn): string {

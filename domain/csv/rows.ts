@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { Refusal } from "../refusal";
+import { Refusal } from "@/domain/refusal";
 import type { Separator } from "./options";
 
 export type Row = string[];

@@ -1,5 +1,5 @@
-import { quoted } from "../numbers/token";
-import { Refusal } from "../refusal";
+import { quoted } from "@/domain/numbers/token";
+import { Refusal } from "@/domain/refusal";
 import { isNumber } from "./cells";
 import type { Separator } from "./options";
 import { commonestWidth, isBlankRow, looseRows, occursIn, type Row } from "./rows";
@@ -31,7 +31,7 @@ function longestRun(rows: readonly Row[], data: ReadonlySet<Row>): number {
   return longest;
 }
 
-function attempt(head: string, separator: Separator): Trial {
+function trySeparator(head: string, separator: Separator): Trial {
   const rows = occursIn(head, separator) ? looseRows(head, separator) : [];
   const numbers = rows.map((row) => row.filter(isNumber));
   const data = rows.filter(
@@ -94,7 +94,7 @@ function bestMark(marks: readonly Trial[], whole: Trial, spaces: Trial): Trial |
 export function findSeparator(head: string): Separator {
   const [tab, semicolon, comma, spaces, whole] = (
     ["tab", "semicolon", "comma", "spaces", "none"] as const
-  ).map((separator) => attempt(head, separator));
+  ).map((separator) => trySeparator(head, separator));
   const best = bestMark([tab, semicolon, comma], whole, spaces);
   if (!best) {
     const found = spacesOrWhole(spaces, whole);

@@ -1,6 +1,6 @@
 import { ensureString } from "ensure-string";
 
-import { Refusal } from "../refusal";
+import { Refusal } from "@/domain/refusal";
 import type { CsvOptions, Separator } from "./options";
 
 const BINARY = /^%PDF|[\u0000-\u0008\u000e-\u0019]/;

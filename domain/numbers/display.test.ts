@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 
 import { showBrief, showCount, showFigure, showFixed, showSignificant } from "./display";
 
@@ -36,7 +36,7 @@ test("the other forms drop a minus zero, trailing zeros and exponent signs", () 
 
 test("a figure keeps 3 significant digits, and an interval never collapses", () => {
   const size = fc.double({ min: 1e-140, max: 1e140, noNaN: true });
-  holds(
+  assertProperty(
     fc.property(
       size,
       fc.integer({ min: 0, max: 13 }),

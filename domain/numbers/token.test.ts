@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 
 import { exactText, fieldProblem, parseField, parseMarked, parseToken } from "./token";
 
@@ -55,7 +55,7 @@ test("a field takes a decimal comma, and says when a comma reads two ways", () =
 });
 
 test("every double comes back from its text", () => {
-  holds(
+  assertProperty(
     fc.property(fc.double({ noNaN: true, noDefaultInfinity: true }), (x) =>
       Object.is(parseToken(exactText(x)), x),
     ),
@@ -65,7 +65,7 @@ test("every double comes back from its text", () => {
 
 test("only text in the decimal grammar is a number", () => {
   const text = fc.string({ unit: fc.constantFrom(..."0119.+-exb o"), maxLength: 5 });
-  holds(
+  assertProperty(
     fc.property(text, (token) => {
       const grammatical =
         /^ *[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)? *$/.test(token) && Number.isFinite(Number(token));

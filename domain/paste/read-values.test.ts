@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
 import { exactText } from "@/domain/numbers/token";
-import { finish } from "@/math";
-import { holds } from "@/testing/close-to";
+import { runToEnd } from "@/math";
+import { assertProperty } from "@/testing/assertions";
 import pastes from "@/testing/fixtures/inputs/pastes.json";
 
 import { readValueText } from "./read-values";
@@ -13,7 +13,7 @@ const SEPARATE = "Commas separate values";
 const SPACED = "Thousands spaces";
 
 const read = (text, context = {}) =>
-  finish(readValueText(text, { continues: false, style: null, ...context }));
+  runToEnd(readValueText(text, { continues: false, style: null, ...context }));
 const answer = (text, label, context = {}) =>
   read(text, context).readings.find((reading) => reading.label === label);
 const markedIn = (reading) => [...reading.marked.values()];
@@ -203,7 +203,7 @@ test.each(["1\n", "1,", "1,5\n", "1\t2\n"])("too many of %p are flagged", (unit)
 test("values come back whatever separates them", () => {
   const values = fc.array(fc.double({ min: -1e150, max: 1e150, noNaN: true }), { minLength: 2 });
   const gaps = fc.constantFrom(" ", "\n", "\r\n", "\t", ", ", ";", " ; ", "\n\n", ",\n");
-  holds(
+  assertProperty(
     fc.property(values, gaps, (list, gap) => {
       expect(read(list.map(exactText).join(gap)).readings[0].values).toEqual(list);
     }),
@@ -251,7 +251,7 @@ describe("a column in one style with one typo", () => {
   }
 
   test("gives the right values or a marked cell, never another n", () => {
-    holds(
+    assertProperty(
       fc.property(columns, typos, ({ style, decimals, size, draws }, typo) => {
         // Without decimals, 1.234 is a plain fraction to any reader.
         const places = style.thousands === "." ? Math.max(1, decimals) : decimals;

@@ -1,12 +1,12 @@
 import { density, type Distribution, quantile } from "@/math";
 
-import { LAW_NAMES } from "../distribution-names";
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { highestPoint, type PlotData } from "./plot-data";
 
 /** The body of the distribution, widened to take in x unless that would flatten the curve. */
-function windowOf(law: Distribution, x: number): PlotData["span"] {
+function windowOf(distribution: Distribution, x: number): PlotData["span"] {
   const [start, low, lower, upper, high, end] = [0, 0.0005, 0.25, 0.75, 0.9995, 1].map((p) =>
-    quantile(law, p),
+    quantile(distribution, p),
   );
   const reach = 4 * (upper - lower);
   const from = Math.max(low, lower - reach);
@@ -20,19 +20,21 @@ function windowOf(law: Distribution, x: number): PlotData["span"] {
 }
 
 /** The density with P(X ≤ x) shaded, or null where doubles are too coarse to draw it. */
-export function densityPlot(law: Distribution, x: number): PlotData | null {
-  const span = windowOf(law, x);
+export function densityPlot(distribution: Distribution, x: number): PlotData | null {
+  const span = windowOf(distribution, x);
   const width = span[1] - span[0];
   if (!(width > 1e-13 * Math.abs(span[1]) && width > 1e-290 && width < 1e290)) return null;
-  const shape = (at: number): number => density(law, at);
+  const shape = (at: number): number => density(distribution, at);
   const top = 1.1 * highestPoint(shape, span);
   if (!(top > 0 && top < Infinity)) return null;
   return {
-    summary: `The ${LAW_NAMES[law.kind]} density, with the area to the left of x shaded.`,
+    summary: `The ${DISTRIBUTION_NAMES[distribution.kind]} density, with the area to the left of x shaded.`,
     span,
     top,
     xTitle: "x",
     yTitle: "Density",
-    series: [{ label: "Density; the shaded area is P(X ≤ x)", ink: "accent", shape, shadeUpTo: x }],
+    series: [
+      { label: "Density; the shaded area is P(X ≤ x)", color: "accent", shape, shadeUpTo: x },
+    ],
   };
 }

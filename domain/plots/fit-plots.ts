@@ -1,38 +1,47 @@
 import { cdf, density, type Distribution, empiricalCdf, type OrderStatistics } from "@/math";
 
-import { LAW_NAMES } from "../distribution-names";
-import { counted } from "../numbers/display";
-import { type Binned, binWidth, distributionOf, totalCount } from "../records/saved-histogram";
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
+import { counted } from "@/domain/numbers/display";
+import {
+  type SavedHistogram,
+  binWidth,
+  distributionOf,
+  totalCount,
+} from "@/domain/records/saved-histogram";
 import { type Curve, highestPoint, type PlotData } from "./plot-data";
 
 const STROKES = {
-  normal: { ink: "second" },
-  uniform: { ink: "good", dash: "7 4" },
-  exponential: { ink: "caution", dash: "2 3" },
+  normal: { color: "secondAccent" },
+  uniform: { color: "good", dash: "7 4" },
+  exponential: { color: "caution", dash: "2 3" },
 } as const;
 
-function spanOf({ edges }: Binned): PlotData["span"] {
+function spanOf({ edges }: SavedHistogram): PlotData["span"] {
   const [from, to] = [edges[0], edges[edges.length - 1]];
   return [from - (to - from) / 40, to + (to - from) / 40];
 }
 
 function curves(
-  { fittedDensities }: Binned,
-  height: (law: Distribution, x: number) => number,
+  { fittedDensities }: SavedHistogram,
+  height: (distribution: Distribution, x: number) => number,
 ): Curve[] {
   return fittedDensities.map((fit) => {
-    const law = distributionOf(fit);
-    return { label: LAW_NAMES[fit.dist], ...STROKES[fit.dist], shape: (x) => height(law, x) };
+    const distribution = distributionOf(fit);
+    return {
+      label: DISTRIBUTION_NAMES[fit.dist],
+      ...STROKES[fit.dist],
+      shape: (x) => height(distribution, x),
+    };
   });
 }
 
 /** Densities are scaled by n times the bin width, so that they read on the bars' axis. */
-export function histogramPlot(binned: Binned): PlotData {
-  const { counts } = binned;
-  const span = spanOf(binned);
-  const width = binWidth(binned);
-  const n = totalCount(binned);
-  const series = curves(binned, (law, x) => density(law, x) * width * n);
+export function histogramPlot(histogram: SavedHistogram): PlotData {
+  const { counts } = histogram;
+  const span = spanOf(histogram);
+  const width = binWidth(histogram);
+  const n = totalCount(histogram);
+  const series = curves(histogram, (distribution, x) => density(distribution, x) * width * n);
   const tallest = Math.max(...counts);
   const peak = Math.max(tallest, ...series.map(({ shape }) => highestPoint(shape, span)));
   return {
@@ -42,22 +51,22 @@ export function histogramPlot(binned: Binned): PlotData {
     xTitle: "Value",
     yTitle: "Count",
     whole: "y",
-    bars: binned,
+    bars: histogram,
     series,
   };
 }
 
-export function cumulativePlot(binned: Binned, sorted: OrderStatistics): PlotData {
+export function cumulativePlot(histogram: SavedHistogram, sorted: OrderStatistics): PlotData {
   return {
     summary:
       "The sample’s empirical CDF against the fitted CDFs. D in the table below is the largest gap.",
-    span: spanOf(binned),
+    span: spanOf(histogram),
     top: 1,
     xTitle: "Value",
     yTitle: "Share at or below",
     series: [
-      { label: "Sample", ink: "text", shape: (x) => empiricalCdf(sorted, x) },
-      ...curves(binned, cdf),
+      { label: "Sample", color: "text", shape: (x) => empiricalCdf(sorted, x) },
+      ...curves(histogram, cdf),
     ],
   };
 }

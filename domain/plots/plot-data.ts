@@ -1,6 +1,6 @@
 interface Stroke {
   readonly label: string;
-  readonly ink: "text" | "secondary" | "accent" | "second" | "good" | "caution";
+  readonly color: "text" | "secondary" | "accent" | "secondAccent" | "good" | "caution";
   readonly dash?: string;
 }
 

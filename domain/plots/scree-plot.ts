@@ -1,4 +1,4 @@
-import { showFigure } from "../numbers/display";
+import { showFigure } from "@/domain/numbers/display";
 import type { PlotData } from "./plot-data";
 
 export function screePlot(eigenvalues: readonly number[]): PlotData {
@@ -15,10 +15,10 @@ export function screePlot(eigenvalues: readonly number[]): PlotData {
     series: [
       {
         label: "Scree line",
-        ink: "accent",
+        color: "accent",
         shape: eigenvalues.map((value, i) => [i + 1, value] as const),
       },
-      { label: "Eigenvalue 1", ink: "secondary", dash: "4 4", shape: () => 1 },
+      { label: "Eigenvalue 1", color: "secondary", dash: "4 4", shape: () => 1 },
     ],
   };
 }

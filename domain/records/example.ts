@@ -1,9 +1,9 @@
-import type { SampleDraft } from "./sample";
+import type { SampleData } from "./sample";
 
 export const EXAMPLE_CREDIT =
   "The example is A. A. Michelson’s 100 measurements of the speed of light in 1879, in km/s less 299,000, from R’s datasets package.";
 
-export const EXAMPLE_SAMPLE: SampleDraft = {
+export const EXAMPLE_SAMPLE: SampleData = {
   name: "Michelson 1879",
   values: [
     850, 740, 900, 1070, 930, 850, 950, 980, 980, 880, 1000, 980, 930, 650, 760, 810, 1000, 1000,

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { MAX_VARIABLES, MIN_VARIABLES } from "../limits";
-import { numberField, wholeField } from "../numbers/number-field";
-import { exactText } from "../numbers/token";
+import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
+import { numberField, wholeField } from "@/domain/numbers/number-field";
+import { exactText } from "@/domain/numbers/token";
 import { cellName, type Correlations, defaultVariable, mirrored } from "./matrix";
 import { type NameRule, nameRule } from "./names";
 
@@ -15,7 +15,7 @@ export interface MatrixFields {
   cells: string[][];
 }
 
-export interface MatrixDraft extends Correlations {
+export interface MatrixData extends Correlations {
   readonly name: string;
 }
 
@@ -40,13 +40,13 @@ export function* readMatrixDraft(json: unknown): Generator<number, MatrixFields>
   return fieldsSchema.parse(json);
 }
 
-export function matrixFields(name: string, draft: Correlations | undefined): MatrixFields {
+export function matrixFields(name: string, matrix: Correlations | undefined): MatrixFields {
   const text = (r: number | undefined): string => (r === undefined ? "" : exactText(r));
   return {
     name,
-    size: String(draft?.varNames.length ?? FIRST_SIZE),
-    names: ALL.map((i) => draft?.varNames[i] ?? defaultVariable(i)),
-    cells: ALL.map((i) => ALL.map((j) => (j > i ? text(draft?.values[i]?.[j]) : ""))),
+    size: String(matrix?.varNames.length ?? FIRST_SIZE),
+    names: ALL.map((i) => matrix?.varNames[i] ?? defaultVariable(i)),
+    cells: ALL.map((i) => ALL.map((j) => (j > i ? text(matrix?.values[i]?.[j]) : ""))),
   };
 }
 
@@ -62,7 +62,7 @@ export function pairPages(k: number): Pair[][] {
   return pages;
 }
 
-export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixDraft, MatrixFields> {
+export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixData, MatrixFields> {
   return z.custom<MatrixFields>().transform((fields, context) => {
     const check = <T>(
       rule: z.ZodType<T, string>,

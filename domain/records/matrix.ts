@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAX_VARIABLES, MIN_VARIABLES } from "../limits";
+import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 
 export const VARIABLE_RANGE = `${MIN_VARIABLES} to ${MAX_VARIABLES} variables`;
 

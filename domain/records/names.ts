@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAX_NAME } from "../limits";
+import { MAX_NAME } from "@/domain/limits";
 
 export type NameRule = z.ZodType<string, string>;
 

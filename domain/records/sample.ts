@@ -1,14 +1,14 @@
 import { isUnavailable, summarize } from "@/math";
 
-import { MAX_MAGNITUDE, MAX_VALUES, MIN_VALUES } from "../limits";
-import { showCount } from "../numbers/display";
-import { Refusal } from "../refusal";
-import type { SampleEntry } from "./entries";
+import { MAX_MAGNITUDE, MAX_VALUES, MIN_VALUES } from "@/domain/limits";
+import { showCount } from "@/domain/numbers/display";
+import { Refusal } from "@/domain/refusal";
+import type { SampleRecord } from "./index-records";
 
 /** Runs of skipped data rows, flattened: first row, length, first row, length, … from row 0. */
 export type Gaps = readonly number[];
 
-export interface SampleDraft {
+export interface SampleData {
   readonly name: string;
   readonly values: readonly number[];
   readonly gaps?: Gaps;
@@ -19,7 +19,7 @@ export const VALUE_RANGE = `${MIN_VALUES} to ${showCount(MAX_VALUES)} values`;
 /** What a list shows of a sample, so that opening a list reads no values. */
 export function listFigures(
   values: readonly number[],
-): Pick<SampleEntry, "n" | "mean" | "standardError"> {
+): Pick<SampleRecord, "n" | "mean" | "standardError"> {
   const summary = summarize(values);
   if (
     isUnavailable(summary) ||

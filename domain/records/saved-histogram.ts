@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type Distribution, type FittedLaws, type Histogram, isUnavailable } from "@/math";
+import { type Distribution, type FittedDistributions, type Histogram, isUnavailable } from "@/math";
 
 export const FITS = ["normal", "uniform", "exponential"] as const;
 export type FitName = (typeof FITS)[number];
@@ -11,7 +11,7 @@ export const FIT_PARAMETERS: Record<FitName, readonly string[]> = {
   exponential: ["rate"],
 };
 
-export const binnedSchema = z.object({
+export const savedHistogramSchema = z.object({
   edges: z.array(z.number()),
   counts: z.array(z.int()),
   /** The curves that were on, with parameters in the order of FIT_PARAMETERS. */
@@ -19,16 +19,20 @@ export const binnedSchema = z.object({
 });
 
 /** A histogram with its curves: all that is needed to draw it again. */
-export type Binned = z.infer<typeof binnedSchema>;
-export type FittedDensity = Binned["fittedDensities"][number];
+export type SavedHistogram = z.infer<typeof savedHistogramSchema>;
+export type FittedDensity = SavedHistogram["fittedDensities"][number];
 
-export function withCurves(bins: Histogram, laws: FittedLaws, shown: readonly FitName[]): Binned {
+export function withCurves(
+  bins: Histogram,
+  distributions: FittedDistributions,
+  shown: readonly FitName[],
+): SavedHistogram {
   const fittedDensities = FITS.flatMap((dist) => {
-    const law: object = laws[dist];
-    if (!shown.includes(dist) || isUnavailable(law)) return [];
+    const distribution: object = distributions[dist];
+    if (!shown.includes(dist) || isUnavailable(distribution)) return [];
     return {
       dist,
-      params: FIT_PARAMETERS[dist].map((name) => (law as Record<string, number>)[name]),
+      params: FIT_PARAMETERS[dist].map((name) => (distribution as Record<string, number>)[name]),
     };
   });
   return { ...bins, fittedDensities };
@@ -41,10 +45,10 @@ export function distributionOf({ dist, params }: FittedDensity): Distribution {
   } as Distribution;
 }
 
-export function binWidth({ edges, counts }: Binned): number {
+export function binWidth({ edges, counts }: SavedHistogram): number {
   return (edges[counts.length] - edges[0]) / counts.length;
 }
 
-export function totalCount({ counts }: Binned): number {
+export function totalCount({ counts }: SavedHistogram): number {
   return counts.reduce((sum, count) => sum + count, 0);
 }

@@ -15,7 +15,7 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const FIRST_SETTINGS: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   defaultConfidence: 0.95,
   defaultAlpha: 0.05,
   decimals: 3,

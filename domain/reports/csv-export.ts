@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 
-import { isNumber } from "../csv/cells";
-import { exactText } from "../numbers/token";
+import { isNumber } from "@/domain/csv/cells";
+import { exactText } from "@/domain/numbers/token";
 import type { Report } from "./report";
 
 const BOM = "\ufeff";

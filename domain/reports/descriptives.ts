@@ -1,6 +1,6 @@
 import { type Extent, type Summary, TOO_FEW } from "@/math";
 
-import { OUT_OF_RANGE } from "../numbers/display";
+import { OUT_OF_RANGE } from "@/domain/numbers/display";
 import { type Cell, countCell, fixedCell, type Report, resolvedCell, tableOf } from "./report";
 
 export const ZERO_VARIANCE_NOTE =

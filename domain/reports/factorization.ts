@@ -1,8 +1,8 @@
 import type { Factorization, FactorOptions, Unfactorable } from "@/math";
 
-import { showFigure } from "../numbers/display";
-import type { MatrixEntry } from "../records/entries";
-import type { Correlations } from "../records/matrix";
+import { showFigure } from "@/domain/numbers/display";
+import type { MatrixRecord } from "@/domain/records/index-records";
+import type { Correlations } from "@/domain/records/matrix";
 import { countCell, fixedCell, type Report, type Table, tableOf } from "./report";
 
 export const METHOD_NAMES: Record<FactorOptions["method"], string> = {
@@ -50,7 +50,7 @@ function flags(
 }
 
 export function factorizationReport(
-  { name, n }: Pick<MatrixEntry, "name" | "n">,
+  { name, n }: Pick<MatrixRecord, "name" | "n">,
   varNames: readonly string[],
   options: FactorOptions,
   result: Factorization,

@@ -1,7 +1,7 @@
 import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
 
-import { LAW_NAMES } from "../distribution-names";
-import { FITS } from "../records/saved-histogram";
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
+import { FITS } from "@/domain/records/saved-histogram";
 import { cellAboveNoise, sampleParams, shapeNoise } from "./descriptives";
 import {
   type Cell,
@@ -33,21 +33,21 @@ function shapeTable(summary: Summary, alpha: number): Table {
 }
 
 function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number): Table[] {
-  const pearsonRows = (["normal", "uniform"] as const).map((law) =>
-    rowOf(LAW_NAMES[law], pearson[law], (test) => [
+  const pearsonRows = (["normal", "uniform"] as const).map((kind) =>
+    rowOf(DISTRIBUTION_NAMES[kind], pearson[kind], (test) => [
       cellAboveNoise(test.statistic, 1e-20),
       countCell(test.df),
       ...decisionCells(test, alpha),
     ]),
   );
-  const distanceRows = FITS.map((law) =>
-    rowOf<Test>(LAW_NAMES[law], kolmogorov[law], (test) => [
+  const distanceRows = FITS.map((kind) =>
+    rowOf<Test>(DISTRIBUTION_NAMES[kind], kolmogorov[kind], (test) => [
       test.statistic,
       ...decisionCells(test, alpha),
     ]),
   );
-  const correctedRows = (["normal", "exponential"] as const).map((law) =>
-    rowOf(LAW_NAMES[law], kolmogorov[law], ({ modified, limit, correctedRejected }) =>
+  const correctedRows = (["normal", "exponential"] as const).map((kind) =>
+    rowOf(DISTRIBUTION_NAMES[kind], kolmogorov[kind], ({ modified, limit, correctedRejected }) =>
       limit === null ? ["not applicable"] : [modified, limit, verdict(correctedRejected === true)],
     ),
   );
@@ -67,16 +67,19 @@ function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number):
 }
 
 function conclusions({ kolmogorov }: FitTests, alpha: number): string[] {
-  const laws = FITS.flatMap((law) => {
-    const test = kolmogorov[law];
+  const verdicts = FITS.flatMap((kind) => {
+    const test = kolmogorov[kind];
     if (isUnavailable(test)) return [];
-    return { law, rejected: "correctedRejected" in test ? test.correctedRejected : test.p < alpha };
+    return {
+      kind,
+      rejected: "correctedRejected" in test ? test.correctedRejected : test.p < alpha,
+    };
   });
   const sentence = (lead: string, rejected: boolean): string[] => {
-    const names = laws.filter((fit) => fit.rejected === rejected).map(({ law }) => law);
+    const names = verdicts.filter((fit) => fit.rejected === rejected).map(({ kind }) => kind);
     return names.length > 0 ? [`${lead}: ${names.join(", ")}.`] : [];
   };
-  if (laws.length === 0) return [];
+  if (verdicts.length === 0) return [];
   return [
     [
       `By the KS test at α = ${alpha}, corrected where it can be.`,

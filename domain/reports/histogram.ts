@@ -1,11 +1,16 @@
-import { LAW_NAMES } from "../distribution-names";
-import { type Binned, binWidth, FIT_PARAMETERS, totalCount } from "../records/saved-histogram";
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
+import {
+  type SavedHistogram,
+  binWidth,
+  FIT_PARAMETERS,
+  totalCount,
+} from "@/domain/records/saved-histogram";
 import { cellAboveNoise, sampleParams } from "./descriptives";
 import { type Cell, countCell, type Report, tableOf } from "./report";
 
-export function histogramReport(name: string, binned: Binned): Report {
-  const { edges, counts, fittedDensities } = binned;
-  const width = binWidth(binned);
+export function histogramReport(name: string, histogram: SavedHistogram): Report {
+  const { edges, counts, fittedDensities } = histogram;
+  const width = binWidth(histogram);
   const onAxis = (value: number): Cell => cellAboveNoise(value, width * 1e-13, width);
   const bins = counts.map((count, i) => [
     countCell(i + 1),
@@ -15,13 +20,13 @@ export function histogramReport(name: string, binned: Binned): Report {
   ]);
   const curves = fittedDensities.flatMap(({ dist, params }) =>
     params.map((value, i) => [
-      `${LAW_NAMES[dist]} ${FIT_PARAMETERS[dist][i]}`,
+      `${DISTRIBUTION_NAMES[dist]} ${FIT_PARAMETERS[dist][i]}`,
       dist === "exponential" ? value : onAxis(value),
     ]),
   );
   return {
     title: "Histogram",
-    params: [...sampleParams(name, { n: totalCount(binned) }), ["Bins", counts.length]],
+    params: [...sampleParams(name, { n: totalCount(histogram) }), ["Bins", counts.length]],
     tables: [
       tableOf("", ["Bin", "From", "To", "Count"], bins),
       ...(curves.length > 0 ? [tableOf("", ["Fitted curve", "Value"], curves)] : []),

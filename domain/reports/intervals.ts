@@ -1,6 +1,6 @@
 import { isUnavailable, meanInterval, sdInterval, type Summary, varianceInterval } from "@/math";
 
-import { showLevel } from "../numbers/display";
+import { showLevel } from "@/domain/numbers/display";
 import { meanCell, sampleParams, varianceCell } from "./descriptives";
 import { intervalCaution } from "./mean-interval";
 import { countCell, type Report, resolvedCell, rowOf, tableOf } from "./report";

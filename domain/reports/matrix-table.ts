@@ -1,6 +1,6 @@
-import { showCount, showFixed } from "../numbers/display";
-import type { MatrixEntry } from "../records/entries";
-import type { Correlations } from "../records/matrix";
+import { showCount, showFixed } from "@/domain/numbers/display";
+import type { MatrixRecord } from "@/domain/records/index-records";
+import type { Correlations } from "@/domain/records/matrix";
 import type { ShownTable } from "./report";
 
 /** NaN stands for a cell that has not been filled in. */
@@ -12,6 +12,6 @@ export function showMatrix({ varNames, values }: Correlations, decimals: number)
   return { caption: "", columns: ["r", ...varNames], rows };
 }
 
-export function matrixFacts({ k, n, origin }: MatrixEntry): string {
+export function matrixFacts({ k, n, origin }: MatrixRecord): string {
   return `${k} variables · ${n === null ? origin : `n = ${showCount(n)}`}`;
 }

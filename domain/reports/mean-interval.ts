@@ -1,6 +1,6 @@
-import { type Doubt, intervalDoubt, type MeanInterval, type Summary } from "@/math";
+import { type IntervalWarning, intervalWarning, type MeanInterval, type Summary } from "@/math";
 
-import { showCount, showFigure, showLevel } from "../numbers/display";
+import { showCount, showFigure, showLevel } from "@/domain/numbers/display";
 import { meanCell, ZERO_VARIANCE_NOTE } from "./descriptives";
 import { showCell } from "./report";
 
@@ -18,17 +18,17 @@ export interface IntervalWording {
   readonly working: readonly WorkingStep[];
 }
 
-const DOUBT_CAUSE: Record<Doubt, string> = {
+const WARNING_CAUSES: Record<IntervalWarning, string> = {
   skew: "This sample is skewed for its size",
   outlier: "One value lies far from the rest",
 };
 
 export function intervalCaution(summary: Summary, confidence: number): string | null {
   if (summary.min === summary.max) return ZERO_VARIANCE_NOTE;
-  const doubt = intervalDoubt(summary);
+  const warning = intervalWarning(summary);
   return (
-    doubt &&
-    `${DOUBT_CAUSE[doubt]}, so the interval’s true level may not be ${showLevel(confidence)}. Look at the values before you report it.`
+    warning &&
+    `${WARNING_CAUSES[warning]}, so the interval’s true level may not be ${showLevel(confidence)}. Look at the values before you report it.`
   );
 }
 
@@ -36,7 +36,7 @@ export function showLimits({ lower, upper, margin }: MeanInterval, decimals: num
   return `[${showFigure(lower, decimals, margin)}, ${showFigure(upper, decimals, margin)}]`;
 }
 
-interface Subject {
+interface IntervalFacts {
   readonly name: string;
   readonly summary: Summary;
   readonly interval: MeanInterval;
@@ -44,7 +44,7 @@ interface Subject {
 }
 
 export function intervalWording(
-  { name, summary, interval, confidence }: Subject,
+  { name, summary, interval, confidence }: IntervalFacts,
   decimals: number,
 ): IntervalWording {
   const level = showLevel(confidence);

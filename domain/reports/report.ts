@@ -2,7 +2,13 @@ import { z } from "zod";
 
 import { isUnavailable, type Outcome, type Test } from "@/math";
 
-import { OUT_OF_RANGE, showCount, showFigure, showFixed, SMALLEST_P } from "../numbers/display";
+import {
+  OUT_OF_RANGE,
+  showCount,
+  showFigure,
+  showFixed,
+  SMALLEST_P,
+} from "@/domain/numbers/display";
 
 /** How a number is shown. A number here is the resolution that `showFigure` takes. */
 const formatSchema = z.union([z.enum(["count", "fixed"]), z.number()]);

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
-import { finish } from "@/math";
-import { holds } from "@/testing/close-to";
+import { runToEnd } from "@/math";
+import { assertProperty } from "@/testing/assertions";
 
 import { inputStatus, showRunningMean } from "./input-status";
 import { readSampleDraft, sampleDraftPieces } from "./sample-draft";
@@ -21,7 +21,7 @@ import { tallyRows } from "./tally";
 
 const typed = (text, values = []) => typeInBox(inputOf(values), text);
 const pasted = (input, text, place = null) =>
-  addPaste(input, { text, read: finish(readText(input, text)), place });
+  addPaste(input, { text, read: runToEnd(readText(input, text)), place });
 const statusOf = (input, focusedRow = null) =>
   inputStatus(input, tallyRows(input.rows), focusedRow);
 
@@ -97,7 +97,7 @@ const value = fc.oneof(fc.integer({ min: 1, max: 99 }), fc.constantFrom(-0, 0.1,
 
 test("undoing every removal gives every value back in order, whatever was added since", () => {
   const move = fc.record({ add: fc.option(fc.integer()), at: fc.nat(5), count: fc.nat(3) });
-  holds(
+  assertProperty(
     fc.property(fc.array(value), fc.array(move), (first, moves) => {
       let input = inputOf(first);
       for (const { add, at, count } of moves) {
@@ -113,12 +113,12 @@ test("undoing every removal gives every value back in order, whatever was added 
 
 test("a draft gives back the rows, their marks and the text that waits for an answer", () => {
   const text = fc.constantFrom("", "-", "1 2 x", "1,5\n2,5", "1,5\n".repeat(600));
-  holds(
+  assertProperty(
     fc.property(fc.array(value, { minLength: 1 }), fc.string(), text, (values, typo, open) => {
       const edited = editRow(inputOf(Array(300).fill(values).flat()), 0, typo);
       const input = open === "" ? edited : pasted(edited, open);
       const json = JSON.parse([...sampleDraftPieces({ name: typo, input })].join(""));
-      expect(finish(readSampleDraft(json))).toEqual({ name: typo, input });
+      expect(runToEnd(readSampleDraft(json))).toEqual({ name: typo, input });
     }),
     40,
   );

@@ -2,7 +2,7 @@ import { MAX_VALUES } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
 import { type NumberStyle, parseValue } from "@/domain/paste/number-style";
 import { readValueText, type TextReading, type ValueText } from "@/domain/paste/read-values";
-import { finish } from "@/math";
+import { runToEnd } from "@/math";
 
 import { rowsOf, rowValue, type ValueRow } from "./rows";
 
@@ -45,7 +45,7 @@ const TOO_MANY = `A sample holds at most ${showCount(MAX_VALUES)} values, so thi
 const ANSWER_FIRST = "Answer the question first, or discard its text.";
 const EMPTY_BOX: OpenText = {
   text: "",
-  read: finish(readValueText("", { continues: false, style: null })),
+  read: runToEnd(readValueText("", { continues: false, style: null })),
   answer: null,
   place: null,
 };
@@ -149,7 +149,7 @@ export function typeInBox(input: SampleInput, text: string): SampleInput {
   if (text === "") {
     return discardOpenText(input);
   }
-  const read = finish(readText(input, text));
+  const read = runToEnd(readText(input, text));
   const next = withOpenText(input, { text, read, answer: input.open.answer, place: null });
   // A number that is still being typed must not be cut in two.
   return text.length > BOX_CAPACITY && /\s/.test(text.slice(-1)) ? settle(next) : next;

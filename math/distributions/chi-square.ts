@@ -1,7 +1,7 @@
 import { gammaTails } from "../special/incomplete-gamma";
-import type { Law } from "./law";
+import type { DistributionFunctions } from "./distribution-functions";
 import { standardQuantile } from "./normal-quantile";
-import { densityAtOrigin, positiveLaw } from "./positive-law";
+import { densityAtOrigin, positiveSupportFunctions } from "./positive-support";
 
 /** Wilson and Hilferty (1931): the cube root of χ²/df is nearly normal. */
 function roughQuantile(df: number, p: number): number {
@@ -9,9 +9,9 @@ function roughQuantile(df: number, p: number): number {
   return df * (1 - variance + standardQuantile(p) * Math.sqrt(variance)) ** 3;
 }
 
-export function chiSquareLaw(df: number): Law {
+export function chiSquareFunctions(df: number): DistributionFunctions {
   const shape = Math.max(df / 2, 1e-100);
-  return positiveLaw(
+  return positiveSupportFunctions(
     (x) => gammaTails(shape, x / 2),
     densityAtOrigin(df, 0.5),
     (p) => roughQuantile(df, p),

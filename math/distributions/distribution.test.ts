@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { expectClose, holds } from "@/testing/close-to";
+import { expectClose, assertProperty } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/distributions.json";
 
 import { cdf, density, quantile, upperTail } from "..";
@@ -53,7 +53,7 @@ const distributions = (size) =>
 const signed = (size) => fc.tuple(size, fc.constantFrom(1, -1)).map(([x, sign]) => x * sign);
 
 test("quantile and CDF invert each other, in both tails", () => {
-  holds(
+  assertProperty(
     fc.property(distributions(power(-0.7, 8)), power(-12, -0.3), (d, tail) => {
       expectClose(cdf(d, quantile(d, tail)), tail, 1e-9, d);
       if (d.kind !== "uniform")
@@ -64,7 +64,7 @@ test("quantile and CDF invert each other, in both tails", () => {
 });
 
 test("a CDF never decreases", () => {
-  holds(
+  assertProperty(
     fc.property(distributions(power(-2, 9)), (d) => {
       const levels = Array.from({ length: 199 }, (_, i) =>
         cdf(d, quantile(d, 0.5) + (i - 99) * (quantile(d, 0.6) - quantile(d, 0.5)) * 0.1),
@@ -77,7 +77,7 @@ test("a CDF never decreases", () => {
 
 test("no valid input gives NaN or a probability outside 0 to 1", () => {
   const size = fc.oneof(power(-320, 308), power(-8, 20));
-  holds(
+  assertProperty(
     fc.property(
       distributions(size),
       fc.oneof(signed(size), fc.constant(0)),

@@ -1,10 +1,10 @@
-import { chiSquareLaw } from "./chi-square";
-import { exponentialLaw } from "./exponential";
-import { fisherLaw } from "./fisher";
-import type { Law } from "./law";
-import { normalLaw } from "./normal";
-import { studentLaw, studentQuantile } from "./student";
-import { uniformLaw } from "./uniform";
+import { chiSquareFunctions } from "./chi-square";
+import { exponentialFunctions } from "./exponential";
+import { fisherFunctions } from "./fisher";
+import type { DistributionFunctions } from "./distribution-functions";
+import { normalFunctions } from "./normal";
+import { studentFunctions, studentQuantile } from "./student";
+import { uniformFunctions } from "./uniform";
 
 export type Distribution =
   | { readonly kind: "normal"; readonly mean: number; readonly sd: number }
@@ -20,20 +20,20 @@ function above(value: number, bound: number): number {
 }
 
 /** Throws a RangeError for parameters that describe no distribution. */
-export function lawOf(d: Distribution): Law {
+export function functionsOf(d: Distribution): DistributionFunctions {
   switch (d.kind) {
     case "t":
-      return studentLaw(above(d.df, 0));
+      return studentFunctions(above(d.df, 0));
     case "normal":
-      return normalLaw(above(d.mean, -Infinity), above(d.sd, 0));
+      return normalFunctions(above(d.mean, -Infinity), above(d.sd, 0));
     case "chiSquare":
-      return chiSquareLaw(above(d.df, 0));
+      return chiSquareFunctions(above(d.df, 0));
     case "f":
-      return fisherLaw(above(d.df1, 0), above(d.df2, 0));
+      return fisherFunctions(above(d.df1, 0), above(d.df2, 0));
     case "exponential":
-      return exponentialLaw(above(d.rate, 0));
+      return exponentialFunctions(above(d.rate, 0));
     case "uniform":
-      return uniformLaw(above(d.min, -Infinity), above(d.max, d.min));
+      return uniformFunctions(above(d.min, -Infinity), above(d.max, d.min));
   }
 }
 
@@ -43,23 +43,23 @@ function point(x: number): number {
 }
 
 export function density(d: Distribution, x: number): number {
-  return lawOf(d).density(point(x));
+  return functionsOf(d).density(point(x));
 }
 
 /** P(X ≤ x). */
 export function cdf(d: Distribution, x: number): number {
-  return lawOf(d).cdf(point(x));
+  return functionsOf(d).cdf(point(x));
 }
 
 /** P(X > x), with its own digits however small it is. */
 export function upperTail(d: Distribution, x: number): number {
-  return lawOf(d).upperTail(point(x));
+  return functionsOf(d).upperTail(point(x));
 }
 
 export function quantile(d: Distribution, p: number): number {
-  // Building the whole law would take as long as the t quantile itself.
+  // Building all its functions would take as long as the t quantile itself.
   if (p > 0 && p < 1)
-    return d.kind === "t" ? studentQuantile(above(d.df, 0), p) : lawOf(d).quantile(p);
-  if (p === 0 || p === 1) return lawOf(d).support[p];
+    return d.kind === "t" ? studentQuantile(above(d.df, 0), p) : functionsOf(d).quantile(p);
+  if (p === 0 || p === 1) return functionsOf(d).support[p];
   throw new RangeError(`Expected a probability, not ${p}.`);
 }

@@ -1,6 +1,6 @@
-import { type Law, POSITIVE_LINE } from "./law";
+import { type DistributionFunctions, POSITIVE_LINE } from "./distribution-functions";
 
-export function exponentialLaw(rate: number): Law {
+export function exponentialFunctions(rate: number): DistributionFunctions {
   return {
     support: POSITIVE_LINE,
     density: (x) => (x < 0 ? 0 : rate * Math.exp(-rate * x)),

@@ -1,6 +1,6 @@
 import { gammaTails } from "../special/incomplete-gamma";
 import { SQRT_2PI } from "../special/stirling";
-import { type Law, WHOLE_LINE } from "./law";
+import { type DistributionFunctions, WHOLE_LINE } from "./distribution-functions";
 import { standardQuantile } from "./normal-quantile";
 
 function standardCdf(z: number): number {
@@ -8,7 +8,7 @@ function standardCdf(z: number): number {
   return z < 0 ? beyond : 1 - beyond;
 }
 
-export function normalLaw(mean: number, sd: number): Law {
+export function normalFunctions(mean: number, sd: number): DistributionFunctions {
   return {
     support: WHOLE_LINE,
     density: (x) => Math.exp(-0.5 * ((x - mean) / sd) ** 2) / SQRT_2PI / sd,

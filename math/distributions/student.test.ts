@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { expectClose, holds } from "@/testing/close-to";
+import { expectClose, assertProperty } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/t-quantiles.json";
 
 import { quantile } from "..";
@@ -24,7 +24,7 @@ test("the critical value falls at every df, and never becomes the normal one", (
 
 test("quantiles are symmetric about a median of 0", () => {
   expect(t(3.5, 0.5)).toBe(0);
-  holds(
+  assertProperty(
     fc.property(
       fc.double({ min: 0.2, max: 1e7, noNaN: true }),
       fc.integer({ min: 1, max: 511 }),

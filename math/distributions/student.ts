@@ -2,7 +2,7 @@ import { betaTails } from "../special/incomplete-beta";
 import { matchTails } from "../special/root-search";
 import { SQRT_2PI, stirlingError } from "../special/stirling";
 import type { Tails } from "../special/tails";
-import { boundedDf, type Law, WHOLE_LINE } from "./law";
+import { boundedDf, type DistributionFunctions, WHOLE_LINE } from "./distribution-functions";
 import { standardQuantile } from "./normal-quantile";
 import { seriesIsExact, studentSeries } from "./student-series";
 
@@ -48,7 +48,7 @@ export function studentQuantile(df: number, p: number): number {
   return p < 0.5 ? -t : t;
 }
 
-export function studentLaw(degrees: number): Law {
+export function studentFunctions(degrees: number): DistributionFunctions {
   const df = boundedDf(degrees);
   const cdf = (t: number): number => {
     const beyond = foldedTails(df, Math.abs(t)).upper / 2;

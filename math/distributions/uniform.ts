@@ -1,6 +1,6 @@
-import type { Law } from "./law";
+import type { DistributionFunctions } from "./distribution-functions";
 
-export function uniformLaw(min: number, max: number): Law {
+export function uniformFunctions(min: number, max: number): DistributionFunctions {
   // Halving keeps max − min finite for the widest bounds.
   const scale = Number.isFinite(max - min) ? 1 : 0.5;
   const width = max * scale - min * scale;

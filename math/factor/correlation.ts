@@ -1,5 +1,5 @@
 import { extentOf, safeScale } from "../sample/summary";
-import { finish } from "../steps";
+import { runToEnd } from "../steps";
 import { NOT_FINITE, isUnavailable, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
 
 export interface Correlation {
@@ -99,5 +99,5 @@ export function* correlationSteps(
 }
 
 export function correlate(columns: readonly ArrayLike<number>[]): Outcome<Correlation> {
-  return finish(correlationSteps(columns));
+  return runToEnd(correlationSteps(columns));
 }

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
-import { draw, seededRandom } from "@/bench/random";
-import { holds } from "@/testing/close-to";
+import { draw, seededRandom } from "@/testing/random";
+import { assertProperty } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/factorizations.json";
 
 import { correlate, factorize } from "..";
@@ -87,7 +87,7 @@ test("matrices that cannot be factorized say why", () => {
 });
 
 test("all k components reproduce the matrix, rotated or not", () => {
-  holds(
+  assertProperty(
     fc.property(
       fc.nat(),
       fc.integer({ min: 2, max: 12 }),
@@ -109,7 +109,7 @@ test("all k components reproduce the matrix, rotated or not", () => {
 });
 
 test("r matches exact integer arithmetic, however far from zero", () => {
-  holds(
+  assertProperty(
     fc.property(
       fc.nat(),
       fc.integer({ min: 2, max: 8 }),

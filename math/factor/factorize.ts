@@ -1,7 +1,7 @@
-import { finish } from "../steps";
+import { runToEnd } from "../steps";
 import type { Unavailable } from "../unavailable";
 import { decompose, dot, eigenvaluesOf, type Matrix } from "./jacobi";
-import { arranged, communalitiesOf, leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
+import { sortAndOrient, communalitiesOf, leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
 import { type Extraction, principalFactors } from "./principal-factors";
 import { varimax } from "./varimax";
 
@@ -44,7 +44,7 @@ function isCorrelationMatrix(matrix: Matrix): boolean {
 }
 
 export function factorize(matrix: Matrix, options: FactorOptions): Factorization | Unfactorable {
-  return finish(factorizationSteps(matrix, options));
+  return runToEnd(factorizationSteps(matrix, options));
 }
 
 /** Yields after each iteration, with the share of the cap on iterations that has been used. */
@@ -72,7 +72,7 @@ export function* factorizationSteps(
           converged: true,
           singular: false,
         };
-  const final = arranged(rotation === "varimax" ? varimax(factors) : factors);
+  const final = sortAndOrient(rotation === "varimax" ? varimax(factors) : factors);
   const communalities = communalitiesOf(factors);
   return {
     ...extraction,

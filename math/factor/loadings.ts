@@ -20,7 +20,7 @@ export function communalitiesOf(factors: Matrix): number[] {
 }
 
 /** Largest sum of squares first, each with a positive sum; at a zero sum, a positive first loading. */
-export function arranged(factors: Matrix): number[][] {
+export function sortAndOrient(factors: Matrix): number[][] {
   return factors
     .map((factor, index) => ({ factor, index, size: dot(factor, factor) }))
     .sort((x, y) => (Math.abs(y.size - x.size) > NEGLIGIBLE ? y.size - x.size : x.index - y.index))

@@ -1,14 +1,14 @@
-import { type Distribution, lawOf } from "../distributions/distribution";
+import { type Distribution, functionsOf } from "../distributions/distribution";
 import { binValues, type Histogram } from "../sample/histogram";
 import { type OrderStatistics, orderStatistics } from "../sample/order-statistics";
 import { summarize, type Summary } from "../sample/summary";
 import { isUnavailable, type Outcome, type Unavailable } from "../unavailable";
-import { type Test, varying } from "./hypothesis-tests";
+import { type Test, requireSpread } from "./hypothesis-tests";
 import { kolmogorovTest } from "./kolmogorov";
 import { type PearsonTest, pearsonTest } from "./pearson";
 import { type Correction, stephensCorrection } from "./stephens";
 
-export interface FittedLaws {
+export interface FittedDistributions {
   readonly normal: Distribution;
   readonly uniform: Distribution;
   readonly exponential: Outcome<Distribution>;
@@ -24,8 +24,8 @@ export interface FitTests {
 }
 
 /** Normal by x̄ and s, uniform by min and max, exponential by 1/x̄. */
-export function fittedLaws(summary: Outcome<Summary>): Outcome<FittedLaws> {
-  const sample = varying(summary);
+export function fittedDistributions(summary: Outcome<Summary>): Outcome<FittedDistributions> {
+  const sample = requireSpread(summary);
   if (isUnavailable(sample)) return sample;
   const { mean, sd, min, max } = sample;
   if (!(sd > 1e-300 && sd < Infinity)) return { unavailable: "out of range" };
@@ -48,7 +48,7 @@ function pearsonTests(bins: Outcome<Histogram>, normal: Distribution): FitTests[
   if (isUnavailable(bins)) return { normal: bins, uniform: bins };
   const { edges, counts } = bins;
   // The outer two bins are open-ended.
-  const below = [0, ...edges.slice(1, -1).map(lawOf(normal).cdf), 1];
+  const below = [0, ...edges.slice(1, -1).map(functionsOf(normal).cdf), 1];
   return {
     normal: pearsonTest(
       counts,
@@ -66,11 +66,17 @@ export function prepareFitTests(
   sorted: OrderStatistics,
   summary: Summary,
 ): (bins: Outcome<Histogram>, alpha: number) => FitTests {
-  const laws = fittedLaws(summary);
-  if (isUnavailable(laws)) return () => noFit(laws);
+  const distributions = fittedDistributions(summary);
+  if (isUnavailable(distributions)) return () => noFit(distributions);
 
-  const [normal, uniform, exponential] = [laws.normal, laws.uniform, laws.exponential].map((law) =>
-    isUnavailable(law) ? law : kolmogorovTest(sorted, lawOf(law).cdf),
+  const [normal, uniform, exponential] = [
+    distributions.normal,
+    distributions.uniform,
+    distributions.exponential,
+  ].map((distribution) =>
+    isUnavailable(distribution)
+      ? distribution
+      : kolmogorovTest(sorted, functionsOf(distribution).cdf),
   );
   return (bins, alpha) => {
     const corrected = (
@@ -81,7 +87,7 @@ export function prepareFitTests(
         ? test
         : { ...test, ...stephensCorrection(kind, test.statistic, summary.n, alpha) };
     return {
-      pearson: pearsonTests(bins, laws.normal),
+      pearson: pearsonTests(bins, distributions.normal),
       kolmogorov: {
         normal: corrected("normal", normal),
         uniform,

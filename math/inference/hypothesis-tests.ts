@@ -1,7 +1,7 @@
-import { chiSquareLaw } from "../distributions/chi-square";
-import type { Law } from "../distributions/law";
-import { normalLaw } from "../distributions/normal";
-import { studentLaw } from "../distributions/student";
+import { chiSquareFunctions } from "../distributions/chi-square";
+import type { DistributionFunctions } from "../distributions/distribution-functions";
+import { normalFunctions } from "../distributions/normal";
+import { studentFunctions } from "../distributions/student";
 import type { Summary } from "../sample/summary";
 import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
 import { kurtosisError, skewnessError } from "./shape-errors";
@@ -19,14 +19,18 @@ export interface ShapeTests {
 }
 
 /** A two-sided p-value is twice the smaller tail. */
-function against(law: Law, statistic: number, alternative: Alternative): Test {
-  const less = law.cdf(statistic);
-  const greater = law.upperTail(statistic);
+function testAgainst(
+  functions: DistributionFunctions,
+  statistic: number,
+  alternative: Alternative,
+): Test {
+  const less = functions.cdf(statistic);
+  const greater = functions.upperTail(statistic);
   const twoSided = Math.min(1, 2 * Math.min(less, greater));
   return { statistic, p: { less, greater, twoSided }[alternative] };
 }
 
-export function varying(summary: Outcome<Summary>): Outcome<Summary> {
+export function requireSpread(summary: Outcome<Summary>): Outcome<Summary> {
   return !isUnavailable(summary) && summary.min === summary.max ? ZERO_VARIANCE : summary;
 }
 
@@ -36,11 +40,11 @@ export function meanTest(
   mu0: number,
   alternative: Alternative,
 ): Outcome<Test> {
-  const sample = varying(summary);
+  const sample = requireSpread(summary);
   if (isUnavailable(sample)) return sample;
   if (!Number.isFinite(mu0)) return NOT_FINITE;
   const t = ((sample.mean - mu0) / sample.sd) * Math.sqrt(sample.n);
-  return against(studentLaw(sample.n - 1), t, alternative);
+  return testAgainst(studentFunctions(sample.n - 1), t, alternative);
 }
 
 /** The χ² test of σ = σ0. */
@@ -49,21 +53,21 @@ export function sdTest(
   sigma0: number,
   alternative: Alternative,
 ): Outcome<Test> {
-  const sample = varying(summary);
+  const sample = requireSpread(summary);
   if (isUnavailable(sample)) return sample;
   if (!(sigma0 > 0 && sigma0 < Infinity)) return { unavailable: "σ0 must be above 0" };
   const df = sample.n - 1;
-  return against(chiSquareLaw(df), df * (sample.sd / sigma0) ** 2, alternative);
+  return testAgainst(chiSquareFunctions(df), df * (sample.sd / sigma0) ** 2, alternative);
 }
 
 /** Two-sided z tests of zero skewness and zero excess kurtosis. */
 export function shapeTests(summary: Outcome<Summary>): Outcome<ShapeTests> {
-  const sample = varying(summary);
+  const sample = requireSpread(summary);
   if (isUnavailable(sample)) return sample;
   const { n, skewness, kurtosis } = sample;
   if (skewness === null || kurtosis === null) return TOO_FEW;
   return {
-    skewness: against(normalLaw(0, 1), skewness / skewnessError(n), "twoSided"),
-    kurtosis: against(normalLaw(0, 1), kurtosis / kurtosisError(n), "twoSided"),
+    skewness: testAgainst(normalFunctions(0, 1), skewness / skewnessError(n), "twoSided"),
+    kurtosis: testAgainst(normalFunctions(0, 1), kurtosis / kurtosisError(n), "twoSided"),
   };
 }

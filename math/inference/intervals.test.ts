@@ -1,8 +1,8 @@
-import { draw, seededRandom } from "@/bench/random";
-import { expectClose } from "@/testing/close-to";
+import { draw, seededRandom } from "@/testing/random";
+import { expectClose } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/samples.json";
 
-import { intervalDoubt, meanInterval, sdInterval, summarize, varianceInterval } from "..";
+import { intervalWarning, meanInterval, sdInterval, summarize, varianceInterval } from "..";
 
 test.each(reference)("$name has the reference intervals", ({ values, intervals }) => {
   const summary = summarize(values);
@@ -26,7 +26,7 @@ test("one value is too few, and equal values give zero width", () => {
 describe("the caution", () => {
   const { normal } = seededRandom(7);
   const rate = (n, next) =>
-    draw(4000, () => intervalDoubt(summarize(draw(n, next)))).filter(Boolean).length / 4000;
+    draw(4000, () => intervalWarning(summarize(draw(n, next)))).filter(Boolean).length / 4000;
 
   test.each([4, 6, 10, 20, 50, 200])("reaches under 5%% of normal samples at n = %p", (n) => {
     expect(rate(n, normal)).toBeLessThan(0.05);
@@ -37,10 +37,10 @@ describe("the caution", () => {
   });
 
   test("names a slipped decimal point as an outlier", () => {
-    expect(intervalDoubt(summarize([9.8, 9.9, 10.1, 10, 9.7, 10.2, 101]))).toBe("outlier");
+    expect(intervalWarning(summarize([9.8, 9.9, 10.1, 10, 9.7, 10.2, 101]))).toBe("outlier");
   });
 
   test("lets skew pass once n is large enough for it", () => {
-    expect(intervalDoubt(summarize(draw(5000, seededRandom(1).exponential)))).toBeNull();
+    expect(intervalWarning(summarize(draw(5000, seededRandom(1).exponential)))).toBeNull();
   });
 });

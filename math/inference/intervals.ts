@@ -1,4 +1,4 @@
-import { chiSquareLaw } from "../distributions/chi-square";
+import { chiSquareFunctions } from "../distributions/chi-square";
 import { criticalT } from "../distributions/student";
 import type { Summary } from "../sample/summary";
 import { isUnavailable, type Outcome, TOO_FEW } from "../unavailable";
@@ -46,7 +46,7 @@ export function varianceInterval(summary: Outcome<Summary>, confidence: number):
   const sample = usable(summary, confidence);
   if (isUnavailable(sample)) return sample;
   const df = sample.n - 1;
-  const { quantile } = chiSquareLaw(df);
+  const { quantile } = chiSquareFunctions(df);
   const tail = (1 - confidence) / 2;
   return {
     lower: sample.variance * (df / quantile(1 - tail)),

@@ -1,4 +1,4 @@
-import { chiSquareLaw } from "../distributions/chi-square";
+import { chiSquareFunctions } from "../distributions/chi-square";
 import type { Outcome } from "../unavailable";
 import type { Test } from "./hypothesis-tests";
 
@@ -36,5 +36,5 @@ export function pearsonTest(
     (sum, { observed, expected }) => sum + (observed - expected) ** 2 / expected,
     0,
   );
-  return { statistic, df, p: chiSquareLaw(df).upperTail(statistic) };
+  return { statistic, df, p: chiSquareFunctions(df).upperTail(statistic) };
 }

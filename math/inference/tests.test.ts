@@ -1,10 +1,19 @@
 import * as fc from "fast-check";
 
-import { draw, seededRandom } from "@/bench/random";
-import { expectClose, holds } from "@/testing/close-to";
+import { draw, seededRandom } from "@/testing/random";
+import { expectClose, assertProperty } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/samples.json";
 
-import { cdf, fittedLaws, fitTests, histogram, meanTest, sdTest, shapeTests, summarize } from "..";
+import {
+  cdf,
+  fittedDistributions,
+  fitTests,
+  histogram,
+  meanTest,
+  sdTest,
+  shapeTests,
+  summarize,
+} from "..";
 
 function expectTest(actual, expected) {
   if (expected === null) return expect(actual).toEqual({ unavailable: expect.any(String) });
@@ -32,8 +41,8 @@ describe.each(reference)("$name", (sample) => {
     edges.forEach((edge, i) => expectClose(edge, sample.histogram.edges[i], 1e-13));
     const fits = fitTests(sample.values, 0.05);
     for (const family of ["pearson", "kolmogorov"]) {
-      for (const [law, expected] of Object.entries(sample[family]))
-        expectTest(fits[family][law], expected);
+      for (const [distribution, expected] of Object.entries(sample[family]))
+        expectTest(fits[family][distribution], expected);
     }
   });
 });
@@ -45,7 +54,7 @@ test("a value on a decimal edge goes right, wherever the sample lies", () => {
       10,
     ).counts,
   ).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 1, 2]);
-  holds(
+  assertProperty(
     fc.property(
       fc.integer({ min: -1e9, max: 1e9 }),
       fc.integer({ min: 1, max: 999 }),
@@ -75,7 +84,7 @@ test("zero variance disables the tests, the fit and the histogram", () => {
 });
 
 test("the pruned KS search finds the distance that a full scan finds", () => {
-  holds(
+  assertProperty(
     fc.property(
       fc.nat(),
       fc.constantFrom(5, 60, 998, 999, 3000),
@@ -85,10 +94,10 @@ test("the pruned KS search finds the distance that a full scan finds", () => {
         const values = [0, ...draw(n, () => Math.round(Math.abs(4 + normal()) * grain) / grain)];
         const sorted = [...values].sort((a, b) => a - b);
         const { kolmogorov } = fitTests(values, 0.05);
-        for (const [name, law] of Object.entries(fittedLaws(summarize(values)))) {
+        for (const [name, distribution] of Object.entries(fittedDistributions(summarize(values)))) {
           const gaps = sorted.flatMap((x, i) => [
-            cdf(law, x) - i / (n + 1),
-            (i + 1) / (n + 1) - cdf(law, x),
+            cdf(distribution, x) - i / (n + 1),
+            (i + 1) / (n + 1) - cdf(distribution, x),
           ]);
           expect(kolmogorov[name].statistic).toBeCloseTo(Math.max(...gaps), 13);
         }
@@ -98,14 +107,18 @@ test("the pruned KS search finds the distance that a full scan finds", () => {
   );
 });
 
-describe.each(["normal", "exponential"])("the corrected verdict on true %s samples", (law) => {
-  test.each([8, 50, 300])("rejects 3.5%% to 6.5%% at α = 0.05 and n = %p", (n) => {
-    const next = seededRandom(n)[law];
-    const rate =
-      draw(3000, () => fitTests(draw(n, next), 0.05).kolmogorov[law].correctedRejected).filter(
-        Boolean,
-      ).length / 3000;
-    expect(rate).toBeGreaterThan(0.035);
-    expect(rate).toBeLessThan(0.065);
-  });
-});
+describe.each(["normal", "exponential"])(
+  "the corrected verdict on true %s samples",
+  (distribution) => {
+    test.each([8, 50, 300])("rejects 3.5%% to 6.5%% at α = 0.05 and n = %p", (n) => {
+      const next = seededRandom(n)[distribution];
+      const rate =
+        draw(
+          3000,
+          () => fitTests(draw(n, next), 0.05).kolmogorov[distribution].correctedRejected,
+        ).filter(Boolean).length / 3000;
+      expect(rate).toBeGreaterThan(0.035);
+      expect(rate).toBeLessThan(0.065);
+    });
+  },
+);

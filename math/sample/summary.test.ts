@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { expectClose, holds } from "@/testing/close-to";
+import { expectClose, assertProperty } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/samples.json";
 
 import { summarize } from "..";
@@ -24,7 +24,7 @@ test("mean and variance match exact integer arithmetic, however far from zero", 
     maxLength: 900,
     size: "max",
   });
-  holds(
+  assertProperty(
     fc.property(integers, fc.constantFrom(0, 1e6, -1e12, 1e15), (steps, offset) => {
       const n = steps.length;
       const sum = steps.reduce((total, x) => total + x, 0);

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { holds } from "@/testing/close-to";
+import { assertProperty } from "@/testing/assertions";
 
 import { linearScale, roundTicks } from "./axis";
 
@@ -19,7 +19,7 @@ test("a span of no length has one tick, in the middle", () => {
 });
 
 test("any span has distinct labels that state their values", () => {
-  holds(
+  assertProperty(
     fc.property(
       fc.integer({ min: -999, max: 999 }),
       fc.integer({ min: -140, max: 140 }),

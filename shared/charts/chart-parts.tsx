@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { G, Line, Text } from "react-native-svg";
 
-import { useMeasuredWidth } from "../hooks/use-measured-width";
-import { type Ink, useColors } from "../theme/colors";
-import { FACES, MONO_ADVANCE } from "../theme/measures";
+import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
+import { type ColorName, useColors } from "@/shared/theme/colors";
+import { FONT_FAMILIES, MONO_ADVANCE } from "@/shared/theme/sizes";
 import { linearScale, roundTicks, type Span } from "./axis";
 
 const LABEL_SIZE = 11;
@@ -38,8 +38,8 @@ interface LabelProps {
   readonly y: number;
   readonly text: string;
   readonly anchor?: "start" | "middle" | "end";
-  readonly face?: keyof typeof FACES;
-  readonly ink?: Ink;
+  readonly face?: keyof typeof FONT_FAMILIES;
+  readonly color?: ColorName;
 }
 
 export function ChartLabel({
@@ -48,16 +48,16 @@ export function ChartLabel({
   text,
   anchor = "start",
   face = "mono",
-  ink = "secondary",
+  color = "secondary",
 }: LabelProps): ReactElement {
   return (
     <Text
       x={x}
       y={y}
       textAnchor={anchor}
-      fontFamily={FACES[face]}
+      fontFamily={FONT_FAMILIES[face]}
       fontSize={LABEL_SIZE}
-      fill={useColors()[ink]}
+      fill={useColors()[color]}
     >
       {text}
     </Text>

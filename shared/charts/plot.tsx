@@ -2,16 +2,16 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Path } from "react-native-svg";
 
-import { Words } from "../components/words";
-import { type Ink, useColors } from "../theme/colors";
-import { layout } from "../theme/measures";
+import { ThemedText } from "@/shared/components/themed-text";
+import { type ColorName, useColors } from "@/shared/theme/colors";
+import { layout } from "@/shared/theme/sizes";
 import { linearScale, roundTicks, type Span } from "./axis";
 import { BottomAxis, ChartFrame, ChartLabel, labelWidth } from "./chart-parts";
 import { areaUpTo, barOutlines, type Point, polyline, sampled } from "./paths";
 
 export interface Series {
   readonly label: string;
-  readonly ink: Ink;
+  readonly color: ColorName;
   readonly dash?: string;
   /** A function is drawn as a curve, and points as a line with dots. */
   readonly shape: ((x: number) => number) | readonly Point[];
@@ -73,7 +73,7 @@ function Drawing({
           strokeWidth={0.75}
         />
       )}
-      {series.map(({ label, ink, dash, shape, shadeUpTo }) => {
+      {series.map(({ label, color, dash, shape, shadeUpTo }) => {
         const points =
           typeof shape === "function"
             ? sampled(shape, span, Math.max(2, Math.floor(pixels[1] - pixels[0])))
@@ -81,19 +81,19 @@ function Drawing({
         return (
           <G key={label}>
             {shadeUpTo !== undefined && (
-              <Path d={path(areaUpTo(points, shadeUpTo))} fill={colors[ink]} fillOpacity={0.3} />
+              <Path d={path(areaUpTo(points, shadeUpTo))} fill={colors[color]} fillOpacity={0.3} />
             )}
             <Path
               d={path(points)}
               fill="none"
-              stroke={colors[ink]}
+              stroke={colors[color]}
               strokeWidth={2}
               strokeDasharray={dash}
               strokeLinejoin="round"
             />
             {points === shape &&
               points.map(([x, y]) => (
-                <Circle key={x} cx={toX(x)} cy={toY(y)} r={3} fill={colors[ink]} />
+                <Circle key={x} cx={toX(x)} cy={toY(y)} r={3} fill={colors[color]} />
               ))}
           </G>
         );
@@ -110,11 +110,11 @@ function Drawing({
   );
 }
 
-export const Plot = memo(function Plot({
-  content,
-}: {
+interface PlotProps {
   readonly content: PlotContent;
-}): ReactElement {
+}
+
+export const Plot = memo(function Plot({ content }: PlotProps): ReactElement {
   const colors = useColors();
   return (
     <View style={layout.tight}>
@@ -122,7 +122,7 @@ export const Plot = memo(function Plot({
         {(width) => <Drawing {...content} width={width} />}
       </ChartFrame>
       <View style={[layout.wrap, { columnGap: 14 }]}>
-        {content.series.map(({ label, ink, dash }) => (
+        {content.series.map(({ label, color, dash }) => (
           <View key={label} style={[layout.row, { gap: 6, maxWidth: "100%" }]}>
             <Svg width={22} height={4}>
               <Line
@@ -130,14 +130,14 @@ export const Plot = memo(function Plot({
                 x2={22}
                 y1={2}
                 y2={2}
-                stroke={colors[ink]}
+                stroke={colors[color]}
                 strokeWidth={2}
                 strokeDasharray={dash}
               />
             </Svg>
-            <Words voice="small" ink="secondary" style={{ flexShrink: 1 }}>
+            <ThemedText variant="small" color="secondary" style={{ flexShrink: 1 }}>
               {label}
-            </Words>
+            </ThemedText>
           </View>
         ))}
       </View>

@@ -1,25 +1,25 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { inkOf, type Tone, useColors } from "../theme/colors";
-import { CORNER, layout } from "../theme/measures";
-import { Glyph, type GlyphName } from "./glyph";
-import { Words } from "./words";
+import { textColorOn, type Tone, useColors } from "@/shared/theme/colors";
+import { CORNER_RADIUS, layout } from "@/shared/theme/sizes";
+import { Icon, type IconName } from "./icon";
+import { ThemedText } from "./themed-text";
 
-const ICONS: Record<Tone, GlyphName> = {
+const ICONS: Record<Tone, IconName> = {
   accent: "information-outline",
   good: "check-circle-outline",
   bad: "alert-circle-outline",
   caution: "alert-outline",
 };
 
-interface Props {
+interface BannerProps {
   readonly tone: Tone;
   /** Without text there is no banner. */
   readonly text: string | null | undefined;
 }
 
-export function Banner({ tone, text }: Props): ReactElement | null {
+export function Banner({ tone, text }: BannerProps): ReactElement | null {
   const colors = useColors();
   if (!text) return null;
   return (
@@ -29,14 +29,14 @@ export function Banner({ tone, text }: Props): ReactElement | null {
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <Glyph name={ICONS[tone]} ink={inkOf(tone)} size={18} />
-      <Words voice="small" ink={inkOf(tone)} style={layout.fill}>
+      <Icon name={ICONS[tone]} color={textColorOn(tone)} size={18} />
+      <ThemedText variant="small" color={textColorOn(tone)} style={layout.fill}>
         {text}
-      </Words>
+      </ThemedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: "row", gap: 8, padding: 12, borderRadius: CORNER },
+  banner: { flexDirection: "row", gap: 8, padding: 12, borderRadius: CORNER_RADIUS },
 });

@@ -1,29 +1,29 @@
 import type { ReactElement } from "react";
 
-import { useAttempt } from "../hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import { Banner } from "./banner";
 import { PillButton } from "./pill-button";
-import { Words } from "./words";
+import { ThemedText } from "./themed-text";
 
-interface Props {
+interface ConfirmDeleteProps {
   readonly consequence: string;
   readonly remove: () => Promise<void>;
   readonly onDone: () => void;
 }
 
-export function ConfirmDelete({ consequence, remove, onDone }: Props): ReactElement {
-  const { attempt, busy, problem } = useAttempt();
+export function ConfirmDelete({ consequence, remove, onDone }: ConfirmDeleteProps): ReactElement {
+  const { runAction, busy, problem } = useAsyncAction();
   return (
     <>
-      <Words ink="secondary">{`${consequence} This cannot be undone.`}</Words>
+      <ThemedText color="secondary">{`${consequence} This cannot be undone.`}</ThemedText>
       <Banner tone="bad" text={problem} />
       <PillButton
-        look="red"
+        variant="red"
         label="Delete"
         disabled={busy}
-        onPress={() => attempt(() => remove().then(onDone))}
+        onPress={() => runAction(() => remove().then(onDone))}
       />
-      <PillButton look="outlined" label="Cancel" onPress={onDone} />
+      <PillButton variant="outlined" label="Cancel" onPress={onDone} />
     </>
   );
 }

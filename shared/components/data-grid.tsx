@@ -1,11 +1,11 @@
 import { memo, type ReactElement, useMemo, useState } from "react";
 import { Animated, Platform, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
-import { useMeasuredWidth } from "../hooks/use-measured-width";
-import { type Ink, useColors } from "../theme/colors";
-import { layout } from "../theme/measures";
+import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
+import { type ColorName, useColors } from "@/shared/theme/colors";
+import { layout } from "@/shared/theme/sizes";
 import { CELL_GAP, CELL_SIZE, columnWidths, fitGrid, isFigure } from "./grid-columns";
-import { voices, Words } from "./words";
+import { textVariants, ThemedText } from "./themed-text";
 
 export interface GridContent {
   readonly caption: string;
@@ -14,7 +14,7 @@ export interface GridContent {
   readonly rows: readonly (readonly string[])[];
 }
 
-const VERDICT_INK = new Map<string, Ink>([
+const VERDICT_COLORS = new Map<string, ColorName>([
   ["Accept", "good"],
   ["Reject", "bad"],
 ]);
@@ -36,8 +36,9 @@ function Row({ cells: [label, ...cells], widths, scale, scroll, isHead }: RowPro
   const pinned = scroll && { backgroundColor: colors.card, transform: [{ translateX: scroll }] };
   const cell = (text: string, i: number): ReactElement => {
     const spanned = widths.slice(i + 1, i + 1 < cells.length ? i + 2 : undefined);
-    const verdict = isHead ? undefined : VERDICT_INK.get(text);
-    const voice = isHead || verdict ? voices.tag : voices[isFigure(text) ? "cell" : "small"];
+    const verdict = isHead ? undefined : VERDICT_COLORS.get(text);
+    const variant =
+      isHead || verdict ? textVariants.tag : textVariants[isFigure(text) ? "cell" : "small"];
     const own = {
       fontSize,
       paddingLeft: (CELL_GAP - 4) * scale,
@@ -46,7 +47,7 @@ function Row({ cells: [label, ...cells], widths, scale, scroll, isHead }: RowPro
       color: colors[verdict ?? "text"],
     };
     return (
-      <Text key={i} role={isHead ? "columnheader" : "cell"} style={[voice, styles.cell, own]}>
+      <Text key={i} role={isHead ? "columnheader" : "cell"} style={[variant, styles.cell, own]}>
         {text}
       </Text>
     );
@@ -58,7 +59,7 @@ function Row({ cells: [label, ...cells], widths, scale, scroll, isHead }: RowPro
     >
       <Label
         role={isHead ? "columnheader" : "rowheader"}
-        style={[isHead ? voices.tag : voices.small, styles.label, labelStyle, pinned]}
+        style={[isHead ? textVariants.tag : textVariants.small, styles.label, labelStyle, pinned]}
       >
         {label}
       </Label>
@@ -93,11 +94,11 @@ export function DataGrid({ caption, columns, rows }: GridContent): ReactElement 
   );
   return (
     <View onLayout={onLayout} style={layout.tight}>
-      {caption !== "" && <Words voice="strong">{caption}</Words>}
+      {caption !== "" && <ThemedText variant="strong">{caption}</ThemedText>}
       {scrolls && (
-        <Words voice="tag" ink="accentText" style={{ textAlign: "right" }}>
+        <ThemedText variant="tag" color="accentText" style={{ textAlign: "right" }}>
           Scroll for more columns →
-        </Words>
+        </ThemedText>
       )}
       <Animated.ScrollView
         horizontal

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
-import { useColors } from "../theme/colors";
-import { layout, PILL, TOUCH, touchFeedback } from "../theme/measures";
-import { Glyph } from "./glyph";
-import { Words } from "./words";
+import { useColors } from "@/shared/theme/colors";
+import { layout, PILL_RADIUS, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+import { Icon } from "./icon";
+import { ThemedText } from "./themed-text";
 
-interface Props {
+interface FolderPickerProps {
   readonly name: string;
   readonly onPress: () => void;
 }
 
-export function FolderPicker({ name, onPress }: Props): ReactElement {
+export function FolderPicker({ name, onPress }: FolderPickerProps): ReactElement {
   const colors = useColors();
   const paint = { backgroundColor: colors.card, borderColor: colors.border };
   return (
@@ -21,10 +21,10 @@ export function FolderPicker({ name, onPress }: Props): ReactElement {
       onPress={onPress}
       style={({ pressed }) => [layout.row, styles.picker, paint, touchFeedback(pressed)]}
     >
-      <Glyph name="folder-outline" ink="accentText" size={18} />
-      <Words voice="tag" numberOfLines={1} style={{ flexShrink: 1 }}>
+      <Icon name="folder-outline" color="accentText" size={18} />
+      <ThemedText variant="tag" numberOfLines={1} style={{ flexShrink: 1 }}>
         {name}
-      </Words>
+      </ThemedText>
     </Pressable>
   );
 }
@@ -32,10 +32,10 @@ export function FolderPicker({ name, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   picker: {
     flexShrink: 1,
-    minHeight: TOUCH,
+    minHeight: TOUCH_TARGET,
     marginRight: 8,
     paddingHorizontal: 14,
-    borderRadius: PILL,
+    borderRadius: PILL_RADIUS,
     borderWidth: 1,
   },
 });

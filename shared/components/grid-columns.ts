@@ -1,4 +1,4 @@
-import { MONO_ADVANCE } from "../theme/measures";
+import { MONO_ADVANCE } from "@/shared/theme/sizes";
 
 export const CELL_GAP = 10;
 export const CELL_SIZE = 13;

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import type { ZodType } from "zod";
 
-import { NameForm } from "../forms/name-form";
+import { NameForm } from "@/shared/forms/name-form";
 import { ConfirmDelete } from "./confirm-delete";
 import { PillButton } from "./pill-button";
-import { SlideSheet } from "./slide-sheet";
+import { BottomSheet } from "./bottom-sheet";
 
 export type ItemStep = "menu" | "rename" | "delete";
 
@@ -19,23 +19,23 @@ export interface ManagedItem {
   readonly remove: () => Promise<void>;
 }
 
-interface Props {
+interface ItemSheetProps {
   readonly item: ManagedItem;
   readonly onClose: () => void;
 }
 
 /** One modal for all steps: iOS cannot present a second while the first is closing. */
-export function ItemSheet({ item, onClose }: Props): ReactElement {
+export function ItemSheet({ item, onClose }: ItemSheetProps): ReactElement {
   const [step, setStep] = useState(item.step);
   const { name, extra } = item;
   const titles = { menu: name, rename: "Rename", delete: `Delete “${name}”?` };
   return (
-    <SlideSheet title={titles[step]} onClose={onClose}>
+    <BottomSheet title={titles[step]} onClose={onClose}>
       {step === "menu" && (
         <>
           {extra && (
             <PillButton
-              look="outlined"
+              variant="outlined"
               label={extra.label}
               onPress={() => {
                 onClose();
@@ -43,8 +43,8 @@ export function ItemSheet({ item, onClose }: Props): ReactElement {
               }}
             />
           )}
-          <PillButton look="outlined" label="Rename" onPress={() => setStep("rename")} />
-          <PillButton look="outlined" label="Delete" onPress={() => setStep("delete")} />
+          <PillButton variant="outlined" label="Rename" onPress={() => setStep("rename")} />
+          <PillButton variant="outlined" label="Delete" onPress={() => setStep("delete")} />
         </>
       )}
       {step === "rename" && (
@@ -53,6 +53,6 @@ export function ItemSheet({ item, onClose }: Props): ReactElement {
       {step === "delete" && (
         <ConfirmDelete consequence={item.consequence} remove={item.remove} onDone={onClose} />
       )}
-    </SlideSheet>
+    </BottomSheet>
   );
 }

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { type Ink, inkOf, type Tone, useColors } from "../theme/colors";
-import { CORNER, layout, PILL, touchFeedback } from "../theme/measures";
-import { Glyph } from "./glyph";
-import { GlyphButton } from "./glyph-button";
-import { Words } from "./words";
+import { type ColorName, textColorOn, type Tone, useColors } from "@/shared/theme/colors";
+import { CORNER_RADIUS, layout, PILL_RADIUS, touchFeedback } from "@/shared/theme/sizes";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+import { ThemedText } from "./themed-text";
 
 export interface RowProps {
   readonly title: string;
   readonly figures?: string;
   readonly detail: string;
-  readonly rail?: Ink;
+  readonly rail?: ColorName;
   readonly badge?: { readonly text: string; readonly tone: Tone } | false;
   /** Makes the row a tick box. */
   readonly ticked?: boolean;
@@ -22,11 +22,11 @@ export interface RowProps {
 }
 
 function TickMark({ ticked, disabled }: Pick<RowProps, "ticked" | "disabled">): ReactElement {
-  if (disabled) return <Glyph name="cancel" ink="secondary" />;
+  if (disabled) return <Icon name="cancel" color="secondary" />;
   return ticked ? (
-    <Glyph name="checkbox-marked" ink="accent" />
+    <Icon name="checkbox-marked" color="accent" />
   ) : (
-    <Glyph name="checkbox-blank-outline" ink="secondary" />
+    <Icon name="checkbox-blank-outline" color="secondary" />
   );
 }
 
@@ -67,35 +67,35 @@ export function ListRow({
         )}
         <View style={[layout.fill, { gap: 2 }]}>
           <View style={layout.row}>
-            <Words voice="strong" numberOfLines={2} style={{ flexShrink: 1 }}>
+            <ThemedText variant="strong" numberOfLines={2} style={{ flexShrink: 1 }}>
               {title}
-            </Words>
+            </ThemedText>
             {badge && (
               <View style={[styles.badge, { backgroundColor: colors[`${badge.tone}Tint`] }]}>
-                <Words voice="tag" ink={inkOf(badge.tone)}>
+                <ThemedText variant="tag" color={textColorOn(badge.tone)}>
                   {badge.text}
-                </Words>
+                </ThemedText>
               </View>
             )}
           </View>
-          {figures && <Words voice="cell">{figures}</Words>}
+          {figures && <ThemedText variant="cell">{figures}</ThemedText>}
           {detail !== "" && (
-            <Words voice="small" ink="secondary">
+            <ThemedText variant="small" color="secondary">
               {detail}
-            </Words>
+            </ThemedText>
           )}
         </View>
       </Pressable>
       {onMore && (
-        <GlyphButton label={`Actions for ${title}`} icon="dots-vertical" onPress={onMore} />
+        <IconButton label={`Actions for ${title}`} icon="dots-vertical" onPress={onMore} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", borderRadius: CORNER, borderWidth: 1 },
+  card: { flexDirection: "row", alignItems: "center", borderRadius: CORNER_RADIUS, borderWidth: 1 },
   body: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, padding: 12 },
   rail: { width: 4, borderRadius: 2, alignSelf: "stretch" },
-  badge: { borderRadius: PILL, paddingHorizontal: 8, paddingVertical: 2 },
+  badge: { borderRadius: PILL_RADIUS, paddingHorizontal: 8, paddingVertical: 2 },
 });

@@ -10,12 +10,12 @@ import {
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useColors } from "../theme/colors";
-import { GUTTER, layout } from "../theme/measures";
-import { GlyphButton } from "./glyph-button";
-import { Words } from "./words";
+import { useColors } from "@/shared/theme/colors";
+import { GUTTER, layout } from "@/shared/theme/sizes";
+import { IconButton } from "./icon-button";
+import { ThemedText } from "./themed-text";
 
-interface Props extends PropsWithChildren {
+interface PageProps extends PropsWithChildren {
   readonly title: string;
   readonly subtitle?: string;
   /** At the right of the title. */
@@ -45,7 +45,7 @@ export function Page({
   hasList,
   showEnd,
   children,
-}: Props): ReactElement {
+}: PageProps): ReactElement {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -53,7 +53,7 @@ export function Page({
   const paddingBottom = useBottomRoom();
   const scroller = useRef<ScrollView>(null);
   const frame = {
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
     paddingTop: top,
     paddingLeft: left,
     paddingRight: right,
@@ -63,16 +63,16 @@ export function Page({
     <KeyboardAvoidingView behavior="padding" style={[layout.fill, frame]}>
       <View style={[layout.column, styles.header, { paddingLeft: isTab ? GUTTER : 6 }]}>
         {!isTab && (
-          <GlyphButton label="Back" icon="arrow-left" ink="text" onPress={navigation.goBack} />
+          <IconButton label="Back" icon="arrow-left" color="text" onPress={navigation.goBack} />
         )}
         <View style={isTab ? styles.tabTitle : layout.fill}>
-          <Words voice="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <ThemedText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
-          </Words>
+          </ThemedText>
           {subtitle && (
-            <Words ink="secondary" numberOfLines={1}>
+            <ThemedText color="secondary" numberOfLines={1}>
               {subtitle}
-            </Words>
+            </ThemedText>
           )}
         </View>
         {action}

@@ -1,22 +1,22 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
-import { type Ink, useColors } from "../theme/colors";
-import { CONTROL, layout, PILL, touchFeedback } from "../theme/measures";
-import { Glyph, type GlyphName } from "./glyph";
-import { Words } from "./words";
+import { type ColorName, useColors } from "@/shared/theme/colors";
+import { CONTROL_HEIGHT, layout, PILL_RADIUS, touchFeedback } from "@/shared/theme/sizes";
+import { Icon, type IconName } from "./icon";
+import { ThemedText } from "./themed-text";
 
-const LOOKS = {
-  solid: { fill: "accent", edge: "accent", ink: "onAccent" },
-  outlined: { fill: "card", edge: "border", ink: "text" },
-  red: { fill: "bad", edge: "bad", ink: "onAccent" },
-} satisfies Record<string, Record<string, Ink>>;
+const VARIANTS = {
+  solid: { fill: "accent", edge: "accent", color: "onAccent" },
+  outlined: { fill: "card", edge: "border", color: "text" },
+  red: { fill: "bad", edge: "bad", color: "onAccent" },
+} satisfies Record<string, Record<string, ColorName>>;
 
-interface Props {
+interface PillButtonProps {
   readonly label: string;
   readonly onPress: () => void;
-  readonly look?: keyof typeof LOOKS;
-  readonly icon?: GlyphName;
+  readonly variant?: keyof typeof VARIANTS;
+  readonly icon?: IconName;
   readonly disabled?: boolean;
   /** Shares a row's spare width. */
   readonly grow?: boolean;
@@ -25,13 +25,13 @@ interface Props {
 export function PillButton({
   label,
   onPress,
-  look = "solid",
+  variant = "solid",
   icon,
   disabled,
   grow,
-}: Props): ReactElement {
+}: PillButtonProps): ReactElement {
   const colors = useColors();
-  const { fill, edge, ink } = LOOKS[look];
+  const { fill, edge, color } = VARIANTS[variant];
   const paint = {
     backgroundColor: colors[fill],
     borderColor: colors[edge],
@@ -45,20 +45,20 @@ export function PillButton({
       onPress={() => onPress()}
       style={({ pressed }) => [layout.row, styles.pill, paint, touchFeedback(pressed, disabled)]}
     >
-      {icon && <Glyph name={icon} ink={ink} size={20} />}
-      <Words voice="strong" ink={ink} style={styles.label}>
+      {icon && <Icon name={icon} color={color} size={20} />}
+      <ThemedText variant="strong" color={color} style={styles.label}>
         {label}
-      </Words>
+      </ThemedText>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: CONTROL,
+    minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 16,
     paddingVertical: 6,
-    borderRadius: PILL,
+    borderRadius: PILL_RADIUS,
     borderWidth: 1,
     justifyContent: "center",
   },

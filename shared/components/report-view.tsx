@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 
-import { type Actions, ActionStrip } from "./action-strip";
+import { type Actions, ActionBar } from "./action-bar";
 import { Banner } from "./banner";
 import { DataGrid, type GridContent } from "./data-grid";
-import { Words } from "./words";
+import { ThemedText } from "./themed-text";
 
 /** Under more rows than this the actions would be screens away, so they come first. */
 const LONG_REPORT = 20;
 
-interface Props extends Actions {
+interface ReportViewProps extends Actions {
   readonly shown: {
     readonly subtitle: string;
     readonly tables: readonly GridContent[];
@@ -19,24 +19,24 @@ interface Props extends Actions {
   readonly warnings?: boolean;
 }
 
-export function ReportView({ shown, chart, warnings, ...actions }: Props): ReactElement {
+export function ReportView({ shown, chart, warnings, ...actions }: ReportViewProps): ReactElement {
   const long = shown.tables.flatMap(({ rows }) => rows).length > LONG_REPORT;
   // Of a long report, the tables that are screens away are drawn a moment later.
   const complete = useDeferredValue(true, !long);
   const tables = complete ? shown.tables : shown.tables.slice(0, 2);
-  const strip = <ActionStrip {...actions} content={shown} />;
+  const strip = <ActionBar {...actions} content={shown} />;
   return (
     <>
-      <Words voice="small" ink="secondary">
+      <ThemedText variant="small" color="secondary">
         {shown.subtitle}
-      </Words>
+      </ThemedText>
       {warnings && shown.notes.map((note) => <Banner key={note} tone="caution" text={note} />)}
       {chart}
       {long && strip}
       {tables.map((table, i) => (
         <DataGrid key={i} {...table} />
       ))}
-      {!warnings && shown.notes.map((note) => <Words key={note}>{note}</Words>)}
+      {!warnings && shown.notes.map((note) => <ThemedText key={note}>{note}</ThemedText>)}
       {!long && strip}
     </>
   );

@@ -2,11 +2,11 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useHeldWhileHidden } from "../hooks/use-held-while-hidden";
-import { GUTTER, layout } from "../theme/measures";
+import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
+import { GUTTER, layout } from "@/shared/theme/sizes";
 import { useBottomRoom } from "./page";
 
-interface Props<T> {
+interface RowListProps<T> {
   readonly items: readonly T[];
   readonly row: (item: T) => ReactElement;
   readonly header?: ReactElement | false;
@@ -19,7 +19,7 @@ export function RowList<T extends { readonly id: string }>({
   row,
   header,
   empty,
-}: Props<T>): ReactElement {
+}: RowListProps<T>): ReactElement {
   const paddingBottom = useBottomRoom();
   const list = (
     <FlashList

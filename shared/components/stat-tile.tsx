@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useMeasuredWidth } from "../hooks/use-measured-width";
-import { useColors } from "../theme/colors";
-import { CORNER, layout, MONO_ADVANCE } from "../theme/measures";
-import { Words } from "./words";
+import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
+import { useColors } from "@/shared/theme/colors";
+import { CORNER_RADIUS, layout, MONO_ADVANCE } from "@/shared/theme/sizes";
+import { ThemedText } from "./themed-text";
 
-interface Props {
+interface StatTileProps {
   readonly label: string;
   readonly value: string;
   readonly detail?: string;
 }
 
 /** A long figure shrinks to stay on one line, down to a size at which it wraps instead. */
-export function StatTile({ label, value, detail }: Props): ReactElement {
+export function StatTile({ label, value, detail }: StatTileProps): ReactElement {
   const colors = useColors();
   const [width, onLayout] = useMeasuredWidth();
   const fitted = Math.floor((width - 36) / (value.length * MONO_ADVANCE));
@@ -28,24 +28,26 @@ export function StatTile({ label, value, detail }: Props): ReactElement {
         { backgroundColor: colors.inset, borderColor: colors.border },
       ]}
     >
-      <Words voice="small" ink="secondary">
+      <ThemedText variant="small" color="secondary">
         {label}
-      </Words>
-      <Words
-        voice="figure"
-        ink="accentText"
+      </ThemedText>
+      <ThemedText
+        variant="figure"
+        color="accentText"
         selectable
         style={{ fontSize, lineHeight: fontSize * 1.3 }}
       >
         {value}
-      </Words>
+      </ThemedText>
       {detail && (
-        <Words voice="number" selectable>
+        <ThemedText variant="number" selectable>
           {detail}
-        </Words>
+        </ThemedText>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: 16, borderRadius: CORNER, borderWidth: 1 } });
+const styles = StyleSheet.create({
+  tile: { padding: 16, borderRadius: CORNER_RADIUS, borderWidth: 1 },
+});

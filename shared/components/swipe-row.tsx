@@ -3,23 +3,23 @@ import { Platform, Pressable, StyleSheet, View } from "react-native";
 // The classic Swipeable needs no Reanimated. It is deprecated, so only this file knows of it.
 import Swipeable from "react-native-gesture-handler/Swipeable";
 
-import { useColors } from "../theme/colors";
-import { CORNER, layout, touchFeedback } from "../theme/measures";
-import { Glyph } from "./glyph";
+import { useColors } from "@/shared/theme/colors";
+import { CORNER_RADIUS, layout, touchFeedback } from "@/shared/theme/sizes";
+import { Icon } from "./icon";
 import type { ItemStep } from "./item-sheet";
 import { ListRow, type RowProps } from "./list-row";
-import { Words } from "./words";
+import { ThemedText } from "./themed-text";
 
 const BLOCKS = [
   { step: "rename", label: "Rename", icon: "pencil-outline", fill: "accent" },
   { step: "delete", label: "Delete", icon: "trash-can-outline", fill: "bad" },
 ] as const;
 
-interface Props extends Omit<RowProps, "onMore"> {
+interface SwipeRowProps extends Omit<RowProps, "onMore"> {
   readonly onManage: (step: ItemStep) => void;
 }
 
-export function SwipeRow({ onManage, onPress, onLongPress, ...row }: Props): ReactElement {
+export function SwipeRow({ onManage, onPress, onLongPress, ...row }: SwipeRowProps): ReactElement {
   const colors = useColors();
   const swipeable = useRef<Swipeable>(null);
   const [open, setOpen] = useState(false);
@@ -43,10 +43,10 @@ export function SwipeRow({ onManage, onPress, onLongPress, ...row }: Props): Rea
               touchFeedback(pressed),
             ]}
           >
-            <Glyph name={icon} ink="onAccent" />
-            <Words voice="tag" ink="onAccent" maxFontSizeMultiplier={1.4}>
+            <Icon name={icon} color="onAccent" />
+            <ThemedText variant="tag" color="onAccent" maxFontSizeMultiplier={1.4}>
               {label}
-            </Words>
+            </ThemedText>
           </Pressable>
         ))}
     </View>
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   blocks: {
     width: 2 * 84,
     flexDirection: "row",
-    borderRadius: CORNER,
+    borderRadius: CORNER_RADIUS,
     overflow: "hidden",
     marginLeft: 8,
   },

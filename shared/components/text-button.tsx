@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
-import { layout, TOUCH, touchFeedback } from "@/shared/theme/measures";
+import { layout, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
 
-import { Words } from "./words";
+import { ThemedText } from "./themed-text";
 
 interface TextButtonProps {
   readonly label: string;
@@ -19,13 +19,13 @@ export function TextButton({ label, onPress }: TextButtonProps): ReactElement {
       onPress={() => onPress()}
       style={({ pressed }) => [layout.centred, styles.button, touchFeedback(pressed)]}
     >
-      <Words voice="strong" ink="accentText">
+      <ThemedText variant="strong" color="accentText">
         {label}
-      </Words>
+      </ThemedText>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 4 },
+  button: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: 4 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { Glyph } from "../components/glyph";
-import { Words } from "../components/words";
-import { useColors } from "../theme/colors";
-import { layout, PILL, TOUCH, touchFeedback } from "../theme/measures";
+import { Icon } from "@/shared/components/icon";
+import { ThemedText } from "@/shared/components/themed-text";
+import { useColors } from "@/shared/theme/colors";
+import { layout, PILL_RADIUS, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
 
 interface ChipProps {
   readonly label: string;
@@ -18,7 +18,7 @@ export function Chip({ label, role, checked, onPress }: ChipProps): ReactElement
   const paint = checked
     ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
     : { borderColor: colors.border };
-  const ink = checked ? "accentText" : "secondary";
+  const color = checked ? "accentText" : "secondary";
   return (
     <Pressable
       role={role}
@@ -28,23 +28,23 @@ export function Chip({ label, role, checked, onPress }: ChipProps): ReactElement
       style={({ pressed }) => [styles.target, touchFeedback(pressed)]}
     >
       <View style={[layout.centred, styles.chip, paint]}>
-        {role === "checkbox" && <Glyph name={checked ? "check" : "plus"} ink={ink} size={16} />}
-        <Words voice="tag" ink={ink}>
+        {role === "checkbox" && <Icon name={checked ? "check" : "plus"} color={color} size={16} />}
+        <ThemedText variant="tag" color={color}>
           {label}
-        </Words>
+        </ThemedText>
       </View>
     </Pressable>
   );
 }
 
-interface Props<T> {
+interface ChoiceChipsProps<T> {
   readonly label: string;
   readonly options: readonly T[];
   readonly nameOf: (option: T) => string;
   readonly value: T;
   readonly onChange: (option: T) => void;
   /** The label is spoken but not drawn. */
-  readonly quiet?: boolean;
+  readonly hideLabel?: boolean;
 }
 
 export function ChoiceChips<T>({
@@ -53,11 +53,11 @@ export function ChoiceChips<T>({
   nameOf,
   value,
   onChange,
-  quiet,
-}: Props<T>): ReactElement {
+  hideLabel,
+}: ChoiceChipsProps<T>): ReactElement {
   return (
     <View>
-      {!quiet && <Words voice="tag">{label}</Words>}
+      {!hideLabel && <ThemedText variant="tag">{label}</ThemedText>}
       <View role="radiogroup" aria-label={label} style={layout.wrap}>
         {options.map((option) => (
           <Chip
@@ -74,13 +74,13 @@ export function ChoiceChips<T>({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: "center" },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
   chip: {
     flexDirection: "row",
     gap: 4,
     minHeight: 36,
     paddingHorizontal: 14,
-    borderRadius: PILL,
+    borderRadius: PILL_RADIUS,
     borderWidth: 1,
   },
 });

@@ -1,11 +1,11 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
-import { PillButton } from "../components/pill-button";
-import { SlideSheet } from "../components/slide-sheet";
-import { Words } from "../components/words";
+import { PillButton } from "@/shared/components/pill-button";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
+import { ThemedText } from "@/shared/components/themed-text";
 
-interface Props {
+interface LeaveGuardProps {
   readonly unsaved: boolean;
   readonly draft: {
     /** True once the screen has saved or discarded its changes, and is leaving for that reason. */
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Asks before the back button, the back gesture or a link drops unsaved changes. */
-export function LeaveGuard({ unsaved, draft }: Props): ReactElement | null {
+export function LeaveGuard({ unsaved, draft }: LeaveGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blocked, setBlocked] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data: { action } }) =>
@@ -24,11 +24,11 @@ export function LeaveGuard({ unsaved, draft }: Props): ReactElement | null {
   if (!blocked) return null;
   const stay = (): void => setBlocked(null);
   return (
-    <SlideSheet title="Discard your changes?" onClose={stay}>
-      <Words ink="secondary">What you entered has not been saved.</Words>
+    <BottomSheet title="Discard your changes?" onClose={stay}>
+      <ThemedText color="secondary">What you entered has not been saved.</ThemedText>
       <PillButton label="Keep editing" onPress={stay} />
       <PillButton
-        look="red"
+        variant="red"
         label="Discard"
         onPress={() => {
           stay();
@@ -36,6 +36,6 @@ export function LeaveGuard({ unsaved, draft }: Props): ReactElement | null {
           navigation.dispatch(blocked);
         }}
       />
-    </SlideSheet>
+    </BottomSheet>
   );
 }

@@ -1,26 +1,26 @@
 import type { ReactElement } from "react";
 import type { ZodType } from "zod";
 
-import { Banner } from "../components/banner";
-import { PillButton } from "../components/pill-button";
-import { useAttempt } from "../hooks/use-attempt";
-import { BoundEntry } from "./bound-entry";
+import { Banner } from "@/shared/components/banner";
+import { PillButton } from "@/shared/components/pill-button";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
+import { FormInput } from "./form-input";
 import { useNameForm } from "./use-name-form";
 
-interface Props {
+interface NameFormProps {
   readonly name: string;
   readonly rule: ZodType<string, string>;
   readonly save: (name: string) => Promise<void>;
   readonly onSaved: () => void;
 }
 
-export function NameForm({ name, rule, save, onSaved }: Props): ReactElement {
+export function NameForm({ name, rule, save, onSaved }: NameFormProps): ReactElement {
   const { control, handleSubmit } = useNameForm(name, rule);
-  const { attempt, busy, problem } = useAttempt();
-  const submit = handleSubmit((fields) => attempt(() => save(fields.name).then(onSaved)));
+  const { runAction, busy, problem } = useAsyncAction();
+  const submit = handleSubmit((fields) => runAction(() => save(fields.name).then(onSaved)));
   return (
     <>
-      <BoundEntry
+      <FormInput
         control={control}
         name="name"
         label="Name"

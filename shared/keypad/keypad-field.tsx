@@ -9,7 +9,7 @@ import {
 } from "react";
 import type { TextInput } from "react-native";
 
-import { EntryField, type EntryProps } from "@/shared/forms/entry-field";
+import { LabeledInput, type LabeledInputProps } from "@/shared/forms/labeled-input";
 
 import type { Paste } from "./caret";
 import { type AroundCaret, withKey } from "./keypad-keys";
@@ -17,7 +17,7 @@ import { KeypadContext, type KeypadTarget } from "./keypad-link";
 import { useCaret } from "./use-caret";
 import { usePaste } from "./use-paste";
 
-export interface KeypadFieldProps extends EntryProps {
+export interface KeypadFieldProps extends LabeledInputProps {
   readonly value: string;
   readonly onChangeText: (text: string) => void;
   /** The keypad's Next, and Enter in a field of one line. */
@@ -84,7 +84,7 @@ export function KeypadField({
   useEffect(() => () => link.release(target), [link, target]);
 
   return (
-    <EntryField
+    <LabeledInput
       numeric
       ref={input}
       value={value}

@@ -1,10 +1,10 @@
 import { memo, type ReactElement, type SyntheticEvent, useContext } from "react";
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Glyph } from "@/shared/components/glyph";
-import { Words } from "@/shared/components/words";
+import { Icon } from "@/shared/components/icon";
+import { ThemedText } from "@/shared/components/themed-text";
 import { useColors } from "@/shared/theme/colors";
-import { layout, TOUCH } from "@/shared/theme/measures";
+import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 import { BACKSPACE } from "./keypad-keys";
 import { KeypadContext } from "./keypad-link";
@@ -40,18 +40,18 @@ interface KeyProps {
 
 function KeyFace({ symbol }: Pick<KeyProps, "symbol">): ReactElement {
   if (symbol === BACKSPACE) {
-    return <Glyph name="backspace-outline" ink="text" />;
+    return <Icon name="backspace-outline" color="text" />;
   }
   const text = PRINTED[symbol] ?? symbol;
   return (
-    <Words
-      voice={text.length > 1 ? "strong" : "figure"}
-      ink={symbol === NEXT ? "accentText" : "text"}
+    <ThemedText
+      variant={text.length > 1 ? "strong" : "figure"}
+      color={symbol === NEXT ? "accentText" : "text"}
       maxFontSizeMultiplier={1.3}
       selectable={false}
     >
       {text}
-    </Words>
+    </ThemedText>
   );
 }
 
@@ -95,7 +95,7 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
   if (useSystemKeyboard()) {
     return null;
   }
-  const keyHeight = height < TALL_SCREEN ? TOUCH + KEY_INSET : TALL_KEY;
+  const keyHeight = height < TALL_SCREEN ? TOUCH_TARGET + KEY_INSET : TALL_KEY;
   return (
     <View role="group" aria-label="Keypad" style={styles.keys}>
       {KEY_ROWS.flat().map((symbol) => (

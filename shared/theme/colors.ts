@@ -1,7 +1,7 @@
 import { createContext, useContext } from "react";
 
 const LIGHT = {
-  ground: "#F4F8FB",
+  background: "#F4F8FB",
   card: "#FFFFFF",
   inset: "#F8FBFF",
   text: "#0A1628",
@@ -11,7 +11,7 @@ const LIGHT = {
   onAccent: "#FFFFFF",
   accentText: "#066985",
   accentTint: "#D8F3FB",
-  second: "#6F62E2",
+  secondAccent: "#6F62E2",
   good: "#066B4C",
   goodTint: "#DCF2EA",
   bad: "#A33440",
@@ -22,11 +22,11 @@ const LIGHT = {
 };
 
 export type Colors = typeof LIGHT;
-export type Ink = keyof Colors;
+export type ColorName = keyof Colors;
 export type Tone = "accent" | "good" | "bad" | "caution";
 
 const DARK: Colors = {
-  ground: "#05070D",
+  background: "#05070D",
   card: "#121A2A",
   inset: "#172338",
   text: "#F1F5FF",
@@ -36,7 +36,7 @@ const DARK: Colors = {
   onAccent: "#0A0F1A",
   accentText: "#44D4FF",
   accentTint: "rgba(68,212,255,0.12)",
-  second: "#8B7DFF",
+  secondAccent: "#8B7DFF",
   good: "#42E8A9",
   goodTint: "rgba(66,232,169,0.16)",
   bad: "#FF6F79",
@@ -57,6 +57,6 @@ export function useColors(): Colors {
 }
 
 /** The text colour that reaches 4.5:1 on a tone's tint. */
-export function inkOf(tone: Tone): Ink {
+export function textColorOn(tone: Tone): ColorName {
   return tone === "accent" ? "accentText" : tone;
 }

@@ -9,28 +9,28 @@ import {
   TESTED,
 } from "@/domain/reports/hypothesis";
 import type { Alternative } from "@/math";
-import { SlideSheet } from "@/shared/components/slide-sheet";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-import { EntryField } from "@/shared/forms/entry-field";
+import { LabeledInput } from "@/shared/forms/labeled-input";
 
-import type { Subject } from "../hooks/use-subject";
+import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { AlphaChips } from "./alpha-chips";
 import { SampleReport } from "./sample-report";
 
 const RULES = { mean: numberField(), sd: positiveField("σ0") };
 const ALTERNATIVES = Object.keys(ALTERNATIVE_SIGNS) as Alternative[];
 
-interface Props {
-  readonly subject: Subject;
+interface HypothesisSheetProps {
+  readonly sample: LoadedSample;
   readonly about: Hypothesis["about"];
   readonly onClose: () => void;
 }
 
 export function HypothesisSheet({
-  subject: { entry, summary },
+  sample: { record, summary },
   about,
   onClose,
-}: Props): ReactElement {
+}: HypothesisSheetProps): ReactElement {
   const [alpha] = useAlpha();
   const [text, setText] = useState("");
   const [alternative, setAlternative] = useState<Alternative>("twoSided");
@@ -40,12 +40,12 @@ export function HypothesisSheet({
     () =>
       value === undefined
         ? null
-        : hypothesisReport(entry.name, summary, { about, value, alternative, alpha }),
-    [entry.name, summary, about, value, alternative, alpha],
+        : hypothesisReport(record.name, summary, { about, value, alternative, alpha }),
+    [record.name, summary, about, value, alternative, alpha],
   );
   return (
-    <SlideSheet title={title} onClose={onClose}>
-      <EntryField
+    <BottomSheet title={title} onClose={onClose}>
+      <LabeledInput
         numeric
         label={`Hypothesized ${symbol}0`}
         value={text}
@@ -61,7 +61,7 @@ export function HypothesisSheet({
         onChange={setAlternative}
       />
       <AlphaChips />
-      {report && <SampleReport sample={entry} kind="hypothesis" report={report} />}
-    </SlideSheet>
+      {report && <SampleReport sample={record} kind="hypothesis" report={report} />}
+    </BottomSheet>
   );
 }

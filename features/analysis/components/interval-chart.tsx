@@ -29,21 +29,20 @@ const DATA_TOP = 16;
 const DATA_BASE = 44;
 const ROW = 20;
 
-function SpreadMarks({
-  spread,
-  scale,
-}: {
+interface SpreadMarksProps {
   readonly spread: Spread;
   readonly scale: Scale;
-}): ReactElement {
-  const { second } = useColors();
+}
+
+function SpreadMarks({ spread, scale }: SpreadMarksProps): ReactElement {
+  const { secondAccent } = useColors();
   if ("dots" in spread) {
     const positions = spread.dots.map(scale);
     const lifts = dotLifts(positions, 6.5, DATA_BASE - DATA_TOP - 7);
     return (
       <G>
         {positions.map((x, i) => (
-          <Circle key={i} cx={x} cy={DATA_BASE - 4 - lifts[i]} r={3} fill={second} />
+          <Circle key={i} cx={x} cy={DATA_BASE - 4 - lifts[i]} r={3} fill={secondAccent} />
         ))}
       </G>
     );
@@ -52,7 +51,7 @@ function SpreadMarks({
     const height = share === 0 ? 0 : Math.max(2, share * (DATA_BASE - DATA_TOP));
     return `M${scale(spread.edges[i])} ${DATA_BASE}v${-height}H${scale(spread.edges[i + 1])}v${height}z`;
   });
-  return <Path d={bars.join("")} fill={second} fillOpacity={0.6} />;
+  return <Path d={bars.join("")} fill={secondAccent} fillOpacity={0.6} />;
 }
 
 interface BarProps extends Level {
@@ -71,7 +70,7 @@ function LevelBar({ confidence, interval, chosen, scale, y }: BarProps): ReactEl
         x={0}
         y={y + 4}
         text={showLevel(confidence)}
-        ink={chosen ? "accentText" : "secondary"}
+        color={chosen ? "accentText" : "secondary"}
         face={chosen ? "bold" : "regular"}
       />
       <Line x1={from} x2={to} y1={y} y2={y} stroke={stroke} strokeWidth={chosen ? 5 : 1.5} />

@@ -1,4 +1,4 @@
-import { draw, seededRandom } from "@/bench/random";
+import { draw, seededRandom } from "@/testing/random";
 import { meanInterval, summarize } from "@/math";
 
 import { dotLifts, intervalSpans, spreadOf } from "./interval-layout";

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from "react";
 
 import { saveResult } from "@/core/library/saved";
-import { useReportOutlets } from "@/core/state/use-outlets";
-import { useWorkbench } from "@/core/state/workbench";
-import type { ResultKind, SampleEntry } from "@/domain/records/entries";
+import { useReportExport } from "@/core/state/use-export-actions";
+import { useServices } from "@/core/state/services";
+import type { ResultKind, SampleRecord } from "@/domain/records/index-records";
 import type { Report } from "@/domain/reports/report";
 import { ReportView } from "@/shared/components/report-view";
 
-interface Props {
-  readonly sample: SampleEntry;
+interface SampleReportProps {
+  readonly sample: SampleRecord;
   readonly kind: ResultKind;
   readonly report: Report;
 }
@@ -17,11 +17,11 @@ export const SampleReport = memo(function SampleReport({
   sample,
   kind,
   report,
-}: Props): ReactElement {
-  const { library } = useWorkbench();
+}: SampleReportProps): ReactElement {
+  const { library } = useServices();
   return (
     <ReportView
-      {...useReportOutlets(report)}
+      {...useReportExport(report)}
       save={() => saveResult(library, sample, kind, report)}
     />
   );

@@ -1,27 +1,27 @@
 import type { ReactElement } from "react";
 
-import { useValueOutlets } from "@/core/state/use-outlets";
+import { useValuesExport } from "@/core/state/use-export-actions";
 import { useSavedRows } from "@/core/state/use-saved-rows";
 import { counted } from "@/domain/numbers/display";
-import { ActionStrip } from "@/shared/components/action-strip";
-import { Panel } from "@/shared/components/panel";
+import { ActionBar } from "@/shared/components/action-bar";
+import { Card } from "@/shared/components/card";
 import { SavedList } from "@/shared/components/saved-list";
-import { Words } from "@/shared/components/words";
+import { ThemedText } from "@/shared/components/themed-text";
 
-import type { Subject } from "../hooks/use-subject";
+import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 
-export function ValuesAndSaved({
-  subject: { entry, values },
-}: {
-  readonly subject: Subject;
-}): ReactElement {
+interface ValuesAndSavedProps {
+  readonly sample: LoadedSample;
+}
+
+export function ValuesAndSaved({ sample: { record, values } }: ValuesAndSavedProps): ReactElement {
   return (
     <>
-      <Panel title="Values">
-        <Words ink="secondary">{`All ${counted(entry.n, "value")} as a CSV file, at full precision.`}</Words>
-        <ActionStrip {...useValueOutlets(entry.name, values)} />
-      </Panel>
-      <SavedList rows={useSavedRows(entry.folderId, entry.id)} />
+      <Card title="Values">
+        <ThemedText color="secondary">{`All ${counted(record.n, "value")} as a CSV file, at full precision.`}</ThemedText>
+        <ActionBar {...useValuesExport(record.name, values)} />
+      </Card>
+      <SavedList rows={useSavedRows(record.folderId, record.id)} />
     </>
   );
 }

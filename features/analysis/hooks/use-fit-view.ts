@@ -5,7 +5,7 @@ import { type FitName, FITS } from "@/domain/records/saved-histogram";
 import { automaticBins, MAX_BINS, MIN_BINS } from "@/math";
 
 import { type Fit, useFit } from "./use-fit";
-import type { Subject } from "./use-subject";
+import type { LoadedSample } from "./use-loaded-sample";
 
 const BIN_RULE = wholeField(MIN_BINS, MAX_BINS);
 
@@ -19,8 +19,8 @@ export interface FitView extends Fit {
   readonly toggle: (fit: FitName) => void;
 }
 
-export function useFitView(subject: Subject): FitView {
-  const { n, min } = subject.summary;
+export function useFitView(sample: LoadedSample): FitView {
+  const { n, min } = sample.summary;
   const [binText, setBinText] = useState("");
   const [curves, setCurves] = useState<readonly FitName[]>(FITS);
   const typed = useMemo(
@@ -28,7 +28,7 @@ export function useFitView(subject: Subject): FitView {
     [binText],
   );
   return {
-    ...useFit(subject, typed?.data ?? automaticBins(n), curves),
+    ...useFit(sample, typed?.data ?? automaticBins(n), curves),
     binText,
     setBinText,
     binHelp: `${MIN_BINS} to ${MAX_BINS}, or empty for automatic (${automaticBins(n)}).`,

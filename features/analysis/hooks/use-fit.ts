@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 
 import { useAlpha } from "@/core/state/use-levels";
-import { type Binned, type FitName, withCurves } from "@/domain/records/saved-histogram";
+import { type SavedHistogram, type FitName, withCurves } from "@/domain/records/saved-histogram";
 import { fitReport } from "@/domain/reports/fit";
 import type { Report } from "@/domain/reports/report";
 import {
   binValues,
-  fittedLaws,
+  fittedDistributions,
   isUnavailable,
   type OrderStatistics,
   orderStatistics,
@@ -14,18 +14,18 @@ import {
 } from "@/math";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
-import type { Subject } from "./use-subject";
+import type { LoadedSample } from "./use-loaded-sample";
 
 export interface Fit {
   readonly report: Report;
   /** Null when the sample has no spread to bin. */
-  readonly binned: Binned | null;
+  readonly histogram: SavedHistogram | null;
   readonly sorted: OrderStatistics;
 }
 
 /** Each pass over the values is kept for as long as its own inputs stay the same. */
 export function useFit(
-  { entry: { name }, values, summary }: Subject,
+  { record: { name }, values, summary }: LoadedSample,
   binCount: number,
   curves: readonly FitName[],
 ): Fit {
@@ -37,9 +37,11 @@ export function useFit(
     () => fitReport(name, summary, testsAt(bins, alpha), { alpha, bins: binCount }),
     [name, summary, testsAt, bins, alpha, binCount],
   );
-  const binned = useMemo(() => {
-    const laws = fittedLaws(summary);
-    return isUnavailable(bins) || isUnavailable(laws) ? null : withCurves(bins, laws, curves);
+  const histogram = useMemo(() => {
+    const distributions = fittedDistributions(summary);
+    return isUnavailable(bins) || isUnavailable(distributions)
+      ? null
+      : withCurves(bins, distributions, curves);
   }, [bins, summary, curves]);
-  return { report, binned, sorted };
+  return { report, histogram, sorted };
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { useConfidence } from "@/core/state/use-levels";
-import { useDecimals, useWorkbench } from "@/core/state/workbench";
+import { useDecimals, useServices } from "@/core/state/services";
 import { showBrief, showLevel } from "@/domain/numbers/display";
 import { type Confidence, CONFIDENCE_LEVELS } from "@/domain/records/settings";
 import {
@@ -11,11 +11,11 @@ import {
   showLimits,
 } from "@/domain/reports/mean-interval";
 import { isUnavailable, meanInterval } from "@/math";
-import { useAttempt } from "@/shared/hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
-import type { IntervalChartProps } from "../components/interval-chart";
-import { spreadOf } from "../components/interval-layout";
-import type { Subject } from "./use-subject";
+import type { IntervalChartProps } from "@/features/analysis/components/interval-chart";
+import { spreadOf } from "@/features/analysis/components/interval-layout";
+import type { LoadedSample } from "./use-loaded-sample";
 
 export interface MeanIntervalView {
   readonly confidence: Confidence;
@@ -29,12 +29,16 @@ export interface MeanIntervalView {
   readonly problem: string | null;
 }
 
-export function useMeanInterval({ entry: { name }, values, summary }: Subject): MeanIntervalView {
-  const { clipboard } = useWorkbench();
+export function useMeanInterval({
+  record: { name },
+  values,
+  summary,
+}: LoadedSample): MeanIntervalView {
+  const { clipboard } = useServices();
   const decimals = useDecimals();
   const [confidence, setConfidence] = useConfidence();
   const [copiedLine, setCopiedLine] = useState<string | null>(null);
-  const { attempt, problem } = useAttempt();
+  const { runAction, problem } = useAsyncAction();
   const spread = useMemo(() => spreadOf(values, summary), [values, summary]);
   const levels = CONFIDENCE_LEVELS.flatMap((level) => {
     const interval = meanInterval(summary, level);
@@ -54,7 +58,7 @@ export function useMeanInterval({ entry: { name }, values, summary }: Subject): 
     caution: intervalCaution(summary, confidence),
     chart: { summary, spread, levels, confidence, range, spoken },
     copied: copiedLine === wording?.reportLine,
-    copy: (line) => attempt(() => clipboard.write(line).then(() => setCopiedLine(line))),
+    copy: (line) => runAction(() => clipboard.write(line).then(() => setCopiedLine(line))),
     problem,
   };
 }

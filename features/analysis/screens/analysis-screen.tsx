@@ -2,38 +2,38 @@ import { type ReactElement, useDeferredValue } from "react";
 
 import { type ScreenProps, useStack } from "@/core/navigation";
 import { counted } from "@/domain/numbers/display";
-import { GlyphButton } from "@/shared/components/glyph-button";
+import { IconButton } from "@/shared/components/icon-button";
 import { Page } from "@/shared/components/page";
-import { WaitingPage } from "@/shared/components/waiting-page";
+import { LoadingPage } from "@/shared/components/loading-page";
 
-import { EstimatePanels } from "../components/estimate-panels";
-import { MeanIntervalPanels } from "../components/mean-interval-panels";
-import { TestPanels } from "../components/test-panels";
-import { ValuesAndSaved } from "../components/values-and-saved";
-import { useSubject } from "../hooks/use-subject";
+import { EstimateCards } from "@/features/analysis/components/estimate-cards";
+import { MeanIntervalCards } from "@/features/analysis/components/mean-interval-cards";
+import { TestCards } from "@/features/analysis/components/test-cards";
+import { ValuesAndSaved } from "@/features/analysis/components/values-and-saved";
+import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 
 export function AnalysisScreen({ route: { params } }: ScreenProps<"Analysis">): ReactElement {
   const stack = useStack();
-  const { subject, problem } = useSubject(params.sampleId);
+  const { sample, problem } = useLoadedSample(params.sampleId);
   // The interval is drawn first; the sections below the fold follow.
-  const showRest = useDeferredValue(subject !== null);
-  if (!subject) return <WaitingPage title="Sample" problem={problem} />;
+  const showRest = useDeferredValue(sample !== null);
+  if (!sample) return <LoadingPage title="Sample" problem={problem} />;
   const edit = (
-    <GlyphButton
+    <IconButton
       label="Edit sample"
       icon="pencil-outline"
-      ink="text"
+      color="text"
       onPress={() => stack.navigate("SampleEditor", params)}
     />
   );
   return (
-    <Page title={subject.entry.name} subtitle={counted(subject.entry.n, "value")} action={edit}>
-      <MeanIntervalPanels subject={subject} />
+    <Page title={sample.record.name} subtitle={counted(sample.record.n, "value")} action={edit}>
+      <MeanIntervalCards sample={sample} />
       {showRest && (
         <>
-          <EstimatePanels subject={subject} />
-          <TestPanels subject={subject} />
-          <ValuesAndSaved subject={subject} />
+          <EstimateCards sample={sample} />
+          <TestCards sample={sample} />
+          <ValuesAndSaved sample={sample} />
         </>
       )}
     </Page>

@@ -3,77 +3,79 @@ import { View } from "react-native";
 
 import { saveHistogram } from "@/core/library/saved";
 import type { ScreenProps } from "@/core/navigation";
-import { useReportOutlets } from "@/core/state/use-outlets";
-import { useWorkbench } from "@/core/state/workbench";
-import { LAW_NAMES } from "@/domain/distribution-names";
+import { useReportExport } from "@/core/state/use-export-actions";
+import { useServices } from "@/core/state/services";
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { cumulativePlot, histogramPlot } from "@/domain/plots/fit-plots";
-import type { SampleEntry } from "@/domain/records/entries";
-import type { Binned } from "@/domain/records/saved-histogram";
+import type { SampleRecord } from "@/domain/records/index-records";
+import type { SavedHistogram } from "@/domain/records/saved-histogram";
 import { histogramReport } from "@/domain/reports/histogram";
 import type { OrderStatistics } from "@/math";
 import { Plot } from "@/shared/charts/plot";
-import { ActionStrip } from "@/shared/components/action-strip";
+import { ActionBar } from "@/shared/components/action-bar";
 import { Page } from "@/shared/components/page";
-import { Panel } from "@/shared/components/panel";
-import { WaitingPage } from "@/shared/components/waiting-page";
+import { Card } from "@/shared/components/card";
+import { LoadingPage } from "@/shared/components/loading-page";
 import { Chip } from "@/shared/forms/choice-chips";
-import { EntryField } from "@/shared/forms/entry-field";
-import { layout } from "@/shared/theme/measures";
+import { LabeledInput } from "@/shared/forms/labeled-input";
+import { layout } from "@/shared/theme/sizes";
 
-import { AlphaChips } from "../components/alpha-chips";
-import { SampleReport } from "../components/sample-report";
-import { useFitView } from "../hooks/use-fit-view";
-import { type Subject, useSubject } from "../hooks/use-subject";
+import { AlphaChips } from "@/features/analysis/components/alpha-chips";
+import { SampleReport } from "@/features/analysis/components/sample-report";
+import { useFitView } from "@/features/analysis/hooks/use-fit-view";
+import { type LoadedSample, useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 
 const TITLE = "Histogram and fit";
 
-function Bars({
-  sample,
-  binned,
-}: {
-  readonly sample: SampleEntry;
-  readonly binned: Binned;
-}): ReactElement {
-  const { library } = useWorkbench();
-  const { shown, ...outlets } = useReportOutlets(
-    useMemo(() => histogramReport(sample.name, binned), [sample.name, binned]),
+interface BarsProps {
+  readonly sample: SampleRecord;
+  readonly histogram: SavedHistogram;
+}
+
+function Bars({ sample, histogram }: BarsProps): ReactElement {
+  const { library } = useServices();
+  const { shown, ...exportActions } = useReportExport(
+    useMemo(() => histogramReport(sample.name, histogram), [sample.name, histogram]),
   );
   return (
     <>
-      <Plot content={useMemo(() => histogramPlot(binned), [binned])} />
-      <ActionStrip
-        {...outlets}
+      <Plot content={useMemo(() => histogramPlot(histogram), [histogram])} />
+      <ActionBar
+        {...exportActions}
         content={shown}
         saveLabel="Save histogram"
-        save={() => saveHistogram(library, sample, binned)}
+        save={() => saveHistogram(library, sample, histogram)}
       />
     </>
   );
 }
 
-function Cumulative({
-  binned,
-  sorted,
-}: {
-  readonly binned: Binned;
+interface CumulativeProps {
+  readonly histogram: SavedHistogram;
   readonly sorted: OrderStatistics;
-}): ReactElement {
+}
+
+function Cumulative({ histogram, sorted }: CumulativeProps): ReactElement {
   // The histogram, beside the toggles, is drawn first.
-  const settled = useDeferredValue(binned);
+  const settled = useDeferredValue(histogram);
   return (
-    <Panel title="Empirical and fitted CDF">
+    <Card title="Empirical and fitted CDF">
       <Plot content={useMemo(() => cumulativePlot(settled, sorted), [settled, sorted])} />
-    </Panel>
+    </Card>
   );
 }
 
-function FitPage({ subject }: { readonly subject: Subject }): ReactElement {
-  const view = useFitView(subject);
-  const binned = view.binError ? null : view.binned;
+interface FitPageProps {
+  readonly sample: LoadedSample;
+}
+
+function FitPage({ sample }: FitPageProps): ReactElement {
+  const view = useFitView(sample);
+  const histogram = view.binError ? null : view.histogram;
   return (
-    <Page title={TITLE} subtitle={subject.entry.name}>
-      <Panel lead title="Histogram">
-        <EntryField
+    <Page title={TITLE} subtitle={sample.record.name}>
+      <Card lead title="Histogram">
+        <LabeledInput
           numeric
           keyboardType="number-pad"
           label="Bins"
@@ -88,21 +90,21 @@ function FitPage({ subject }: { readonly subject: Subject }): ReactElement {
             <Chip
               key={fit}
               role="checkbox"
-              label={LAW_NAMES[fit]}
+              label={DISTRIBUTION_NAMES[fit]}
               checked={view.curves.includes(fit)}
               onPress={() => view.toggle(fit)}
             />
           ))}
         </View>
-        {binned && <Bars sample={subject.entry} binned={binned} />}
-      </Panel>
-      {binned && (
+        {histogram && <Bars sample={sample.record} histogram={histogram} />}
+      </Card>
+      {histogram && (
         <>
-          <Cumulative binned={binned} sorted={view.sorted} />
-          <Panel title="Fit tests">
+          <Cumulative histogram={histogram} sorted={view.sorted} />
+          <Card title="Fit tests">
             <AlphaChips />
-            <SampleReport sample={subject.entry} kind="fit" report={view.report} />
-          </Panel>
+            <SampleReport sample={sample.record} kind="fit" report={view.report} />
+          </Card>
         </>
       )}
     </Page>
@@ -110,6 +112,6 @@ function FitPage({ subject }: { readonly subject: Subject }): ReactElement {
 }
 
 export function FitScreen({ route: { params } }: ScreenProps<"Fit">): ReactElement {
-  const { subject, problem } = useSubject(params.sampleId);
-  return subject ? <FitPage subject={subject} /> : <WaitingPage title={TITLE} problem={problem} />;
+  const { sample, problem } = useLoadedSample(params.sampleId);
+  return sample ? <FitPage sample={sample} /> : <LoadingPage title={TITLE} problem={problem} />;
 }

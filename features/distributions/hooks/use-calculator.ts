@@ -12,7 +12,7 @@ import {
 } from "@/domain/calculator";
 import { densityPlot } from "@/domain/plots/density-plot";
 import type { PlotData } from "@/domain/plots/plot-data";
-import type { EntryProps } from "@/shared/forms/entry-field";
+import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 
 interface Input extends Record<FieldName, string> {
   readonly kind: Kind;
@@ -22,7 +22,7 @@ interface Input extends Record<FieldName, string> {
 export interface Calculator {
   readonly input: Input;
   readonly change: (change: Partial<Input>) => void;
-  readonly fields: readonly EntryProps[];
+  readonly fields: readonly LabeledInputProps[];
   /** Null while the input is invalid. */
   readonly compute: (() => void) | null;
   readonly result: (Answer & { readonly plot: PlotData | null }) | null;
@@ -48,7 +48,7 @@ export function useCalculator(): Calculator {
       const found = answer(query);
       setResult({ ...found, plot: densityPlot(query.distribution, found.x) });
     });
-  const fields = fieldsOf(input.kind, input.mode).map((name): EntryProps => ({
+  const fields = fieldsOf(input.kind, input.mode).map((name): LabeledInputProps => ({
     label: FIELDS[name].label,
     value: input[name],
     // A field that has not been filled in yet is asked for, not marked wrong.

@@ -2,18 +2,18 @@ import type { ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { KINDS, type Mode } from "@/domain/calculator";
-import { LAW_NAMES } from "@/domain/distribution-names";
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { Plot } from "@/shared/charts/plot";
-import { FactRow } from "@/shared/components/fact-row";
+import { LabelValueRow } from "@/shared/components/label-value-row";
 import { Page } from "@/shared/components/page";
-import { Panel } from "@/shared/components/panel";
+import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
 import { StatTile } from "@/shared/components/stat-tile";
-import { Words } from "@/shared/components/words";
+import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-import { EntryField } from "@/shared/forms/entry-field";
+import { LabeledInput } from "@/shared/forms/labeled-input";
 
-import { useCalculator } from "../hooks/use-calculator";
+import { useCalculator } from "@/features/distributions/hooks/use-calculator";
 
 const MODE_NAMES: Record<Mode, string> = { cdf: "CDF P(X ≤ x)", quantile: "Quantile for p" };
 const MODES = Object.keys(MODE_NAMES) as Mode[];
@@ -22,11 +22,11 @@ export function DistributionsScreen(): ReactElement {
   const { input, change, fields, compute, result } = useCalculator();
   return (
     <Page title="Distributions" showEnd={result !== null}>
-      <Panel>
+      <Card>
         <ChoiceChips
           label="Distribution"
           options={KINDS}
-          nameOf={(kind) => LAW_NAMES[kind]}
+          nameOf={(kind) => DISTRIBUTION_NAMES[kind]}
           value={input.kind}
           onChange={(kind) => change({ kind })}
         />
@@ -38,7 +38,7 @@ export function DistributionsScreen(): ReactElement {
           onChange={(mode) => change({ mode })}
         />
         {fields.map((field) => (
-          <EntryField key={field.label} numeric {...field} />
+          <LabeledInput key={field.label} numeric {...field} />
         ))}
         <PillButton
           label="Compute"
@@ -48,17 +48,19 @@ export function DistributionsScreen(): ReactElement {
             compute?.();
           }}
         />
-      </Panel>
+      </Card>
       {result && (
-        <Panel lead title="Result">
+        <Card lead title="Result">
           <StatTile label={result.label} value={result.value} />
-          {result.otherTail && <FactRow {...result.otherTail} />}
+          {result.otherTail && <LabelValueRow {...result.otherTail} />}
           {result.plot ? (
             <Plot content={result.plot} />
           ) : (
-            <Words ink="secondary">This density is too narrow or too wide to draw.</Words>
+            <ThemedText color="secondary">
+              This density is too narrow or too wide to draw.
+            </ThemedText>
           )}
-        </Panel>
+        </Card>
       )}
     </Page>
   );

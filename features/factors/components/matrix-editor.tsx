@@ -5,21 +5,25 @@ import { StyleSheet, View } from "react-native";
 import { parseField } from "@/domain/numbers/token";
 import { cellName, mirrored, VARIABLE_RANGE } from "@/domain/records/matrix";
 import { Banner } from "@/shared/components/banner";
-import { GlyphButton } from "@/shared/components/glyph-button";
+import { IconButton } from "@/shared/components/icon-button";
 import { Page } from "@/shared/components/page";
-import { Panel } from "@/shared/components/panel";
+import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
-import { Words } from "@/shared/components/words";
-import { BoundEntry } from "@/shared/forms/bound-entry";
+import { ThemedText } from "@/shared/components/themed-text";
+import { FormInput } from "@/shared/forms/form-input";
 import { LeaveGuard } from "@/shared/forms/leave-guard";
-import { BoundKeypadField } from "@/shared/keypad/bound-keypad-field";
+import { FormKeypadField } from "@/shared/keypad/form-keypad-field";
 import { Keypad } from "@/shared/keypad/keypad";
 import { KeypadScope } from "@/shared/keypad/keypad-scope";
-import { layout } from "@/shared/theme/measures";
+import { layout } from "@/shared/theme/sizes";
 
-import { type MatrixControl, type MatrixFormSource, useMatrixForm } from "../hooks/use-matrix-form";
-import type { PairCursor } from "../hooks/use-pair-cursor";
-import { MatrixPanel } from "./matrix-panel";
+import {
+  type MatrixControl,
+  type MatrixFormSource,
+  useMatrixForm,
+} from "@/features/factors/hooks/use-matrix-form";
+import type { PairCursor } from "@/features/factors/hooks/use-pair-cursor";
+import { MatrixCard } from "./matrix-card";
 
 interface SizedProps {
   readonly control: MatrixControl;
@@ -31,7 +35,7 @@ const NameFields = memo(function NameFields({ control, k }: SizedProps): ReactEl
     <View style={styles.fields}>
       {Array.from({ length: k }, (_, i) => (
         <View key={i} style={styles.field}>
-          <BoundEntry control={control} name={`names.${i}`} label={`Variable ${i + 1}`} />
+          <FormInput control={control} name={`names.${i}`} label={`Variable ${i + 1}`} />
         </View>
       ))}
     </View>
@@ -47,14 +51,14 @@ const CellFields = memo(function CellFields({ control, cursor }: CellFieldsProps
   const { pages, page, focused } = cursor;
   const names = useWatch({ control, name: "names" });
   return (
-    <Panel title="Correlations">
-      <Words ink="secondary">
+    <Card title="Correlations">
+      <ThemedText color="secondary">
         Enter each pair once. The other triangle mirrors it, and the diagonal is 1.
-      </Words>
+      </ThemedText>
       <View style={styles.fields}>
         {pages[page].map(([i, j], place) => (
           <View key={`${i} ${j}`} style={styles.field}>
-            <BoundKeypadField
+            <FormKeypadField
               control={control}
               name={`cells.${i}.${j}`}
               label={cellName(names, i, j)}
@@ -65,14 +69,14 @@ const CellFields = memo(function CellFields({ control, cursor }: CellFieldsProps
           </View>
         ))}
       </View>
-    </Panel>
+    </Card>
   );
 });
 
 function Mirror({ control, k }: SizedProps): ReactElement {
   const [names, cells] = useDeferredValue(useWatch({ control, name: ["names", "cells"] }));
   return (
-    <MatrixPanel
+    <MatrixCard
       matrix={{
         varNames: names.slice(0, k),
         values: mirrored(k, (i, j) => parseField(cells[i][j])),
@@ -92,9 +96,12 @@ export function MatrixEditor(source: MatrixFormSource): ReactElement {
       <Banner tone="bad" text={form.problem} />
       {pages.length > 1 && (
         <View style={[layout.row, layout.centred]}>
-          <GlyphButton label="Previous pairs" icon="chevron-left" ink="text" onPress={turn(-1)} />
-          <Words voice="small" aria-live="polite">{`Pairs ${page + 1}/${pages.length}`}</Words>
-          <GlyphButton label="Next pairs" icon="chevron-right" ink="text" onPress={turn(1)} />
+          <IconButton label="Previous pairs" icon="chevron-left" color="text" onPress={turn(-1)} />
+          <ThemedText
+            variant="small"
+            aria-live="polite"
+          >{`Pairs ${page + 1}/${pages.length}`}</ThemedText>
+          <IconButton label="Next pairs" icon="chevron-right" color="text" onPress={turn(1)} />
         </View>
       )}
       <Keypad />
@@ -107,10 +114,10 @@ export function MatrixEditor(source: MatrixFormSource): ReactElement {
         action={<PillButton label="Save" disabled={form.busy} onPress={form.save} />}
         footer={footer}
       >
-        <Panel>
+        <Card>
           <Banner tone="accent" text={form.note} />
-          <BoundEntry control={control} name="name" label="Name" selectTextOnFocus />
-          <BoundKeypadField
+          <FormInput control={control} name="name" label="Name" selectTextOnFocus />
+          <FormKeypadField
             control={control}
             name="size"
             label="Size k"
@@ -119,7 +126,7 @@ export function MatrixEditor(source: MatrixFormSource): ReactElement {
             onNext={() => cursor.next(null)}
           />
           {k && <NameFields control={control} k={k} />}
-        </Panel>
+        </Card>
         {k && <CellFields control={control} cursor={cursor} />}
         {k && <Mirror control={control} k={k} />}
         <LeaveGuard unsaved={form.unsaved} draft={form.draft} />

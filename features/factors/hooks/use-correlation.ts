@@ -4,9 +4,9 @@ import { addMatrix } from "@/core/library/matrices";
 import { readGaps, readValues } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { pacer, runPaced } from "@/core/pacing";
-import { useActiveShelf, useWorkbench, type Workbench } from "@/core/state/workbench";
+import { useActiveFolder, useServices, type Services } from "@/core/state/services";
 import { type Pairing, pairingOf } from "@/domain/pairing";
-import type { SampleEntry } from "@/domain/records/entries";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { Refusal } from "@/domain/refusal";
 import { correlationSteps, isUnavailable } from "@/math";
 
@@ -22,20 +22,20 @@ export interface CorrelationRun {
 }
 
 interface Job {
-  readonly samples: readonly SampleEntry[];
+  readonly samples: readonly SampleRecord[];
   readonly pairing: Pairing;
   readonly signal: AbortSignal;
   readonly onProgress: (share: number) => void;
 }
 
 /** The list shows the newest first. The samples of one file keep the order of its columns. */
-function oldestFirst(samples: SampleEntry[]): SampleEntry[] {
+function oldestFirst(samples: SampleRecord[]): SampleRecord[] {
   return samples.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
 
 /** Resolves to the new matrix's id, or to null if cancelled. */
 async function buildMatrix(
-  { library }: Workbench,
+  { library }: Services,
   { samples, pairing, signal, onProgress }: Job,
 ): Promise<string | null> {
   const pace = pacer(onProgress);
@@ -68,11 +68,11 @@ async function buildMatrix(
 
 /** Starts at once unless the pairing needs the user's consent. Leaving the screen cancels it. */
 export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
-  const workbench = useWorkbench();
+  const services = useServices();
   const stack = useStack();
-  const { shelf } = useActiveShelf();
+  const { contents } = useActiveFolder();
   const [samples] = useState(() =>
-    oldestFirst(shelf?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []),
+    oldestFirst(contents?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []),
   );
   const [agreed, setAgreed] = useState(false);
   const [consent, setConsent] = useState<Pairing["consent"]>(null);
@@ -84,18 +84,18 @@ export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
     const run = async (): Promise<void> => {
       const withGaps = samples.map(async (sample) => ({
         ...sample,
-        gaps: await readGaps(workbench.library, sample),
+        gaps: await readGaps(services.library, sample),
       }));
       const pairing = pairingOf(await Promise.all(withGaps));
       if (pairing.consent && !agreed) return setConsent(pairing.consent);
-      const matrixId = await buildMatrix(workbench, {
+      const matrixId = await buildMatrix(services, {
         samples,
         pairing,
         signal: running.signal,
         onProgress: setProgress,
       });
       if (matrixId === null || running.signal.aborted) return;
-      workbench.session.setState({ selection: null });
+      services.session.setState({ selection: null });
       stack.reset({
         index: 1,
         routes: [
@@ -106,7 +106,7 @@ export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
     };
     run().catch((error: Error) => setProblem(error.message));
     return () => running.abort();
-  }, [workbench, stack, samples, agreed]);
+  }, [services, stack, samples, agreed]);
 
   return {
     progress,

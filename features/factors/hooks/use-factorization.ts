@@ -31,30 +31,30 @@ export interface FactorizationView extends Outcome {
 }
 
 function* solve(
-  { entry, content }: StoredMatrix,
+  { record, content }: StoredMatrix,
   { method, rotation, byHand, count }: Choices,
 ): Generator<number, Outcome> {
-  const typed = byHand ? wholeField(1, entry.k).safeParse(count) : undefined;
+  const typed = byHand ? wholeField(1, record.k).safeParse(count) : undefined;
   if (typed?.error) return { countError: typed.error.issues[0].message };
   const options = { method, rotation, factors: typed?.data };
   const result = yield* factorizationSteps(content.values, options);
   if (isUnavailable(result)) return { problem: unfactorableMessage(result, content) };
   return {
     solution: {
-      report: factorizationReport(entry, content.varNames, options, result),
+      report: factorizationReport(record, content.varNames, options, result),
       scree: screePlot(result.eigenvalues),
     },
   };
 }
 
-export function useFactorization({ entry, content }: StoredMatrix): FactorizationView {
+export function useFactorization({ record, content }: StoredMatrix): FactorizationView {
   const [choices, setChoices] = useState<Choices>({
     method: "components",
     rotation: "none",
     byHand: false,
     count: "2",
   });
-  const start = useCallback(() => solve({ entry, content }, choices), [entry, content, choices]);
+  const start = useCallback(() => solve({ record, content }, choices), [record, content, choices]);
   const { value, ...rest } = usePaced(start, HEAD_START_MS);
   return { ...rest, ...value, choices, choose: (change) => setChoices({ ...choices, ...change }) };
 }

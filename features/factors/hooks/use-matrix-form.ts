@@ -12,9 +12,9 @@ import type { DraftPieces } from "@/core/drafts/draft-store";
 import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/use-draft";
 import { addMatrix, editMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
-import { useActiveShelf, useWorkbench } from "@/core/state/workbench";
+import { useActiveFolder, useServices } from "@/core/state/services";
 import {
-  type MatrixDraft,
+  type MatrixData,
   type MatrixFields,
   matrixFields,
   matrixFormRule,
@@ -22,12 +22,12 @@ import {
   SIZE_RULE,
 } from "@/domain/records/matrix-form";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
-import { useAttempt } from "@/shared/hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import type { StoredMatrix } from "./use-matrix";
 import { type PairCursor, usePairCursor } from "./use-pair-cursor";
 
-export type MatrixControl = Control<MatrixFields, unknown, MatrixDraft>;
+export type MatrixControl = Control<MatrixFields, unknown, MatrixData>;
 
 export interface MatrixForm {
   readonly control: MatrixControl;
@@ -50,17 +50,17 @@ export interface MatrixFormSource {
 }
 
 interface DraftedForm extends Pick<MatrixForm, "unsaved" | "draft" | "note"> {
-  readonly form: UseFormReturn<MatrixFields, unknown, MatrixDraft>;
+  readonly form: UseFormReturn<MatrixFields, unknown, MatrixData>;
 }
 
 function useDraftedForm({ original, restored }: MatrixFormSource): DraftedForm {
-  const matrices = useActiveShelf().shelf?.matrices ?? [];
+  const matrices = useActiveFolder().contents?.matrices ?? [];
   const [saved] = useState(() =>
-    matrixFields(original?.entry.name ?? nextNumberedName("Matrix", matrices), original?.content),
+    matrixFields(original?.record.name ?? nextNumberedName("Matrix", matrices), original?.content),
   );
   const form = useForm({
     defaultValues: restored.content ?? saved,
-    resolver: zodResolver(matrixFormRule(nameRule(matrices, original?.entry.id))),
+    resolver: zodResolver(matrixFormRule(nameRule(matrices, original?.record.id))),
   });
   const [edited, setEdited] = useState<string | null>(null);
   const { subscribe } = form;
@@ -93,21 +93,21 @@ function useDraftedForm({ original, restored }: MatrixFormSource): DraftedForm {
 
 export function useMatrixForm(source: MatrixFormSource): MatrixForm {
   const { original } = source;
-  const { library } = useWorkbench();
+  const { library } = useServices();
   const stack = useStack();
-  const { folder } = useActiveShelf();
+  const { folder } = useActiveFolder();
   const { form, ...drafted } = useDraftedForm(source);
   const { control, handleSubmit } = form;
   const size = SIZE_RULE.safeParse(useWatch({ control, name: "size" }));
   const cursor = usePairCursor(size.data ?? 0);
-  const { attempt, busy, problem } = useAttempt();
+  const { runAction, busy, problem } = useAsyncAction();
 
   const firstBadCell = ({ cells }: FieldErrors<MatrixFields>): Pair | undefined =>
     cursor.pages.flat().find(([i, j]) => cells?.[i]?.[j]);
-  const store = async (draft: MatrixDraft): Promise<void> => {
+  const store = async (draft: MatrixData): Promise<void> => {
     const matrixId = await drafted.draft.save(() =>
       original
-        ? editMatrix(library, original.entry, draft).then(() => original.entry.id)
+        ? editMatrix(library, original.record, draft).then(() => original.record.id)
         : addMatrix(library, folder.id, draft, { origin: "entered" }),
     );
     stack.popTo("Factorization", { matrixId });
@@ -126,7 +126,7 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
     problem,
     save: () =>
       handleSubmit(
-        (draft) => (drafted.draft.isClosed() ? undefined : attempt(() => store(draft))),
+        (draft) => (drafted.draft.isClosed() ? undefined : runAction(() => store(draft))),
         showProblem,
       )(),
   };

@@ -3,20 +3,20 @@ import { useState } from "react";
 import { deleteMatrix, renameMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useCsvPick } from "@/core/state/use-csv-pick";
-import { useActiveShelf, useWorkbench } from "@/core/state/workbench";
+import { useActiveFolder, useServices } from "@/core/state/services";
 import { MIN_VARIABLES } from "@/domain/limits";
-import type { MatrixEntry } from "@/domain/records/entries";
+import type { MatrixRecord } from "@/domain/records/index-records";
 import { nameRule } from "@/domain/records/names";
 import type { ItemStep, ManagedItem } from "@/shared/components/item-sheet";
-import { useAttempt } from "@/shared/hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 export interface MatrixList {
   readonly folderName: string;
   /** Null when the folder could not be read. */
-  readonly matrices: readonly MatrixEntry[] | null;
+  readonly matrices: readonly MatrixRecord[] | null;
   readonly managed: ManagedItem | null;
   readonly problem: string | null;
-  readonly manage: (matrix: MatrixEntry, step: ItemStep) => void;
+  readonly manage: (matrix: MatrixRecord, step: ItemStep) => void;
   readonly stopManaging: () => void;
   readonly open: (matrixId: string) => void;
   readonly create: () => void;
@@ -26,13 +26,13 @@ export interface MatrixList {
 }
 
 export function useMatrixList(): MatrixList {
-  const { library, session } = useWorkbench();
+  const { library, session } = useServices();
   const stack = useStack();
-  const { folder, shelf } = useActiveShelf();
+  const { folder, contents } = useActiveFolder();
   const [managed, setManaged] = useState<ManagedItem | null>(null);
-  const { attempt, problem } = useAttempt();
+  const { runAction, problem } = useAsyncAction();
   const pick = useCsvPick("matrix");
-  const matrices = shelf?.matrices ?? null;
+  const matrices = contents?.matrices ?? null;
   return {
     folderName: folder.name,
     matrices,
@@ -54,10 +54,10 @@ export function useMatrixList(): MatrixList {
     stopManaging: () => setManaged(null),
     open: (matrixId) => stack.navigate("Factorization", { matrixId }),
     create: () => stack.navigate("MatrixEditor", {}),
-    importCsv: () => attempt(pick),
+    importCsv: () => runAction(pick),
     pickSamples: () =>
-      attempt(async () => {
-        if ((shelf?.samples.length ?? 0) < MIN_VARIABLES)
+      runAction(async () => {
+        if ((contents?.samples.length ?? 0) < MIN_VARIABLES)
           throw new Error("Add at least 2 samples on the Samples tab first.");
         session.setState({ selection: [] });
         stack.navigate("Tabs", { screen: "Samples" });

@@ -1,18 +1,18 @@
 import { readCorrelations } from "@/core/library/matrices";
 import { type Stored, useStored } from "@/core/state/use-stored";
-import { useActiveShelf } from "@/core/state/workbench";
-import type { MatrixEntry } from "@/domain/records/entries";
+import { useActiveFolder } from "@/core/state/services";
+import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 
 export interface StoredMatrix {
-  readonly entry: MatrixEntry;
+  readonly record: MatrixRecord;
   readonly content: Correlations;
 }
 
-export function useMatrix(id: string | undefined): Stored<MatrixEntry, Correlations> {
-  const { shelf } = useActiveShelf();
+export function useMatrix(id: string | undefined): Stored<MatrixRecord, Correlations> {
+  const { contents } = useActiveFolder();
   return useStored(
-    shelf?.matrices.find((matrix) => matrix.id === id),
+    contents?.matrices.find((matrix) => matrix.id === id),
     readCorrelations,
   );
 }

@@ -2,66 +2,73 @@ import type { ReactElement } from "react";
 
 import { saveResult } from "@/core/library/saved";
 import { type ScreenProps, useStack } from "@/core/navigation";
-import { useReportOutlets } from "@/core/state/use-outlets";
+import { useReportExport } from "@/core/state/use-export-actions";
 import { useSavedRows } from "@/core/state/use-saved-rows";
-import { useWorkbench } from "@/core/state/workbench";
-import type { MatrixEntry } from "@/domain/records/entries";
+import { useServices } from "@/core/state/services";
+import type { MatrixRecord } from "@/domain/records/index-records";
 import { METHOD_NAMES, ROTATION_NAMES } from "@/domain/reports/factorization";
 import { matrixFacts } from "@/domain/reports/matrix-table";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { Plot } from "@/shared/charts/plot";
 import { Banner } from "@/shared/components/banner";
-import { GlyphButton } from "@/shared/components/glyph-button";
+import { IconButton } from "@/shared/components/icon-button";
 import { Page } from "@/shared/components/page";
-import { Panel } from "@/shared/components/panel";
-import { ProgressLine } from "@/shared/components/progress-line";
+import { Card } from "@/shared/components/card";
+import { ProgressBar } from "@/shared/components/progress-bar";
 import { ReportView } from "@/shared/components/report-view";
 import { SavedList } from "@/shared/components/saved-list";
-import { WaitingPage } from "@/shared/components/waiting-page";
+import { LoadingPage } from "@/shared/components/loading-page";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-import { EntryField } from "@/shared/forms/entry-field";
+import { LabeledInput } from "@/shared/forms/labeled-input";
 
-import { MatrixPanel } from "../components/matrix-panel";
-import { type FactorizationView, useFactorization } from "../hooks/use-factorization";
-import { type StoredMatrix, useMatrix } from "../hooks/use-matrix";
+import { MatrixCard } from "@/features/factors/components/matrix-card";
+import {
+  type FactorizationView,
+  useFactorization,
+} from "@/features/factors/hooks/use-factorization";
+import { type StoredMatrix, useMatrix } from "@/features/factors/hooks/use-matrix";
 
-type SolutionProps = Required<FactorizationView>["solution"] & { readonly entry: MatrixEntry };
+type SolutionProps = Required<FactorizationView>["solution"] & { readonly record: MatrixRecord };
 
-function Solution({ entry, report, scree }: SolutionProps): ReactElement {
-  const { library } = useWorkbench();
+function Solution({ record, report, scree }: SolutionProps): ReactElement {
+  const { library } = useServices();
   return (
-    <Panel lead title="Solution">
+    <Card lead title="Solution">
       <ReportView
         warnings
-        {...useReportOutlets(report, entry.stale)}
+        {...useReportExport(report, record.stale)}
         chart={<Plot content={scree} />}
-        save={() => saveResult(library, entry, "factorization", report)}
+        save={() => saveResult(library, record, "factorization", report)}
       />
-    </Panel>
+    </Card>
   );
 }
 
-function FactorizationPage({ matrix }: { readonly matrix: StoredMatrix }): ReactElement {
-  const { entry, content } = matrix;
+interface FactorizationPageProps {
+  readonly matrix: StoredMatrix;
+}
+
+function FactorizationPage({ matrix }: FactorizationPageProps): ReactElement {
+  const { record, content } = matrix;
   const stack = useStack();
-  const saved = useSavedRows(entry.folderId, entry.id);
+  const saved = useSavedRows(record.folderId, record.id);
   const { choices, choose, countError, problem, progress, solution } = useFactorization(matrix);
   const edit = (
-    <GlyphButton
+    <IconButton
       label="Edit matrix"
       icon="pencil-outline"
-      ink="text"
-      onPress={() => stack.navigate("MatrixEditor", { matrixId: entry.id })}
+      color="text"
+      onPress={() => stack.navigate("MatrixEditor", { matrixId: record.id })}
     />
   );
   return (
-    <Page title={entry.name} subtitle={matrixFacts(entry)} action={edit}>
-      {entry.stale && (
+    <Page title={record.name} subtitle={matrixFacts(record)} action={edit}>
+      {record.stale && (
         <Banner tone="caution" text={`${STALE_NOTE} Build the matrix again from its samples.`} />
       )}
       <Banner tone="bad" text={problem} />
       {!problem && (
-        <Panel>
+        <Card>
           <ChoiceChips
             label="Method"
             options={["components", "principalFactors"] as const}
@@ -77,7 +84,7 @@ function FactorizationPage({ matrix }: { readonly matrix: StoredMatrix }): React
             onChange={(byHand) => choose({ byHand })}
           />
           {choices.byHand && (
-            <EntryField
+            <LabeledInput
               numeric
               keyboardType="number-pad"
               label="Number of factors"
@@ -93,11 +100,11 @@ function FactorizationPage({ matrix }: { readonly matrix: StoredMatrix }): React
             value={choices.rotation}
             onChange={(rotation) => choose({ rotation })}
           />
-        </Panel>
+        </Card>
       )}
-      {progress !== undefined && <ProgressLine label="Iterating" share={progress} />}
-      {solution && <Solution entry={entry} {...solution} />}
-      <MatrixPanel matrix={content} />
+      {progress !== undefined && <ProgressBar label="Iterating" share={progress} />}
+      {solution && <Solution record={record} {...solution} />}
+      <MatrixCard matrix={content} />
       <SavedList rows={saved} />
     </Page>
   );
@@ -110,6 +117,6 @@ export function FactorizationScreen({
   return matrix.ready ? (
     <FactorizationPage matrix={matrix} />
   ) : (
-    <WaitingPage title="Matrix" problem={matrix.problem} />
+    <LoadingPage title="Matrix" problem={matrix.problem} />
   );
 }

@@ -4,7 +4,7 @@ import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
 import { matrixFacts } from "@/domain/reports/matrix-table";
 import { Banner } from "@/shared/components/banner";
-import { BlankSlate } from "@/shared/components/blank-slate";
+import { EmptyState } from "@/shared/components/empty-state";
 import { ButtonRow } from "@/shared/components/button-row";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
@@ -13,7 +13,7 @@ import { PillButton } from "@/shared/components/pill-button";
 import { RowList } from "@/shared/components/row-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 
-import { useMatrixList } from "../hooks/use-matrix-list";
+import { useMatrixList } from "@/features/factors/hooks/use-matrix-list";
 
 export function FactorsScreen(): ReactElement {
   const list = useMatrixList();
@@ -22,8 +22,8 @@ export function FactorsScreen(): ReactElement {
   const actions = (
     <>
       <PillButton grow label="New matrix" onPress={list.create} />
-      <PillButton grow look="outlined" label="Import CSV" onPress={list.importCsv} />
-      <PillButton grow look="outlined" label="From samples" onPress={list.pickSamples} />
+      <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
+      <PillButton grow variant="outlined" label="From samples" onPress={list.pickSamples} />
     </>
   );
   const problem = <Banner tone="bad" text={list.problem} />;
@@ -35,14 +35,14 @@ export function FactorsScreen(): ReactElement {
     >
       {matrices === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
       {matrices?.length === 0 && (
-        <BlankSlate
+        <EmptyState
           icon="view-grid-outline"
           title="No matrices yet"
           hint="Add a correlation matrix to extract its components or factors."
         >
           {actions}
           {problem}
-        </BlankSlate>
+        </EmptyState>
       )}
       {hasList && (
         <RowList
@@ -57,7 +57,7 @@ export function FactorsScreen(): ReactElement {
             <SwipeRow
               title={matrix.name}
               detail={`${matrixFacts(matrix)}\n${showTime(matrix.updatedAt)}`}
-              rail="second"
+              rail="secondAccent"
               badge={matrix.stale && { text: "Stale", tone: "caution" }}
               onPress={() => list.open(matrix.id)}
               onManage={(step) => list.manage(matrix, step)}

@@ -7,7 +7,7 @@ import { useFirstReading } from "@/core/state/use-stored";
 import { readMatrixDraft } from "@/domain/records/matrix-form";
 import { MatrixEditor } from "@/features/factors/components/matrix-editor";
 import { useMatrix } from "@/features/factors/hooks/use-matrix";
-import { WaitingPage } from "@/shared/components/waiting-page";
+import { LoadingPage } from "@/shared/components/loading-page";
 
 export function MatrixEditorScreen({
   route: { params },
@@ -15,10 +15,10 @@ export function MatrixEditorScreen({
   const matrix = useFirstReading(useMatrix(params.matrixId));
   const restored = useRestoredDraft(params.matrixId ?? NEW_MATRIX, readMatrixDraft);
   if (params.matrixId !== undefined && !matrix.ready) {
-    return <WaitingPage title="Edit matrix" problem={matrix.problem} />;
+    return <LoadingPage title="Edit matrix" problem={matrix.problem} />;
   }
   if (!restored) {
-    return <WaitingPage title={matrix.ready ? "Edit matrix" : "New matrix"} problem={null} />;
+    return <LoadingPage title={matrix.ready ? "Edit matrix" : "New matrix"} problem={null} />;
   }
   return <MatrixEditor original={matrix.ready ? matrix : null} restored={restored} />;
 }

@@ -9,13 +9,13 @@ import {
   renameFolder,
 } from "@/core/library/folders";
 import { useStack } from "@/core/navigation";
-import { useCatalog, useWorkbench } from "@/core/state/workbench";
+import { useCatalog, useServices } from "@/core/state/services";
 import { counted } from "@/domain/numbers/display";
-import type { Folder } from "@/domain/records/entries";
+import type { Folder } from "@/domain/records/index-records";
 import type { NameRule } from "@/domain/records/names";
-import type { Shelf } from "@/domain/records/shelf";
+import type { FolderContents } from "@/domain/records/folder-contents";
 import type { ItemStep, ManagedItem } from "@/shared/components/item-sheet";
-import { useAttempt } from "@/shared/hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 export interface FolderList {
   readonly folders: readonly Folder[];
@@ -33,39 +33,39 @@ export interface FolderList {
   readonly openSettings: () => void;
 }
 
-function contents(shelf: Shelf | null): string {
-  if (!shelf) return "contents that could not be read";
+function describeContents(contents: FolderContents | null): string {
+  if (!contents) return "contents that could not be read";
   return [
-    counted(shelf.samples.length, "sample"),
-    counted(shelf.matrices.length, "matrix", "matrices"),
-    counted(shelf.results.length, "result"),
-    counted(shelf.histograms.length, "histogram"),
+    counted(contents.samples.length, "sample"),
+    counted(contents.matrices.length, "matrix", "matrices"),
+    counted(contents.results.length, "result"),
+    counted(contents.histograms.length, "histogram"),
   ]
     .map((part) => part.replace(" ", "\u00a0"))
     .join(", ");
 }
 
 export function useFolderList(): FolderList {
-  const { library } = useWorkbench();
+  const { library } = useServices();
   const stack = useStack();
   const catalog = useCatalog((all) => all);
-  const { folders, shelves } = catalog;
+  const { folders, contentsByFolder } = catalog;
   const openResults = (folderId: string): void => stack.navigate("FolderResults", { folderId });
   const [managed, setManaged] = useState<ManagedItem | null>(null);
   const [creating, setCreating] = useState(false);
-  const { attempt, problem } = useAttempt();
+  const { runAction, problem } = useAsyncAction();
   return {
     folders,
-    contentsOf: ({ id }) => contents(shelves[id]),
+    contentsOf: ({ id }) => describeContents(contentsByFolder[id]),
     problem,
-    activate: ({ id }) => attempt(() => activateFolder(library, id)),
+    activate: ({ id }) => runAction(() => activateFolder(library, id)),
     managed,
     manage: ({ id, name }, step) =>
       setManaged({
         name,
         step,
         nameRule: folderNameRule(folders, id),
-        consequence: `Everything in it is deleted too: ${contents(shelves[id])}.`,
+        consequence: `Everything in it is deleted too: ${describeContents(contentsByFolder[id])}.`,
         extra: { label: "Saved results", run: () => openResults(id) },
         rename: (newName) => renameFolder(library, id, newName),
         remove: () => deleteFolder(library, id),

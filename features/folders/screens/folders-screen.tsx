@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/shared/components/banner";
 import { ButtonRow } from "@/shared/components/button-row";
-import { GlyphButton } from "@/shared/components/glyph-button";
+import { IconButton } from "@/shared/components/icon-button";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { RowList } from "@/shared/components/row-list";
-import { SlideSheet } from "@/shared/components/slide-sheet";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { SwipeRow } from "@/shared/components/swipe-row";
 import { NameForm } from "@/shared/forms/name-form";
 
-import { useFolderList } from "../hooks/use-folder-list";
+import { useFolderList } from "@/features/folders/hooks/use-folder-list";
 
 export function FoldersScreen(): ReactElement {
   const list = useFolderList();
@@ -20,7 +20,7 @@ export function FoldersScreen(): ReactElement {
     <>
       <ButtonRow>
         <PillButton grow label="New folder" icon="plus" onPress={() => list.setCreating(true)} />
-        <PillButton grow look="outlined" label="Saved results" onPress={list.openResults} />
+        <PillButton grow variant="outlined" label="Saved results" onPress={list.openResults} />
       </ButtonRow>
       <Banner tone="bad" text={list.problem} />
     </>
@@ -31,7 +31,7 @@ export function FoldersScreen(): ReactElement {
       subtitle="Tap a folder to work in it."
       hasList
       action={
-        <GlyphButton label="Settings" icon="cog-outline" ink="text" onPress={list.openSettings} />
+        <IconButton label="Settings" icon="cog-outline" color="text" onPress={list.openSettings} />
       }
     >
       <RowList
@@ -50,9 +50,9 @@ export function FoldersScreen(): ReactElement {
       />
       {list.managed && <ItemSheet item={list.managed} onClose={list.stopManaging} />}
       {list.creating && (
-        <SlideSheet title="New folder" onClose={stopCreating}>
+        <BottomSheet title="New folder" onClose={stopCreating}>
           <NameForm name="" rule={list.newNameRule} save={list.create} onSaved={stopCreating} />
-        </SlideSheet>
+        </BottomSheet>
       )}
     </Page>
   );

@@ -1,22 +1,22 @@
 import type { ReactElement } from "react";
 
 import { changeSettings } from "@/core/library/folders";
-import { useCatalog, useWorkbench } from "@/core/state/workbench";
+import { useCatalog, useServices } from "@/core/state/services";
 import { showAlpha, showLevel } from "@/domain/numbers/display";
 import { ALPHAS, CONFIDENCE_LEVELS, DECIMALS, type Settings } from "@/domain/records/settings";
 import { Banner } from "@/shared/components/banner";
 import { Page } from "@/shared/components/page";
-import { Panel } from "@/shared/components/panel";
-import { Words } from "@/shared/components/words";
+import { Card } from "@/shared/components/card";
+import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-import { useAttempt } from "@/shared/hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 export function SettingsScreen(): ReactElement {
-  const { library, session } = useWorkbench();
+  const { library, session } = useServices();
   const settings = useCatalog((catalog) => catalog.settings);
-  const { attempt, problem } = useAttempt();
+  const { runAction, problem } = useAsyncAction();
   const change = (changed: Partial<Settings>): Promise<void> =>
-    attempt(async () => {
+    runAction(async () => {
       await changeSettings(library, changed);
       // A new default applies at once, over what was picked on an analysis screen.
       if (changed.defaultConfidence) session.setState({ confidence: null });
@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title="Settings">
       <Banner tone="bad" text={problem} />
-      <Panel>
+      <Card>
         <ChoiceChips
           label="Default confidence"
           options={CONFIDENCE_LEVELS}
@@ -47,16 +47,16 @@ export function SettingsScreen(): ReactElement {
           value={settings.decimals}
           onChange={(decimals) => change({ decimals })}
         />
-        <Words voice="small" ink="secondary">
+        <ThemedText variant="small" color="secondary">
           Small figures and narrow intervals get more decimals. Exports keep every digit.
-        </Words>
-      </Panel>
-      <Panel title="Privacy">
-        <Words ink="secondary">
+        </ThemedText>
+      </Card>
+      <Card title="Privacy">
+        <ThemedText color="secondary">
           This app has no account and uses no network. Your data stays on this device and is left
           out of backups, so export what you want to keep.
-        </Words>
-      </Panel>
+        </ThemedText>
+      </Card>
     </Page>
   );
 }

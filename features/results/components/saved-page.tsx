@@ -2,58 +2,58 @@ import { type ReactElement, type ReactNode, useState } from "react";
 
 import { deleteSaved } from "@/core/library/saved";
 import { useStack } from "@/core/navigation";
-import { useReportOutlets } from "@/core/state/use-outlets";
-import { useWorkbench } from "@/core/state/workbench";
+import { useReportExport } from "@/core/state/use-export-actions";
+import { useServices } from "@/core/state/services";
 import { showTime } from "@/domain/numbers/display";
-import type { HistogramEntry, ResultEntry } from "@/domain/records/entries";
+import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
 import type { Report } from "@/domain/reports/report";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { Banner } from "@/shared/components/banner";
 import { ConfirmDelete } from "@/shared/components/confirm-delete";
-import { GlyphButton } from "@/shared/components/glyph-button";
+import { IconButton } from "@/shared/components/icon-button";
 import { Page } from "@/shared/components/page";
-import { Panel } from "@/shared/components/panel";
+import { Card } from "@/shared/components/card";
 import { ReportView } from "@/shared/components/report-view";
-import { SlideSheet } from "@/shared/components/slide-sheet";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
 
-interface Props {
-  readonly entry: ResultEntry | HistogramEntry;
+interface SavedPageProps {
+  readonly record: ResultRecord | HistogramRecord;
   readonly report: Report;
   readonly chart?: ReactNode;
 }
 
-export function SavedPage({ entry, report, chart }: Props): ReactElement {
-  const { library } = useWorkbench();
+export function SavedPage({ record, report, chart }: SavedPageProps): ReactElement {
+  const { library } = useServices();
   const stack = useStack();
-  const outlets = useReportOutlets(report, entry.stale);
+  const exportActions = useReportExport(report, record.stale);
   const [deleting, setDeleting] = useState(false);
   const close = (): void => setDeleting(false);
   const bin = (
-    <GlyphButton
+    <IconButton
       label="Delete result"
       icon="trash-can-outline"
-      ink="text"
+      color="text"
       onPress={() => setDeleting(true)}
     />
   );
   return (
-    <Page title={report.title} subtitle={`Saved ${showTime(entry.createdAt)}`} action={bin}>
-      {entry.stale && <Banner tone="caution" text={STALE_NOTE} />}
-      <Panel>
+    <Page title={report.title} subtitle={`Saved ${showTime(record.createdAt)}`} action={bin}>
+      {record.stale && <Banner tone="caution" text={STALE_NOTE} />}
+      <Card>
         <ReportView
-          {...outlets}
+          {...exportActions}
           chart={chart}
-          warnings={"kind" in entry && entry.kind === "factorization"}
+          warnings={"kind" in record && record.kind === "factorization"}
         />
-      </Panel>
+      </Card>
       {deleting && (
-        <SlideSheet title="Delete this result?" onClose={close}>
+        <BottomSheet title="Delete this result?" onClose={close}>
           <ConfirmDelete
             consequence="Its source is not affected."
-            remove={() => deleteSaved(library, entry).then(stack.goBack)}
+            remove={() => deleteSaved(library, record).then(stack.goBack)}
             onDone={close}
           />
-        </SlideSheet>
+        </BottomSheet>
       )}
     </Page>
   );

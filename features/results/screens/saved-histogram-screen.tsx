@@ -3,26 +3,26 @@ import type { ReactElement } from "react";
 import { readHistogram } from "@/core/library/saved";
 import type { ScreenProps } from "@/core/navigation";
 import { useStored } from "@/core/state/use-stored";
-import { useCatalog } from "@/core/state/workbench";
+import { useCatalog } from "@/core/state/services";
 import { histogramPlot } from "@/domain/plots/fit-plots";
 import { histogramReport } from "@/domain/reports/histogram";
 import { Plot } from "@/shared/charts/plot";
-import { WaitingPage } from "@/shared/components/waiting-page";
+import { LoadingPage } from "@/shared/components/loading-page";
 
-import { SavedPage } from "../components/saved-page";
+import { SavedPage } from "@/features/results/components/saved-page";
 
 export function SavedHistogramScreen({
   route: { params },
 }: ScreenProps<"SavedHistogram">): ReactElement {
-  const entry = useCatalog(({ shelves }) =>
-    shelves[params.folderId]?.histograms.find(({ id }) => id === params.id),
+  const record = useCatalog(({ contentsByFolder }) =>
+    contentsByFolder[params.folderId]?.histograms.find(({ id }) => id === params.id),
   );
-  const saved = useStored(entry, readHistogram);
-  if (!saved.ready) return <WaitingPage title="Saved histogram" problem={saved.problem} />;
-  const report = histogramReport(saved.entry.sourceName, saved.content);
+  const saved = useStored(record, readHistogram);
+  if (!saved.ready) return <LoadingPage title="Saved histogram" problem={saved.problem} />;
+  const report = histogramReport(saved.record.sourceName, saved.content);
   return (
     <SavedPage
-      entry={saved.entry}
+      record={saved.record}
       report={report}
       chart={<Plot content={histogramPlot(saved.content)} />}
     />

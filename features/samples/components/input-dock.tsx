@@ -8,7 +8,7 @@ import { PillButton } from "@/shared/components/pill-button";
 import { useDoubleTapGuard } from "@/shared/hooks/use-double-tap-guard";
 import { Keypad } from "@/shared/keypad/keypad";
 import { KeypadField } from "@/shared/keypad/keypad-field";
-import { CONTROL, layout } from "@/shared/theme/measures";
+import { CONTROL_HEIGHT, layout } from "@/shared/theme/sizes";
 
 import { InputStatusLine } from "./input-status-line";
 import { PasteQuestion } from "./paste-question";
@@ -20,13 +20,13 @@ interface InputDockProps {
 function ValuesBox({ form }: InputDockProps): ReactElement {
   const { input, status, actions, focus } = form;
   const { resting, guarded } = useDoubleTapGuard();
-  const height = CONTROL * Math.max(1, useWindowDimensions().fontScale);
+  const height = CONTROL_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const label = input.rows.length > 0 ? "Add values" : "Values";
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
         <KeypadField
-          quiet
+          hideLabel
           multiline
           autoFocus
           isFallback
@@ -52,7 +52,7 @@ function ValuesBox({ form }: InputDockProps): ReactElement {
         />
       </View>
       <PillButton
-        look="outlined"
+        variant="outlined"
         label="Paste"
         disabled={resting}
         onPress={() => guarded(actions.pasteClipboard)}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { MIN_VALUES } from "@/domain/limits";
 import { showCount, showExtremes } from "@/domain/numbers/display";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
-import { ProgressLine } from "@/shared/components/progress-line";
+import { ProgressBar } from "@/shared/components/progress-bar";
 import { TextButton } from "@/shared/components/text-button";
-import { Words } from "@/shared/components/words";
-import { layout } from "@/shared/theme/measures";
+import { ThemedText } from "@/shared/components/themed-text";
+import { layout } from "@/shared/theme/sizes";
 
 interface InputStatusLineProps {
   readonly form: SampleForm;
@@ -44,19 +44,23 @@ export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
   if (progress) {
     return (
       <View style={[styles.line, { justifyContent: "center" }]}>
-        <ProgressLine label="Reading" share={progress} />
+        <ProgressBar label="Reading" share={progress} />
       </View>
     );
   }
   return (
     <View style={[layout.row, styles.line]}>
       <View style={layout.fill}>
-        <Words voice="cell" numberOfLines={1}>
+        <ThemedText variant="cell" numberOfLines={1}>
           {form.runningMean}
-        </Words>
-        <Words voice="small" ink={error ? "bad" : "secondary"} role={error ? "alert" : undefined}>
+        </ThemedText>
+        <ThemedText
+          variant="small"
+          color={error ? "bad" : "secondary"}
+          role={error ? "alert" : undefined}
+        >
           {error ?? remarkText(form)}
-        </Words>
+        </ThemedText>
       </View>
       {nextError !== undefined && (
         <TextButton label="Show" onPress={() => focus.goToRow(nextError)} />

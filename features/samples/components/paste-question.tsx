@@ -59,7 +59,7 @@ export function PasteQuestion({ form }: PasteQuestionProps): ReactElement {
         />
       ))}
       <PillButton
-        look="outlined"
+        variant="outlined"
         label="Discard this paste"
         onPress={form.actions.discardOpenText}
       />

@@ -2,32 +2,32 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
-import { GlyphButton } from "@/shared/components/glyph-button";
+import { IconButton } from "@/shared/components/icon-button";
 import { PillButton } from "@/shared/components/pill-button";
-import { Words } from "@/shared/components/words";
-import { layout } from "@/shared/theme/measures";
+import { ThemedText } from "@/shared/components/themed-text";
+import { layout } from "@/shared/theme/sizes";
 
-import type { Selection } from "../hooks/use-selection";
+import type { Selection } from "@/features/samples/hooks/use-selection";
 
-interface Props {
+interface SelectionBarProps {
   readonly selection: Selection;
   readonly allIds: readonly string[];
 }
 
-export function SelectionBar({ selection, allIds }: Props): ReactElement {
+export function SelectionBar({ selection, allIds }: SelectionBarProps): ReactElement {
   const count = selection.ids?.length ?? 0;
   const all = count === allIds.length;
   const fits = count >= MIN_VARIABLES && count <= MAX_VARIABLES;
   return (
     <>
       <View style={layout.row}>
-        <GlyphButton label="Cancel selection" icon="close" ink="text" onPress={selection.cancel} />
-        <Words
+        <IconButton label="Cancel selection" icon="close" color="text" onPress={selection.cancel} />
+        <ThemedText
           aria-live="polite"
           style={layout.fill}
-        >{`${count} selected${fits ? "" : `; pick ${MIN_VARIABLES} to ${MAX_VARIABLES}`}`}</Words>
+        >{`${count} selected${fits ? "" : `; pick ${MIN_VARIABLES} to ${MAX_VARIABLES}`}`}</ThemedText>
         <PillButton
-          look="outlined"
+          variant="outlined"
           label={all ? "Select none" : "Select all"}
           onPress={() => selection.start(all ? [] : allIds)}
         />

@@ -12,9 +12,9 @@ import { StyleSheet, useWindowDimensions, View, VirtualizedList } from "react-na
 import { rowText } from "@/domain/sample-input/rows";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { PillButton } from "@/shared/components/pill-button";
-import { BoundEntry } from "@/shared/forms/bound-entry";
+import { FormInput } from "@/shared/forms/form-input";
 import { useDoubleTapGuard } from "@/shared/hooks/use-double-tap-guard";
-import { GUTTER, layout } from "@/shared/theme/measures";
+import { GUTTER, layout } from "@/shared/theme/sizes";
 
 import { type RowHandlers, ValueRow } from "./value-row";
 
@@ -79,7 +79,7 @@ export function ValueList({ form }: ValueListProps): ReactElement {
       style={styles.head}
     >
       <View style={layout.fill}>
-        <BoundEntry
+        <FormInput
           control={form.control}
           name="name"
           label="Name"
@@ -90,7 +90,7 @@ export function ValueList({ form }: ValueListProps): ReactElement {
       </View>
       <View style={styles.besideField}>
         <PillButton
-          look="outlined"
+          variant="outlined"
           label="Clear all"
           disabled={status.tally.n + status.tally.markedRows.length === 0}
           onPress={actions.clear}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { showCount } from "@/domain/numbers/display";
 import type { InputActions } from "@/features/samples/hooks/use-sample-input";
-import { GlyphButton } from "@/shared/components/glyph-button";
-import { Words } from "@/shared/components/words";
+import { IconButton } from "@/shared/components/icon-button";
+import { ThemedText } from "@/shared/components/themed-text";
 import { KeypadField } from "@/shared/keypad/keypad-field";
-import { layout } from "@/shared/theme/measures";
+import { layout } from "@/shared/theme/sizes";
 
 const LONGEST_SHOWN = 400;
 
@@ -38,12 +38,12 @@ export const ValueRow = memo(function ValueRow({
 }: ValueRowProps): ReactElement {
   return (
     <View style={[styles.row, { height }]}>
-      <Words voice="cell" ink="secondary" style={styles.number}>
+      <ThemedText variant="cell" color="secondary" style={styles.number}>
         {showCount(index + 1)}
-      </Words>
+      </ThemedText>
       <View style={layout.fill}>
         <KeypadField
-          quiet
+          hideLabel
           errorShownElsewhere
           focusRequest={focusRequest}
           label={`Value ${index + 1}`}
@@ -56,7 +56,7 @@ export const ValueRow = memo(function ValueRow({
           style={[styles.field, { height: height - 2 }]}
         />
       </View>
-      <GlyphButton
+      <IconButton
         label={`Remove value ${index + 1}`}
         icon="close"
         resting={resting}

@@ -4,15 +4,15 @@ import { type Control, useWatch } from "react-hook-form";
 import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/use-draft";
 import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
-import { useActiveShelf, useDecimals, useWorkbench } from "@/core/state/workbench";
-import type { SampleEntry } from "@/domain/records/entries";
+import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
 import { allValues, inputOf, type SampleInput } from "@/domain/sample-input/sample-input";
 import { tallyRows } from "@/domain/sample-input/tally";
 import { useNameForm } from "@/shared/forms/use-name-form";
-import { useAttempt } from "@/shared/hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import { type RowFocus, useRowFocus } from "./use-row-focus";
 import { type InputActions, useSampleInput } from "./use-sample-input";
@@ -36,17 +36,17 @@ export interface SampleForm {
   readonly save: () => void;
 }
 
-export interface Original {
-  readonly entry: SampleEntry;
+export interface SavedSample {
+  readonly record: SampleRecord;
   readonly content: readonly number[];
 }
 
 export interface SampleFormSource {
-  readonly original: Original | null;
+  readonly original: SavedSample | null;
   readonly restored: RestoredDraft<UnsavedSample>;
 }
 
-function hasChanged(input: SampleInput, original: Original | null): boolean {
+function hasChanged(input: SampleInput, original: SavedSample | null): boolean {
   const rowsChanged = original ? input.rows !== original.content : input.rows.length > 0;
   return rowsChanged || input.open.text !== "";
 }
@@ -55,18 +55,18 @@ function useSampleName({ original, restored }: SampleFormSource): {
   form: ReturnType<typeof useNameForm>;
   changedName: string | null;
 } {
-  const samples = useActiveShelf().shelf?.samples ?? [];
-  const [first] = useState(() => original?.entry.name ?? nextNumberedName("Sample", samples));
-  const form = useNameForm(restored.content?.name ?? first, nameRule(samples, original?.entry.id));
+  const samples = useActiveFolder().contents?.samples ?? [];
+  const [first] = useState(() => original?.record.name ?? nextNumberedName("Sample", samples));
+  const form = useNameForm(restored.content?.name ?? first, nameRule(samples, original?.record.id));
   const name = useWatch({ control: form.control, name: "name" });
   return { form, changedName: name === first ? null : name };
 }
 
 export function useSampleForm(source: SampleFormSource): SampleForm {
   const { original, restored } = source;
-  const { library, session } = useWorkbench();
+  const { library, session } = useServices();
   const stack = useStack();
-  const { folder } = useActiveShelf();
+  const { folder } = useActiveFolder();
   const { form, changedName } = useSampleName(source);
   const [first] = useState(() => restored.content?.input ?? inputOf(original?.content ?? []));
   const { input, progress, actions } = useSampleInput(first);
@@ -81,13 +81,13 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
       [unsaved, changedName, input],
     ),
   );
-  const { attempt, busy, problem } = useAttempt();
+  const { runAction, busy, problem } = useAsyncAction();
 
   const store = async (name: string): Promise<void> => {
     const sample = { name, values: allValues(input) };
     const sampleId = await draft.save(() =>
       original
-        ? editSample(library, original.entry, sample).then(() => original.entry.id)
+        ? editSample(library, original.record, sample).then(() => original.record.id)
         : addSample(library, folder.id, sample),
     );
     // This replaces the editor if the analysis is not already beneath it.
@@ -117,11 +117,11 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
     importColumns: () => {
       const bytes = new TextEncoder().encode(input.open.text);
       session.setState({ pickedFile: { name: "Pasted columns", bytes, onImported } });
-      stack.navigate("CsvIntake", { target: "samples" });
+      stack.navigate("CsvPreview", { target: "samples" });
     },
     save: () =>
       form.handleSubmit(
-        ({ name }) => (draft.isClosed() ? undefined : attempt(() => store(name))),
+        ({ name }) => (draft.isClosed() ? undefined : runAction(() => store(name))),
         focus.showName,
       )(),
   };

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { pacer, runPaced } from "@/core/pacing";
-import { type TextClipboard, useWorkbench } from "@/core/state/workbench";
+import { type TextClipboard, useServices } from "@/core/state/services";
 import { Refusal } from "@/domain/refusal";
 import { rowText } from "@/domain/sample-input/rows";
 import {
@@ -168,7 +168,7 @@ function inputActions(store: InputStore, clipboard: TextClipboard): InputActions
 
 /** In a store, so that each action works on what the last one left, drawn or not. */
 export function useSampleInput(first: SampleInput): InputState & { actions: InputActions } {
-  const { clipboard } = useWorkbench();
+  const { clipboard } = useServices();
   const [store] = useState(() => createStore<InputState>(() => ({ input: first, progress: null })));
   const actions = useMemo(() => inputActions(store, clipboard), [store, clipboard]);
   return { ...useStore(store), actions };

@@ -3,24 +3,24 @@ import { useState } from "react";
 import { addSample, deleteSample, renameSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useCsvPick } from "@/core/state/use-csv-pick";
-import { useActiveShelf, useDecimals, useWorkbench } from "@/core/state/workbench";
+import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
 import { showCount, showFigure } from "@/domain/numbers/display";
-import type { SampleEntry } from "@/domain/records/entries";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { EXAMPLE_SAMPLE } from "@/domain/records/example";
 import { nameRule } from "@/domain/records/names";
 import type { ItemStep, ManagedItem } from "@/shared/components/item-sheet";
-import { useAttempt } from "@/shared/hooks/use-attempt";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import { type Selection, useSelection } from "./use-selection";
 
 export interface SampleList {
   readonly folderName: string;
   /** Null when the folder could not be read. */
-  readonly samples: readonly SampleEntry[] | null;
-  readonly figuresOf: (sample: SampleEntry) => string;
+  readonly samples: readonly SampleRecord[] | null;
+  readonly figuresOf: (sample: SampleRecord) => string;
   readonly managed: ManagedItem | null;
   readonly problem: string | null;
-  readonly manage: (sample: SampleEntry, step: ItemStep) => void;
+  readonly manage: (sample: SampleRecord, step: ItemStep) => void;
   readonly stopManaging: () => void;
   readonly open: (sampleId: string) => void;
   readonly create: () => void;
@@ -31,14 +31,14 @@ export interface SampleList {
 }
 
 export function useSampleList(): SampleList {
-  const { library } = useWorkbench();
+  const { library } = useServices();
   const stack = useStack();
   const decimals = useDecimals();
-  const { folder, shelf } = useActiveShelf();
+  const { folder, contents } = useActiveFolder();
   const [managed, setManaged] = useState<ManagedItem | null>(null);
-  const { attempt, problem } = useAttempt();
+  const { runAction, problem } = useAsyncAction();
   const pick = useCsvPick("samples");
-  const samples = shelf?.samples ?? null;
+  const samples = contents?.samples ?? null;
   const open = (sampleId: string): void => stack.navigate("Analysis", { sampleId });
   return {
     folderName: folder.name,
@@ -64,9 +64,9 @@ export function useSampleList(): SampleList {
     stopManaging: () => setManaged(null),
     open,
     create: () => stack.navigate("SampleEditor", {}),
-    importCsv: () => attempt(pick),
+    importCsv: () => runAction(pick),
     selection: useSelection(samples ?? []),
-    loadExample: () => attempt(() => addSample(library, folder.id, EXAMPLE_SAMPLE).then(open)),
+    loadExample: () => runAction(() => addSample(library, folder.id, EXAMPLE_SAMPLE).then(open)),
     openFolders: () => stack.navigate("Tabs", { screen: "Folders" }),
   };
 }

@@ -3,8 +3,8 @@ import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";
 
 import { useStack } from "@/core/navigation";
-import { useSession, useWorkbench } from "@/core/state/workbench";
-import type { SampleEntry } from "@/domain/records/entries";
+import { useSession, useServices } from "@/core/state/services";
+import type { SampleRecord } from "@/domain/records/index-records";
 
 export interface Selection {
   /** In the list's order; null when not selecting. */
@@ -15,8 +15,8 @@ export interface Selection {
   readonly build: () => void;
 }
 
-export function useSelection(samples: readonly SampleEntry[]): Selection {
-  const { session } = useWorkbench();
+export function useSelection(samples: readonly SampleRecord[]): Selection {
+  const { session } = useServices();
   const stack = useStack();
   const picked = useSession(({ selection }) => selection);
   const ids = picked && samples.map(({ id }) => id).filter((id) => picked.includes(id));

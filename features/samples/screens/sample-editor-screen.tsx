@@ -7,7 +7,7 @@ import { useSample } from "@/core/state/use-sample";
 import { useFirstReading } from "@/core/state/use-stored";
 import { readSampleDraft } from "@/domain/sample-input/sample-draft";
 import { SampleEditor } from "@/features/samples/components/sample-editor";
-import { WaitingPage } from "@/shared/components/waiting-page";
+import { LoadingPage } from "@/shared/components/loading-page";
 
 export function SampleEditorScreen({
   route: { params },
@@ -15,10 +15,10 @@ export function SampleEditorScreen({
   const sample = useFirstReading(useSample(params.sampleId));
   const restored = useRestoredDraft(params.sampleId ?? NEW_SAMPLE, readSampleDraft);
   if (params.sampleId !== undefined && !sample.ready) {
-    return <WaitingPage title="Edit sample" problem={sample.problem} />;
+    return <LoadingPage title="Edit sample" problem={sample.problem} />;
   }
   if (!restored) {
-    return <WaitingPage title={sample.ready ? "Edit sample" : "New sample"} problem={null} />;
+    return <LoadingPage title={sample.ready ? "Edit sample" : "New sample"} problem={null} />;
   }
   return <SampleEditor original={sample.ready ? sample : null} restored={restored} />;
 }

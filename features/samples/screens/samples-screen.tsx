@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
-import type { SampleEntry } from "@/domain/records/entries";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { EXAMPLE_CREDIT } from "@/domain/records/example";
 import { Banner } from "@/shared/components/banner";
-import { BlankSlate } from "@/shared/components/blank-slate";
+import { EmptyState } from "@/shared/components/empty-state";
 import { ButtonRow } from "@/shared/components/button-row";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
@@ -13,26 +13,30 @@ import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { RowList } from "@/shared/components/row-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
-import { Words } from "@/shared/components/words";
+import { ThemedText } from "@/shared/components/themed-text";
 
-import { SelectionBar } from "../components/selection-bar";
-import { type SampleList, useSampleList } from "../hooks/use-sample-list";
+import { SelectionBar } from "@/features/samples/components/selection-bar";
+import { type SampleList, useSampleList } from "@/features/samples/hooks/use-sample-list";
 
-function NoSamples({ list }: { readonly list: SampleList }): ReactElement {
+interface NoSamplesProps {
+  readonly list: SampleList;
+}
+
+function NoSamples({ list }: NoSamplesProps): ReactElement {
   return (
-    <BlankSlate
+    <EmptyState
       icon="flask-outline"
       title="No samples yet"
       hint="Add a sample to see its mean, its confidence interval and more."
     >
       <PillButton label="New sample" icon="plus" onPress={list.create} />
-      <PillButton look="outlined" label="Import CSV" onPress={list.importCsv} />
-      <PillButton look="outlined" label="Load the example" onPress={list.loadExample} />
+      <PillButton variant="outlined" label="Import CSV" onPress={list.importCsv} />
+      <PillButton variant="outlined" label="Load the example" onPress={list.loadExample} />
       <Banner tone="bad" text={list.problem} />
-      <Words voice="small" ink="secondary" style={{ textAlign: "center" }}>
+      <ThemedText variant="small" color="secondary" style={{ textAlign: "center" }}>
         {EXAMPLE_CREDIT}
-      </Words>
-    </BlankSlate>
+      </ThemedText>
+    </EmptyState>
   );
 }
 
@@ -40,7 +44,7 @@ export function SamplesScreen(): ReactElement {
   const list = useSampleList();
   const { samples, selection } = list;
   const hasList = samples !== null && samples.length > 0;
-  const row = (sample: SampleEntry): ReactElement => (
+  const row = (sample: SampleRecord): ReactElement => (
     <SwipeRow
       title={sample.name}
       figures={list.figuresOf(sample)}
@@ -59,9 +63,14 @@ export function SamplesScreen(): ReactElement {
       <>
         <ButtonRow>
           <PillButton grow label="New sample" onPress={list.create} />
-          <PillButton grow look="outlined" label="Import CSV" onPress={list.importCsv} />
+          <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
           {samples.length > 1 && (
-            <PillButton grow look="outlined" label="Select" onPress={() => selection.start([])} />
+            <PillButton
+              grow
+              variant="outlined"
+              label="Select"
+              onPress={() => selection.start([])}
+            />
           )}
         </ButtonRow>
         <Banner tone="bad" text={list.problem} />

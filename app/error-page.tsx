@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { EmptyState } from "@/shared/components/empty-state";
+import { PillButton } from "@/shared/components/pill-button";
+import { GUTTER, layout } from "@/shared/theme/sizes";
+
+interface ErrorPageProps {
+  readonly title: string;
+  readonly message: string;
+  readonly onRetry: () => void;
+}
+
+export function ErrorPage({ title, message, onRetry }: ErrorPageProps): ReactElement {
+  return (
+    <SafeAreaView style={layout.fill}>
+      <ScrollView
+        contentContainerStyle={[
+          layout.column,
+          { flexGrow: 1, justifyContent: "center", padding: GUTTER },
+        ]}
+      >
+        <EmptyState icon="alert-circle-outline" title={title} hint={message}>
+          <PillButton label="Try again" onPress={onRetry} />
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}

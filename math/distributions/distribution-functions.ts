@@ -1,0 +1,20 @@
+/** One distribution with its parameters fixed. `quantile` is only asked for 0 < p < 1. */
+export interface DistributionFunctions {
+  readonly support: readonly [number, number];
+  density(x: number): number;
+  cdf(x: number): number;
+  upperTail(x: number): number;
+  quantile(p: number): number;
+}
+
+export const WHOLE_LINE = [-Infinity, Infinity] as const;
+export const POSITIVE_LINE = [0, Infinity] as const;
+
+/**
+ * Keeps products of degrees of freedom inside the range of doubles. Beyond these bounds t and F
+ * equal their limiting distributions.
+ */
+export function boundedDf(df: number): number {
+  if (df < 1e-100) return 1e-100;
+  return df > 1e100 ? 1e100 : df;
+}

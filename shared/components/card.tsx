@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useColors } from "@/shared/theme/colors";
+import { CORNER_RADIUS, layout } from "@/shared/theme/sizes";
+import { ThemedText } from "./themed-text";
+
+interface CardProps extends PropsWithChildren {
+  readonly title?: string;
+  readonly lead?: boolean;
+}
+
+export function Card({ title, lead, children }: CardProps): ReactElement {
+  const colors = useColors();
+  const padding = useWindowDimensions().width < 360 ? 14 : 24;
+  const paint = { backgroundColor: colors.card, borderColor: colors.border, padding };
+  return (
+    <View
+      role={title ? "region" : undefined}
+      aria-label={title}
+      style={[layout.stack, styles.card, paint]}
+    >
+      {lead && <View style={[styles.dash, { backgroundColor: colors.accent }]} />}
+      {title && <ThemedText variant="heading">{title}</ThemedText>}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: CORNER_RADIUS, borderWidth: 1 },
+  dash: { width: 40, height: 4, borderRadius: 2 },
+});

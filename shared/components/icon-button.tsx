@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+
+import type { ColorName } from "@/shared/theme/colors";
+import { layout, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+import { Icon, type IconName } from "./icon";
+
+interface IconButtonProps {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly onPress: () => void;
+  readonly color?: ColorName;
+  /** It takes no taps for a moment, and looks the same. */
+  readonly resting?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  color = "secondary",
+  resting,
+}: IconButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={resting}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        layout.centred,
+        { width: TOUCH_TARGET, height: TOUCH_TARGET },
+        touchFeedback(pressed),
+      ]}
+    >
+      <Icon name={icon} color={color} size={24} />
+    </Pressable>
+  );
+}
