@@ -32,21 +32,35 @@ const zones = [
   })),
 ];
 
+const NAMED_PROPS = [
+  "TSInterfaceDeclaration[id.name='Props']",
+  ":function[id.name=/^[A-Z]/] > .params > TSTypeAnnotation > TSTypeLiteral",
+].map((selector) => ({ selector, message: "Name the props type after its component." }));
+
 const banImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
 const mathDoor = { group: ["@/math/*"], message: "Import from @/math." };
+const parentFolders = { regex: "^\\.\\./", message: "Import from another folder with @/." };
+const benchmarks = { group: ["@/bench/*"], message: "What tests share belongs in testing/." };
 const deviceModules = { group: DEVICE_MODULES, message: "Use an adapter in core/adapters." };
 
 module.exports = defineConfig([
-  { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
+  { ignores: ["coverage", "dist", ".expo", "android", "ios", "test-results"] },
   expo,
   {
     settings: { "import/resolver": { typescript: true } },
-    rules: { eqeqeq: "error", "max-depth": ["error", 3], complexity: ["error", 12] },
+    rules: {
+      eqeqeq: "error",
+      curly: "error",
+      "max-depth": ["error", 3],
+      complexity: ["error", 12],
+    },
   },
   {
     files: [...LAYERS, "bench", "scripts"].map((folder) => `${folder}/**/*.{ts,tsx}`),
     ignores: TESTS,
     rules: {
+      "max-params": ["error", 3],
+      "max-statements": ["error", 18],
       "max-lines-per-function": ["error", { max: 80, skipBlankLines: true, skipComments: true }],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
@@ -58,6 +72,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
+      "no-restricted-syntax": ["error", ...NAMED_PROPS],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-default-export": "error",
       "no-restricted-globals": ["error", ...NETWORK, "Buffer", "crypto"],
@@ -65,11 +80,13 @@ module.exports = defineConfig([
         "error",
         ...[...NETWORK, "sendBeacon", ...MISSING_ON_HERMES].map((property) => ({ property })),
       ],
-      ...banImports(mathDoor, deviceModules),
+      ...banImports(mathDoor, parentFolders, deviceModules),
     },
   },
-  { files: ["core/adapters/**", "app/**"], rules: banImports(mathDoor) },
+  { files: ["core/adapters/**", "app/**"], rules: banImports(mathDoor, parentFolders) },
+  { files: TESTS, rules: banImports(benchmarks) },
   {
+    // math/ is bundled alone, without the @/ alias, so its imports are relative.
     files: ["math/**"],
     ignores: TESTS,
     rules: banImports({ regex: "^[^.]", message: "math/ imports nothing." }),

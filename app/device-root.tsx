@@ -29,7 +29,9 @@ clearTemporaryFiles();
 export function DeviceRoot(): ReactElement | null {
   const [loaded, failure] = useFonts(FONTS);
   // If the fonts fail to load, the system's will do.
-  if (!loaded && !failure) return null;
+  if (!loaded && !failure) {
+    return null;
+  }
   return (
     <>
       <StatusBar style="auto" />

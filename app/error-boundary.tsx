@@ -14,7 +14,9 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
   }
 
   render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
+    if (!this.state.crashed) {
+      return this.props.children;
+    }
     return (
       <ErrorPage
         title="This screen stopped working"

@@ -32,12 +32,14 @@ export function Root({ store, files, clipboard, onShown }: RootProps): ReactElem
   const [launch, setLaunch] = useState<Services | Error | null>(null);
 
   useEffect(() => {
-    if (launch) onShown?.();
-    else
+    if (launch) {
+      onShown?.();
+    } else {
       openStores(store).then(
         (stores) => setLaunch({ ...stores, session: startSession(), files, clipboard }),
         setLaunch,
       );
+    }
   }, [launch, store, files, clipboard, onShown]);
 
   return (

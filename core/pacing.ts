@@ -6,7 +6,9 @@ export type Pace = (share: number) => Promise<void>;
 export function pacer(onProgress?: (share: number) => void): Pace {
   let resumed = Date.now();
   return async (share) => {
-    if (Date.now() - resumed < WORK_BETWEEN_FRAMES_MS) return;
+    if (Date.now() - resumed < WORK_BETWEEN_FRAMES_MS) {
+      return;
+    }
     onProgress?.(share);
     await new Promise((resolve) => setTimeout(resolve));
     resumed = Date.now();
@@ -21,7 +23,9 @@ export async function runPaced<T>(
 ): Promise<T | null> {
   while (!signal?.aborted) {
     const step = steps.next();
-    if (step.done) return step.value;
+    if (step.done) {
+      return step.value;
+    }
     await pace(step.value);
   }
   return null;

@@ -65,11 +65,18 @@ export function readQuery(
   const numbers: Record<string, number> = {};
   for (const name of fieldsOf(kind, mode)) {
     const parsed = FIELDS[name].rule.safeParse(texts[name]);
-    if (parsed.success) numbers[name] = parsed.data;
-    else errors[name] = parsed.error.issues[0].message;
+    if (parsed.success) {
+      numbers[name] = parsed.data;
+    } else {
+      errors[name] = parsed.error.issues[0].message;
+    }
   }
-  if (numbers.max <= numbers.min) errors.max = "b must be above a.";
-  if (Object.keys(errors).length > 0) return { query: null, errors };
+  if (numbers.max <= numbers.min) {
+    errors.max = "b must be above a.";
+  }
+  if (Object.keys(errors).length > 0) {
+    return { query: null, errors };
+  }
   const { x, p, ...parameters } = numbers;
   return {
     query: { distribution: { kind, ...parameters } as Distribution, mode, argument: x ?? p },

@@ -36,7 +36,9 @@ function forEachRow({ n, gaps }: Pairable, visit: (place: number, row: number) =
 function byCompleteRows(samples: readonly Pairable[]): Pairing {
   const lengths = samples.map(({ n, gaps }) => gaps.reduce((rows, x, i) => rows + (i % 2) * x, n));
   const present = new Uint8Array(Math.max(...lengths));
-  for (const sample of samples) forEachRow(sample, (_, row) => present[row]++);
+  for (const sample of samples) {
+    forEachRow(sample, (_, row) => present[row]++);
+  }
   const n = present.filter((count) => count === samples.length).length;
   return {
     n,
@@ -80,13 +82,16 @@ export function pairingOf(samples: readonly Pairable[]): Pairing {
   const oneFile = first.fileId !== null && samples.every(({ fileId }) => fileId === first.fileId);
   const sameRows = samples.every(({ n, gaps }) => n === first.n && sameValues(gaps, first.gaps));
   const pairing = oneFile && !sameRows ? byCompleteRows(samples) : byPosition(samples, oneFile);
-  if (pairing.n < LEAST_ROWS)
+  if (pairing.n < LEAST_ROWS) {
     throw new Refusal(
       `A correlation needs at least ${LEAST_ROWS} complete rows, and these samples have ${pairing.n}.`,
     );
+  }
   const column: Pairing["column"] = (index, values) => {
     const kept = pairing.column(index, values);
-    if (kept.some((value) => value !== kept[0])) return kept;
+    if (kept.some((value) => value !== kept[0])) {
+      return kept;
+    }
     throw new Refusal(
       `“${samples[index].name}” is constant${kept.length < values.length ? " on the complete rows" : ""}, so its correlations are undefined. Leave it out.`,
     );

@@ -8,8 +8,9 @@ test("acceptance 5: with a negative value the exponential fit is not applicable"
   await user.tap("Open histogram and fit");
   const table = page.getByRole("table", { name: "Kolmogorov–Smirnov (p is approximate)" });
   await expect(user.cells(table, "Exponential")).toHaveText("not applicable");
-  for (const fit of ["Normal", "Uniform"])
+  for (const fit of ["Normal", "Uniform"]) {
     await expect(user.cells(table, fit)).toHaveText([/^0\.\d+$/, /^\d\.\d+$/, "Accept"]);
+  }
   await expect(user.cells(page.getByRole("table", { name: "Pearson χ²" }), "Normal")).toHaveText(
     "not enough data",
   );

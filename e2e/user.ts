@@ -34,7 +34,9 @@ export class User {
   }
 
   async tap(...names) {
-    for (const name of names) await this.button(name, await this.front()).click();
+    for (const name of names) {
+      await this.button(name, await this.front()).click();
+    }
   }
 
   async choose(name) {
@@ -136,8 +138,9 @@ export const test = base.extend<{ user: User }>({
     const ownFile = new RegExp(`^${baseURL}/($|_expo/static/|assets/|favicon\\.ico$)[^?]*$`);
     page.context().on("request", (request) => {
       const local = /^(blob|data):/.test(request.url());
-      if (!local && !(request.method() === "GET" && ownFile.test(request.url())))
+      if (!local && !(request.method() === "GET" && ownFile.test(request.url()))) {
         faults.push(request.url());
+      }
     });
     await page.goto("/");
     await run(new User(page));

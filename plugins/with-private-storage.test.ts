@@ -31,8 +31,9 @@ function libraryManifests() {
 }
 
 beforeAll(() => {
-  for (const path of ["app.json", "package.json", "assets", "plugins"])
+  for (const path of ["app.json", "package.json", "assets", "plugins"]) {
     cpSync(path, join(project, path), { recursive: true });
+  }
   symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
   execSync("npx expo prebuild --no-install", {
     cwd: project,

@@ -26,7 +26,9 @@ const nativeBuilds: Plugin = {
 
 /** Runs a TypeScript entry on the Hermes VM, with `input` as the global INPUT. Returns its prints. */
 export async function runOnHermes(entry: string, input: unknown): Promise<string> {
-  if (!binary) throw new Error("hermes-engine-cli has no VM for this machine.");
+  if (!binary) {
+    throw new Error("hermes-engine-cli has no VM for this machine.");
+  }
   const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,

@@ -8,16 +8,23 @@ import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
 import { runToEnd } from "@/math";
 
 function read(path: string | undefined, asMatrix: boolean): object {
-  if (!path) throw new Error("Usage: npm run -s read-csv -- FILE [--matrix]");
+  if (!path) {
+    throw new Error("Usage: npm run -s read-csv -- FILE [--matrix]");
+  }
   checkFileSize(statSync(path).size);
   if (asMatrix) {
     const { varNames, values } = readMatrix(readFileSync(path));
     return { names: varNames, matrix: values };
   }
   const { columns, notes } = runToEnd(readSamples(readFileSync(path)));
-  for (const note of notes) console.error(note);
-  for (const column of columns)
-    if (columnRemark(column)) console.error(`${column.name}: ${columnRemark(column)}`);
+  for (const note of notes) {
+    console.error(note);
+  }
+  for (const column of columns) {
+    if (columnRemark(column)) {
+      console.error(`${column.name}: ${columnRemark(column)}`);
+    }
+  }
   return {
     samples: Object.fromEntries(
       columns.filter(isTickedAtFirst).map(({ name, values }) => [name, values]),

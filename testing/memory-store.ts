@@ -19,8 +19,9 @@ export class MemoryStore implements KeyValueStore {
   async get(key) {
     this.reads.push(key);
     const value = this.data.get(key) ?? null;
-    if (this.unreadable.has(key) || Buffer.byteLength(value ?? "") > 1e6)
+    if (this.unreadable.has(key) || Buffer.byteLength(value ?? "") > 1e6) {
       throw new Error("Row too big");
+    }
     return value;
   }
 
@@ -39,7 +40,11 @@ export class MemoryStore implements KeyValueStore {
   private write(apply) {
     const left = this.fault ? this.fault.after-- : 1;
     const fails = left === 0 || (left < 0 && this.fault.lasting);
-    if (!fails || (left === 0 && this.fault.lands)) apply();
-    if (fails) throw new Error("database or disk is full");
+    if (!fails || (left === 0 && this.fault.lands)) {
+      apply();
+    }
+    if (fails) {
+      throw new Error("database or disk is full");
+    }
   }
 }

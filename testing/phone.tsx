@@ -40,6 +40,7 @@ export async function createSample(name, values) {
 
 /** Gives every measured view a width, so that charts draw. */
 export function layOut() {
-  for (const view of screen.getAllByRole("img"))
+  for (const view of screen.getAllByRole("img")) {
     fireEvent(view, "layout", { nativeEvent: { layout: { width: 300 } } });
+  }
 }

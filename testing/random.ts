@@ -16,7 +16,9 @@ export function seededRandom(seed: number): Random {
     w = w ^ (w >>> 19) ^ t ^ (t >>> 8);
     return w >>> 6;
   };
-  for (let i = 0; i < 64; i++) word();
+  for (let i = 0; i < 64; i++) {
+    word();
+  }
   const uniform = (): number => (word() * 2 ** 26 + word() + 0.5) / 2 ** 52;
   return {
     uniform,

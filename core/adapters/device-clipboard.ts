@@ -10,6 +10,8 @@ export const deviceClipboard: TextClipboard = {
       throw new Refusal("The clipboard could not be read. Paste into the box instead.");
     }),
   write: async (text) => {
-    if (!(await setStringAsync(text))) throw new Refusal("The text could not be copied.");
+    if (!(await setStringAsync(text))) {
+      throw new Refusal("The text could not be copied.");
+    }
   },
 };

@@ -21,14 +21,18 @@ const PICKER_COPIES = "DocumentPicker";
 
 async function pick(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ type: CSV_TYPES, copyToCacheDirectory: true });
-  if (!assets) return null;
+  if (!assets) {
+    return null;
+  }
   const copy = new File(assets[0].uri);
   try {
     // The picker's own `size` can be missing.
     checkFileSize(copy.size);
     return { name: assets[0].name, bytes: await copy.bytes() };
   } finally {
-    if (copy.exists) copy.delete();
+    if (copy.exists) {
+      copy.delete();
+    }
   }
 }
 
@@ -47,7 +51,9 @@ async function print(html: string): Promise<void> {
     await printAsync({ html });
   } catch (error) {
     // This is how iOS reports that the user closed the dialog.
-    if ((error as { code?: string }).code !== "ERR_PRINT_INCOMPLETE") throw error;
+    if ((error as { code?: string }).code !== "ERR_PRINT_INCOMPLETE") {
+      throw error;
+    }
   }
 }
 
@@ -56,7 +62,9 @@ export function clearTemporaryFiles(): void {
   for (const name of [EXPORTS, PICKER_COPIES]) {
     try {
       const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
+      if (folder.exists) {
+        folder.delete();
+      }
     } catch {
       // The next launch tries again.
     }

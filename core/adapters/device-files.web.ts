@@ -9,14 +9,18 @@ async function pick(): Promise<PickedFile | null> {
   // By default the picker would read the whole file, as base64, before its size is checked.
   const { assets } = await getDocumentAsync({ base64: false });
   const file = assets?.[0].file;
-  if (!file) return null;
+  if (!file) {
+    return null;
+  }
   URL.revokeObjectURL(assets[0].uri);
   checkFileSize(file.size);
   return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
 }
 
 export function clearTemporaryFiles(): void {
-  for (const uri of fileNames.keys()) URL.revokeObjectURL(uri);
+  for (const uri of fileNames.keys()) {
+    URL.revokeObjectURL(uri);
+  }
   fileNames.clear();
 }
 

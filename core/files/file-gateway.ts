@@ -19,6 +19,7 @@ export interface FileGateway {
 }
 
 export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_FILE_BYTES)
+  if (bytes > MAX_FILE_BYTES) {
     throw new Refusal("This file is larger than the limit of 5 MB. Split it, or remove columns.");
+  }
 }

@@ -93,9 +93,12 @@ async function readFolders(storage: TransactionalStore, hasItems: boolean): Prom
     );
   }
   const stored = await storage.readIndex("folders", foldersSchema.parse);
-  if (stored) return stored;
-  if (hasItems)
+  if (stored) {
+    return stored;
+  }
+  if (hasItems) {
     throw new Refusal("The list of folders is missing. Your other data has been left as it is.");
+  }
   const folders = [newFolder("Default", true)];
   await storage.commit({
     indexes: [

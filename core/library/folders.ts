@@ -58,7 +58,9 @@ export function activateFolder(library: Library, id: string): Promise<void> {
 export function deleteFolder(library: Library, id: string): Promise<void> {
   return changeFolders(library, (folders) => {
     const rest = removeById(folders, id);
-    if (rest.length === 0) return [newFolder("Default", true)];
+    if (rest.length === 0) {
+      return [newFolder("Default", true)];
+    }
     return rest.some(({ isActive }) => isActive)
       ? rest
       : [{ ...rest[0], isActive: true }, ...rest.slice(1)];

@@ -42,7 +42,9 @@ async function visibleItems(library) {
         stale: record.stale,
         ...more,
       });
-    for (const record of samples) put(record, { stamp: (await readValues(library, record))[0] });
+    for (const record of samples) {
+      put(record, { stamp: (await readValues(library, record))[0] });
+    }
     for (const record of matrices) {
       const { varNames, values } = await readCorrelations(library, record);
       put(record, {
@@ -51,17 +53,19 @@ async function visibleItems(library) {
         from: Number(varNames[0]),
       });
     }
-    for (const record of results)
+    for (const record of results) {
       put(record, {
         source: record.sourceId,
         from: (await readResult(library, record)).params[0][1],
       });
-    for (const record of histograms)
+    }
+    for (const record of histograms) {
       put(record, {
         source: record.sampleId,
         from: (await readHistogram(library, record)).edges[0],
         isHistogram: true,
       });
+    }
   }
   return seen;
 }
@@ -150,8 +154,11 @@ function expectNothingLost(before, after, [target, adds], failed) {
   const [old, now] = [withoutMarks(before), withoutMarks(after)];
   const goesWithTarget = (item) =>
     !now.has(target) && (item.folder === target || (item.isHistogram && item.source === target));
-  for (const [id, item] of old)
-    if (id !== target && !goesWithTarget(item)) expect(now.get(id)).toEqual(item);
+  for (const [id, item] of old) {
+    if (id !== target && !goesWithTarget(item)) {
+      expect(now.get(id)).toEqual(item);
+    }
+  }
   expect(failed ? [0, adds] : [adds]).toContain(
     [...now.keys()].filter((id) => !old.has(id)).length,
   );
@@ -182,20 +189,26 @@ test("through any changes, failed writes and restarts, nothing is lost and nothi
         );
         store.fault = null;
         const shown = await visibleItems(library);
-        if (failed) expect(shown).toEqual(before);
+        if (failed) {
+          expect(shown).toEqual(before);
+        }
         // A restart on a copy shows what the store holds, whether or not this run restarts.
         const reopened = await Library.open(
           restart ? store : Object.assign(new MemoryStore(), { data: new Map(store.data) }),
         );
         const stored = await visibleItems(reopened);
-        if (!failed || !fault.lasting) expect(stored).toEqual(shown);
+        if (!failed || !fault.lasting) {
+          expect(stored).toEqual(shown);
+        }
         expectNothingLost(before, stored, chosen, failed);
         for (const seen of [shown, stored]) {
           expect(
             [...seen.values()].filter((item) => isOutdated(seen, item) && !item.stale),
           ).toEqual([]);
         }
-        if (restart) library = reopened;
+        if (restart) {
+          library = reopened;
+        }
       }
     }),
     120,

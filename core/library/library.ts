@@ -65,12 +65,14 @@ export class Library {
   ): Promise<void> {
     return this.change(({ contentsByFolder }) => {
       const before = contentsByFolder[folderId];
-      if (!before)
+      if (!before) {
         throw new Refusal(before === null ? UNREADABLE_FOLDER : "That folder has been deleted.");
+      }
       const { contents, order = COLLECTIONS, bulk, onProgress } = plan(before);
       const changed = order.filter((collection) => contents[collection] !== before[collection]);
-      for (const collection of changed)
+      for (const collection of changed) {
         checkRoom(contents[collection].length, `${collection} in a folder`);
+      }
       const live = new Set(bulkOf(contents).map(({ id }) => id));
       return {
         bulk,
@@ -89,13 +91,16 @@ export class Library {
 }
 
 export function checkRoom(count: number, what: string): void {
-  if (count > MAX_ITEMS)
+  if (count > MAX_ITEMS) {
     throw new Refusal(`The limit is ${showCount(MAX_ITEMS)} ${what}. Delete some first.`);
+  }
 }
 
 export function checkedName(rule: NameRule, name: string): string {
   const checked = rule.safeParse(name);
-  if (!checked.success) throw new Refusal(checked.error.issues[0].message);
+  if (!checked.success) {
+    throw new Refusal(checked.error.issues[0].message);
+  }
   return checked.data;
 }
 
@@ -104,7 +109,9 @@ export function updateById<T extends { id: string }>(
   id: string,
   update: (item: T) => T,
 ): T[] {
-  if (!items.some((item) => item.id === id)) throw new Refusal("That item has been deleted.");
+  if (!items.some((item) => item.id === id)) {
+    throw new Refusal("That item has been deleted.");
+  }
   return items.map((item) => (item.id === id ? update(item) : item));
 }
 

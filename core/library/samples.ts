@@ -16,8 +16,9 @@ import {
 function readNumbers(library: Library, ref: BulkRef, count?: number): Promise<number[]> {
   return library.read(ref, (parts) => {
     const numbers = ([] as unknown[]).concat(...parts);
-    if (numbers.every(Number.isFinite) && numbers.length === (count ?? numbers.length))
+    if (numbers.every(Number.isFinite) && numbers.length === (count ?? numbers.length)) {
       return numbers as number[];
+    }
     throw new TypeError("Not the stored list of numbers.");
   });
 }
@@ -101,7 +102,9 @@ function updateSample(
       name: checkedName(nameRule(contents.samples, id), name),
       updatedAt: new Date().toISOString(),
     }));
-    if (!bulk) return { contents: { ...contents, samples } };
+    if (!bulk) {
+      return { contents: { ...contents, samples } };
+    }
     return { contents: { ...withStaleDependants(contents, id), samples }, bulk: [bulk] };
   });
 }

@@ -40,8 +40,9 @@ test("three full samples come back bit for bit, and listing them reads no values
     5e-324,
     ...draw(99_998, () => -Math.abs(normal()) * scale),
   ]);
-  for (const values of lists)
+  for (const values of lists) {
     await addSample(first, folderOf(first), { name: `S${values[2]}`, values });
+  }
   store.reads = [];
   const second = await Library.open(store);
   expect(store.reads.filter((key) => key.startsWith("bulk:"))).toEqual([]);

@@ -28,7 +28,9 @@ export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
   const services = useContext(ServicesContext);
-  if (!services) throw new Error("This screen is outside the WorkbenchContext.");
+  if (!services) {
+    throw new Error("This screen is outside the WorkbenchContext.");
+  }
   return services;
 }
 

@@ -7,7 +7,9 @@ export function useCsvPick(target: StackParams["CsvPreview"]["target"]): () => P
   const stack = useStack();
   return async () => {
     const pickedFile = await files.pick();
-    if (!pickedFile) return;
+    if (!pickedFile) {
+      return;
+    }
     session.setState({ pickedFile });
     stack.navigate("CsvPreview", { target });
   };

@@ -15,7 +15,9 @@ function headStart<T>(steps: Generator<number, T>, milliseconds: number): Paced<
   try {
     while (Date.now() < until) {
       const step = steps.next();
-      if (step.done) return { value: step.value };
+      if (step.done) {
+        return { value: step.value };
+      }
       progress = step.value;
     }
     return { progress };
@@ -36,10 +38,14 @@ export function usePaced<T>(start: () => Generator<number, T>, headStartMs: numb
   const [later, setLater] = useState<{ run: typeof run; state: Paced<T> }>();
 
   useEffect(() => {
-    if (run.first.progress === undefined) return;
+    if (run.first.progress === undefined) {
+      return;
+    }
     const running = new AbortController();
     const report = (state: Paced<T>): void => {
-      if (!running.signal.aborted) setLater({ run, state });
+      if (!running.signal.aborted) {
+        setLater({ run, state });
+      }
     };
     // The timer lets the screen show its progress line first.
     setTimeout(() =>

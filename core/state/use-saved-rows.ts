@@ -15,7 +15,9 @@ export interface SavedRow {
 export function useSavedRows(folderId: string, sourceId?: string): SavedRow[] {
   const stack = useStack();
   const contents = useCatalog(({ contentsByFolder }) => contentsByFolder[folderId]);
-  if (!contents) return [];
+  if (!contents) {
+    return [];
+  }
   const results = contents.results.map((record) => ({ ...record, route: "SavedResult" as const }));
   const histograms = contents.histograms.map((record) => ({
     ...record,

@@ -24,7 +24,9 @@ export function useStored<Item extends { bulk: BulkRef }, Content>(
   const readRecord = useEffectEvent(() => record && read(library, record));
 
   useEffect(() => {
-    if (id === undefined) return;
+    if (id === undefined) {
+      return;
+    }
     // The library answers in the order asked, so the last answer is the newest.
     readRecord()?.then(
       (content) => setReading({ id, content }),
@@ -32,8 +34,12 @@ export function useStored<Item extends { bulk: BulkRef }, Content>(
     );
   }, [id]);
 
-  if (!record) return { ready: false, problem: "This item has been deleted." };
-  if (!reading || reading.id !== id) return { ready: false, problem: null };
+  if (!record) {
+    return { ready: false, problem: "This item has been deleted." };
+  }
+  if (!reading || reading.id !== id) {
+    return { ready: false, problem: null };
+  }
   return "content" in reading
     ? { ready: true, record, content: reading.content }
     : { ready: false, problem: reading.problem };
@@ -44,6 +50,8 @@ export function useFirstReading<Item, Content>(
   stored: Stored<Item, Content>,
 ): Stored<Item, Content> {
   const [first, setFirst] = useState(stored);
-  if (stored.ready && !first.ready) setFirst(stored);
+  if (stored.ready && !first.ready) {
+    setFirst(stored);
+  }
   return first.ready ? first : stored;
 }

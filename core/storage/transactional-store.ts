@@ -60,7 +60,9 @@ export class TransactionalStore {
 
   /** Whatever cannot be removed now is an orphan, and is swept at the next launch. */
   async discard(keys: readonly string[]): Promise<void> {
-    if (keys.length > 0) await this.store.remove(keys).catch(() => undefined);
+    if (keys.length > 0) {
+      await this.store.remove(keys).catch(() => undefined);
+    }
   }
 
   /** Writes the bulk, then the indexes, then removes what is obsolete. A failure is undone. */
@@ -69,7 +71,9 @@ export class TransactionalStore {
     try {
       await this.settle();
       await this.writeBulk(bulk, onProgress);
-      for (const [key, text] of texts) await this.writeIndex(key, text);
+      for (const [key, text] of texts) {
+        await this.writeIndex(key, text);
+      }
     } catch (cause) {
       // Until the old indexes are back, one of them may point at the new bulk.
       await this.settle().then(
@@ -79,7 +83,9 @@ export class TransactionalStore {
       throw cause instanceof Refusal ? cause : new Refusal(NOT_WRITTEN, { cause });
     }
     this.unsettled.length = 0;
-    for (const [key, text] of texts) this.known.set(key, text);
+    for (const [key, text] of texts) {
+      this.known.set(key, text);
+    }
     await this.discard(obsolete);
   }
 
@@ -94,8 +100,9 @@ export class TransactionalStore {
 
   private async writeIndex(key: string, text: string): Promise<void> {
     withinSize(text);
-    if ((await this.store.get(key)) !== (this.known.get(key) ?? null))
+    if ((await this.store.get(key)) !== (this.known.get(key) ?? null)) {
       throw new Refusal(CHANGED_ELSEWHERE);
+    }
     this.unsettled.push(key);
     await this.store.set(key, text);
   }
@@ -120,6 +127,8 @@ async function reading<T>(read: () => Promise<T>): Promise<T> {
 }
 
 function withinSize(text: string): string {
-  if (new TextEncoder().encode(text).length <= MAX_VALUE_BYTES) return text;
+  if (new TextEncoder().encode(text).length <= MAX_VALUE_BYTES) {
+    return text;
+  }
   throw new Refusal("Could not save: this folder’s list is full. Use another folder.");
 }

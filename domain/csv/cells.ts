@@ -10,7 +10,9 @@ export interface ValuesByMark {
 
 /** The cell under each decimal mark, or null if it is a number under neither. */
 export function valuesByMark(cell: string): ValuesByMark | null {
-  if (!NUMBER_CHARACTERS.test(cell) || cell.endsWith(",")) return null;
+  if (!NUMBER_CHARACTERS.test(cell) || cell.endsWith(",")) {
+    return null;
+  }
   const signed = withLeadingMinus(cell.trim());
   const point = parseMarked(signed, "point");
   const comma = parseMarked(signed, "comma");

@@ -52,11 +52,19 @@ function readSlowly(column: RawColumn, cell: string, row: number, strict: boolea
   if (readings) {
     noteCell(column.evidence, cell, readings);
     const value = readings[column.mark];
-    if (!Number.isNaN(value)) return value;
-    if (!strict) return readings[OTHER_MARK[column.mark]];
+    if (!Number.isNaN(value)) {
+      return value;
+    }
+    if (!strict) {
+      return readings[OTHER_MARK[column.mark]];
+    }
   }
-  if (cell !== "" && (isText || !isMissing(cell))) column.words++;
-  if (column.skippedTexts.size < SKIPS_LISTED) column.skippedTexts.set(row, cell.trim());
+  if (cell !== "" && (isText || !isMissing(cell))) {
+    column.words++;
+  }
+  if (column.skippedTexts.size < SKIPS_LISTED) {
+    column.skippedTexts.set(row, cell.trim());
+  }
   return NaN;
 }
 
@@ -65,11 +73,20 @@ function addRow(columns: readonly RawColumn[], cells: Row, row: number, strict: 
     const column = columns[c];
     const cell = cells[c];
     let value = NaN;
-    if (column.mark === "point") value = parseToken(cell);
-    else if (!cell.includes(".")) value = parseToken(cell.replace(",", "."));
-    if (value !== value) value = readSlowly(column, cell, row, strict);
-    if (value !== value || column.count++ > MAX_VALUES) continue;
-    if (column.nextRow < row) column.gaps.push(column.nextRow, row - column.nextRow);
+    if (column.mark === "point") {
+      value = parseToken(cell);
+    } else if (!cell.includes(".")) {
+      value = parseToken(cell.replace(",", "."));
+    }
+    if (value !== value) {
+      value = readSlowly(column, cell, row, strict);
+    }
+    if (value !== value || column.count++ > MAX_VALUES) {
+      continue;
+    }
+    if (column.nextRow < row) {
+      column.gaps.push(column.nextRow, row - column.nextRow);
+    }
     column.nextRow = row + 1;
     column.values.push(value);
   }
@@ -79,8 +96,12 @@ function addRow(columns: readonly RawColumn[], cells: Row, row: number, strict: 
 function checkWidth(cells: Row, rowNumber: number, { separator, layout }: ScanPlan): void {
   const width = separator === "spaces" ? layout.width : layout.names.length || Infinity;
   const spills = separator === "comma" && cells.slice(width).some((cell) => cell.trim() !== "");
-  if (!spills && !(separator === "spaces" && cells.length !== width)) return;
-  if (!cells.some(isNumber)) return;
+  if (!spills && !(separator === "spaces" && cells.length !== width)) {
+    return;
+  }
+  if (!cells.some(isNumber)) {
+    return;
+  }
   const cause = spills
     ? "A comma inside a cell needs quotes around the cell."
     : "With spaces as the separator, write NA for a missing value.";
@@ -90,10 +111,11 @@ function checkWidth(cells: Row, rowNumber: number, { separator, layout }: ScanPl
 }
 
 function widen(columns: RawColumn[], width: number, { markOf, evidence }: ScanPlan): void {
-  if (width > MAX_ITEMS)
+  if (width > MAX_ITEMS) {
     throw new Refusal(
       `This file has more than ${showCount(MAX_ITEMS)} columns, which is the limit.`,
     );
+  }
   for (let c = columns.length; c < width; c++) {
     evidence[c] ??= {};
     columns.push({
@@ -120,9 +142,15 @@ function addRows(
   for (let i = Math.max(0, layout.start - first); i < rows.length; i++) {
     const cells = rows[i];
     const lead = cells[0].charCodeAt(0);
-    if (!(lead > 47 && lead < 58) && isBlankRow(cells)) continue;
-    if (cells.length !== usual) checkWidth(cells, first + i + 1, plan);
-    if (cells.length > columns.length) widen(columns, cells.length, plan);
+    if (!(lead > 47 && lead < 58) && isBlankRow(cells)) {
+      continue;
+    }
+    if (cells.length !== usual) {
+      checkWidth(cells, first + i + 1, plan);
+    }
+    if (cells.length > columns.length) {
+      widen(columns, cells.length, plan);
+    }
     addRow(columns, cells, rowNumbers.length, strict);
     rowNumbers.push(first + i + 1);
   }
@@ -133,7 +161,9 @@ export function* scanColumns(text: string, plan: ScanPlan): Generator<number, Sc
   const scan: Scan = { columns: [], rowNumbers: [], footerRow: null };
   for (const { rows, first, share } of rowSlices(text, plan.separator)) {
     const end = share === 1 ? footerFrom(rows) : rows.length;
-    if (end < rows.length) scan.footerRow = first + end + 1;
+    if (end < rows.length) {
+      scan.footerRow = first + end + 1;
+    }
     addRows(scan, rows.slice(0, end), first, plan);
     yield share;
   }

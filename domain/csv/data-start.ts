@@ -23,16 +23,24 @@ const startsWithWord = ({ cells }: Line): boolean => isWord(cells[0]);
  * are settings such as "Rate,100".
  */
 function endsSettings(lines: readonly Line[], first: number, at: number): boolean {
-  if (hasNumber(lines[at])) return false;
+  if (hasNumber(lines[at])) {
+    return false;
+  }
   const next = lines.slice(at).find(hasNumber);
-  if (!next) return false;
+  if (!next) {
+    return false;
+  }
   const { cells, filled, afterBlank } = lines[at];
   const settings = lines.slice(first, at).filter(hasNumber);
   const labelled = settings.every(startsWithWord);
   const isFullest = lines.slice(0, at).every((line) => line.filled < filled);
-  if (labelled && (isFullest || isNumber(next.cells[0]))) return true;
+  if (labelled && (isFullest || isNumber(next.cells[0]))) {
+    return true;
+  }
   const hadHeader = first > 0 && lines[first - 1].filled >= filled;
-  if (hadHeader || !next.numeric.every((c) => isWord(cells[c]))) return false;
+  if (hadHeader || !next.numeric.every((c) => isWord(cells[c]))) {
+    return false;
+  }
   return (
     (labelled && afterBlank) ||
     settings.every(({ numeric }) => String(numeric) !== String(next.numeric))
@@ -45,22 +53,34 @@ function isNumberedHeader(line: Line, below: readonly Line[]): boolean {
   const names = inColumns(line);
   const corner = line.cells[0].trim();
   const firsts = below.map(({ cells }) => cells[0]);
-  if (corner === "" && String(names) === "0") return isNumbering(firsts);
-  if (!isNumbering(names) || below.every((other) => isNumbering(inColumns(other)))) return false;
-  if (names.every((name) => YEAR.test(name))) return true;
+  if (corner === "" && String(names) === "0") {
+    return isNumbering(firsts);
+  }
+  if (!isNumbering(names) || below.every((other) => isNumbering(inColumns(other)))) {
+    return false;
+  }
+  if (names.every((name) => YEAR.test(name))) {
+    return true;
+  }
   // An empty first cell is a header's corner only above row names. Elsewhere it is a missing value.
-  if (corner === "") return areRowNames(firsts);
+  if (corner === "") {
+    return areRowNames(firsts);
+  }
   const fromOne = /^(?:0,1|1,2)(?:,|$)/.test(String(names.map(Number)));
   const aboveFractions = below.every((other) =>
     inColumns(other).some((cell) => /\d[.,]\d/.test(cell)),
   );
-  if (isWord(corner)) return aboveFractions || (fromOne && names.length > 2);
+  if (isWord(corner)) {
+    return aboveFractions || (fromOne && names.length > 2);
+  }
   return corner === "0" && fromOne && aboveFractions;
 }
 
 /** Above a first column of numbers, lines that start with a word are titles or the header. */
 function pastLabels(lines: readonly Line[], first: number): number {
-  if (lines[first].filled > 1 && SPOILED_VALUE.test(lines[first].cells[0])) return first;
+  if (lines[first].filled > 1 && SPOILED_VALUE.test(lines[first].cells[0])) {
+    return first;
+  }
   const rest = lines.slice(first);
   const numbered = rest.filter(({ cells }) => isNumber(cells[0])).length;
   return numbered > rest.length / 2
@@ -71,11 +91,17 @@ function pastLabels(lines: readonly Line[], first: number): number {
 /** The place of the first line of numbers that is data. */
 export function firstData(lines: readonly Line[]): number {
   const first = lines.findIndex(hasNumber);
-  if (first < 0) return Math.min(1, lines.length);
+  if (first < 0) {
+    return Math.min(1, lines.length);
+  }
   const table = lines.findIndex((_, at) => at > first && endsSettings(lines, first, at));
-  if (table >= 0) return table + firstData(lines.slice(table));
+  if (table >= 0) {
+    return table + firstData(lines.slice(table));
+  }
   const hasHeader = first > 0 && lines[first - 1].filled >= Math.max(2, lines[first].filled - 1);
-  if (hasHeader) return first;
+  if (hasHeader) {
+    return first;
+  }
   return isNumberedHeader(lines[first], lines.slice(first + 1))
     ? first + 1
     : pastLabels(lines, first);

@@ -15,10 +15,15 @@ export interface Evidence {
 }
 
 export function noteCell(evidence: Evidence, cell: string, { point, comma }: ValuesByMark): void {
-  if (Number.isNaN(comma)) evidence.point ??= cell;
-  else if (Number.isNaN(point)) evidence.comma ??= cell;
-  else if (point === comma) evidence.bare ??= cell;
-  else if (!evidence.either?.includes(",")) evidence.either = cell;
+  if (Number.isNaN(comma)) {
+    evidence.point ??= cell;
+  } else if (Number.isNaN(point)) {
+    evidence.comma ??= cell;
+  } else if (point === comma) {
+    evidence.bare ??= cell;
+  } else if (!evidence.either?.includes(",")) {
+    evidence.either = cell;
+  }
 }
 
 /** Files use semicolons because their decimal mark is the comma. */
@@ -37,10 +42,15 @@ function markFromContext(
 ): DecimalMark | undefined {
   const written = either.includes(",") ? "comma" : "point";
   const customary = CUSTOMARY[separator];
-  if (inFile.length > 1) return undefined;
-  if (inFile.length === 1)
+  if (inFile.length > 1) {
+    return undefined;
+  }
+  if (inFile.length === 1) {
     return inFile[0] === written || customary !== written ? inFile[0] : undefined;
-  if (written === "comma") return customary;
+  }
+  if (written === "comma") {
+    return customary;
+  }
   // Between semicolons, 987 beside 1.234 suggests thousands.
   return customary === "comma" && hasBare ? undefined : "point";
 }
@@ -53,8 +63,12 @@ export function columnMarks(
   const inFile = provenMarks(columns);
   return columns.map((column) => {
     const own = provenMarks([column]);
-    if (!column.either) return own[0] ?? inFile[0] ?? "point";
-    if (own.length > 0) return own.length === 1 ? own[0] : undefined;
+    if (!column.either) {
+      return own[0] ?? inFile[0] ?? "point";
+    }
+    if (own.length > 0) {
+      return own.length === 1 ? own[0] : undefined;
+    }
     return markFromContext(column.either, column.bare !== undefined, inFile, separator);
   });
 }

@@ -14,10 +14,15 @@ function totalsFrom(rows: readonly Row[]): number {
   let from = rows.length;
   for (let i = rows.length - 1; i > 0; i--) {
     const label = labelOf(rows[i]);
-    if (TOTAL.test(label)) from = i;
-    else if (!OTHER_SUMMARY.test(label) && !isBlankRow(rows[i])) break;
+    if (TOTAL.test(label)) {
+      from = i;
+    } else if (!OTHER_SUMMARY.test(label) && !isBlankRow(rows[i])) {
+      break;
+    }
   }
-  if (from === rows.length) return from;
+  if (from === rows.length) {
+    return from;
+  }
   const label = labelOf(rows[from]);
   return rows.slice(0, from).some((row) => labelOf(row) === label) ? rows.length : from;
 }
@@ -27,7 +32,9 @@ function notesFrom(rows: readonly Row[]): number {
   let from = rows.length;
   let i = rows.length - 1;
   for (; i >= 0 && (isBlankRow(rows[i]) || isWord(rows[i][0])); i--) {
-    if (i > 0 && !isBlankRow(rows[i]) && isBlankRow(rows[i - 1])) from = i;
+    if (i > 0 && !isBlankRow(rows[i]) && isBlankRow(rows[i - 1])) {
+      from = i;
+    }
   }
   const dataAbove = i > 0 && isNumber(rows[i][0]) && isNumber(rows[i - 1][0]);
   return dataAbove ? from : rows.length;

@@ -21,7 +21,9 @@ const COMMENT = /^\s*(?:#\s|#\w.*:|\/\/)/;
 
 function linesOf(rows: readonly Row[]): Line[] {
   return rows.flatMap((cells, index) => {
-    if (isBlankRow(cells)) return [];
+    if (isBlankRow(cells)) {
+      return [];
+    }
     const afterBlank = index > 0 && rows[index - 1].join("").trim() === "";
     const numeric = cells.flatMap((cell, c) => (isNumber(cell) ? c : []));
     return { index, cells, filled: filledCells(cells), numeric, afterBlank };
@@ -55,7 +57,9 @@ function findHeader(
   const most = Math.max(...uncommented.map(named));
   const fullest = uncommented.filter((line) => named(line) === most);
   // A title seldom fills three columns, so there the first row has the names and the next the units.
-  if (most >= 3) return fullest[0];
+  if (most >= 3) {
+    return fullest[0];
+  }
   const isValues = ({ cells }: Line): boolean =>
     numeric.some((c) => SPOILED_VALUE.test(cells[c] ?? ""));
   return fullest
@@ -67,8 +71,12 @@ function namesFor(header: Row, data: readonly Row[], width: number, separator: S
   const hasRowNames = areRowNames(data.map((row) => row[0]));
   // R leaves out the heading of its row names.
   const shifted = header.length === width - 1 && data.some((row) => row[width - 1]?.trim());
-  if (separator !== "comma" && shifted && hasRowNames) return ["", ...header];
-  if (separator !== "spaces") return header;
+  if (separator !== "comma" && shifted && hasRowNames) {
+    return ["", ...header];
+  }
+  if (separator !== "spaces") {
+    return header;
+  }
   const names = header[0] === "#" ? header.slice(1) : header;
   return names.length === width ? names : [];
 }
@@ -81,7 +89,9 @@ export function findLayout(rows: readonly Row[], separator: Separator): Layout {
   const width = commonestWidth(data);
   const numeric = [...new Set(lines.slice(first).flatMap((line) => line.numeric))];
   const header = numeric.length > 0 ? findHeader(lines.slice(0, first), numeric, width) : lines[0];
-  if (!header) return { names: [], start: lines[first]?.index ?? 0, width, preamble: first };
+  if (!header) {
+    return { names: [], start: lines[first]?.index ?? 0, width, preamble: first };
+  }
   const place = lines.indexOf(header);
   const last =
     place + 1 < first && isUnitsRow(lines[place + 1], numeric) ? lines[place + 1] : header;

@@ -44,7 +44,9 @@ function splitRows(rows: readonly Row[]): Parts {
     (row, i) => !(numbered && i === top) && row.slice(skipped).some(holdsNumber),
   );
   const start = numeric.indexOf(true);
-  if (start < 0) throw new Refusal("This file holds no correlations.");
+  if (start < 0) {
+    throw new Refusal("This file holds no correlations.");
+  }
   const end = numeric.lastIndexOf(true) + 1;
   const before = rows[start - 1]?.slice(1).every(isMissing) ? rows[start - 1] : undefined;
   const header = rows[start - (before ? 2 : 1)];
@@ -57,7 +59,9 @@ function splitRows(rows: readonly Row[]): Parts {
 }
 
 function hasLeftNames({ header, body }: Parts): boolean {
-  if (body.every((row) => isName(row[0]))) return true;
+  if (body.every((row) => isName(row[0]))) {
+    return true;
+  }
   const numberedRows = body.length > 1 && isNumbering(body.map((row) => row[0]));
   return numberedRows && (header?.[0].trim() === "" || Number(body[body.length - 1][0]) > 1);
 }
@@ -89,7 +93,9 @@ function completed(parts: Parts, offset: number): readonly Row[] {
   );
   const widest = Math.max(...cells.map((row) => usedWidth(row, holdsNumber)));
   const isUpper = cells.every((row, i) => !row.slice(0, i + 1).some(holdsNumber));
-  if (isUpper && widest === cells.length + 1) return [...body, nameOnly(after, offset)];
+  if (isUpper && widest === cells.length + 1) {
+    return [...body, nameOnly(after, offset)];
+  }
   const isLower = cells.every((row, i) => usedWidth(row, holdsNumber) <= i + 1);
   const roomForMore =
     (header && before) || Math.max(header?.length ?? 0, body[0].length) - offset > cells.length;

@@ -107,7 +107,9 @@ test("any text is read or refused, and never crashes the reader", () => {
             .values.flat()
             .every((r) => Math.abs(r) <= 1);
         } catch (error) {
-          if (error instanceof Refusal) return true;
+          if (error instanceof Refusal) {
+            return true;
+          }
           throw error;
         }
       },

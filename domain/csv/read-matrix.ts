@@ -33,10 +33,11 @@ function variableNames({ cells, top, left }: MatrixGrid): string[] {
     (name, i) =>
       name !== above[i] && name !== "" && above.includes(name) && beside.includes(above[i]),
   );
-  if (swapped >= 0)
+  if (swapped >= 0) {
     throw new Refusal(
       `The rows and the columns are in different orders: see ${quoted(beside[swapped])}.`,
     );
+  }
   const [preferred, other] =
     isNumbering(above) && beside.length > 0 ? [beside, above] : [above, beside];
   const taken = new Set<string>();
@@ -50,13 +51,17 @@ function correlationsIn(grid: MatrixGrid, mark: DecimalMark | undefined): Correl
   };
   const read = (i: number, j: number): number | null => {
     const text = withoutStars(grid.cells[i][j]);
-    if (isMissing(text)) return null;
+    if (isMissing(text)) {
+      return null;
+    }
     // A correlation has no thousands, so any comma is a decimal mark.
     const r = parseMarked(text, mark ?? (text.includes(",") ? "comma" : "point"));
-    if (i === j && !(Math.abs(r - 1) <= ROUNDING))
+    if (i === j && !(Math.abs(r - 1) <= ROUNDING)) {
       refuse(i, j, `is ${quoted(text)}, but the diagonal must be 1 or blank`);
-    if (!(Math.abs(r) <= 1 + ROUNDING))
+    }
+    if (!(Math.abs(r) <= 1 + ROUNDING)) {
       refuse(i, j, `is ${quoted(text)}, not a number from −1 to 1`);
+    }
     return Math.max(-1, Math.min(1, r));
   };
   varNames.forEach((_, i) => read(i, i));
@@ -73,8 +78,14 @@ function correlationsIn(grid: MatrixGrid, mark: DecimalMark | undefined): Correl
 function filledRows(text: string, separator: Separator): Row[] {
   const rows: Row[] = [];
   for (const slice of rowSlices(text, separator)) {
-    for (const row of slice.rows) if (!isBlankRow(row)) rows.push(row.slice(0, MOST_ROWS));
-    if (rows.length > MOST_ROWS) throw new Refusal(WRONG_SIZE);
+    for (const row of slice.rows) {
+      if (!isBlankRow(row)) {
+        rows.push(row.slice(0, MOST_ROWS));
+      }
+    }
+    if (rows.length > MOST_ROWS) {
+      throw new Refusal(WRONG_SIZE);
+    }
   }
   // Notes under the table, such as "* p < .05", are not part of it.
   const table = rows.filter((row) => !NOTE.test(row.join(" ")));
@@ -104,8 +115,9 @@ export function readMatrix(bytes: Uint8Array, options: CsvOptions = {}): MatrixS
   const { text, separator: stated } = csvText(bytes, options);
   const separator = stated ?? likeliestSeparator(text);
   const grid = findGrid(filledRows(text, separator));
-  if (grid.cells.length < MIN_VARIABLES || grid.cells.length > MAX_VARIABLES)
+  if (grid.cells.length < MIN_VARIABLES || grid.cells.length > MAX_VARIABLES) {
     throw new Refusal(WRONG_SIZE);
+  }
   const decimal =
     options.decimal ?? (grid.cells.flat().some((cell) => cell.includes(",")) ? "comma" : "point");
   return { ...correlationsIn(grid, options.decimal), separator, decimal };

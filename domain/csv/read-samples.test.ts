@@ -217,7 +217,9 @@ test("any text is read or refused, and never crashes the reader", () => {
         try {
           return sheet(content).columns.every(({ values }) => values.every(Number.isFinite));
         } catch (error) {
-          if (error instanceof Refusal) return true;
+          if (error instanceof Refusal) {
+            return true;
+          }
           throw error;
         }
       },

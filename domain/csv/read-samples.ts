@@ -44,17 +44,21 @@ function evidenceIn(rows: readonly Row[]): Evidence[] {
     row.forEach((cell, c) => {
       evidence[c] ??= {};
       const readings = valuesByMark(cell);
-      if (readings) noteCell(evidence[c], cell, readings);
+      if (readings) {
+        noteCell(evidence[c], cell, readings);
+      }
     });
   }
   return evidence;
 }
 
 function problemOf({ count, values, skippedTexts }: RawColumn): string | null {
-  if (count === 0)
+  if (count === 0) {
     return `holds no numbers, only cells such as ${quoted([...skippedTexts.values()].find(Boolean) ?? "")}`;
-  if (count < MIN_VALUES || count > MAX_VALUES)
+  }
+  if (count < MIN_VALUES || count > MAX_VALUES) {
     return `has ${counted(count, "value")}; a sample holds ${VALUE_RANGE}`;
+  }
   return values.some((value) => value > MAX_MAGNITUDE || value < -MAX_MAGNITUDE)
     ? "has a value beyond the limit of ±1e150"
     : null;
@@ -67,7 +71,9 @@ function doubtOf(
 ): string | null {
   const unnamed =
     index === 0 && names.length > 1 && /^(unnamed: 0|rownames)?$/i.test(names[0].trim());
-  if (unnamed && values.every(Number.isInteger)) return "looks like row names";
+  if (unnamed && values.every(Number.isInteger)) {
+    return "looks like row names";
+  }
   return words > count ? "is mostly text" : null;
 }
 
@@ -78,7 +84,9 @@ function skippedCells(
   const runs = [...gaps.slice(0, 2 * SKIPS_LISTED), nextRow, rowNumbers.length - nextRow];
   const rows: number[] = [];
   for (let i = 0; i < runs.length; i += 2) {
-    for (let k = 0; k < runs[i + 1] && rows.length < SKIPS_LISTED; k++) rows.push(runs[i] + k);
+    for (let k = 0; k < runs[i + 1] && rows.length < SKIPS_LISTED; k++) {
+      rows.push(runs[i] + k);
+    }
   }
   return rows.map((row) => ({ row: rowNumbers[row], text: skippedTexts.get(row) ?? "" }));
 }
@@ -86,7 +94,9 @@ function skippedCells(
 function describeColumns({ columns, rowNumbers }: Scan, layout: Layout): CsvColumn[] {
   const taken = new Set<string>();
   return columns.flatMap((column, index) => {
-    if (column.count === 0 && ![...column.skippedTexts.values()].some(Boolean)) return [];
+    if (column.count === 0 && ![...column.skippedTexts.values()].some(Boolean)) {
+      return [];
+    }
     return {
       name: claimName(nameOf(layout, index), taken),
       values: column.values,
@@ -100,7 +110,9 @@ function describeColumns({ columns, rowNumbers }: Scan, layout: Layout): CsvColu
 }
 
 function checkUsable(columns: readonly CsvColumn[]): void {
-  if (columns.some(({ problem }) => problem === null)) return;
+  if (columns.some(({ problem }) => problem === null)) {
+    return;
+  }
   const reasons = columns
     .slice(0, 4)
     .map(({ name, problem }) => `Column ${quoted(name)} ${problem}.`);
@@ -137,7 +149,9 @@ export function* readSamples(
     marks = decide();
   } while (scan.columns.some(({ mark, evidence: own }, c) => own.either && mark !== markOf(c)));
   const unsettled = marks.indexOf(undefined);
-  if (unsettled >= 0) throw markQuestion(nameOf(layout, unsettled), evidence[unsettled]);
+  if (unsettled >= 0) {
+    throw markQuestion(nameOf(layout, unsettled), evidence[unsettled]);
+  }
   const columns = describeColumns(scan, layout);
   checkUsable(columns);
   const notes = [

@@ -4,20 +4,25 @@ import type { CsvColumn } from "./read-samples";
 
 function skipRemark({ skipped, skippedCount }: CsvColumn): string {
   const rowsByText = new Map<string, number[]>();
-  for (const { row, text } of skipped) rowsByText.set(text, [...(rowsByText.get(text) ?? []), row]);
+  for (const { row, text } of skipped) {
+    rowsByText.set(text, [...(rowsByText.get(text) ?? []), row]);
+  }
   const groups = [...rowsByText].map(
     ([text, rows]) =>
       `${rows.length > 1 ? "rows" : "row"} ${rows.join(", ")} (${text === "" ? "empty" : quoted(text)})`,
   );
-  if (skippedCount > skipped.length)
+  if (skippedCount > skipped.length) {
     groups.push(`and ${showCount(skippedCount - skipped.length)} more`);
+  }
   return `${counted(skippedCount, "cell")} skipped: ${groups.join("; ")}.`;
 }
 
 /** What the user should know of a column before importing it; empty if nothing. */
 export function columnRemark(column: CsvColumn): string {
   const { problem, doubt, skippedCount } = column;
-  if (problem) return `Not imported: it ${problem}.`;
+  if (problem) {
+    return `Not imported: it ${problem}.`;
+  }
   return [doubt && `It ${doubt}.`, skippedCount > 0 && skipRemark(column)]
     .filter(Boolean)
     .join(" ");

@@ -23,10 +23,13 @@ const ENOUGH_DATA_LINES = 20;
 function parse(text: string, separator: Separator): Papa.ParseResult<Row> {
   const delimiter = DELIMITERS[separator];
   let tidy = text;
-  if (separator === "spaces") tidy = text.replace(/[ \t]+/g, " ").replace(/^ | $/gm, "");
+  if (separator === "spaces") {
+    tidy = text.replace(/[ \t]+/g, " ").replace(/^ | $/gm, "");
+  }
   // A quote counts only at the very start of a cell.
-  else if (text.includes(' "'))
+  else if (text.includes(' "')) {
     tidy = text.replace(new RegExp(`(^|${delimiter}) +"(?!")`, "gm"), '$1"');
+  }
   return Papa.parse<Row>(tidy, { delimiter, newline: "\n" });
 }
 
@@ -49,14 +52,19 @@ export function headOf(text: string): string {
     lines < HEAD_LINES && dataLines < ENOUGH_DATA_LINES && end < text.length;
     lines++
   ) {
-    if (end > (lines < LEAST_HEAD_LINES ? LONGEST_ROW : HEAD_LENGTH)) break;
+    if (end > (lines < LEAST_HEAD_LINES ? LONGEST_ROW : HEAD_LENGTH)) {
+      break;
+    }
     const next = text.indexOf("\n", end) + 1 || text.length;
-    if (next - end > LONGEST_ROW)
+    if (next - end > LONGEST_ROW) {
       throw new Refusal(
         `Row ${lines + 1} is longer than the limit of 100,000 characters. Put each sample in a column.`,
       );
+    }
     const start = text.slice(end, Math.min(next, end + 100));
-    if (/\d/.test(start) && !/[a-z]{3}/i.test(start)) dataLines++;
+    if (/\d/.test(start) && !/[a-z]{3}/i.test(start)) {
+      dataLines++;
+    }
     end = next;
   }
   return text.slice(0, end);
@@ -105,6 +113,8 @@ export function isBlankRow(row: Row): boolean {
 
 export function commonestWidth(rows: readonly Row[]): number {
   const counts = new Map<number, number>();
-  for (const { length } of rows) counts.set(length, (counts.get(length) ?? 0) + 1);
+  for (const { length } of rows) {
+    counts.set(length, (counts.get(length) ?? 0) + 1);
+  }
   return [...counts].sort((a, b) => b[1] - a[1] || b[0] - a[0])[0]?.[0] ?? 0;
 }

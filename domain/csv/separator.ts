@@ -65,16 +65,24 @@ function ask(line: string, separator: string): never {
 function commaOrWhole(comma: Trial, whole: Trial): Separator {
   const { header, data } = comma;
   const example = data[0].join(",");
-  if (header?.length === 1) return "none";
+  if (header?.length === 1) {
+    return "none";
+  }
   // "Mass, g" may well be one heading.
-  if (header && !header[1].startsWith(" ")) return "comma";
+  if (header && !header[1].startsWith(" ")) {
+    return "comma";
+  }
   const hasLeadingZero = data.some((row) => /^0\d/.test(row[1]));
-  if (!header && (hasLeadingZero || whole.support > comma.support)) return "none";
+  if (!header && (hasLeadingZero || whole.support > comma.support)) {
+    return "none";
+  }
   return ask(example, "Comma");
 }
 
 function spacesOrWhole(spaces: Trial, whole: Trial): Separator {
-  if (whole.support > spaces.support || spaces.support === 0) return "none";
+  if (whole.support > spaces.support || spaces.support === 0) {
+    return "none";
+  }
   const inDoubt = whole.support === spaces.support && spaces.header?.length === 1;
   return inDoubt ? ask(spaces.data[0].join(" "), "Spaces") : "spaces";
 }
@@ -101,9 +109,13 @@ export function findSeparator(head: string): Separator {
     // Commas inside quotes show that commas separate, even with nothing to separate.
     return found === "none" && comma.support === 0 && /^"[^"]*\d,\d/m.test(head) ? "comma" : found;
   }
-  if (best !== comma) return best.separator;
+  if (best !== comma) {
+    return best.separator;
+  }
   const readWhole = whole.data.filter(([line]) => line.includes(",")).length;
-  if (readWhole >= CONTENDER_SHARE * comma.support) return commaOrWhole(comma, whole);
+  if (readWhole >= CONTENDER_SHARE * comma.support) {
+    return commaOrWhole(comma, whole);
+  }
   return !comma.headerFits &&
     spaces.support >= CONTENDER_SHARE * comma.support &&
     spaces.coverage > comma.coverage

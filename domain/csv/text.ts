@@ -22,8 +22,12 @@ export function csvText(
   const text = decoded.includes("\r")
     ? decoded.split("\r\n").join("\n").split("\r").join("\n")
     : decoded;
-  if (text.trim() === "") throw new Refusal("This file is empty.");
+  if (text.trim() === "") {
+    throw new Refusal("This file is empty.");
+  }
   const hint = EXCEL_HINT.exec(text.slice(0, 10));
-  if (!hint) return { text, separator };
+  if (!hint) {
+    return { text, separator };
+  }
   return { text: text.slice(hint[0].length - 1), separator: separator ?? HINTED[hint[1]] };
 }

@@ -20,8 +20,12 @@ export function showFixed(value: number, decimals: number): string {
  * margin, also enough places to show 2 digits of that.
  */
 export function showFigure(value: number, decimals: number, resolution: number = 0): string {
-  if (!Number.isFinite(value)) return OUT_OF_RANGE;
-  if (value === 0) return showFixed(0, decimals);
+  if (!Number.isFinite(value)) {
+    return OUT_OF_RANGE;
+  }
+  if (value === 0) {
+    return showFixed(0, decimals);
+  }
   const exponent = exponentOf(value);
   const needed = Math.max(3, resolution > 0 ? exponent - exponentOf(resolution) + 2 : 0);
   if (exponent < PLAIN_FROM || exponent >= PLAIN_BELOW) {
@@ -33,7 +37,9 @@ export function showFigure(value: number, decimals: number, resolution: number =
 }
 
 export function showSignificant(value: number, digits: number): string {
-  if (value === 0) return "0";
+  if (value === 0) {
+    return "0";
+  }
   const text =
     exponentOf(value) < PLAIN_FROM ? value.toExponential(digits - 1) : value.toPrecision(digits);
   return text.replace("e+", "e");

@@ -11,7 +11,9 @@ export function numberField(
   return z.string().transform((text, context) => {
     const value = parseField(text);
     const message = Number.isNaN(value) ? fieldProblem(text) : complaint(value);
-    if (message) context.addIssue({ code: "custom", message });
+    if (message) {
+      context.addIssue({ code: "custom", message });
+    }
     return value;
   });
 }

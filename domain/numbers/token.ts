@@ -17,7 +17,9 @@ const GROUP_MARKS: Record<DecimalMark, RegExp> = { point: /[,'’\s]/g, comma: /
 /** Trimmed, with dashes and full-width digits, signs and marks in ASCII. */
 export function tidy(text: string): string {
   const trimmed = text.trim();
-  if (!NON_ASCII.test(trimmed)) return trimmed;
+  if (!NON_ASCII.test(trimmed)) {
+    return trimmed;
+  }
   return trimmed
     .replace(DASH, "-")
     .replace(FULL_WIDTH, (char) => String.fromCharCode(char.charCodeAt(0) - 0xfee0));
@@ -25,9 +27,13 @@ export function tidy(text: string): string {
 
 function parseCarefully(text: string): number {
   // A letter or nothing at the start rules it out, with no need for a pattern.
-  if (text === "" || (text > "A" && text < "{")) return NaN;
+  if (text === "" || (text > "A" && text < "{")) {
+    return NaN;
+  }
   const token = tidy(text);
-  if (!DECIMAL.test(token)) return NaN;
+  if (!DECIMAL.test(token)) {
+    return NaN;
+  }
   const value = Number(token);
   const lost = value === 0 ? NON_ZERO.test(token) : !Number.isFinite(value);
   return lost ? NaN : value;
@@ -38,11 +44,17 @@ export function parseToken(text: string): number {
   const value = +text;
   // Unary plus accepts too much, but all of that comes out whole or infinite.
   const fraction = value % 1;
-  if (fraction > 0 || fraction < 0) return value;
+  if (fraction > 0 || fraction < 0) {
+    return value;
+  }
   // It is safe too after a minus or a digit from 1 to 9, unless it has underflowed.
   const first = text.charCodeAt(0);
-  if ((first > 48 || first === 45) && value !== 0 && fraction === 0 && first < 58) return value;
-  if (text === "0") return 0;
+  if ((first > 48 || first === 45) && value !== 0 && fraction === 0 && first < 58) {
+    return value;
+  }
+  if (text === "0") {
+    return 0;
+  }
   return parseCarefully(text);
 }
 
@@ -50,7 +62,9 @@ export function parseToken(text: string): number {
 export function parseMarked(text: string, mark: DecimalMark): number {
   const token = tidy(text);
   const bare = GROUPED[mark].test(token) ? token.replace(GROUP_MARKS[mark], "") : token;
-  if (mark === "point") return parseToken(bare);
+  if (mark === "point") {
+    return parseToken(bare);
+  }
   return bare.includes(".") ? NaN : parseToken(bare.replace(",", "."));
 }
 
@@ -78,10 +92,14 @@ export function withLeadingMinus(text: string): string {
 /** A field that holds one number. `0,6` is 0.6; `1,000` reads two ways and is NaN. */
 export function parseField(text: string): number {
   const plain = parseToken(text);
-  if (!Number.isNaN(plain)) return plain;
+  if (!Number.isNaN(plain)) {
+    return plain;
+  }
   const point = parseMarked(text, "point");
   const comma = parseMarked(text, "comma");
-  if (Number.isNaN(point)) return comma;
+  if (Number.isNaN(point)) {
+    return comma;
+  }
   return Number.isNaN(comma) || comma === point ? point : NaN;
 }
 
@@ -91,9 +109,13 @@ export function quoted(text: string): string {
 
 /** Why `parseField` gave NaN. */
 export function fieldProblem(text: string): string {
-  if (text.trim() === "") return "Enter a number.";
+  if (text.trim() === "") {
+    return "Enter a number.";
+  }
   const point = parseMarked(text, "point");
-  if (Number.isNaN(point)) return `${quoted(text)} is not a number.`;
+  if (Number.isNaN(point)) {
+    return `${quoted(text)} is not a number.`;
+  }
   return `${quoted(text)} reads two ways. Write ${point} or ${parseMarked(text, "comma")}.`;
 }
 

@@ -15,7 +15,9 @@ function windowOf(distribution: Distribution, x: number): PlotData["span"] {
   const margin = width / 12;
   const near = x > from - 1.5 * width && x < to + 1.5 * width;
   const [left, right] = near ? [Math.min(from, x - margin), Math.max(to, x + margin)] : [from, to];
-  if (end < Infinity) return [Math.min(left, start - margin), Math.max(right, end + margin)];
+  if (end < Infinity) {
+    return [Math.min(left, start - margin), Math.max(right, end + margin)];
+  }
   return [left - start < margin ? start : left, right];
 }
 
@@ -23,10 +25,14 @@ function windowOf(distribution: Distribution, x: number): PlotData["span"] {
 export function densityPlot(distribution: Distribution, x: number): PlotData | null {
   const span = windowOf(distribution, x);
   const width = span[1] - span[0];
-  if (!(width > 1e-13 * Math.abs(span[1]) && width > 1e-290 && width < 1e290)) return null;
+  if (!(width > 1e-13 * Math.abs(span[1]) && width > 1e-290 && width < 1e290)) {
+    return null;
+  }
   const shape = (at: number): number => density(distribution, at);
   const top = 1.1 * highestPoint(shape, span);
-  if (!(top > 0 && top < Infinity)) return null;
+  if (!(top > 0 && top < Infinity)) {
+    return null;
+  }
   return {
     summary: `The ${DISTRIBUTION_NAMES[distribution.kind]} density, with the area to the left of x shaded.`,
     span,

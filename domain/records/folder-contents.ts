@@ -37,7 +37,9 @@ function marked<T extends { stale: boolean }>(
   items: readonly T[],
   affected: (item: T) => boolean,
 ): readonly T[] {
-  if (!items.some((item) => !item.stale && affected(item))) return items;
+  if (!items.some((item) => !item.stale && affected(item))) {
+    return items;
+  }
   return items.map((item) => (affected(item) ? { ...item, stale: true } : item));
 }
 

@@ -56,8 +56,11 @@ export function pairPages(k: number): Pair[][] {
   for (let i = 0; i < k - 1; i++) {
     const row = ALL.slice(i + 1, k).map((j): Pair => [i, j]);
     const page = pages[pages.length - 1];
-    if (page && page.length + row.length <= PAIRS_PER_PAGE) page.push(...row);
-    else pages.push(row);
+    if (page && page.length + row.length <= PAIRS_PER_PAGE) {
+      page.push(...row);
+    } else {
+      pages.push(row);
+    }
   }
   return pages;
 }
@@ -71,8 +74,9 @@ export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixData, MatrixF
       subject: string = "",
     ): T | undefined => {
       const { data, error } = rule.safeParse(text);
-      if (error)
+      if (error) {
         context.addIssue({ code: "custom", path, message: subject + error.issues[0].message });
+      }
       return data;
     };
     const name = check(ownName, fields.name, ["name"]) ?? "";

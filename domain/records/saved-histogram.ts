@@ -29,7 +29,9 @@ export function withCurves(
 ): SavedHistogram {
   const fittedDensities = FITS.flatMap((dist) => {
     const distribution: object = distributions[dist];
-    if (!shown.includes(dist) || isUnavailable(distribution)) return [];
+    if (!shown.includes(dist) || isUnavailable(distribution)) {
+      return [];
+    }
     return {
       dist,
       params: FIT_PARAMETERS[dist].map((name) => (distribution as Record<string, number>)[name]),

@@ -56,8 +56,9 @@ test.each([
 
 test("a stale report says so in its CSV and on its page", () => {
   const stale = markedStale(describing("A", [1, 2]));
-  for (const text of [reportCsv(stale), printPage(showReport(stale, 3))])
+  for (const text of [reportCsv(stale), printPage(showReport(stale, 3))]) {
     expect(text).toMatch(/Descriptives \(stale\)[^]*Stale: /);
+  }
 });
 
 test("CSV keeps every digit, and print every column, of a 24-factor solution", () => {
@@ -71,8 +72,9 @@ test("CSV keeps every digit, and print every column, of a 24-factor solution", (
   );
   const lines = Papa.parse(reportCsv(report), { dynamicTyping: true }).data;
   const shown = showReport(report, 3);
-  for (const { columns, rows } of report.tables)
+  for (const { columns, rows } of report.tables) {
     expect(lines).toEqual(expect.arrayContaining([columns, ...rows]));
+  }
   expect(printPage(shown).match(/<td>/g)).toHaveLength(
     shown.tables.flatMap(({ rows }) => rows.flatMap((row) => row.slice(1))).length,
   );

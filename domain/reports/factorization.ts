@@ -69,8 +69,12 @@ export function factorizationReport(
     [`${unit}s kept`, `${count} (${options.factors ? "by hand" : "eigenvalue > 1"})`],
     ["Rotation", ROTATION_NAMES[options.rotation]],
   ];
-  if (n !== null) params.splice(1, 0, ["n", n]);
-  if (iterated) params.push(["Iterations", result.iterations]);
+  if (n !== null) {
+    params.splice(1, 0, ["n", n]);
+  }
+  if (iterated) {
+    params.push(["Iterations", result.iterations]);
+  }
   return {
     title: METHOD_NAMES[options.method],
     params,
@@ -109,7 +113,9 @@ export function unfactorableMessage(
   { unavailable, smallestEigenvalue }: Unfactorable,
   matrix: Correlations,
 ): string {
-  if (smallestEigenvalue === undefined) return `This cannot be factorized: ${unavailable}.`;
+  if (smallestEigenvalue === undefined) {
+    return `This cannot be factorized: ${unavailable}.`;
+  }
   const advice =
     -smallestEigenvalue <= roundingReach(matrix)
       ? "Rounding of the correlations could be the cause; enter them with more decimals."

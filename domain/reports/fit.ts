@@ -69,7 +69,9 @@ function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number):
 function conclusions({ kolmogorov }: FitTests, alpha: number): string[] {
   const verdicts = FITS.flatMap((kind) => {
     const test = kolmogorov[kind];
-    if (isUnavailable(test)) return [];
+    if (isUnavailable(test)) {
+      return [];
+    }
     return {
       kind,
       rejected: "correctedRejected" in test ? test.correctedRejected : test.p < alpha,
@@ -79,7 +81,9 @@ function conclusions({ kolmogorov }: FitTests, alpha: number): string[] {
     const names = verdicts.filter((fit) => fit.rejected === rejected).map(({ kind }) => kind);
     return names.length > 0 ? [`${lead}: ${names.join(", ")}.`] : [];
   };
-  if (verdicts.length === 0) return [];
+  if (verdicts.length === 0) {
+    return [];
+  }
   return [
     [
       `By the KS test at α = ${alpha}, corrected where it can be.`,

@@ -24,7 +24,9 @@ const WARNING_CAUSES: Record<IntervalWarning, string> = {
 };
 
 export function intervalCaution(summary: Summary, confidence: number): string | null {
-  if (summary.min === summary.max) return ZERO_VARIANCE_NOTE;
+  if (summary.min === summary.max) {
+    return ZERO_VARIANCE_NOTE;
+  }
   const warning = intervalWarning(summary);
   return (
     warning &&

@@ -59,9 +59,13 @@ export function tableOf(caption: string, columns: string[], cells: readonly Cell
 }
 
 export function showCell(cell: Cell, decimals: number): string {
-  if (typeof cell === "string") return cell;
+  if (typeof cell === "string") {
+    return cell;
+  }
   const { value, format } = typeof cell === "number" ? { value: cell, format: 0 } : cell;
-  if (format === "count") return showCount(value);
+  if (format === "count") {
+    return showCount(value);
+  }
   return format === "fixed"
     ? showFixed(value, decimals)
     : showFigure(value, decimals, format as number);

@@ -15,6 +15,8 @@ export const POSITIVE_LINE = [0, Infinity] as const;
  * equal their limiting distributions.
  */
 export function boundedDf(df: number): number {
-  if (df < 1e-100) return 1e-100;
+  if (df < 1e-100) {
+    return 1e-100;
+  }
   return df > 1e100 ? 1e100 : df;
 }

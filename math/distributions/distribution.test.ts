@@ -56,8 +56,9 @@ test("quantile and CDF invert each other, in both tails", () => {
   assertProperty(
     fc.property(distributions(power(-0.7, 8)), power(-12, -0.3), (d, tail) => {
       expectClose(cdf(d, quantile(d, tail)), tail, 1e-9, d);
-      if (d.kind !== "uniform")
+      if (d.kind !== "uniform") {
         expectClose(upperTail(d, quantile(d, 1 - tail)), 1 - (1 - tail), 1e-9, d);
+      }
     }),
     3000,
   );

@@ -15,7 +15,9 @@ export type Distribution =
   | { readonly kind: "uniform"; readonly min: number; readonly max: number };
 
 function above(value: number, bound: number): number {
-  if (value > bound && value < Infinity) return value;
+  if (value > bound && value < Infinity) {
+    return value;
+  }
   throw new RangeError(`Expected a finite number above ${bound}, not ${value}.`);
 }
 
@@ -38,7 +40,9 @@ export function functionsOf(d: Distribution): DistributionFunctions {
 }
 
 function point(x: number): number {
-  if (Number.isNaN(x)) throw new RangeError("Expected a number.");
+  if (Number.isNaN(x)) {
+    throw new RangeError("Expected a number.");
+  }
   return x;
 }
 
@@ -58,8 +62,11 @@ export function upperTail(d: Distribution, x: number): number {
 
 export function quantile(d: Distribution, p: number): number {
   // Building all its functions would take as long as the t quantile itself.
-  if (p > 0 && p < 1)
+  if (p > 0 && p < 1) {
     return d.kind === "t" ? studentQuantile(above(d.df, 0), p) : functionsOf(d).quantile(p);
-  if (p === 0 || p === 1) return functionsOf(d).support[p];
+  }
+  if (p === 0 || p === 1) {
+    return functionsOf(d).support[p];
+  }
   throw new RangeError(`Expected a probability, not ${p}.`);
 }

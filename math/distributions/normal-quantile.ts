@@ -35,7 +35,9 @@ function farTail(r: number): number {
 
 export function standardQuantile(p: number): number {
   const offset = p - 0.5;
-  if (offset >= -0.425 && offset <= 0.425) return offset * centre(0.180625 - offset * offset);
+  if (offset >= -0.425 && offset <= 0.425) {
+    return offset * centre(0.180625 - offset * offset);
+  }
   const depth = Math.sqrt(-Math.log(offset < 0 ? p : 1 - p));
   const z = depth <= 5 ? nearTail(depth - 1.6) : farTail(depth - 5);
   return offset < 0 ? -z : z;

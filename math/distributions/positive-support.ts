@@ -19,6 +19,8 @@ export function positiveSupportFunctions(
 
 /** χ² and F densities behave as x^(df/2 − 1) near 0, so only df = 2 has a finite, non-zero one. */
 export function densityAtOrigin(df: number, atTwo: number): number {
-  if (df === 2) return atTwo;
+  if (df === 2) {
+    return atTwo;
+  }
   return df < 2 ? Infinity : 0;
 }

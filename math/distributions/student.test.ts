@@ -9,11 +9,15 @@ const t = (df, p) => quantile({ kind: "t", df }, p);
 const atLevels = ({ df, p }) => Number.isInteger(df) && [0.95, 0.975, 0.995].includes(p);
 
 test("the critical values of the three levels are right to 4e-15", () => {
-  for (const row of reference.filter(atLevels)) expectClose(t(row.df, row.p), row.x, 4e-15, row);
+  for (const row of reference.filter(atLevels)) {
+    expectClose(t(row.df, row.p), row.x, 4e-15, row);
+  }
 });
 
 test("quantiles at any df, in the far tails and next to the median, are right to 1e-12", () => {
-  for (const row of reference) expectClose(t(row.df, row.p), row.x, 1e-12, row);
+  for (const row of reference) {
+    expectClose(t(row.df, row.p), row.x, 1e-12, row);
+  }
 });
 
 test("the critical value falls at every df, and never becomes the normal one", () => {

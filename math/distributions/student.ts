@@ -27,13 +27,17 @@ function peakDensity(df: number): number {
 
 /** The t > 0 with P(|T| ≤ t) = `inside` and P(|T| > t) = `outside`. */
 export function criticalT(df: number, inside: number, outside: number): number {
-  if (df === 2) return inside * Math.sqrt(2 / (outside * (1 + inside)));
+  if (df === 2) {
+    return inside * Math.sqrt(2 / (outside * (1 + inside)));
+  }
   if (df === 1) {
     const angle = (Math.PI / 2) * Math.min(inside, outside);
     return inside < outside ? Math.tan(angle) : 1 / Math.tan(angle);
   }
   const z = -standardQuantile(outside / 2);
-  if (seriesIsExact(df, z)) return studentSeries(df, z);
+  if (seriesIsExact(df, z)) {
+    return studentSeries(df, z);
+  }
   const start =
     z * z < 3 * df
       ? studentSeries(df, z)
@@ -42,7 +46,9 @@ export function criticalT(df: number, inside: number, outside: number): number {
 }
 
 export function studentQuantile(df: number, p: number): number {
-  if (p === 0.5) return 0;
+  if (p === 0.5) {
+    return 0;
+  }
   const outside = 2 * (p < 0.5 ? p : 1 - p);
   const t = criticalT(boundedDf(df), 1 - outside, outside);
   return p < 0.5 ? -t : t;

@@ -14,10 +14,16 @@ interface Centred {
 
 function centre(column: ArrayLike<number>): Outcome<Centred> {
   const extent = extentOf(column);
-  if (!Number.isFinite(extent.max - extent.min)) return NOT_FINITE;
-  if (extent.min === extent.max) return ZERO_VARIANCE;
+  if (!Number.isFinite(extent.max - extent.min)) {
+    return NOT_FINITE;
+  }
+  if (extent.min === extent.max) {
+    return ZERO_VARIANCE;
+  }
   const scale = safeScale(extent);
-  if (scale !== 1) return centre(Float64Array.from(column, (x) => x * scale));
+  if (scale !== 1) {
+    return centre(Float64Array.from(column, (x) => x * scale));
+  }
   const n = column.length;
   const deviations = new Float64Array(n);
   const mean = +extent.mean;
@@ -71,17 +77,25 @@ export function* correlationSteps(
   columns: readonly ArrayLike<number>[],
 ): Generator<number, Outcome<Correlation>> {
   const k = columns.length;
-  if (k < 2) return { unavailable: "fewer than 2 variables" };
+  if (k < 2) {
+    return { unavailable: "fewer than 2 variables" };
+  }
   const n = columns[0].length;
-  if (columns.some((column) => column.length !== n)) return { unavailable: "unequal lengths" };
-  if (n < 3) return TOO_FEW;
+  if (columns.some((column) => column.length !== n)) {
+    return { unavailable: "unequal lengths" };
+  }
+  if (n < 3) {
+    return TOO_FEW;
+  }
   const groups = Math.ceil(k / 3);
   const steps = k + (groups * (groups + 1)) / 2;
   let done = 0;
   const centred: Centred[] = [];
   for (const column of columns) {
     const next = centre(column);
-    if (isUnavailable(next)) return next;
+    if (isUnavailable(next)) {
+      return next;
+    }
     centred.push(next);
     yield ++done / steps;
   }

@@ -52,16 +52,20 @@ export function* factorizationSteps(
   matrix: Matrix,
   { method, rotation, factors: wanted }: FactorOptions,
 ): Generator<number, Factorization | Unfactorable> {
-  if (!isCorrelationMatrix(matrix)) return { unavailable: "not a correlation matrix" };
+  if (!isCorrelationMatrix(matrix)) {
+    return { unavailable: "not a correlation matrix" };
+  }
   const k = matrix.length;
   const system = decompose(matrix);
   const smallestEigenvalue = system.a[k - 1][k - 1];
-  if (smallestEigenvalue < SEMIDEFINITE_FROM)
+  if (smallestEigenvalue < SEMIDEFINITE_FROM) {
     return { unavailable: "not positive semidefinite", smallestEigenvalue };
+  }
   const eigenvalues = eigenvaluesOf(system).map((value) => (value < 1e-14 ? 0 : value));
   const count = wanted ?? Math.max(1, eigenvalues.filter((value) => value > ABOVE_ONE).length);
-  if (!Number.isInteger(count) || count < 1 || count > k)
+  if (!Number.isInteger(count) || count < 1 || count > k) {
     return { unavailable: `the number of factors must be 1 to ${k}` };
+  }
   const { factors, ...extraction }: Extraction =
     method === "principalFactors"
       ? yield* principalFactors(matrix, system, count)

@@ -10,7 +10,9 @@ const SWEEP_CAP = 60;
 
 export function dot(x: readonly number[], y: readonly number[]): number {
   let sum = 0;
-  for (let i = 0, n = x.length; i < n; i++) sum += x[i] * y[i];
+  for (let i = 0, n = x.length; i < n; i++) {
+    sum += x[i] * y[i];
+  }
   return sum;
 }
 
@@ -50,7 +52,9 @@ function annihilate({ a, vectors }: Eigensystem, p: number, q: number): void {
 
 function sortByEigenvalue(system: Eigensystem): void {
   const { a, vectors } = system;
-  if (a.every((row, i) => i === 0 || a[i - 1][i - 1] >= row[i])) return;
+  if (a.every((row, i) => i === 0 || a[i - 1][i - 1] >= row[i])) {
+    return;
+  }
   const order = a.map((_, i) => i).sort((i, j) => a[j][j] - a[i][i] || i - j);
   system.a = order.map((i) => order.map((j) => a[i][j]));
   system.vectors = order.map((i) => vectors[i]);
@@ -66,7 +70,9 @@ function sweep(system: Eigensystem, leading: number, tolerance: number): boolean
     const slack = p < leading ? 0 : (a[leading - 1][leading - 1] - row[p]) / k;
     const limit = Math.max(tolerance, slack);
     for (let q = p + 1; q < k; q++) {
-      if (row[q] <= limit && row[q] >= -limit) continue;
+      if (row[q] <= limit && row[q] >= -limit) {
+        continue;
+      }
       annihilate(system, p, q);
       rotated = true;
     }
@@ -77,8 +83,9 @@ function sweep(system: Eigensystem, leading: number, tolerance: number): boolean
 /** Cyclic Jacobi sweeps until the `leading` largest eigenpairs stand first, in order. */
 export function diagonalize(system: Eigensystem, leading: number, tolerance: number): void {
   let count = 0;
-  do sortByEigenvalue(system);
-  while (count++ < SWEEP_CAP && sweep(system, leading, tolerance));
+  do {
+    sortByEigenvalue(system);
+  } while (count++ < SWEEP_CAP && sweep(system, leading, tolerance));
 }
 
 export function decompose(matrix: Matrix): Eigensystem {
@@ -99,6 +106,8 @@ export function shiftDiagonal({ a, vectors }: Eigensystem, change: readonly numb
   vectors.forEach((vector, p) => {
     const weighted = vector.map((x, i) => x * change[i]);
     const row = a[p];
-    for (let q = p; q < vectors.length; q++) a[q][p] = row[q] += dot(weighted, vectors[q]);
+    for (let q = p; q < vectors.length; q++) {
+      a[q][p] = row[q] += dot(weighted, vectors[q]);
+    }
   });
 }

@@ -48,8 +48,9 @@ export function* principalFactors(
     communalities = communalitiesOf(factors);
     change = communalities.map((h, i) => h - previous[i]);
     const converged = change.every((step) => Math.abs(step) < CONVERGED_BELOW);
-    if (converged || iterations === ITERATION_CAP)
+    if (converged || iterations === ITERATION_CAP) {
       return { factors, initialCommunalities, iterations, converged, singular };
+    }
     yield iterations / ITERATION_CAP;
   }
 }

@@ -32,7 +32,9 @@ function sweep(factors: number[][]): boolean {
   for (let p = 0; p < factors.length; p++) {
     for (let q = p + 1; q < factors.length; q++) {
       const angle = bestAngle(factors[p], factors[q]);
-      if (Math.abs(angle) < SETTLED_ANGLE) continue;
+      if (Math.abs(angle) < SETTLED_ANGLE) {
+        continue;
+      }
       rotateRows(factors[p], factors[q], Math.cos(angle), -Math.sin(angle));
       rotated = true;
     }
@@ -48,6 +50,8 @@ export function varimax(factors: Matrix): number[][] {
   // An empty factor stays empty: rotating into it would split a real one in two.
   const real = normalized.filter((factor) => factor.some((x) => x !== 0));
   let count = 0;
-  while (count < SWEEP_CAP && sweep(real)) count++;
+  while (count < SWEEP_CAP && sweep(real)) {
+    count++;
+  }
   return normalized.map((factor) => factor.map((x, i) => x * lengths[i]));
 }

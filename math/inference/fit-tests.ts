@@ -26,9 +26,13 @@ export interface FitTests {
 /** Normal by x̄ and s, uniform by min and max, exponential by 1/x̄. */
 export function fittedDistributions(summary: Outcome<Summary>): Outcome<FittedDistributions> {
   const sample = requireSpread(summary);
-  if (isUnavailable(sample)) return sample;
+  if (isUnavailable(sample)) {
+    return sample;
+  }
   const { mean, sd, min, max } = sample;
-  if (!(sd > 1e-300 && sd < Infinity)) return { unavailable: "out of range" };
+  if (!(sd > 1e-300 && sd < Infinity)) {
+    return { unavailable: "out of range" };
+  }
   return {
     normal: { kind: "normal", mean, sd },
     uniform: { kind: "uniform", min, max },
@@ -45,7 +49,9 @@ function noFit(reason: Unavailable): FitTests {
 }
 
 function pearsonTests(bins: Outcome<Histogram>, normal: Distribution): FitTests["pearson"] {
-  if (isUnavailable(bins)) return { normal: bins, uniform: bins };
+  if (isUnavailable(bins)) {
+    return { normal: bins, uniform: bins };
+  }
   const { edges, counts } = bins;
   // The outer two bins are open-ended.
   const below = [0, ...edges.slice(1, -1).map(functionsOf(normal).cdf), 1];
@@ -67,7 +73,9 @@ export function prepareFitTests(
   summary: Summary,
 ): (bins: Outcome<Histogram>, alpha: number) => FitTests {
   const distributions = fittedDistributions(summary);
-  if (isUnavailable(distributions)) return () => noFit(distributions);
+  if (isUnavailable(distributions)) {
+    return () => noFit(distributions);
+  }
 
   const [normal, uniform, exponential] = [
     distributions.normal,
@@ -99,7 +107,9 @@ export function prepareFitTests(
 
 export function fitTests(values: ArrayLike<number>, alpha: number, binCount?: number): FitTests {
   const summary = summarize(values);
-  if (isUnavailable(summary)) return noFit(summary);
+  if (isUnavailable(summary)) {
+    return noFit(summary);
+  }
   const testsAt = prepareFitTests(orderStatistics(values, summary), summary);
   return testsAt(binValues(values, summary, binCount), alpha);
 }

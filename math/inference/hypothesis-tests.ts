@@ -41,8 +41,12 @@ export function meanTest(
   alternative: Alternative,
 ): Outcome<Test> {
   const sample = requireSpread(summary);
-  if (isUnavailable(sample)) return sample;
-  if (!Number.isFinite(mu0)) return NOT_FINITE;
+  if (isUnavailable(sample)) {
+    return sample;
+  }
+  if (!Number.isFinite(mu0)) {
+    return NOT_FINITE;
+  }
   const t = ((sample.mean - mu0) / sample.sd) * Math.sqrt(sample.n);
   return testAgainst(studentFunctions(sample.n - 1), t, alternative);
 }
@@ -54,8 +58,12 @@ export function sdTest(
   alternative: Alternative,
 ): Outcome<Test> {
   const sample = requireSpread(summary);
-  if (isUnavailable(sample)) return sample;
-  if (!(sigma0 > 0 && sigma0 < Infinity)) return { unavailable: "σ0 must be above 0" };
+  if (isUnavailable(sample)) {
+    return sample;
+  }
+  if (!(sigma0 > 0 && sigma0 < Infinity)) {
+    return { unavailable: "σ0 must be above 0" };
+  }
   const df = sample.n - 1;
   return testAgainst(chiSquareFunctions(df), df * (sample.sd / sigma0) ** 2, alternative);
 }
@@ -63,9 +71,13 @@ export function sdTest(
 /** Two-sided z tests of zero skewness and zero excess kurtosis. */
 export function shapeTests(summary: Outcome<Summary>): Outcome<ShapeTests> {
   const sample = requireSpread(summary);
-  if (isUnavailable(sample)) return sample;
+  if (isUnavailable(sample)) {
+    return sample;
+  }
   const { n, skewness, kurtosis } = sample;
-  if (skewness === null || kurtosis === null) return TOO_FEW;
+  if (skewness === null || kurtosis === null) {
+    return TOO_FEW;
+  }
   return {
     skewness: testAgainst(normalFunctions(0, 1), skewness / skewnessError(n), "twoSided"),
     kurtosis: testAgainst(normalFunctions(0, 1), kurtosis / kurtosisError(n), "twoSided"),

@@ -22,8 +22,12 @@ function hasOutlier({ n, mean, sd, min, max }: Summary): boolean {
 /** Why the mean interval may not reach its stated level, or null when the sample gives no sign. */
 export function intervalWarning(summary: Summary): IntervalWarning | null {
   const { n, skewness } = summary;
-  if (skewness === null) return null;
-  if (hasOutlier(summary)) return "outlier";
+  if (skewness === null) {
+    return null;
+  }
+  if (hasOutlier(summary)) {
+    return "outlier";
+  }
   const evident = Math.abs(skewness) > SKEW_SCORE * skewnessError(n);
   return evident && n < COCHRAN * skewness ** 2 ? "skew" : null;
 }

@@ -16,8 +16,12 @@ export interface MeanInterval extends Interval {
 }
 
 function usable(summary: Outcome<Summary>, confidence: number): Outcome<Summary> {
-  if (isUnavailable(summary)) return summary;
-  if (summary.n < 2) return TOO_FEW;
+  if (isUnavailable(summary)) {
+    return summary;
+  }
+  if (summary.n < 2) {
+    return TOO_FEW;
+  }
   return confidence > 0 && confidence < 1
     ? summary
     : { unavailable: "confidence must lie between 0 and 1" };
@@ -26,7 +30,9 @@ function usable(summary: Outcome<Summary>, confidence: number): Outcome<Summary>
 /** Student's interval, x̄ ± t(1 − α/2, n − 1)·s/√n. */
 export function meanInterval(summary: Outcome<Summary>, confidence: number): Outcome<MeanInterval> {
   const sample = usable(summary, confidence);
-  if (isUnavailable(sample)) return sample;
+  if (isUnavailable(sample)) {
+    return sample;
+  }
   const df = sample.n - 1;
   const critical = criticalT(df, confidence, 1 - confidence);
   const standardError = sample.sd / Math.sqrt(sample.n);
@@ -44,7 +50,9 @@ export function meanInterval(summary: Outcome<Summary>, confidence: number): Out
 /** The equal-tailed χ² interval for σ². */
 export function varianceInterval(summary: Outcome<Summary>, confidence: number): Outcome<Interval> {
   const sample = usable(summary, confidence);
-  if (isUnavailable(sample)) return sample;
+  if (isUnavailable(sample)) {
+    return sample;
+  }
   const df = sample.n - 1;
   const { quantile } = chiSquareFunctions(df);
   const tail = (1 - confidence) / 2;
@@ -57,6 +65,8 @@ export function varianceInterval(summary: Outcome<Summary>, confidence: number):
 /** The root of the variance interval, scaled from s so that it holds where s² underflows. */
 export function sdInterval(summary: Summary, confidence: number): Outcome<Interval> {
   const unit = varianceInterval({ ...summary, variance: 1 }, confidence);
-  if (isUnavailable(unit)) return unit;
+  if (isUnavailable(unit)) {
+    return unit;
+  }
   return { lower: summary.sd * Math.sqrt(unit.lower), upper: summary.sd * Math.sqrt(unit.upper) };
 }

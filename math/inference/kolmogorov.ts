@@ -6,8 +6,11 @@ import type { Test } from "./hypothesis-tests";
 function kolmogorovTail(x: number): number {
   let sum = 0;
   for (let k = 1; k <= 5; k++) {
-    if (x < 1) sum += Math.exp(-(((2 * k - 1) * Math.PI) ** 2) / (8 * x * x));
-    else sum += (k % 2 === 1 ? 2 : -2) * Math.exp(-2 * k * k * x * x);
+    if (x < 1) {
+      sum += Math.exp(-(((2 * k - 1) * Math.PI) ** 2) / (8 * x * x));
+    } else {
+      sum += (k % 2 === 1 ? 2 : -2) * Math.exp(-2 * k * k * x * x);
+    }
   }
   return x < 1 ? 1 - (SQRT_2PI / x) * sum : sum;
 }
@@ -21,8 +24,12 @@ function largestDistance({ n, at: valueAt }: OrderStatistics, cdf: (x: number) =
   let largest = 0;
   const visit = (i: number): number => {
     const expected = n * cdf(valueAt(i));
-    if (expected - i > largest) largest = expected - i;
-    if (i + 1 - expected > largest) largest = i + 1 - expected;
+    if (expected - i > largest) {
+      largest = expected - i;
+    }
+    if (i + 1 - expected > largest) {
+      largest = i + 1 - expected;
+    }
     return expected;
   };
   // Breadth first, so that a good bound is known before any run is searched in detail.
@@ -32,7 +39,9 @@ function largestDistance({ n, at: valueAt }: OrderStatistics, cdf: (x: number) =
     const high = runs[at + 1];
     const atLow = runs[at + 2];
     const atHigh = runs[at + 3];
-    if (high - low < 2 || (high - atLow <= largest && atHigh - low - 1 <= largest)) continue;
+    if (high - low < 2 || (high - atLow <= largest && atHigh - low - 1 <= largest)) {
+      continue;
+    }
     const middle = (low + high) >> 1;
     const atMiddle = visit(middle);
     runs.push(low, middle, atLow, atMiddle, middle, high, atMiddle, atHigh);

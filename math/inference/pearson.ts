@@ -24,12 +24,16 @@ export function pearsonTest(
   counts.forEach((count, i) => {
     open.observed += count;
     open.expected += n * probabilities[i];
-    if (open.expected < LEAST_EXPECTED) return;
+    if (open.expected < LEAST_EXPECTED) {
+      return;
+    }
     groups.push(open);
     open = { observed: 0, expected: 0 };
   });
   const df = groups.length - 1 - FITTED_PARAMETERS;
-  if (df < 1) return { unavailable: "not enough data" };
+  if (df < 1) {
+    return { unavailable: "not enough data" };
+  }
   groups[groups.length - 1].observed += open.observed;
   groups[groups.length - 1].expected += open.expected;
   const statistic = groups.reduce(

@@ -16,9 +16,14 @@ import {
 } from "..";
 
 function expectTest(actual, expected) {
-  if (expected === null) return expect(actual).toEqual({ unavailable: expect.any(String) });
-  if (Math.abs(expected.statistic) < 1e-12) expect(actual.statistic).toBeCloseTo(0, 12);
-  else expectClose(actual.statistic, expected.statistic, 1e-6);
+  if (expected === null) {
+    return expect(actual).toEqual({ unavailable: expect.any(String) });
+  }
+  if (Math.abs(expected.statistic) < 1e-12) {
+    expect(actual.statistic).toBeCloseTo(0, 12);
+  } else {
+    expectClose(actual.statistic, expected.statistic, 1e-6);
+  }
   expectClose(actual.p, expected.p, 1e-6);
   expect(actual.df).toBe(expected.df);
 }
@@ -34,15 +39,21 @@ describe.each(reference)("$name", (sample) => {
 
   test("has the reference shape tests, bins and fits", () => {
     const shape = shapeTests(summary);
-    if (sample.shape === null) expect(shape).toEqual({ unavailable: "n too small" });
-    else for (const key of ["skewness", "kurtosis"]) expectTest(shape[key], sample.shape[key]);
+    if (sample.shape === null) {
+      expect(shape).toEqual({ unavailable: "n too small" });
+    } else {
+      for (const key of ["skewness", "kurtosis"]) {
+        expectTest(shape[key], sample.shape[key]);
+      }
+    }
     const { edges, counts } = histogram(sample.values);
     expect(counts).toEqual(sample.histogram.counts);
     edges.forEach((edge, i) => expectClose(edge, sample.histogram.edges[i], 1e-13));
     const fits = fitTests(sample.values, 0.05);
     for (const family of ["pearson", "kolmogorov"]) {
-      for (const [distribution, expected] of Object.entries(sample[family]))
+      for (const [distribution, expected] of Object.entries(sample[family])) {
         expectTest(fits[family][distribution], expected);
+      }
     }
   });
 });

@@ -25,16 +25,24 @@ export function binValues(
   bins: number = automaticBins(summary.n),
 ): Outcome<Histogram> {
   const { n, min, max } = summary;
-  if (min === max) return ZERO_VARIANCE;
-  if (!isBinCount(bins)) return { unavailable: `the bin count must be ${MIN_BINS} to ${MAX_BINS}` };
+  if (min === max) {
+    return ZERO_VARIANCE;
+  }
+  if (!isBinCount(bins)) {
+    return { unavailable: `the bin count must be ${MIN_BINS} to ${MAX_BINS}` };
+  }
   const range = max - min;
-  if (range === Infinity) return { unavailable: "the range is too wide" };
+  if (range === Infinity) {
+    return { unavailable: "the range is too wide" };
+  }
   // 0.3 lies on an edge in decimal but just below it in binary. Shifting by the most that
   // rounding can account for sends such values to the right.
   const rounding = Number.EPSILON * (Math.max(-min, max) / range + 2);
   const nudge = Math.min(rounding * bins, 0.25);
   const tally = new Int32Array(bins + 1);
-  for (let i = 0; i < n; i++) tally[(((values[i] - min) / range) * bins + nudge) | 0]++;
+  for (let i = 0; i < n; i++) {
+    tally[(((values[i] - min) / range) * bins + nudge) | 0]++;
+  }
   tally[bins - 1] += tally[bins];
   const counts = Array.from(tally.subarray(0, bins));
   return { edges: [...counts.map((_, i) => min + (range / bins) * i), max], counts };

@@ -21,8 +21,12 @@ function scatter(
   const min = +from;
   const scale = +factor;
   const starts = new Int32Array(buckets + 2);
-  for (let i = 0; i < n; i++) starts[((values[i] - min) * scale) | 0]++;
-  for (let b = 1; b < buckets + 2; b++) starts[b] += starts[b - 1];
+  for (let i = 0; i < n; i++) {
+    starts[((values[i] - min) * scale) | 0]++;
+  }
+  for (let b = 1; b < buckets + 2; b++) {
+    starts[b] += starts[b - 1];
+  }
   const placed = new Float64Array(n);
   for (let i = 0; i < n; i++) {
     const x = +values[i];
@@ -34,8 +38,12 @@ function scatter(
 function sortRange(placed: Float64Array, start: number, end: number): void {
   const first = placed[start];
   let i = start + 1;
-  while (i < end && placed[i] === first) i++;
-  if (i < end) placed.subarray(start, end).sort();
+  while (i < end && placed[i] === first) {
+    i++;
+  }
+  if (i < end) {
+    placed.subarray(start, end).sort();
+  }
 }
 
 /**
@@ -56,7 +64,9 @@ export function orderStatistics(
   const isSorted = new Uint8Array(buckets + 1);
   const at = (rank: number): number => {
     const bucket = ((placed[rank] - min) * scale) | 0;
-    if (isSorted[bucket] === 0) sortRange(placed, starts[bucket], starts[bucket + 1]);
+    if (isSorted[bucket] === 0) {
+      sortRange(placed, starts[bucket], starts[bucket + 1]);
+    }
     isSorted[bucket] = 1;
     return placed[rank];
   };
@@ -69,8 +79,11 @@ export function empiricalCdf({ n, at }: OrderStatistics, x: number): number {
   let high = n;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (at(middle) <= x) low = middle + 1;
-    else high = middle;
+    if (at(middle) <= x) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
   return low / n;
 }

@@ -12,7 +12,9 @@ test.each(reference)("$name has the reference descriptives", (sample) => {
     min: Math.min(...sample.values),
     max: Math.max(...sample.values),
   });
-  for (const key of ["mean", "variance", "sd"]) expectClose(summary[key], sample[key], 1e-13, key);
+  for (const key of ["mean", "variance", "sd"]) {
+    expectClose(summary[key], sample[key], 1e-13, key);
+  }
   for (const key of ["skewness", "kurtosis"]) {
     expect(summary[key]).toEqual(sample[key] === null ? null : expect.closeTo(sample[key], 11));
   }

@@ -33,8 +33,12 @@ export function extentOf(values: ArrayLike<number>): Extent {
   for (let i = 0; i < n; i++) {
     // The unary plus tells Hermes that what follows is arithmetic on numbers.
     const x = +values[i];
-    if (x < min) min = x;
-    if (x > max) max = x;
+    if (x < min) {
+      min = x;
+    }
+    if (x > max) {
+      max = x;
+    }
     const next = sum + x;
     const added = next - sum;
     lost += sum - (next - added) + (x - added);
@@ -49,7 +53,9 @@ export function extentOf(values: ArrayLike<number>): Extent {
  */
 export function safeScale({ min, max }: Extent): number {
   const size = Math.max(-min, max);
-  if (size > 1e-50 && size < 1e50) return 1;
+  if (size > 1e-50 && size < 1e50) {
+    return 1;
+  }
   return 2 ** Math.min(1000, -Math.round(Math.log2(size)));
 }
 
@@ -81,7 +87,9 @@ function addPowers(sums: number[], values: ArrayLike<number>, from: number, mean
 function moments(values: ArrayLike<number>, { mean, min, max }: Extent): Summary {
   const n = values.length;
   const sums = [0, 0, 0, 0, 0];
-  for (let from = 0; from < n; from += BLOCK) addPowers(sums, values, from, mean);
+  for (let from = 0; from < n; from += BLOCK) {
+    addPowers(sums, values, from, mean);
+  }
   const shift = sums[0] / n;
   const raw2 = sums[1] / n;
   const raw3 = sums[2] / n;
@@ -98,16 +106,23 @@ function moments(values: ArrayLike<number>, { mean, min, max }: Extent): Summary
 
 export function summarize(values: ArrayLike<number>): Outcome<Summary> {
   const n = values.length;
-  if (n < 2) return TOO_FEW;
+  if (n < 2) {
+    return TOO_FEW;
+  }
   const extent = extentOf(values);
   const { min, max } = extent;
-  if (!Number.isFinite(min) || !Number.isFinite(max)) return NOT_FINITE;
+  if (!Number.isFinite(min) || !Number.isFinite(max)) {
+    return NOT_FINITE;
+  }
   const scale = safeScale(extent);
   const scaled = scale === 1 ? values : Float64Array.from(values, (x) => x * scale);
   const scaledExtent = scale === 1 ? extent : extentOf(scaled);
-  if (Number.isNaN(scaledExtent.mean)) return NOT_FINITE;
-  if (min === max)
+  if (Number.isNaN(scaledExtent.mean)) {
+    return NOT_FINITE;
+  }
+  if (min === max) {
     return { n, mean: min, variance: 0, sd: 0, min, max, skewness: null, kurtosis: null };
+  }
   const { mean, variance, sd, skewness, kurtosis } = moments(scaled, scaledExtent);
   return {
     n,

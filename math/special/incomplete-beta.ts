@@ -31,8 +31,12 @@ function fraction(first: number, second: number, point: number, distance: number
  * `odds` = x/(1 − x), from which x and 1 − x both follow with all their digits.
  */
 export function betaTails(a: number, b: number, odds: number): Tails {
-  if (odds <= 0) return AT_ZERO;
-  if (odds === Infinity) return AT_INFINITY;
+  if (odds <= 0) {
+    return AT_ZERO;
+  }
+  if (odds === Infinity) {
+    return AT_INFINITY;
+  }
   const x = odds / (1 + odds);
   const y = 1 / (1 + odds);
   const total = a + b;

@@ -41,8 +41,12 @@ export function saddlePointTail(drop: number, score: number, skewness: number): 
 
 /** The regularized incomplete gamma functions P(a, x) and Q(a, x). */
 export function gammaTails(a: number, x: number): Tails {
-  if (x <= 0) return AT_ZERO;
-  if (x === Infinity) return AT_INFINITY;
+  if (x <= 0) {
+    return AT_ZERO;
+  }
+  if (x === Infinity) {
+    return AT_INFINITY;
+  }
   const drop = a * deviance((x - a) / a, x / a);
   const slope = (Math.sqrt(a) / SQRT_2PI) * Math.exp(-drop - stirlingError(a));
   if (a > HUGE_SHAPE) {

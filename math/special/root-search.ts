@@ -35,18 +35,25 @@ export function matchTails(
   for (let count = 0; count < STEP_CAP && high > low * (1 + 4e-16); count++) {
     const tails = tailsAt(x);
     const area = tails[side];
-    if (sign * (area - target) < 0) low = x;
-    else high = x;
+    if (sign * (area - target) < 0) {
+      low = x;
+    } else {
+      high = x;
+    }
     const step = halleyStep(area, target, (sign * tails.slope) / area, tails.bend);
     const next = x * Math.exp(step);
     // Convergence is cubic, so from this close one last step is exact.
-    if (Math.abs(area / target - 1) + Math.abs(step) < 1e-6) return next;
+    if (Math.abs(area / target - 1) + Math.abs(step) < 1e-6) {
+      return next;
+    }
     x = next > low && next < high ? next : geometricMiddle(low, high);
   }
   return withinRange(x);
 }
 
 function withinRange(x: number): number {
-  if (x < SMALLEST) return 0;
+  if (x < SMALLEST) {
+    return 0;
+  }
   return x > LARGEST ? Infinity : x;
 }

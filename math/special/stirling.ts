@@ -23,7 +23,9 @@ function atanhExcess(u: number): number {
 
 /** Steps up by δ(a) − δ(a + 1) = (a + ½)·ln(1 + 1/a) − 1. */
 function recurrentError(a: number): number {
-  if (a >= SERIES_FROM) return asymptoticError(a);
+  if (a >= SERIES_FROM) {
+    return asymptoticError(a);
+  }
   const step = a < 1 ? (a + 0.5) * (Math.log1p(a) - Math.log(a)) - 1 : atanhExcess(1 / (2 * a + 1));
   return step + recurrentError(a + 1);
 }
@@ -43,7 +45,9 @@ export function stirlingError(a: number): number {
  * m = −1 the sum has lost its digits.
  */
 export function deviance(m: number, ratio: number): number {
-  if (m < -0.5 || m > 1) return m === Infinity ? m : m - Math.log(ratio);
+  if (m < -0.5 || m > 1) {
+    return m === Infinity ? m : m - Math.log(ratio);
+  }
   const u = m / (2 + m);
   return u * (m - 2 * atanhExcess(u));
 }

@@ -28,8 +28,9 @@ test("any span has distinct labels that state their values", () => {
         const [from, range] = [digits * 10 ** size, 3 * 10 ** (size + depth)];
         const ticks = roundTicks([from, from + range], 260, (label) => label.length * 8);
         expect(new Set(ticks.map(({ label }) => label)).size).toBe(Math.max(1, ticks.length));
-        for (const { value, label } of ticks)
+        for (const { value, label } of ticks) {
           expect(Math.abs(Number(label) - value)).toBeLessThan(range / 100);
+        }
       },
     ),
   );

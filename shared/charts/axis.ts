@@ -8,7 +8,9 @@ export interface Tick {
 
 /** A span of no length maps to the middle. */
 export function linearScale([from, to]: Span, [start, end]: Span): Scale {
-  if (from === to) return () => (start + end) / 2;
+  if (from === to) {
+    return () => (start + end) / 2;
+  }
   return (value) => start + ((value - from) / (to - from)) * (end - start);
 }
 
@@ -26,7 +28,9 @@ function multiples([from, to]: Span, multiple: number, exponent: number): Tick[]
   const plain = size >= -4 && (size < 7 || exponent < 4) && exponent > -20;
   const values = Array.from({ length: count }, (_, i) => (first + i) * step + 0);
   return [...new Set(values)].map((value) => {
-    if (plain) return { value, label: value.toFixed(Math.max(0, -exponent)) };
+    if (plain) {
+      return { value, label: value.toFixed(Math.max(0, -exponent)) };
+    }
     const digits = Math.min(16, Math.max(0, size - exponent));
     return { value, label: value === 0 ? "0" : value.toExponential(digits).replace("e+", "e") };
   });
@@ -43,7 +47,9 @@ export function roundTicks(
   smallestStep: number = 0,
 ): Tick[] {
   const range = span[1] - span[0];
-  if (!(range > 1e-300 && range < Infinity)) return [{ value: span[0], label: String(span[0]) }];
+  if (!(range > 1e-300 && range < Infinity)) {
+    return [{ value: span[0], label: String(span[0]) }];
+  }
   const start = Math.floor(Math.log10(Math.max(range / 10, smallestStep)));
   let ticks: Tick[] = [];
   for (let i = 0; i < 9; i++) {
@@ -51,10 +57,14 @@ export function roundTicks(
     const exponent = start + Math.floor(i / 3);
     const coarser = multiples(span, multiple, exponent);
     // Where no step fits, one tick is better than none.
-    if (coarser.length === 0) return ticks.slice(0, 1);
+    if (coarser.length === 0) {
+      return ticks.slice(0, 1);
+    }
     ticks = coarser;
     const apart = ((multiple * 10 ** exponent) / range) * length;
-    if (ticks.every(({ label }) => room(label) <= apart)) break;
+    if (ticks.every(({ label }) => room(label) <= apart)) {
+      break;
+    }
   }
   return ticks;
 }

@@ -24,7 +24,9 @@ export function polyline(points: readonly Point[], toX: Scale, toY: Scale, top: 
 /** The outline of the area under the points, from the first of them up to `limit`. */
 export function areaUpTo(points: readonly Point[], limit: number): Point[] {
   const under = points.filter(([x]) => x <= limit);
-  if (under.length === 0) return [];
+  if (under.length === 0) {
+    return [];
+  }
   return [[under[0][0], 0], ...under, [under[under.length - 1][0], 0]];
 }
 

@@ -21,7 +21,9 @@ interface BannerProps {
 
 export function Banner({ tone, text }: BannerProps): ReactElement | null {
   const colors = useColors();
-  if (!text) return null;
+  if (!text) {
+    return null;
+  }
   return (
     <View
       accessible

@@ -49,13 +49,17 @@ export interface GridFit {
  */
 export function fitGrid(widths: readonly number[], available: number, fontScale: number): GridFit {
   const scale = available / widths.reduce((sum, width) => sum + width);
-  if (available === 0 || scale >= 1) return { widths, scale: 1, scrolls: false };
+  if (available === 0 || scale >= 1) {
+    return { widths, scale: 1, scrolls: false };
+  }
   if (fontScale <= 1 && scale * CELL_SIZE >= SMALLEST_SIZE) {
     return { widths: widths.map((width) => width * scale), scale, scrolls: false };
   }
   let used = 0;
   let whole = 0;
-  while (used + widths[whole] <= available) used += widths[whole++];
+  while (used + widths[whole] <= available) {
+    used += widths[whole++];
+  }
   const spare = whole < 2 ? 0 : (available - used) / whole;
   return {
     widths: widths.map((width, c) => (c < whole ? width + spare : width)),

@@ -22,7 +22,9 @@ export interface RowProps {
 }
 
 function TickMark({ ticked, disabled }: Pick<RowProps, "ticked" | "disabled">): ReactElement {
-  if (disabled) return <Icon name="cancel" color="secondary" />;
+  if (disabled) {
+    return <Icon name="cancel" color="secondary" />;
+  }
   return ticked ? (
     <Icon name="checkbox-marked" color="accent" />
   ) : (

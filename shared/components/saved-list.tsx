@@ -14,7 +14,9 @@ interface SavedListProps {
 
 export function SavedList({ rows }: SavedListProps): ReactElement | null {
   const [count, setCount] = useState(ROWS_AT_ONCE);
-  if (rows.length === 0) return null;
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <View role="region" aria-label="Saved results" style={layout.stack}>
       <ThemedText variant="heading">Saved results</ThemedText>

@@ -21,7 +21,9 @@ export function LeaveGuard({ unsaved, draft }: LeaveGuardProps): ReactElement | 
   usePreventRemove(unsaved, ({ data: { action } }) =>
     draft.isClosed() ? navigation.dispatch(action) : setBlocked(action),
   );
-  if (!blocked) return null;
+  if (!blocked) {
+    return null;
+  }
   const stay = (): void => setBlocked(null);
   return (
     <BottomSheet title="Discard your changes?" onClose={stay}>

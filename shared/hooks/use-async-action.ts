@@ -12,7 +12,9 @@ export function useAsyncAction(): AsyncAction {
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
   const runAction: AsyncAction["runAction"] = async (job) => {
-    if (running.current) return;
+    if (running.current) {
+      return;
+    }
     running.current = true;
     setBusy(true);
     setProblem(null);

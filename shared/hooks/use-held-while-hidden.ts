@@ -9,7 +9,9 @@ export function useHeldWhileHidden<T>(value: T, beforeShown: T = value): T {
   const focused = useIsFocused();
   const held = useRef(beforeShown);
   useEffect(() => {
-    if (focused) held.current = value;
+    if (focused) {
+      held.current = value;
+    }
   });
   // eslint-disable-next-line react-hooks/refs -- it changes only while it is not being read
   return focused ? value : held.current;

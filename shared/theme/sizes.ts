@@ -28,6 +28,8 @@ export const layout = StyleSheet.create({
 });
 
 export function touchFeedback(pressed: boolean, disabled: boolean = false): ViewStyle {
-  if (disabled) return { opacity: 0.4 };
+  if (disabled) {
+    return { opacity: 0.4 };
+  }
   return { opacity: pressed ? 0.6 : 1 };
 }

@@ -25,13 +25,17 @@ export type Spread =
 
 /** A dot for each of a few values; the outline of a histogram, with heights up to 1, for many. */
 export function spreadOf(values: readonly number[], summary: Summary): Spread {
-  if (values.length <= MOST_DOTS) return { dots: values };
+  if (values.length <= MOST_DOTS) {
+    return { dots: values };
+  }
   const bins = binValues(
     values,
     summary,
     Math.min(SILHOUETTE_BINS, Math.round(1.5 * Math.sqrt(values.length))),
   );
-  if (isUnavailable(bins)) return { dots: [summary.mean] };
+  if (isUnavailable(bins)) {
+    return { dots: [summary.mean] };
+  }
   const tallest = Math.max(...bins.counts);
   return { edges: bins.edges, heights: bins.counts.map((count) => count / tallest) };
 }

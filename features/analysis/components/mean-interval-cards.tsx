@@ -22,7 +22,9 @@ interface MeanIntervalCardsProps {
 export function MeanIntervalCards({ sample }: MeanIntervalCardsProps): ReactElement {
   const { confidence, setConfidence, wording, caution, chart, copied, copy, problem } =
     useMeanInterval(sample);
-  if (!wording) return <Banner tone="caution" text={TOO_FEW.unavailable} />;
+  if (!wording) {
+    return <Banner tone="caution" text={TOO_FEW.unavailable} />;
+  }
   return (
     <>
       <Card lead title="Interval for the mean">

@@ -25,6 +25,8 @@ export function useLoadedSample(sampleId: string): {
       record && values && summary && !isUnavailable(summary) ? { record, values, summary } : null,
     [record, values, summary],
   );
-  if (!stored.ready) return { sample, problem: stored.problem };
+  if (!stored.ready) {
+    return { sample, problem: stored.problem };
+  }
   return { sample, problem: summary && isUnavailable(summary) ? summary.unavailable : null };
 }

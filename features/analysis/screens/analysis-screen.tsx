@@ -17,7 +17,9 @@ export function AnalysisScreen({ route: { params } }: ScreenProps<"Analysis">): 
   const { sample, problem } = useLoadedSample(params.sampleId);
   // The interval is drawn first; the sections below the fold follow.
   const showRest = useDeferredValue(sample !== null);
-  if (!sample) return <LoadingPage title="Sample" problem={problem} />;
+  if (!sample) {
+    return <LoadingPage title="Sample" problem={problem} />;
+  }
   const edit = (
     <IconButton
       label="Edit sample"

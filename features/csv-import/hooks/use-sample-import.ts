@@ -73,7 +73,9 @@ export function useSampleImport({ bytes, onImported }: PreviewedFile): SampleImp
     run: () =>
       runAction(async () => {
         await importSamples(library, folder.id, chosen, pacer(setStored));
-        if (stack.isFocused()) stack.goBack();
+        if (stack.isFocused()) {
+          stack.goBack();
+        }
         onImported?.();
       }),
   };

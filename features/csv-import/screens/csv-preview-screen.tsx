@@ -11,7 +11,9 @@ export function CsvPreviewScreen({ route: { params } }: ScreenProps<"CsvPreview"
   const { session } = useServices();
   const file = useSession(({ pickedFile }) => pickedFile);
   useEffect(() => () => session.setState({ pickedFile: null }), [session]);
-  if (!file) return <LoadingPage title="Import" problem="Go back and choose the file again." />;
+  if (!file) {
+    return <LoadingPage title="Import" problem="Go back and choose the file again." />;
+  }
   return params.target === "samples" ? (
     <SamplePreview file={file} />
   ) : (

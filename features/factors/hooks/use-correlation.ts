@@ -41,7 +41,9 @@ async function buildMatrix(
   const pace = pacer(onProgress);
   const columns: (readonly number[])[] = [];
   for (const [i, sample] of samples.entries()) {
-    if (signal.aborted) return null;
+    if (signal.aborted) {
+      return null;
+    }
     columns.push(pairing.column(i, await readValues(library, sample)));
     await pace((READING_SHARE * (i + 1)) / samples.length);
   }
@@ -50,9 +52,12 @@ async function buildMatrix(
     (share) => pace(READING_SHARE + (1 - READING_SHARE) * share),
     signal,
   );
-  if (!result) return null;
-  if (isUnavailable(result))
+  if (!result) {
+    return null;
+  }
+  if (isUnavailable(result)) {
     throw new Refusal(`These samples cannot be correlated: ${result.unavailable}.`);
+  }
   const varNames = samples.map(({ name }) => name);
   const name =
     varNames.length > 3
@@ -87,14 +92,18 @@ export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
         gaps: await readGaps(services.library, sample),
       }));
       const pairing = pairingOf(await Promise.all(withGaps));
-      if (pairing.consent && !agreed) return setConsent(pairing.consent);
+      if (pairing.consent && !agreed) {
+        return setConsent(pairing.consent);
+      }
       const matrixId = await buildMatrix(services, {
         samples,
         pairing,
         signal: running.signal,
         onProgress: setProgress,
       });
-      if (matrixId === null || running.signal.aborted) return;
+      if (matrixId === null || running.signal.aborted) {
+        return;
+      }
       services.session.setState({ selection: null });
       stack.reset({
         index: 1,

@@ -35,10 +35,14 @@ function* solve(
   { method, rotation, byHand, count }: Choices,
 ): Generator<number, Outcome> {
   const typed = byHand ? wholeField(1, record.k).safeParse(count) : undefined;
-  if (typed?.error) return { countError: typed.error.issues[0].message };
+  if (typed?.error) {
+    return { countError: typed.error.issues[0].message };
+  }
   const options = { method, rotation, factors: typed?.data };
   const result = yield* factorizationSteps(content.values, options);
-  if (isUnavailable(result)) return { problem: unfactorableMessage(result, content) };
+  if (isUnavailable(result)) {
+    return { problem: unfactorableMessage(result, content) };
+  }
   return {
     solution: {
       report: factorizationReport(record, content.varNames, options, result),

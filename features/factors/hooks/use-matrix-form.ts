@@ -113,7 +113,9 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
     stack.popTo("Factorization", { matrixId });
   };
   const showProblem = (errors: FieldErrors<MatrixFields>): void => {
-    if (!errors.name && !errors.size && !errors.names) cursor.goTo(firstBadCell(errors));
+    if (!errors.name && !errors.size && !errors.names) {
+      cursor.goTo(firstBadCell(errors));
+    }
   };
 
   return {

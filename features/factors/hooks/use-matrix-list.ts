@@ -57,8 +57,9 @@ export function useMatrixList(): MatrixList {
     importCsv: () => runAction(pick),
     pickSamples: () =>
       runAction(async () => {
-        if ((contents?.samples.length ?? 0) < MIN_VARIABLES)
+        if ((contents?.samples.length ?? 0) < MIN_VARIABLES) {
           throw new Error("Add at least 2 samples on the Samples tab first.");
+        }
         session.setState({ selection: [] });
         stack.navigate("Tabs", { screen: "Samples" });
       }),

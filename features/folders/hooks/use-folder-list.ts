@@ -34,7 +34,9 @@ export interface FolderList {
 }
 
 function describeContents(contents: FolderContents | null): string {
-  if (!contents) return "contents that could not be read";
+  if (!contents) {
+    return "contents that could not be read";
+  }
   return [
     counted(contents.samples.length, "sample"),
     counted(contents.matrices.length, "matrix", "matrices"),

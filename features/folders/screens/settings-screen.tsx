@@ -19,8 +19,12 @@ export function SettingsScreen(): ReactElement {
     runAction(async () => {
       await changeSettings(library, changed);
       // A new default applies at once, over what was picked on an analysis screen.
-      if (changed.defaultConfidence) session.setState({ confidence: null });
-      if (changed.defaultAlpha) session.setState({ alpha: null });
+      if (changed.defaultConfidence) {
+        session.setState({ confidence: null });
+      }
+      if (changed.defaultAlpha) {
+        session.setState({ alpha: null });
+      }
     });
   return (
     <Page title="Settings">

@@ -17,8 +17,9 @@ export function FolderResultsScreen({
 }: ScreenProps<"FolderResults">): ReactElement {
   const { folders, contentsByFolder } = useCatalog((catalog) => catalog);
   const rows = useSavedRows(folderId);
-  if (!contentsByFolder[folderId])
+  if (!contentsByFolder[folderId]) {
     return <LoadingPage title="Saved results" problem={UNREADABLE_FOLDER} />;
+  }
   return (
     <Page title="Saved results" subtitle={folders.find(({ id }) => id === folderId)?.name} hasList>
       <RowList

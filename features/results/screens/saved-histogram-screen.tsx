@@ -18,7 +18,9 @@ export function SavedHistogramScreen({
     contentsByFolder[params.folderId]?.histograms.find(({ id }) => id === params.id),
   );
   const saved = useStored(record, readHistogram);
-  if (!saved.ready) return <LoadingPage title="Saved histogram" problem={saved.problem} />;
+  if (!saved.ready) {
+    return <LoadingPage title="Saved histogram" problem={saved.problem} />;
+  }
   const report = histogramReport(saved.record.sourceName, saved.content);
   return (
     <SavedPage

@@ -13,6 +13,8 @@ export function SavedResultScreen({ route: { params } }: ScreenProps<"SavedResul
     contentsByFolder[params.folderId]?.results.find(({ id }) => id === params.id),
   );
   const saved = useStored(record, readResult);
-  if (!saved.ready) return <LoadingPage title="Saved result" problem={saved.problem} />;
+  if (!saved.ready) {
+    return <LoadingPage title="Saved result" problem={saved.problem} />;
+  }
   return <SavedPage record={saved.record} report={saved.content} />;
 }

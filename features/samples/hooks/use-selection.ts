@@ -26,7 +26,9 @@ export function useSelection(samples: readonly SampleRecord[]): Selection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!selecting || Platform.OS !== "android") return;
+      if (!selecting || Platform.OS !== "android") {
+        return;
+      }
       const back = BackHandler.addEventListener("hardwareBackPress", () => {
         cancel();
         return true;
