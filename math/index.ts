@@ -26,6 +26,7 @@ export {
   type Unfactorable,
 } from "./factor/factorize";
 export {
+  exponentialApplies,
   type FittedDistributions,
   fittedDistributions,
   type FitTests,

@@ -23,6 +23,11 @@ export interface FitTests {
   };
 }
 
+/** An exponential distribution has no negative values, so it is fitted only to a sample with none. */
+export function exponentialApplies({ min }: Pick<Summary, "min">): boolean {
+  return min >= 0;
+}
+
 /** Normal by x̄ and s, uniform by min and max, exponential by 1/x̄. */
 export function fittedDistributions(summary: Outcome<Summary>): Outcome<FittedDistributions> {
   const sample = requireSpread(summary);
@@ -36,8 +41,9 @@ export function fittedDistributions(summary: Outcome<Summary>): Outcome<FittedDi
   return {
     normal: { kind: "normal", mean, sd },
     uniform: { kind: "uniform", min, max },
-    exponential:
-      min < 0 ? { unavailable: "not applicable" } : { kind: "exponential", rate: 1 / mean },
+    exponential: exponentialApplies(sample)
+      ? { kind: "exponential", rate: 1 / mean }
+      : { unavailable: "not applicable" },
   };
 }
 
