@@ -17,6 +17,7 @@ const OTHER_MARK = { point: "comma", comma: "point" } as const;
 
 export interface RawColumn {
   readonly mark: DecimalMark;
+  readonly strict: boolean;
   readonly evidence: Evidence;
   /** Holds one value past the limit at most; `count` goes on counting. */
   readonly values: number[];
@@ -46,7 +47,7 @@ export interface ScanPlan {
   readonly strict: boolean;
 }
 
-function readSlowly(column: RawColumn, cell: string, row: number, strict: boolean): number {
+function readSlowly(column: RawColumn, cell: string, row: number): number {
   const isText = column.count === 0 && column.words > CLEARLY_TEXT && !cell.includes(",");
   const readings = cell === "" || isText ? null : valuesByMark(cell);
   if (readings) {
@@ -55,7 +56,7 @@ function readSlowly(column: RawColumn, cell: string, row: number, strict: boolea
     if (!Number.isNaN(value)) {
       return value;
     }
-    if (!strict) {
+    if (!column.strict) {
       return readings[OTHER_MARK[column.mark]];
     }
   }
@@ -68,7 +69,7 @@ function readSlowly(column: RawColumn, cell: string, row: number, strict: boolea
   return NaN;
 }
 
-function addRow(columns: readonly RawColumn[], cells: Row, row: number, strict: boolean): void {
+function addRow(columns: readonly RawColumn[], cells: Row, row: number): void {
   for (let c = 0, width = cells.length; c < width; c++) {
     const column = columns[c];
     const cell = cells[c];
@@ -79,7 +80,7 @@ function addRow(columns: readonly RawColumn[], cells: Row, row: number, strict: 
       value = parseToken(cell.replace(",", "."));
     }
     if (value !== value) {
-      value = readSlowly(column, cell, row, strict);
+      value = readSlowly(column, cell, row);
     }
     if (value !== value || column.count++ > MAX_VALUES) {
       continue;
@@ -110,7 +111,7 @@ function checkWidth(cells: Row, rowNumber: number, { separator, layout }: ScanPl
   );
 }
 
-function widen(columns: RawColumn[], width: number, { markOf, evidence }: ScanPlan): void {
+function widen(columns: RawColumn[], width: number, { markOf, strict, evidence }: ScanPlan): void {
   if (width > MAX_ITEMS) {
     throw new Refusal(
       `This file has more than ${showCount(MAX_ITEMS)} columns, which is the limit.`,
@@ -120,6 +121,7 @@ function widen(columns: RawColumn[], width: number, { markOf, evidence }: ScanPl
     evidence[c] ??= {};
     columns.push({
       mark: markOf(c),
+      strict,
       evidence: evidence[c],
       values: [],
       count: 0,
@@ -133,11 +135,10 @@ function widen(columns: RawColumn[], width: number, { markOf, evidence }: ScanPl
 
 function addRows(
   { columns, rowNumbers }: Scan,
-  rows: readonly Row[],
-  first: number,
+  { rows, first }: { readonly rows: readonly Row[]; readonly first: number },
   plan: ScanPlan,
 ): void {
-  const { layout, strict } = plan;
+  const { layout } = plan;
   const usual = plan.separator === "comma" ? layout.names.length || layout.width : layout.width;
   for (let i = Math.max(0, layout.start - first); i < rows.length; i++) {
     const cells = rows[i];
@@ -151,7 +152,7 @@ function addRows(
     if (cells.length > columns.length) {
       widen(columns, cells.length, plan);
     }
-    addRow(columns, cells, rowNumbers.length, strict);
+    addRow(columns, cells, rowNumbers.length);
     rowNumbers.push(first + i + 1);
   }
 }
@@ -164,7 +165,7 @@ export function* scanColumns(text: string, plan: ScanPlan): Generator<number, Sc
     if (end < rows.length) {
       scan.footerRow = first + end + 1;
     }
-    addRows(scan, rows.slice(0, end), first, plan);
+    addRows(scan, { rows: rows.slice(0, end), first }, plan);
     yield share;
   }
   return scan;

@@ -35,8 +35,7 @@ function provenMarks(columns: readonly Evidence[]): DecimalMark[] {
 
 /** For a column whose own cells settle nothing, such as 1,234 and 2,345. */
 function markFromContext(
-  either: string,
-  hasBare: boolean,
+  { either = "", bare }: Evidence,
   inFile: DecimalMark[],
   separator: Separator,
 ): DecimalMark | undefined {
@@ -52,7 +51,7 @@ function markFromContext(
     return customary;
   }
   // Between semicolons, 987 beside 1.234 suggests thousands.
-  return customary === "comma" && hasBare ? undefined : "point";
+  return customary === "comma" && bare !== undefined ? undefined : "point";
 }
 
 /** Each column's decimal mark, or undefined where the file cannot settle it. */
@@ -69,7 +68,7 @@ export function columnMarks(
     if (own.length > 0) {
       return own.length === 1 ? own[0] : undefined;
     }
-    return markFromContext(column.either, column.bare !== undefined, inFile, separator);
+    return markFromContext(column, inFile, separator);
   });
 }
 

@@ -67,7 +67,11 @@ function findHeader(
     .pop();
 }
 
-function namesFor(header: Row, data: readonly Row[], width: number, separator: Separator): Row {
+function namesFor(
+  header: Row,
+  data: readonly Row[],
+  { width, separator }: { readonly width: number; readonly separator: Separator },
+): Row {
   const hasRowNames = areRowNames(data.map((row) => row[0]));
   // R leaves out the heading of its row names.
   const shifted = header.length === width - 1 && data.some((row) => row[width - 1]?.trim());
@@ -95,6 +99,6 @@ export function findLayout(rows: readonly Row[], separator: Separator): Layout {
   const place = lines.indexOf(header);
   const last =
     place + 1 < first && isUnitsRow(lines[place + 1], numeric) ? lines[place + 1] : header;
-  const names = namesFor(header.cells, data, width, separator);
+  const names = namesFor(header.cells, data, { width, separator });
   return { names, start: last.index + 1, width, preamble: names.length > 0 ? place : place + 1 };
 }

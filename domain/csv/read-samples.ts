@@ -109,6 +109,17 @@ function describeColumns({ columns, rowNumbers }: Scan, layout: Layout): CsvColu
   });
 }
 
+function checkMarks(
+  marks: readonly (DecimalMark | undefined)[],
+  evidence: readonly Evidence[],
+  layout: Layout,
+): void {
+  const unsettled = marks.indexOf(undefined);
+  if (unsettled >= 0) {
+    throw markQuestion(nameOf(layout, unsettled), evidence[unsettled]);
+  }
+}
+
 function checkUsable(columns: readonly CsvColumn[]): void {
   if (columns.some(({ problem }) => problem === null)) {
     return;
@@ -119,6 +130,13 @@ function checkUsable(columns: readonly CsvColumn[]): void {
   throw new Refusal(
     `No column can become a sample. ${reasons.join(" ") || "The file has no data rows."}`,
   );
+}
+
+function notesOn({ preamble }: Layout, { footerRow }: Scan): string[] {
+  return [
+    ...(preamble > 0 ? [`${counted(preamble, "row")} above the table left out.`] : []),
+    ...(footerRow ? [`The totals or notes from row ${footerRow} on are left out.`] : []),
+  ];
 }
 
 /** Reads each numeric column of a file, yielding the share done. Throws a Refusal if it cannot. */
@@ -148,17 +166,13 @@ export function* readSamples(
     });
     marks = decide();
   } while (scan.columns.some(({ mark, evidence: own }, c) => own.either && mark !== markOf(c)));
-  const unsettled = marks.indexOf(undefined);
-  if (unsettled >= 0) {
-    throw markQuestion(nameOf(layout, unsettled), evidence[unsettled]);
-  }
+  checkMarks(marks, evidence, layout);
   const columns = describeColumns(scan, layout);
   checkUsable(columns);
-  const notes = [
-    ...(layout.preamble > 0
-      ? [`${counted(layout.preamble, "row")} above the table left out.`]
-      : []),
-    ...(scan.footerRow ? [`The totals or notes from row ${scan.footerRow} on are left out.`] : []),
-  ];
-  return { columns, separator, decimal: marks.includes("comma") ? "comma" : "point", notes };
+  return {
+    columns,
+    separator,
+    decimal: marks.includes("comma") ? "comma" : "point",
+    notes: notesOn(layout, scan),
+  };
 }

@@ -1,8 +1,8 @@
-import { matchTails } from "../special/root-search";
+import { invertTails } from "../special/root-search";
 import type { Tails } from "../special/tails";
 import { type DistributionFunctions, POSITIVE_LINE } from "./distribution-functions";
 
-/** A law on x ≥ 0, from its tails, its density at 0 and a first guess at its quantiles. */
+/** A distribution on x ≥ 0, from its tails, its density at 0 and a first guess at its quantiles. */
 export function positiveSupportFunctions(
   tailsAt: (x: number) => Tails,
   densityAtZero: number,
@@ -13,7 +13,7 @@ export function positiveSupportFunctions(
     density: (x) => (x === 0 ? densityAtZero : Math.max(0, tailsAt(x).slope / x)),
     cdf: (x) => tailsAt(x).lower,
     upperTail: (x) => tailsAt(x).upper,
-    quantile: (p) => matchTails(tailsAt, p, 1 - p, guess(p)),
+    quantile: (p) => invertTails(tailsAt, { lower: p, upper: 1 - p }, guess(p)),
   };
 }
 

@@ -14,7 +14,9 @@ export function studentSeries(df: number, z: number): number {
   const e = 1 / df;
   const g1 = 0.25 * s + 0.25;
   // The later terms diverge at small df.
-  if (df < 3) {return z + z * g1 * e;}
+  if (df < 3) {
+    return z + z * g1 * e;
+  }
   const g2 = (0.052083333333333336 * s + 0.16666666666666666) * s + 0.03125;
   const g3 = ((0.0078125 * s + 0.049479166666666664) * s + 0.044270833333333336) * s - 0.0390625;
   const g4 = (((0.0008572048611111111 * s + 0.008420138888888888) * s + 0.016080729166666665)
@@ -26,7 +28,15 @@ export function studentSeries(df: number, z: number): number {
     * s + 0.0132598876953125;
   const early = e * (g1 + e * (g2 + e * (g3 + e * (g4 + e * (g5 + e * g6)))));
   // The rest are below the last digit.
-  if (df > 100 * (2 + s)) {return z + z * early;}
+  if (df > 100 * (2 + s)) {
+    return z + z * early;
+  }
+  return z + z * (early + lateTerms(s, e));
+}
+
+/** Terms 7 to 12 of the series, at s = z² and e = 1/df. */
+// prettier-ignore
+function lateTerms(s: number, e: number): number {
   const g7 = ((((((4.5614898520171956e-7 * s + 9.272338221312831e-6) * s + 5.531243756544863e-5)
     * s + 0.00015324856658881724) * s + 0.001462433830140129) * s + 0.007587941487630209)
     * s - 0.024524688720703125) * s - 0.15001296997070312;
@@ -51,5 +61,5 @@ export function studentSeries(df: number, z: number): number {
     * s + 6.285305384794367e-6) * s - 3.682050944851285e-5) * s - 0.0018142860893596722)
     * s - 0.02906617244840657) * s - 0.28669984200378024) * s - 1.8391733844997362)
     * s - 6.439927518367767) * s - 2.0040485486970283;
-  return z + z * (early + e ** 7 * (g7 + e * (g8 + e * (g9 + e * (g10 + e * (g11 + e * g12))))));
+  return e ** 7 * (g7 + e * (g8 + e * (g9 + e * (g10 + e * (g11 + e * g12)))));
 }

@@ -1,5 +1,5 @@
 import { betaTails } from "../special/incomplete-beta";
-import { matchTails } from "../special/root-search";
+import { invertTails } from "../special/root-search";
 import { SQRT_2PI, stirlingError } from "../special/stirling";
 import type { Tails } from "../special/tails";
 import { boundedDf, type DistributionFunctions, WHOLE_LINE } from "./distribution-functions";
@@ -42,7 +42,7 @@ export function criticalT(df: number, inside: number, outside: number): number {
     z * z < 3 * df
       ? studentSeries(df, z)
       : Math.sqrt(df) * ((2 * peakDensity(df)) / (Math.sqrt(df) * outside)) ** (1 / df);
-  return matchTails((t) => foldedTails(df, t), inside, outside, start);
+  return invertTails((t) => foldedTails(df, t), { lower: inside, upper: outside }, start);
 }
 
 export function studentQuantile(df: number, p: number): number {

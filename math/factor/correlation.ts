@@ -1,6 +1,13 @@
 import { extentOf, safeScale } from "../sample/summary";
 import { runToEnd } from "../steps";
-import { NOT_FINITE, isUnavailable, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
+import {
+  NOT_FINITE,
+  isUnavailable,
+  type Outcome,
+  TOO_FEW,
+  type Unavailable,
+  ZERO_VARIANCE,
+} from "../unavailable";
 
 export interface Correlation {
   readonly matrix: number[][];
@@ -72,24 +79,49 @@ function normalize(products: number[][], centred: readonly Centred[], n: number)
   );
 }
 
-/** Pearson's r for every pair of columns, in short steps that each yield the share done. */
-export function* correlationSteps(
-  columns: readonly ArrayLike<number>[],
-): Generator<number, Outcome<Correlation>> {
-  const k = columns.length;
-  if (k < 2) {
+/** The sums of products on and above the diagonal. Yields `progress()` after each block. */
+function* sumsOfProducts(
+  centred: readonly Centred[],
+  progress: () => number,
+): Generator<number, number[][]> {
+  const k = centred.length;
+  const size = 3 * Math.ceil(k / 3);
+  // The last group is filled up with repeats, whose products are not read.
+  const group = (from: number): Float64Array[] =>
+    [0, 1, 2].map((i) => centred[Math.min(from + i, k - 1)].deviations);
+  const products = Array.from({ length: size }, () => Array<number>(size).fill(0));
+  for (let i = 0; i < k; i += 3) {
+    for (let j = i; j < k; j += 3) {
+      productBlock(group(i), group(j)).forEach((row, r) => products[i + r].splice(j, 3, ...row));
+      yield progress();
+    }
+  }
+  return products;
+}
+
+function shapeProblem(columns: readonly ArrayLike<number>[]): Unavailable | null {
+  if (columns.length < 2) {
     return { unavailable: "fewer than 2 variables" };
   }
   const n = columns[0].length;
   if (columns.some((column) => column.length !== n)) {
     return { unavailable: "unequal lengths" };
   }
-  if (n < 3) {
-    return TOO_FEW;
+  return n < 3 ? TOO_FEW : null;
+}
+
+/** Pearson's r for every pair of columns, in short steps that each yield the share done. */
+export function* correlationSteps(
+  columns: readonly ArrayLike<number>[],
+): Generator<number, Outcome<Correlation>> {
+  const problem = shapeProblem(columns);
+  if (problem) {
+    return problem;
   }
-  const groups = Math.ceil(k / 3);
-  const steps = k + (groups * (groups + 1)) / 2;
+  const groups = Math.ceil(columns.length / 3);
+  const steps = columns.length + (groups * (groups + 1)) / 2;
   let done = 0;
+  const progress = (): number => ++done / steps;
   const centred: Centred[] = [];
   for (const column of columns) {
     const next = centre(column);
@@ -97,19 +129,10 @@ export function* correlationSteps(
       return next;
     }
     centred.push(next);
-    yield ++done / steps;
+    yield progress();
   }
-  // The last group is filled up with repeats, whose products are not read.
-  const group = (from: number): Float64Array[] =>
-    [0, 1, 2].map((i) => centred[Math.min(from + i, k - 1)].deviations);
-  const products = Array.from({ length: 3 * groups }, () => Array<number>(3 * groups).fill(0));
-  for (let i = 0; i < k; i += 3) {
-    for (let j = i; j < k; j += 3) {
-      productBlock(group(i), group(j)).forEach((row, r) => products[i + r].splice(j, 3, ...row));
-      yield ++done / steps;
-    }
-  }
-  return { matrix: normalize(products, centred, n) };
+  const products = yield* sumsOfProducts(centred, progress);
+  return { matrix: normalize(products, centred, columns[0].length) };
 }
 
 export function correlate(columns: readonly ArrayLike<number>[]): Outcome<Correlation> {

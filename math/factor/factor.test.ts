@@ -166,3 +166,12 @@ test.each([
 ])("%j has no correlation", (columns, unavailable) =>
   expect(correlate(columns)).toEqual({ unavailable }),
 );
+
+test.each([
+  ["components", "promax", "unknown rotation"],
+  ["principalFactors", "toString", "unknown rotation"],
+  ["components", undefined, "unknown rotation"],
+  ["maximumLikelihood", "none", "unknown method"],
+])("method %s with rotation %s gives no loadings", (method, rotation, unavailable) =>
+  expect(factorize(reference[0].matrix, { method, rotation })).toEqual({ unavailable }),
+);

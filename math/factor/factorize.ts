@@ -3,11 +3,13 @@ import type { Unavailable } from "../unavailable";
 import { decompose, dot, eigenvaluesOf, type Matrix } from "./jacobi";
 import { sortAndOrient, communalitiesOf, leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
 import { type Extraction, principalFactors } from "./principal-factors";
-import { varimax } from "./varimax";
+import { type Rotation, ROTATIONS } from "./rotations";
+
+const METHODS = ["components", "principalFactors"] as const;
 
 export interface FactorOptions {
-  readonly method: "components" | "principalFactors";
-  readonly rotation: "none" | "varimax";
+  readonly method: (typeof METHODS)[number];
+  readonly rotation: Rotation;
   /** Without it, as many as have an eigenvalue above 1, and at least one. */
   readonly factors?: number;
 }
@@ -43,6 +45,16 @@ function isCorrelationMatrix(matrix: Matrix): boolean {
   );
 }
 
+function inputProblem(matrix: Matrix, { method, rotation }: FactorOptions): Unavailable | null {
+  if (!METHODS.includes(method)) {
+    return { unavailable: "unknown method" };
+  }
+  if (!Object.keys(ROTATIONS).includes(rotation)) {
+    return { unavailable: "unknown rotation" };
+  }
+  return isCorrelationMatrix(matrix) ? null : { unavailable: "not a correlation matrix" };
+}
+
 export function factorize(matrix: Matrix, options: FactorOptions): Factorization | Unfactorable {
   return runToEnd(factorizationSteps(matrix, options));
 }
@@ -52,8 +64,9 @@ export function* factorizationSteps(
   matrix: Matrix,
   { method, rotation, factors: wanted }: FactorOptions,
 ): Generator<number, Factorization | Unfactorable> {
-  if (!isCorrelationMatrix(matrix)) {
-    return { unavailable: "not a correlation matrix" };
+  const problem = inputProblem(matrix, { method, rotation });
+  if (problem) {
+    return problem;
   }
   const k = matrix.length;
   const system = decompose(matrix);
@@ -76,7 +89,7 @@ export function* factorizationSteps(
           converged: true,
           singular: false,
         };
-  const final = sortAndOrient(rotation === "varimax" ? varimax(factors) : factors);
+  const final = sortAndOrient(ROTATIONS[rotation](factors));
   const communalities = communalitiesOf(factors);
   return {
     ...extraction,

@@ -16,7 +16,11 @@ export function dot(x: readonly number[], y: readonly number[]): number {
   return sum;
 }
 
-export function rotateRows(x: number[], y: number[], cos: number, sin: number): void {
+export function rotateRows(
+  x: number[],
+  y: number[],
+  { cos, sin }: { readonly cos: number; readonly sin: number },
+): void {
   const c = +cos;
   const s = +sin;
   for (let i = 0, n = x.length; i < n; i++) {
@@ -27,19 +31,25 @@ export function rotateRows(x: number[], y: number[], cos: number, sin: number): 
   }
 }
 
+/** The smaller root of tan² + 2θ·tan − 1 = 0. */
+function smallerTangent(theta: number): number {
+  const root = Math.sqrt(theta * theta + 1);
+  return 1 / (theta < 0 ? theta - root : theta + root);
+}
+
 /** The rotation that makes a[p][q] zero, by the smaller angle (Rutishauser, 1966). */
-function annihilate({ a, vectors }: Eigensystem, p: number, q: number): void {
+function zeroOffDiagonal({ a, vectors }: Eigensystem, p: number, q: number): void {
   const rowP = a[p];
   const rowQ = a[q];
-  const off = rowP[q];
-  const theta = (rowQ[q] - rowP[p]) / (2 * off);
-  const root = Math.sqrt(theta * theta + 1);
-  const tan = 1 / (theta < 0 ? theta - root : theta + root);
+  const offDiagonal = rowP[q];
+  const theta = (rowQ[q] - rowP[p]) / (2 * offDiagonal);
+  const tan = smallerTangent(theta);
   const cos = 1 / Math.sqrt(tan * tan + 1);
-  const newP = rowP[p] - tan * off;
-  const newQ = rowQ[q] + tan * off;
-  rotateRows(rowP, rowQ, cos, tan * cos);
-  rotateRows(vectors[p], vectors[q], cos, tan * cos);
+  const newP = rowP[p] - tan * offDiagonal;
+  const newQ = rowQ[q] + tan * offDiagonal;
+  const angle = { cos, sin: tan * cos };
+  rotateRows(rowP, rowQ, angle);
+  rotateRows(vectors[p], vectors[q], angle);
   rowP[p] = newP;
   rowQ[q] = newQ;
   rowP[q] = rowQ[p] = 0;
@@ -73,7 +83,7 @@ function sweep(system: Eigensystem, leading: number, tolerance: number): boolean
       if (row[q] <= limit && row[q] >= -limit) {
         continue;
       }
-      annihilate(system, p, q);
+      zeroOffDiagonal(system, p, q);
       rotated = true;
     }
   }

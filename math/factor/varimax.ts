@@ -35,7 +35,7 @@ function sweep(factors: number[][]): boolean {
       if (Math.abs(angle) < SETTLED_ANGLE) {
         continue;
       }
-      rotateRows(factors[p], factors[q], Math.cos(angle), -Math.sin(angle));
+      rotateRows(factors[p], factors[q], { cos: Math.cos(angle), sin: -Math.sin(angle) });
       rotated = true;
     }
   }
@@ -48,9 +48,9 @@ export function varimax(factors: Matrix): number[][] {
   const lengths = communalitiesOf(factors).map((h) => (h > NEGLIGIBLE ? Math.sqrt(h) : 1));
   const normalized = factors.map((factor) => factor.map((x, i) => x / lengths[i]));
   // An empty factor stays empty: rotating into it would split a real one in two.
-  const real = normalized.filter((factor) => factor.some((x) => x !== 0));
+  const nonEmpty = normalized.filter((factor) => factor.some((x) => x !== 0));
   let count = 0;
-  while (count < SWEEP_CAP && sweep(real)) {
+  while (count < SWEEP_CAP && sweep(nonEmpty)) {
     count++;
   }
   return normalized.map((factor) => factor.map((x, i) => x * lengths[i]));

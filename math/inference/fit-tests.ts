@@ -99,7 +99,10 @@ export function prepareFitTests(
     ): Outcome<Test & Correction> =>
       isUnavailable(test)
         ? test
-        : { ...test, ...stephensCorrection(kind, test.statistic, summary.n, alpha) };
+        : {
+            ...test,
+            ...stephensCorrection(kind, { distance: test.statistic, n: summary.n }, alpha),
+          };
     return {
       pearson: pearsonTests(bins, distributions.normal),
       kolmogorov: {

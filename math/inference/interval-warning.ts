@@ -5,11 +5,11 @@ import { skewnessError } from "./shape-errors";
 export type IntervalWarning = "skew" | "outlier";
 
 // Chosen by simulation; see docs/mean-interval.md.
-const SKEW_SCORE = 2.1;
+const SKEWNESS_Z_LIMIT = 2.1;
 const OUTLIER_LEVEL = 0.01;
 const OUTLIER_SHARE = 0.2;
 /** Cochran's rule: the interval holds its level once n > 25·G1². */
-const COCHRAN = 25;
+const COCHRAN_FACTOR = 25;
 
 /** Grubbs' test finds the farthest value unlikely, and that value carries much of the variance. */
 function hasOutlier({ n, mean, sd, min, max }: Summary): boolean {
@@ -28,6 +28,6 @@ export function intervalWarning(summary: Summary): IntervalWarning | null {
   if (hasOutlier(summary)) {
     return "outlier";
   }
-  const evident = Math.abs(skewness) > SKEW_SCORE * skewnessError(n);
-  return evident && n < COCHRAN * skewness ** 2 ? "skew" : null;
+  const evident = Math.abs(skewness) > SKEWNESS_Z_LIMIT * skewnessError(n);
+  return evident && n < COCHRAN_FACTOR * skewness ** 2 ? "skew" : null;
 }

@@ -14,8 +14,7 @@ const LIMITS: Record<"normal" | "exponential", Partial<Record<number, number>>> 
 /** Stephens (1974): a modified D whose critical values hardly depend on n. */
 export function stephensCorrection(
   kind: keyof typeof LIMITS,
-  distance: number,
-  n: number,
+  { distance, n }: { readonly distance: number; readonly n: number },
   alpha: number,
 ): Correction {
   const root = Math.sqrt(n);

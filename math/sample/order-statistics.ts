@@ -10,16 +10,22 @@ const VALUES_PER_BUCKET = 8;
 /** Below this, one sort costs less than the buckets. */
 const BUCKETS_FROM = 1000;
 
+/** A value x belongs in bucket ⌊(x − min)·scale⌋. */
+interface BucketGrid {
+  readonly min: number;
+  readonly scale: number;
+  readonly buckets: number;
+}
+
 /** Where each bucket starts, and the values grouped by bucket. */
-function scatter(
+function groupByBucket(
   values: ArrayLike<number>,
-  from: number,
-  factor: number,
-  buckets: number,
-): { starts: Int32Array; placed: Float64Array } {
+  grid: BucketGrid,
+): { starts: Int32Array; grouped: Float64Array } {
   const n = values.length;
-  const min = +from;
-  const scale = +factor;
+  const min = +grid.min;
+  const scale = +grid.scale;
+  const buckets = +grid.buckets;
   const starts = new Int32Array(buckets + 2);
   for (let i = 0; i < n; i++) {
     starts[((values[i] - min) * scale) | 0]++;
@@ -27,22 +33,22 @@ function scatter(
   for (let b = 1; b < buckets + 2; b++) {
     starts[b] += starts[b - 1];
   }
-  const placed = new Float64Array(n);
+  const grouped = new Float64Array(n);
   for (let i = 0; i < n; i++) {
     const x = +values[i];
-    placed[--starts[((x - min) * scale) | 0]] = x;
+    grouped[--starts[((x - min) * scale) | 0]] = x;
   }
-  return { starts, placed };
+  return { starts, grouped };
 }
 
-function sortRange(placed: Float64Array, start: number, end: number): void {
-  const first = placed[start];
+function sortRange(grouped: Float64Array, start: number, end: number): void {
+  const first = grouped[start];
   let i = start + 1;
-  while (i < end && placed[i] === first) {
+  while (i < end && grouped[i] === first) {
     i++;
   }
   if (i < end) {
-    placed.subarray(start, end).sort();
+    grouped.subarray(start, end).sort();
   }
 }
 
@@ -60,15 +66,15 @@ export function orderStatistics(
     const sorted = new Float64Array(values).sort();
     return { n, at: (rank) => sorted[rank] };
   }
-  const { starts, placed } = scatter(values, min, scale, buckets);
+  const { starts, grouped } = groupByBucket(values, { min, scale, buckets });
   const isSorted = new Uint8Array(buckets + 1);
   const at = (rank: number): number => {
-    const bucket = ((placed[rank] - min) * scale) | 0;
+    const bucket = ((grouped[rank] - min) * scale) | 0;
     if (isSorted[bucket] === 0) {
-      sortRange(placed, starts[bucket], starts[bucket + 1]);
+      sortRange(grouped, starts[bucket], starts[bucket + 1]);
     }
     isSorted[bucket] = 1;
-    return placed[rank];
+    return grouped[rank];
   };
   return { n, at };
 }

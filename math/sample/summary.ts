@@ -59,41 +59,56 @@ export function safeScale({ min, max }: Extent): number {
   return 2 ** Math.min(1000, -Math.round(Math.log2(size)));
 }
 
-function addPowers(sums: number[], values: ArrayLike<number>, from: number, mean: number): void {
+/** Sums of the deviations from the mean, and of their powers. */
+interface PowerSums {
+  deviations: number;
+  squares: number;
+  cubes: number;
+  fourthPowers: number;
+}
+
+function blockPowerSums(values: ArrayLike<number>, from: number, mean: number): PowerSums {
   const to = Math.min(from + BLOCK, values.length);
   const centre = +mean;
-  let first = 0;
-  let second = 0;
-  let third = 0;
-  let fourth = 0;
+  let deviations = 0;
+  let squares = 0;
+  let cubes = 0;
+  let fourthPowers = 0;
   for (let i = +from; i < to; i++) {
     const deviation = values[i] - centre;
     const square = deviation * deviation;
-    first += deviation;
-    second += square;
-    third += square * deviation;
-    fourth += square * square;
+    deviations += deviation;
+    squares += square;
+    cubes += square * deviation;
+    fourthPowers += square * square;
   }
-  sums[0] += first;
-  // Kahan's summation across blocks, for the variance alone; sums[4] is what it has lost.
-  const total = sums[1] + (second + sums[4]);
-  sums[4] = second + sums[4] - (total - sums[1]);
-  sums[1] = total;
-  sums[2] += third;
-  sums[3] += fourth;
+  return { deviations, squares, cubes, fourthPowers };
+}
+
+function powerSums(values: ArrayLike<number>, mean: number): PowerSums {
+  const sums = { deviations: 0, squares: 0, cubes: 0, fourthPowers: 0 };
+  // Kahan's summation across blocks, for the variance alone.
+  let lostSquares = 0;
+  for (let from = 0; from < values.length; from += BLOCK) {
+    const block = blockPowerSums(values, from, mean);
+    const squares = sums.squares + (block.squares + lostSquares);
+    lostSquares = block.squares + lostSquares - (squares - sums.squares);
+    sums.deviations += block.deviations;
+    sums.squares = squares;
+    sums.cubes += block.cubes;
+    sums.fourthPowers += block.fourthPowers;
+  }
+  return sums;
 }
 
 /** The corrected two-pass method of Chan, Golub and LeVeque (1983), up to the fourth moment. */
 function moments(values: ArrayLike<number>, { mean, min, max }: Extent): Summary {
   const n = values.length;
-  const sums = [0, 0, 0, 0, 0];
-  for (let from = 0; from < n; from += BLOCK) {
-    addPowers(sums, values, from, mean);
-  }
-  const shift = sums[0] / n;
-  const raw2 = sums[1] / n;
-  const raw3 = sums[2] / n;
-  const raw4 = sums[3] / n;
+  const sums = powerSums(values, mean);
+  const shift = sums.deviations / n;
+  const raw2 = sums.squares / n;
+  const raw3 = sums.cubes / n;
+  const raw4 = sums.fourthPowers / n;
   const m2 = raw2 - shift * shift;
   const m3 = raw3 - shift * (3 * raw2 - 2 * shift * shift);
   const m4 = raw4 - shift * (4 * raw3 - shift * (6 * raw2 - 3 * shift * shift));

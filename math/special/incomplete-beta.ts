@@ -1,17 +1,29 @@
 import { saddlePointTail } from "./incomplete-gamma";
 import { deviance, SQRT_2PI, stirlingError } from "./stirling";
-import { AT_INFINITY, AT_ZERO, HUGE_SHAPE, type Tails, tailsFrom, TERM_CAP } from "./tails";
+import {
+  AT_INFINITY,
+  AT_ZERO,
+  fromLowerTail,
+  fromUpperTail,
+  HUGE_SHAPE,
+  type Tails,
+  TERM_CAP,
+} from "./tails";
 
 /**
  * The continued fraction of DiDonato and Morris (1992), summed by Steed's method. Written in
  * gap = a(1 − x) − bx, it does not cancel when a is huge and x is next to 1.
  */
-function fraction(first: number, second: number, point: number, distance: number): number {
+function continuedFraction(
+  shapeA: number,
+  shapeB: number,
+  point: { x: number; gap: number },
+): number {
   // The unary plus tells Hermes that these are numbers.
-  const a = +first;
-  const b = +second;
-  const x = +point;
-  const gap = +distance;
+  const a = +shapeA;
+  const b = +shapeB;
+  const x = +point.x;
+  const gap = +point.gap;
   let ratio = (a + 1) / (a * (gap + 1));
   let change = ratio;
   let sum = ratio;
@@ -47,10 +59,10 @@ export function betaTails(a: number, b: number, odds: number): Tails {
   const slope = (spread / SQRT_2PI) * Math.exp(stirling - drop);
   if (a > HUGE_SHAPE && b > HUGE_SHAPE) {
     const area = saddlePointTail(drop, -gap / spread, (2 * (b - a)) / total / spread);
-    return tailsFrom(gap > 0 ? "lower" : "upper", area, slope, gap);
+    return gap > 0 ? fromLowerTail(area, slope, gap) : fromUpperTail(area, slope, gap);
   }
   // x < (a + 1)/(a + b + 2), the side on which the fraction converges quickly.
   return gap > x - y
-    ? tailsFrom("lower", slope * fraction(a, b, x, gap), slope, gap)
-    : tailsFrom("upper", slope * fraction(b, a, y, -gap), slope, gap);
+    ? fromLowerTail(slope * continuedFraction(a, b, { x, gap }), slope, gap)
+    : fromUpperTail(slope * continuedFraction(b, a, { x: y, gap: -gap }), slope, gap);
 }

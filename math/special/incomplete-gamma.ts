@@ -1,5 +1,13 @@
 import { deviance, SQRT_2PI, stirlingError } from "./stirling";
-import { AT_INFINITY, AT_ZERO, HUGE_SHAPE, type Tails, tailsFrom, TERM_CAP } from "./tails";
+import {
+  AT_INFINITY,
+  AT_ZERO,
+  fromLowerTail,
+  fromUpperTail,
+  HUGE_SHAPE,
+  type Tails,
+  TERM_CAP,
+} from "./tails";
 
 /** DLMF 8.7.1. */
 function lowerSeries(a: number, x: number): number {
@@ -51,9 +59,9 @@ export function gammaTails(a: number, x: number): Tails {
   const slope = (Math.sqrt(a) / SQRT_2PI) * Math.exp(-drop - stirlingError(a));
   if (a > HUGE_SHAPE) {
     const area = saddlePointTail(drop, (x - a) / Math.sqrt(a), 2 / Math.sqrt(a));
-    return tailsFrom(x < a ? "lower" : "upper", area, slope, a - x);
+    return x < a ? fromLowerTail(area, slope, a - x) : fromUpperTail(area, slope, a - x);
   }
   return x < a + 1
-    ? tailsFrom("lower", slope * lowerSeries(a, x), slope, a - x)
-    : tailsFrom("upper", slope * upperFraction(a, x), slope, a - x);
+    ? fromLowerTail(slope * lowerSeries(a, x), slope, a - x)
+    : fromUpperTail(slope * upperFraction(a, x), slope, a - x);
 }

@@ -4,9 +4,9 @@ const SMALLEST = 1e-306;
 const LARGEST = 1e306;
 const STEP_CAP = 200;
 
-/** Halley's step in ln x towards ln(area) = ln(target), or NaN where the tail has underflowed. */
-function halleyStep(area: number, target: number, rate: number, bend: number): number {
-  const newton = Math.log(target / area) / rate;
+/** Halley's step in ln x towards ln(target/area) = 0, or NaN where the tail has underflowed. */
+function halleyStep(logRatio: number, rate: number, bend: number): number {
+  const newton = logRatio / rate;
   const curvature = (newton * (bend - rate)) / 2;
   return Math.abs(curvature) < 0.5 ? newton / (1 + curvature) : newton;
 }
@@ -20,10 +20,9 @@ function geometricMiddle(low: number, high: number): number {
  * axes each tail of ours is concave, so the steps converge; bisection replaces any that leave
  * the bracket. A root outside the range of doubles comes back as 0 or Infinity.
  */
-export function matchTails(
+export function invertTails(
   tailsAt: (x: number) => Tails,
-  lower: number,
-  upper: number,
+  { lower, upper }: Pick<Tails, "lower" | "upper">,
   start: number,
 ): number {
   const side = lower < upper ? "lower" : "upper";
@@ -40,7 +39,7 @@ export function matchTails(
     } else {
       high = x;
     }
-    const step = halleyStep(area, target, (sign * tails.slope) / area, tails.bend);
+    const step = halleyStep(Math.log(target / area), (sign * tails.slope) / area, tails.bend);
     const next = x * Math.exp(step);
     // Convergence is cubic, so from this close one last step is exact.
     if (Math.abs(area / target - 1) + Math.abs(step) < 1e-6) {

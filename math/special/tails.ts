@@ -17,14 +17,12 @@ export const TERM_CAP = 20_000;
 /** Past this shape the saddle-point formula takes over; its relative error is below 1e-10. */
 export const HUGE_SHAPE = 1e6;
 
-export function tailsFrom(
-  side: "lower" | "upper",
-  area: number,
-  slope: number,
-  bend: number,
-): Tails {
-  const near = Math.min(area, 1);
-  return side === "lower"
-    ? { lower: near, upper: 1 - near, slope, bend }
-    : { lower: 1 - near, upper: near, slope, bend };
+export function fromLowerTail(area: number, slope: number, bend: number): Tails {
+  const lower = Math.min(area, 1);
+  return { lower, upper: 1 - lower, slope, bend };
+}
+
+export function fromUpperTail(area: number, slope: number, bend: number): Tails {
+  const upper = Math.min(area, 1);
+  return { lower: 1 - upper, upper, slope, bend };
 }
