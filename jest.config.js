@@ -26,6 +26,13 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  collectCoverageFrom: [
+    "{app,core,domain,features,math,shared}/**/*.{ts,tsx}",
+    // The browser tests run these.
+    "!**/*.web.{ts,tsx}",
+  ],
+  coverageReporters: ["text-summary", "json-summary"],
+  coverageThreshold: { global: { statements: 85, lines: 85, functions: 85, branches: 80 } },
   testTimeout: 120_000,
   projects: [
     { ...common, displayName: "logic", transform, testMatch: ["<rootDir>/**/*.test.ts"] },

@@ -93,3 +93,14 @@ test("the calculator, the folders and the settings render", async () => {
     expect(screen.queryByText("Select all")).toBeNull();
   },
 );
+
+test("an unexpected error gets one plain message, and the screen keeps its state", async () => {
+  const { files } = await launch();
+  await createSample("A", "1 2 3");
+  await press("99%", "radio");
+  files.share = async () => undefined.uri;
+  await press("Share");
+  expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
+  expect(screen.queryByText(/undefined/)).toBeNull();
+  expect(screen.getByRole("radio", { name: "99%", checked: true })).toBeOnTheScreen();
+});

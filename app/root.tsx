@@ -6,9 +6,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DraftStore } from "@/core/drafts/draft-store";
 import { mayHoldItem } from "@/core/library/catalog";
 import { Library } from "@/core/library/library";
-import { startSession } from "@/core/state/session";
 import { type Services, ServicesContext } from "@/core/state/services";
+import { startSession } from "@/core/state/session";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
+import { messageForUser } from "@/domain/refusal";
+import { ErrorMessageContext } from "@/shared/hooks/use-async-action";
 import { ColorsContext, colorsFor } from "@/shared/theme/colors";
 
 import { ErrorBoundary } from "./error-boundary";
@@ -49,14 +51,16 @@ export function Root({ store, files, clipboard, onShown }: RootProps): ReactElem
           {launch instanceof Error ? (
             <ErrorPage
               title="Your data could not be opened"
-              message={launch.message}
+              message={messageForUser(launch)}
               onRetry={() => setLaunch(null)}
             />
           ) : (
             launch && (
               <ServicesContext value={launch}>
                 <ErrorBoundary>
-                  <Navigators />
+                  <ErrorMessageContext value={messageForUser}>
+                    <Navigators />
+                  </ErrorMessageContext>
                 </ErrorBoundary>
               </ServicesContext>
             )

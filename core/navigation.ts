@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { SavedRow } from "@/domain/reports/saved-rows";
+
 export type TabParams = {
   Samples: undefined;
   Factors: undefined;
@@ -32,4 +34,10 @@ export type ScreenProps<Name extends keyof StackParams> = Readonly<
 
 export function useStack(): NativeStackNavigationProp<StackParams> {
   return useNavigation();
+}
+
+export function useOpenSaved(): (row: SavedRow) => void {
+  const stack = useStack();
+  return ({ collection, folderId, id }) =>
+    stack.navigate(collection === "results" ? "SavedResult" : "SavedHistogram", { folderId, id });
 }

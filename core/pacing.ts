@@ -2,31 +2,34 @@ const WORK_BETWEEN_FRAMES_MS = 25;
 
 export type Pace = (share: number) => Promise<void>;
 
-/** Await it between steps of long work: now and then it reports, and lets the screen draw. */
-export function pacer(onProgress?: (share: number) => void): Pace {
+/**
+ * Await it between steps of long work: now and then it reports, and lets the screen draw. It
+ * rejects once `signal` has cancelled the work.
+ */
+export function pacer(onProgress?: (share: number) => void, signal?: AbortSignal): Pace {
   let resumed = Date.now();
   return async (share) => {
-    if (Date.now() - resumed < WORK_BETWEEN_FRAMES_MS) {
-      return;
+    if (Date.now() - resumed >= WORK_BETWEEN_FRAMES_MS) {
+      onProgress?.(share);
+      await new Promise((resolve) => setTimeout(resolve));
+      resumed = Date.now();
     }
-    onProgress?.(share);
-    await new Promise((resolve) => setTimeout(resolve));
-    resumed = Date.now();
+    if (signal?.aborted) {
+      throw new Error("Cancelled.");
+    }
   };
 }
 
-/** Resolves to the work's result, or to null once `signal` has cancelled it. */
-export async function runPaced<T>(
-  steps: Generator<number, T>,
-  pace: Pace,
-  signal?: AbortSignal,
-): Promise<T | null> {
-  while (!signal?.aborted) {
-    const step = steps.next();
-    if (step.done) {
-      return step.value;
-    }
+/** The pace of a stage that takes the work from one share to another. */
+export function stageOf(pace: Pace, from: number, to: number): Pace {
+  return (share) => pace(from + (to - from) * share);
+}
+
+export async function runPaced<T>(steps: Generator<number, T>, pace: Pace): Promise<T> {
+  let step = steps.next();
+  while (!step.done) {
     await pace(step.value);
+    step = steps.next();
   }
-  return null;
+  return step.value;
 }

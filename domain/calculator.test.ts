@@ -1,9 +1,9 @@
 import * as fc from "fast-check";
 
+import { densityPlot } from "@/domain/charts/density-plot";
 import { assertProperty } from "@/testing/assertions";
 
 import { answer, KINDS, readQuery } from "./calculator";
-import { densityPlot } from "@/domain/plots/density-plot";
 
 const ask = (kind, mode, texts) => answer(readQuery(kind, mode, texts).query);
 

@@ -6,6 +6,9 @@ jest.mock(
 // React Native's own mock of TextInput lacks this method of the real one.
 Object.assign(jest.requireActual("react-native").TextInput.prototype, { setSelection: jest.fn() });
 
+// Worklets run in a native runtime of their own.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+
 // FlashList needs native layout to place its rows.
 jest.mock("@shopify/flash-list", () => {
   const { createElement } = jest.requireActual("react");

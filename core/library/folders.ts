@@ -1,11 +1,10 @@
 import { MAX_FOLDER_NAME } from "@/domain/limits";
+import { EMPTY_FOLDER } from "@/domain/records/folder-contents";
 import type { Folder } from "@/domain/records/index-records";
 import { type NameRule, nameRule } from "@/domain/records/names";
-import type { Settings } from "@/domain/records/settings";
-import { EMPTY_FOLDER } from "@/domain/records/folder-contents";
 
 import { keysOfFolder, newFolder } from "./catalog";
-import { checkedName, checkRoom, type Library, updateById, removeById } from "./library";
+import { checkedName, checkRoom, type Library, removeById, updateById } from "./library";
 
 export function folderNameRule(folders: readonly Folder[], ownId?: string): NameRule {
   return nameRule(folders, ownId, MAX_FOLDER_NAME);
@@ -64,12 +63,5 @@ export function deleteFolder(library: Library, id: string): Promise<void> {
     return rest.some(({ isActive }) => isActive)
       ? rest
       : [{ ...rest[0], isActive: true }, ...rest.slice(1)];
-  });
-}
-
-export function changeSettings(library: Library, change: Partial<Settings>): Promise<void> {
-  return library.change((catalog) => {
-    const settings = { ...catalog.settings, ...change };
-    return { indexes: [["settings", settings]], next: { settings } };
   });
 }

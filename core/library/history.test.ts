@@ -93,7 +93,7 @@ function moves(library, seen, stamp, pick) {
   const stampOf = ({ id }) => seen.get(id).stamp;
   return [
     [null, 1, () => addSample(library, here, data)],
-    [null, 2, () => importSamples(library, here, [data, { ...data, gaps: [0, 1] }])],
+    [null, 2, () => importSamples(library, here, { columns: [data, { ...data, gaps: [0, 1] }] })],
     [null, 1, () => addFolder(library, `F${stamp}`)],
     [null, 0, () => activateFolder(library, folder.id)],
     [folder.id, 0, () => renameFolder(library, folder.id, `F${stamp}`)],
@@ -105,7 +105,15 @@ function moves(library, seen, stamp, pick) {
           [sample.id, 0, () => editSample(library, sample, data)],
           [sample.id, 0, () => renameSample(library, sample, data.name)],
           [sample.id, 0, () => deleteSample(library, sample)],
-          [null, 1, () => saveResult(library, sample, "descriptives", reportWith(stampOf(sample)))],
+          [
+            null,
+            1,
+            () =>
+              saveResult(library, sample, {
+                kind: "descriptives",
+                report: reportWith(stampOf(sample)),
+              }),
+          ],
           [
             null,
             1,
@@ -120,10 +128,13 @@ function moves(library, seen, stamp, pick) {
             null,
             1,
             () =>
-              addMatrix(library, here, matrixWith(stamp, stampOf(sample)), {
-                origin: "computed",
-                samples: [sample],
-                n: 3,
+              addMatrix(library, here, {
+                ...matrixWith(stamp, stampOf(sample)),
+                source: {
+                  origin: "computed",
+                  samples: [sample],
+                  n: 3,
+                },
               }),
           ],
         ]
@@ -136,12 +147,20 @@ function moves(library, seen, stamp, pick) {
           [
             null,
             1,
-            () => saveResult(library, matrix, "factorization", reportWith(stampOf(matrix))),
+            () =>
+              saveResult(library, matrix, {
+                kind: "factorization",
+                report: reportWith(stampOf(matrix)),
+              }),
           ],
           [
             null,
             1,
-            () => saveResult(library, matrix, "factorization", reportWith(stampOf(matrix))),
+            () =>
+              saveResult(library, matrix, {
+                kind: "factorization",
+                report: reportWith(stampOf(matrix)),
+              }),
           ],
         ]
       : []),
@@ -219,12 +238,18 @@ test("renaming, and saving the same numbers, make nothing stale", async () => {
   const { id } = activeFolder(library.catalog.getState());
   const contents = () => library.catalog.getState().contentsByFolder[id];
   await addSample(library, id, { name: "A", values: [1, 2] });
-  await addMatrix(library, id, matrixWith(1), {
-    origin: "computed",
-    samples: contents().samples,
-    n: 3,
+  await addMatrix(library, id, {
+    ...matrixWith(1),
+    source: {
+      origin: "computed",
+      samples: contents().samples,
+      n: 3,
+    },
   });
-  await saveResult(library, contents().matrices[0], "factorization", reportWith(1));
+  await saveResult(library, contents().matrices[0], {
+    kind: "factorization",
+    report: reportWith(1),
+  });
   await renameSample(library, contents().samples[0], "B");
   await editSample(library, contents().samples[0], { name: "C", values: [1, 2] });
   await editMatrix(library, contents().matrices[0], { ...matrixWith(1), varNames: ["p", "q"] });

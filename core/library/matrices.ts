@@ -1,11 +1,11 @@
+import { type Bulk, recordBulk } from "@/core/storage/bulk";
+import { isCurrent, withStaleDependants } from "@/domain/records/folder-contents";
 import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
-import { isCurrent, withStaleDependants } from "@/domain/records/folder-contents";
 
-import { type Bulk, recordBulk } from "@/core/storage/bulk";
-import { checkedName, type Library, newItem, updateById, removeById } from "./library";
+import { checkedName, type Library, newItem, removeById, updateById } from "./library";
 
 export type MatrixSource =
   | { readonly origin: "entered" | "imported" }
@@ -23,8 +23,7 @@ export function readCorrelations(library: Library, { bulk }: MatrixRecord): Prom
 export async function addMatrix(
   library: Library,
   folderId: string,
-  data: MatrixData,
-  source: MatrixSource,
+  { source, ...data }: MatrixData & { readonly source: MatrixSource },
 ): Promise<string> {
   const bulk = matrixBulk(data);
   const item = newItem(folderId, bulk);
@@ -45,11 +44,15 @@ export async function addMatrix(
   return item.id;
 }
 
+interface MatrixUpdate {
+  readonly name: string;
+  readonly content?: { readonly matrix: Correlations; readonly valuesChanged: boolean };
+}
+
 function updateMatrix(
   library: Library,
   { id, folderId }: MatrixRecord,
-  name: string,
-  content?: { matrix: Correlations; valuesChanged: boolean },
+  { name, content }: MatrixUpdate,
 ): Promise<void> {
   return library.changeContents(folderId, (before) => {
     const contents = content?.valuesChanged ? withStaleDependants(before, id) : before;
@@ -72,7 +75,7 @@ function updateMatrix(
 }
 
 export function renameMatrix(library: Library, record: MatrixRecord, name: string): Promise<void> {
-  return updateMatrix(library, record, name);
+  return updateMatrix(library, record, { name });
 }
 
 /** New numbers make its saved results stale; new names do not. */
@@ -82,9 +85,12 @@ export async function editMatrix(
   data: MatrixData,
 ): Promise<void> {
   const { values } = await readCorrelations(library, record);
-  await updateMatrix(library, record, data.name, {
-    matrix: data,
-    valuesChanged: String(values) !== String(data.values),
+  await updateMatrix(library, record, {
+    name: data.name,
+    content: {
+      matrix: data,
+      valuesChanged: String(values) !== String(data.values),
+    },
   });
 }
 

@@ -1,17 +1,11 @@
+import type { Pace } from "@/core/pacing";
+import { type Bulk, freshId, numberBulk } from "@/core/storage/bulk";
+import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/folder-contents";
 import type { BulkRef, SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { type Gaps, listFigures, sameValues, type SampleData } from "@/domain/records/sample";
-import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/folder-contents";
 
-import { type Bulk, freshId, numberBulk } from "@/core/storage/bulk";
-import {
-  checkedName,
-  type Library,
-  newItem,
-  updateById,
-  type ContentsChange,
-  removeById,
-} from "./library";
+import { checkedName, type Library, newItem, removeById, updateById } from "./library";
 
 function readNumbers(library: Library, ref: BulkRef, count?: number): Promise<number[]> {
   return library.read(ref, (parts) => {
@@ -69,8 +63,7 @@ export async function addSample(
 export function importSamples(
   library: Library,
   folderId: string,
-  columns: readonly SampleData[],
-  onProgress?: ContentsChange["onProgress"],
+  { columns, onProgress }: { columns: readonly SampleData[]; onProgress?: Pace },
 ): Promise<void> {
   const fileId = freshId();
   return library.changeContents(folderId, (contents) => {
@@ -91,8 +84,7 @@ export function importSamples(
 function updateSample(
   library: Library,
   { id, folderId }: SampleRecord,
-  name: string,
-  values?: readonly number[],
+  { name, values }: { name: string; values?: readonly number[] },
 ): Promise<void> {
   return library.changeContents(folderId, (contents) => {
     const bulk = values && numberBulk(values);
@@ -110,7 +102,7 @@ function updateSample(
 }
 
 export function renameSample(library: Library, sample: SampleRecord, name: string): Promise<void> {
-  return updateSample(library, sample, name);
+  return updateSample(library, sample, { name });
 }
 
 export async function editSample(
@@ -119,7 +111,7 @@ export async function editSample(
   { name, values }: SampleData,
 ): Promise<void> {
   const unchanged = sameValues(await readValues(library, sample), values);
-  await updateSample(library, sample, name, unchanged ? undefined : values);
+  await updateSample(library, sample, { name, values: unchanged ? undefined : values });
 }
 
 export function deleteSample(library: Library, { id, folderId }: SampleRecord): Promise<void> {

@@ -1,22 +1,21 @@
+import { recordBulk } from "@/core/storage/bulk";
+import { isCurrent } from "@/domain/records/folder-contents";
 import type {
   HistogramRecord,
   MatrixRecord,
-  ResultRecord,
   ResultKind,
+  ResultRecord,
   SampleRecord,
 } from "@/domain/records/index-records";
 import { type SavedHistogram, savedHistogramSchema } from "@/domain/records/saved-histogram";
-import { isCurrent } from "@/domain/records/folder-contents";
 import { type Report, reportSchema } from "@/domain/reports/report";
 
-import { recordBulk } from "@/core/storage/bulk";
 import { type Library, newItem, removeById } from "./library";
 
 export function saveResult(
   library: Library,
   source: SampleRecord | MatrixRecord,
-  kind: ResultKind,
-  report: Report,
+  { kind, report }: { kind: ResultKind; report: Report },
 ): Promise<void> {
   return library.changeContents(source.folderId, (contents) => {
     const bulk = recordBulk(report);

@@ -1,5 +1,5 @@
-import { draw, seededRandom } from "@/testing/random";
 import { MemoryStore } from "@/testing/memory-store";
+import { draw, seededRandom } from "@/testing/random";
 
 import { activeFolder } from "./catalog";
 import { addFolder } from "./folders";
@@ -69,10 +69,12 @@ describe.each([false, true])("a write that fails (and still lands: %p)", (lands)
       "importing",
       3,
       ({ library }) =>
-        importSamples(library, folderOf(library), [
-          { name: "x", values: [1, 2] },
-          { name: "y", values: [3, 4] },
-        ]),
+        importSamples(library, folderOf(library), {
+          columns: [
+            { name: "x", values: [1, 2] },
+            { name: "y", values: [3, 4] },
+          ],
+        }),
     ],
     ["deleting", 1, ({ library, sample }) => deleteSample(library, sample)],
   ])("at any step of %s leaves the store as it was", async (_, steps, change) => {
@@ -158,11 +160,9 @@ test("launch sweeps orphans and nothing else", async () => {
 test("a full folder's index is readable, padded for iOS, and takes no more", async () => {
   const { store, library, index } = await withSampleA();
   expect(store.data.get(index).length).toBeGreaterThan(1024);
-  await importSamples(
-    library,
-    folderOf(library),
-    draw(999, () => ({ name: "語".repeat(80), values: [Math.PI, 1e-7], gaps: [0, 1] })),
-  );
+  await importSamples(library, folderOf(library), {
+    columns: draw(999, () => ({ name: "語".repeat(80), values: [Math.PI, 1e-7], gaps: [0, 1] })),
+  });
   expect(samplesOf(await Library.open(store))).toHaveLength(1000);
   await expect(
     addSample(library, folderOf(library), { name: "B", values: [1, 2] }),

@@ -1,52 +1,67 @@
 import { useMemo } from "react";
 
+import type { FileGateway } from "@/core/files/file-gateway";
 import { csvFileName, reportCsv, valuesCsv } from "@/domain/reports/csv-export";
 import { printPage } from "@/domain/reports/print-page";
 import { type Report, type ShownReport, showReport } from "@/domain/reports/report";
 import { markedStale } from "@/domain/reports/staleness";
 
-import type { FileGateway } from "@/core/files/file-gateway";
 import { useDecimals, useServices } from "./services";
 
-/** The ways in which a CSV file leaves the app. */
-export interface ExportActions {
-  readonly share: () => Promise<void>;
-  readonly canMail: () => Promise<boolean>;
-  readonly mail: () => Promise<void>;
-}
+type Job = () => Promise<void>;
 
-export interface ReportExport extends ExportActions {
+/** The ways in which something leaves the app, by the labels of their buttons. */
+export type ExportActions = {
+  /** Resolves to the ways on offer if there are several, and else takes the only one. */
+  readonly Export: () => Promise<void | Record<string, Job>>;
+  readonly Share: Job;
+  readonly Print?: Job;
+};
+
+export interface ReportExport {
   readonly shown: ShownReport;
-  readonly print: () => Promise<void>;
+  readonly actions: ExportActions;
 }
 
-function csvExportActions(
+function csvActions(
   files: FileGateway,
   names: readonly string[],
   csv: () => string,
 ): ExportActions {
   const write = (): Promise<string> => files.write(csvFileName(...names), csv());
+  const share = async (): Promise<void> => files.share(await write());
+  const mail = async (): Promise<void> => files.mail(await write(), names.join(": "));
   return {
-    share: async () => files.share(await write()),
-    canMail: () => files.canMail(),
-    mail: async () => files.mail(await write(), names.join(": ")),
+    Export: async () =>
+      (await files.canMail()) ? { "CSV file": share, "CSV by mail": mail } : share(),
+    Share: share,
   };
 }
 
 export function useValuesExport(name: string, values: readonly number[]): ExportActions {
-  return csvExportActions(useServices().files, [name, "Values"], () => valuesCsv(name, values));
+  return csvActions(useServices().files, [name, "Values"], () => valuesCsv(name, values));
 }
 
-/** One report for the screen, the CSV and the page. What leaves the app says if it is stale. */
-export function useReportExport(report: Report, stale: boolean = false): ReportExport {
+/** What leaves the app says if it is stale. */
+export function useReportExporter(): (report: Report, stale?: boolean) => ExportActions {
   const { files } = useServices();
   const decimals = useDecimals();
-  const outgoing = stale ? markedStale(report) : report;
+  return (report, stale) => {
+    const outgoing = stale ? markedStale(report) : report;
+    return {
+      ...csvActions(files, [String(report.params[0][1]), outgoing.title], () =>
+        reportCsv(outgoing),
+      ),
+      Print: () => files.print(printPage(showReport(outgoing, decimals))),
+    };
+  };
+}
+
+/** One report for the screen, the CSV and the page. */
+export function useReportExport(report: Report, stale: boolean = false): ReportExport {
+  const decimals = useDecimals();
   return {
-    ...csvExportActions(files, [String(report.params[0][1]), outgoing.title], () =>
-      reportCsv(outgoing),
-    ),
     shown: useMemo(() => showReport(report, decimals), [report, decimals]),
-    print: () => files.print(printPage(showReport(outgoing, decimals))),
+    actions: useReportExporter()(report, stale),
   };
 }

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 
-import { pacer, runPaced } from "@/core/pacing";
+import { type Pace, pacer, runPaced } from "@/core/pacing";
+import { messageForUser } from "@/domain/refusal";
 
 /** Exactly one of the three is set. */
 export interface Paced<T> {
@@ -9,57 +10,57 @@ export interface Paced<T> {
   readonly problem?: string;
 }
 
-function headStart<T>(steps: Generator<number, T>, milliseconds: number): Paced<T> {
+/** Long work that awaits `pace` between its steps. Once it is cancelled, `pace` rejects. */
+export type PacedJob<T> = (pace: Pace) => Promise<T>;
+
+const NOT_STARTED = { progress: 0 };
+
+/** Runs the job between frames, anew whenever it changes. Leaving the screen cancels it. */
+export function usePacedJob<T>(job: PacedJob<T> | null): Paced<T> {
+  const [last, setLast] = useState<{ job: PacedJob<T>; state: Paced<T> }>();
+
+  useEffect(() => {
+    if (!job) {
+      return;
+    }
+    const running = new AbortController();
+    const report = (state: Paced<T>): void =>
+      running.signal.aborted ? undefined : setLast({ job, state });
+    // The timer lets the screen show its progress bar first.
+    setTimeout(() =>
+      job(pacer((progress) => report({ progress }), running.signal)).then(
+        (value) => report({ value }),
+        (error: unknown) => report({ problem: messageForUser(error) }),
+      ),
+    );
+    return () => running.abort();
+  }, [job]);
+
+  return last && last.job === job ? last.state : NOT_STARTED;
+}
+
+function headStart<T>(steps: Generator<number, T>, milliseconds: number): Paced<T> | null {
   const until = Date.now() + milliseconds;
-  let progress = 0;
   try {
     while (Date.now() < until) {
       const step = steps.next();
       if (step.done) {
         return { value: step.value };
       }
-      progress = step.value;
     }
-    return { progress };
+    return null;
   } catch (error) {
-    return { problem: (error as Error).message };
+    return { problem: messageForUser(error) };
   }
 }
 
-/**
- * Runs the work anew whenever `start` changes. Work that ends within `headStartMs` is drawn at
- * once; longer work goes on between frames, and reports its progress.
- */
+/** As `usePacedJob`, but work that ends within `headStartMs` is drawn at once. */
 export function usePaced<T>(start: () => Generator<number, T>, headStartMs: number): Paced<T> {
-  const run = useMemo(() => {
+  const { quick, rest } = useMemo(() => {
     const steps = start();
-    return { steps, first: headStart(steps, headStartMs) };
+    const done = headStart(steps, headStartMs);
+    return { quick: done, rest: done ? null : (pace: Pace) => runPaced(steps, pace) };
   }, [start, headStartMs]);
-  const [later, setLater] = useState<{ run: typeof run; state: Paced<T> }>();
-
-  useEffect(() => {
-    if (run.first.progress === undefined) {
-      return;
-    }
-    const running = new AbortController();
-    const report = (state: Paced<T>): void => {
-      if (!running.signal.aborted) {
-        setLater({ run, state });
-      }
-    };
-    // The timer lets the screen show its progress line first.
-    setTimeout(() =>
-      runPaced(
-        run.steps,
-        pacer((progress) => report({ progress })),
-        running.signal,
-      ).then(
-        (value) => report({ value: value ?? undefined }),
-        (error: Error) => report({ problem: error.message }),
-      ),
-    );
-    return () => running.abort();
-  }, [run]);
-
-  return later?.run === run ? later.state : run.first;
+  const later = usePacedJob(rest);
+  return quick ?? later;
 }

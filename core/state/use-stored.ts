@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { BulkRef } from "@/domain/records/index-records";
-
 import type { Library } from "@/core/library/library";
+import type { BulkRef } from "@/domain/records/index-records";
+import { messageForUser } from "@/domain/refusal";
+
 import { useServices } from "./services";
 
 export type Stored<Item, Content> =
@@ -30,7 +31,7 @@ export function useStored<Item extends { bulk: BulkRef }, Content>(
     // The library answers in the order asked, so the last answer is the newest.
     readRecord()?.then(
       (content) => setReading({ id, content }),
-      (error: Error) => setReading({ id, problem: error.message }),
+      (error: unknown) => setReading({ id, problem: messageForUser(error) }),
     );
   }, [id]);
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import { numberField, wholeField } from "@/domain/numbers/number-field";
 import { exactText } from "@/domain/numbers/token";
+
 import { cellName, type Correlations, defaultVariable, mirrored } from "./matrix";
 import { type NameRule, nameRule } from "./names";
 
@@ -70,27 +71,28 @@ export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixData, MatrixF
     const check = <T>(
       rule: z.ZodType<T, string>,
       text: string,
-      path: (string | number)[],
-      subject: string = "",
+      { path, prefix = "" }: { path: (string | number)[]; prefix?: string },
     ): T | undefined => {
       const { data, error } = rule.safeParse(text);
       if (error) {
-        context.addIssue({ code: "custom", path, message: subject + error.issues[0].message });
+        context.addIssue({ code: "custom", path, message: prefix + error.issues[0].message });
       }
       return data;
     };
-    const name = check(ownName, fields.name, ["name"]) ?? "";
-    const k = check(SIZE_RULE, fields.size, ["size"]) ?? 0;
+    const name = check(ownName, fields.name, { path: ["name"] }) ?? "";
+    const k = check(SIZE_RULE, fields.size, { path: ["size"] }) ?? 0;
     const typed = fields.names.slice(0, k).map((text, i) => ({ id: String(i), name: text.trim() }));
     const varNames = typed.map(
       (item, i) =>
-        check(nameRule(typed.slice(0, i)), item.name, ["names", i]) ?? defaultVariable(i),
+        check(nameRule(typed.slice(0, i)), item.name, { path: ["names", i] }) ?? defaultVariable(i),
     );
     const values = mirrored(
       k,
       (i, j) =>
-        check(CORRELATION, fields.cells[i][j], ["cells", i, j], `${cellName(varNames, i, j)}: `) ??
-        0,
+        check(CORRELATION, fields.cells[i][j], {
+          path: ["cells", i, j],
+          prefix: `${cellName(varNames, i, j)}: `,
+        }) ?? 0,
     );
     return { name, varNames, values };
   });

@@ -20,7 +20,7 @@ const reportsOf = (values) => {
   return [
     descriptivesReport("S", summary),
     intervalsReport("S", summary, 0.99),
-    fitReport("S", summary, fitTests(values, 0.05), { alpha: 0.05, bins: 5 }),
+    fitReport({ name: "S", summary }, fitTests(values, 0.05), { alpha: 0.05, bins: 5 }),
     hypothesisReport("S", summary, {
       about: "mean",
       value: 1e300,
@@ -65,8 +65,7 @@ test("CSV keeps every digit, and print every column, of a 24-factor solution", (
   const { names, matrix } = factorizations[1];
   const options = { method: "components", rotation: "varimax", factors: 24 };
   const report = factorizationReport(
-    { name: "H", n: 145 },
-    names,
+    { name: "H", n: 145, varNames: names },
     options,
     factorize(matrix, options),
   );

@@ -1,8 +1,8 @@
-import type { Factorization, FactorOptions, Unfactorable } from "@/math";
-
 import { showFigure } from "@/domain/numbers/display";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
+import type { Factorization, FactorOptions, Unfactorable } from "@/math";
+
 import { countCell, fixedCell, type Report, type Table, tableOf } from "./report";
 
 export const METHOD_NAMES: Record<FactorOptions["method"], string> = {
@@ -15,8 +15,7 @@ export const ROTATION_NAMES: Record<FactorOptions["rotation"], string> = {
 };
 
 function varianceTable(
-  caption: string,
-  measure: string,
+  [caption, measure]: readonly [string, string],
   variances: readonly number[],
   k: number,
 ): Table {
@@ -50,8 +49,7 @@ function flags(
 }
 
 export function factorizationReport(
-  { name, n }: Pick<MatrixRecord, "name" | "n">,
-  varNames: readonly string[],
+  { name, n, varNames }: Pick<MatrixRecord, "name" | "n"> & Pick<Correlations, "varNames">,
   options: FactorOptions,
   result: Factorization,
 ): Report {
@@ -79,7 +77,7 @@ export function factorizationReport(
     title: METHOD_NAMES[options.method],
     params,
     tables: [
-      varianceTable("Initial eigenvalues", "Eigenvalue", result.eigenvalues, k),
+      varianceTable(["Initial eigenvalues", "Eigenvalue"], result.eigenvalues, k),
       tableOf(
         rotated ? "Rotated loadings" : "Loadings",
         ["Variable", ...columns],
@@ -94,8 +92,8 @@ export function factorizationReport(
           fixedCell(result.communalities[i]),
         ]),
       ),
-      varianceTable("Extracted variance", sums, result.extractedVariance, k),
-      ...(rotated ? [varianceTable("Rotated variance", sums, result.rotatedVariance, k)] : []),
+      varianceTable(["Extracted variance", sums], result.extractedVariance, k),
+      ...(rotated ? [varianceTable(["Rotated variance", sums], result.rotatedVariance, k)] : []),
     ],
     notes: flags(result, varNames),
   };

@@ -1,7 +1,7 @@
-import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
-
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { FITS } from "@/domain/records/saved-histogram";
+import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
+
 import { cellAboveNoise, sampleParams, shapeNoise } from "./descriptives";
 import {
   type Cell,
@@ -99,8 +99,7 @@ interface FitSettings {
 }
 
 export function fitReport(
-  name: string,
-  summary: Summary,
+  { name, summary }: { name: string; summary: Summary },
   tests: FitTests,
   { alpha, bins }: FitSettings,
 ): Report {

@@ -1,3 +1,5 @@
+import { escapeMarkup } from "@/domain/escape-markup";
+
 import type { ShownReport, ShownTable } from "./report";
 
 /** Wider tables are printed in parts, each with the first column, so that no figure is cut off. */
@@ -16,7 +18,7 @@ const STYLE = `
   td { font-family: monospace }`;
 
 function tag(name: string, text: string): string {
-  return `<${name}>${text.replace(/[&<>"']/g, (char) => `&#${char.charCodeAt(0)};`)}</${name}>`;
+  return `<${name}>${escapeMarkup(text)}</${name}>`;
 }
 
 function tableHtml({ caption, columns, rows }: ShownTable): string {

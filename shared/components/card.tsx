@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
-import { CORNER_RADIUS, layout } from "@/shared/theme/sizes";
+import { COLUMN_WIDTH, CORNER_RADIUS, GUTTER, layout } from "@/shared/theme/sizes";
+
 import { ThemedText } from "./themed-text";
 
 interface CardProps extends PropsWithChildren {
@@ -10,9 +11,19 @@ interface CardProps extends PropsWithChildren {
   readonly lead?: boolean;
 }
 
+function paddingAt(windowWidth: number): number {
+  return windowWidth < 360 ? 14 : 24;
+}
+
+/** The width inside a card on a page, known before any layout. */
+export function useCardContentWidth(): number {
+  const { width } = useWindowDimensions();
+  return Math.min(width, COLUMN_WIDTH) - 2 * (GUTTER + paddingAt(width) + 1);
+}
+
 export function Card({ title, lead, children }: CardProps): ReactElement {
   const colors = useColors();
-  const padding = useWindowDimensions().width < 360 ? 14 : 24;
+  const padding = paddingAt(useWindowDimensions().width);
   const paint = { backgroundColor: colors.card, borderColor: colors.border, padding };
   return (
     <View

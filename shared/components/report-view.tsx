@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 
-import { type Actions, ActionBar } from "./action-bar";
+import { ActionBar, type ActionBarProps } from "./action-bar";
 import { Banner } from "./banner";
 import { DataGrid, type GridContent } from "./data-grid";
 import { ThemedText } from "./themed-text";
@@ -8,7 +8,7 @@ import { ThemedText } from "./themed-text";
 /** Under more rows than this the actions would be screens away, so they come first. */
 const LONG_REPORT = 20;
 
-interface ReportViewProps extends Actions {
+interface ReportViewProps extends Omit<ActionBarProps, "content"> {
   readonly shown: {
     readonly subtitle: string;
     readonly tables: readonly GridContent[];

@@ -2,17 +2,45 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { layout } from "@/shared/theme/sizes";
+
 import { ListRow, type RowProps } from "./list-row";
 import { PillButton } from "./pill-button";
 import { ThemedText } from "./themed-text";
 
 const ROWS_AT_ONCE = 20;
 
-interface SavedListProps {
-  readonly rows: readonly (RowProps & { readonly id: string })[];
+interface Listed extends Pick<RowProps, "title" | "figures" | "detail"> {
+  readonly id: string;
+  readonly stale: boolean;
 }
 
-export function SavedList({ rows }: SavedListProps): ReactElement | null {
+interface SavedListRowProps<Row> {
+  readonly row: Row;
+  readonly onOpen: (row: Row) => void;
+}
+
+export function SavedListRow<Row extends Listed>({
+  row,
+  onOpen,
+}: SavedListRowProps<Row>): ReactElement {
+  return (
+    <ListRow
+      {...row}
+      rail="secondAccent"
+      badge={row.stale && { text: "Stale", tone: "caution" }}
+      onPress={() => onOpen(row)}
+    />
+  );
+}
+
+interface SavedListProps<Row> extends Pick<SavedListRowProps<Row>, "onOpen"> {
+  readonly rows: readonly Row[];
+}
+
+export function SavedList<Row extends Listed>({
+  rows,
+  onOpen,
+}: SavedListProps<Row>): ReactElement | null {
   const [count, setCount] = useState(ROWS_AT_ONCE);
   if (rows.length === 0) {
     return null;
@@ -20,8 +48,8 @@ export function SavedList({ rows }: SavedListProps): ReactElement | null {
   return (
     <View role="region" aria-label="Saved results" style={layout.stack}>
       <ThemedText variant="heading">Saved results</ThemedText>
-      {rows.slice(0, count).map(({ id, ...row }) => (
-        <ListRow key={id} rail="secondAccent" {...row} />
+      {rows.slice(0, count).map((row) => (
+        <SavedListRow key={row.id} row={row} onOpen={onOpen} />
       ))}
       {rows.length > count && (
         <PillButton

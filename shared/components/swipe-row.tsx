@@ -1,10 +1,10 @@
 import { type ReactElement, useRef, useState } from "react";
-import { Platform, Pressable, StyleSheet, View } from "react-native";
-// The classic Swipeable needs no Reanimated. It is deprecated, so only this file knows of it.
-import Swipeable from "react-native-gesture-handler/Swipeable";
+import { Pressable, StyleSheet, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useColors } from "@/shared/theme/colors";
 import { CORNER_RADIUS, layout, touchFeedback } from "@/shared/theme/sizes";
+
 import { Icon } from "./icon";
 import type { ItemStep } from "./item-sheet";
 import { ListRow, type RowProps } from "./list-row";
@@ -21,7 +21,7 @@ interface SwipeRowProps extends Omit<RowProps, "onMore"> {
 
 export function SwipeRow({ onManage, onPress, onLongPress, ...row }: SwipeRowProps): ReactElement {
   const colors = useColors();
-  const swipeable = useRef<Swipeable>(null);
+  const swipeable = useRef<SwipeableMethods>(null);
   const [open, setOpen] = useState(false);
   const selecting = row.ticked !== undefined;
   const blocks = (): ReactElement => (
@@ -58,7 +58,6 @@ export function SwipeRow({ onManage, onPress, onLongPress, ...row }: SwipeRowPro
       ref={swipeable}
       enabled={!selecting}
       overshootRight={false}
-      useNativeAnimations={Platform.OS !== "web"}
       renderRightActions={blocks}
       onSwipeableOpenStartDrag={() => setOpen(true)}
       onSwipeableClose={() => setOpen(false)}

@@ -5,7 +5,7 @@ export const CORNER_RADIUS = 14;
 export const PILL_RADIUS = 999;
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 48;
-const COLUMN_WIDTH = 640;
+export const COLUMN_WIDTH = 640;
 /** The width of a character of IBM Plex Mono, as a share of its size. */
 export const MONO_ADVANCE = 0.6;
 

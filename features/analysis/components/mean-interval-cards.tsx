@@ -2,18 +2,17 @@ import type { ReactElement } from "react";
 
 import { showLevel } from "@/domain/numbers/display";
 import { CONFIDENCE_LEVELS } from "@/domain/records/settings";
+import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
+import { useMeanInterval } from "@/features/analysis/hooks/use-mean-interval";
 import { TOO_FEW } from "@/math";
+import { ChartView } from "@/shared/charts/chart-view";
 import { Banner } from "@/shared/components/banner";
-import { LabelValueRow } from "@/shared/components/label-value-row";
 import { Card } from "@/shared/components/card";
+import { LabelValueRow } from "@/shared/components/label-value-row";
 import { PillButton } from "@/shared/components/pill-button";
 import { StatTile } from "@/shared/components/stat-tile";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-
-import { useMeanInterval } from "@/features/analysis/hooks/use-mean-interval";
-import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
-import { IntervalChart } from "./interval-chart";
 
 interface MeanIntervalCardsProps {
   readonly sample: LoadedSample;
@@ -42,7 +41,7 @@ export function MeanIntervalCards({ sample }: MeanIntervalCardsProps): ReactElem
           detail={wording.plusMinus}
         />
         <Banner tone="caution" text={caution} />
-        <IntervalChart {...chart} />
+        <ChartView {...chart} />
         <ThemedText color="secondary">{wording.meaning}</ThemedText>
         <ThemedText selectable>{wording.reportLine}</ThemedText>
         <PillButton

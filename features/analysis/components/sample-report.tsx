@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 
 import { saveResult } from "@/core/library/saved";
-import { useReportExport } from "@/core/state/use-export-actions";
 import { useServices } from "@/core/state/services";
+import { useReportExport } from "@/core/state/use-export-actions";
 import type { ResultKind, SampleRecord } from "@/domain/records/index-records";
 import type { Report } from "@/domain/reports/report";
 import { ReportView } from "@/shared/components/report-view";
@@ -22,7 +22,7 @@ export const SampleReport = memo(function SampleReport({
   return (
     <ReportView
       {...useReportExport(report)}
-      save={() => saveResult(library, sample, kind, report)}
+      save={() => saveResult(library, sample, { kind, report })}
     />
   );
 });

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useAlpha } from "@/core/state/use-levels";
-import { type SavedHistogram, type FitName, withCurves } from "@/domain/records/saved-histogram";
+import { type FitName, type SavedHistogram, withCurves } from "@/domain/records/saved-histogram";
 import { fitReport } from "@/domain/reports/fit";
 import type { Report } from "@/domain/reports/report";
 import {
@@ -34,7 +34,7 @@ export function useFit(
   const bins = useMemo(() => binValues(values, summary, binCount), [values, summary, binCount]);
   const testsAt = useMemo(() => prepareFitTests(sorted, summary), [sorted, summary]);
   const report = useMemo(
-    () => fitReport(name, summary, testsAt(bins, alpha), { alpha, bins: binCount }),
+    () => fitReport({ name, summary }, testsAt(bins, alpha), { alpha, bins: binCount }),
     [name, summary, testsAt, bins, alpha, binCount],
   );
   const histogram = useMemo(() => {

@@ -1,20 +1,19 @@
 import { useMemo, useState } from "react";
 
-import { useConfidence } from "@/core/state/use-levels";
 import { useDecimals, useServices } from "@/core/state/services";
-import { showBrief, showLevel } from "@/domain/numbers/display";
+import { useConfidence } from "@/core/state/use-levels";
+import { intervalChart } from "@/domain/charts/interval-chart";
+import { spreadOf } from "@/domain/charts/interval-layout";
+import type { Chart } from "@/domain/charts/svg-canvas";
 import { type Confidence, CONFIDENCE_LEVELS } from "@/domain/records/settings";
 import {
   intervalCaution,
   type IntervalWording,
   intervalWording,
-  showLimits,
 } from "@/domain/reports/mean-interval";
 import { isUnavailable, meanInterval } from "@/math";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
-import type { IntervalChartProps } from "@/features/analysis/components/interval-chart";
-import { spreadOf } from "@/features/analysis/components/interval-layout";
 import type { LoadedSample } from "./use-loaded-sample";
 
 export interface MeanIntervalView {
@@ -23,7 +22,7 @@ export interface MeanIntervalView {
   /** Null when n is too small. */
   readonly wording: IntervalWording | null;
   readonly caution: string | null;
-  readonly chart: IntervalChartProps;
+  readonly chart: Chart;
   readonly copied: boolean;
   readonly copy: (line: string) => void;
   readonly problem: string | null;
@@ -46,17 +45,12 @@ export function useMeanInterval({
   });
   const chosen = levels.find((level) => level.confidence === confidence);
   const wording = chosen ? intervalWording({ name, summary, ...chosen }, decimals) : null;
-  const range = `Data from ${showBrief(summary.min, summary.sd)} to ${showBrief(summary.max, summary.sd)}`;
-  const spokenLevels = levels.map(
-    (level) => `${showLevel(level.confidence)} ${showLimits(level.interval, decimals)}`,
-  );
-  const spoken = `Intervals for the mean: ${spokenLevels.join("; ")}. ${range}.`;
   return {
     confidence,
     setConfidence,
     wording,
     caution: intervalCaution(summary, confidence),
-    chart: { summary, spread, levels, confidence, range, spoken },
+    chart: intervalChart({ summary, spread, levels, confidence }, decimals),
     copied: copiedLine === wording?.reportLine,
     copy: (line) => runAction(() => clipboard.write(line).then(() => setCopiedLine(line))),
     problem,

@@ -7,14 +7,14 @@ import { useActiveFolder, useDecimals, useServices } from "@/core/state/services
 import type { CsvOptions } from "@/domain/csv/options";
 import { type MatrixSheet, readMatrix } from "@/domain/csv/read-matrix";
 import { showMatrix } from "@/domain/reports/matrix-table";
+import { useCsvImport } from "@/features/csv-import/hooks/use-csv-import";
 import { Banner } from "@/shared/components/banner";
+import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
 import { Page } from "@/shared/components/page";
-import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
-import { useCsvImport } from "@/features/csv-import/hooks/use-csv-import";
 import { ReadingCard } from "./reading-card";
 
 function* matrixSteps(bytes: Uint8Array, options: CsvOptions): Generator<number, MatrixSheet> {
@@ -38,7 +38,11 @@ export function MatrixPreview({ file }: MatrixPreviewProps): ReactElement {
   const store = async (matrix: MatrixSheet): Promise<void> => {
     const name = file.name.replace(/\.\w+$/, "").trim() || "Matrix";
     stack.replace("Factorization", {
-      matrixId: await addMatrix(library, folder.id, { ...matrix, name }, { origin: "imported" }),
+      matrixId: await addMatrix(library, folder.id, {
+        ...matrix,
+        name,
+        source: { origin: "imported" },
+      }),
     });
   };
   const footer = sheet && (

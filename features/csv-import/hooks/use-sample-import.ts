@@ -3,8 +3,8 @@ import { useMemo, useState } from "react";
 import { importSamples } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { pacer } from "@/core/pacing";
-import type { PreviewedFile } from "@/core/state/session";
 import { useActiveFolder, useServices } from "@/core/state/services";
+import type { PreviewedFile } from "@/core/state/session";
 import {
   type CsvColumn,
   isTickedAtFirst,
@@ -72,7 +72,7 @@ export function useSampleImport({ bytes, onImported }: PreviewedFile): SampleImp
     problem,
     run: () =>
       runAction(async () => {
-        await importSamples(library, folder.id, chosen, pacer(setStored));
+        await importSamples(library, folder.id, { columns: chosen, onProgress: pacer(setStored) });
         if (stack.isFocused()) {
           stack.goBack();
         }

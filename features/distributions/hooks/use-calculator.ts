@@ -10,8 +10,8 @@ import {
   type Mode,
   readQuery,
 } from "@/domain/calculator";
-import { densityPlot } from "@/domain/plots/density-plot";
-import type { PlotData } from "@/domain/plots/plot-data";
+import { densityPlot } from "@/domain/charts/density-plot";
+import type { PlotData } from "@/domain/charts/plot-data";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 
 interface Input extends Record<FieldName, string> {

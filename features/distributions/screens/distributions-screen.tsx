@@ -2,18 +2,18 @@ import type { ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { KINDS, type Mode } from "@/domain/calculator";
+import { plotChart } from "@/domain/charts/plot-chart";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
-import { Plot } from "@/shared/charts/plot";
+import { useCalculator } from "@/features/distributions/hooks/use-calculator";
+import { ChartView } from "@/shared/charts/chart-view";
+import { Card } from "@/shared/components/card";
 import { LabelValueRow } from "@/shared/components/label-value-row";
 import { Page } from "@/shared/components/page";
-import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
 import { StatTile } from "@/shared/components/stat-tile";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
-
-import { useCalculator } from "@/features/distributions/hooks/use-calculator";
 
 const MODE_NAMES: Record<Mode, string> = { cdf: "CDF P(X ≤ x)", quantile: "Quantile for p" };
 const MODES = Object.keys(MODE_NAMES) as Mode[];
@@ -54,7 +54,7 @@ export function DistributionsScreen(): ReactElement {
           <StatTile label={result.label} value={result.value} />
           {result.otherTail && <LabelValueRow {...result.otherTail} />}
           {result.plot ? (
-            <Plot content={result.plot} />
+            <ChartView {...plotChart(result.plot)} />
           ) : (
             <ThemedText color="secondary">
               This density is too narrow or too wide to draw.

@@ -1,10 +1,12 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
+import type { Library } from "@/core/library/library";
 import { addMatrix } from "@/core/library/matrices";
 import { readGaps, readValues } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
-import { pacer, runPaced } from "@/core/pacing";
-import { useActiveFolder, useServices, type Services } from "@/core/state/services";
+import { type Pace, runPaced, stageOf } from "@/core/pacing";
+import { useActiveFolder, useServices } from "@/core/state/services";
+import { usePacedJob } from "@/core/state/use-paced";
 import { type Pairing, pairingOf } from "@/domain/pairing";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { Refusal } from "@/domain/refusal";
@@ -23,9 +25,7 @@ export interface CorrelationRun {
 
 interface Job {
   readonly samples: readonly SampleRecord[];
-  readonly pairing: Pairing;
-  readonly signal: AbortSignal;
-  readonly onProgress: (share: number) => void;
+  readonly agreed: boolean;
 }
 
 /** The list shows the newest first. The samples of one file keep the order of its columns. */
@@ -33,28 +33,26 @@ function oldestFirst(samples: SampleRecord[]): SampleRecord[] {
   return samples.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
 
-/** Resolves to the new matrix's id, or to null if cancelled. */
+/** Resolves to the new matrix's id, or to what the user must agree to first. */
 async function buildMatrix(
-  { library }: Services,
-  { samples, pairing, signal, onProgress }: Job,
-): Promise<string | null> {
-  const pace = pacer(onProgress);
+  library: Library,
+  { samples, agreed }: Job,
+  pace: Pace,
+): Promise<{ matrixId?: string; consent?: Pairing["consent"] }> {
+  const withGaps = samples.map(async (sample) => ({
+    ...sample,
+    gaps: await readGaps(library, sample),
+  }));
+  const pairing = pairingOf(await Promise.all(withGaps));
+  if (pairing.consent && !agreed) {
+    return { consent: pairing.consent };
+  }
   const columns: (readonly number[])[] = [];
   for (const [i, sample] of samples.entries()) {
-    if (signal.aborted) {
-      return null;
-    }
     columns.push(pairing.column(i, await readValues(library, sample)));
     await pace((READING_SHARE * (i + 1)) / samples.length);
   }
-  const result = await runPaced(
-    correlationSteps(columns),
-    (share) => pace(READING_SHARE + (1 - READING_SHARE) * share),
-    signal,
-  );
-  if (!result) {
-    return null;
-  }
+  const result = await runPaced(correlationSteps(columns), stageOf(pace, READING_SHARE, 1));
   if (isUnavailable(result)) {
     throw new Refusal(`These samples cannot be correlated: ${result.unavailable}.`);
   }
@@ -63,48 +61,35 @@ async function buildMatrix(
     varNames.length > 3
       ? `${varNames[0]} to ${varNames[varNames.length - 1]}`
       : varNames.join(", ");
-  return addMatrix(
-    library,
-    samples[0].folderId,
-    { name, varNames, values: result.matrix },
-    { origin: "computed", samples, n: pairing.n },
-  );
+  const matrixId = await addMatrix(library, samples[0].folderId, {
+    name,
+    varNames,
+    values: result.matrix,
+    source: { origin: "computed", samples, n: pairing.n },
+  });
+  return { matrixId };
 }
 
 /** Starts at once unless the pairing needs the user's consent. Leaving the screen cancels it. */
 export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
-  const services = useServices();
+  const { library, session } = useServices();
   const stack = useStack();
   const { contents } = useActiveFolder();
   const [samples] = useState(() =>
     oldestFirst(contents?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []),
   );
   const [agreed, setAgreed] = useState(false);
-  const [consent, setConsent] = useState<Pairing["consent"]>(null);
-  const [progress, setProgress] = useState(0);
-  const [problem, setProblem] = useState<string | null>(null);
+  const { progress, problem, value } = usePacedJob(
+    useCallback(
+      (pace: Pace) => buildMatrix(library, { samples, agreed }, pace),
+      [library, samples, agreed],
+    ),
+  );
+  const matrixId = value?.matrixId;
 
   useEffect(() => {
-    const running = new AbortController();
-    const run = async (): Promise<void> => {
-      const withGaps = samples.map(async (sample) => ({
-        ...sample,
-        gaps: await readGaps(services.library, sample),
-      }));
-      const pairing = pairingOf(await Promise.all(withGaps));
-      if (pairing.consent && !agreed) {
-        return setConsent(pairing.consent);
-      }
-      const matrixId = await buildMatrix(services, {
-        samples,
-        pairing,
-        signal: running.signal,
-        onProgress: setProgress,
-      });
-      if (matrixId === null || running.signal.aborted) {
-        return;
-      }
-      services.session.setState({ selection: null });
+    if (matrixId) {
+      session.setState({ selection: null });
       stack.reset({
         index: 1,
         routes: [
@@ -112,15 +97,13 @@ export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
           { name: "Factorization", params: { matrixId } },
         ],
       });
-    };
-    run().catch((error: Error) => setProblem(error.message));
-    return () => running.abort();
-  }, [services, stack, samples, agreed]);
+    }
+  }, [matrixId, session, stack]);
 
   return {
-    progress,
-    problem,
-    consent: agreed ? null : consent,
+    progress: progress ?? 1,
+    problem: problem ?? null,
+    consent: value?.consent ?? null,
     agree: () => setAgreed(true),
     leave: stack.goBack,
   };

@@ -1,11 +1,17 @@
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
+import { saveResult } from "@/core/library/saved";
+import { useOpenSaved, useStack } from "@/core/navigation";
+import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
+import { type ReportExport, useReportExporter } from "@/core/state/use-export-actions";
 import { usePaced } from "@/core/state/use-paced";
+import { plotChart } from "@/domain/charts/plot-chart";
+import { screePlot } from "@/domain/charts/scree-plot";
+import type { Chart } from "@/domain/charts/svg-canvas";
 import { wholeField } from "@/domain/numbers/number-field";
-import type { PlotData } from "@/domain/plots/plot-data";
-import { screePlot } from "@/domain/plots/scree-plot";
 import { factorizationReport, unfactorableMessage } from "@/domain/reports/factorization";
-import type { Report } from "@/domain/reports/report";
+import { type Report, showReport } from "@/domain/reports/report";
+import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
 import { factorizationSteps, type FactorOptions, isUnavailable } from "@/math";
 
 import type { StoredMatrix } from "./use-matrix";
@@ -21,10 +27,14 @@ interface Choices extends Omit<FactorOptions, "factors"> {
 interface Outcome {
   readonly countError?: string;
   readonly problem?: string;
-  readonly solution?: { readonly report: Report; readonly scree: PlotData };
+  readonly solution?: { readonly report: Report; readonly scree: Chart };
 }
 
-export interface FactorizationView extends Outcome {
+export interface FactorizationView extends Omit<Outcome, "solution"> {
+  readonly solution?: ReportExport & { readonly scree: Chart; readonly save: () => Promise<void> };
+  readonly saved: readonly SavedRow[];
+  readonly openSaved: (row: SavedRow) => void;
+  readonly edit: () => void;
   readonly choices: Choices;
   readonly choose: (change: Partial<Choices>) => void;
   readonly progress?: number;
@@ -45,8 +55,8 @@ function* solve(
   }
   return {
     solution: {
-      report: factorizationReport(record, content.varNames, options, result),
-      scree: screePlot(result.eigenvalues),
+      report: factorizationReport({ ...record, ...content }, options, result),
+      scree: plotChart(screePlot(result.eigenvalues)),
     },
   };
 }
@@ -60,5 +70,29 @@ export function useFactorization({ record, content }: StoredMatrix): Factorizati
   });
   const start = useCallback(() => solve({ record, content }, choices), [record, content, choices]);
   const { value, ...rest } = usePaced(start, HEAD_START_MS);
-  return { ...rest, ...value, choices, choose: (change) => setChoices({ ...choices, ...change }) };
+  const { library } = useServices();
+  const stack = useStack();
+  const decimals = useDecimals();
+  const exportReport = useReportExporter();
+  const solution = value?.solution;
+  const shown = useMemo(
+    () => solution && showReport(solution.report, decimals),
+    [solution, decimals],
+  );
+  return {
+    ...rest,
+    ...value,
+    solution: solution &&
+      shown && {
+        shown,
+        scree: solution.scree,
+        actions: exportReport(solution.report, record.stale),
+        save: () => saveResult(library, record, { kind: "factorization", report: solution.report }),
+      },
+    choices,
+    choose: (change) => setChoices({ ...choices, ...change }),
+    saved: savedRows(useActiveFolder().contents, record.id),
+    openSaved: useOpenSaved(),
+    edit: () => stack.navigate("MatrixEditor", { matrixId: record.id }),
+  };
 }

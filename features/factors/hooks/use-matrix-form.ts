@@ -104,11 +104,11 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
 
   const firstBadCell = ({ cells }: FieldErrors<MatrixFields>): Pair | undefined =>
     cursor.pages.flat().find(([i, j]) => cells?.[i]?.[j]);
-  const store = async (draft: MatrixData): Promise<void> => {
+  const store = async (matrix: MatrixData): Promise<void> => {
     const matrixId = await drafted.draft.save(() =>
       original
-        ? editMatrix(library, original.record, draft).then(() => original.record.id)
-        : addMatrix(library, folder.id, draft, { origin: "entered" }),
+        ? editMatrix(library, original.record, matrix).then(() => original.record.id)
+        : addMatrix(library, folder.id, { ...matrix, source: { origin: "entered" } }),
     );
     stack.popTo("Factorization", { matrixId });
   };
@@ -128,7 +128,7 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
     problem,
     save: () =>
       handleSubmit(
-        (draft) => (drafted.draft.isClosed() ? undefined : runAction(() => store(draft))),
+        (matrix) => (drafted.draft.isClosed() ? undefined : runAction(() => store(matrix))),
         showProblem,
       )(),
   };

@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
 import { matrixFacts } from "@/domain/reports/matrix-table";
+import { useMatrixList } from "@/features/factors/hooks/use-matrix-list";
 import { Banner } from "@/shared/components/banner";
-import { EmptyState } from "@/shared/components/empty-state";
 import { ButtonRow } from "@/shared/components/button-row";
+import { EmptyState } from "@/shared/components/empty-state";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
@@ -13,11 +14,9 @@ import { PillButton } from "@/shared/components/pill-button";
 import { RowList } from "@/shared/components/row-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 
-import { useMatrixList } from "@/features/factors/hooks/use-matrix-list";
-
 export function FactorsScreen(): ReactElement {
   const list = useMatrixList();
-  const { matrices } = list;
+  const matrices = list.contents?.matrices ?? null;
   const hasList = matrices !== null && matrices.length > 0;
   const actions = (
     <>
@@ -31,7 +30,7 @@ export function FactorsScreen(): ReactElement {
     <Page
       title="Factors"
       hasList={hasList}
-      action={<FolderPicker name={list.folderName} onPress={list.openFolders} />}
+      action={<FolderPicker name={list.folder.name} onPress={list.openFolders} />}
     >
       {matrices === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
       {matrices?.length === 0 && (

@@ -11,20 +11,15 @@ import {
 import { useStack } from "@/core/navigation";
 import { useCatalog, useServices } from "@/core/state/services";
 import { counted } from "@/domain/numbers/display";
+import type { FolderContents } from "@/domain/records/folder-contents";
 import type { Folder } from "@/domain/records/index-records";
 import type { NameRule } from "@/domain/records/names";
-import type { FolderContents } from "@/domain/records/folder-contents";
-import type { ItemStep, ManagedItem } from "@/shared/components/item-sheet";
-import { useAsyncAction } from "@/shared/hooks/use-async-action";
+import { type ManagedList, useManagedList } from "@/shared/hooks/use-managed-list";
 
-export interface FolderList {
+export interface FolderList extends ManagedList<Folder> {
   readonly folders: readonly Folder[];
   readonly contentsOf: (folder: Folder) => string;
-  readonly problem: string | null;
   readonly activate: (folder: Folder) => void;
-  readonly managed: ManagedItem | null;
-  readonly manage: (folder: Folder, step: ItemStep) => void;
-  readonly stopManaging: () => void;
   readonly creating: boolean;
   readonly setCreating: (creating: boolean) => void;
   readonly newNameRule: NameRule;
@@ -53,26 +48,19 @@ export function useFolderList(): FolderList {
   const catalog = useCatalog((all) => all);
   const { folders, contentsByFolder } = catalog;
   const openResults = (folderId: string): void => stack.navigate("FolderResults", { folderId });
-  const [managed, setManaged] = useState<ManagedItem | null>(null);
   const [creating, setCreating] = useState(false);
-  const { runAction, problem } = useAsyncAction();
+  const list = useManagedList(({ id }: Folder) => ({
+    nameRule: folderNameRule(folders, id),
+    consequence: `Everything in it is deleted too: ${describeContents(contentsByFolder[id])}.`,
+    extra: { label: "Saved results", run: () => openResults(id) },
+    rename: (newName) => renameFolder(library, id, newName),
+    remove: () => deleteFolder(library, id),
+  }));
   return {
     folders,
     contentsOf: ({ id }) => describeContents(contentsByFolder[id]),
-    problem,
-    activate: ({ id }) => runAction(() => activateFolder(library, id)),
-    managed,
-    manage: ({ id, name }, step) =>
-      setManaged({
-        name,
-        step,
-        nameRule: folderNameRule(folders, id),
-        consequence: `Everything in it is deleted too: ${describeContents(contentsByFolder[id])}.`,
-        extra: { label: "Saved results", run: () => openResults(id) },
-        rename: (newName) => renameFolder(library, id, newName),
-        remove: () => deleteFolder(library, id),
-      }),
-    stopManaging: () => setManaged(null),
+    ...list,
+    activate: ({ id }) => list.runAction(() => activateFolder(library, id)),
     creating,
     setCreating,
     newNameRule: folderNameRule(folders),

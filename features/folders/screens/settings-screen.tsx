@@ -1,31 +1,16 @@
 import type { ReactElement } from "react";
 
-import { changeSettings } from "@/core/library/folders";
-import { useCatalog, useServices } from "@/core/state/services";
 import { showAlpha, showLevel } from "@/domain/numbers/display";
-import { ALPHAS, CONFIDENCE_LEVELS, DECIMALS, type Settings } from "@/domain/records/settings";
+import { ALPHAS, CONFIDENCE_LEVELS, DECIMALS } from "@/domain/records/settings";
+import { useSettings } from "@/features/folders/hooks/use-settings";
 import { Banner } from "@/shared/components/banner";
-import { Page } from "@/shared/components/page";
 import { Card } from "@/shared/components/card";
+import { Page } from "@/shared/components/page";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 export function SettingsScreen(): ReactElement {
-  const { library, session } = useServices();
-  const settings = useCatalog((catalog) => catalog.settings);
-  const { runAction, problem } = useAsyncAction();
-  const change = (changed: Partial<Settings>): Promise<void> =>
-    runAction(async () => {
-      await changeSettings(library, changed);
-      // A new default applies at once, over what was picked on an analysis screen.
-      if (changed.defaultConfidence) {
-        session.setState({ confidence: null });
-      }
-      if (changed.defaultAlpha) {
-        session.setState({ alpha: null });
-      }
-    });
+  const { settings, change, problem } = useSettings();
   return (
     <Page title="Settings">
       <Banner tone="bad" text={problem} />

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
-import type { ScreenProps } from "@/core/navigation";
-import { useSavedRows } from "@/core/state/use-saved-rows";
+import { type ScreenProps, useOpenSaved } from "@/core/navigation";
 import { useCatalog } from "@/core/state/services";
+import { savedRows } from "@/domain/reports/saved-rows";
 import { EmptyState } from "@/shared/components/empty-state";
-import { ListRow } from "@/shared/components/list-row";
+import { LoadingPage } from "@/shared/components/loading-page";
 import { Page } from "@/shared/components/page";
 import { RowList } from "@/shared/components/row-list";
-import { LoadingPage } from "@/shared/components/loading-page";
+import { SavedListRow } from "@/shared/components/saved-list";
 
 export function FolderResultsScreen({
   route: {
@@ -16,15 +16,15 @@ export function FolderResultsScreen({
   },
 }: ScreenProps<"FolderResults">): ReactElement {
   const { folders, contentsByFolder } = useCatalog((catalog) => catalog);
-  const rows = useSavedRows(folderId);
+  const open = useOpenSaved();
   if (!contentsByFolder[folderId]) {
     return <LoadingPage title="Saved results" problem={UNREADABLE_FOLDER} />;
   }
   return (
     <Page title="Saved results" subtitle={folders.find(({ id }) => id === folderId)?.name} hasList>
       <RowList
-        items={rows}
-        row={(row) => <ListRow rail="secondAccent" {...row} />}
+        items={savedRows(contentsByFolder[folderId])}
+        row={(row) => <SavedListRow row={row} onOpen={open} />}
         empty={
           <EmptyState
             icon="content-save-outline"

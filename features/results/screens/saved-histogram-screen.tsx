@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 
 import { readHistogram } from "@/core/library/saved";
 import type { ScreenProps } from "@/core/navigation";
-import { useStored } from "@/core/state/use-stored";
 import { useCatalog } from "@/core/state/services";
-import { histogramPlot } from "@/domain/plots/fit-plots";
+import { useStored } from "@/core/state/use-stored";
+import { histogramPlot } from "@/domain/charts/fit-plots";
+import { plotChart } from "@/domain/charts/plot-chart";
 import { histogramReport } from "@/domain/reports/histogram";
-import { Plot } from "@/shared/charts/plot";
-import { LoadingPage } from "@/shared/components/loading-page";
-
 import { SavedPage } from "@/features/results/components/saved-page";
+import { ChartView } from "@/shared/charts/chart-view";
+import { LoadingPage } from "@/shared/components/loading-page";
 
 export function SavedHistogramScreen({
   route: { params },
@@ -26,7 +26,7 @@ export function SavedHistogramScreen({
     <SavedPage
       record={saved.record}
       report={report}
-      chart={<Plot content={histogramPlot(saved.content)} />}
+      chart={<ChartView {...plotChart(histogramPlot(saved.content))} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { pacer, runPaced } from "@/core/pacing";
 import { type TextClipboard, useServices } from "@/core/state/services";
-import { Refusal } from "@/domain/refusal";
+import { messageForUser, Refusal } from "@/domain/refusal";
 import { rowText } from "@/domain/sample-input/rows";
 import {
   addPaste,
@@ -100,13 +100,13 @@ async function readPaste(store: InputStore, job: PasteJob): Promise<void> {
       pacer((progress) => store.setState({ progress })),
     );
     apply(store, (input) => {
-      const added = read ? addPaste(makeRoom(input), { text, read, place }) : input;
+      const added = addPaste(makeRoom(input), { text, read, place });
       return added.refusal === null || added.open.read.question !== null
         ? added
         : { ...input, refusal: added.refusal };
     });
   } catch (error) {
-    apply(store, (input) => ({ ...input, refusal: (error as Error).message }));
+    apply(store, (input) => ({ ...input, refusal: messageForUser(error) }));
   }
   store.setState({ progress: null });
 }

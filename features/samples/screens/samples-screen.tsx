@@ -2,11 +2,13 @@ import type { ReactElement } from "react";
 
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
-import type { SampleRecord } from "@/domain/records/index-records";
 import { EXAMPLE_CREDIT } from "@/domain/records/example";
+import type { SampleRecord } from "@/domain/records/index-records";
+import { SelectionBar } from "@/features/samples/components/selection-bar";
+import { type SampleList, useSampleList } from "@/features/samples/hooks/use-sample-list";
 import { Banner } from "@/shared/components/banner";
-import { EmptyState } from "@/shared/components/empty-state";
 import { ButtonRow } from "@/shared/components/button-row";
+import { EmptyState } from "@/shared/components/empty-state";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
@@ -14,9 +16,6 @@ import { PillButton } from "@/shared/components/pill-button";
 import { RowList } from "@/shared/components/row-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 import { ThemedText } from "@/shared/components/themed-text";
-
-import { SelectionBar } from "@/features/samples/components/selection-bar";
-import { type SampleList, useSampleList } from "@/features/samples/hooks/use-sample-list";
 
 interface NoSamplesProps {
   readonly list: SampleList;
@@ -42,7 +41,8 @@ function NoSamples({ list }: NoSamplesProps): ReactElement {
 
 export function SamplesScreen(): ReactElement {
   const list = useSampleList();
-  const { samples, selection } = list;
+  const { selection } = list;
+  const samples = list.contents?.samples ?? null;
   const hasList = samples !== null && samples.length > 0;
   const row = (sample: SampleRecord): ReactElement => (
     <SwipeRow
@@ -81,7 +81,7 @@ export function SamplesScreen(): ReactElement {
       title="Samples"
       hasList={hasList}
       toolbar={toolbar}
-      action={<FolderPicker name={list.folderName} onPress={list.openFolders} />}
+      action={<FolderPicker name={list.folder.name} onPress={list.openFolders} />}
     >
       {samples === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
       {samples?.length === 0 && <NoSamples list={list} />}

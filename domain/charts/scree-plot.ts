@@ -1,4 +1,5 @@
 import { showFigure } from "@/domain/numbers/display";
+
 import type { PlotData } from "./plot-data";
 
 export function screePlot(eigenvalues: readonly number[]): PlotData {

@@ -1,5 +1,6 @@
 import { binValues, type Interval, isUnavailable, type Summary } from "@/math";
-import { padded, type Span } from "@/shared/charts/axis";
+
+import { padded, type Span } from "./axis";
 
 const MOST_DOTS = 40;
 const SILHOUETTE_BINS = 40;

@@ -5,7 +5,7 @@ import { assertProperty } from "@/testing/assertions";
 import { linearScale, roundTicks } from "./axis";
 
 const labels = (span, length = 260) =>
-  roundTicks(span, length, (label) => label.length * 8 + 10).map(({ label }) => label);
+  roundTicks(span, length, { room: (label) => label.length * 8 + 10 }).map(({ label }) => label);
 
 test("ticks are round, with the digits that tell them apart", () => {
   expect(labels([1.8, 9.2], 120)).toEqual(["2", "4", "6", "8"]);
@@ -26,7 +26,7 @@ test("any span has distinct labels that state their values", () => {
       fc.integer({ min: -10, max: 4 }),
       (digits, size, depth) => {
         const [from, range] = [digits * 10 ** size, 3 * 10 ** (size + depth)];
-        const ticks = roundTicks([from, from + range], 260, (label) => label.length * 8);
+        const ticks = roundTicks([from, from + range], 260, { room: (label) => label.length * 8 });
         expect(new Set(ticks.map(({ label }) => label)).size).toBe(Math.max(1, ticks.length));
         for (const { value, label } of ticks) {
           expect(Math.abs(Number(label) - value)).toBeLessThan(range / 100);

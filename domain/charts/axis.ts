@@ -6,6 +6,11 @@ export interface Tick {
   readonly label: string;
 }
 
+interface TickSpacing {
+  readonly room: (label: string) => number;
+  readonly smallestStep?: number;
+}
+
 /** A span of no length maps to the middle. */
 export function linearScale([from, to]: Span, [start, end]: Span): Scale {
   if (from === to) {
@@ -43,8 +48,7 @@ function multiples([from, to]: Span, multiple: number, exponent: number): Tick[]
 export function roundTicks(
   span: Span,
   length: number,
-  room: (label: string) => number,
-  smallestStep: number = 0,
+  { room, smallestStep = 0 }: TickSpacing,
 ): Tick[] {
   const range = span[1] - span[0];
   if (!(range > 1e-300 && range < Infinity)) {

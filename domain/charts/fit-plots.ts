@@ -1,14 +1,14 @@
-import { cdf, density, type Distribution, empiricalCdf, type OrderStatistics } from "@/math";
-
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { counted } from "@/domain/numbers/display";
 import {
-  type SavedHistogram,
   binWidth,
   distributionOf,
+  type SavedHistogram,
   totalCount,
 } from "@/domain/records/saved-histogram";
-import { type Curve, highestPoint, type PlotData } from "./plot-data";
+import { cdf, density, type Distribution, empiricalCdf, type OrderStatistics } from "@/math";
+
+import { type Curve, highestPoint, type PlotData, type Series } from "./plot-data";
 
 const STROKES = {
   normal: { color: "secondAccent" },
@@ -24,7 +24,7 @@ function spanOf({ edges }: SavedHistogram): PlotData["span"] {
 function curves(
   { fittedDensities }: SavedHistogram,
   height: (distribution: Distribution, x: number) => number,
-): Curve[] {
+): (Series & { shape: Curve })[] {
   return fittedDensities.map((fit) => {
     const distribution = distributionOf(fit);
     return {

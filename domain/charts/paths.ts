@@ -2,6 +2,13 @@ import { linearScale, type Scale, type Span } from "./axis";
 
 export type Point = readonly [x: number, y: number];
 
+/** From the data's units to pixels. */
+export interface Projection {
+  readonly toX: Scale;
+  readonly toY: Scale;
+  readonly top: number;
+}
+
 /** One point for each of `count` pixels. */
 export function sampled(curve: (x: number) => number, span: Span, count: number): Point[] {
   const at = linearScale([0, count - 1], span);
@@ -12,7 +19,7 @@ export function sampled(curve: (x: number) => number, span: Span, count: number)
 }
 
 /** Heights above `top`, an infinite density among them, stop at the top. */
-export function polyline(points: readonly Point[], toX: Scale, toY: Scale, top: number): string {
+export function polyline(points: readonly Point[], { toX, toY, top }: Projection): string {
   return points
     .map(
       ([x, y], i) =>

@@ -1,6 +1,6 @@
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { density, type Distribution, quantile } from "@/math";
 
-import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { highestPoint, type PlotData } from "./plot-data";
 
 /** The body of the distribution, widened to take in x unless that would flatten the curve. */
@@ -39,8 +39,6 @@ export function densityPlot(distribution: Distribution, x: number): PlotData | n
     top,
     xTitle: "x",
     yTitle: "Density",
-    series: [
-      { label: "Density; the shaded area is P(X ≤ x)", color: "accent", shape, shadeUpTo: x },
-    ],
+    series: [{ label: "Density; shaded area P(X ≤ x)", color: "accent", shape, shadeUpTo: x }],
   };
 }

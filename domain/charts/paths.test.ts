@@ -15,9 +15,7 @@ test("an infinite height stops at the top", () => {
         [0, Infinity],
         [1, 2],
       ],
-      (x) => x,
-      (y) => 10 - y,
-      5,
+      { toX: (x) => x, toY: (y) => 10 - y, top: 5 },
     ),
   ).toBe("M0.0 5.0L1.0 8.0");
 });

@@ -1,5 +1,5 @@
-import { draw, seededRandom } from "@/testing/random";
 import { meanInterval, summarize } from "@/math";
+import { draw, seededRandom } from "@/testing/random";
 
 import { dotLifts, intervalSpans, spreadOf } from "./interval-layout";
 

@@ -1,0 +1,78 @@
+import { linearScale, roundTicks, type Span } from "./axis";
+import { AXIS_HEIGHT, drawBottomAxis } from "./bottom-axis";
+import { areaUpTo, barOutlines, polyline, type Projection, sampled } from "./paths";
+import type { PlotData, Series } from "./plot-data";
+import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
+
+const CEILING = 22;
+const FLOOR = 154;
+const LEGEND_LINE = 18;
+const SWATCH = 22;
+
+function drawSeries(canvas: SvgCanvas, series: Series, frame: Frame): void {
+  const { color, dash, shape, shadeUpTo } = series;
+  const { toX, toY, span } = frame;
+  const pixels = Math.max(2, Math.floor(toX(span[1]) - toX(span[0])));
+  const points = typeof shape === "function" ? sampled(shape, span, pixels) : shape;
+  if (shadeUpTo !== undefined) {
+    canvas.path(polyline(areaUpTo(points, shadeUpTo), frame), { fill: color, opacity: 0.3 });
+  }
+  canvas.path(polyline(points, frame), { stroke: color, width: 2, dash });
+  if (points === shape) {
+    points.forEach(([x, y]) => canvas.circle([toX(x), toY(y)], 3, { fill: color }));
+  }
+}
+
+interface Frame extends Projection {
+  readonly span: Span;
+}
+
+/** Wraps at the canvas's width, and returns where it ends. */
+function drawLegend(canvas: SvgCanvas, series: readonly Series[], top: number): number {
+  let [x, y] = [0, top];
+  for (const { label, color, dash } of series) {
+    const width = SWATCH + 6 + labelWidth(label);
+    if (x === 0 || x + width > canvas.width) {
+      [x, y] = [0, y + LEGEND_LINE];
+    }
+    canvas.line([x, y - 8], [x + SWATCH, y - 8], { stroke: color, width: 2, dash });
+    canvas.label([x + SWATCH + 6, y - 4], label);
+    x += width + 10;
+  }
+  return y;
+}
+
+function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
+  const { span, top, whole, bars, series } = plot;
+  const smallestStep = whole === "y" ? 1 : 0;
+  const ticks = roundTicks([0, top], FLOOR - CEILING, { room: () => 24, smallestStep });
+  const left = Math.max(...ticks.map(({ label }) => labelWidth(label))) + 6;
+  const pixels: Span = [left, canvas.width - 4];
+  const toY = linearScale([0, top], [FLOOR, CEILING]);
+  const frame = { span, top, toX: linearScale(span, pixels), toY };
+  canvas.label([0, 10], plot.yTitle);
+  for (const { value, label } of ticks) {
+    canvas.line([left, toY(value)], [pixels[1], toY(value)], { stroke: "border" });
+    canvas.label([left - 5, toY(value) + 4], label, { anchor: "end", font: "mono" });
+  }
+  if (bars) {
+    const outlines = barOutlines(bars.edges, bars.counts).map((bar) => polyline(bar, frame));
+    canvas.path(outlines.join(""), { fill: "accentTint", stroke: "accent", width: 0.75 });
+  }
+  series.forEach((one) => drawSeries(canvas, one, frame));
+  drawBottomAxis(canvas, {
+    span,
+    pixels,
+    y: FLOOR,
+    title: plot.xTitle,
+    smallestStep: whole === "x" ? 1 : 0,
+  });
+  return canvas.toSvg(drawLegend(canvas, series, FLOOR + AXIS_HEIGHT + 4));
+}
+
+export function plotChart(plot: PlotData): Chart {
+  return {
+    summary: plot.summary,
+    draw: (width, theme) => drawPlot(new SvgCanvas(width, theme), plot),
+  };
+}

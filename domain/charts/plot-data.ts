@@ -1,0 +1,36 @@
+import type { Span } from "./axis";
+import type { Point } from "./paths";
+import type { ChartColor } from "./svg-canvas";
+
+export type Curve = (x: number) => number;
+
+export interface Series {
+  readonly label: string;
+  readonly color: ChartColor;
+  readonly dash?: string;
+  /** A function is drawn as a curve, and points as a line with dots. */
+  readonly shape: Curve | readonly Point[];
+  readonly shadeUpTo?: number;
+}
+
+/** A chart in the data's own units. `plotChart` turns it into pixels. */
+export interface PlotData {
+  readonly summary: string;
+  readonly span: Span;
+  readonly top: number;
+  readonly xTitle: string;
+  readonly yTitle: string;
+  /** The axis that counts things, and so has whole ticks only. */
+  readonly whole?: "x" | "y";
+  readonly bars?: { readonly edges: readonly number[]; readonly counts: readonly number[] };
+  readonly series: readonly Series[];
+}
+
+const PROBES = 60;
+
+/** The left end is not probed, because a density can be infinite there. */
+export function highestPoint(shape: Curve, [from, to]: PlotData["span"]): number {
+  return Math.max(
+    ...Array.from({ length: PROBES }, (_, i) => shape(from + ((to - from) * (i + 1)) / PROBES)),
+  );
+}

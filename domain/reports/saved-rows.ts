@@ -1,0 +1,36 @@
+import { counted, showTime } from "@/domain/numbers/display";
+import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
+
+/** How a saved result or histogram is listed. */
+export interface SavedRow {
+  readonly id: string;
+  readonly folderId: string;
+  readonly collection: "results" | "histograms";
+  readonly title: string;
+  readonly detail: string;
+  readonly stale: boolean;
+}
+
+/** A folder's saved results and histograms, newest first; with `sourceId`, those of one source. */
+export function savedRows(contents: FolderContents | null, sourceId?: string): SavedRow[] {
+  const { results, histograms } = contents ?? EMPTY_FOLDER;
+  return [
+    ...results.map((record) => ({ ...record, collection: "results" as const })),
+    ...histograms.map((record) => ({
+      ...record,
+      sourceId: record.sampleId,
+      title: `Histogram of ${counted(record.binCount, "bin")}`,
+      collection: "histograms" as const,
+    })),
+  ]
+    .filter((record) => sourceId === undefined || record.sourceId === sourceId)
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .map(({ id, folderId, collection, title, sourceName, createdAt, stale }) => ({
+      id,
+      folderId,
+      collection,
+      title,
+      detail: `${sourceName} · ${showTime(createdAt)}`,
+      stale,
+    }));
+}

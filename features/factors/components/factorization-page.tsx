@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+
+import { METHOD_NAMES, ROTATION_NAMES } from "@/domain/reports/factorization";
+import { matrixFacts } from "@/domain/reports/matrix-table";
+import { STALE_NOTE } from "@/domain/reports/staleness";
+import { useFactorization } from "@/features/factors/hooks/use-factorization";
+import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
+import { ChartView } from "@/shared/charts/chart-view";
+import { Banner } from "@/shared/components/banner";
+import { Card } from "@/shared/components/card";
+import { IconButton } from "@/shared/components/icon-button";
+import { Page } from "@/shared/components/page";
+import { ProgressBar } from "@/shared/components/progress-bar";
+import { ReportView } from "@/shared/components/report-view";
+import { SavedList } from "@/shared/components/saved-list";
+import { ChoiceChips } from "@/shared/forms/choice-chips";
+import { LabeledInput } from "@/shared/forms/labeled-input";
+
+import { MatrixCard } from "./matrix-card";
+
+interface FactorizationPageProps {
+  readonly matrix: StoredMatrix;
+}
+
+export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElement {
+  const { record, content } = matrix;
+  const view = useFactorization(matrix);
+  const { choices, choose, countError, problem, progress, solution } = view;
+  const edit = (
+    <IconButton label="Edit matrix" icon="pencil-outline" color="text" onPress={view.edit} />
+  );
+  return (
+    <Page title={record.name} subtitle={matrixFacts(record)} action={edit}>
+      {record.stale && (
+        <Banner tone="caution" text={`${STALE_NOTE} Build the matrix again from its samples.`} />
+      )}
+      <Banner tone="bad" text={problem} />
+      {!problem && (
+        <Card>
+          <ChoiceChips
+            label="Method"
+            options={["components", "principalFactors"] as const}
+            nameOf={(method) => METHOD_NAMES[method]}
+            value={choices.method}
+            onChange={(method) => choose({ method })}
+          />
+          <ChoiceChips
+            label="Factors to keep"
+            options={[false, true]}
+            nameOf={(byHand) => (byHand ? "By hand" : "Eigenvalue > 1")}
+            value={choices.byHand}
+            onChange={(byHand) => choose({ byHand })}
+          />
+          {choices.byHand && (
+            <LabeledInput
+              numeric
+              keyboardType="number-pad"
+              label="Number of factors"
+              value={choices.count}
+              error={countError}
+              onChangeText={(count) => choose({ count })}
+            />
+          )}
+          <ChoiceChips
+            label="Rotation"
+            options={["none", "varimax"] as const}
+            nameOf={(rotation) => ROTATION_NAMES[rotation]}
+            value={choices.rotation}
+            onChange={(rotation) => choose({ rotation })}
+          />
+        </Card>
+      )}
+      {progress !== undefined && <ProgressBar label="Iterating" share={progress} />}
+      {solution && (
+        <Card lead title="Solution">
+          <ReportView warnings {...solution} chart={<ChartView {...solution.scree} />} />
+        </Card>
+      )}
+      <MatrixCard matrix={content} />
+      <SavedList rows={view.saved} onOpen={view.openSaved} />
+    </Page>
+  );
+}

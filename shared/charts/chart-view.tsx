@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { useCardContentWidth } from "@/shared/components/card";
+import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
+import { type Colors, useColors } from "@/shared/theme/colors";
+import { FONT_FAMILIES } from "@/shared/theme/sizes";
+
+import { SvgPicture } from "./svg-picture";
+
+interface ChartViewProps {
+  /** Spoken in place of the picture. */
+  readonly summary: string;
+  /** Gives the picture as SVG. */
+  readonly draw: (width: number, theme: { colors: Colors; fonts: typeof FONT_FAMILIES }) => string;
+}
+
+/** Fills the width of a card. */
+export const ChartView = memo(function ChartView({ summary, draw }: ChartViewProps): ReactElement {
+  const colors = useColors();
+  const [width, onLayout] = useMeasuredWidth(useCardContentWidth());
+  return (
+    <View accessible role="img" aria-label={summary} onLayout={onLayout}>
+      <SvgPicture svg={draw(width, { colors, fonts: FONT_FAMILIES })} />
+    </View>
+  );
+});
