@@ -28,6 +28,7 @@ const phone = (platform) => ({
 module.exports = {
   collectCoverageFrom: [
     "{app,core,domain,features,math,shared}/**/*.{ts,tsx}",
+    "!**/*.test.{ts,tsx}",
     // The browser tests run these.
     "!**/*.web.{ts,tsx}",
   ],

@@ -5,7 +5,8 @@ const style = (decimal, thousands = "", unit = "") =>
 
 test.each([
   ["0,6", null, 0.6],
-  ["(1.5)", null, -1.5],
+  ["(1.5)", null, NaN],
+  ["5-", null, NaN],
   ["1,201", style("comma"), 1.201],
   ["1.201", style("comma"), 1.201],
   ["36.7", style("comma", "."), 36.7],

@@ -8,7 +8,6 @@ import {
   parseToken,
   quoted,
   tidy,
-  withLeadingMinus,
 } from "@/domain/numbers/token";
 
 export const numberStyleSchema = z.object({
@@ -69,13 +68,13 @@ export function parseCell(cell: string, style: NumberStyle): number {
   if (value <= MAX_MAGNITUDE && value >= -MAX_MAGNITUDE) {
     return value;
   }
-  const signed = withLeadingMinus(tidy(text));
-  return signed === text ? NaN : withinLimit(parseInStyle(signed, style));
+  const ascii = tidy(text);
+  return ascii === text ? NaN : withinLimit(parseInStyle(ascii, style));
 }
 
 function numberPart(text: string, style: NumberStyle | null): string {
   const token = tidy(text);
-  return withLeadingMinus((style?.unit ? withoutUnit(token, style.unit) : null) ?? token);
+  return (style?.unit ? withoutUnit(token, style.unit) : null) ?? token;
 }
 
 function parseRow(token: string, style: NumberStyle | null): number {

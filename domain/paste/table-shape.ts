@@ -8,8 +8,8 @@ type Rows = readonly (readonly string[])[];
 
 const SEPARATORS = [SEMICOLONS, [", "], SPACES, COMMAS, NARROW_SPACES];
 const ROWS_JUDGED = 40;
-const WIDEST_NARROW_BLOCK = 3;
-const TALL_BLOCK_RATIO = 2.5;
+/** By width: from this many rows a block is columns. A textbook wraps its values more widely. */
+const TALL_FROM: Partial<Record<number, number>> = { 2: 3, 3: 7 };
 
 /** A tab on one line only, below the first, is a slip in a column. */
 export function isTabTable(excerpt: string): boolean {
@@ -54,7 +54,7 @@ function holdsVariables(rows: Rows): boolean {
   return (
     isIndex(firstColumn) ||
     firstColumn.every(isName) ||
-    (width <= WIDEST_NARROW_BLOCK && rows.length >= TALL_BLOCK_RATIO * width) ||
+    rows.length >= (TALL_FROM[width] ?? Infinity) ||
     differInSize(rows)
   );
 }

@@ -27,6 +27,7 @@ const storedSchema = z.object({
   text: z.string(),
   name: z.string().nullable(),
   styles: z.array(numberStyleSchema),
+  isPasted: z.boolean().optional(),
   answer: z.string().nullable(),
   place: z.object({ at: z.int(), replaces: z.int() }).nullable(),
 });
@@ -44,6 +45,7 @@ const rowPieces = new WeakMap<readonly ValueRow[], string[]>();
 /** The draft's JSON, in pieces that are made one at a time. */
 export function* sampleDraftPieces({ name, input }: UnsavedSample): Generator<string> {
   const { rows, styles, open } = input;
+  const { answer, place, isPasted } = open;
   const pieces = rowPieces.get(rows) ?? [];
   rowPieces.set(rows, pieces);
   yield '{"rows":[';
@@ -58,15 +60,15 @@ export function* sampleDraftPieces({ name, input }: UnsavedSample): Generator<st
     yield pieces[i];
   }
   yield `],"text":${JSON.stringify(open.text)},`;
-  yield JSON.stringify({ name, styles, answer: open.answer, place: open.place }).slice(1);
+  yield JSON.stringify({ name, styles, answer, place, isPasted }).slice(1);
 }
 
 export function* readSampleDraft(json: unknown): Generator<number, UnsavedSample> {
-  const { rows, text, name, styles, answer, place } = storedSchema.parse(json);
+  const { rows, name, styles, ...open } = storedSchema.parse(json);
   const listed = rows.map((row) =>
     typeof row === "number" ? row : { text: row[0], value: row[1] ?? NaN },
   );
   const input = { ...inputOf(listed), styles };
-  const read = yield* readText(input, text);
-  return { name, input: text === "" ? input : withOpenText(input, { text, read, answer, place }) };
+  const read = yield* readText(input, open.text);
+  return { name, input: open.text === "" ? input : withOpenText(input, { ...open, read }) };
 }

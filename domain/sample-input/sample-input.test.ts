@@ -69,7 +69,16 @@ test("changing a row keeps what is in the box", () => {
 
 test("a paste is never run together with the value in the box", () => {
   expect(allValues(pasted(typed("3.4"), "5\n6"))).toEqual([3.4, 5, 6]);
+  expect(allValues(typeInBox(pasted(typed("12"), "13"), "131"))).toEqual([12, 13, 1]);
+  expect(typeInBox(pasted(inputOf([]), "1,5 2,5"), "1,5 2,53").open.text).toBe("1,5 2,5\n3");
 });
+
+test.each(["1.5;20.5\n2.5;30.5\n3.5;40.5", "1.5,2.5\n3.5,4.5\n5.5,6.5"])(
+  "%p is asked about as columns",
+  (text) => {
+    expect(typed(text).open.read.isTable).toBe(true);
+  },
+);
 
 test("a long paste moves to the list, after its answer if it needs one", () => {
   expect(pasted(inputOf([]), "1.5\n".repeat(100_000)).rows).toHaveLength(100_000);

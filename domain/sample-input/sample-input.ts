@@ -20,6 +20,8 @@ export interface OpenText {
   readonly answer: string | null;
   /** Null for the text in the box. Any other is a paste that is waiting for its answer. */
   readonly place: Place | null;
+  /** It stands as it was pasted, so its last value is complete. */
+  readonly isPasted?: boolean;
 }
 
 interface Removal {
@@ -149,6 +151,12 @@ export function typeInBox(input: SampleInput, text: string): SampleInput {
   if (text === "") {
     return discardOpenText(input);
   }
+  const { text: last, isPasted } = input.open;
+  const key = text.slice(last.length);
+  if (isPasted && /^[\d.+-]$/.test(key) && text === last + key) {
+    const finished = finishBox(input);
+    return typeInBox(finished, finished.open.text + key);
+  }
   const read = runToEnd(readText(input, text));
   const next = withOpenText(input, { text, read, answer: input.open.answer, place: null });
   // A number that is still being typed must not be cut in two.
@@ -158,7 +166,7 @@ export function typeInBox(input: SampleInput, text: string): SampleInput {
 /** The keypad's Next. The line end tells the reader that a lone `36,7` is complete. */
 export function finishBox(input: SampleInput): SampleInput {
   const { text, place } = input.open;
-  return place || text.trim() === "" ? input : settle(typeInBox(input, `${text.trimEnd()}\n`));
+  return place ? input : settle(typeInBox(input, text.trim() && `${text.trimEnd()}\n`));
 }
 
 export function answerQuestion(input: SampleInput, answer: string | null): SampleInput {
@@ -178,7 +186,7 @@ export function addPaste(input: SampleInput, paste: Omit<OpenText, "answer">): S
     return ready;
   }
   const end = paste.text.length > BOX_CAPACITY ? { at: ready.rows.length, replaces: 0 } : null;
-  return withOpenText(ready, { ...paste, place: paste.place ?? end, answer: null });
+  return withOpenText(ready, { ...paste, place: paste.place ?? end, answer: null, isPasted: true });
 }
 
 export function editRow(input: SampleInput, at: number, text: string): SampleInput {

@@ -20,14 +20,9 @@ export interface PasteOptions {
   readonly value: string;
   readonly caret: Caret;
   readonly onChangeText: (text: string) => void;
-  /** Takes a paste of several values, in place of the field. */
+  /** Takes a paste in place of the field, which would run it together with its own text. */
   readonly onPaste?: (paste: Paste) => void;
 }
 
 /** Android can freeze on a long multi-line field, so a field never holds more than this. */
 export const FIELD_CAPACITY = 4000;
-
-/** Whether pasted text is more than an edit to one number. */
-export function isListPaste(text: string): boolean {
-  return text.length > 100 || /[\s;]/.test(text.trim());
-}

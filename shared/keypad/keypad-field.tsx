@@ -20,8 +20,8 @@ import { usePaste } from "./use-paste";
 export interface KeypadFieldProps extends LabeledInputProps {
   readonly value: string;
   readonly onChangeText: (text: string) => void;
-  /** The keypad's Next, and Enter in a field of one line. */
-  readonly onNext: () => void;
+  /** The keypad's Next, and Enter in a field of one line. Without it, they leave the field. */
+  readonly onNext?: () => void;
   readonly onPaste?: (paste: Paste) => void;
   /** Sees a key first, and may give the field other text to type into. */
   readonly beforeKey?: (text: AroundCaret, key: string) => AroundCaret;
@@ -64,9 +64,16 @@ export function KeypadField({
         latest.current.value = before + after;
         latest.current.onChangeText(before + after);
       },
-      next: () => latest.current.onNext(),
+      next: () => {
+        if (latest.current.onNext) {
+          latest.current.onNext();
+        } else {
+          link.finish();
+          input.current?.blur();
+        }
+      },
     }),
-    [caret],
+    [caret, link],
   );
   useImperativeHandle(ref, () => input.current as TextInput, []);
   useEffect(() => {
@@ -89,7 +96,7 @@ export function KeypadField({
       ref={input}
       value={value}
       submitBehavior={field.multiline ? "newline" : "submit"}
-      onSubmitEditing={field.multiline ? undefined : onNext}
+      onSubmitEditing={field.multiline ? undefined : target.next}
       onFocus={(event) => {
         link.focus(target);
         onFocus?.(event);

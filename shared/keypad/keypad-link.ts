@@ -9,14 +9,21 @@ export interface KeypadTarget {
 export class KeypadLink {
   private focused: KeypadTarget | null = null;
   private fallback: KeypadTarget | null = null;
+  private finished = false;
 
   /** Where the keys go. */
   get target(): KeypadTarget | null {
-    return this.focused ?? this.fallback;
+    return this.finished ? null : (this.focused ?? this.fallback);
+  }
+
+  /** The last field is done, so the keys go nowhere until a field takes the focus again. */
+  finish(): void {
+    this.finished = true;
   }
 
   focus(target: KeypadTarget): void {
     this.focused = target;
+    this.finished = false;
   }
 
   /** It takes the keys while no other field has had the focus. */

@@ -11,17 +11,17 @@ interface Selection {
 
 /**
  * A phone reports its selection late: after quick keys, a report can describe text that has since
- * grown. So once the keypad has moved the caret, reports count only when the user touches the field.
+ * grown. So reports count only from a touch or a hardware key until the keypad's next key.
  */
 export function useCaret(input: RefObject<TextInput | null>, value: string): Caret {
   /** Null at the end of the text. */
   const selection = useRef<Selection | null>(null);
-  const movedByKeypad = useRef(false);
+  const placedByUs = useRef(true);
 
   useLayoutEffect(() => {
     if (value === "") {
       selection.current = null;
-    } else if (movedByKeypad.current) {
+    } else if (placedByUs.current) {
       const index = selection.current?.start ?? value.length;
       input.current?.setSelection(index, index);
     }
@@ -29,7 +29,7 @@ export function useCaret(input: RefObject<TextInput | null>, value: string): Car
 
   return useMemo(() => {
     const trustReports = (): void => {
-      movedByKeypad.current = false;
+      placedByUs.current = false;
     };
     return {
       split: (text) => {
@@ -37,7 +37,7 @@ export function useCaret(input: RefObject<TextInput | null>, value: string): Car
         return splitAtSelection(text, start, end);
       },
       moveTo: (index, text) => {
-        movedByKeypad.current = true;
+        placedByUs.current = true;
         selection.current = index < text.length ? { start: index, end: index } : null;
       },
       inputProps: {
@@ -45,7 +45,7 @@ export function useCaret(input: RefObject<TextInput | null>, value: string): Car
         onPressIn: trustReports,
         onChange: trustReports,
         onSelectionChange: ({ nativeEvent }) => {
-          if (!movedByKeypad.current) {
+          if (!placedByUs.current) {
             selection.current = nativeEvent.selection;
           }
         },

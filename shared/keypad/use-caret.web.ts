@@ -6,7 +6,8 @@ import { splitAtSelection } from "./keypad-keys";
 
 export function useCaret(input: RefObject<TextInput | null>, value: string): Caret {
   const field = input as RefObject<HTMLInputElement | null>;
-  const wanted = useRef<number | null>(null);
+  // A field that has not been touched would have its caret before its text.
+  const wanted = useRef<number | null>(value.length);
 
   useLayoutEffect(() => {
     if (wanted.current !== null) {

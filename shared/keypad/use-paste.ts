@@ -1,7 +1,7 @@
 import type { RefObject } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 
-import { FIELD_CAPACITY, isListPaste, type PasteOptions } from "./caret";
+import { FIELD_CAPACITY, type PasteOptions } from "./caret";
 
 /** iOS stops short of `maxLength` rather than cut a character in two. */
 const CUT_SLACK = 32;
@@ -24,7 +24,7 @@ export function usePaste(
     const atCaret = split.before + inserted + split.after === changed;
     const cutShort =
       changed.length > FIELD_CAPACITY - CUT_SLACK && changed.length <= FIELD_CAPACITY;
-    if (atCaret && (cutShort || isListPaste(inserted))) {
+    if (atCaret && inserted.length > 1) {
       onPaste({ ...split, text: inserted, cutShort });
     } else if (changed.length > FIELD_CAPACITY - CUT_SLACK) {
       onPaste({ before: "", selected: value, after: "", text: changed, cutShort });

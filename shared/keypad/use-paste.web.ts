@@ -1,7 +1,10 @@
 import { type RefObject, useEffect, useEffectEvent } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 
-import { isListPaste, type PasteOptions } from "./caret";
+import type { PasteOptions } from "./caret";
+
+/** Dictation and keyboard apps insert text with no paste event. */
+const SEVERAL_VALUES = /\S[\s;]\s*\S|.{100}/;
 
 /** Takes a paste before the browser lays it out, which for 100,000 lines takes many seconds. */
 export function usePaste(
@@ -9,7 +12,7 @@ export function usePaste(
   { value, caret, onChangeText, onPaste }: PasteOptions,
 ): TextInputProps {
   const take = useEffectEvent((event: Event, text: string | null | undefined): void => {
-    if (onPaste && text && isListPaste(text)) {
+    if (onPaste && text) {
       event.preventDefault();
       onPaste({ ...caret.split(value), text, cutShort: false });
     }
@@ -22,7 +25,11 @@ export function usePaste(
     field?.addEventListener("paste", (event) => take(event, event.clipboardData?.getData("text")), {
       signal,
     });
-    field?.addEventListener("beforeinput", (event) => take(event, event.data), { signal });
+    field?.addEventListener(
+      "beforeinput",
+      (event) => take(event, SEVERAL_VALUES.test(event.data ?? "") ? event.data : null),
+      { signal },
+    );
     return () => listening.abort();
   }, [input]);
 

@@ -4,10 +4,16 @@ import { StyleSheet, View } from "react-native";
 
 import { parseField } from "@/domain/numbers/token";
 import { cellName, mirrored, VARIABLE_RANGE } from "@/domain/records/matrix";
+import {
+  type MatrixControl,
+  type MatrixFormSource,
+  useMatrixForm,
+} from "@/features/factors/hooks/use-matrix-form";
+import type { PairCursor } from "@/features/factors/hooks/use-pair-cursor";
 import { Banner } from "@/shared/components/banner";
+import { Card } from "@/shared/components/card";
 import { IconButton } from "@/shared/components/icon-button";
 import { Page } from "@/shared/components/page";
-import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { FormInput } from "@/shared/forms/form-input";
@@ -17,12 +23,6 @@ import { Keypad } from "@/shared/keypad/keypad";
 import { KeypadScope } from "@/shared/keypad/keypad-scope";
 import { layout } from "@/shared/theme/sizes";
 
-import {
-  type MatrixControl,
-  type MatrixFormSource,
-  useMatrixForm,
-} from "@/features/factors/hooks/use-matrix-form";
-import type { PairCursor } from "@/features/factors/hooks/use-pair-cursor";
 import { MatrixCard } from "./matrix-card";
 
 interface SizedProps {
@@ -49,6 +49,7 @@ interface CellFieldsProps {
 
 const CellFields = memo(function CellFields({ control, cursor }: CellFieldsProps): ReactElement {
   const { pages, page, focused } = cursor;
+  const lastPair = String(pages[pages.length - 1].slice(-1));
   const names = useWatch({ control, name: "names" });
   return (
     <Card title="Correlations">
@@ -64,7 +65,7 @@ const CellFields = memo(function CellFields({ control, cursor }: CellFieldsProps
               label={cellName(names, i, j)}
               focusRequest={focused?.cell[0] === i && focused.cell[1] === j && focused}
               isFallback={place === 0}
-              onNext={() => cursor.next([i, j])}
+              onNext={[i, j].join() === lastPair ? undefined : () => cursor.next([i, j])}
             />
           </View>
         ))}
