@@ -1,11 +1,28 @@
-import type { FileGateway, PickedFile } from "@/core/files/file-gateway";
+import type { FileGateway, OpenFile, PickedFile } from "@/core/files/file-gateway";
+
+function open({ name, bytes }: PickedFile): OpenFile {
+  let closed = false;
+  return {
+    name,
+    size: bytes.length,
+    read: async (offset, length) => {
+      if (closed) {
+        throw new Error(`${name} is closed`);
+      }
+      return bytes.slice(offset, offset + length);
+    },
+    close: () => void (closed = true),
+  };
+}
 
 /** Records what would have left the app. */
 export class RecordingFiles implements FileGateway {
   toPick: PickedFile | null = null;
   hasMail = false;
+  canSave = false;
   written = new Map<string, string>();
   shared: string[] = [];
+  saved: string[] = [];
   mailed: string[] = [];
   printed: string[] = [];
 
@@ -18,4 +35,15 @@ export class RecordingFiles implements FileGateway {
     this.written.set(name, text);
     return name;
   };
+  append = async (uri, text) => {
+    if (!this.written.has(uri)) {
+      throw new Error(`${uri} was not written`);
+    }
+    this.written.set(uri, this.written.get(uri) + text);
+  };
+  save = async (uri) => {
+    this.saved.push(uri);
+    return true;
+  };
+  pickLarge = async () => this.toPick && open(this.toPick);
 }

@@ -1,10 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { csvText } from "@/domain/csv/text";
+import { Refusal } from "@/domain/refusal";
 
 import { clearTemporaryFiles, deviceFiles } from "./device-files";
 import "./text-decoder";
@@ -24,6 +26,22 @@ function offer(bytes) {
   });
   return copy;
 }
+
+function offerFolder() {
+  const folder = new Directory(
+    Paths.document,
+    expect.getState().currentTestName.replace(/\W/g, ""),
+  );
+  folder.create();
+  jest.spyOn(Directory, "pickDirectoryAsync").mockResolvedValue(folder);
+  return folder;
+}
+
+function diskFull() {
+  throw new Error("ENOSPC");
+}
+
+const OVER_ONE_CHUNK = "0123456789é".repeat(400_000);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -62,6 +80,128 @@ test("a shared file has its name and type, and lasts until the next launch", asy
   expect([await new File(first).text(), await new File(second).text()]).toEqual(["1", "2"]);
   clearTemporaryFiles();
   expect(new File(first).exists).toBe(false);
+});
+
+describe("a large file", () => {
+  test("is read by ranges in any order, and closing deletes the copy", async () => {
+    const copy = offer(new Uint8Array(6_000_000).map((_, index) => index % 250));
+    const whole = jest.spyOn(File.prototype, "bytes");
+    const file = await deviceFiles.pickLarge();
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({
+      type: ["*/*"],
+      copyToCacheDirectory: true,
+    });
+    expect([file.name, file.size]).toEqual(["lab.csv", 6_000_000]);
+    expect([...(await file.read(5_999_998, 10))]).toEqual([248, 249]);
+    expect([...(await file.read(1, 3))]).toEqual([1, 2, 3]);
+    expect(await file.read(6_000_000, 10)).toHaveLength(0);
+    expect(whole).not.toHaveBeenCalled();
+    file.close();
+    file.close();
+    expect(copy.exists).toBe(false);
+    await expect(file.read(0, 1)).rejects.toThrow(Refusal);
+  });
+
+  test("is null when cancelled, and refused when it cannot be copied or read", async () => {
+    getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+    expect(await deviceFiles.pickLarge()).toBeNull();
+    getDocumentAsync.mockImplementationOnce(diskFull);
+    await expect(deviceFiles.pickLarge()).rejects.toThrow(Refusal);
+    offer(Uint8Array.of(1)).delete();
+    await expect(deviceFiles.pickLarge()).rejects.toThrow(Refusal);
+  });
+});
+
+describe("writing", () => {
+  test("a backup grows by appends, and is shared with its own type", async () => {
+    const uri = await deviceFiles.write("All.jsonl", "a\n");
+    await deviceFiles.append(uri, "é😀\n");
+    await deviceFiles.append(uri, "c\n");
+    await deviceFiles.share(uri);
+    expect(await new File(uri).text()).toBe("a\né😀\nc\n");
+    expect(shareAsync).toHaveBeenLastCalledWith(uri, {
+      mimeType: "application/octet-stream",
+      UTI: "public.data",
+    });
+  });
+
+  test("a full disk refuses a write, which leaves nothing", async () => {
+    clearTemporaryFiles();
+    jest.spyOn(File.prototype, "write").mockImplementation(diskFull);
+    await expect(deviceFiles.write("A.csv", "1")).rejects.toThrow(Refusal);
+    expect(new Directory(Paths.cache, "exports").list()).toEqual([]);
+  });
+
+  test("a failed append removes the file, and later ones do not start it again", async () => {
+    const uri = await deviceFiles.write("All.jsonl", "a");
+    const close = jest.fn();
+    const open = jest
+      .spyOn(File.prototype, "open")
+      .mockReturnValue({ writeBytes: diskFull, close });
+    await expect(deviceFiles.append(uri, "b")).rejects.toThrow(Refusal);
+    await expect(deviceFiles.append(uri, "c")).rejects.toThrow(Refusal);
+    expect([new File(uri).exists, open.mock.calls.length, close.mock.calls.length]).toEqual([
+      false,
+      1,
+      1,
+    ]);
+  });
+});
+
+describe("saving to a folder", () => {
+  test("is offered on Android alone", () => {
+    expect(deviceFiles.canSave).toBe(Platform.OS === "android");
+  });
+
+  test("copies the file in pieces, under its name and type", async () => {
+    const folder = offerFolder();
+    const uri = await deviceFiles.write("Run 1.csv", OVER_ONE_CHUNK);
+    const create = jest.spyOn(folder, "createFile");
+    const write = jest.spyOn(File.prototype, "write");
+    expect(await deviceFiles.save(uri)).toBe(true);
+    expect(create).toHaveBeenCalledWith("Run 1.csv", "text/csv");
+    expect(write).toHaveBeenCalledTimes(2);
+    expect((await create.mock.results[0].value.text()) === OVER_ONE_CHUNK).toBe(true);
+  });
+
+  test("is false when cancelled", async () => {
+    jest.spyOn(Directory, "pickDirectoryAsync").mockRejectedValue({ code: "ERR_PICKER_CANCELLED" });
+    expect(await deviceFiles.save(await deviceFiles.write("A.csv", "1"))).toBe(false);
+  });
+
+  test("leaves a file of the same name alone, whether the folder refuses or hands it over", async () => {
+    const folder = offerFolder();
+    const earlier = new File(folder, "A.csv");
+    earlier.write("earlier");
+    const uri = await deviceFiles.write("A.csv", "later");
+    await expect(deviceFiles.save(uri)).rejects.toThrow(Refusal);
+    jest.spyOn(folder, "createFile").mockReturnValue(earlier);
+    await expect(deviceFiles.save(uri)).rejects.toThrow(Refusal);
+    expect(await earlier.text()).toBe("earlier");
+  });
+
+  test.each([
+    ["fills up", diskFull],
+    ["drops a piece", () => undefined],
+  ])("leaves no partial file in a folder that %s", async (_, secondWrite) => {
+    const folder = offerFolder();
+    const uri = await deviceFiles.write("All.jsonl", OVER_ONE_CHUNK);
+    const { write } = File.prototype;
+    jest
+      .spyOn(File.prototype, "write")
+      .mockImplementationOnce(write)
+      .mockImplementationOnce(secondWrite);
+    await expect(deviceFiles.save(uri)).rejects.toThrow(Refusal);
+    expect([folder.list(), new File(uri).exists]).toEqual([[], true]);
+  });
+
+  test("makes no empty file when the system has cleared the cache", async () => {
+    const folder = offerFolder();
+    const uri = await deviceFiles.write("A.csv", "1");
+    clearTemporaryFiles();
+    await expect(deviceFiles.save(uri)).rejects.toThrow(Refusal);
+    expect(folder.list()).toEqual([]);
+  });
 });
 
 test("mail carries the file, and reports no status", async () => {

@@ -6,16 +6,49 @@ export interface PickedFile {
   readonly bytes: Uint8Array;
 }
 
+/** A picked file that is read by ranges, in any order. */
+export interface OpenFile {
+  readonly name: string;
+  readonly size: number;
+  /** Gives fewer than `length` bytes only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  /** Safe to call twice. */
+  close(): void;
+}
+
 /** Files in and out of the app. When the user cancels, a call resolves: that is no error. */
 export interface FileGateway {
   /** Null when cancelled. A file over the limit is refused before it is read. */
   pick(): Promise<PickedFile | null>;
-  /** Writes a temporary CSV file, and resolves to its URI. */
+  /** A file of any type and size, which the caller must close. Null when cancelled. */
+  pickLarge(): Promise<OpenFile | null>;
+  /** Writes a temporary file, and resolves to its URI. The name's extension gives its type. */
   write(name: string, text: string): Promise<string>;
+  /** Adds to a file made by `write`. */
+  append(uri: string, text: string): Promise<void>;
   share(uri: string): Promise<void>;
+  readonly canSave: boolean;
+  /** Asks for a folder and copies a written file there, overwriting none. False when cancelled. */
+  save(uri: string): Promise<boolean>;
   canMail(): Promise<boolean>;
   mail(uri: string, subject: string): Promise<void>;
   print(html: string): Promise<void>;
+}
+
+interface FileType {
+  readonly mimeType: string;
+  readonly UTI: string;
+}
+
+const ANY_DATA: FileType = { mimeType: "application/octet-stream", UTI: "public.data" };
+const FILE_TYPES: Record<string, FileType | undefined> = {
+  ".csv": { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  // Given a type that does not match the extension, Android changes the end of a saved name.
+  ".jsonl": ANY_DATA,
+};
+
+export function fileType(name: string): FileType {
+  return FILE_TYPES[name.slice(name.lastIndexOf(".")).toLowerCase()] ?? ANY_DATA;
 }
 
 export function checkFileSize(bytes: number): void {
