@@ -2,11 +2,16 @@ import { Component, type PropsWithChildren, type ReactNode } from "react";
 
 import { ErrorPage } from "./error-page";
 
+interface ErrorBoundaryProps extends PropsWithChildren {
+  /** Shown under the message. */
+  readonly rescue?: ReactNode;
+}
+
 interface State {
   readonly crashed: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, State> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, State> {
   state: State = { crashed: false };
 
   static getDerivedStateFromError(): State {
@@ -22,7 +27,9 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
         title="This screen stopped working"
         message="Your saved data is not affected."
         onRetry={() => this.setState({ crashed: false })}
-      />
+      >
+        {this.props.rescue}
+      </ErrorPage>
     );
   }
 }

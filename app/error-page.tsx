@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -6,24 +6,25 @@ import { EmptyState } from "@/shared/components/empty-state";
 import { PillButton } from "@/shared/components/pill-button";
 import { GUTTER, layout } from "@/shared/theme/sizes";
 
-interface ErrorPageProps {
+interface ErrorPageProps extends PropsWithChildren {
   readonly title: string;
   readonly message: string;
-  readonly onRetry: () => void;
+  readonly onRetry?: () => void;
 }
 
-export function ErrorPage({ title, message, onRetry }: ErrorPageProps): ReactElement {
+export function ErrorPage({ title, message, onRetry, children }: ErrorPageProps): ReactElement {
   return (
     <SafeAreaView style={layout.fill}>
       <ScrollView
         contentContainerStyle={[
           layout.column,
-          { flexGrow: 1, justifyContent: "center", padding: GUTTER },
+          { flexGrow: 1, justifyContent: "center", padding: GUTTER, gap: GUTTER },
         ]}
       >
         <EmptyState icon="alert-circle-outline" title={title} hint={message}>
-          <PillButton label="Try again" onPress={onRetry} />
+          {onRetry && <PillButton label="Try again" onPress={onRetry} />}
         </EmptyState>
+        {children}
       </ScrollView>
     </SafeAreaView>
   );

@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from "@playwright/test";
+import { expect, type Page, test as base } from "@playwright/test";
 import { readFileSync } from "node:fs";
 
 export const SAMPLE_A = "2, 4, 4, 4, 5, 5, 7, 9";
@@ -92,9 +92,13 @@ export class User {
     await expect(this.card("Interval for the mean")).toBeVisible();
   }
 
-  async openCsv(name, content) {
+  openCsv(name, content) {
+    return this.pickFile("Import CSV", name, content);
+  }
+
+  async pickFile(button, name, content) {
     const chooser = this.page.waitForEvent("filechooser");
-    await this.tap("Import CSV");
+    await this.tap(button);
     await (await chooser).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
   }
 

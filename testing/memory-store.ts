@@ -16,6 +16,14 @@ export class MemoryStore implements KeyValueStore {
   unreadable = new Set<string>();
   fault: Fault | null = null;
 
+  /** `entries` is an object or a Map, and is copied. */
+  static holding(entries) {
+    const data = new Map(entries instanceof Map ? entries : Object.entries(entries));
+    return Object.assign(new MemoryStore(), { data });
+  }
+
+  async acquire() {}
+
   async get(key) {
     this.reads.push(key);
     const value = this.data.get(key) ?? null;

@@ -3,7 +3,7 @@ import { EMPTY_FOLDER } from "@/domain/records/folder-contents";
 import type { Folder } from "@/domain/records/index-records";
 import { type NameRule, nameRule } from "@/domain/records/names";
 
-import { keysOfFolder, newFolder } from "./catalog";
+import { folderIndexes, keysOfFolder, newFolder, withActiveFolder } from "./catalog";
 import { checkedName, checkRoom, type Library, removeById, updateById } from "./library";
 
 export function folderNameRule(folders: readonly Folder[], ownId?: string): NameRule {
@@ -16,13 +16,19 @@ function changeFolders(
   plan: (folders: readonly Folder[]) => Folder[],
 ): Promise<void> {
   return library.change(({ folders: before, contentsByFolder }) => {
-    const folders = plan(before);
-    checkRoom(folders.length, "folders");
+    const folders = withActiveFolder(plan(before));
+    checkRoom(folders.length, before.length, "folders");
     const kept = Object.fromEntries(
       folders.map(({ id }) => [id, id in contentsByFolder ? contentsByFolder[id] : EMPTY_FOLDER]),
     );
     return {
-      indexes: [["folders", folders]],
+      indexes: [
+        ...folders.flatMap(({ id }) =>
+          id in contentsByFolder ? [] : folderIndexes(id, EMPTY_FOLDER),
+        ),
+        ["folders", folders],
+      ],
+      isDeletion: before.some(({ id }) => !(id in kept)),
       obsolete: before.flatMap(({ id }) =>
         id in kept ? [] : keysOfFolder(id, contentsByFolder[id]),
       ),
@@ -55,13 +61,5 @@ export function activateFolder(library: Library, id: string): Promise<void> {
 }
 
 export function deleteFolder(library: Library, id: string): Promise<void> {
-  return changeFolders(library, (folders) => {
-    const rest = removeById(folders, id);
-    if (rest.length === 0) {
-      return [newFolder("Default", true)];
-    }
-    return rest.some(({ isActive }) => isActive)
-      ? rest
-      : [{ ...rest[0], isActive: true }, ...rest.slice(1)];
-  });
+  return changeFolders(library, (folders) => removeById(folders, id));
 }

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { assertProperty } from "@/testing/assertions";
+import { backupOf, everything, restore } from "@/testing/library-contents";
 import { MemoryStore } from "@/testing/memory-store";
 
 import { activeFolder } from "./catalog";
@@ -27,7 +28,18 @@ const matrixWith = (stamp, from = 0) => ({
     [stamp / 1000, 1],
   ],
 });
-const reportWith = (stamp) => ({ title: "R", params: [["Stamp", stamp]], tables: [], notes: [] });
+const reportWith = (stamp) => ({
+  kind: "descriptives",
+  title: "R",
+  sources: [],
+  settings: { nullValue: stamp },
+  params: [],
+  headline: [],
+  tables: [],
+  notes: [],
+});
+const saveOn = (library, source, stamp) =>
+  saveResult(library, source.folderId, { report: reportWith(stamp), sources: [source] });
 
 /** Everything that the user can see, by id. Reading it fails if any bulk is missing. */
 async function visibleItems(library) {
@@ -55,8 +67,8 @@ async function visibleItems(library) {
     }
     for (const record of results) {
       put(record, {
-        source: record.sourceId,
-        from: (await readResult(library, record)).params[0][1],
+        source: record.sources[0].id,
+        from: (await readResult(library, record)).settings.nullValue,
       });
     }
     for (const record of histograms) {
@@ -105,15 +117,7 @@ function moves(library, seen, stamp, pick) {
           [sample.id, 0, () => editSample(library, sample, data)],
           [sample.id, 0, () => renameSample(library, sample, data.name)],
           [sample.id, 0, () => deleteSample(library, sample)],
-          [
-            null,
-            1,
-            () =>
-              saveResult(library, sample, {
-                kind: "descriptives",
-                report: reportWith(stampOf(sample)),
-              }),
-          ],
+          [null, 1, () => saveOn(library, sample, stampOf(sample))],
           [
             null,
             1,
@@ -144,24 +148,8 @@ function moves(library, seen, stamp, pick) {
           [matrix.id, 0, () => editMatrix(library, matrix, matrixWith(stamp))],
           [matrix.id, 0, () => renameMatrix(library, matrix, `M${stamp}`)],
           [matrix.id, 0, () => deleteMatrix(library, matrix)],
-          [
-            null,
-            1,
-            () =>
-              saveResult(library, matrix, {
-                kind: "factorization",
-                report: reportWith(stampOf(matrix)),
-              }),
-          ],
-          [
-            null,
-            1,
-            () =>
-              saveResult(library, matrix, {
-                kind: "factorization",
-                report: reportWith(stampOf(matrix)),
-              }),
-          ],
+          [null, 1, () => saveOn(library, matrix, stampOf(matrix))],
+          [null, 1, () => saveOn(library, matrix, stampOf(matrix))],
         ]
       : []),
     ...(result ? [[result.id, 0, () => deleteSaved(library, result)]] : []),
@@ -169,10 +157,12 @@ function moves(library, seen, stamp, pick) {
 }
 
 /** All but the target, and what goes with it, is as it was; and the change came whole or not at all. */
-function expectNothingLost(before, after, [target, adds], failed) {
+function expectNothingLost(before, after, [target, adds, change], failed) {
   const [old, now] = [withoutMarks(before), withoutMarks(after)];
+  const isDeletion = String(change).includes("deleteSample");
   const goesWithTarget = (item) =>
-    !now.has(target) && (item.folder === target || (item.isHistogram && item.source === target));
+    (!now.has(target) && item.folder === target) ||
+    (item.isHistogram && item.source === target && isDeletion);
   for (const [id, item] of old) {
     if (id !== target && !goesWithTarget(item)) {
       expect(now.get(id)).toEqual(item);
@@ -183,21 +173,88 @@ function expectNothingLost(before, after, [target, adds], failed) {
   );
 }
 
+const DAMAGE = {
+  lost: (store, key) => store.data.delete(key),
+  unreadable: (store, key) => store.unreadable.add(key),
+  cut: (store, key) => store.data.set(key, store.data.get(key).trim().slice(0, -1)),
+  emptied: (store, key) => store.data.set(key, key.startsWith("bulk:") ? "null" : "[]"),
+  garbled: (store, key) =>
+    store.data.set(key, store.data.get(key).replace(/"(id|name)":"|^(?=\d)|^\[(?=\d)/, "$&x")),
+};
+
+/** One key is damaged. Only the item whose own bulk it held may suffer, now and at the next launch. */
+async function expectDamageStaysSmall(sound, { key: pick, kind }) {
+  const store = MemoryStore.holding(sound.data);
+  const before = await everything(await Library.open(store));
+  const key = [...store.data.keys()][pick % store.data.size];
+  DAMAGE[kind](store, key);
+  for (let launch = 0; launch < 2; launch++) {
+    const after = await everything(await Library.open(store));
+    const hurt = after.items.filter(
+      ({ content, gaps }) => content === "unreadable" || gaps === "unreadable",
+    );
+    const isUnhurt = ({ id }) => id !== hurt[0]?.id;
+    expect(hurt.length).toBeLessThanOrEqual(key.startsWith("bulk:") ? 1 : 0);
+    expect({ ...after, items: after.items.filter(isUnhurt) }).toEqual({
+      ...before,
+      items: before.items.filter(isUnhurt),
+    });
+    store.unreadable.clear();
+  }
+}
+
+/** The same data as release 1.0.0 would have stored it. */
+function asFormat1({ data }) {
+  const oldRecord = ({ excluded, factorSettings, sources, settings, line, ...record }) => ({
+    ...record,
+    ...(sources && {
+      sourceType: sources[0].type,
+      sourceId: sources[0].id,
+      sourceName: sources[0].name,
+    }),
+  });
+  const entries = [...data].flatMap(([key, text]) => {
+    const json = JSON.parse(text);
+    if (/^(samples|matrices|results|histograms):/.test(key)) {
+      return json.length > 0 ? [[key, JSON.stringify(json.map(oldRecord))]] : [];
+    }
+    return /^(bulk:|folders)/.test(key) ? [[key, text]] : [];
+  });
+  return MemoryStore.holding(new Map([...entries, ["format", "1"]]));
+}
+
+/** A killed migration, and a backup and restore, each give back what the store held. */
+async function expectRoundTrips(sound, killedAfter) {
+  const store = MemoryStore.holding(sound.data);
+  const library = await Library.open(store);
+  const whole = await everything(library);
+  const old = Object.assign(asFormat1(store), { fault: { after: killedAfter, lasting: true } });
+  await Library.open(old);
+  old.fault = null;
+  expect(await everything(await Library.open(old))).toEqual(whole);
+  const [text, blank] = [await backupOf(library), await Library.open(new MemoryStore())];
+  for (const target of whole.items.length > 0 ? [blank, blank, library] : []) {
+    await restore(target, text);
+    expect(await everything(target)).toEqual(whole);
+  }
+}
+
 const step = fc.record({
   move: fc.nat(999),
   pick: fc.nat(20),
-  fault: fc.option(fc.record({ after: fc.nat(5), lasting: fc.boolean(), lands: fc.boolean() }), {
+  fault: fc.option(fc.record({ after: fc.nat(9), lasting: fc.boolean(), lands: fc.boolean() }), {
     freq: 2,
   }),
   restart: fc.boolean(),
+  damage: fc.record({ key: fc.nat(999), kind: fc.constantFrom(...Object.keys(DAMAGE)) }),
 });
 
-test("through any changes, failed writes and restarts, nothing is lost and nothing outdated looks fresh", () =>
+test("through any changes, failed writes, restarts, damage, migration and restore, nothing is lost and nothing outdated looks fresh", () =>
   assertProperty(
     fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 40 }), async (steps) => {
       const store = new MemoryStore();
       let library = await Library.open(store);
-      for (const [i, { move, pick, fault, restart }] of steps.entries()) {
+      for (const [i, { move, pick, fault, restart, damage }] of steps.entries()) {
         const before = await visibleItems(library);
         const open = moves(library, before, i + 1, pick);
         const chosen = open[move % open.length];
@@ -212,9 +269,7 @@ test("through any changes, failed writes and restarts, nothing is lost and nothi
           expect(shown).toEqual(before);
         }
         // A restart on a copy shows what the store holds, whether or not this run restarts.
-        const reopened = await Library.open(
-          restart ? store : Object.assign(new MemoryStore(), { data: new Map(store.data) }),
-        );
+        const reopened = await Library.open(restart ? store : MemoryStore.holding(store.data));
         const stored = await visibleItems(reopened);
         if (!failed || !fault.lasting) {
           expect(stored).toEqual(shown);
@@ -228,9 +283,11 @@ test("through any changes, failed writes and restarts, nothing is lost and nothi
         if (restart) {
           library = reopened;
         }
+        await expectDamageStaysSmall(store, damage);
       }
+      await expectRoundTrips(store, steps[0].pick);
     }),
-    120,
+    60,
   ));
 
 test("renaming, and saving the same numbers, make nothing stale", async () => {
@@ -246,10 +303,7 @@ test("renaming, and saving the same numbers, make nothing stale", async () => {
       n: 3,
     },
   });
-  await saveResult(library, contents().matrices[0], {
-    kind: "factorization",
-    report: reportWith(1),
-  });
+  await saveOn(library, contents().matrices[0], 1);
   await renameSample(library, contents().samples[0], "B");
   await editSample(library, contents().samples[0], { name: "C", values: [1, 2] });
   await editMatrix(library, contents().matrices[0], { ...matrixWith(1), varNames: ["p", "q"] });

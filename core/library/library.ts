@@ -1,48 +1,58 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { MAX_ITEMS } from "@/domain/limits";
-import { showCount } from "@/domain/numbers/display";
-import type { BulkRef, ResultRecord } from "@/domain/records/index-records";
-import type { NameRule } from "@/domain/records/names";
-import {
-  bulkOf,
-  type Collection,
-  COLLECTIONS,
-  type FolderContents,
-} from "@/domain/records/folder-contents";
-import { Refusal } from "@/domain/refusal";
-
-import { type Bulk, bulkKeys, freshId } from "@/core/storage/bulk";
+import { type OpenStore, openStore } from "@/core/launch/open-store";
+import { bulkKeys } from "@/core/storage/bulk";
 import { jobQueue } from "@/core/storage/job-queue";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
-import { type Change, TransactionalStore } from "@/core/storage/transactional-store";
-import { type Catalog, indexKey, readCatalog, UNREADABLE_FOLDER } from "./catalog";
+import type { Change, TransactionalStore } from "@/core/storage/transactional-store";
+import { MAX_ITEMS } from "@/domain/limits";
+import { showCount } from "@/domain/numbers/display";
+import { bulkOf, COLLECTIONS, type FolderContents } from "@/domain/records/folder-contents";
+import type { BulkRef } from "@/domain/records/index-records";
+import type { NameRule } from "@/domain/records/names";
+import { Refusal } from "@/domain/refusal";
 
-interface CatalogChange extends Change {
+import { type Catalog, indexKey, UNREADABLE_FOLDER } from "./catalog";
+
+export interface CatalogChange extends Change {
   readonly next: Partial<Catalog>;
 }
 
-export interface ContentsChange extends Pick<Change, "bulk" | "onProgress"> {
+export interface ContentsChange extends Pick<Change, "bulk" | "onProgress" | "isDeletion"> {
   readonly contents: FolderContents;
-  readonly order?: readonly Collection[];
 }
+
+export type BulkReader = Pick<TransactionalStore, "readBulk" | "text">;
 
 /** The user's saved data. Changes run one at a time, and show in `catalog` once they are stored. */
 export class Library {
   private readonly enqueue = jobQueue();
 
-  private constructor(
-    private readonly storage: TransactionalStore,
-    readonly catalog: StoreApi<Catalog>,
-  ) {}
+  readonly catalog: StoreApi<Catalog>;
+  /** What the user should know of damage that was found at launch. */
+  readonly notes: readonly string[];
+  private readonly storage: TransactionalStore;
+  private readonly refusal: string | null;
+
+  private constructor({ storage, catalog, notes, refusal }: OpenStore) {
+    this.storage = storage;
+    this.catalog = createStore(() => catalog);
+    this.notes = notes;
+    this.refusal = refusal;
+  }
 
   static async open(store: KeyValueStore): Promise<Library> {
-    const storage = new TransactionalStore(store);
-    const catalog = await readCatalog(storage);
-    return new Library(
-      storage,
-      createStore(() => catalog),
-    );
+    return new Library(await openStore(store, false));
+  }
+
+  /** What can be read of a store that does not open. Nothing is written until it is changed. */
+  static async salvage(store: KeyValueStore): Promise<Library> {
+    return new Library(await openStore(store, true));
+  }
+
+  /** A long read, during which nothing changes. */
+  inspect<T>(job: (catalog: Catalog, storage: BulkReader) => Promise<T>): Promise<T> {
+    return this.enqueue(() => job(this.catalog.getState(), this.storage));
   }
 
   /** Reads queue too, so that no change removes the bulk from under them. */
@@ -52,6 +62,9 @@ export class Library {
 
   change(plan: (catalog: Catalog) => CatalogChange): Promise<void> {
     return this.enqueue(async () => {
+      if (this.refusal) {
+        throw new Refusal(this.refusal);
+      }
       const change = plan(this.catalog.getState());
       await this.storage.commit(change);
       this.catalog.setState(change.next);
@@ -68,15 +81,20 @@ export class Library {
       if (!before) {
         throw new Refusal(before === null ? UNREADABLE_FOLDER : "That folder has been deleted.");
       }
-      const { contents, order = COLLECTIONS, bulk, onProgress } = plan(before);
-      const changed = order.filter((collection) => contents[collection] !== before[collection]);
+      const { contents, ...rest } = plan(before);
+      const changed = COLLECTIONS.filter(
+        (collection) => contents[collection] !== before[collection],
+      );
       for (const collection of changed) {
-        checkRoom(contents[collection].length, `${collection} in a folder`);
+        checkRoom(
+          contents[collection].length,
+          before[collection].length,
+          `${collection} in a folder`,
+        );
       }
       const live = new Set(bulkOf(contents).map(({ id }) => id));
       return {
-        bulk,
-        onProgress,
+        ...rest,
         indexes: changed.map((collection) => [
           indexKey(collection, folderId),
           contents[collection],
@@ -90,8 +108,9 @@ export class Library {
   }
 }
 
-export function checkRoom(count: number, what: string): void {
-  if (count > MAX_ITEMS) {
+export function checkRoom(count: number, before: number, what: string): void {
+  // Recovery can leave a list over the limit, and it must be possible to shrink it.
+  if (count > MAX_ITEMS && count > before) {
     throw new Refusal(`The limit is ${showCount(MAX_ITEMS)} ${what}. Delete some first.`);
   }
 }
@@ -117,12 +136,4 @@ export function updateById<T extends { id: string }>(
 
 export function removeById<T extends { id: string }>(items: readonly T[], id: string): T[] {
   return items.filter((item) => item.id !== id);
-}
-
-/** The fields that every item in a folder starts with. */
-export function newItem(
-  folderId: string,
-  bulk: Bulk,
-): Pick<ResultRecord, "id" | "folderId" | "bulk" | "createdAt"> {
-  return { id: freshId(), folderId, bulk: bulk.ref, createdAt: new Date().toISOString() };
 }

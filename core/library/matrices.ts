@@ -5,7 +5,8 @@ import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 
-import { checkedName, type Library, newItem, removeById, updateById } from "./library";
+import { checkedName, type Library, removeById, updateById } from "./library";
+import { matrixRecord, newItem } from "./new-records";
 
 export type MatrixSource =
   | { readonly origin: "entered" | "imported" }
@@ -26,18 +27,15 @@ export async function addMatrix(
   { source, ...data }: MatrixData & { readonly source: MatrixSource },
 ): Promise<string> {
   const bulk = matrixBulk(data);
-  const item = newItem(folderId, bulk);
+  const item = newItem(folderId, bulk.ref);
   const { samples, n } = source.origin === "computed" ? source : { samples: [], n: null };
   await library.changeContents(folderId, (contents) => {
     const record: MatrixRecord = {
-      ...item,
-      name: claimName(data.name, namesOf(contents.matrices)),
-      k: data.varNames.length,
+      ...matrixRecord(item, { ...data, name: claimName(data.name, namesOf(contents.matrices)) }),
       origin: source.origin,
       sourceSampleIds: samples.map(({ id }) => id),
       n,
       stale: !samples.every((sample) => isCurrent(contents, sample)),
-      updatedAt: item.createdAt,
     };
     return { contents: { ...contents, matrices: [record, ...contents.matrices] }, bulk: [bulk] };
   });
@@ -97,5 +95,6 @@ export async function editMatrix(
 export function deleteMatrix(library: Library, { id, folderId }: MatrixRecord): Promise<void> {
   return library.changeContents(folderId, (contents) => ({
     contents: { ...withStaleDependants(contents, id), matrices: removeById(contents.matrices, id) },
+    isDeletion: true,
   }));
 }

@@ -1,28 +1,19 @@
 import type { Pace } from "@/core/pacing";
-import { type Bulk, freshId, numberBulk } from "@/core/storage/bulk";
-import { withoutOrphanHistograms, withStaleDependants } from "@/domain/records/folder-contents";
-import type { BulkRef, SampleRecord } from "@/domain/records/index-records";
+import { type Bulk, freshId, numberBulk, numbersIn } from "@/core/storage/bulk";
+import { withStaleDependants } from "@/domain/records/folder-contents";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { type Gaps, listFigures, sameValues, type SampleData } from "@/domain/records/sample";
 
-import { checkedName, type Library, newItem, removeById, updateById } from "./library";
-
-function readNumbers(library: Library, ref: BulkRef, count?: number): Promise<number[]> {
-  return library.read(ref, (parts) => {
-    const numbers = ([] as unknown[]).concat(...parts);
-    if (numbers.every(Number.isFinite) && numbers.length === (count ?? numbers.length)) {
-      return numbers as number[];
-    }
-    throw new TypeError("Not the stored list of numbers.");
-  });
-}
+import { checkedName, type Library, removeById, updateById } from "./library";
+import { newItem, sampleRecord } from "./new-records";
 
 export function readValues(library: Library, sample: SampleRecord): Promise<readonly number[]> {
-  return readNumbers(library, sample.bulk, sample.n);
+  return library.read(sample.bulk, (parts) => numbersIn(parts, sample.n));
 }
 
 export async function readGaps(library: Library, sample: SampleRecord): Promise<Gaps> {
-  return sample.gaps ? readNumbers(library, sample.gaps) : [];
+  return sample.gaps ? library.read(sample.gaps, numbersIn) : [];
 }
 
 function newSample(
@@ -32,15 +23,10 @@ function newSample(
 ): { record: SampleRecord; bulk: Bulk[] } {
   const values = numberBulk(data.values);
   const gaps = data.gaps?.length ? numberBulk(data.gaps) : null;
-  const item = newItem(folderId, values);
   const record = {
-    ...item,
-    name: data.name,
-    ...listFigures(data.values),
-
+    ...sampleRecord(newItem(folderId, values.ref), data),
     fileId,
     gaps: gaps?.ref ?? null,
-    updatedAt: item.createdAt,
   };
   return { record, bulk: gaps ? [values, gaps] : [values] };
 }
@@ -90,7 +76,7 @@ function updateSample(
     const bulk = values && numberBulk(values);
     const samples = updateById(contents.samples, id, (sample) => ({
       ...sample,
-      ...(bulk && { ...listFigures(values), bulk: bulk.ref, fileId: null }),
+      ...(bulk && { ...listFigures(values, []), excluded: [], bulk: bulk.ref, fileId: null }),
       name: checkedName(nameRule(contents.samples, id), name),
       updatedAt: new Date().toISOString(),
     }));
@@ -116,11 +102,11 @@ export async function editSample(
 
 export function deleteSample(library: Library, { id, folderId }: SampleRecord): Promise<void> {
   return library.changeContents(folderId, (contents) => ({
-    contents: withoutOrphanHistograms({
+    contents: {
       ...withStaleDependants(contents, id),
       samples: removeById(contents.samples, id),
-    }),
-    // Its histograms go last: if the app dies before that, the next launch drops them.
-    order: ["results", "matrices", "samples", "histograms"],
+      histograms: contents.histograms.filter(({ sampleId }) => sampleId !== id),
+    },
+    isDeletion: true,
   }));
 }

@@ -1,32 +1,35 @@
+import { parseStoredReport } from "@/core/migration/upgrade-report";
 import { recordBulk } from "@/core/storage/bulk";
 import { isCurrent } from "@/domain/records/folder-contents";
 import type {
   HistogramRecord,
   MatrixRecord,
-  ResultKind,
   ResultRecord,
   SampleRecord,
 } from "@/domain/records/index-records";
 import { type SavedHistogram, savedHistogramSchema } from "@/domain/records/saved-histogram";
-import { type Report, reportSchema } from "@/domain/reports/report";
+import type { Report } from "@/domain/reports/report";
 
-import { type Library, newItem, removeById } from "./library";
+import { type Library, removeById } from "./library";
+import { newItem, resultRecord } from "./new-records";
 
+/** `sources` are as the screen read them, in the order of the report's. */
 export function saveResult(
   library: Library,
-  source: SampleRecord | MatrixRecord,
-  { kind, report }: { kind: ResultKind; report: Report },
+  folderId: string,
+  { report, sources }: { report: Report; sources: readonly (SampleRecord | MatrixRecord)[] },
 ): Promise<void> {
-  return library.changeContents(source.folderId, (contents) => {
+  return library.changeContents(folderId, (contents) => {
     const bulk = recordBulk(report);
+    const { decimals } = library.catalog.getState().settings;
     const record: ResultRecord = {
-      ...newItem(source.folderId, bulk),
-      sourceType: "k" in source ? "matrix" : "sample",
-      sourceId: source.id,
-      sourceName: source.name,
-      kind,
-      title: report.title,
-      stale: !isCurrent(contents, source),
+      ...resultRecord(newItem(folderId, bulk.ref), report, decimals),
+      sources: sources.map((source) => ({
+        type: "k" in source ? "matrix" : "sample",
+        id: source.id,
+        name: source.name,
+      })),
+      stale: !sources.every((source) => isCurrent(contents, source)),
     };
     return { contents: { ...contents, results: [record, ...contents.results] }, bulk: [bulk] };
   });
@@ -40,7 +43,7 @@ export function saveHistogram(
   return library.changeContents(sample.folderId, (contents) => {
     const bulk = recordBulk(histogram);
     const record: HistogramRecord = {
-      ...newItem(sample.folderId, bulk),
+      ...newItem(sample.folderId, bulk.ref),
       sampleId: sample.id,
       sourceName: sample.name,
       binCount: histogram.counts.length,
@@ -54,7 +57,7 @@ export function saveHistogram(
 }
 
 export function readResult(library: Library, { bulk }: ResultRecord): Promise<Report> {
-  return library.read(bulk, ([content]) => reportSchema.parse(content));
+  return library.read(bulk, ([content]) => parseStoredReport(content));
 }
 
 export function readHistogram(
@@ -74,5 +77,6 @@ export function deleteSaved(
       ...contents,
       [collection]: removeById<{ id: string }>(contents[collection], record.id),
     },
+    isDeletion: true,
   }));
 }

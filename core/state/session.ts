@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Alpha, Confidence } from "@/domain/records/settings";
-
 import type { PickedFile } from "@/core/files/file-gateway";
+import type { Alpha } from "@/domain/records/settings";
 
 export interface PreviewedFile extends PickedFile {
   readonly onImported?: () => void;
@@ -11,7 +10,7 @@ export interface PreviewedFile extends PickedFile {
 /** Choices that last until the app closes. */
 export interface Session {
   /** Null while the default from Settings applies. */
-  readonly confidence: Confidence | null;
+  readonly confidence: number | null;
   readonly alpha: Alpha | null;
   /** Ids of the samples picked for a correlation matrix; null when not picking. */
   readonly selection: readonly string[] | null;

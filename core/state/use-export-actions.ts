@@ -30,10 +30,16 @@ function csvActions(
 ): ExportActions {
   const write = (): Promise<string> => files.write(csvFileName(...names), csv());
   const share = async (): Promise<void> => files.share(await write());
+  const save = async (): Promise<void> => void (await files.save(await write()));
   const mail = async (): Promise<void> => files.mail(await write(), names.join(": "));
   return {
-    Export: async () =>
-      (await files.canMail()) ? { "CSV file": share, "CSV by mail": mail } : share(),
+    Export: async () => {
+      const others = {
+        ...(files.canSave && { "Save to a folder": save }),
+        ...((await files.canMail()) && { "CSV by mail": mail }),
+      };
+      return Object.keys(others).length > 0 ? { "CSV file": share, ...others } : share();
+    },
     Share: share,
   };
 }
@@ -49,7 +55,7 @@ export function useReportExporter(): (report: Report, stale?: boolean) => Export
   return (report, stale) => {
     const outgoing = stale ? markedStale(report) : report;
     return {
-      ...csvActions(files, [String(report.params[0][1]), outgoing.title], () =>
+      ...csvActions(files, [...report.sources.map(({ name }) => name), outgoing.title], () =>
         reportCsv(outgoing),
       ),
       Print: () => files.print(printPage(showReport(outgoing, decimals))),

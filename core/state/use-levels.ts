@@ -1,8 +1,8 @@
-import type { Alpha, Confidence } from "@/domain/records/settings";
+import type { Alpha } from "@/domain/records/settings";
 
-import { useCatalog, useSession, useServices } from "./services";
+import { useCatalog, useServices, useSession } from "./services";
 
-export function useConfidence(): [Confidence, (confidence: Confidence) => void] {
+export function useConfidence(): [number, (confidence: number) => void] {
   const { session } = useServices();
   const fallback = useCatalog(({ settings }) => settings.defaultConfidence);
   return [

@@ -4,12 +4,12 @@ import type { BulkRef } from "@/domain/records/index-records";
 /** At most 26 characters a number, so a part stays under 650 kB. */
 const NUMBERS_PER_PART = 25_000;
 
-export const BULK_PREFIX = "bulk:";
+const BULK_PREFIX = "bulk:";
 
 /** Data to be written under fresh keys. Its text is made a part at a time. */
 export interface Bulk {
   readonly ref: BulkRef;
-  readonly part: (index: number) => string;
+  readonly part: (index: number) => string | Promise<string>;
 }
 
 export function freshId(): string {
@@ -20,8 +20,25 @@ export function bulkKeys({ id, parts }: BulkRef): string[] {
   return Array.from({ length: parts }, (_, index) => `${BULK_PREFIX}${id}:${index}`);
 }
 
+export function isBulkKey(key: string): boolean {
+  return key.startsWith(BULK_PREFIX);
+}
+
+export function textBulk(text: string): Bulk {
+  return { ref: { id: freshId(), parts: 1 }, part: () => text };
+}
+
 export function recordBulk(record: object): Bulk {
-  return { ref: { id: freshId(), parts: 1 }, part: () => JSON.stringify(record) };
+  return textBulk(JSON.stringify(record));
+}
+
+/** Throws unless the parts are lists of numbers, `count` of them in all if that is given. */
+export function numbersIn(parts: readonly unknown[], count?: number): number[] {
+  const numbers = ([] as unknown[]).concat(...parts);
+  if (numbers.every(Number.isFinite) && numbers.length === (count ?? numbers.length)) {
+    return numbers as number[];
+  }
+  throw new TypeError("Not the stored list of numbers.");
 }
 
 export function numberBulk(numbers: readonly number[]): Bulk {

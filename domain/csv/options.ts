@@ -18,9 +18,15 @@ export const ENCODING_NAMES = {
 
 export type Separator = keyof typeof SEPARATOR_NAMES;
 
+export type RowRole = "header" | "data" | "leftOut";
+
 /** What is left out is found from the file. */
 export interface CsvOptions {
   readonly separator?: Separator;
   readonly decimal?: DecimalMark;
   readonly encoding?: keyof typeof ENCODING_NAMES;
+  /** The roles that the user has set, by row number from 1. */
+  readonly rowRoles?: Readonly<Record<number, RowRole>>;
+  /** The values that stand for a missing one. Empty says that none does. */
+  readonly missingCodes?: readonly number[];
 }

@@ -1,3 +1,5 @@
+import { counted } from "@/domain/numbers/display";
+
 import type {
   BulkRef,
   HistogramRecord,
@@ -5,6 +7,7 @@ import type {
   ResultRecord,
   SampleRecord,
 } from "./index-records";
+import { sameValues } from "./sample";
 
 /** Everything in one folder. */
 export interface FolderContents {
@@ -50,22 +53,48 @@ export function withStaleDependants(contents: FolderContents, sourceId: string):
   return {
     samples: contents.samples,
     matrices: marked(contents.matrices, isDerived),
-    results: marked(contents.results, (result) => sources.has(result.sourceId)),
+    results: marked(contents.results, (result) => result.sources.some(({ id }) => sources.has(id))),
     histograms: marked(contents.histograms, ({ sampleId }) => sampleId === sourceId),
   };
 }
 
-/** A histogram goes with its sample. */
-export function withoutOrphanHistograms(contents: FolderContents): FolderContents {
-  const samples = new Set(contents.samples.map(({ id }) => id));
-  const histograms = contents.histograms.filter(({ sampleId }) => samples.has(sampleId));
-  return histograms.length === contents.histograms.length ? contents : { ...contents, histograms };
+/** After damage: what points at a source that is gone stays, and is stale. */
+export function withoutLostSources(contents: FolderContents): FolderContents {
+  const { samples, matrices, results, histograms } = contents;
+  const present = new Set([...samples, ...matrices].map(({ id }) => id));
+  const lost = [
+    ...matrices.flatMap(({ sourceSampleIds }) => sourceSampleIds),
+    ...results.flatMap(({ sources }) => sources.map(({ id }) => id)),
+  ].filter((id) => !present.has(id));
+  return {
+    ...[...new Set(lost)].reduce(withStaleDependants, contents),
+    histograms: histograms.map((histogram) =>
+      present.has(histogram.sampleId ?? "")
+        ? histogram
+        : { ...histogram, sampleId: null, stale: true },
+    ),
+  };
 }
 
 /** Whether `source`, as a screen read it, is still the shelf's version, and is not stale. */
 export function isCurrent(contents: FolderContents, source: SampleRecord | MatrixRecord): boolean {
-  const same = (item: SampleRecord | MatrixRecord): boolean => item.bulk.id === source.bulk.id;
-  return (
-    contents.samples.some(same) || contents.matrices.some((matrix) => same(matrix) && !matrix.stale)
+  if ("k" in source) {
+    return contents.matrices.some(({ bulk, stale }) => bulk.id === source.bulk.id && !stale);
+  }
+  return contents.samples.some(
+    ({ bulk, excluded }) => bulk.id === source.bulk.id && sameValues(excluded, source.excluded),
   );
+}
+
+export type ItemRecord = FolderContents[Collection][number];
+
+export function showItemCounts(countOf: (collection: Collection) => number): string {
+  return [
+    counted(countOf("samples"), "sample"),
+    counted(countOf("matrices"), "matrix", "matrices"),
+    counted(countOf("results"), "result"),
+    counted(countOf("histograms"), "histogram"),
+  ]
+    .map((part) => part.replace(" ", "\u00a0"))
+    .join(", ");
 }

@@ -1,12 +1,16 @@
 import { z } from "zod";
 
+import { factorSettingsSchema, resultKindSchema, resultSettingsSchema } from "./result-settings";
+
+/** Ids become parts of keys. */
+const id = z.string().regex(/^[\w-]{1,40}$/);
 /** Points at data too large for an index. New data always gets a new id. */
-const bulkRef = z.object({ id: z.string(), parts: z.int().min(1) });
+const bulkRef = z.object({ id, parts: z.int().min(1).max(1000) });
 const time = z.iso.datetime();
-const item = { id: z.string(), folderId: z.string(), bulk: bulkRef, createdAt: time };
+const item = { id, folderId: id, bulk: bulkRef, createdAt: time };
 
 export const folderSchema = z.object({
-  id: z.string(),
+  id,
   name: z.string(),
   createdAt: time,
   isActive: z.boolean(),
@@ -15,9 +19,13 @@ export const folderSchema = z.object({
 export const sampleSchema = z.object({
   ...item,
   name: z.string(),
+  /** Of all its values. */
   n: z.int(),
+  /** Of those that are not excluded. */
   mean: z.number(),
   standardError: z.number(),
+  /** The places of the values that no analysis uses, from 0, in order. */
+  excluded: z.array(z.int().min(0)),
   /** Shared by the samples of one import, until their values are edited. */
   fileId: z.string().nullable(),
   /** The file's rows that this sample skipped, as `Gaps`. */
@@ -34,30 +42,28 @@ export const matrixSchema = z.object({
   /** The number of rows correlated, where it is known. */
   n: z.int().nullable(),
   stale: z.boolean(),
+  factorSettings: factorSettingsSchema,
   updatedAt: time,
 });
 
-export const resultKindSchema = z.enum([
-  "descriptives",
-  "intervals",
-  "fit",
-  "hypothesis",
-  "factorization",
-]);
-
 export const resultSchema = z.object({
   ...item,
-  sourceType: z.enum(["sample", "matrix"]),
-  sourceId: z.string(),
-  sourceName: z.string(),
+  /** A source's name is the one that it had when the result was saved. */
+  sources: z
+    .array(z.object({ type: z.enum(["sample", "matrix"]), id: z.string(), name: z.string() }))
+    .max(2),
   kind: resultKindSchema,
   title: z.string(),
+  settings: resultSettingsSchema,
+  /** Its settings and main figure, for its row in a list. */
+  line: z.string(),
   stale: z.boolean(),
 });
 
 export const histogramSchema = z.object({
   ...item,
-  sampleId: z.string(),
+  /** Null if the sample was lost to damage. */
+  sampleId: z.string().nullable(),
   sourceName: z.string(),
   binCount: z.int(),
   stale: z.boolean(),
@@ -67,6 +73,5 @@ export type BulkRef = z.infer<typeof bulkRef>;
 export type Folder = z.infer<typeof folderSchema>;
 export type SampleRecord = z.infer<typeof sampleSchema>;
 export type MatrixRecord = z.infer<typeof matrixSchema>;
-export type ResultKind = z.infer<typeof resultKindSchema>;
 export type ResultRecord = z.infer<typeof resultSchema>;
 export type HistogramRecord = z.infer<typeof histogramSchema>;

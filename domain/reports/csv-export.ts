@@ -2,7 +2,8 @@ import Papa from "papaparse";
 
 import { isNumber } from "@/domain/csv/cells";
 import { exactText } from "@/domain/numbers/token";
-import type { Report } from "./report";
+
+import { cellValue, type Report, reportFacts } from "./report";
 
 const BOM = "\ufeff";
 const LINE_END = "\r\n";
@@ -14,11 +15,12 @@ function toCsv(rows: (string | number)[][], escapeFormulae: RegExp = FORMULA_STA
 }
 
 /** The first line is the first table's header. The source, settings and notes follow the tables. */
-export function reportCsv({ title, params, tables, notes }: Report): string {
+export function reportCsv(report: Report): string {
+  const { title, tables, notes } = report;
   const body = tables.flatMap(({ caption, columns, rows }, i) => [
     ...(i > 0 && caption ? [[caption]] : []),
     columns,
-    ...rows,
+    ...rows.map((row) => row.map(cellValue)),
     [],
   ]);
   const first = tables[0].caption ? [["First table", tables[0].caption]] : [];
@@ -26,7 +28,7 @@ export function reportCsv({ title, params, tables, notes }: Report): string {
     ...body,
     ["Result", title],
     ...first,
-    ...params,
+    ...reportFacts(report).map((fact) => fact.map(cellValue)),
     ...notes.map((note) => ["Note", note]),
   ];
   return BOM + toCsv(rows) + LINE_END;

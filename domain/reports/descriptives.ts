@@ -1,6 +1,6 @@
+import { OUT_OF_RANGE } from "@/domain/numbers/display";
 import { type Extent, type Summary, TOO_FEW } from "@/math";
 
-import { OUT_OF_RANGE } from "@/domain/numbers/display";
 import { type Cell, countCell, fixedCell, type Report, resolvedCell, tableOf } from "./report";
 
 export const ZERO_VARIANCE_NOTE =
@@ -29,11 +29,8 @@ export function varianceCell(variance: number, { sd }: Summary, resolution: numb
   return sd > 0 && sd < 1e-150 ? OUT_OF_RANGE : resolvedCell(variance, resolution);
 }
 
-export function sampleParams(name: string, { n }: Pick<Summary, "n">): Report["params"] {
-  return [
-    ["Sample", name],
-    ["n", n],
-  ];
+export function sampleSource(name: string): Report["sources"] {
+  return [{ label: "Sample", name }];
 }
 
 export function descriptivesReport(name: string, summary: Summary): Report {
@@ -52,8 +49,12 @@ export function descriptivesReport(name: string, summary: Summary): Report {
     ["Maximum", resolvedCell(max, sd)],
   ];
   return {
+    kind: "descriptives",
     title: "Descriptives",
-    params: sampleParams(name, summary),
+    sources: sampleSource(name),
+    settings: {},
+    params: [["n", countCell(n)]],
+    headline: ["mean ", meanCell(summary, sd / Math.sqrt(n)), " · s ", sd],
     tables: [tableOf("", ["Statistic", "Value"], rows)],
     notes: [],
   };

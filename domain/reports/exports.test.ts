@@ -11,7 +11,7 @@ import { fitReport } from "./fit";
 import { hypothesisReport } from "./hypothesis";
 import { intervalsReport } from "./intervals";
 import { printPage } from "./print-page";
-import { reportSchema, showReport } from "./report";
+import { cellValue, reportSchema, showReport } from "./report";
 import { markedStale } from "./staleness";
 
 const describing = (name, values) => descriptivesReport(name, summarize(values));
@@ -72,7 +72,9 @@ test("CSV keeps every digit, and print every column, of a 24-factor solution", (
   const lines = Papa.parse(reportCsv(report), { dynamicTyping: true }).data;
   const shown = showReport(report, 3);
   for (const { columns, rows } of report.tables) {
-    expect(lines).toEqual(expect.arrayContaining([columns, ...rows]));
+    expect(lines).toEqual(
+      expect.arrayContaining([columns, ...rows.map((row) => row.map(cellValue))]),
+    );
   }
   expect(printPage(shown).match(/<td>/g)).toHaveLength(
     shown.tables.flatMap(({ rows }) => rows.flatMap((row) => row.slice(1))).length,
@@ -106,7 +108,10 @@ test("the conclusion follows the corrected KS verdict", () => {
   // R's ks.test gives D = 0.255 and p = 0.149, so D* is 1.18, past 0.895.
   const values = [1, 1, 1, 2, 2, 2, 2, 3, 3, 3, 4, 4, 5, 5, 6, 8, 10, 13, 17, 25];
   const { tables, notes } = reportsOf(values)[2];
-  expect([tables[2].rows[0].at(-1), tables[3].rows[0].at(-1)]).toEqual(["Accept", "Reject"]);
+  expect([tables[2].rows[0].at(-1), tables[3].rows[0].at(-1)].map(cellValue)).toEqual([
+    "Accept",
+    "Reject",
+  ]);
   expect(tables[2].caption).toContain("approximate");
   expect(notes[0]).toMatch(/Rejected: normal/);
 });

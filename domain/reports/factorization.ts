@@ -1,4 +1,4 @@
-import { showFigure } from "@/domain/numbers/display";
+import { counted, showFigure } from "@/domain/numbers/display";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 import type { Factorization, FactorOptions, Unfactorable } from "@/math";
@@ -61,20 +61,27 @@ export function factorizationReport(
   const columns = result.extractedVariance.map((_, f) => `${iterated ? "F" : "PC"}${f + 1}`);
   const sums = "Sum of squares";
   const params: Report["params"] = [
-    ["Matrix", name],
-    ["Variables", k],
+    ["Variables", countCell(k)],
     ["Method", METHOD_NAMES[options.method]],
     [`${unit}s kept`, `${count} (${options.factors ? "by hand" : "eigenvalue > 1"})`],
     ["Rotation", ROTATION_NAMES[options.rotation]],
   ];
   if (n !== null) {
-    params.splice(1, 0, ["n", n]);
+    params.unshift(["n", countCell(n)]);
   }
   if (iterated) {
-    params.push(["Iterations", result.iterations]);
+    params.push(["Iterations", countCell(result.iterations)]);
   }
   return {
+    kind: "factorization",
     title: METHOD_NAMES[options.method],
+    sources: [{ label: "Matrix", name }],
+    settings: { ...options, factors: options.factors ?? null },
+    headline: [
+      `${counted(count, unit.toLowerCase())}${rotated ? " · Varimax" : ""} · `,
+      fixedCell((100 * result.extractedVariance.reduce((sum, x) => sum + x)) / k),
+      "% of variance",
+    ],
     params,
     tables: [
       varianceTable(["Initial eigenvalues", "Eigenvalue"], result.eigenvalues, k),

@@ -2,16 +2,16 @@ import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { FITS } from "@/domain/records/saved-histogram";
 import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
 
-import { cellAboveNoise, sampleParams, shapeNoise } from "./descriptives";
+import { cellAboveNoise, sampleSource, shapeNoise } from "./descriptives";
 import {
   type Cell,
   countCell,
   decisionCells,
+  exactCell,
   type Report,
   rowOf,
   type Table,
   tableOf,
-  verdict,
 } from "./report";
 
 const ASYMPTOTIC_FROM = 35;
@@ -48,7 +48,9 @@ function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number):
   );
   const correctedRows = (["normal", "exponential"] as const).map((kind) =>
     rowOf(DISTRIBUTION_NAMES[kind], kolmogorov[kind], ({ modified, limit, correctedRejected }) =>
-      limit === null ? ["not applicable"] : [modified, limit, verdict(correctedRejected === true)],
+      limit === null
+        ? ["not applicable"]
+        : [modified, limit, { rejected: correctedRejected === true }],
     ),
   );
   return [
@@ -104,8 +106,16 @@ export function fitReport(
   { alpha, bins }: FitSettings,
 ): Report {
   return {
+    kind: "fit",
     title: "Normality/Fit",
-    params: [...sampleParams(name, summary), ["α", alpha], ["Bins", bins]],
+    sources: sampleSource(name),
+    settings: { alpha, bins },
+    params: [
+      ["n", countCell(summary.n)],
+      ["α", exactCell(alpha)],
+      ["Bins", countCell(bins)],
+    ],
+    headline: [`α ${alpha} · ${bins} bins`],
     tables: [shapeTable(summary, alpha), ...fitTables(tests, summary.n, alpha)],
     notes: conclusions(tests, alpha),
   };

@@ -1,11 +1,12 @@
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import {
-  type SavedHistogram,
   binWidth,
   FIT_PARAMETERS,
+  type SavedHistogram,
   totalCount,
 } from "@/domain/records/saved-histogram";
-import { cellAboveNoise, sampleParams } from "./descriptives";
+
+import { cellAboveNoise, sampleSource } from "./descriptives";
 import { type Cell, countCell, type Report, tableOf } from "./report";
 
 export function histogramReport(name: string, histogram: SavedHistogram): Report {
@@ -25,8 +26,15 @@ export function histogramReport(name: string, histogram: SavedHistogram): Report
     ]),
   );
   return {
+    kind: "fit",
     title: "Histogram",
-    params: [...sampleParams(name, { n: totalCount(histogram) }), ["Bins", counts.length]],
+    sources: sampleSource(name),
+    settings: { bins: counts.length },
+    params: [
+      ["n", countCell(totalCount(histogram))],
+      ["Bins", countCell(counts.length)],
+    ],
+    headline: [`${counts.length} bins`],
     tables: [
       tableOf("", ["Bin", "From", "To", "Count"], bins),
       ...(curves.length > 0 ? [tableOf("", ["Fitted curve", "Value"], curves)] : []),

@@ -1,7 +1,7 @@
 import { type Alternative, isUnavailable, meanTest, sdTest, type Summary } from "@/math";
 
-import { sampleParams } from "./descriptives";
-import { countCell, decisionCells, type Report, rowOf, tableOf } from "./report";
+import { sampleSource } from "./descriptives";
+import { countCell, decisionCells, exactCell, pCell, type Report, rowOf, tableOf } from "./report";
 
 export const ALTERNATIVE_SIGNS: Record<Alternative, string> = {
   twoSided: "≠",
@@ -37,12 +37,19 @@ export function hypothesisReport(
   const finding =
     !isUnavailable(test) && test.p < alpha ? "give evidence" : "do not give enough evidence";
   return {
+    kind: "hypothesis",
     title,
+    sources: sampleSource(name),
+    settings: { about, nullValue: value, alternative, alpha },
+    headline: [
+      `${claim} · α ${alpha} · p `,
+      isUnavailable(test) ? test.unavailable : pCell(test.p),
+    ],
     params: [
-      ...sampleParams(name, summary),
-      [`${symbol}0`, value],
+      ["n", countCell(summary.n)],
+      [`${symbol}0`, exactCell(value)],
       ["Alternative", claim],
-      ["α", alpha],
+      ["α", exactCell(alpha)],
     ],
     tables: [tableOf("", ["H0", statistic, "df", "p", "Decision"], [row])],
     notes: isUnavailable(test) ? [] : [`At α = ${alpha}, the data ${finding} that ${claim}.`],

@@ -1,7 +1,7 @@
+import { showLevel } from "@/domain/numbers/display";
 import { isUnavailable, meanInterval, sdInterval, type Summary, varianceInterval } from "@/math";
 
-import { showLevel } from "@/domain/numbers/display";
-import { meanCell, sampleParams, varianceCell } from "./descriptives";
+import { meanCell, sampleSource, varianceCell } from "./descriptives";
 import { intervalCaution } from "./mean-interval";
 import { countCell, type Report, resolvedCell, rowOf, tableOf } from "./report";
 
@@ -34,8 +34,15 @@ export function intervalsReport(name: string, summary: Summary, confidence: numb
   }
   const note = intervalCaution(summary, confidence);
   return {
+    kind: "intervals",
     title: "Intervals",
-    params: [...sampleParams(name, summary), ["Confidence", showLevel(confidence)]],
+    sources: sampleSource(name),
+    settings: { confidence },
+    headline: [`${showLevel(confidence)} CI [`, limits[0][2], ", ", limits[0][3], "]"],
+    params: [
+      ["n", countCell(summary.n)],
+      ["Confidence", showLevel(confidence)],
+    ],
     tables,
     notes: note ? [note] : [],
   };

@@ -1,7 +1,5 @@
 import { z } from "zod";
 
-import { isUnavailable, type Outcome, type Test } from "@/math";
-
 import {
   OUT_OF_RANGE,
   showCount,
@@ -9,72 +7,110 @@ import {
   showFixed,
   SMALLEST_P,
 } from "@/domain/numbers/display";
+import { exactText } from "@/domain/numbers/token";
+import { resultKindSchema, resultSettingsSchema } from "@/domain/records/result-settings";
+import { isUnavailable, type Outcome, type Test } from "@/math";
 
 /** How a number is shown. A number here is the resolution that `showFigure` takes. */
-const formatSchema = z.union([z.enum(["count", "fixed"]), z.number()]);
-const valueSchema = z.union([z.string(), z.number()]);
+const formatSchema = z.union([z.enum(["count", "fixed", "exact"]), z.number()]);
+
+/** Text, a figure at full precision (with a format or not), or a test's decision. */
+const cellSchema = z.union([
+  z.string(),
+  z.number(),
+  z.object({ value: z.number(), format: formatSchema }),
+  z.object({ rejected: z.boolean() }),
+]);
 
 const tableSchema = z.object({
   caption: z.string(),
   columns: z.array(z.string()),
-  /** At full precision. A row may be short: its last text then stands for the missing cells. */
-  rows: z.array(z.array(valueSchema)),
-  formats: z.array(z.array(formatSchema)),
+  /** A row may be short: its last text then stands for the missing cells. */
+  rows: z.array(z.array(cellSchema)),
 });
 
 /** The one source for the screen, the saved result, the CSV and the printed page. */
 export const reportSchema = z.object({
+  kind: resultKindSchema,
   title: z.string(),
-  /** The source, n and settings. */
-  params: z.array(z.tuple([z.string(), valueSchema])),
+  /** The samples or the matrix behind it: none, one or two. */
+  sources: z.array(z.object({ label: z.string(), name: z.string() })).max(2),
+  settings: resultSettingsSchema,
+  /** n and the settings, as they are shown. */
+  params: z.array(z.tuple([z.string(), cellSchema])),
+  /** The settings and the main figure in one line, piece by piece. */
+  headline: z.array(cellSchema),
   tables: z.array(tableSchema),
   notes: z.array(z.string()),
 });
 
-type Format = z.infer<typeof formatSchema>;
+export type Cell = z.infer<typeof cellSchema>;
 export type Table = z.infer<typeof tableSchema>;
 export type Report = z.infer<typeof reportSchema>;
-export type Cell = string | number | { readonly value: number; readonly format: Format };
+
+/** JSON has no Infinity. */
+function storable(cell: Cell): Cell {
+  const value = cellValue(cell);
+  return typeof value === "number" && !Number.isFinite(value) ? OUT_OF_RANGE : cell;
+}
 
 export const countCell = (value: number): Cell => ({ value, format: "count" });
-export const fixedCell = (value: number): Cell => ({ value, format: "fixed" });
-export const resolvedCell = (value: number, resolution: number): Cell => ({
-  value,
-  format: resolution,
-});
-const pCell = (p: number): Cell => (p < SMALLEST_P ? `< ${SMALLEST_P}` : p);
+export const fixedCell = (value: number): Cell => storable({ value, format: "fixed" });
+/** A number that the user gave, shown with all its digits. */
+export const exactCell = (value: number): Cell => ({ value, format: "exact" });
+export const resolvedCell = (value: number, resolution: number): Cell =>
+  storable({ value, format: Number.isFinite(resolution) ? resolution : 0 });
+export const figureCell = (value: number): Cell => storable(value);
+export const pCell = (p: number): Cell => (p < SMALLEST_P ? `< ${SMALLEST_P}` : p);
 
-function valueOf(cell: Cell): string | number {
-  const value = typeof cell === "object" ? cell.value : cell;
-  return typeof value === "number" && !Number.isFinite(value) ? OUT_OF_RANGE : value;
+/** The cell as a spreadsheet gets it. */
+export function cellValue(cell: Cell): string | number {
+  if (typeof cell !== "object") {
+    return cell;
+  }
+  if ("value" in cell) {
+    return cell.value;
+  }
+  return cell.rejected ? "Reject" : "Accept";
 }
 
 export function tableOf(caption: string, columns: string[], cells: readonly Cell[][]): Table {
-  return {
-    caption,
-    columns,
-    rows: cells.map((row) => row.map(valueOf)),
-    formats: cells.map((row) => row.map((cell) => (typeof cell === "object" ? cell.format : 0))),
-  };
+  return { caption, columns, rows: cells.map((row) => row.map(storable)) };
 }
 
 export function showCell(cell: Cell, decimals: number): string {
-  if (typeof cell === "string") {
-    return cell;
+  if (typeof cell === "number") {
+    return showFigure(cell, decimals);
   }
-  const { value, format } = typeof cell === "number" ? { value: cell, format: 0 } : cell;
-  if (format === "count") {
-    return showCount(value);
+  if (typeof cell === "string" || "rejected" in cell) {
+    return String(cellValue(cell));
   }
-  return format === "fixed"
-    ? showFixed(value, decimals)
-    : showFigure(value, decimals, format as number);
+  const { value, format } = cell;
+  if (typeof format === "number") {
+    return showFigure(value, decimals, format);
+  }
+  return { count: showCount, fixed: showFixed, exact: exactText }[format](value, decimals);
+}
+
+export function showLine(cells: readonly Cell[], decimals: number): string {
+  return cells.map((cell) => showCell(cell, decimals)).join("");
+}
+
+export type CellKind = "text" | "figure" | "accepted" | "rejected";
+
+function kindOf(cell: Cell): CellKind {
+  if (typeof cell === "object" && "rejected" in cell) {
+    return cell.rejected ? "rejected" : "accepted";
+  }
+  return typeof cell === "string" ? "text" : "figure";
 }
 
 export interface ShownTable {
   readonly caption: string;
   readonly columns: readonly string[];
   readonly rows: readonly (readonly string[])[];
+  /** What each cell of `rows` is. */
+  readonly kinds: readonly (readonly CellKind[])[];
 }
 
 export interface ShownReport {
@@ -84,26 +120,29 @@ export interface ShownReport {
   readonly notes: readonly string[];
 }
 
-/** The report rounded for reading. */
-export function showReport(
-  { title, params, tables, notes }: Report,
-  decimals: number,
-): ShownReport {
+export function showTable({ caption, columns, rows }: Table, decimals: number): ShownTable {
   return {
-    title,
-    subtitle: params
-      .map(([label, value]) => `${label}:\u00a0${label === "n" ? showCount(Number(value)) : value}`)
+    caption,
+    columns,
+    rows: rows.map((row) => row.map((cell) => showCell(cell, decimals))),
+    kinds: rows.map((row) => row.map(kindOf)),
+  };
+}
+
+/** The sources, n and the settings, each with its label. */
+export function reportFacts({ sources, params }: Report): Report["params"] {
+  return [...sources.map(({ label, name }): [string, Cell] => [label, name]), ...params];
+}
+
+/** The report rounded for reading. */
+export function showReport(report: Report, decimals: number): ShownReport {
+  return {
+    title: report.title,
+    subtitle: reportFacts(report)
+      .map(([label, cell]) => `${label}:\u00a0${showCell(cell, decimals)}`)
       .join(" · "),
-    notes,
-    tables: tables.map(({ caption, columns, rows, formats }) => ({
-      caption,
-      columns,
-      rows: rows.map((row, r) =>
-        row.map((value, c) =>
-          typeof value === "string" ? value : showCell({ value, format: formats[r][c] }, decimals),
-        ),
-      ),
-    })),
+    notes: report.notes,
+    tables: report.tables.map((table) => showTable(table, decimals)),
   };
 }
 
@@ -116,10 +155,6 @@ export function rowOf<T extends object>(
   return [label, ...(isUnavailable(outcome) ? [outcome.unavailable] : cells(outcome))];
 }
 
-export function verdict(rejected: boolean): string {
-  return rejected ? "Reject" : "Accept";
-}
-
 export function decisionCells({ p }: Test, alpha: number): Cell[] {
-  return [pCell(p), verdict(p < alpha)];
+  return [pCell(p), { rejected: p < alpha }];
 }

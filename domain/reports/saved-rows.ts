@@ -7,6 +7,7 @@ export interface SavedRow {
   readonly folderId: string;
   readonly collection: "results" | "histograms";
   readonly title: string;
+  readonly figures?: string;
   readonly detail: string;
   readonly stale: boolean;
 }
@@ -15,22 +16,29 @@ export interface SavedRow {
 export function savedRows(contents: FolderContents | null, sourceId?: string): SavedRow[] {
   const { results, histograms } = contents ?? EMPTY_FOLDER;
   return [
-    ...results.map((record) => ({ ...record, collection: "results" as const })),
+    ...results.map((record) => ({
+      ...record,
+      sourceIds: record.sources.map(({ id }) => id),
+      sourceName: record.sources.map(({ name }) => name).join(", "),
+      collection: "results" as const,
+    })),
     ...histograms.map((record) => ({
       ...record,
-      sourceId: record.sampleId,
+      sourceIds: [record.sampleId],
+      line: "",
       title: `Histogram of ${counted(record.binCount, "bin")}`,
       collection: "histograms" as const,
     })),
   ]
-    .filter((record) => sourceId === undefined || record.sourceId === sourceId)
+    .filter((record) => sourceId === undefined || record.sourceIds.includes(sourceId))
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-    .map(({ id, folderId, collection, title, sourceName, createdAt, stale }) => ({
+    .map(({ id, folderId, collection, title, line, sourceName, createdAt, stale }) => ({
       id,
       folderId,
       collection,
       title,
-      detail: `${sourceName} · ${showTime(createdAt)}`,
+      figures: line || undefined,
+      detail: [sourceName, showTime(createdAt)].filter(Boolean).join(" · "),
       stale,
     }));
 }

@@ -4,7 +4,8 @@ import { Animated, Platform, StyleSheet, Text, useWindowDimensions, View } from 
 import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
 import { type ColorName, useColors } from "@/shared/theme/colors";
 import { layout } from "@/shared/theme/sizes";
-import { CELL_GAP, CELL_SIZE, columnWidths, fitGrid, isFigure } from "./grid-columns";
+
+import { CELL_GAP, CELL_SIZE, columnWidths, fitGrid } from "./grid-columns";
 import { textVariants, ThemedText } from "./themed-text";
 
 export interface GridContent {
@@ -12,15 +13,18 @@ export interface GridContent {
   readonly columns: readonly string[];
   /** The last cell of a short row spans the columns that are left. */
   readonly rows: readonly (readonly string[])[];
+  /** For each cell: "figure", "accepted", "rejected", or else it is text. */
+  readonly kinds: readonly (readonly string[])[];
 }
 
 const VERDICT_COLORS = new Map<string, ColorName>([
-  ["Accept", "good"],
-  ["Reject", "bad"],
+  ["accepted", "good"],
+  ["rejected", "bad"],
 ]);
 
 interface RowProps {
   readonly cells: readonly string[];
+  readonly kinds?: readonly string[];
   readonly widths: readonly number[];
   /** Keeps the first cell in view; null in a table that does not scroll. */
   readonly scroll: Animated.Value | null;
@@ -28,7 +32,14 @@ interface RowProps {
   readonly isHead?: boolean;
 }
 
-function Row({ cells: [label, ...cells], widths, scale, scroll, isHead }: RowProps): ReactElement {
+function Row({
+  cells: [label, ...cells],
+  kinds = [],
+  widths,
+  scale,
+  scroll,
+  isHead,
+}: RowProps): ReactElement {
   const colors = useColors();
   const Label = scroll ? Animated.Text : Text;
   const fontSize = CELL_SIZE * scale;
@@ -36,9 +47,11 @@ function Row({ cells: [label, ...cells], widths, scale, scroll, isHead }: RowPro
   const pinned = scroll && { backgroundColor: colors.card, transform: [{ translateX: scroll }] };
   const cell = (text: string, i: number): ReactElement => {
     const spanned = widths.slice(i + 1, i + 1 < cells.length ? i + 2 : undefined);
-    const verdict = isHead ? undefined : VERDICT_COLORS.get(text);
+    const verdict = VERDICT_COLORS.get(kinds[i + 1]);
     const variant =
-      isHead || verdict ? textVariants.tag : textVariants[isFigure(text) ? "cell" : "small"];
+      isHead || verdict
+        ? textVariants.tag
+        : textVariants[kinds[i + 1] === "figure" ? "cell" : "small"];
     const own = {
       fontSize,
       paddingLeft: (CELL_GAP - 4) * scale,
@@ -78,7 +91,7 @@ const StableRow = memo(
 );
 
 /** Scrolls sideways when it is too wide; the first column stays in view. */
-export function DataGrid({ caption, columns, rows }: GridContent): ReactElement {
+export function DataGrid({ caption, columns, rows, kinds }: GridContent): ReactElement {
   const [available, onLayout] = useMeasuredWidth();
   const [scroll] = useState(() => new Animated.Value(0));
   const { fontScale } = useWindowDimensions();
@@ -111,7 +124,7 @@ export function DataGrid({ caption, columns, rows }: GridContent): ReactElement 
         <View role="table" aria-label={caption || undefined} style={styles.grow}>
           <StableRow isHead cells={columns} {...shape} />
           {rows.map((cells, i) => (
-            <StableRow key={i} cells={cells} {...shape} />
+            <StableRow key={i} cells={cells} kinds={kinds[i]} {...shape} />
           ))}
         </View>
       </Animated.ScrollView>

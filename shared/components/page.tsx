@@ -12,12 +12,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/shared/theme/colors";
 import { GUTTER, layout } from "@/shared/theme/sizes";
+
 import { IconButton } from "./icon-button";
+import { PageMessages } from "./page-messages";
 import { ThemedText } from "./themed-text";
 
 interface PageProps extends PropsWithChildren {
   readonly title: string;
   readonly subtitle?: string;
+  /** Stays in view, under the title, wherever the page is scrolled to. */
+  readonly problem?: string | null;
   /** At the right of the title. */
   readonly action?: ReactNode;
   /** Stays in view, under the title. */
@@ -39,6 +43,7 @@ export function useBottomRoom(): number {
 export function Page({
   title,
   subtitle,
+  problem,
   action,
   toolbar,
   footer,
@@ -77,6 +82,7 @@ export function Page({
         </View>
         {action}
       </View>
+      <PageMessages problem={problem} />
       {toolbar && <View style={[layout.column, styles.toolbar]}>{toolbar}</View>}
       {hasList ? (
         <View style={[layout.fill, layout.column]}>{children}</View>

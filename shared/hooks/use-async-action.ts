@@ -1,17 +1,26 @@
-import { createContext, useContext, useRef, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useRef, useState } from "react";
 
-/** Turns what a job threw into words for the user. The root provides it. */
-export const ErrorMessageContext = createContext<(error: unknown) => string>(() => "That failed.");
+import { NoticeActionsContext } from "@/shared/components/notices";
 
 export interface AsyncAction {
-  /** Runs the job unless one is running. If it rejects, `problem` says so. */
+  /** Runs the job unless one is running. If it rejects, `problem` says so; or a notice does, if the user has left. */
   readonly runAction: (job: () => Promise<unknown>) => Promise<void>;
   readonly busy: boolean;
   readonly problem: string | null;
+  readonly clearProblem: () => void;
 }
 
 export function useAsyncAction(): AsyncAction {
-  const messageFor = useContext(ErrorMessageContext);
+  const { messageFor, announce } = useContext(NoticeActionsContext);
+  const screen = useContext(NavigationContext);
+  const mounted = useRef(true);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
@@ -25,10 +34,11 @@ export function useAsyncAction(): AsyncAction {
     try {
       await job();
     } catch (error) {
-      setProblem(messageFor(error));
+      const inView = mounted.current && screen?.isFocused() !== false;
+      (inView ? setProblem : announce)(messageFor(error));
     }
     running.current = false;
     setBusy(false);
   };
-  return { runAction, busy, problem };
+  return { runAction, busy, problem, clearProblem: () => setProblem(null) };
 }

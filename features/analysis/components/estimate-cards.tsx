@@ -3,9 +3,9 @@ import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { useConfidence } from "@/core/state/use-levels";
 import { descriptivesReport } from "@/domain/reports/descriptives";
 import { intervalsReport } from "@/domain/reports/intervals";
+import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { Card } from "@/shared/components/card";
 
-import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { SampleReport } from "./sample-report";
 
 interface EstimateCardsProps {
@@ -26,10 +26,10 @@ export function EstimateCards({ sample: { record, summary } }: EstimateCardsProp
   return (
     <>
       <Card title="Descriptives">
-        <SampleReport sample={record} kind="descriptives" report={descriptives} />
+        <SampleReport sample={record} report={descriptives} />
       </Card>
       <Card title="Intervals">
-        <SampleReport sample={record} kind="intervals" report={intervals} />
+        <SampleReport sample={record} report={intervals} />
       </Card>
     </>
   );

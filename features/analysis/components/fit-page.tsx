@@ -62,7 +62,7 @@ export function FitPage({ sample }: FitPageProps): ReactElement {
           </Card>
           <Card title="Fit tests">
             <AlphaChips />
-            <SampleReport sample={sample.record} kind="fit" report={view.report} />
+            <SampleReport sample={sample.record} report={view.report} />
           </Card>
         </>
       )}

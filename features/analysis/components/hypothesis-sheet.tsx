@@ -8,12 +8,12 @@ import {
   hypothesisReport,
   TESTED,
 } from "@/domain/reports/hypothesis";
+import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import type { Alternative } from "@/math";
 import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 
-import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { AlphaChips } from "./alpha-chips";
 import { SampleReport } from "./sample-report";
 
@@ -61,7 +61,7 @@ export function HypothesisSheet({
         onChange={setAlternative}
       />
       <AlphaChips />
-      {report && <SampleReport sample={record} kind="hypothesis" report={report} />}
+      {report && <SampleReport sample={record} report={report} />}
     </BottomSheet>
   );
 }

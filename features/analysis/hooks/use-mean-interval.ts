@@ -5,7 +5,7 @@ import { useConfidence } from "@/core/state/use-levels";
 import { intervalChart } from "@/domain/charts/interval-chart";
 import { spreadOf } from "@/domain/charts/interval-layout";
 import type { Chart } from "@/domain/charts/svg-canvas";
-import { type Confidence, CONFIDENCE_LEVELS } from "@/domain/records/settings";
+import { CONFIDENCE_LEVELS } from "@/domain/records/settings";
 import {
   intervalCaution,
   type IntervalWording,
@@ -17,8 +17,8 @@ import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import type { LoadedSample } from "./use-loaded-sample";
 
 export interface MeanIntervalView {
-  readonly confidence: Confidence;
-  readonly setConfidence: (confidence: Confidence) => void;
+  readonly confidence: number;
+  readonly setConfidence: (confidence: number) => void;
   /** Null when n is too small. */
   readonly wording: IntervalWording | null;
   readonly caution: string | null;

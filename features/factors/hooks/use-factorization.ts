@@ -87,7 +87,8 @@ export function useFactorization({ record, content }: StoredMatrix): Factorizati
         shown,
         scree: solution.scree,
         actions: exportReport(solution.report, record.stale),
-        save: () => saveResult(library, record, { kind: "factorization", report: solution.report }),
+        save: () =>
+          saveResult(library, record.folderId, { report: solution.report, sources: [record] }),
       },
     choices,
     choose: (change) => setChoices({ ...choices, ...change }),

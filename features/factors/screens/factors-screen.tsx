@@ -25,10 +25,10 @@ export function FactorsScreen(): ReactElement {
       <PillButton grow variant="outlined" label="From samples" onPress={list.pickSamples} />
     </>
   );
-  const problem = <Banner tone="bad" text={list.problem} />;
   return (
     <Page
       title="Factors"
+      problem={list.problem}
       hasList={hasList}
       action={<FolderPicker name={list.folder.name} onPress={list.openFolders} />}
     >
@@ -40,18 +40,12 @@ export function FactorsScreen(): ReactElement {
           hint="Add a correlation matrix to extract its components or factors."
         >
           {actions}
-          {problem}
         </EmptyState>
       )}
       {hasList && (
         <RowList
           items={matrices}
-          header={
-            <>
-              <ButtonRow>{actions}</ButtonRow>
-              {problem}
-            </>
-          }
+          header={<ButtonRow>{actions}</ButtonRow>}
           row={(matrix) => (
             <SwipeRow
               title={matrix.name}

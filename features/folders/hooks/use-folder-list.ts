@@ -10,8 +10,7 @@ import {
 } from "@/core/library/folders";
 import { useStack } from "@/core/navigation";
 import { useCatalog, useServices } from "@/core/state/services";
-import { counted } from "@/domain/numbers/display";
-import type { FolderContents } from "@/domain/records/folder-contents";
+import { type FolderContents, showItemCounts } from "@/domain/records/folder-contents";
 import type { Folder } from "@/domain/records/index-records";
 import type { NameRule } from "@/domain/records/names";
 import { type ManagedList, useManagedList } from "@/shared/hooks/use-managed-list";
@@ -29,17 +28,9 @@ export interface FolderList extends ManagedList<Folder> {
 }
 
 function describeContents(contents: FolderContents | null): string {
-  if (!contents) {
-    return "contents that could not be read";
-  }
-  return [
-    counted(contents.samples.length, "sample"),
-    counted(contents.matrices.length, "matrix", "matrices"),
-    counted(contents.results.length, "result"),
-    counted(contents.histograms.length, "histogram"),
-  ]
-    .map((part) => part.replace(" ", "\u00a0"))
-    .join(", ");
+  return contents
+    ? showItemCounts((type) => contents[type].length)
+    : "contents that could not be read";
 }
 
 export function useFolderList(): FolderList {

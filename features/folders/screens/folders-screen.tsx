@@ -1,33 +1,29 @@
 import type { ReactElement } from "react";
 
-import { Banner } from "@/shared/components/banner";
+import { useFolderList } from "@/features/folders/hooks/use-folder-list";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { ButtonRow } from "@/shared/components/button-row";
 import { IconButton } from "@/shared/components/icon-button";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { RowList } from "@/shared/components/row-list";
-import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { SwipeRow } from "@/shared/components/swipe-row";
 import { NameForm } from "@/shared/forms/name-form";
-
-import { useFolderList } from "@/features/folders/hooks/use-folder-list";
 
 export function FoldersScreen(): ReactElement {
   const list = useFolderList();
   const stopCreating = (): void => list.setCreating(false);
   const header = (
-    <>
-      <ButtonRow>
-        <PillButton grow label="New folder" icon="plus" onPress={() => list.setCreating(true)} />
-        <PillButton grow variant="outlined" label="Saved results" onPress={list.openResults} />
-      </ButtonRow>
-      <Banner tone="bad" text={list.problem} />
-    </>
+    <ButtonRow>
+      <PillButton grow label="New folder" icon="plus" onPress={() => list.setCreating(true)} />
+      <PillButton grow variant="outlined" label="Saved results" onPress={list.openResults} />
+    </ButtonRow>
   );
   return (
     <Page
       title="Folders"
+      problem={list.problem}
       subtitle="Tap a folder to work in it."
       hasList
       action={

@@ -7,6 +7,7 @@ import { useStored } from "@/core/state/use-stored";
 import { histogramPlot } from "@/domain/charts/fit-plots";
 import { plotChart } from "@/domain/charts/plot-chart";
 import { histogramReport } from "@/domain/reports/histogram";
+import { DeleteSavedButton } from "@/features/results/components/delete-saved-button";
 import { SavedPage } from "@/features/results/components/saved-page";
 import { ChartView } from "@/shared/charts/chart-view";
 import { LoadingPage } from "@/shared/components/loading-page";
@@ -19,7 +20,13 @@ export function SavedHistogramScreen({
   );
   const saved = useStored(record, readHistogram);
   if (!saved.ready) {
-    return <LoadingPage title="Saved histogram" problem={saved.problem} />;
+    return (
+      <LoadingPage
+        title="Saved histogram"
+        problem={saved.problem}
+        action={record && <DeleteSavedButton record={record} />}
+      />
+    );
   }
   const report = histogramReport(saved.record.sourceName, saved.content);
   return (

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { readResult } from "@/core/library/saved";
 import type { ScreenProps } from "@/core/navigation";
-import { useStored } from "@/core/state/use-stored";
 import { useCatalog } from "@/core/state/services";
-import { LoadingPage } from "@/shared/components/loading-page";
-
+import { useStored } from "@/core/state/use-stored";
+import { DeleteSavedButton } from "@/features/results/components/delete-saved-button";
 import { SavedPage } from "@/features/results/components/saved-page";
+import { LoadingPage } from "@/shared/components/loading-page";
 
 export function SavedResultScreen({ route: { params } }: ScreenProps<"SavedResult">): ReactElement {
   const record = useCatalog(({ contentsByFolder }) =>
@@ -14,7 +14,13 @@ export function SavedResultScreen({ route: { params } }: ScreenProps<"SavedResul
   );
   const saved = useStored(record, readResult);
   if (!saved.ready) {
-    return <LoadingPage title="Saved result" problem={saved.problem} />;
+    return (
+      <LoadingPage
+        title="Saved result"
+        problem={saved.problem}
+        action={record && <DeleteSavedButton record={record} />}
+      />
+    );
   }
   return <SavedPage record={saved.record} report={saved.content} />;
 }

@@ -31,7 +31,6 @@ function NoSamples({ list }: NoSamplesProps): ReactElement {
       <PillButton label="New sample" icon="plus" onPress={list.create} />
       <PillButton variant="outlined" label="Import CSV" onPress={list.importCsv} />
       <PillButton variant="outlined" label="Load the example" onPress={list.loadExample} />
-      <Banner tone="bad" text={list.problem} />
       <ThemedText variant="small" color="secondary" style={{ textAlign: "center" }}>
         {EXAMPLE_CREDIT}
       </ThemedText>
@@ -60,25 +59,18 @@ export function SamplesScreen(): ReactElement {
     (selection.ids ? (
       <SelectionBar selection={selection} allIds={samples.map(({ id }) => id)} />
     ) : (
-      <>
-        <ButtonRow>
-          <PillButton grow label="New sample" onPress={list.create} />
-          <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
-          {samples.length > 1 && (
-            <PillButton
-              grow
-              variant="outlined"
-              label="Select"
-              onPress={() => selection.start([])}
-            />
-          )}
-        </ButtonRow>
-        <Banner tone="bad" text={list.problem} />
-      </>
+      <ButtonRow>
+        <PillButton grow label="New sample" onPress={list.create} />
+        <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
+        {samples.length > 1 && (
+          <PillButton grow variant="outlined" label="Select" onPress={() => selection.start([])} />
+        )}
+      </ButtonRow>
     ));
   return (
     <Page
       title="Samples"
+      problem={list.problem}
       hasList={hasList}
       toolbar={toolbar}
       action={<FolderPicker name={list.folder.name} onPress={list.openFolders} />}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { Library } from "@/core/library/library";
 import { MemoryStore } from "@/testing/memory-store";
 import { createSample, fill, launch, layOut, press } from "@/testing/phone";
 
@@ -130,7 +131,8 @@ test("leaving with unsaved changes asks first", async () => {
 
 test("a launch that cannot read says so, and can be tried again", async () => {
   const store = new MemoryStore();
-  store.unreadable.add("folders");
+  await Library.open(store);
+  store.unreadable.add("folders").add("copy:folders");
   await launch(store);
   expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
   store.unreadable.clear();

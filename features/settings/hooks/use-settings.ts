@@ -1,20 +1,35 @@
+import { deleteSetAside } from "@/core/library/set-aside";
 import { changeSettings } from "@/core/library/settings";
 import { useCatalog, useServices } from "@/core/state/services";
 import type { Settings } from "@/domain/records/settings";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
+import type { BackupSource } from "./use-backup";
+
 export interface SettingsForm {
   readonly settings: Settings;
   readonly change: (changed: Partial<Settings>) => void;
+  readonly backup: BackupSource;
+  /** The names of the damaged data that is kept. */
+  readonly setAside: readonly string[];
+  readonly deleteSetAside: () => Promise<void>;
   readonly problem: string | null;
 }
 
 export function useSettings(): SettingsForm {
-  const { library, session } = useServices();
+  const { library, session, files } = useServices();
   const { runAction, problem } = useAsyncAction();
   return {
     settings: useCatalog(({ settings }) => settings),
     problem,
+    backup: {
+      files,
+      openLibrary: async () => library,
+      lastBackupAt: useCatalog(({ settings }) => settings.lastBackupAt),
+      onRestored: () => session.setState({ confidence: null, alpha: null, selection: null }),
+    },
+    setAside: useCatalog(({ setAside }) => setAside).map(({ label }) => label),
+    deleteSetAside: () => deleteSetAside(library),
     change: (changed) =>
       runAction(async () => {
         await changeSettings(library, changed);

@@ -2,18 +2,18 @@ import type { ReactElement } from "react";
 
 import { showAlpha, showLevel } from "@/domain/numbers/display";
 import { ALPHAS, CONFIDENCE_LEVELS, DECIMALS } from "@/domain/records/settings";
-import { useSettings } from "@/features/folders/hooks/use-settings";
-import { Banner } from "@/shared/components/banner";
+import { BackupCard } from "@/features/settings/components/backup-card";
+import { SetAsideCard } from "@/features/settings/components/set-aside-card";
+import { useSettings } from "@/features/settings/hooks/use-settings";
 import { Card } from "@/shared/components/card";
 import { Page } from "@/shared/components/page";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 
 export function SettingsScreen(): ReactElement {
-  const { settings, change, problem } = useSettings();
+  const { settings, change, problem, backup, setAside, deleteSetAside } = useSettings();
   return (
-    <Page title="Settings">
-      <Banner tone="bad" text={problem} />
+    <Page title="Settings" problem={problem}>
       <Card>
         <ChoiceChips
           label="Default confidence"
@@ -40,10 +40,12 @@ export function SettingsScreen(): ReactElement {
           Small figures and narrow intervals get more decimals. Exports keep every digit.
         </ThemedText>
       </Card>
+      <BackupCard {...backup} />
+      {setAside.length > 0 && <SetAsideCard labels={setAside} remove={deleteSetAside} />}
       <Card title="Privacy">
         <ThemedText color="secondary">
           This app has no account and uses no network. Your data stays on this device and is left
-          out of backups, so export what you want to keep.
+          out of cloud backups.
         </ThemedText>
       </Card>
     </Page>

@@ -1,0 +1,2 @@
+/** A phone runs one instance of the app. */
+export async function acquireStoreLock(_onWait: () => void): Promise<void> {}

@@ -1,0 +1,105 @@
+import { z } from "zod";
+
+import { COPY_PREFIX, openCopy } from "@/core/storage/index-copy";
+import { parseJson } from "@/core/storage/parse-json";
+import { type TransactionalStore, UNREADABLE } from "@/core/storage/transactional-store";
+import { quoted } from "@/domain/numbers/token";
+import { Refusal } from "@/domain/refusal";
+
+export const NEWER_FORMAT =
+  "Your data was saved by a newer version of this app. It has been left as it is. Update the app to open it.";
+
+const hintSchema = z.object({
+  name: z.string().optional().catch(undefined),
+  title: z.string().optional().catch(undefined),
+  bulk: z.object({ id: z.string() }).optional().catch(undefined),
+});
+
+interface ListSpec<T> {
+  /** Such as: the list of samples in “Default”. */
+  readonly label: string;
+  readonly parse: (record: unknown) => Promise<T>;
+}
+
+/** Reads indexes at launch, each from its copy or from itself, and notes what is damaged. */
+export class IndexReader {
+  /** Set once an index had to be read without an intact copy, and so may be outdated. */
+  isInDoubt = false;
+  /** Indexes that agree with their copies, and those that could not be read at all. */
+  readonly intact = new Set<string>();
+  readonly failed = new Set<string>();
+  readonly notes: string[] = [];
+  /** The text of what could not be understood, which is to be kept. */
+  readonly damaged: { label: string; text: string }[] = [];
+  /** The names in damaged records, by the id of their bulk. */
+  readonly names = new Map<string, string>();
+
+  constructor(
+    private readonly storage: TransactionalStore,
+    /** `hasCopies` is false before format 2. `salvage` takes a failed read for a missing key. */
+    private readonly mode: { readonly hasCopies: boolean; readonly salvage: boolean },
+  ) {}
+
+  /** Null if it is missing. Rejects if a read failed and the other key cannot stand in. */
+  async text(key: string): Promise<string | null> {
+    const [copied, own] = await Promise.all([
+      this.mode.hasCopies ? this.read(COPY_PREFIX + key) : null,
+      this.read(key),
+    ]);
+    const copy = copied ? openCopy(copied) : null;
+    if (copy) {
+      if (copy.json === own?.trimEnd()) {
+        this.intact.add(key);
+      }
+      return copy.json;
+    }
+    if (own === undefined || (copied === undefined && parseJson(own) === undefined)) {
+      this.failed.add(key);
+      throw new Refusal(UNREADABLE);
+    }
+    this.isInDoubt = true;
+    return own ?? copied ?? null;
+  }
+
+  /** The records that can be understood. The others are set aside. */
+  async list<T>(key: string, { label, parse }: ListSpec<T>): Promise<T[]> {
+    const text = await this.text(key);
+    const json = parseJson(text);
+    if (!Array.isArray(json)) {
+      if (text !== null) {
+        this.setAside(`The ${label}`, text);
+      } else if (this.mode.hasCopies) {
+        this.notes.push(`The ${label} was missing.`);
+      }
+      return [];
+    }
+    const records: T[] = [];
+    for (const record of json) {
+      await parse(record).then(
+        (parsed) => records.push(parsed),
+        () => this.setAsideRecord(label, record),
+      );
+    }
+    return records;
+  }
+
+  /** Undefined if the read failed. */
+  private read(key: string): Promise<string | null | undefined> {
+    return this.storage.readIndex(key).catch(() => (this.mode.salvage ? null : undefined));
+  }
+
+  private setAside(label: string, text: string): void {
+    this.isInDoubt = true;
+    this.damaged.push({ label, text });
+    this.notes.push(`${label} was damaged, and has been set aside.`);
+  }
+
+  private setAsideRecord(list: string, record: unknown): void {
+    const { data } = hintSchema.safeParse(record);
+    const name = data?.name ?? data?.title;
+    if (name && data?.bulk) {
+      this.names.set(data.bulk.id, name);
+    }
+    this.setAside(`${name ? quoted(name) : "A record"} in the ${list}`, JSON.stringify(record));
+  }
+}

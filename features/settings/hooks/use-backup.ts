@@ -1,0 +1,170 @@
+import { useEffect, useRef, useState } from "react";
+
+import { type Backup, readBackup } from "@/core/backup/read-backup";
+import { isBlank, restoreBackup } from "@/core/backup/restore-backup";
+import { writeBackup, type WrittenBackup } from "@/core/backup/write-backup";
+import type { FileGateway, OpenFile } from "@/core/files/file-gateway";
+import type { Library } from "@/core/library/library";
+import { changeSettings } from "@/core/library/settings";
+import { type Pace, pacer } from "@/core/pacing";
+import { succeeds } from "@/core/storage/transactional-store";
+import { counted, showCount, showTime } from "@/domain/numbers/display";
+import { quoted } from "@/domain/numbers/token";
+import { showItemCounts } from "@/domain/records/folder-contents";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
+import type { Tone } from "@/shared/theme/colors";
+
+const UNREAD_NAMED = 5;
+
+export interface BackupSource {
+  readonly files: FileGateway;
+  readonly openLibrary: () => Promise<Library>;
+  /** Undefined where the settings cannot be read or written. */
+  readonly lastBackupAt?: string | null;
+  readonly onRestored?: () => void;
+}
+
+/** What the sheet shows. */
+export type BackupStep =
+  | { readonly step: "working"; readonly label: string; readonly share: number }
+  | { readonly step: "deliver"; readonly ways: Readonly<Record<string, () => void>> }
+  | { readonly step: "confirm"; readonly facts: readonly string[]; readonly restore: () => void }
+  | { readonly step: "done"; readonly tone: Tone; readonly text: string };
+
+export interface BackupFlow {
+  readonly sheet: BackupStep | null;
+  readonly problem: string | null;
+  readonly backUp: () => void;
+  readonly pickBackup: () => void;
+  readonly close: () => void;
+}
+
+interface Flow extends BackupSource {
+  readonly show: (step: BackupStep | null) => void;
+  /** Runs a stage of the flow, whose `pace` shows its progress and lets it be cancelled. */
+  readonly run: (job: (pace: (label: string) => Pace) => Promise<void>) => void;
+  readonly hold: (file: OpenFile) => void;
+}
+
+function madeText({ unread, itemCount }: WrittenBackup): BackupStep {
+  const made = `The backup holds ${counted(itemCount, "item")}`;
+  if (unread.length === 0) {
+    return {
+      step: "done",
+      tone: "good",
+      text: `${made}. Keep the file somewhere other than this device.`,
+    };
+  }
+  const names = unread.slice(0, UNREAD_NAMED).map(quoted).join(", ");
+  const more = unread.length > UNREAD_NAMED ? " and more" : "";
+  return {
+    step: "done",
+    tone: "caution",
+    text: `${made}. It lacks what could not be read of ${names}${more}.`,
+  };
+}
+
+async function backUp(flow: Flow, pace: Pace): Promise<void> {
+  const { files, show } = flow;
+  const library = await flow.openLibrary();
+  const written = await writeBackup(library, files, pace);
+  const deliver = async (send: () => Promise<boolean | void>): Promise<void> => {
+    if ((await send()) === false) {
+      return;
+    }
+    if (flow.lastBackupAt !== undefined) {
+      // A store that is too full to note the date is the one that most needs its backup.
+      await succeeds(changeSettings(library, { lastBackupAt: written.createdAt }));
+    }
+    show(madeText(written));
+  };
+  const share = (): Promise<void> => deliver(() => files.share(written.uri));
+  if (!files.canSave) {
+    return share();
+  }
+  const save = (): Promise<void> => deliver(() => files.save(written.uri));
+  show({
+    step: "deliver",
+    ways: { "Save to a folder": () => flow.run(save), Share: () => flow.run(share) },
+  });
+}
+
+function backupFacts({ createdAt, folders, items }: Backup, blank: boolean): string[] {
+  const present = items.filter(({ twin }) => twin !== null && !twin.isDamaged).length;
+  const mended = items.filter(({ twin }) => twin?.isDamaged).length;
+  const counts = showItemCounts((type) => items.filter(({ item }) => item.type === type).length);
+  const merging = [
+    `${counted(items.length - present - mended, "item")} will be added.`,
+    present > 0 && `${showCount(present)} already here will be skipped.`,
+    mended > 0 && `${showCount(mended)} damaged here will be mended.`,
+    "Nothing is overwritten.",
+  ];
+  return [
+    `Made ${showTime(createdAt)}`,
+    `${counted(folders.length, "folder")}, ${counts}`,
+    blank
+      ? "This device has no data yet, so it also gets the backup’s settings and active folder."
+      : merging.filter(Boolean).join(" "),
+  ];
+}
+
+async function previewBackup(flow: Flow, pace: (label: string) => Pace): Promise<void> {
+  const file = await flow.files.pickLarge();
+  if (!file) {
+    return;
+  }
+  flow.hold(file);
+  const library = await flow.openLibrary();
+  const backup = await readBackup(library, file, pace("Checking the backup"));
+  const restore = (): void =>
+    flow.run(async (paceOf) => {
+      await restoreBackup(library, backup, paceOf("Restoring"));
+      flow.show({ step: "done", tone: "good", text: "The backup is restored." });
+      flow.onRestored?.();
+    });
+  flow.show({
+    step: "confirm",
+    facts: backupFacts(backup, isBlank(library.catalog.getState())),
+    restore,
+  });
+}
+
+export function useBackup(source: BackupSource): BackupFlow {
+  const [sheet, show] = useState<BackupStep | null>(null);
+  const { runAction, problem, clearProblem } = useAsyncAction();
+  const running = useRef<AbortController | null>(null);
+  const held = useRef<OpenFile | null>(null);
+  const release = (): void => {
+    running.current?.abort();
+    held.current?.close();
+  };
+  useEffect(() => release, []);
+
+  const run: Flow["run"] = (job) =>
+    runAction(async () => {
+      const { signal } = (running.current = new AbortController());
+      const pace = (label: string): Pace => {
+        show({ step: "working", label, share: 0 });
+        return pacer((share) => signal.aborted || show({ step: "working", label, share }), signal);
+      };
+      await job(pace).catch((error: unknown) => {
+        if (!signal.aborted) {
+          show((last) => (last?.step === "deliver" ? last : null));
+          throw error;
+        }
+      });
+    });
+  const flow = (): Flow => ({ ...source, show, run, hold: (file) => (held.current = file) });
+
+  return {
+    sheet,
+    problem,
+    backUp: () => run((pace) => backUp(flow(), pace("Backing up"))),
+    pickBackup: () => run((pace) => previewBackup(flow(), pace)),
+    close: () => {
+      release();
+      clearProblem();
+      show(null);
+    },
+  };
+}
