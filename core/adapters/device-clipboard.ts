@@ -1,8 +1,7 @@
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 
-import { Refusal } from "@/domain/refusal";
-
 import type { TextClipboard } from "@/core/state/services";
+import { Refusal } from "@/domain/refusal";
 
 export const deviceClipboard: TextClipboard = {
   read: () =>

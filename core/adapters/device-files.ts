@@ -7,8 +7,8 @@ import { Platform } from "react-native";
 
 import {
   checkFileSize,
-  fileType,
   type FileGateway,
+  fileType,
   type OpenFile,
   type PickedFile,
 } from "@/core/files/file-gateway";

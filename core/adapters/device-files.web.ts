@@ -2,8 +2,8 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import {
   checkFileSize,
-  fileType,
   type FileGateway,
+  fileType,
   type OpenFile,
   type PickedFile,
 } from "@/core/files/file-gateway";

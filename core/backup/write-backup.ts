@@ -8,7 +8,15 @@ import type { BulkRef, SampleRecord } from "@/domain/records/index-records";
 import { claimName } from "@/domain/records/names";
 import { listFigures } from "@/domain/records/sample";
 
-import { BACKUP_KIND, BACKUP_VERSION, type BackupHeader, type ItemLine, itemLines, itemName, parseContent } from "./backup-format";
+import {
+  BACKUP_KIND,
+  BACKUP_VERSION,
+  type BackupHeader,
+  type ItemLine,
+  itemLines,
+  itemName,
+  parseContent,
+} from "./backup-format";
 
 /** Lines are gathered to about this length before they go to the file. */
 const APPEND_LENGTH = 500_000;
@@ -119,22 +127,21 @@ export function writeBackup(
     const header: BackupHeader = {
       kind: BACKUP_KIND,
       version: BACKUP_VERSION,
-      createdAt: now.toISOString(), settings,
+      createdAt: now.toISOString(),
+      settings,
     };
     const uri = await files.write(fileName(now), `${JSON.stringify(header)}\n`);
     const writeLine = lineWriter(files, uri);
     const unread = folders.flatMap(({ id, name }) => (contentsByFolder[id] ? [] : name));
     const items = folders.flatMap(({ id }) => itemLines(contentsByFolder[id] ?? EMPTY_FOLDER));
     let written = 0;
-    await writeLine(folders.map((record) => JSON.stringify({ type: "folder", record })).join("
-"));
+    await writeLine(folders.map((record) => JSON.stringify({ type: "folder", record })).join("\n"));
     for (const [done, item] of items.entries()) {
       const breathe = (): Promise<void> => pace(done / items.length);
       const packed = await pack(storage, item, breathe).catch(() => null);
       if (packed) {
- await writeLine([JSON.stringify(packed.item), ...packed.parts].join("
-"));
- }
+        await writeLine([JSON.stringify(packed.item), ...packed.parts].join("\n"));
+      }
       await breathe();
       written += packed ? 1 : 0;
       unread.push(...(packed?.isWhole ? [] : [itemName(item)]));

@@ -1,13 +1,13 @@
 import { createContext, useContext } from "react";
 import { type StoreApi, useStore } from "zustand";
 
-import type { Folder } from "@/domain/records/index-records";
-import type { FolderContents } from "@/domain/records/folder-contents";
-
 import type { DraftStore } from "@/core/drafts/draft-store";
 import type { FileGateway } from "@/core/files/file-gateway";
 import { activeFolder, type Catalog } from "@/core/library/catalog";
 import type { Library } from "@/core/library/library";
+import type { FolderContents } from "@/domain/records/folder-contents";
+import type { Folder } from "@/domain/records/index-records";
+
 import type { Session } from "./session";
 
 export interface TextClipboard {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { textColorOn, type Tone, useColors } from "@/shared/theme/colors";
 import { CORNER_RADIUS, layout } from "@/shared/theme/sizes";
+
 import { Icon, type IconName } from "./icon";
 import { ThemedText } from "./themed-text";
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/shared/theme/colors";
 import { GUTTER, layout } from "@/shared/theme/sizes";
+
 import { IconButton } from "./icon-button";
 import { ThemedText } from "./themed-text";
 

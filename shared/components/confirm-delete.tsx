@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
+
 import { Banner } from "./banner";
 import { PillButton } from "./pill-button";
 import { ThemedText } from "./themed-text";

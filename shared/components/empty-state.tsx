@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
 import { layout } from "@/shared/theme/sizes";
-import { Icon, type IconName } from "./icon";
+
 import { Card } from "./card";
+import { Icon, type IconName } from "./icon";
 import { ThemedText } from "./themed-text";
 
 interface EmptyStateProps extends PropsWithChildren {

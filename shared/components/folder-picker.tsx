@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
 import { layout, PILL_RADIUS, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+
 import { Icon } from "./icon";
 import { ThemedText } from "./themed-text";
 

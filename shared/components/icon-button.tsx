@@ -3,6 +3,7 @@ import { Pressable } from "react-native";
 
 import type { ColorName } from "@/shared/theme/colors";
 import { layout, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+
 import { Icon, type IconName } from "./icon";
 
 interface IconButtonProps {

@@ -2,9 +2,10 @@ import { type ReactElement, useState } from "react";
 import type { ZodType } from "zod";
 
 import { NameForm } from "@/shared/forms/name-form";
+
+import { BottomSheet } from "./bottom-sheet";
 import { ConfirmDelete } from "./confirm-delete";
 import { PillButton } from "./pill-button";
-import { BottomSheet } from "./bottom-sheet";
 
 export type ItemStep = "menu" | "rename" | "delete";
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { layout } from "@/shared/theme/sizes";
+
 import { ThemedText } from "./themed-text";
 
 interface LabelValueRowProps {

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { type ColorName, textColorOn, type Tone, useColors } from "@/shared/theme/colors";
 import { CORNER_RADIUS, layout, PILL_RADIUS, touchFeedback } from "@/shared/theme/sizes";
+
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { ThemedText } from "./themed-text";

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { type ColorName, useColors } from "@/shared/theme/colors";
 import { CONTROL_HEIGHT, layout, PILL_RADIUS, touchFeedback } from "@/shared/theme/sizes";
+
 import { Icon, type IconName } from "./icon";
 import { ThemedText } from "./themed-text";
 

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
 import { layout } from "@/shared/theme/sizes";
+
 import { ThemedText } from "./themed-text";
 
 interface ProgressBarProps {

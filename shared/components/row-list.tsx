@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 import { GUTTER, layout } from "@/shared/theme/sizes";
+
 import { useBottomRoom } from "./page";
 
 interface RowListProps<T> {

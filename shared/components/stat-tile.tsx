@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
 import { useColors } from "@/shared/theme/colors";
 import { CORNER_RADIUS, layout, MONO_ADVANCE } from "@/shared/theme/sizes";
+
 import { ThemedText } from "./themed-text";
 
 interface StatTileProps {

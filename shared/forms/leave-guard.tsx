@@ -1,8 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
-import { PillButton } from "@/shared/components/pill-button";
 import { BottomSheet } from "@/shared/components/bottom-sheet";
+import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
 
 interface LeaveGuardProps {

@@ -4,6 +4,7 @@ import type { ZodType } from "zod";
 import { Banner } from "@/shared/components/banner";
 import { PillButton } from "@/shared/components/pill-button";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
+
 import { FormInput } from "./form-input";
 import { useNameForm } from "./use-name-form";
 

@@ -2,15 +2,14 @@ import { type ReactElement, useDeferredValue } from "react";
 
 import { type ScreenProps, useStack } from "@/core/navigation";
 import { counted } from "@/domain/numbers/display";
-import { IconButton } from "@/shared/components/icon-button";
-import { Page } from "@/shared/components/page";
-import { LoadingPage } from "@/shared/components/loading-page";
-
 import { EstimateCards } from "@/features/analysis/components/estimate-cards";
 import { MeanIntervalCards } from "@/features/analysis/components/mean-interval-cards";
 import { TestCards } from "@/features/analysis/components/test-cards";
 import { ValuesAndSaved } from "@/features/analysis/components/values-and-saved";
 import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
+import { IconButton } from "@/shared/components/icon-button";
+import { LoadingPage } from "@/shared/components/loading-page";
+import { Page } from "@/shared/components/page";
 
 export function AnalysisScreen({ route: { params } }: ScreenProps<"Analysis">): ReactElement {
   const stack = useStack();

@@ -6,14 +6,13 @@ import {
   ENCODING_NAMES,
   SEPARATOR_NAMES,
 } from "@/domain/csv/options";
+import type { CsvImport } from "@/features/csv-import/hooks/use-csv-import";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-
-import type { CsvImport } from "@/features/csv-import/hooks/use-csv-import";
 
 const SETTINGS: readonly { key: keyof CsvOptions; label: string; names: Record<string, string> }[] =
   [

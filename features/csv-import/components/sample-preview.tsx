@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import type { PreviewedFile } from "@/core/state/session";
 import { counted } from "@/domain/numbers/display";
+import { useSampleImport } from "@/features/csv-import/hooks/use-sample-import";
 import { Banner } from "@/shared/components/banner";
 import { ButtonRow } from "@/shared/components/button-row";
 import { ListRow } from "@/shared/components/list-row";
@@ -11,7 +12,6 @@ import { ProgressBar } from "@/shared/components/progress-bar";
 import { RowList } from "@/shared/components/row-list";
 
 import { ReadingCard } from "./reading-card";
-import { useSampleImport } from "@/features/csv-import/hooks/use-sample-import";
 
 interface SamplePreviewProps {
   readonly file: PreviewedFile;

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect } from "react";
 
 import type { ScreenProps } from "@/core/navigation";
-import { useSession, useServices } from "@/core/state/services";
-import { LoadingPage } from "@/shared/components/loading-page";
-
+import { useServices, useSession } from "@/core/state/services";
 import { MatrixPreview } from "@/features/csv-import/components/matrix-preview";
 import { SamplePreview } from "@/features/csv-import/components/sample-preview";
+import { LoadingPage } from "@/shared/components/loading-page";
 
 export function CsvPreviewScreen({ route: { params } }: ScreenProps<"CsvPreview">): ReactElement {
   const { session } = useServices();

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { useDecimals } from "@/core/state/services";
 import type { Correlations } from "@/domain/records/matrix";
 import { showMatrix } from "@/domain/reports/matrix-table";
-import { DataGrid } from "@/shared/components/data-grid";
 import { Card } from "@/shared/components/card";
+import { DataGrid } from "@/shared/components/data-grid";
 import { PillButton } from "@/shared/components/pill-button";
 
 /** A larger one has hundreds of cells, and is drawn only when asked for. */

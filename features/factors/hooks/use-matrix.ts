@@ -1,6 +1,6 @@
 import { readCorrelations } from "@/core/library/matrices";
-import { type Stored, useStored } from "@/core/state/use-stored";
 import { useActiveFolder } from "@/core/state/services";
+import { type Stored, useStored } from "@/core/state/use-stored";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 

@@ -2,13 +2,12 @@ import type { ReactElement } from "react";
 
 import type { ScreenProps } from "@/core/navigation";
 import { counted } from "@/domain/numbers/display";
+import { useCorrelation } from "@/features/factors/hooks/use-correlation";
 import { Banner } from "@/shared/components/banner";
-import { Page } from "@/shared/components/page";
 import { Card } from "@/shared/components/card";
+import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
-
-import { useCorrelation } from "@/features/factors/hooks/use-correlation";
 
 export function CorrelationScreen({ route: { params } }: ScreenProps<"Correlation">): ReactElement {
   const { progress, problem, consent, agree, leave } = useCorrelation(params.sampleIds);

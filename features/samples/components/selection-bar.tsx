@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
+import type { Selection } from "@/features/samples/hooks/use-selection";
 import { IconButton } from "@/shared/components/icon-button";
 import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { layout } from "@/shared/theme/sizes";
-
-import type { Selection } from "@/features/samples/hooks/use-selection";
 
 interface SelectionBarProps {
   readonly selection: Selection;

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";
 
 import { useStack } from "@/core/navigation";
-import { useSession, useServices } from "@/core/state/services";
+import { useServices, useSession } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
 
 export interface Selection {
