@@ -6,6 +6,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 import { csvText } from "@/domain/csv/text";
+import { runToEnd } from "@/math";
 import { Refusal } from "@/domain/refusal";
 
 import { clearTemporaryFiles, deviceFiles } from "./device-files";
@@ -48,7 +49,7 @@ afterEach(() => jest.restoreAllMocks());
 test("picking offers the types that Android gives CSV files, reads bytes and deletes the copy", async () => {
   const copy = offer(Uint8Array.of(0x80, 0x31));
   const { name, bytes } = await deviceFiles.pick();
-  expect([name, csvText(bytes, {}).text, copy.exists]).toEqual(["lab.csv", "€1", false]);
+  expect([name, runToEnd(csvText(bytes, {})).text, copy.exists]).toEqual(["lab.csv", "€1", false]);
   expect(getDocumentAsync.mock.lastCall[0].type).toEqual(
     expect.arrayContaining(["text/*", "application/vnd.ms-excel", "application/octet-stream"]),
   );

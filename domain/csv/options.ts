@@ -4,6 +4,7 @@ export const SEPARATOR_NAMES = {
   comma: "Comma",
   semicolon: "Semicolon",
   tab: "Tab",
+  pipe: "Pipe",
   spaces: "Spaces",
   none: "One column",
 } as const;
@@ -29,4 +30,8 @@ export interface CsvOptions {
   readonly rowRoles?: Readonly<Record<number, RowRole>>;
   /** The values that stand for a missing one. Empty says that none does. */
   readonly missingCodes?: readonly number[];
+  /** By column id, the codes that are real values in that column. */
+  readonly realValues?: Readonly<Record<string, readonly number[]>>;
+  /** Tables under one another are read as separate columns, or as one table. */
+  readonly tables?: "separate" | "joined";
 }

@@ -144,7 +144,7 @@ export function* readSamples(
   bytes: Uint8Array,
   options: CsvOptions = {},
 ): Generator<number, SampleSheet> {
-  const { text, separator: stated } = csvText(bytes, options);
+  const { text, separator: stated } = yield* csvText(bytes, options);
   const head = headOf(text);
   const separator = stated ?? findSeparator(head);
   const headRows = looseRows(head, separator);

@@ -10,6 +10,7 @@ const DELIMITERS: Record<Separator, string> = {
   comma: ",",
   semicolon: ";",
   tab: "\t",
+  pipe: "|",
   spaces: " ",
   none: "\u001f",
 };
@@ -28,7 +29,7 @@ function parse(text: string, separator: Separator): Papa.ParseResult<Row> {
   }
   // A quote counts only at the very start of a cell.
   else if (text.includes(' "')) {
-    tidy = text.replace(new RegExp(`(^|${delimiter}) +"(?!")`, "gm"), '$1"');
+    tidy = text.replace(new RegExp(`(^|[${delimiter}]) +"(?!")`, "gm"), '$1"');
   }
   return Papa.parse<Row>(tidy, { delimiter, newline: "\n" });
 }
