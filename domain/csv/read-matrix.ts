@@ -1,124 +1,123 @@
-import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
-import { type DecimalMark, parseMarked, quoted } from "@/domain/numbers/token";
-import {
-  cellName,
-  type Correlations,
-  defaultVariable,
-  mirrored,
-  VARIABLE_RANGE,
-} from "@/domain/records/matrix";
-import { claimName } from "@/domain/records/names";
+import type { Correlations } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
-import { headingText, isMissing, isNumber, isNumbering, isWord } from "./cells";
-import { findGrid, type MatrixGrid, withoutStars } from "./matrix-grid";
-import type { CsvOptions, Separator } from "./options";
-import { headOf, isBlankRow, looseRows, occursIn, type Row, rowSlices } from "./rows";
+import { splitBlocks, type TableRow } from "./matrix/blocks";
+import { correlationsIn } from "./matrix/correlations";
+import type { Placement } from "./matrix/edges";
+import { readEntry } from "./matrix/entry";
+import { findGrid, type Grid } from "./matrix/grid";
+import { caseCounts, leftOutNotes, previewRows } from "./matrix/left-out";
+import { filledLines, type Line } from "./matrix/lines";
+import type { MatrixOptions } from "./matrix/matrix-options";
+import { placeMatrix, WRONG_SIZE } from "./matrix/placement";
+import { likeliestSeparator, lineSplitter } from "./matrix/split-lines";
+import type { Separator } from "./options";
+import type { Sheet } from "./sheet";
 import { csvText } from "./text";
 
-export interface MatrixSheet extends Correlations {
-  readonly separator: Separator;
-  readonly decimal: DecimalMark;
+export interface MatrixSheet extends Sheet {
+  /** Null with a `problem`, so that the user can see the rows and overrule them. */
+  readonly matrix: Correlations | null;
+  readonly problem: string | null;
+  /** Where the table gives one; the smallest, if they differ. */
+  readonly n: number | null;
 }
 
-/** Programs that print every digit leave errors of this size. */
-const ROUNDING = 1e-9;
-const MOST_ROWS = 200;
-const SEPARATORS: readonly Separator[] = ["tab", "semicolon", "comma", "spaces"];
-const NOTE = /^\s*(?:[*†]+\s*p\b|notes?\b[.:]|n\s*=|n\s+[1-9]\d|#\s)/i;
-const WRONG_SIZE = `A correlation matrix has ${VARIABLE_RANGE}. If this file holds raw data, import it as samples.`;
+type Reading = Omit<MatrixSheet, "separator" | "decimal">;
 
-function variableNames({ cells, top, left }: MatrixGrid): string[] {
-  const [above, beside] = [top, left].map((names) => names.map((name) => headingText(name)));
-  const swapped = beside.findIndex(
-    (name, i) =>
-      name !== above[i] && name !== "" && above.includes(name) && beside.includes(above[i]),
+const ROWS_SHOWN_OF_RAW_DATA = 10;
+const NO_MATRIX = { matrix: null, n: null, question: null, notes: [] };
+
+function* tableRows(
+  lines: readonly Line[],
+  separator: Separator,
+  { decimal, rowRoles }: MatrixOptions,
+): Generator<number, TableRow[]> {
+  const split = lineSplitter(lines, separator);
+  const rows: TableRow[] = [];
+  for (const line of lines) {
+    const entries = split(line).map((cell) => readEntry(cell, decimal));
+    rows.push({ number: line.number, entries, role: rowRoles?.[line.number] });
+    yield 0.5 + (0.4 * rows.length) / lines.length;
+  }
+  return rows;
+}
+
+function readPlaced(
+  rows: readonly TableRow[],
+  grid: Grid,
+  { square, question }: Placement,
+): Reading {
+  const matrix = correlationsIn(grid, square);
+  const counts = caseCounts(rows, grid, square);
+  const [least, most] = [Math.min(...counts), Math.max(...counts)];
+  const spread =
+    least < most ? [`The table’s n runs from ${least} to ${most}. The smallest is kept.`] : [];
+  return {
+    matrix,
+    problem: null,
+    n: counts.length > 0 ? least : null,
+    question,
+    rows: previewRows(rows, grid, square),
+    notes: [...leftOutNotes(rows, grid, square), ...spread],
+  };
+}
+
+function* readRows(rows: readonly TableRow[], options: MatrixOptions): Generator<number, Reading> {
+  let grid: Grid | null = null;
+  let placement: Placement | null = null;
+  try {
+    grid = yield* findGrid(splitBlocks(rows.filter(({ role }) => role !== "leftOut")));
+    yield 0.9;
+    placement = placeMatrix(grid, options);
+    yield 0.95;
+    return readPlaced(rows, grid, placement);
+  } catch (error) {
+    if (!(error instanceof Refusal)) {
+      throw error;
+    }
+    return {
+      ...NO_MATRIX,
+      problem: error.message,
+      rows: previewRows(rows, grid, placement?.square ?? null),
+    };
+  }
+}
+
+/** Yields its progress. Throws a Refusal only when there are no rows to show. */
+export function* readMatrix(
+  bytes: Uint8Array,
+  options: MatrixOptions = {},
+): Generator<number, MatrixSheet> {
+  const { text, separator: stated } = yield* csvText(bytes, options);
+  const { lines, tooLarge } = yield* filledLines(text);
+  if (lines.length === 0) {
+    throw new Refusal("This file is empty.");
+  }
+  const shown = tooLarge ? lines.slice(0, ROWS_SHOWN_OF_RAW_DATA) : lines;
+  const separator = stated ?? (yield* likeliestSeparator(shown));
+  const rows = yield* tableRows(shown, separator, options);
+  const hasCommas = rows.some(({ entries }) =>
+    entries.some((entry) => entry.hasDecimals && /^\W*0?,\d/.test(entry.text)),
   );
-  if (swapped >= 0) {
-    throw new Refusal(
-      `The rows and the columns are in different orders: see ${quoted(beside[swapped])}.`,
-    );
-  }
-  const [preferred, other] =
-    isNumbering(above) && beside.length > 0 ? [beside, above] : [above, beside];
-  const taken = new Set<string>();
-  return cells.map((_, i) => claimName(preferred[i] || other[i] || defaultVariable(i), taken));
-}
-
-function correlationsIn(grid: MatrixGrid, mark: DecimalMark | undefined): Correlations {
-  const varNames = variableNames(grid);
-  const refuse = (i: number, j: number, problem: string): never => {
-    throw new Refusal(`The cell ${cellName(varNames, i, j)} ${problem}.`);
-  };
-  const read = (i: number, j: number): number | null => {
-    const text = withoutStars(grid.cells[i][j]);
-    if (isMissing(text)) {
-      return null;
-    }
-    // A correlation has no thousands, so any comma is a decimal mark.
-    const r = parseMarked(text, mark ?? (text.includes(",") ? "comma" : "point"));
-    if (i === j && !(Math.abs(r - 1) <= ROUNDING)) {
-      refuse(i, j, `is ${quoted(text)}, but the diagonal must be 1 or blank`);
-    }
-    if (!(Math.abs(r) <= 1 + ROUNDING)) {
-      refuse(i, j, `is ${quoted(text)}, not a number from −1 to 1`);
-    }
-    return Math.max(-1, Math.min(1, r));
-  };
-  varNames.forEach((_, i) => read(i, i));
-  const values = mirrored(varNames.length, (i, j) => {
-    const [upper, lower] = [read(i, j), read(j, i)];
-    if (upper !== null && lower !== null && Math.abs(upper - lower) > ROUNDING) {
-      refuse(i, j, `is ${upper} above the diagonal but ${lower} below it`);
-    }
-    return upper ?? lower ?? refuse(i, j, "is empty");
-  });
-  return { varNames, values };
-}
-
-function filledRows(text: string, separator: Separator): Row[] {
-  const rows: Row[] = [];
-  for (const slice of rowSlices(text, separator)) {
-    for (const row of slice.rows) {
-      if (!isBlankRow(row)) {
-        rows.push(row.slice(0, MOST_ROWS));
+  const reading = tooLarge
+    ? {
+        ...NO_MATRIX,
+        problem: `This file is too large. ${WRONG_SIZE}`,
+        rows: previewRows(rows, null, null),
       }
-    }
-    if (rows.length > MOST_ROWS) {
-      throw new Refusal(WRONG_SIZE);
-    }
-  }
-  // Notes under the table, such as "* p < .05", are not part of it.
-  const table = rows.filter((row) => !NOTE.test(row.join(" ")));
-  // A sheet may leave its first columns empty.
-  const margin = Math.min(...table.map((row) => row.findIndex((cell) => cell.trim() !== "")));
-  const isIndented = table.some((row) => isWord(withoutStars(row[margin])));
-  return isIndented ? table.map((row) => row.slice(margin)) : table;
+    : yield* readRows(rows, options);
+  return { ...reading, separator, decimal: options.decimal ?? (hasCommas ? "comma" : "point") };
 }
 
-/** A matrix is almost all numbers, so the separator is the one that yields the most digits in them. */
-function likeliestSeparator(text: string): Separator {
-  const head = headOf(text);
-  const score = (separator: Separator): number =>
-    looseRows(head, separator)
-      .flat()
-      .map((cell) => withoutStars(cell))
-      .filter((cell) => /^\W?(?:[01]?[.,]\d+(?:e.*)?|[01])$/i.test(cell) && isNumber(cell))
-      .join("").length;
-  const scores = SEPARATORS.map((separator) => (occursIn(head, separator) ? score(separator) : 0));
-  // Spaces also split names such as "Item 1", so they must win by a clear margin.
-  scores[SEPARATORS.indexOf("spaces")] *= 0.7;
-  return SEPARATORS[scores.indexOf(Math.max(...scores))];
-}
-
-/** Throws a Refusal that names the cause, and the cell if there is one. */
-export function readMatrix(bytes: Uint8Array, options: CsvOptions = {}): MatrixSheet {
-  const { text, separator: stated } = csvText(bytes, options);
-  const separator = stated ?? likeliestSeparator(text);
-  const grid = findGrid(filledRows(text, separator));
-  if (grid.cells.length < MIN_VARIABLES || grid.cells.length > MAX_VARIABLES) {
-    throw new Refusal(WRONG_SIZE);
+/** For callers that cannot ask: throws the problem or the open question as a Refusal. */
+export function requireMatrix({
+  matrix,
+  problem,
+  question,
+  n,
+}: MatrixSheet): Correlations & { n: number | null } {
+  if (!matrix || question) {
+    throw new Refusal(problem ?? question?.text ?? WRONG_SIZE);
   }
-  const decimal =
-    options.decimal ?? (grid.cells.flat().some((cell) => cell.includes(",")) ? "comma" : "point");
-  return { ...correlationsIn(grid, options.decimal), separator, decimal };
+  return { ...matrix, n };
 }

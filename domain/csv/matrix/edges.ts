@@ -1,0 +1,179 @@
+import { quoted } from "@/domain/numbers/token";
+import type { CsvQuestion } from "../sheet";
+import { isDiagonalMark, range, type Square } from "./diagonal";
+import { type Entry, isCorrelation, isNumeric, isOne } from "./entry";
+import { cellAt, type Grid } from "./grid";
+import { labelNumber, statisticNamed } from "./labels";
+import type { MatrixOptions } from "./matrix-options";
+
+/** The row or the column just outside a square: one more variable, or means, SDs and the like. */
+interface Edge {
+  readonly isRow: boolean;
+  readonly index: number;
+  /** 1 after the square, −1 before it. */
+  readonly step: number;
+  readonly label: string;
+  readonly cells: readonly Entry[];
+}
+
+interface Verdict {
+  readonly joins: boolean;
+  readonly doubted?: Edge;
+}
+
+export interface Placement {
+  readonly square: Square;
+  readonly question: CsvQuestion | null;
+}
+
+function labelAt(
+  grid: Grid,
+  { offset }: Square,
+  { isRow, index }: Pick<Edge, "isRow" | "index">,
+): string {
+  return (isRow ? grid.rows[index]?.name : grid.headings[index + offset]) ?? "";
+}
+
+function edgesOf(grid: Grid, square: Square, step: number): Edge[] {
+  const { first, last, offset } = square;
+  const index = step > 0 ? last + 1 : first - 1;
+  return [true, false].map((isRow) => ({
+    isRow,
+    index,
+    step,
+    label: labelAt(grid, square, { isRow, index }),
+    cells: range(first, last).map((i) =>
+      isRow ? cellAt(grid, index, i + offset) : cellAt(grid, i, index + offset),
+    ),
+  }));
+}
+
+/** The cell on the edge's own side of the diagonal, between variable i and the one before it. */
+function stairAt(grid: Grid, { offset }: Square, { isRow, index, step }: Edge): Entry {
+  return isRow
+    ? cellAt(grid, index, index - step + offset)
+    : cellAt(grid, index - step, index + offset);
+}
+
+function judgeAlone(grid: Grid, square: Square, edge: Edge): Verdict {
+  const { isRow, index, step, label, cells } = edge;
+  const inner = { ...edge, index: index - step };
+  const opposite = stairAt(grid, square, { ...inner, isRow: !isRow });
+  // Only a triangle can do without its last row or column, and only on the side that it fills.
+  const fitsShape = square.first === square.last || !isNumeric(opposite);
+  const isFacing = labelAt(grid, square, { isRow: !isRow, index }) !== "";
+  const staircaseGoesOn = isCorrelation(stairAt(grid, square, { ...edge, index: index + step }));
+  if (statisticNamed(label)) {
+    const next = labelAt(grid, square, { isRow, index: index + step });
+    const mayBeVariable = fitsShape && /^[a-z]{1,3}$/i.test(label) && !statisticNamed(next);
+    return { joins: false, doubted: mayBeVariable ? edge : undefined };
+  }
+  if (label === "" || !fitsShape) {
+    return {
+      joins: fitsShape,
+      doubted: label === "" || cells.every(({ value }) => value >= 0.5) ? undefined : edge,
+    };
+  }
+  if (labelNumber(labelAt(grid, square, inner)) >= 0 && !(labelNumber(label) >= 0)) {
+    return { joins: false };
+  }
+  const facingIsVariable =
+    isFacing && !statisticNamed(labelAt(grid, square, { isRow: !isRow, index }));
+  const next = labelAt(grid, square, { isRow, index: index + step });
+  const couldBeStatistic =
+    cells.every(({ value }) => value >= 0) || (next !== "" && !statisticNamed(next));
+  const hasDiagonal = isDiagonalMark(cellAt(grid, inner.index, inner.index + square.offset));
+  const isCertain =
+    facingIsVariable ||
+    staircaseGoesOn ||
+    !couldBeStatistic ||
+    (!hasDiagonal && next === "" && cells.some(({ value }) => value < 0.5));
+  return { joins: true, doubted: isCertain ? undefined : edge };
+}
+
+function isSurelyVariable(grid: Grid, square: Square, [row, column]: readonly Edge[]): boolean {
+  const diagonal = cellAt(grid, row.index, row.index + square.offset);
+  const isNumberedNext = (edge: Edge): boolean =>
+    labelNumber(edge.label) ===
+    labelNumber(labelAt(grid, square, { ...edge, index: edge.index - edge.step })) + edge.step;
+  const cells = [...row.cells, ...column.cells];
+  const mirrors = row.cells.every(
+    (cell, i) => isCorrelation(cell) && cell.value === column.cells[i].value,
+  );
+  const isStatistic =
+    statisticNamed(row.label) !== undefined || statisticNamed(column.label) !== undefined;
+  return (
+    isNumberedNext(row) ||
+    isNumberedNext(column) ||
+    mirrors ||
+    cells.some(({ starred }) => starred) ||
+    (cells.some(isCorrelation) &&
+      (isStatistic
+        ? row.label === column.label || (isOne(diagonal) && row.step > 0)
+        : isDiagonalMark(diagonal)))
+  );
+}
+
+function judge(
+  grid: Grid,
+  square: Square,
+  { step, options }: { step: number; options: MatrixOptions },
+): Verdict {
+  const edges = edgesOf(grid, square, step);
+  const { index } = edges[0];
+  const chosen =
+    grid.rows[index]?.main.role === "data" || options.variableColumns?.[index + square.offset];
+  if (chosen || isSurelyVariable(grid, square, edges)) {
+    return { joins: true };
+  }
+  const edge = edges.find(
+    ({ isRow, cells }) => cells.every(isCorrelation) && (isRow || chosen !== false),
+  );
+  return edge ? judgeAlone(grid, square, edge) : { joins: false };
+}
+
+function edgeQuestion(
+  grid: Grid,
+  { offset }: Square,
+  { joins, edge, options }: { joins: boolean; edge: Edge; options: MatrixOptions },
+): CsvQuestion {
+  const answer = (isVariable: boolean): MatrixOptions =>
+    edge.isRow
+      ? {
+          ...options,
+          rowRoles: {
+            ...options.rowRoles,
+            [grid.rows[edge.index].main.number]: isVariable ? "data" : "leftOut",
+          },
+        }
+      : {
+          ...options,
+          variableColumns: { ...options.variableColumns, [edge.index + offset]: isVariable },
+        };
+  const [own, other] = edge.isRow ? ["row", "column"] : ["column", "row"];
+  return {
+    text: `${quoted(edge.label)} has a ${own} of numbers from −1 to 1, but no ${other}. Is it a variable?`,
+    answers: [joins, !joins].map((isVariable) => ({
+      label: isVariable ? "Yes, these are correlations" : "No, leave it out",
+      options: answer(isVariable),
+    })),
+  };
+}
+
+/** Widens a square by each neighbouring variable, and asks about the first doubtful one. */
+export function widen(grid: Grid, start: Square, options: MatrixOptions): Placement {
+  let square = start;
+  let question: CsvQuestion | null = null;
+  for (const step of [1, -1]) {
+    for (let goesOn = true; goesOn;) {
+      const { joins, doubted } = judge(grid, square, { step, options });
+      question ??= doubted ? edgeQuestion(grid, square, { joins, edge: doubted, options }) : null;
+      if (joins) {
+        square =
+          step > 0 ? { ...square, last: square.last + 1 } : { ...square, first: square.first - 1 };
+      }
+      goesOn = joins && !doubted;
+    }
+  }
+  return { square, question };
+}

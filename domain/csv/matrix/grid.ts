@@ -1,0 +1,142 @@
+import { Refusal } from "@/domain/refusal";
+import type { Block } from "./blocks";
+import { BLANK, type Entry, isCorrelation, isNumeric } from "./entry";
+import { isSameVariable, labelKey, labelText } from "./labels";
+import { labelColumns, type RowGroup, rowGroups } from "./row-groups";
+
+export interface GridRow extends RowGroup {
+  readonly cells: readonly Entry[];
+  /** One group, or one from each block of a wrapped table. */
+  readonly groups: readonly RowGroup[];
+}
+
+/** The table without its label columns: the matrix, and whatever stands beside and below it. */
+export interface Grid {
+  readonly headerNumbers: readonly number[];
+  readonly headings: readonly string[];
+  readonly rows: readonly GridRow[];
+  readonly width: number;
+}
+
+export function cellAt({ rows }: Grid, row: number, column: number): Entry {
+  return rows[row]?.cells[column] ?? BLANK;
+}
+
+function usedLength(entries: readonly Entry[]): number {
+  return entries.map(({ text }) => text !== "").lastIndexOf(true) + 1;
+}
+
+function headingsOf({ header }: Block, labels: number, groups: readonly RowGroup[]): string[] {
+  const entries = header?.entries ?? [];
+  const names = entries.slice(0, usedLength(entries)).map(({ text }) => labelText(text));
+  const keys = names.slice(0, 2).map(labelKey);
+  const first = labelKey(groups[0].name);
+  // R leaves out the corner.
+  const cornerless =
+    keys.length > 0 &&
+    names[0] !== "" &&
+    !(keys[1] && isSameVariable(keys[1], first)) &&
+    (isSameVariable(keys[0], first) ||
+      groups.every(({ main }) => usedLength(main.values) === entries.length));
+  return cornerless ? names : names.slice(labels);
+}
+
+/** Without section titles and notes, and without a second run of the same names. */
+function tableGroups(groups: readonly RowGroup[], headings: readonly string[]): RowGroup[] {
+  const keys = headings.map(labelKey);
+  const isHeaded = ({ name }: RowGroup): boolean => {
+    const key = labelKey(name);
+    return key.number >= 0 || keys.some((heading) => isSameVariable(heading, key));
+  };
+  const again = groups.findIndex(
+    ({ name }, i) =>
+      i > 1 && name !== "" && name === groups[0].name && groups[i + 1]?.name === groups[1].name,
+  );
+  const run = again < 0 ? groups : groups.slice(0, again);
+  const filled = run.map(({ main }) =>
+    main.values.some((entry) => isNumeric(entry) || entry.kind === "dash"),
+  );
+  const ends = run.some(isHeaded) ? [] : [filled.indexOf(true) - 1, filled.lastIndexOf(true) + 1];
+  const mayBeName = ({ name }: RowGroup): boolean =>
+    name !== "" && !/[<=:]|^\W|\.\s|\.$/.test(name);
+  const lastFilled = filled.lastIndexOf(true);
+  return run.filter(
+    (group, i) =>
+      filled[i] ||
+      group.main.role === "data" ||
+      (isHeaded(group) && i <= lastFilled + 1) ||
+      (ends.includes(i) && mayBeName(group)),
+  );
+}
+
+/** Spaces leave no trace of the empty cells before an upper triangle. */
+function isLeftAlignedUpper(groups: readonly RowGroup[]): boolean {
+  const lengths = groups.map(({ main }) => main.values.length);
+  return (
+    lengths.length > 1 &&
+    lengths[lengths.length - 1] <= 1 &&
+    lengths.every((length, i) => length === lengths[0] - i)
+  );
+}
+
+function blockGrid(block: Block): Grid {
+  const labels = labelColumns(block);
+  const all = rowGroups(block, labels);
+  const headings = headingsOf(block, labels, all);
+  const groups = tableGroups(all, headings);
+  const shifts = isLeftAlignedUpper(groups);
+  const rows = groups.map((group, i) => ({
+    ...group,
+    cells: [...Array<Entry>(shifts ? i : 0).fill(BLANK), ...group.main.values],
+    groups: [group],
+  }));
+  const width = Math.max(headings.length, ...rows.map(({ cells }) => usedLength(cells)));
+  return { headerNumbers: block.header ? [block.header.number] : [], headings, rows, width };
+}
+
+function continues(grid: Grid, next: Grid): boolean {
+  return (
+    next.headings.length > 0 &&
+    next.headings.every((heading) => !grid.headings.includes(heading)) &&
+    next.rows.some(({ name }) => name !== "" && name === grid.rows[grid.rows.length - 1]?.name)
+  );
+}
+
+function sideBySide(grid: Grid, next: Grid): Grid {
+  const padded = <T>(items: readonly T[], filler: T): T[] =>
+    Array.from({ length: grid.width }, (_, c) => items[c] ?? filler);
+  return {
+    headerNumbers: [...grid.headerNumbers, ...next.headerNumbers],
+    headings: [...padded(grid.headings, ""), ...next.headings],
+    width: grid.width + next.width,
+    rows: grid.rows.map((row) => {
+      const rest = next.rows.find(({ name }) => name === row.name);
+      const cells = [...padded(row.cells, BLANK), ...(rest?.cells ?? [])];
+      return { ...row, cells, groups: [...row.groups, ...(rest?.groups ?? [])] };
+    }),
+  };
+}
+
+function isMostlyCorrelations({ rows }: Block): boolean {
+  const numbers = rows.flatMap(({ entries }) => entries.filter(({ hasDecimals }) => hasDecimals));
+  return rows.length > 1 && 2 * numbers.filter(isCorrelation).length > numbers.length;
+}
+
+/** The first table that could hold correlations, joined with the blocks that it wraps into. */
+export function* findGrid(blocks: readonly Block[]): Generator<number, Grid> {
+  if (blocks.length === 0) {
+    throw new Refusal("This file holds no correlations.");
+  }
+  const chosen = blocks.findIndex(({ header }) => header?.role === "header");
+  const first = chosen < 0 ? Math.max(0, blocks.findIndex(isMostlyCorrelations)) : chosen;
+  let grid = blockGrid(blocks[first]);
+  for (const block of blocks.slice(first + 1)) {
+    yield 0.9;
+    const next = blockGrid(block);
+    if (!continues(grid, next)) {
+      break;
+    }
+    grid = sideBySide(grid, next);
+  }
+  return grid;
+}

@@ -1,0 +1,116 @@
+import { quoted } from "@/domain/numbers/token";
+import type { PreviewRow } from "../sheet";
+import type { TableRow } from "./blocks";
+import { range, type Square } from "./diagonal";
+import { countsIn, isNumeric, isReliability } from "./entry";
+import { cellAt, type Grid } from "./grid";
+import { isCountLabel, statisticNamed } from "./labels";
+import { outside } from "./placement";
+import type { LabelledRow } from "./row-groups";
+
+type Marking = Pick<PreviewRow, "role" | "reason">;
+
+const MOST_ROWS = 130;
+const STATED_N =
+  /\b(?:ns?|obs)\s*=\s*(\d{1,3}(?:[,. ]\d{3})+(?!\d)|\d+)(?:\s*(?:[-–]|to)\s*(\d+)(?![,.]\d))?/gi;
+
+function reasonUnder({ values, tag }: LabelledRow): string {
+  if (countsIn(values).length > 0) {
+    return /^(?:df|gl|ddl)$/i.test(tag) ? "degrees of freedom" : "n";
+  }
+  if (values.some(({ kind, text }) => kind === "aside" && /\d.*[,;\s].*\d/.test(text))) {
+    return "intervals";
+  }
+  return values.some(({ text }) => text !== "") ? "p-values" : "a label";
+}
+
+function markings(grid: Grid, square: Square | null): Map<number, Marking> {
+  const marks = new Map<number, Marking>();
+  grid.headerNumbers.forEach((number) => marks.set(number, { role: "header", reason: "" }));
+  grid.rows.forEach(({ name, groups }, i) => {
+    const isVariable = !square || (i >= square.first && i <= square.last);
+    const reason = isVariable ? "" : (statisticNamed(name) ?? "not correlations");
+    for (const { main, others } of groups) {
+      marks.set(main.number, { role: isVariable ? "data" : "leftOut", reason });
+      others.forEach((row) => marks.set(row.number, { role: "leftOut", reason: reasonUnder(row) }));
+    }
+  });
+  return marks;
+}
+
+function labelledCounts({ entries }: TableRow): number[] {
+  const label = entries.find(({ text }) => text !== "")?.text ?? "";
+  return isCountLabel(label) ? countsIn(entries) : [];
+}
+
+function reasonApart(row: TableRow): string {
+  if (row.role === "leftOut") {
+    return "your choice";
+  }
+  if (labelledCounts(row).length > 0) {
+    return "n";
+  }
+  return row.entries.some(({ hasDecimals }) => hasDecimals) ? "another table" : "a note";
+}
+
+export function previewRows(
+  rows: readonly TableRow[],
+  grid: Grid | null,
+  square: Square | null,
+): PreviewRow[] {
+  const marks = grid && markings(grid, square);
+  return rows.slice(0, MOST_ROWS).map((row) => ({
+    number: row.number,
+    cells: row.entries.slice(0, 40).map(({ text }) => text.slice(0, 60)),
+    ...(marks
+      ? (marks.get(row.number) ?? { role: "leftOut", reason: reasonApart(row) })
+      : { role: row.role ?? "data", reason: row.role === "leftOut" ? "your choice" : "" }),
+  }));
+}
+
+/** Every n that the table's cells give or, failing that, its title and notes. */
+export function caseCounts(rows: readonly TableRow[], grid: Grid, square: Square): number[] {
+  const marks = markings(grid, square);
+  const apart = rows.filter(
+    ({ number, role }) =>
+      role !== "leftOut" && (marks.get(number)?.role ?? "leftOut") === "leftOut",
+  );
+  const inCells = [
+    ...apart.flatMap((row) =>
+      marks.get(row.number)?.reason === "n" ? countsIn(row.entries) : labelledCounts(row),
+    ),
+    ...outside(grid, square)
+      .columns.filter((c) => isCountLabel(grid.headings[c] ?? ""))
+      .flatMap((c) => countsIn(range(square.first, square.last).map((i) => cellAt(grid, i, c)))),
+  ];
+  const prose = apart.map(({ entries }) => entries.map(({ text }) => text).join(",")).join("\n");
+  const stated = (prose.match(STATED_N) ?? []).flatMap((phrase) =>
+    phrase.split(/[-–]|to/).map((part) => Number(part.replace(/\D/g, ""))),
+  );
+  return inCells.length > 0 ? inCells : stated.filter((count) => count > 1);
+}
+
+export function leftOutNotes(rows: readonly TableRow[], grid: Grid, square: Square): string[] {
+  const beside = outside(grid, square);
+  const marks = markings(grid, square);
+  const listed = (kind: string, labels: readonly string[]): string | false =>
+    labels.length > 0 &&
+    `Left out, as not correlations: the ${kind}${labels.length > 1 ? "s" : ""} ${labels.map(quoted).join(", ")}.`;
+  const diagonal = range(square.first, square.last).map((i) => cellAt(grid, i, i + square.offset));
+  return [
+    listed(
+      "column",
+      beside.columns.map((c) => grid.headings[c] ?? ""),
+    ),
+    listed(
+      "row",
+      beside.rows.map((i) => grid.rows[i].name),
+    ),
+    diagonal.some(isReliability) &&
+      "The numbers on the diagonal were taken for reliabilities, and replaced by 1.",
+    grid.rows.some(({ others }) => others.some(({ values }) => values.some(isNumeric))) &&
+      "Only one row of each variable was read as correlations.",
+    rows.some((row) => !marks.has(row.number) && reasonApart(row) === "another table") &&
+      "The file holds other numbers apart from this matrix. They were left out.",
+  ].filter((note) => note !== false);
+}

@@ -1,0 +1,9 @@
+import type { CsvOptions } from "../options";
+
+/** With the answers to the questions that only a matrix raises. */
+export interface MatrixOptions extends CsvOptions {
+  /** What the numbers on a triangle's long edge are. */
+  readonly longEdge?: "reliabilities" | "correlations";
+  /** Whether a column holds a variable, by its place among the columns of values, from 0. */
+  readonly variableColumns?: Readonly<Record<number, boolean>>;
+}
