@@ -87,6 +87,7 @@ test.each([
   ["a,b,c\n1,.5,\n.5,1,.2\n,.2,1", "a × c is empty"],
   [",a,b\nb,1,.5\na,.5,1", "different orders"],
   ["1", "2 to 30"],
+  ["id,x,y\nA,.1,.2\nB,.3,.4\nC,.5,.6", "import it as samples"],
   ["x,y\n" + "1,2\n".repeat(500), "import it as samples"],
 ])("case %# is refused with its cause", (content, cause) =>
   expect(() => read(content)).toThrow(cause),
@@ -209,7 +210,7 @@ test("rows show their roles, and the user can overrule them", () => {
     "7 means",
   ]);
   expect(notes[0]).toContain("“M”");
-  expect(sheetOf(content, { rowRoles: { 7: "data" } }).problem).toContain("a × M is “3.1”");
+  expect(sheetOf(content, { rowRoles: { 7: "data" } }).problem).toContain("M × a is “3.1”");
 });
 
 const dresses = fc.record({
@@ -239,7 +240,10 @@ function dressed(dress) {
   const r = (i, j) => (i === j ? 1 : dress.hundredths[6 * Math.min(i, j) + Math.max(i, j)] / 100);
   const shows = (i, j) => i !== j && triangle !== (j > i ? "lower" : "upper");
   const cut =
-    dress.trimmed && ["", "—"].includes(dress.diagonal) && { lower: k - 1, upper: 0 }[triangle];
+    k > 2 &&
+    dress.trimmed &&
+    ["", "—"].includes(dress.diagonal) &&
+    { lower: k - 1, upper: 0 }[triangle];
   const columns = names.map((_, j) => j).filter((j) => j !== cut);
   const line = (label, cells, extra) => [
     label,

@@ -1,4 +1,4 @@
-import type { RowRole } from "../options";
+import type { RowRole } from "@/domain/csv/options";
 import { type Entry, isCorrelation, isNumeric, isWhole } from "./entry";
 
 export interface TableRow {
@@ -31,6 +31,10 @@ function startsWithNames([first, ...rest]: readonly TableRow[]): boolean {
   );
 }
 
+function filled(entries: readonly Entry[] = []): number {
+  return entries.filter(({ text }) => text !== "").length;
+}
+
 /** Headings such as 1, 2, 3 or years. Once the values have begun, such a row holds counts. */
 function isNumbering(cells: readonly Entry[], hasCorner: boolean, block: Block): boolean {
   const numbers = cells.filter(isWhole).map(({ value }) => value);
@@ -41,23 +45,38 @@ function isNumbering(cells: readonly Entry[], hasCorner: boolean, block: Block):
   if (!hasCorner && block.valuesFrom > 0) {
     return steps.every((step) => step !== 0);
   }
-  return numbers.some((value) => value > 1) && steps.every((step) => step === steps[0] && step > 0);
+  const isUnderHeader = numbers[0] > 2 && filled(block.header?.entries) > filled(cells);
+  return (
+    !isUnderHeader &&
+    numbers.some((value) => value > 1) &&
+    steps.every((step) => step === steps[0] && step > 0)
+  );
+}
+
+function hasHeadingWords(entries: readonly Entry[], { header, valuesFrom }: Block): boolean {
+  const cells = entries.slice(valuesFrom);
+  const words = cells.filter(({ kind }) => kind === "text").length;
+  if (valuesFrom === 0 && filled(entries) === 1 && entries[0].text !== "") {
+    return false;
+  }
+  if (cells.some(({ kind }) => kind === "dash")) {
+    return words > 1;
+  }
+  // NA is a name in a header, and a gap under one.
+  const isOpening = filled(header?.entries) === 0 && !entries.some(isNumeric);
+  return words > 0 || (isOpening && cells.some(({ text }) => /\w/.test(text)));
 }
 
 function isHeader({ entries }: TableRow, block: Block): boolean {
-  const cells = entries.slice(block.valuesFrom);
   const label = entries[0]?.text ?? "";
+  const cells = entries.slice(Math.min(1, block.valuesFrom));
   if (
     cells.some(({ hasDecimals, kind }) => hasDecimals || kind === "aside") ||
     (label !== "" && block.header?.entries.slice(1).some(({ text }) => text === label))
   ) {
     return false;
   }
-  const words = cells.filter(({ kind }) => kind === "text").length;
-  if (cells.some(({ kind }) => kind === "dash")) {
-    return words > 1;
-  }
-  return words > 0 || isNumbering(cells, label !== "", block);
+  return hasHeadingWords(entries, block) || isNumbering(cells, label !== "", block);
 }
 
 export function splitBlocks(rows: readonly TableRow[]): Block[] {

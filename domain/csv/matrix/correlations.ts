@@ -4,13 +4,17 @@ import { claimName } from "@/domain/records/names";
 import { Refusal } from "@/domain/refusal";
 import { range, type Square } from "./diagonal";
 import { isCorrelation, isEmpty, isOne, isReliability, ROUNDING } from "./entry";
-import { cellAt, type Grid } from "./grid";
+import type { Grid } from "./grid";
 import { statisticNamed, withoutNumber } from "./labels";
+import { ownLines, squareCells } from "./square-cells";
 
-function variableNames({ headings, rows }: Grid, { offset, first, last }: Square): string[] {
+function variableNames(grid: Grid, square: Square): string[] {
+  const { offset, first, last } = square;
+  const own = ownLines(grid, square);
   const taken = new Set<string>();
   return range(first, last).map((i) => {
-    const [above, beside] = [headings[i + offset] ?? "", rows[i]?.name ?? ""];
+    const above = (own.columns.includes(i) && grid.headings[i + offset]) || "";
+    const beside = (own.rows.includes(i) && grid.rows[i]?.name) || "";
     const prefersBeside = withoutNumber(above) === "" || statisticNamed(above) !== undefined;
     const name = prefersBeside ? beside || above : above;
     return claimName(
@@ -23,11 +27,12 @@ function variableNames({ headings, rows }: Grid, { offset, first, last }: Square
 /** Throws a Refusal that names the first cell that is wrong. */
 export function correlationsIn(grid: Grid, square: Square): Correlations {
   const varNames = variableNames(grid, square);
+  const cells = squareCells(grid, square);
   const refuse = (i: number, j: number, problem: string): never => {
     throw new Refusal(`The cell ${cellName(varNames, i, j)} ${problem}.`);
   };
   const read = (i: number, j: number): number | null => {
-    const cell = cellAt(grid, square.first + i, square.first + square.offset + j);
+    const cell = cells[i][j];
     if (isEmpty(cell)) {
       return null;
     }

@@ -2,7 +2,7 @@ import { quoted } from "@/domain/numbers/token";
 import { Refusal } from "@/domain/refusal";
 import { type Entry, isCorrelation, isEmpty, isOne } from "./entry";
 import { cellAt, type Grid } from "./grid";
-import { isSameVariable, labelKey, statisticNamed } from "./labels";
+import { isSameVariable, labelKey, labelNumber, statisticNamed } from "./labels";
 
 /**
  * Variable i has row i and column i + offset, for i from `first` to `last`. A triangle's outermost
@@ -51,7 +51,11 @@ function diagonalEvidence(grid: Grid, row: number, column: number): number {
 
 /** The variables that the numbers alone make certain, or null if no diagonal shows. */
 export function squareByNumbers(grid: Grid): Square | null {
-  const [offset, score] = bestOffset(grid, (row, column) => diagonalEvidence(grid, row, column));
+  const numbers = grid.headings.map(labelNumber);
+  const [offset, score] = bestOffset(
+    grid,
+    (row, column) => diagonalEvidence(grid, row, column) + (numbers[column] === row + 1 ? 0.9 : 0),
+  );
   const rows = range(0, grid.rows.length - 1);
   const marked = rows.filter((i) => isDiagonalMark(cellAt(grid, i, i + offset)));
   const seed = rows.find((i) => diagonalEvidence(grid, i, i + offset) > 0) ?? 0;
@@ -85,8 +89,7 @@ export function squareByNames(grid: Grid): Square | null {
   const [offset] = bestOffset(grid, (row, column) => Number(matches[row].includes(column)));
   const stray = rows.find((i) => !matches[i].includes(i + offset));
   if (stray !== undefined) {
-    const place = matches[stray][0] - offset;
-    const isSwap = matches[place]?.length > 0;
+    const isSwap = rows.some((row, i) => i > 0 && matches[row][0] < matches[rows[i - 1]][0]);
     const cause = isSwap ? "are in different orders" : "do not list the same variables";
     throw new Refusal(`The rows and the columns ${cause}: see ${quoted(grid.rows[stray].name)}.`);
   }

@@ -1,5 +1,5 @@
 import { quoted } from "@/domain/numbers/token";
-import type { CsvQuestion } from "../sheet";
+import type { CsvQuestion } from "@/domain/csv/sheet";
 import { isDiagonalMark, range, type Square } from "./diagonal";
 import { type Entry, isCorrelation, isNumeric, isOne } from "./entry";
 import { cellAt, type Grid } from "./grid";
@@ -55,40 +55,56 @@ function stairAt(grid: Grid, { offset }: Square, { isRow, index, step }: Edge): 
     : cellAt(grid, index - step, index + offset);
 }
 
-function judgeAlone(grid: Grid, square: Square, edge: Edge): Verdict {
-  const { isRow, index, step, label, cells } = edge;
-  const inner = { ...edge, index: index - step };
-  const opposite = stairAt(grid, square, { ...inner, isRow: !isRow });
-  // Only a triangle can do without its last row or column, and only on the side that it fills.
-  const fitsShape = square.first === square.last || !isNumeric(opposite);
-  const isFacing = labelAt(grid, square, { isRow: !isRow, index }) !== "";
-  const staircaseGoesOn = isCorrelation(stairAt(grid, square, { ...edge, index: index + step }));
-  if (statisticNamed(label)) {
-    const next = labelAt(grid, square, { isRow, index: index + step });
-    const mayBeVariable = fitsShape && /^[a-z]{1,3}$/i.test(label) && !statisticNamed(next);
-    return { joins: false, doubted: mayBeVariable ? edge : undefined };
+function shifted(edge: Edge, steps: number): Edge {
+  return { ...edge, index: edge.index + steps * edge.step };
+}
+
+/** Only a triangle can do without its last row or column, and only on the side that it fills. */
+function fitsShape(grid: Grid, square: Square, edge: Edge): boolean {
+  const opposite = stairAt(grid, square, { ...shifted(edge, -1), isRow: !edge.isRow });
+  return square.first === square.last || !isNumeric(opposite);
+}
+
+function isVariableName(label: string): boolean {
+  return label !== "" && !statisticNamed(label);
+}
+
+/** For an edge that fits the triangle: whether means, SDs or reliabilities could not look so. */
+function isUnlikeStatistics(grid: Grid, square: Square, edge: Edge): boolean {
+  const inner = shifted(edge, -1).index;
+  if (
+    isVariableName(labelAt(grid, square, { ...edge, isRow: !edge.isRow })) ||
+    isCorrelation(stairAt(grid, square, shifted(edge, 1)))
+  ) {
+    return true;
   }
-  if (label === "" || !fitsShape) {
+  const least = Math.min(...edge.cells.map(({ value }) => value));
+  const hasDiagonal = isNumeric(cellAt(grid, inner, inner + square.offset));
+  return (
+    !isVariableName(labelAt(grid, square, shifted(edge, 1))) && least < (hasDiagonal ? 0 : 0.5)
+  );
+}
+
+function judgeAlone(grid: Grid, square: Square, edge: Edge): Verdict {
+  const { label } = edge;
+  const fits = fitsShape(grid, square, edge);
+  if (label === "") {
+    return { joins: fits };
+  }
+  if (statisticNamed(label)) {
+    const isAlone =
+      !statisticNamed(labelAt(grid, square, shifted(edge, 1))) &&
+      !statisticNamed(labelAt(grid, square, shifted(edge, -1)));
     return {
-      joins: fitsShape,
-      doubted: label === "" || cells.every(({ value }) => value >= 0.5) ? undefined : edge,
+      joins: false,
+      doubted: fits && isAlone && /^[a-z]{1,3}$/i.test(label) ? edge : undefined,
     };
   }
-  if (labelNumber(labelAt(grid, square, inner)) >= 0 && !(labelNumber(label) >= 0)) {
+  if (labelNumber(labelAt(grid, square, shifted(edge, -1))) >= 0 && !(labelNumber(label) >= 0)) {
     return { joins: false };
   }
-  const facingIsVariable =
-    isFacing && !statisticNamed(labelAt(grid, square, { isRow: !isRow, index }));
-  const next = labelAt(grid, square, { isRow, index: index + step });
-  const couldBeStatistic =
-    cells.every(({ value }) => value >= 0) || (next !== "" && !statisticNamed(next));
-  const hasDiagonal = isDiagonalMark(cellAt(grid, inner.index, inner.index + square.offset));
-  const isCertain =
-    facingIsVariable ||
-    staircaseGoesOn ||
-    !couldBeStatistic ||
-    (!hasDiagonal && next === "" && cells.some(({ value }) => value < 0.5));
-  return { joins: true, doubted: isCertain ? undefined : edge };
+  const isCertain = fits && isUnlikeStatistics(grid, square, edge);
+  return { joins: fits, doubted: isCertain ? undefined : edge };
 }
 
 function isSurelyVariable(grid: Grid, square: Square, [row, column]: readonly Edge[]): boolean {
@@ -126,9 +142,10 @@ function judge(
   if (chosen || isSurelyVariable(grid, square, edges)) {
     return { joins: true };
   }
-  const edge = edges.find(
+  const candidates = edges.filter(
     ({ isRow, cells }) => cells.every(isCorrelation) && (isRow || chosen !== false),
   );
+  const edge = candidates.find(({ label }) => !statisticNamed(label)) ?? candidates[0];
   return edge ? judgeAlone(grid, square, edge) : { joins: false };
 }
 

@@ -25,6 +25,7 @@ export const BLANK: Entry = {
   starred: false,
 };
 const STARS = /[*∗⁎†‡§^\u00b2\u00b3\u00b9\u02b0-\u02e4\u1d2c-\u1dbf\u2070-\u207f]/g;
+const R_HEADING = /^\[(?:,[1-9]\d?|\d+,)\]$/;
 const NO_VALUE = /^(?:na|n\/a|nan|<na>|x|\.|)$/i;
 const FOOTNOTED =
   /^([^a-z([]*[.,]\d+(?:e[+-]?\d+)?)\s*(?:[a-z](?:,?[a-z])?|\++)?\s*(?:[([][^]*[)\]]|\n[^]*)?$/i;
@@ -41,6 +42,9 @@ export function readEntry(cell: string, mark?: DecimalMark): Entry {
   const bare = tidied.replace(STARS, "").trim();
   if (NO_VALUE.test(bare) || /^-+$/.test(bare)) {
     return { ...BLANK, text, kind: bare[0] === "-" ? "dash" : "blank" };
+  }
+  if (R_HEADING.test(bare)) {
+    return { ...BLANK, text, kind: "text" };
   }
   const inner = /^[([]([^()[\]]*)[)\]]$/.exec(bare)?.[1];
   const digits = inner ?? FOOTNOTED.exec(bare)?.[1] ?? bare;

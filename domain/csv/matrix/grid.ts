@@ -1,7 +1,7 @@
 import { Refusal } from "@/domain/refusal";
 import type { Block } from "./blocks";
 import { BLANK, type Entry, isCorrelation, isNumeric } from "./entry";
-import { isSameVariable, labelKey, labelText } from "./labels";
+import { isSameVariable, labelKey, labelText, statisticNamed } from "./labels";
 import { labelColumns, type RowGroup, rowGroups } from "./row-groups";
 
 export interface GridRow extends RowGroup {
@@ -56,9 +56,12 @@ function tableGroups(groups: readonly RowGroup[], headings: readonly string[]): 
   const filled = run.map(({ main }) =>
     main.values.some((entry) => isNumeric(entry) || entry.kind === "dash"),
   );
-  const ends = run.some(isHeaded) ? [] : [filled.indexOf(true) - 1, filled.lastIndexOf(true) + 1];
+  const lastVariable = run
+    .map(({ name }, i) => filled[i] && !statisticNamed(name))
+    .lastIndexOf(true);
+  const ends = run.some(isHeaded) ? [] : [filled.indexOf(true) - 1, lastVariable + 1];
   const mayBeName = ({ name }: RowGroup): boolean =>
-    name !== "" && !/[<=:]|^\W|\.\s|\.$/.test(name);
+    name !== "" && !/[<=:]|^[*†]|\.\s|\.$/.test(name);
   const lastFilled = filled.lastIndexOf(true);
   return run.filter(
     (group, i) =>
@@ -98,7 +101,7 @@ function continues(grid: Grid, next: Grid): boolean {
   return (
     next.headings.length > 0 &&
     next.headings.every((heading) => !grid.headings.includes(heading)) &&
-    next.rows.some(({ name }) => name !== "" && name === grid.rows[grid.rows.length - 1]?.name)
+    next.rows.every(({ name }) => name !== "" && grid.rows.some((row) => row.name === name))
   );
 }
 
@@ -125,7 +128,9 @@ function isMostlyCorrelations({ rows }: Block): boolean {
 /** The first table that could hold correlations, joined with the blocks that it wraps into. */
 export function* findGrid(blocks: readonly Block[]): Generator<number, Grid> {
   if (blocks.length === 0) {
-    throw new Refusal("This file holds no correlations.");
+    throw new Refusal(
+      "This file holds no correlations. If it holds raw data, import it as samples.",
+    );
   }
   const chosen = blocks.findIndex(({ header }) => header?.role === "header");
   const first = chosen < 0 ? Math.max(0, blocks.findIndex(isMostlyCorrelations)) : chosen;

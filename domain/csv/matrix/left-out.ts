@@ -1,5 +1,5 @@
 import { quoted } from "@/domain/numbers/token";
-import type { PreviewRow } from "../sheet";
+import type { PreviewRow } from "@/domain/csv/sheet";
 import type { TableRow } from "./blocks";
 import { range, type Square } from "./diagonal";
 import { countsIn, isNumeric, isReliability } from "./entry";
@@ -7,6 +7,7 @@ import { cellAt, type Grid } from "./grid";
 import { isCountLabel, statisticNamed } from "./labels";
 import { outside } from "./placement";
 import type { LabelledRow } from "./row-groups";
+import { ownLines, squareCells } from "./square-cells";
 
 type Marking = Pick<PreviewRow, "role" | "reason">;
 
@@ -26,9 +27,10 @@ function reasonUnder({ values, tag }: LabelledRow): string {
 
 function markings(grid: Grid, square: Square | null): Map<number, Marking> {
   const marks = new Map<number, Marking>();
+  const own = square && ownLines(grid, square);
   grid.headerNumbers.forEach((number) => marks.set(number, { role: "header", reason: "" }));
   grid.rows.forEach(({ name, groups }, i) => {
-    const isVariable = !square || (i >= square.first && i <= square.last);
+    const isVariable = !own || own.rows.includes(i);
     const reason = isVariable ? "" : (statisticNamed(name) ?? "not correlations");
     for (const { main, others } of groups) {
       marks.set(main.number, { role: isVariable ? "data" : "leftOut", reason });
@@ -96,7 +98,7 @@ export function leftOutNotes(rows: readonly TableRow[], grid: Grid, square: Squa
   const listed = (kind: string, labels: readonly string[]): string | false =>
     labels.length > 0 &&
     `Left out, as not correlations: the ${kind}${labels.length > 1 ? "s" : ""} ${labels.map(quoted).join(", ")}.`;
-  const diagonal = range(square.first, square.last).map((i) => cellAt(grid, i, i + square.offset));
+  const diagonal = squareCells(grid, square).map((cells, i) => cells[i]);
   return [
     listed(
       "column",

@@ -9,7 +9,7 @@ export interface Line {
 const MOST_LINES = 600;
 const LONGEST_LINE = 5000;
 const WINDOW = 16_384;
-const RULE = /^[\s|+:,;]*[-=_─]{3}[-=_─\s|+:,;]*$/;
+const RULE = /^(?=.*(?:[-=_─]{3}|[|:]-+[|:]))[-=_─\s|+:,;]*$/;
 const ENDS_IN_QUOTED_CELL = /(?:^|[,;\t])"(?:[^"]|"")*$/;
 
 function lineEnd(text: string, from: number): number {

@@ -1,4 +1,4 @@
-import type { CsvOptions } from "../options";
+import type { CsvOptions } from "@/domain/csv/options";
 
 /** With the answers to the questions that only a matrix raises. */
 export interface MatrixOptions extends CsvOptions {

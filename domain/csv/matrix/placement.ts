@@ -2,29 +2,29 @@ import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import { counted } from "@/domain/numbers/display";
 import { VARIABLE_RANGE } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
-import { range, type Square, squareByNames, squareByNumbers } from "./diagonal";
+import { isDiagonalMark, range, type Square, squareByNames, squareByNumbers } from "./diagonal";
 import { type Placement, widen } from "./edges";
 import { isNumeric, isReliability } from "./entry";
 import { cellAt, type Grid } from "./grid";
 import { labelNumber, statisticNamed } from "./labels";
 import type { MatrixOptions } from "./matrix-options";
+import { ownLines, squareCells } from "./square-cells";
 
 const RAW_DATA_HINT = "If this file holds raw data, import it as samples.";
 const MOST_STATISTICS = 10;
 export const WRONG_SIZE = `A correlation matrix has ${VARIABLE_RANGE}. ${RAW_DATA_HINT}`;
 
 /** The rows and columns of the grid that hold numbers but lie outside the square. */
-export function outside(
-  grid: Grid,
-  { offset, first, last }: Square,
-): Record<"rows" | "columns", number[]> {
-  const isOutside = (i: number): boolean => i < first || i > last;
+export function outside(grid: Grid, square: Square): Record<"rows" | "columns", number[]> {
+  const own = ownLines(grid, square);
   return {
     rows: range(0, grid.rows.length - 1).filter(
-      (i) => isOutside(i) && grid.rows[i].cells.some(isNumeric),
+      (i) => !own.rows.includes(i) && grid.rows[i].cells.some(isNumeric),
     ),
     columns: range(0, grid.width - 1).filter(
-      (c) => isOutside(c - offset) && range(first, last).some((i) => isNumeric(cellAt(grid, i, c))),
+      (c) =>
+        !own.columns.includes(c - square.offset) &&
+        own.rows.some((i) => isNumeric(cellAt(grid, i, c))),
     ),
   };
 }
@@ -42,6 +42,13 @@ function wrongShape({ rows, width }: Grid): Refusal {
   );
 }
 
+/** Two cells in the corner of raw data pass for a triangle. */
+function isMostlyOtherRows(grid: Grid, square: Square, rows: readonly number[]): boolean {
+  const cells = squareCells(grid, square);
+  const unknown = rows.filter((i) => !statisticNamed(grid.rows[i].name));
+  return unknown.length >= cells.length && !cells.some((row, i) => isDiagonalMark(row[i]));
+}
+
 function explainsGrid(grid: Grid, square: Square): boolean {
   const { rows, columns } = outside(grid, square);
   const next = square.last + 1 + square.offset;
@@ -52,6 +59,7 @@ function explainsGrid(grid: Grid, square: Square): boolean {
     square.last > square.first &&
     !losesVariable &&
     rows.length <= MOST_STATISTICS &&
+    !isMostlyOtherRows(grid, square, rows) &&
     rows.every((i) => isLabel(grid.rows[i].name)) &&
     columns.every((c) => isLabel(grid.headings[c]))
   );
@@ -114,7 +122,7 @@ export function placeMatrix(grid: Grid, options: MatrixOptions): Placement {
   if (placement.square.last - placement.square.first >= MAX_VARIABLES) {
     throw new Refusal(WRONG_SIZE);
   }
-  if (!placement.question && !explainsGrid(grid, placement.square)) {
+  if (!explainsGrid(grid, placement.square)) {
     throw wrongShape(grid);
   }
   return placement;

@@ -1,5 +1,5 @@
 import type { Block, TableRow } from "./blocks";
-import { BLANK, countsIn, type Entry, isEmpty, isNumeric, isWhole } from "./entry";
+import { BLANK, countsIn, type Entry, isEmpty, isNumeric, isOne, isWhole } from "./entry";
 import { labelText, withoutNumber } from "./labels";
 
 export interface LabelledRow extends TableRow {
@@ -21,7 +21,8 @@ export function labelColumns({ header, rows, valuesFrom }: Block): number {
   const column = (c: number): Entry[] =>
     numeric.map(({ entries }) => entries[c] ?? BLANK).filter(({ text }) => text !== "");
   for (let c = valuesFrom - 1; c >= 0; c--) {
-    if (column(c).some(({ kind }) => kind === "text")) {
+    const isOneName = column(c).length === 1 && /^[a-z]/i.test(column(c)[0].text);
+    if (isOneName || column(c).some(({ kind }) => kind === "text")) {
       return c + 1;
     }
   }
@@ -67,20 +68,43 @@ function toGroup(rows: readonly LabelledRow[]): RowGroup {
   return { name: rows[0].name, main, others: rows.filter((row) => row !== main) };
 }
 
+/** With no names, only brackets tell the row under a row of correlations. */
+function belongsUnder(row: LabelledRow, group: readonly LabelledRow[], width: number): boolean {
+  if (row.role === "data" && row.tag === "") {
+    return false;
+  }
+  if (width > 0) {
+    const one = group[0].values.findIndex(isOne);
+    const continuesDiagonal =
+      row.tag === "" &&
+      one >= 0 &&
+      isOne(row.values[one + 1] ?? BLANK) &&
+      group.length === 1 &&
+      isNumeric(row.values[one] ?? BLANK);
+    return (
+      (row.name === "" && !continuesDiagonal) || (row.tag !== "" && row.name === group[0].name)
+    );
+  }
+  const start = ({ values }: LabelledRow): number => values.findIndex((entry) => !isEmpty(entry));
+  const above = group[0].values.filter((entry) => !isEmpty(entry) && !entry.bracketed);
+  const isLastDiagonal =
+    start(row) === row.values.length - 1 &&
+    start(row) === start(group[0]) + 1 &&
+    group[0].values[start(group[0])]?.bracketed;
+  return (
+    group.length === 1 &&
+    above.length > 0 &&
+    isInBrackets(row) &&
+    start(row) >= 0 &&
+    !isLastDiagonal
+  );
+}
+
 export function rowGroups(block: Block, width: number): RowGroup[] {
-  const rows = labelRows(block, width);
   const groups: LabelledRow[][] = [];
-  for (const row of rows) {
+  for (const row of labelRows(block, width)) {
     const group = groups[groups.length - 1];
-    const belongs =
-      width === 0
-        ? isInBrackets(row) &&
-          row.values.length > 0 &&
-          group?.length === 1 &&
-          !isEmpty(row.values[0]) === !isEmpty(group[0].values[0] ?? BLANK)
-        : row.name === "" || (row.tag !== "" && row.name === group?.[0].name);
-    const standsAlone = row.role === "data" && row.tag === "";
-    if (group && belongs && !standsAlone) {
+    if (group && belongsUnder(row, group, width)) {
       group.push(row);
     } else {
       groups.push([row]);

@@ -1,5 +1,5 @@
-import type { Separator } from "../options";
-import { looseRows, occursIn, type Row } from "../rows";
+import type { Separator } from "@/domain/csv/options";
+import { looseRows, occursIn, type Row } from "@/domain/csv/rows";
 import { isCorrelation, isEmpty, isOne, readEntry } from "./entry";
 import type { Line } from "./lines";
 
@@ -65,7 +65,7 @@ export function* likeliestSeparator(lines: readonly Line[]): Generator<number, S
     const occurs = trial.some(({ text }) => occursIn(text, separator));
     const found = (occurs ? trial : [])
       .flatMap((line) => split(line).map((cell) => readEntry(cell)))
-      .filter((entry) => isCorrelation(entry) && !/^\W?0\d/.test(entry.text));
+      .filter((entry) => isCorrelation(entry) && !/^[+-]?0\d/.test(entry.text));
     const score = found.reduce((sum, { hasDecimals }) => sum + (hasDecimals ? 3 : 1), 0);
     // Spaces also split names and notes, so they must win by a clear margin.
     scores.push(occurs ? score * (separator === "spaces" ? 0.7 : 1) : -1);
