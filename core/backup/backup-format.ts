@@ -35,7 +35,7 @@ export const lineSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("matrices"), record: matrixSchema }),
   z.object({ type: z.literal("results"), record: resultSchema }),
   z.object({ type: z.literal("histograms"), record: histogramSchema }),
-  z.object({ type: z.literal("end"), items: z.int() }),
+  z.object({ type: z.literal("end"), checksum: z.int() }),
 ]);
 
 export type BackupHeader = z.infer<typeof headerSchema>;

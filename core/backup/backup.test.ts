@@ -137,6 +137,8 @@ test("a file that is cut anywhere, foreign, newer or damaged is refused, and cha
     await refused(foreign, "not a backup");
   }
   await refused(text.replace('"version":1', '"version":2'), "newer version");
+  await refused(text.replace(",7,9]", ",7,8]"), "damaged");
+  await refused(text + text, "damaged");
   await refused(text.replace("[2,4,4,4,", "[2,4,4,"), "damaged");
   await refused(text.replace(/\{"type":"histograms".*\n.*\n/, ""), "damaged");
   expect(store.data).toEqual(before);

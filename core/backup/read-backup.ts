@@ -4,6 +4,7 @@ import type { OpenFile } from "@/core/files/file-gateway";
 import type { Library } from "@/core/library/library";
 import type { Pace } from "@/core/pacing";
 import { numbersIn } from "@/core/storage/bulk";
+import { checksum } from "@/core/storage/checksum";
 import { parseJson } from "@/core/storage/parse-json";
 import { MAX_FILE_BYTES } from "@/domain/limits";
 import type { BulkRef, Folder, SampleRecord } from "@/domain/records/index-records";
@@ -42,7 +43,8 @@ export interface Backup extends BackupHeader {
   readonly items: readonly BackupItem[];
 }
 
-type NextLine = () => Promise<ByteRange & { readonly json: unknown }>;
+/** `sum` is the checksum of all the lines before this one. */
+type NextLine = () => Promise<ByteRange & { readonly json: unknown; readonly sum: number }>;
 
 function checkHeader(json: unknown): BackupHeader {
   const { data } = z.object({ kind: z.literal(BACKUP_KIND), version: z.number() }).safeParse(json);
@@ -95,20 +97,23 @@ async function readBody(
   const folders: Folder[] = [];
   const items: BackupItem[] = [];
   const findTwin = finderFor(folders);
-  let line = lineSchema.parse((await next()).json);
-  for (; line.type !== "end"; line = lineSchema.parse((await next()).json)) {
+  let read = await next();
+  let line = lineSchema.parse(read.json);
+  while (line.type !== "end") {
     if (line.type === "folder") {
       folders.push(line.record);
     } else {
       items.push(await readItem(next, line, findTwin));
     }
+    read = await next();
+    line = lineSchema.parse(read.json);
   }
   const folderIds = new Set(folders.map(({ id }) => id));
   const ids = new Set([...folderIds, ...items.map(({ item }) => item.record.id)]);
   const isWhole =
-    line.items === items.length && ids.size === folders.length + items.length && folders.length > 0;
+    line.checksum === read.sum && ids.size === folders.length + items.length && folders.length > 0;
   if (!isWhole || items.some(({ item }) => !folderIds.has(item.record.folderId))) {
-    throw new RangeError("Lines are missing or repeated.");
+    throw new RangeError("Lines are changed, missing or repeated.");
   }
   return { folders, items };
 }
@@ -116,6 +121,7 @@ async function readBody(
 /** Checks the whole file, and finds which of its items this device already has. Changes nothing. */
 export function readBackup(library: Library, file: OpenFile, pace: Pace): Promise<Backup> {
   const lines = new FileLines(file);
+  let running = checksum("");
   const next: NextLine = async () => {
     await pace(lines.share);
     const line = await lines.next();
@@ -123,20 +129,23 @@ export function readBackup(library: Library, file: OpenFile, pace: Pace): Promis
     if (!line || (json === undefined && lines.share >= 1)) {
       throw new Refusal(TRUNCATED);
     }
-    return { ...line, json };
+    const sum = running;
+    running = checksum(line.text.trim(), sum);
+    return { ...line, json, sum };
   };
   return library.inspect(async (catalog, storage) => {
     const first = (await lines.next())?.text ?? "";
+    running = checksum(first.trim());
     if (first.includes(BACKUP_KIND) && parseJson(first) === undefined) {
       throw new Refusal(lines.share >= 1 ? TRUNCATED : DAMAGED);
     }
     try {
       const header = checkHeader(parseJson(first));
-      return {
-        ...header,
-        file,
-        ...(await readBody(next, (folders) => twinFinder(catalog, storage, folders))),
-      };
+      const body = await readBody(next, (folders) => twinFinder(catalog, storage, folders));
+      if (((await lines.next())?.text.trim() ?? "") !== "") {
+        throw new RangeError("There is more after the end.");
+      }
+      return { ...header, file, ...body };
     } catch (cause) {
       const isVerdict = [FOREIGN, NEWER, TRUNCATED].includes(messageForUser(cause));
       throw isVerdict ? cause : new Refusal(DAMAGED, { cause });

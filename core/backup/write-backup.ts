@@ -2,6 +2,7 @@ import type { FileGateway } from "@/core/files/file-gateway";
 import type { BulkReader, Library } from "@/core/library/library";
 import type { Pace } from "@/core/pacing";
 import { bulkKeys, freshId, numbersIn } from "@/core/storage/bulk";
+import { checksum } from "@/core/storage/checksum";
 import { parseJson } from "@/core/storage/parse-json";
 import { EMPTY_FOLDER } from "@/domain/records/folder-contents";
 import type { BulkRef, SampleRecord } from "@/domain/records/index-records";
@@ -97,17 +98,27 @@ async function pack(
   return { item, parts: [JSON.stringify(content)], isWhole: true };
 }
 
-function lineWriter(
-  files: FileGateway,
-  uri: string,
-): (line: string, isLast?: boolean) => Promise<void> {
+interface LineWriter {
+  readonly write: (lines: readonly string[], breathe?: () => Promise<void>) => Promise<void>;
+  readonly end: () => Promise<void>;
+}
+
+function lineWriter(files: FileGateway, uri: string): LineWriter {
   let pending = "";
-  return async (line, isLast) => {
-    pending += `${line}\n`;
-    if (isLast || pending.length >= APPEND_LENGTH) {
-      await files.append(uri, pending);
-      pending = "";
-    }
+  let sum = checksum("");
+  return {
+    write: async (lines, breathe) => {
+      for (const line of lines) {
+        sum = checksum(line.trim(), sum);
+        pending += `${line}\n`;
+        if (pending.length >= APPEND_LENGTH) {
+          await files.append(uri, pending);
+          pending = "";
+        }
+        await breathe?.();
+      }
+    },
+    end: () => files.append(uri, `${pending}${JSON.stringify({ type: "end", checksum: sum })}\n`),
   };
 }
 
@@ -130,23 +141,24 @@ export function writeBackup(
       createdAt: now.toISOString(),
       settings,
     };
-    const uri = await files.write(fileName(now), `${JSON.stringify(header)}\n`);
-    const writeLine = lineWriter(files, uri);
+    const uri = await files.write(fileName(now), "");
+    const writer = lineWriter(files, uri);
     const unread = folders.flatMap(({ id, name }) => (contentsByFolder[id] ? [] : name));
     const items = folders.flatMap(({ id }) => itemLines(contentsByFolder[id] ?? EMPTY_FOLDER));
     let written = 0;
-    await writeLine(folders.map((record) => JSON.stringify({ type: "folder", record })).join("\n"));
+    await writer.write(
+      [header, ...folders.map((record) => ({ type: "folder", record }))].map((line) =>
+        JSON.stringify(line),
+      ),
+    );
     for (const [done, item] of items.entries()) {
       const breathe = (): Promise<void> => pace(done / items.length);
       const packed = await pack(storage, item, breathe).catch(() => null);
-      if (packed) {
-        await writeLine([JSON.stringify(packed.item), ...packed.parts].join("\n"));
-      }
-      await breathe();
+      await writer.write(packed ? [JSON.stringify(packed.item), ...packed.parts] : [], breathe);
       written += packed ? 1 : 0;
       unread.push(...(packed?.isWhole ? [] : [itemName(item)]));
     }
-    await writeLine(JSON.stringify({ type: "end", items: written }), true);
+    await writer.end();
     return { uri, createdAt: header.createdAt, unread, itemCount: written };
   });
 }

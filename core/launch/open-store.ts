@@ -104,7 +104,8 @@ interface Opening {
   readonly catalog: Catalog;
   /** An index may have lost records, so an orphan may be the user's data. */
   readonly inDoubt: boolean;
-  readonly isNewer: boolean;
+  readonly isMarked: boolean;
+  readonly format: number | null;
 }
 
 async function readStore(storage: TransactionalStore, salvage: boolean): Promise<Opening> {
@@ -113,15 +114,42 @@ async function readStore(storage: TransactionalStore, salvage: boolean): Promise
   await tolerate(storage.resume(), undefined);
   const keys = await tolerate(storage.keys(), []);
   const format = await storedFormat(storage, keys);
-  const isNewer = format !== null && format > FORMAT_VERSION;
-  if (isNewer && !salvage) {
+  if (isNewer(format) && !salvage) {
     throw new Refusal(NEWER_FORMAT);
   }
   const reader = new IndexReader(storage, { hasCopies: format !== null && format > 1, salvage });
   const isMarked = salvage || keys.includes(RECOVERY_MARK);
   const catalog = await readCatalog({ storage, reader, keys }, isMarked);
   const inDoubt = isMarked || (format !== null && reader.isInDoubt);
-  return { reader, keys, catalog, inDoubt, isNewer };
+  return { reader, keys, catalog, inDoubt, isMarked, format };
+}
+
+function isNewer(format: number | null): boolean {
+  return format !== null && format > FORMAT_VERSION;
+}
+
+function isWhole({ contentsByFolder }: Catalog): boolean {
+  return !Object.values(contentsByFolder).includes(null);
+}
+
+/** Orphans can be told only once every folder has been read. Until then the mark stays. */
+async function recover(reading: Reading, found: Catalog): Promise<Catalog> {
+  reading.storage.owe([[RECOVERY_MARK, "true"]]);
+  const catalog = withDamageKept(reading, found);
+  return isWhole(catalog)
+    ? recoverOrphans(reading, catalog, orphansOf(catalog, reading.keys).filter(isBulkKey))
+    : catalog;
+}
+
+/** Format 1 with nothing to recover needs no repair, so a full store can stay in it for now. */
+function isSoundFormat1({ format, isMarked, reader, catalog, keys }: Opening): boolean {
+  return (
+    format === 1 &&
+    !isMarked &&
+    reader.notes.length === 0 &&
+    isWhole(catalog) &&
+    !orphansOf(catalog, keys).some(isBulkKey)
+  );
 }
 
 /**
@@ -130,14 +158,13 @@ async function readStore(storage: TransactionalStore, salvage: boolean): Promise
  */
 export async function openStore(store: KeyValueStore, salvage: boolean): Promise<OpenStore> {
   const storage = new TransactionalStore(store);
-  const { reader, keys, inDoubt, isNewer, ...found } = await readStore(storage, salvage);
-  const reading = { storage, reader, keys };
-  const isWhole = !Object.values(found.catalog.contentsByFolder).includes(null);
-  storage.owe(inDoubt ? [[RECOVERY_MARK, "true"]] : []);
-  let catalog = inDoubt ? withDamageKept(reading, found.catalog) : found.catalog;
-  if (inDoubt && isWhole) {
-    catalog = await recoverOrphans(reading, catalog, orphansOf(catalog, keys).filter(isBulkKey));
+  const opening = await readStore(storage, salvage);
+  const { reader, keys, catalog: found, inDoubt, format } = opening;
+  if (isSoundFormat1(opening)) {
+    await storage.migrate(await repairs(storage, found, (key) => reader.failed.has(key)));
+    return { storage, catalog: found, notes: [], refusal: null };
   }
+  const catalog = inDoubt ? await recover({ storage, reader, keys }, found) : found;
   storage.owe(
     await repairs(
       storage,
@@ -145,9 +172,8 @@ export async function openStore(store: KeyValueStore, salvage: boolean): Promise
       (key) => reader.failed.has(key) || (!inDoubt && reader.intact.has(key)),
     ),
   );
-  storage.owe(inDoubt && isWhole && !salvage ? [[RECOVERY_MARK, null]] : []);
-  if (!salvage && (await succeeds(storage.settle())) && isWhole) {
-    await storage.discard(orphansOf(catalog, keys));
+  if (!salvage && (await succeeds(storage.settle())) && isWhole(catalog)) {
+    await storage.discard([...orphansOf(catalog, keys), ...(inDoubt ? [RECOVERY_MARK] : [])]);
   }
-  return { storage, catalog, notes: reader.notes, refusal: isNewer ? NEWER_FORMAT : null };
+  return { storage, catalog, notes: reader.notes, refusal: isNewer(format) ? NEWER_FORMAT : null };
 }

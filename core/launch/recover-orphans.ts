@@ -30,6 +30,13 @@ function groupByBulk(keys: readonly string[]): Orphan[] {
   return [...byId].map(([id, own]) => ({ ref: { id, parts: own.length }, keys: own }));
 }
 
+/** The rows that an import skipped are stored as a list of numbers too. */
+function couldBeGaps(numbers: readonly number[]): boolean {
+  const least = (i: number): number =>
+    i % 2 === 1 ? 1 : i === 0 ? 0 : numbers[i - 2] + numbers[i - 1] + 1;
+  return numbers.length % 2 === 0 && numbers.every((x, i) => Number.isInteger(x) && x >= least(i));
+}
+
 /** Adds the item that this bulk must have belonged to, told by its shape. Throws if none did. */
 function withRecovered(
   contents: FolderContents,
@@ -40,7 +47,10 @@ function withRecovered(
   const named = (kind: string, siblings: FolderContents["samples" | "matrices"]): string =>
     claimName(name ?? `${RECOVERED} ${kind}`, namesOf(siblings));
   if (Array.isArray(parts[0])) {
-    const sample = sampleRecord(item, { name: named("sample", samples), values: numbersIn(parts) });
+    const sample = sampleRecord(item, {
+      name: named(couldBeGaps(numbersIn(parts)) ? "sample or row numbers" : "sample", samples),
+      values: numbersIn(parts),
+    });
     return { ...contents, samples: [...samples, sample] };
   }
   const matrix = correlationsSchema.safeParse(parts[0]).data;

@@ -32,7 +32,8 @@ export class Library {
   /** What the user should know of damage that was found at launch. */
   readonly notes: readonly string[];
   private readonly storage: TransactionalStore;
-  private readonly refusal: string | null;
+  /** Why nothing may be changed, if that is so. */
+  readonly refusal: string | null;
 
   private constructor({ storage, catalog, notes, refusal }: OpenStore) {
     this.storage = storage;

@@ -9,7 +9,7 @@ import { checkedName, type Library, removeById, updateById } from "./library";
 import { matrixRecord, newItem } from "./new-records";
 
 export type MatrixSource =
-  | { readonly origin: "entered" | "imported" }
+  | { readonly origin: "entered" | "imported"; readonly n?: number | null }
   | { readonly origin: "computed"; readonly samples: readonly SampleRecord[]; readonly n: number };
 
 function matrixBulk(matrix: Correlations): Bulk {
@@ -28,13 +28,13 @@ export async function addMatrix(
 ): Promise<string> {
   const bulk = matrixBulk(data);
   const item = newItem(folderId, bulk.ref);
-  const { samples, n } = source.origin === "computed" ? source : { samples: [], n: null };
+  const samples = source.origin === "computed" ? source.samples : [];
   await library.changeContents(folderId, (contents) => {
     const record: MatrixRecord = {
       ...matrixRecord(item, { ...data, name: claimName(data.name, namesOf(contents.matrices)) }),
       origin: source.origin,
       sourceSampleIds: samples.map(({ id }) => id),
-      n,
+      n: source.n ?? null,
       stale: !samples.every((sample) => isCurrent(contents, sample)),
     };
     return { contents: { ...contents, matrices: [record, ...contents.matrices] }, bulk: [bulk] };

@@ -1,6 +1,7 @@
+import { activateFolder } from "@/core/library/folders";
 import { Library } from "@/core/library/library";
 import { readCorrelations } from "@/core/library/matrices";
-import { readGaps, readValues } from "@/core/library/samples";
+import { deleteSample, readGaps, readValues } from "@/core/library/samples";
 import { readHistogram, readResult } from "@/core/library/saved";
 import { bulkKeys } from "@/core/storage/bulk";
 import { bulkOf } from "@/domain/records/folder-contents";
@@ -136,4 +137,24 @@ test("one bad field sets one record aside by name, and everything else opens", a
   expect(settings.decimals).toBe(3);
   expect(setAside).toMatchObject([{ label: "“Descriptives” in the list of results in “Default”" }]);
   expect(library.notes.join(" ")).toMatch(/Descriptives.*set aside.*settings were damaged/);
+});
+
+test("a store too full to migrate still switches folders and deletes, and migrates later", async () => {
+  const store = MemoryStore.holding(webStore);
+  const size = (data) => [...data].flat().join("").length;
+  const [quota, set] = [size(store.data), store.set];
+  store.set = async (key, text) => {
+    if (size(new Map(store.data).set(key, text)) > quota) {
+      throw new Error("full");
+    }
+    store.data.set(key, text);
+  };
+  const library = await Library.open(store);
+  expect(Object.fromEntries(store.data)).toEqual(webStore);
+  const { folders, contentsByFolder } = library.catalog.getState();
+  await activateFolder(library, folders[0].id);
+  await deleteSample(library, contentsByFolder[folders[2].id].samples[0]);
+  store.set = set;
+  expect(await everything(await Library.open(store))).toEqual(await everything(library));
+  expect(store.data.get("format").trim()).toBe("2");
 });

@@ -1,16 +1,9 @@
+import { checksum } from "./checksum";
+
 export const FORMAT_VERSION = 2;
 export const COPY_PREFIX = "copy:";
 
 const COPY = /^\{"format":(\d+),"checksum":(\d+),"content":/;
-
-/** FNV-1a, over UTF-16 code units. */
-function checksum(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let i = 0; i < text.length; i++) {
-    hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);
-  }
-  return hash >>> 0;
-}
 
 export function copyText(json: string): string {
   return `{"format":${FORMAT_VERSION},"checksum":${checksum(json)},"content":${json}}`;

@@ -57,6 +57,8 @@ export class TransactionalStore {
   private readonly known = new Map<string, string | null>();
   /** What must be written, in this order, before the store holds what the app shows. */
   private owed: Write[] = [];
+  /** False while the store is too full to leave format 1, which has no copies. */
+  private keepsCopies = true;
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -103,6 +105,18 @@ export class TransactionalStore {
     }
   }
 
+  /** Makes these writes. If they do not fit, it takes them back and goes on without copies. */
+  async migrate(writes: readonly Write[]): Promise<void> {
+    const undo: Write[] = [];
+    const padded = writes.map((write) => this.padded(write));
+    this.keepsCopies = await succeeds(this.writeAll(padded, undo));
+    if (this.keepsCopies) {
+      padded.forEach(([key, text]) => this.known.set(key, text));
+    } else {
+      await this.rollBack(undo, []);
+    }
+  }
+
   async settle(): Promise<void> {
     while (this.owed.length > 0) {
       const [key, text] = this.owed[0];
@@ -138,7 +152,7 @@ export class TransactionalStore {
 
   private async write({ bulk = [], indexes, isAtomic, onProgress }: Change): Promise<void> {
     const writes = indexes
-      .flatMap(([key, content]) => indexWrites(key, content))
+      .flatMap(([key, content]) => indexWrites(key, content).slice(this.keepsCopies ? 0 : 1))
       .map(([key, text]) => this.padded([key, withinSize(text ?? "")]));
     const staged = isAtomic ? writes.map(([, text]) => textBulk(text ?? "")) : [];
     const fresh = [...bulk, ...staged];
@@ -147,11 +161,7 @@ export class TransactionalStore {
       await this.settle();
       await this.writeBulk(fresh, onProgress);
       const journal = staged.map(({ ref }, i) => [writes[i][0], bulkKeys(ref)[0]]);
-      for (const [key, text] of isAtomic ? [[JOURNAL, JSON.stringify(journal)]] : writes) {
-        // The rejected key is put back too: iOS keeps a rejected value in memory.
-        undo.unshift([key, this.known.get(key) ?? null]);
-        await this.store.set(key, text ?? "");
-      }
+      await this.writeAll(isAtomic ? [[JOURNAL, JSON.stringify(journal)]] : writes, undo);
     } catch (cause) {
       await this.rollBack(undo, fresh);
       throw cause instanceof Refusal ? cause : new Refusal(NOT_WRITTEN, { cause });
@@ -161,6 +171,14 @@ export class TransactionalStore {
       const stagedKeys = staged.flatMap(({ ref }) => bulkKeys(ref));
       this.owe([...writes, ...[JOURNAL, ...stagedKeys].map((key): Write => [key, null])]);
       await succeeds(this.settle());
+    }
+  }
+
+  private async writeAll(writes: readonly Write[], undo: Write[]): Promise<void> {
+    for (const [key, text] of writes) {
+      // The rejected key is put back too: iOS keeps a rejected value in memory.
+      undo.unshift([key, this.known.get(key) ?? null]);
+      await this.store.set(key, text ?? "");
     }
   }
 

@@ -64,7 +64,7 @@ export function BackupCard(source: BackupSource): ReactElement {
         <PillButton grow variant="outlined" label="Restore" onPress={pickBackup} />
       </ButtonRow>
       {(sheet !== null || problem !== null) && (
-        <BottomSheet title="Backup" onClose={close}>
+        <BottomSheet title="Back up and restore" onClose={close}>
           <Banner tone="bad" text={problem} />
           {sheet && <StepView sheet={sheet} />}
           <PillButton variant="outlined" label={isOver ? "Done" : "Cancel"} onPress={close} />

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 
 import { type Backup, readBackup } from "@/core/backup/read-backup";
 import { isBlank, restoreBackup } from "@/core/backup/restore-backup";
+import { homeOf } from "@/core/backup/twins";
 import { writeBackup, type WrittenBackup } from "@/core/backup/write-backup";
 import type { FileGateway, OpenFile } from "@/core/files/file-gateway";
 import type { Library } from "@/core/library/library";
@@ -11,6 +12,7 @@ import { succeeds } from "@/core/storage/transactional-store";
 import { counted, showCount, showTime } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import { showItemCounts } from "@/domain/records/folder-contents";
+import { Refusal } from "@/domain/refusal";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import type { Tone } from "@/shared/theme/colors";
 
@@ -46,7 +48,7 @@ interface Flow extends BackupSource {
   readonly hold: (file: OpenFile) => void;
 }
 
-function madeText({ unread, itemCount }: WrittenBackup): BackupStep {
+function madeText({ unread, itemCount }: WrittenBackup): BackupStep & { step: "done" } {
   const made = `The backup holds ${counted(itemCount, "item")}`;
   if (unread.length === 0) {
     return {
@@ -72,11 +74,12 @@ async function backUp(flow: Flow, pace: Pace): Promise<void> {
     if ((await send()) === false) {
       return;
     }
-    if (flow.lastBackupAt !== undefined) {
-      // A store that is too full to note the date is the one that most needs its backup.
-      await succeeds(changeSettings(library, { lastBackupAt: written.createdAt }));
-    }
-    show(madeText(written));
+    // A store that is too full to note the date is the one that most needs its backup.
+    const isNoted =
+      flow.lastBackupAt === undefined ||
+      (await succeeds(changeSettings(library, { lastBackupAt: written.createdAt })));
+    const made = madeText(written);
+    show({ ...made, text: made.text + (isNoted ? "" : " Storage is too full to note its date.") });
   };
   const share = (): Promise<void> => deliver(() => files.share(written.uri));
   if (!files.canSave) {
@@ -109,12 +112,15 @@ function backupFacts({ createdAt, folders, items }: Backup, blank: boolean): str
 }
 
 async function previewBackup(flow: Flow, pace: (label: string) => Pace): Promise<void> {
+  const library = await flow.openLibrary();
+  if (library.refusal) {
+    throw new Refusal(library.refusal);
+  }
   const file = await flow.files.pickLarge();
   if (!file) {
     return;
   }
   flow.hold(file);
-  const library = await flow.openLibrary();
   const backup = await readBackup(library, file, pace("Checking the backup"));
   const restore = (): void =>
     flow.run(async (paceOf) => {
@@ -122,11 +128,16 @@ async function previewBackup(flow: Flow, pace: (label: string) => Pace): Promise
       flow.show({ step: "done", tone: "good", text: "The backup is restored." });
       flow.onRestored?.();
     });
-  flow.show({
-    step: "confirm",
-    facts: backupFacts(backup, isBlank(library.catalog.getState())),
-    restore,
-  });
+  const blank = isBlank(library.catalog.getState());
+  if (
+    !blank &&
+    backup.items.every(({ twin }) => twin && !twin.isDamaged) &&
+    backup.folders.every((folder) => homeOf(folder, library.catalog.getState().folders))
+  ) {
+    flow.show({ step: "done", tone: "accent", text: "Everything in this backup is already here." });
+    return;
+  }
+  flow.show({ step: "confirm", facts: backupFacts(backup, blank), restore });
 }
 
 export function useBackup(source: BackupSource): BackupFlow {
