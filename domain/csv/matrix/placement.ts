@@ -2,9 +2,10 @@ import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import { counted } from "@/domain/numbers/display";
 import { VARIABLE_RANGE } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
+
 import { isDiagonalMark, range, type Square, squareByNames, squareByNumbers } from "./diagonal";
 import { type Placement, widen } from "./edges";
-import { isNumeric, isReliability } from "./entry";
+import { isEmpty, isNumeric, isReliability } from "./entry";
 import { cellAt, type Grid } from "./grid";
 import { labelNumber, statisticNamed } from "./labels";
 import type { MatrixOptions } from "./matrix-options";
@@ -14,7 +15,7 @@ const RAW_DATA_HINT = "If this file holds raw data, import it as samples.";
 const MOST_STATISTICS = 10;
 export const WRONG_SIZE = `A correlation matrix has ${VARIABLE_RANGE}. ${RAW_DATA_HINT}`;
 
-/** The rows and columns of the grid that hold numbers but lie outside the square. */
+/** The rows and columns of the grid that hold something but lie outside the square. */
 export function outside(grid: Grid, square: Square): Record<"rows" | "columns", number[]> {
   const own = ownLines(grid, square);
   return {
@@ -24,7 +25,10 @@ export function outside(grid: Grid, square: Square): Record<"rows" | "columns", 
     columns: range(0, grid.width - 1).filter(
       (c) =>
         !own.columns.includes(c - square.offset) &&
-        own.rows.some((i) => isNumeric(cellAt(grid, i, c))),
+        own.rows.some(
+          (i) =>
+            isNumeric(cellAt(grid, i, c)) || (grid.headings[c] && !isEmpty(cellAt(grid, i, c))),
+        ),
     ),
   };
 }

@@ -16,6 +16,15 @@ export interface RowGroup {
   readonly others: readonly LabelledRow[];
 }
 
+/** Names such as 0, 1, 2 or years. */
+function areNumberedNames(cells: readonly Entry[], hasHeader: boolean): boolean {
+  const areNames = cells.some(({ value }) => value > 1) || (hasHeader && cells.length > 1);
+  const distinct = new Set(cells.map(({ text }) => text)).size === cells.length;
+  return (
+    areNames && (distinct || !cells.every(isWhole)) && !cells.every(({ kind }) => kind === "dash")
+  );
+}
+
 export function labelColumns({ header, rows, valuesFrom }: Block): number {
   const numeric = rows.filter(({ entries }) => entries.some(isNumeric));
   const column = (c: number): Entry[] =>
@@ -26,16 +35,7 @@ export function labelColumns({ header, rows, valuesFrom }: Block): number {
       return c + 1;
     }
   }
-  const first = column(0);
-  const areNames = first.some(({ value }) => value > 1) || (header && first.length > 1);
-  const distinct = new Set(first.map(({ text }) => text)).size === first.length;
-  return valuesFrom > 0 &&
-    areNames &&
-    (distinct || !first.every(isWhole)) &&
-    first.length > 0 &&
-    !first.every(({ kind }) => kind === "dash")
-    ? 1
-    : 0;
+  return valuesFrom > 0 && areNumberedNames(column(0), header !== undefined) ? 1 : 0;
 }
 
 function labelRows({ header, rows }: Block, width: number): LabelledRow[] {
@@ -68,36 +68,32 @@ function toGroup(rows: readonly LabelledRow[]): RowGroup {
   return { name: rows[0].name, main, others: rows.filter((row) => row !== main) };
 }
 
+/** A variable whose name is missing still has its 1, a step on from the one above. */
+function continuesDiagonal({ tag, values }: LabelledRow, group: readonly LabelledRow[]): boolean {
+  const one = group[0].values.findIndex(isOne);
+  const [under = BLANK, next = BLANK] = values.slice(one, one + 2);
+  return tag === "" && group.length === 1 && one >= 0 && isNumeric(under) && isOne(next);
+}
+
 /** With no names, only brackets tell the row under a row of correlations. */
+function isBracketsUnder(row: LabelledRow, above: LabelledRow): boolean {
+  const [start, startAbove] = [row, above].map(({ values }) =>
+    values.findIndex((entry) => !isEmpty(entry)),
+  );
+  const isLastReliability = start === startAbove + 1 && above.values[startAbove]?.bracketed;
+  return start >= 0 && isInBrackets(row) && !isInBrackets(above) && !isLastReliability;
+}
+
 function belongsUnder(row: LabelledRow, group: readonly LabelledRow[], width: number): boolean {
   if (row.role === "data" && row.tag === "") {
     return false;
   }
-  if (width > 0) {
-    const one = group[0].values.findIndex(isOne);
-    const continuesDiagonal =
-      row.tag === "" &&
-      one >= 0 &&
-      isOne(row.values[one + 1] ?? BLANK) &&
-      group.length === 1 &&
-      isNumeric(row.values[one] ?? BLANK);
-    return (
-      (row.name === "" && !continuesDiagonal) || (row.tag !== "" && row.name === group[0].name)
-    );
+  if (width === 0) {
+    return group.length === 1 && isBracketsUnder(row, group[0]);
   }
-  const start = ({ values }: LabelledRow): number => values.findIndex((entry) => !isEmpty(entry));
-  const above = group[0].values.filter((entry) => !isEmpty(entry) && !entry.bracketed);
-  const isLastDiagonal =
-    start(row) === row.values.length - 1 &&
-    start(row) === start(group[0]) + 1 &&
-    group[0].values[start(group[0])]?.bracketed;
-  return (
-    group.length === 1 &&
-    above.length > 0 &&
-    isInBrackets(row) &&
-    start(row) >= 0 &&
-    !isLastDiagonal
-  );
+  return row.name === ""
+    ? !continuesDiagonal(row, group)
+    : row.tag !== "" && row.name === group[0].name;
 }
 
 export function rowGroups(block: Block, width: number): RowGroup[] {
