@@ -2,7 +2,7 @@ import { readFileSync, statSync } from "node:fs";
 
 import "@/core/adapters/text-decoder";
 import { checkFileSize } from "@/core/files/file-gateway";
-import { readMatrix } from "@/domain/csv/read-matrix";
+import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
 import { columnRemark } from "@/domain/csv/remarks";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
 import { runToEnd } from "@/math";
@@ -13,7 +13,7 @@ function read(path: string | undefined, asMatrix: boolean): object {
   }
   checkFileSize(statSync(path).size);
   if (asMatrix) {
-    const { varNames, values } = readMatrix(readFileSync(path));
+    const { varNames, values } = requireMatrix(runToEnd(readMatrix(readFileSync(path))));
     return { names: varNames, matrix: values };
   }
   const { columns, notes } = runToEnd(readSamples(readFileSync(path)));

@@ -1,7 +1,7 @@
 // The entry that hermes.test.ts bundles and runs on the Hermes VM.
 import "./expo-text-decoder";
 import "@/core/adapters/text-decoder";
-import { readMatrix } from "@/domain/csv/read-matrix";
+import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
 import { readValueText } from "@/domain/paste/read-values";
 import { intervalWording } from "@/domain/reports/mean-interval";
@@ -13,7 +13,7 @@ declare function print(line: string): void;
 function read({ bytes, isMatrix }) {
   try {
     if (isMatrix) {
-      const { varNames, values } = readMatrix(Uint8Array.from(bytes));
+      const { varNames, values } = requireMatrix(math.runToEnd(readMatrix(Uint8Array.from(bytes))));
       return { names: varNames, matrix: values };
     }
     const columns = math
