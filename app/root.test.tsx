@@ -26,7 +26,7 @@ test("Export offers mail where there is an account, and else uses the share shee
   const { files } = await launch();
   await createSample("A", "1 -1.5");
   await press("Export");
-  expect(files.shared.map((uri) => files.written.get(uri))).toEqual(["\ufeffA\r\n1\r\n-1.5\r\n"]);
+  expect(files.shared.map((uri) => files.written.get(uri))).toEqual(['\ufeff"A"\r\n1\r\n-1.5\r\n']);
   files.hasMail = true;
   await press("Export");
   await press("CSV by mail");

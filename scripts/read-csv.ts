@@ -5,31 +5,48 @@ import { checkFileSize } from "@/core/files/file-gateway";
 import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
 import { columnRemark } from "@/domain/csv/remarks";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
+import type { Sheet } from "@/domain/csv/sheet";
 import { runToEnd } from "@/math";
+
+/** Prints what the preview would show beside the result, and stops at a question. */
+function report({ question, rows, notes }: Sheet): void {
+  if (question) {
+    const labels = question.answers.map(({ label }) => label);
+    throw new Error(`${question.text} In the app, answer: ${labels.join(" or ")}.`);
+  }
+  for (const { number, reason } of rows.filter(({ role }) => role === "leftOut")) {
+    console.error(`Row ${number} left out: ${reason}.`);
+  }
+  notes.forEach((note) => console.error(note));
+}
+
+function matrixIn(bytes: Uint8Array): object {
+  const sheet = runToEnd(readMatrix(bytes));
+  report(sheet);
+  const { varNames, values } = requireMatrix(sheet);
+  const { n } = sheet;
+  return { names: varNames, matrix: values, ...(n !== null && { n }) };
+}
+
+function samplesIn(bytes: Uint8Array): object {
+  const sheet = runToEnd(readSamples(bytes));
+  report(sheet);
+  for (const column of sheet.columns.filter((each) => columnRemark(each))) {
+    console.error(`${column.name}: ${columnRemark(column)}`);
+  }
+  const ticked = sheet.columns.filter(isTickedAtFirst);
+  if (ticked.length === 0) {
+    throw new Error("There is no column to import.");
+  }
+  return { samples: Object.fromEntries(ticked.map(({ name, values }) => [name, values])) };
+}
 
 function read(path: string | undefined, asMatrix: boolean): object {
   if (!path) {
     throw new Error("Usage: npm run -s read-csv -- FILE [--matrix]");
   }
   checkFileSize(statSync(path).size);
-  if (asMatrix) {
-    const { varNames, values } = requireMatrix(runToEnd(readMatrix(readFileSync(path))));
-    return { names: varNames, matrix: values };
-  }
-  const { columns, notes } = runToEnd(readSamples(readFileSync(path)));
-  for (const note of notes) {
-    console.error(note);
-  }
-  for (const column of columns) {
-    if (columnRemark(column)) {
-      console.error(`${column.name}: ${columnRemark(column)}`);
-    }
-  }
-  return {
-    samples: Object.fromEntries(
-      columns.filter(isTickedAtFirst).map(({ name, values }) => [name, values]),
-    ),
-  };
+  return (asMatrix ? matrixIn : samplesIn)(readFileSync(path));
 }
 
 try {

@@ -16,10 +16,8 @@ function read({ bytes, isMatrix }) {
       const { varNames, values } = requireMatrix(math.runToEnd(readMatrix(Uint8Array.from(bytes))));
       return { names: varNames, matrix: values };
     }
-    const columns = math
-      .runToEnd(readSamples(Uint8Array.from(bytes)))
-      .columns.filter(isTickedAtFirst);
-    return { samples: Object.fromEntries(columns.map(({ name, values }) => [name, values])) };
+    const { columns, question } = math.runToEnd(readSamples(Uint8Array.from(bytes)));
+    return { columns: columns.filter(isTickedAtFirst), question: question?.text };
   } catch (error) {
     return { refused: error.message };
   }

@@ -3,6 +3,8 @@ import { parseMarked, parseToken, withLeadingMinus } from "@/domain/numbers/toke
 const MISSING = /^(?:na|n\/a|nan|-?inf(?:inity)?|null|none|missing|#[a-z/0!?]+|[-–—.*?]*)$/i;
 const NUMBER_CHARACTERS = /^[\s\d()+\-.,'’e\u2010-\u2015\u2212\uff0b-\uff19]+$/i;
 
+const LONGEST_NUMBER = 400;
+
 export interface ValuesByMark {
   readonly point: number;
   readonly comma: number;
@@ -10,7 +12,7 @@ export interface ValuesByMark {
 
 /** The cell under each decimal mark, or null if it is a number under neither. */
 export function valuesByMark(cell: string): ValuesByMark | null {
-  if (!NUMBER_CHARACTERS.test(cell) || cell.endsWith(",")) {
+  if (cell.length > LONGEST_NUMBER || !NUMBER_CHARACTERS.test(cell) || cell.endsWith(",")) {
     return null;
   }
   const signed = withLeadingMinus(cell.trim());
@@ -25,7 +27,7 @@ export function isNumber(cell: string): boolean {
 
 /** Empty, or one of the usual ways to write that there is no value. */
 export function isMissing(cell: string): boolean {
-  return MISSING.test(cell.trim());
+  return cell.length < LONGEST_NUMBER && MISSING.test(cell.trim());
 }
 
 export function isWord(cell: string = ""): boolean {
@@ -48,10 +50,23 @@ export function areRowNames(cells: readonly string[]): boolean {
   return cells.every((cell) => isWord(cell)) || isNumbering(cells);
 }
 
-/** A heading without the apostrophe that our own export puts before a formula or a number. */
+/** Starts as a formula or a value does, or could pass for a rule or Excel's separator line. */
+const NEEDS_GUARD = /^'*(?:[=+\-@\t\r(\d.,*?_:$£¥€\u2010-\u2015\u2212\uff0b-\uff19]|sep=)/i;
+const INNER_FORMULA = /([;,\t\r\n])(?='*(?:"*[+-]|[ "]*[=@]))/g;
+const INNER_GUARD = /([;,\t\r\n])'(?='*(?:"*[+-]|[ "]*[=@]))/g;
+
+/** A spreadsheet that splits at another separator would run what follows it as a formula. */
+export function guardInnerFormulas(text: string): string {
+  return text.replace(INNER_FORMULA, "$1'");
+}
+
+/** With the apostrophes that keep a heading text, which `headingText` takes off again. */
+export function guardedHeading(name: string): string {
+  return (NEEDS_GUARD.test(name) ? "'" : "") + guardInnerFormulas(name);
+}
+
 export function headingText(cell: string = ""): string {
-  return cell
-    .trim()
-    .replace(/^'(?=[=+\-@(\d.,\u2010-\u2015\u2212\uff0b-\uff19])/, "")
-    .normalize();
+  const text = cell.trim().slice(0, 1000);
+  const bare = text[0] === "'" && NEEDS_GUARD.test(text) ? text.slice(1) : text;
+  return (bare.includes("'") ? bare.replace(INNER_GUARD, "$1") : bare).normalize();
 }

@@ -1,79 +1,95 @@
-import { type DecimalMark, quoted } from "@/domain/numbers/token";
-import { Refusal } from "@/domain/refusal";
-import type { ValuesByMark } from "./cells";
+import type { DecimalMark } from "@/domain/numbers/token";
 import type { Separator } from "./options";
+import { type Evidence, isNumeric, numberCount, type RawColumn } from "./raw-column";
 
-/** One example of each kind of cell that a column holds. */
-export interface Evidence {
-  /** Reads with that mark alone: 1.5, or 1,5. */
-  point?: string;
-  comma?: string;
-  /** Reads with either mark: 1.234, or 1,234. */
-  either?: string;
-  /** Has no mark. */
-  bare?: string;
+export interface MarkChoice {
+  readonly mark: DecimalMark;
+  readonly takesOtherMark: boolean;
+  /** A cell that reads two ways, where the file cannot settle which. */
+  readonly unsettled?: string;
 }
 
-export function noteCell(evidence: Evidence, cell: string, { point, comma }: ValuesByMark): void {
-  if (Number.isNaN(comma)) {
-    evidence.point ??= cell;
-  } else if (Number.isNaN(point)) {
-    evidence.comma ??= cell;
-  } else if (point === comma) {
-    evidence.bare ??= cell;
-  } else if (!evidence.either?.includes(",")) {
-    evidence.either = cell;
-  }
+interface Context {
+  /** The marks that the columns of numbers prove. */
+  readonly proven: readonly DecimalMark[];
+  readonly separator: Separator;
 }
 
 /** Files use semicolons because their decimal mark is the comma. */
 const CUSTOMARY: Partial<Record<Separator, DecimalMark>> = { comma: "point", semicolon: "comma" };
 
-function provenMarks(columns: readonly Evidence[]): DecimalMark[] {
-  return (["point", "comma"] as const).filter((mark) => columns.some((column) => column[mark]));
+function marksProvenBy(column: RawColumn): DecimalMark[] {
+  const { point, comma, lists } = column.evidence;
+  const hasCommas = comma !== undefined || 2 * lists > numberCount(column);
+  return [...(point ? (["point"] as const) : []), ...(hasCommas ? (["comma"] as const) : [])];
 }
 
 /** For a column whose own cells settle nothing, such as 1,234 and 2,345. */
-function markFromContext(
-  { either = "", bare }: Evidence,
-  inFile: DecimalMark[],
-  separator: Separator,
-): DecimalMark | undefined {
+function markFromContext({ evidence }: RawColumn, context: Context): DecimalMark | undefined {
+  const written = evidence.either?.includes(",") ? "comma" : "point";
+  const customary = CUSTOMARY[context.separator];
+  if (customary === written && context.proven.includes(written)) {
+    return written;
+  }
+  return context.proven.length > 0
+    ? markOfOthers(evidence, context)
+    : markByCustom(evidence, customary);
+}
+
+function markOfOthers({ either = "", bare }: Evidence, context: Context): DecimalMark | undefined {
   const written = either.includes(",") ? "comma" : "point";
-  const customary = CUSTOMARY[separator];
-  if (inFile.length > 1) {
-    return undefined;
-  }
-  if (inFile.length === 1) {
-    return inFile[0] === written || customary !== written ? inFile[0] : undefined;
-  }
-  if (written === "comma") {
+  const customary = CUSTOMARY[context.separator];
+  const [proven, other] = context.proven;
+  const isAgainstCustom = customary ? customary === written : written === "point" && !bare;
+  return other || (proven !== written && isAgainstCustom) ? undefined : proven;
+}
+
+function markByCustom(
+  { either = "", bare }: Evidence,
+  customary?: DecimalMark,
+): DecimalMark | undefined {
+  if (either.includes(",")) {
     return customary;
   }
   // Between semicolons, 987 beside 1.234 suggests thousands.
   return customary === "comma" && bare !== undefined ? undefined : "point";
 }
 
-/** Each column's decimal mark, or undefined where the file cannot settle it. */
-export function columnMarks(
-  columns: readonly Evidence[],
-  separator: Separator,
-): (DecimalMark | undefined)[] {
-  const inFile = provenMarks(columns);
-  return columns.map((column) => {
-    const own = provenMarks([column]);
-    if (!column.either) {
-      return own[0] ?? inFile[0] ?? "point";
-    }
-    if (own.length > 0) {
-      return own.length === 1 ? own[0] : undefined;
-    }
-    return markFromContext(column, inFile, separator);
-  });
+/** For a column whose only commas are in cells such as 2,3, which may be a choice of answers. */
+function markOfLists(column: RawColumn, { proven, separator }: Context): MarkChoice {
+  const { point, list } = column.evidence;
+  const isMost = marksProvenBy(column).includes("comma");
+  if (separator !== "comma" && (isMost || point || !proven.includes("point"))) {
+    return { mark: point ? "point" : "comma", takesOtherMark: true };
+  }
+  if (proven.includes("point")) {
+    return { mark: "point", takesOtherMark: false };
+  }
+  return proven.includes("comma")
+    ? { mark: "comma", takesOtherMark: true }
+    : { mark: "point", takesOtherMark: false, unsettled: list };
 }
 
-export function markQuestion(name: string, { either = "" }: Evidence): Refusal {
-  return new Refusal(
-    `${quoted(either.trim())} in column ${quoted(name)} can be a decimal or thousands. Choose the decimal mark: Point or Comma.`,
-  );
+function markOf(column: RawColumn, context: Context): MarkChoice {
+  const { either, list, comma } = column.evidence;
+  if (list && !comma && !either) {
+    return markOfLists(column, context);
+  }
+  const own = marksProvenBy(column);
+  if (!either) {
+    return { mark: own[0] ?? column.reading.mark, takesOtherMark: true };
+  }
+  const mark = own.length === 1 ? own[0] : own.length === 0 && markFromContext(column, context);
+  return mark
+    ? { mark, takesOtherMark: true }
+    : { mark: "point", takesOtherMark: true, unsettled: either };
+}
+
+/** Each column's decimal mark. Columns of text or addresses have no say in the others'. */
+export function columnMarks(columns: readonly RawColumn[], separator: Separator): MarkChoice[] {
+  const proven = [...new Set(columns.filter(isNumeric).flatMap(marksProvenBy))];
+  return columns.map((column) => {
+    const choice = markOf(column, { proven, separator });
+    return isNumeric(column) ? choice : { ...choice, unsettled: undefined };
+  });
 }

@@ -1,81 +1,38 @@
-import { areRowNames, isNumber, isWord } from "./cells";
-import { firstData, type Line, SPOILED_VALUE } from "./data-start";
-import type { Separator } from "./options";
-import { commonestWidth, filledCells, isBlankRow, type Row } from "./rows";
+import { areRowNames } from "./cells";
+import type { Line } from "./head-lines";
+import type { CsvOptions, Separator } from "./options";
+import { type Doubt, headerDoubt } from "./questions";
+import { commonestWidth, type Row } from "./rows";
+import { tableStart, type TableStart } from "./table-start";
+import { isSpoiledLine, isUnitsLine, textHeader } from "./text-header";
 
 export interface Layout {
   /** Empty when the file has no header. */
   readonly names: Row;
-  /** The index of the first data row. */
-  readonly start: number;
+  readonly headers: readonly Line[];
+  /** The rows near the top that are no data, with the reason. */
+  readonly leftOut: ReadonlyMap<number, string>;
   /** The cells in a full data row. */
   readonly width: number;
-  /** How many rows of titles and notes lie above the table. */
-  readonly preamble: number;
+  readonly doubt?: Doubt;
 }
 
-const UNIT_SYMBOL =
-  "(?:[kcmµμunpMG]?(?:m|g|s|l|L|V|A|W|Wh|J|N|Pa|Hz|mol|Ω|ohm|bar|B)|°\\s?[CF]?|deg\\s?[CF]?|[KCF%‰$€£h-]|min|sec|hr|yr|years?|days?|rpm|ppm|psi|dB|lbs?|ft|in|USD|EUR|counts?|units?)[²³23]?";
-const UNIT = new RegExp(`^(?:[[(].*[\\])]|${UNIT_SYMBOL}(?:[/·*]${UNIT_SYMBOL})*)$`);
-const COMMENT = /^\s*(?:#\s|#\w.*:|\/\/)/;
+type Roles = NonNullable<CsvOptions["rowRoles"]>;
 
-function linesOf(rows: readonly Row[]): Line[] {
-  return rows.flatMap((cells, index) => {
-    if (isBlankRow(cells)) {
-      return [];
-    }
-    const afterBlank = index > 0 && rows[index - 1].join("").trim() === "";
-    const numeric = cells.flatMap((cell, c) => (isNumber(cell) ? c : []));
-    return { index, cells, filled: filledCells(cells), numeric, afterBlank };
-  });
+function numericColumns(lines: readonly Line[]): number[] {
+  return [...new Set(lines.slice(0, 30).flatMap(({ numeric }) => numeric))];
 }
 
-function isUnitsRow({ cells }: Line, numeric: readonly number[]): boolean {
-  const units = numeric.map((c) => cells[c]?.trim() ?? "").filter((cell) => cell !== "");
-  return 2 * units.filter((cell) => UNIT.test(cell)).length >= Math.max(1, units.length);
-}
-
-/** Of the text rows above the data, the one that names the most numeric columns. */
-function findHeader(
-  above: readonly Line[],
-  numeric: readonly number[],
-  width: number,
-): Line | undefined {
-  const named = ({ cells }: Line): number => numeric.filter((c) => cells[c]?.trim()).length;
-  const isTitle = ({ cells, filled }: Line): boolean =>
-    width > 1 && filled === 1 && cells[0].trim() !== "" && numeric.length > 1;
-  const texts = above.filter(
-    (line) =>
-      !isTitle(line) && (line.numeric.length > 0 || numeric.some((c) => isWord(line.cells[c]))),
+function namesFor(headers: readonly Line[], data: readonly Row[], separator: Separator): Row {
+  const width = commonestWidth(data);
+  const widest = Math.max(0, ...headers.map(({ cells }) => cells.length));
+  const header = Array.from({ length: Math.min(widest, 2000) }, (_, c) =>
+    headers.map(({ cells }) => cells[c] ?? "").join(" "),
   );
-  const block = texts
-    .slice(Math.max(0, texts.map(({ afterBlank }) => afterBlank).lastIndexOf(true)))
-    .slice(-3);
-  const uncommented = block.filter(
-    ({ cells }, i) => i === block.length - 1 || !COMMENT.test(cells[0]),
-  );
-  const most = Math.max(...uncommented.map(named));
-  const fullest = uncommented.filter((line) => named(line) === most);
-  // A title seldom fills three columns, so there the first row has the names and the next the units.
-  if (most >= 3) {
-    return fullest[0];
-  }
-  const isValues = ({ cells }: Line): boolean =>
-    numeric.some((c) => SPOILED_VALUE.test(cells[c] ?? ""));
-  return fullest
-    .filter((line, i) => i === 0 || !(isUnitsRow(line, numeric) || isValues(line)))
-    .pop();
-}
-
-function namesFor(
-  header: Row,
-  data: readonly Row[],
-  { width, separator }: { readonly width: number; readonly separator: Separator },
-): Row {
-  const hasRowNames = areRowNames(data.map((row) => row[0]));
-  // R leaves out the heading of its row names.
-  const shifted = header.length === width - 1 && data.some((row) => row[width - 1]?.trim());
-  if (separator !== "comma" && shifted && hasRowNames) {
+  // R leaves out the heading of its row names. Between commas, a decimal comma looks the same.
+  const isShort = widest > 0 && widest === width - 1 && data.some((row) => row[width - 1]?.trim());
+  const isRegular = separator !== "comma" || data.every((row) => row.length === width);
+  if (isShort && isRegular && areRowNames(data.map((row) => row[0]))) {
     return ["", ...header];
   }
   if (separator !== "spaces") {
@@ -85,20 +42,73 @@ function namesFor(
   return names.length === width ? names : [];
 }
 
-/** Finds the header and the start of the data among a file's first rows. */
-export function findLayout(rows: readonly Row[], separator: Separator): Layout {
-  const lines = linesOf(rows);
-  const first = firstData(lines);
-  const data = lines.slice(first).map(({ cells }) => cells);
-  const width = commonestWidth(data);
-  const numeric = [...new Set(lines.slice(first).flatMap((line) => line.numeric))];
-  const header = numeric.length > 0 ? findHeader(lines.slice(0, first), numeric, width) : lines[0];
-  if (!header) {
-    return { names: [], start: lines[first]?.index ?? 0, width, preamble: first };
+function guessHeader(lines: readonly Line[], start: TableStart, roles: Roles): Line | undefined {
+  const isFree = ({ row }: Line): boolean => roles[row] !== "data";
+  if (start.place === lines.length) {
+    const most = Math.max(...lines.slice(0, 5).map(({ filled }) => filled));
+    return lines
+      .filter(({ filled }) => filled === most)
+      .slice(0, 1)
+      .find(isFree);
   }
-  const place = lines.indexOf(header);
-  const last =
-    place + 1 < first && isUnitsRow(lines[place + 1], numeric) ? lines[place + 1] : header;
-  const names = namesFor(header.cells, data, { width, separator });
-  return { names, start: last.index + 1, width, preamble: names.length > 0 ? place : place + 1 };
+  if (start.verdict !== "data" && isFree(lines[start.place])) {
+    return lines[start.place];
+  }
+  const header = textHeader(lines.slice(0, start.place), numericColumns(lines.slice(start.place)));
+  return header && isFree(header) ? header : undefined;
+}
+
+/** A header that the user sets under a table with a header of its own starts another table. */
+function chosenHeaders(lines: readonly Line[], start: TableStart, roles: Roles): Line[] {
+  const first = lines.findIndex(({ row }) => roles[row] === "header");
+  if (first < 0 || (first > start.place + 2 && guessHeader(lines, start, roles))) {
+    return [];
+  }
+  const end = lines.findIndex(({ row }, at) => at > first && roles[row] !== "header");
+  return lines.slice(first, end < 0 ? lines.length : end);
+}
+
+function isUnderHeader(line: Line, header: Line, numeric: readonly number[]): boolean {
+  if (line.numeric.length > 0 || isSpoiledLine(line, numeric)) {
+    return false;
+  }
+  return isUnitsLine(line, header, numeric) || numeric.length > 1;
+}
+
+function doubtOf(lines: readonly Line[], start: TableStart, roles: Roles): Doubt | undefined {
+  const line = start.verdict === "doubtful" ? lines[start.place] : start.doubtful;
+  return line && !roles[line.row] ? headerDoubt(line.row, line.cells) : undefined;
+}
+
+/** Finds the header, and what else is no data, among a file's first lines. */
+export function findLayout(all: readonly Line[], separator: Separator, roles: Roles): Layout {
+  const lines = all.filter(
+    ({ row, numeric }) => roles[row] !== "leftOut" && (roles[row] !== "data" || numeric.length > 0),
+  );
+  const start = tableStart(lines);
+  const chosen = chosenHeaders(lines, start, roles);
+  const headers = chosen.length > 0 ? chosen : [guessHeader(lines, start, roles) ?? []].flat();
+  const last = headers[headers.length - 1];
+  const below = lines.slice(last ? lines.indexOf(last) + 1 : start.place);
+  const numeric = numericColumns(below);
+  const units = last
+    ? below.slice(0, 3).findIndex((line) => !isUnderHeader(line, last, numeric))
+    : 0;
+  const above = lines
+    .slice(0, lines.length - below.length)
+    .filter((line) => !headers.includes(line));
+  const valued = below.filter((line) => line.numeric.length > 0);
+  const data = (valued.length > 0 ? valued : below).map(({ cells }) => cells);
+  return {
+    names: namesFor(headers, data, separator),
+    headers,
+    leftOut: new Map([
+      ...above.map(({ row }) => [row, "above the table"] as const),
+      ...below
+        .slice(0, Math.max(0, units))
+        .map(({ row }) => [row, "units or more headings"] as const),
+    ]),
+    width: commonestWidth(data),
+    doubt: chosen.length > 0 ? undefined : doubtOf(lines, start, roles),
+  };
 }

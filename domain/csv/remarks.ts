@@ -2,7 +2,8 @@ import { counted, showCount } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import type { CsvColumn } from "./read-samples";
 
-function skipRemark({ skipped, skippedCount }: CsvColumn): string {
+function skipRemark({ skipped: kept, skippedCount }: CsvColumn, examples: number): string {
+  const skipped = kept.slice(0, examples);
   const rowsByText = new Map<string, number[]>();
   for (const { row, text } of skipped) {
     rowsByText.set(text, [...(rowsByText.get(text) ?? []), row]);
@@ -14,16 +15,16 @@ function skipRemark({ skipped, skippedCount }: CsvColumn): string {
   if (skippedCount > skipped.length) {
     groups.push(`and ${showCount(skippedCount - skipped.length)} more`);
   }
-  return `${counted(skippedCount, "cell")} skipped: ${groups.join("; ")}.`;
+  return `${counted(skippedCount, "cell")} skipped${examples > 0 ? `: ${groups.join("; ")}` : ""}.`;
 }
 
 /** What the user should know of a column before importing it; empty if nothing. */
-export function columnRemark(column: CsvColumn): string {
+export function columnRemark(column: CsvColumn, examples: number = 3): string {
   const { problem, doubt, skippedCount } = column;
   if (problem) {
     return `Not imported: it ${problem}.`;
   }
-  return [doubt && `It ${doubt}.`, skippedCount > 0 && skipRemark(column)]
+  return [doubt && `It ${doubt}.`, skippedCount > 0 && skipRemark(column, examples)]
     .filter(Boolean)
     .join(" ");
 }

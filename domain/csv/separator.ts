@@ -1,17 +1,21 @@
-import { quoted } from "@/domain/numbers/token";
-import { Refusal } from "@/domain/refusal";
 import { isNumber } from "./cells";
 import type { Separator } from "./options";
+import { type Doubt, separatorDoubt } from "./questions";
 import { commonestWidth, isBlankRow, looseRows, occursIn, type Row } from "./rows";
+import { writtenNumber } from "./written-number";
+
+export interface SeparatorGuess {
+  readonly separator: Separator;
+  readonly doubt?: Doubt;
+}
 
 /** How well one separator explains the top of a file. */
 interface Trial {
   readonly separator: Separator;
+  readonly rows: readonly Row[];
   /** The rows that it splits and that hold a number. */
   readonly data: readonly Row[];
   readonly support: number;
-  /** How many characters end up in numbers. */
-  readonly coverage: number;
   /** The row just above the first number, unless that is blank. */
   readonly header: Row | null;
   readonly headerFits: boolean;
@@ -19,6 +23,9 @@ interface Trial {
 
 /** A separator is in the running if it explains this share of the rows that the best one does. */
 const CONTENDER_SHARE = 0.6;
+const CELLS_TRIED = 24;
+
+const holdsNumber = (cell: string): boolean => isNumber(cell) || writtenNumber(cell) !== null;
 
 /** Spaces split any sentence, so only an unbroken run of rows of one width counts for them. */
 function longestRun(rows: readonly Row[], data: ReadonlySet<Row>): number {
@@ -33,58 +40,62 @@ function longestRun(rows: readonly Row[], data: ReadonlySet<Row>): number {
 
 function trySeparator(head: string, separator: Separator): Trial {
   const rows = occursIn(head, separator) ? looseRows(head, separator) : [];
-  const numbers = rows.map((row) => row.filter(isNumber));
-  const data = rows.filter(
-    (row, i) => numbers[i].length > 0 && (row.length > 1 || separator === "none"),
-  );
-  const above = rows[numbers.findIndex((found) => found.length > 0) - 1];
+  const numbered = rows.filter((row) => row.slice(0, CELLS_TRIED).some(holdsNumber));
+  const data = numbered.filter((row) => row.length > 1 || separator === "none");
+  const above = rows[rows.indexOf(numbered[0]) - 1];
   const header = above && !isBlankRow(above) ? above : null;
+  const filled = (): Row[] => rows.filter((row) => !isBlankRow(row));
   return {
     separator,
+    rows,
     data,
-    support:
-      separator === "spaces"
-        ? longestRun(
-            rows.filter((row) => !isBlankRow(row)),
-            new Set(data),
-          )
-        : data.length,
-    coverage: numbers.flat().join("").replace(/\D/g, "").length,
+    support: separator === "spaces" ? longestRun(filled(), new Set(data)) : data.length,
     header,
     headerFits: header?.length === commonestWidth(data),
   };
 }
 
-function ask(line: string, separator: string): never {
-  throw new Refusal(
-    `A row such as ${quoted(line)} can be one number or several columns. Choose the separator: One column or ${separator}.`,
-  );
+/** How many digits end up in numbers. */
+function coverage({ data }: Trial): number {
+  const cells = data.slice(0, 40).flatMap((row) => row.slice(0, CELLS_TRIED).filter(holdsNumber));
+  return cells.join("").replace(/\D/g, "").length;
+}
+
+function ask(line: string, other: Separator): SeparatorGuess {
+  return { separator: "none", doubt: separatorDoubt(line, ["none", other]) };
 }
 
 /** `36,7` on each line is one column with decimal commas, or two columns of whole numbers. */
-function commaOrWhole(comma: Trial, whole: Trial): Separator {
+function commaOrWhole(comma: Trial, whole: Trial): SeparatorGuess {
   const { header, data } = comma;
-  const example = data[0].join(",");
   if (header?.length === 1) {
-    return "none";
+    return { separator: "none" };
   }
   // "Mass, g" may well be one heading.
   if (header && !header[1].startsWith(" ")) {
-    return "comma";
+    return { separator: "comma" };
   }
   const hasLeadingZero = data.some((row) => /^0\d/.test(row[1]));
   if (!header && (hasLeadingZero || whole.support > comma.support)) {
-    return "none";
+    return { separator: "none" };
   }
-  return ask(example, "Comma");
+  return ask(data[0].join(","), "comma");
 }
 
-function spacesOrWhole(spaces: Trial, whole: Trial): Separator {
+function spacesOrWhole(spaces: Trial, whole: Trial): SeparatorGuess {
   if (whole.support > spaces.support || spaces.support === 0) {
-    return "none";
+    return { separator: "none" };
   }
-  const inDoubt = whole.support === spaces.support && spaces.header?.length === 1;
-  return inDoubt ? ask(spaces.data[0].join(" "), "Spaces") : "spaces";
+  if (whole.support < spaces.support) {
+    return { separator: "spaces" };
+  }
+  const units = new Set(whole.data.map(([line]) => writtenNumber(line)?.unit));
+  const isBare = whole.data.every(([line]) => isNumber(line));
+  if (!isBare && (units.size === 1 || spaces.header?.length === 1)) {
+    return { separator: "none" };
+  }
+  const isTable = isBare ? spaces.header?.length !== 1 : spaces.headerFits;
+  return isTable ? { separator: "spaces" } : ask(spaces.data[0].join(" "), "spaces");
 }
 
 function bestMark(marks: readonly Trial[], whole: Trial, spaces: Trial): Trial | undefined {
@@ -95,30 +106,41 @@ function bestMark(marks: readonly Trial[], whole: Trial, spaces: Trial): Trial |
         support > 0 &&
         (support >= CONTENDER_SHARE * most || (headerFits && whole.support === most)),
     )
-    .sort((a, b) => Number(b.headerFits) - Number(a.headerFits) || b.coverage - a.coverage)[0];
+    .sort((a, b) => Number(b.headerFits) - Number(a.headerFits) || coverage(b) - coverage(a))[0];
+}
+
+/** For a table with no number in sight. */
+function splittingMost(marks: readonly Trial[]): Trial | undefined {
+  return marks.find(({ rows }) => commonestWidth(rows.filter((row) => !isBlankRow(row))) > 1);
+}
+
+function commaOrOther(comma: Trial, whole: Trial, spaces: Trial): SeparatorGuess {
+  const readWhole = whole.data.filter(
+    ([line]) => line.includes(",") && !writtenNumber(line)?.isLabelled,
+  );
+  if (readWhole.length >= CONTENDER_SHARE * comma.support) {
+    return commaOrWhole(comma, whole);
+  }
+  const isSpaces =
+    !comma.headerFits &&
+    spaces.support >= CONTENDER_SHARE * comma.support &&
+    coverage(spaces) > coverage(comma);
+  return { separator: isSpaces ? "spaces" : "comma" };
 }
 
 /** Papa Parse's own guess splits `1,5;2,5` at the commas, and fails on titles and single columns. */
-export function findSeparator(head: string): Separator {
-  const [tab, semicolon, comma, spaces, whole] = (
-    ["tab", "semicolon", "comma", "spaces", "none"] as const
-  ).map((separator) => trySeparator(head, separator));
-  const best = bestMark([tab, semicolon, comma], whole, spaces);
-  if (!best) {
-    const found = spacesOrWhole(spaces, whole);
-    // Commas inside quotes show that commas separate, even with nothing to separate.
-    return found === "none" && comma.support === 0 && /^"[^"]*\d,\d/m.test(head) ? "comma" : found;
+export function guessSeparator(head: string): SeparatorGuess {
+  const trials = (["tab", "semicolon", "pipe", "comma", "spaces", "none"] as const).map(
+    (separator) => trySeparator(head, separator),
+  );
+  const [comma, spaces, whole] = trials.slice(3);
+  const best = bestMark(trials.slice(0, 4), whole, spaces);
+  if (best) {
+    return best === comma ? commaOrOther(comma, whole, spaces) : { separator: best.separator };
   }
-  if (best !== comma) {
-    return best.separator;
-  }
-  const readWhole = whole.data.filter(([line]) => line.includes(",")).length;
-  if (readWhole >= CONTENDER_SHARE * comma.support) {
-    return commaOrWhole(comma, whole);
-  }
-  return !comma.headerFits &&
-    spaces.support >= CONTENDER_SHARE * comma.support &&
-    spaces.coverage > comma.coverage
-    ? "spaces"
-    : "comma";
+  const textual = whole.support === 0 ? splittingMost(trials.slice(0, 4)) : undefined;
+  const guess = textual ? { separator: textual.separator } : spacesOrWhole(spaces, whole);
+  // Commas inside quotes show that commas separate, even with nothing to separate.
+  const isQuoted = guess.separator === "none" && comma.support === 0 && /^"[^"]*\d,\d/m.test(head);
+  return isQuoted ? { separator: "comma" } : guess;
 }

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { isNumber } from "@/domain/csv/cells";
+import { guardedHeading, guardInnerFormulas } from "@/domain/csv/cells";
 import { exactText } from "@/domain/numbers/token";
 
 import { cellValue, type Report, reportFacts } from "./report";
@@ -10,8 +10,15 @@ const LINE_END = "\r\n";
 const FORMULA_START = /^[=+\-@\t\r]/;
 
 /** Papa guards strings alone, so a negative number stays a number. */
-function toCsv(rows: (string | number)[][], escapeFormulae: RegExp = FORMULA_START): string {
-  return Papa.unparse(rows, { newline: LINE_END, escapeFormulae });
+function toCsv(rows: (string | number)[][]): string {
+  const guarded = rows.map((row) =>
+    row.map((cell) => (typeof cell === "string" ? guardInnerFormulas(cell) : cell)),
+  );
+  return Papa.unparse(guarded, {
+    newline: LINE_END,
+    escapeFormulae: FORMULA_START,
+    quotes: (cell: unknown) => typeof cell === "string" && /[;\t]/.test(cell),
+  });
 }
 
 /** The first line is the first table's header. The source, settings and notes follow the tables. */
@@ -34,9 +41,9 @@ export function reportCsv(report: Report): string {
   return BOM + toCsv(rows) + LINE_END;
 }
 
-/** One column under the sample's name. A name such as 2024 is guarded too, or it would be a value. */
+/** One column under the sample's name. The reader knows our files by the BOM and the quoted name. */
 export function valuesCsv(name: string, values: readonly number[]): string {
-  const header = toCsv([[name]], isNumber(name) ? /^/ : FORMULA_START);
+  const header = Papa.unparse([[guardedHeading(name)]], { quotes: true });
   return BOM + [header].concat(values.map(exactText), "").join(LINE_END);
 }
 

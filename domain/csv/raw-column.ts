@@ -1,0 +1,190 @@
+import { type DecimalMark, parseToken } from "@/domain/numbers/token";
+import { isMissing } from "./cells";
+import { unitKey, writtenNumber, type WrittenNumber } from "./written-number";
+
+export const SKIPS_LISTED = 200;
+/** After this many words and no number, only a cell that starts as a number is examined. */
+const CLEARLY_TEXT = 200;
+const MOST_UNITS = 16;
+
+/** The forms of a number. The first of each in a column is read slowly, and noted as evidence. */
+export const BARE = 1;
+export const EITHER_MARK = 2;
+export const OWN_MARK = 4;
+
+const LIST = /^([1-9]\d?),([1-9]\d?)$/;
+const ADDRESS = /^(?:(?:1?\d?\d|2[0-4]\d|25[0-5])(?:\.|$)){4}$/;
+
+/** How the cells of a column are read. */
+export interface Reading {
+  readonly mark: DecimalMark;
+  /** A cell that reads only with the other mark is read so. */
+  readonly takesOtherMark: boolean;
+  /** The keys of the units, or labels, that its numbers may carry. */
+  readonly units: readonly string[];
+}
+
+export interface UnitTally {
+  readonly unit: string;
+  count: number;
+  /** NaN once the unit has come with two values. */
+  value: number;
+}
+
+/** What a column's cells show, however they are read. The texts are one example each. */
+export interface Evidence {
+  /** Reads with that mark alone: 1.5, or 1,5. */
+  point?: string;
+  comma?: string;
+  /** Reads with either mark: 1.234, or 1,234. */
+  either?: string;
+  /** A decimal, or a choice of answers: 2,3. */
+  list?: string;
+  bare?: string;
+  lists: number;
+  addresses: number;
+  /** Cells with a number in them that were not read. */
+  unread: number;
+  readonly units: Map<string, UnitTally>;
+}
+
+export interface RawColumn {
+  readonly reading: Reading;
+  readonly evidence: Evidence;
+  values: number[];
+  /** Values beyond the limit, which are not kept. */
+  overflow: number;
+  words: number;
+  gaps: number[];
+  /** The data row after the last one that held a number. */
+  nextRow: number;
+  formsSeen: number;
+  isText: boolean;
+  /** The first cells that were neither empty nor numbers, by data row. */
+  readonly skippedTexts: Map<number, string>;
+}
+
+export function newColumn(reading: Reading): RawColumn {
+  return {
+    reading,
+    evidence: { lists: 0, addresses: 0, unread: 0, units: new Map() },
+    values: [],
+    overflow: 0,
+    words: 0,
+    gaps: [],
+    nextRow: 0,
+    formsSeen: 0,
+    isText: false,
+    skippedTexts: new Map(),
+  };
+}
+
+export function addValue(column: RawColumn, value: number, row: number): void {
+  if (column.nextRow < row) {
+    column.gaps.push(column.nextRow, row - column.nextRow);
+  }
+  column.nextRow = row + 1;
+  column.values.push(value);
+}
+
+/** The value of a bare number of a form that the column has shown before; else NaN. */
+export function quickValue({ reading, formsSeen }: RawColumn, cell: string): number {
+  if (reading.mark === "point" && formsSeen & OWN_MARK) {
+    return parseToken(cell);
+  }
+  const at = cell.indexOf(reading.mark === "point" ? "." : ",");
+  const isComma = reading.mark === "comma";
+  if (isComma && cell.includes(".")) {
+    return NaN;
+  }
+  const value = parseToken(isComma && at >= 0 ? cell.replace(",", ".") : cell);
+  return formsSeen & (at < 0 ? BARE : markedForm(value, cell.length - at - 1)) ? value : NaN;
+}
+
+export function markedForm(value: number, decimals: number): number {
+  return decimals === 3 && Math.abs(value) >= 1 && Math.abs(value) < 1000 ? EITHER_MARK : OWN_MARK;
+}
+
+function mayBeList(digits: string): boolean {
+  const list = LIST.exec(digits);
+  return list !== null && +list[1] < +list[2];
+}
+
+function noteMarks(column: RawColumn, { point, comma, digits }: WrittenNumber): void {
+  const { evidence, reading } = column;
+  if (mayBeList(digits)) {
+    evidence.list ??= digits;
+    evidence.lists++;
+  } else if (Number.isNaN(point) || Number.isNaN(comma)) {
+    const mark = Number.isNaN(comma) ? "point" : "comma";
+    evidence[mark] ??= digits;
+    column.formsSeen |= mark === reading.mark ? OWN_MARK | EITHER_MARK : 0;
+  } else if (point === comma) {
+    evidence.bare ??= digits;
+    column.formsSeen |= BARE;
+  } else {
+    evidence.either = evidence.either?.includes(",") ? evidence.either : digits;
+    column.formsSeen |= EITHER_MARK;
+  }
+}
+
+function noteUnit({ units }: Evidence, { unit, point }: WrittenNumber): void {
+  const tally = units.get(unitKey(unit));
+  if (tally) {
+    tally.count++;
+    tally.value = tally.value === point ? point : NaN;
+  } else if (units.size < MOST_UNITS) {
+    units.set(unitKey(unit), { unit, count: 1, value: point });
+  }
+}
+
+function valueOf(column: RawColumn, number: WrittenNumber): number {
+  const { mark, takesOtherMark, units } = column.reading;
+  if (Number.isNaN(number.point) && ADDRESS.test(number.digits)) {
+    column.evidence.addresses++;
+    return number[mark];
+  }
+  if (number.unit !== "") {
+    noteUnit(column.evidence, number);
+    if (!units.includes(unitKey(number.unit))) {
+      return NaN;
+    }
+  }
+  noteMarks(column, number);
+  const other = mark === "point" ? number.comma : number.point;
+  return takesOtherMark && Number.isNaN(number[mark]) ? other : number[mark];
+}
+
+/** Adds a cell that is not empty, and that the quick check did not read. */
+export function addCell(column: RawColumn, cell: string, row: number): void {
+  if (column.isText && !(cell < ":" && cell.indexOf("-", 1) < 0)) {
+    column.words++;
+    return;
+  }
+  const number = writtenNumber(cell);
+  const value = number ? valueOf(column, number) : NaN;
+  if (!Number.isNaN(value)) {
+    column.isText = false;
+    addValue(column, value, row);
+    return;
+  }
+  if (number) {
+    column.evidence.unread++;
+  } else if (!isMissing(cell)) {
+    column.words++;
+    column.isText =
+      column.words > CLEARLY_TEXT && column.values.length + column.evidence.unread === 0;
+  }
+  if (column.skippedTexts.size < SKIPS_LISTED) {
+    column.skippedTexts.set(row, cell.slice(0, 200).trim());
+  }
+}
+
+/** The cells that hold a number, read or not. */
+export function numberCount({ values, overflow, evidence }: RawColumn): number {
+  return values.length + overflow + evidence.unread;
+}
+
+export function isNumeric(column: RawColumn): boolean {
+  return numberCount(column) > column.words && 2 * column.evidence.addresses <= numberCount(column);
+}
