@@ -103,7 +103,7 @@ function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
   const { columns, rowNumbers } = table.scan;
   const { values, gaps, overflow } = columns[c];
   const units = unitProfile(columns[c]);
-  const range = values.length > 0 ? rangeOf(values) : { min: NaN, max: NaN };
+  const range = values.length > 0 ? (columns[c].range ?? rangeOf(values)) : { min: NaN, max: NaN };
   return {
     id: columnId(table.frame, c),
     name: claimName(columnName(table, c, units.unit), taken),

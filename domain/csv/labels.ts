@@ -30,7 +30,7 @@ function amongNumbers(cell: string, others: readonly string[]): number | null {
     return null;
   }
   if (cell === "") {
-    return UNLIKE;
+    return others.length > 2 ? UNLIKE : null;
   }
   const distance = (+others[0] - +cell) / step;
   return distance === 1 || (others.length > 2 && distance > 0 && distance < 16) ? ALIKE : null;

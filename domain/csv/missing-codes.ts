@@ -113,10 +113,9 @@ function* remoteCodes(
 
 /** A total that leaves a code out is larger than the code, and would hide it. */
 function withoutTotal(values: readonly number[], { max }: Range): number[] | null {
-  const isAtEnd = [...values.slice(0, 2), ...values.slice(-EDGE_ROWS / 2)].includes(max);
-  return isAtEnd && max > 999 && values.length > 3
-    ? between(values, { min: -Infinity, max })
-    : null;
+  const isAtEnd =
+    max > 999 && [...values.slice(0, 2), ...values.slice(-EDGE_ROWS / 2)].includes(max);
+  return isAtEnd && values.length > 3 ? between(values, { min: -Infinity, max }) : null;
 }
 
 export function* codesIn(column: RawColumn, range: Range): Generator<number, Map<number, number>> {

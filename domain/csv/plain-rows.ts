@@ -1,5 +1,5 @@
 import { addCell, BARE, markedForm, OWN_MARK } from "./raw-column";
-import { DELIMITERS, nextLineStart } from "./rows";
+import { DELIMITERS } from "./rows";
 import { addRow, checkWidth, type Scan, widen } from "./scan-state";
 import type { Source, SourceSlice } from "./source";
 
@@ -27,8 +27,7 @@ function addDeferred({ columns, rowNumbers }: Scan, text: string, count: number)
 // eslint-disable-next-line max-statements, complexity
 function addPlainRow(scan: Scan, source: Source, start: number): number {
   const { columns, rowNumbers } = scan;
-  const { codes } = source;
-  const delimiter = DELIMITERS[source.separator].charCodeAt(0);
+  const { codes, delimiter } = source;
   const place = rowNumbers.length;
   let at = start - 1;
   let code = delimiter;
@@ -49,7 +48,7 @@ function addPlainRow(scan: Scan, source: Source, start: number): number {
       value = value * 10 + (code - 48);
     }
     let form = BARE;
-    if (code !== delimiter && code > 13 && code === (column.reading.mark === "point" ? 46 : 44)) {
+    if (code !== delimiter && code === column.markCode) {
       const mark = at;
       for (code = codes[++at]; code > 47 && code < 58; code = codes[++at]) {
         value = value * 10 + (code - 48);
@@ -85,7 +84,7 @@ function addPlainRow(scan: Scan, source: Source, start: number): number {
     addDeferred(scan, source.text, waiting);
   }
   rowNumbers.push(++scan.row);
-  if (c > scan.plan.names.length && scan.plan.names.length > 0) {
+  if (c > scan.named) {
     checkWidth(scan, cellsBetween(source, start, at));
   }
   return at;
@@ -103,17 +102,17 @@ function addListedRow(scan: Scan, source: Source, start: number): number {
 /** Reads a slice that has no quotes. */
 export function addPlainRows(scan: Scan, source: Source, { from, to }: SourceSlice): void {
   const { roles, firstRow, lastRow } = scan.plan;
-  const { codes, text } = source;
+  const { codes } = source;
   for (let at = from; at <= to;) {
     const row = scan.row + 1;
     let end = at;
     if (codes[at] === 10 || codes[at] === 13) {
       scan.lastBreak = scan.row = row;
-    } else if (row < firstRow || row > lastRow || roles.has(row)) {
+    } else if (row < firstRow || row > lastRow || (row <= scan.lastListed && roles.has(row))) {
       end = addListedRow(scan, source, at);
     } else {
       end = addPlainRow(scan, source, at);
     }
-    at = codes[end] === 10 ? end + 1 : nextLineStart(text, end);
+    at = codes[end] === 13 && codes[end + 1] === 10 ? end + 2 : end + 1;
   }
 }

@@ -50,6 +50,8 @@ export interface Evidence {
 
 export interface RawColumn {
   readonly reading: Reading;
+  /** The character code of its decimal mark. */
+  readonly markCode: number;
   readonly evidence: Evidence;
   values: number[];
   /** Values beyond the limit, which are not kept. */
@@ -60,6 +62,8 @@ export interface RawColumn {
   nextRow: number;
   formsSeen: number;
   isText: boolean;
+  /** Its least and greatest value, once they are known. */
+  range: { readonly min: number; readonly max: number } | null;
   /** The first cells that were neither empty nor numbers, by data row. */
   readonly skippedTexts: Map<number, string>;
 }
@@ -67,6 +71,7 @@ export interface RawColumn {
 export function newColumn(reading: Reading): RawColumn {
   return {
     reading,
+    markCode: reading.mark === "point" ? 46 : 44,
     evidence: { lists: 0, addresses: 0, unread: 0, units: new Map() },
     values: [],
     overflow: 0,
@@ -75,6 +80,7 @@ export function newColumn(reading: Reading): RawColumn {
     nextRow: 0,
     formsSeen: 0,
     isText: false,
+    range: null,
     skippedTexts: new Map(),
   };
 }

@@ -38,6 +38,10 @@ export interface TextRow {
 export interface Scan {
   readonly plan: ScanPlan;
   readonly columns: RawColumn[];
+  /** The columns that have a name, or Infinity with no header. */
+  readonly named: number;
+  /** The last row whose role the plan lists. */
+  readonly lastListed: number;
   /** The file's row number for each data row. */
   readonly rowNumbers: number[];
   /** The last row read. */
@@ -56,6 +60,8 @@ export interface Scan {
 export function newScan(plan: ScanPlan): Scan {
   return {
     plan,
+    named: plan.names.length || Infinity,
+    lastListed: [...plan.roles.keys()].reduce((last, row) => Math.max(last, row), 0),
     columns: [],
     rowNumbers: [],
     row: 0,

@@ -45,8 +45,12 @@ export function addMoments(
     const distance = value - origin;
     sum += distance;
     squares += distance * distance;
-    min = value < min ? value : min;
-    max = value > max ? value : max;
+    if (value < min) {
+      min = value;
+    }
+    if (value > max) {
+      max = value;
+    }
   }
   return { n: start.n + to - from, origin, sum, squares, min, max };
 }

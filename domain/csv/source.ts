@@ -11,20 +11,28 @@ export interface SourceSlice extends SliceStart {
 /** A file's text, and where its slices start, as far as it has been read. */
 export interface Source extends CodedText {
   readonly separator: Separator;
+  /** The character code of the separator. */
+  readonly delimiter: number;
   readonly starts: SliceStart[];
   /** The rows, or the lines, of the slices that were looked into. */
   readonly opened: Map<number, readonly (Row | string)[]>;
 }
 
 export function openSource(coded: CodedText, separator: Separator): Source {
-  return { ...coded, separator, starts: [{ from: 0, first: 0 }], opened: new Map() };
+  return {
+    ...coded,
+    separator,
+    delimiter: DELIMITERS[separator].charCodeAt(0),
+    starts: [{ from: 0, first: 0 }],
+    opened: new Map(),
+  };
 }
 
 export function* sliceAt(source: Source, index: number): Generator<number, SourceSlice> {
   const { text, separator } = source;
   const start = source.starts[index];
   const to = sliceEnd(text, start.from);
-  if (to >= 0 && separator !== "spaces" && !text.slice(start.from, to).includes('"')) {
+  if (to >= 0 && separator !== "spaces" && text.slice(start.from, to).indexOf('"') < 0) {
     return { ...start, to, rows: null };
   }
   return { ...start, ...(yield* parseSlice(text, start, separator)) };

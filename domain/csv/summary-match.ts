@@ -86,7 +86,9 @@ function surprise({ block, value }: Cell, window: number): number {
   const spread = Math.min(max - min, 2.5 * sd || 0) + window;
   const outside = Math.max(min - value, value - max);
   if (outside > 0) {
-    return Math.log2(((spread + 2 * outside) / window) * (1 + (n * outside) / spread));
+    // Two or three values may lie close together by chance.
+    const likely = Math.max(spread, (2 * Math.abs(max)) / (n * n));
+    return Math.log2(((likely + 2 * outside) / window) * (1 + (n * outside) / likely));
   }
   const ties = series.sample.filter((other) => Math.abs(other - value) <= window / 2).length;
   const share = (ties - 1) / series.sample.length;
@@ -148,16 +150,20 @@ function tally(name: string, found: readonly number[], penalty: number): Match {
   return { name, bits: bits - penalty, columns: matched.length, isExact: true };
 }
 
-/** A row of totals may have means or rates in some columns. */
+/** A row of totals may have a mean in some columns, or count a part whose cell is missing. */
+function otherBits(cell: Cell): number {
+  const { figures, series, max } = cell.block;
+  const hasHiddenPart = series.gaps.length > 0 && cell.value > Math.max(figures[SUM], max);
+  return hasHiddenPart ? 1 : cellBits(cell, figures[MEAN], MEAN);
+}
+
 function sumMatch(cells: readonly Cell[]): Match {
   const exact = cells.map((cell) => cellBits(cell, cell.block.figures[SUM], SUM));
   const sums = exact.map((bits, i) => (bits < 0 && isNearSum(cells[i]) ? NEAR_SUM_BITS : bits));
   if (sums.every((bits) => bits <= 0)) {
     return NO_MATCH;
   }
-  const found = sums.map((bits, i) =>
-    bits < 0 ? cellBits(cells[i], cells[i].block.figures[MEAN], MEAN) : bits,
-  );
+  const found = sums.map((bits, i) => (bits < 0 ? otherBits(cells[i]) : bits));
   const misses = found.filter((bits) => bits < 0).length;
   return {
     ...tally("sum", found, Math.min(8, 2 * misses)),

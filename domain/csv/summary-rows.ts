@@ -2,7 +2,7 @@ import { edgeSummaries } from "./edge-summaries";
 import type { Finding } from "./findings";
 import { isNumeric } from "./raw-column";
 import type { Scan } from "./scan-state";
-import { isIndex, type Series, seriesOf } from "./series";
+import { isIndex, momentsBetween, type Series, seriesOf } from "./series";
 import type { Source } from "./source";
 import { subtotals } from "./subtotals";
 
@@ -20,7 +20,10 @@ export function* summaryRows(source: Source, scan: Scan): Generator<number, Find
   for (const c of measured
     .sort((a, b) => lacksLast(a) - lacksLast(b) || a - b)
     .slice(0, MOST_COLUMNS)) {
-    series.push(seriesOf(columns[c], c));
+    const each = seriesOf(columns[c], c);
+    const { min, max } = momentsBetween(each, 0, each.values.length);
+    columns[c].range = { min, max };
+    series.push(each);
     yield 0;
   }
   if (series.length === 0) {

@@ -102,6 +102,10 @@ export function* settleTable(job: Job, frame: Frame, first: SettledScan): Genera
     findings = findings.concat(found);
     scan = yield* scanFrame(job, frame, findings);
   }
-  checkFit(scan);
+  const isExcused = findings.some(
+    ({ row, statistic, doubt }) =>
+      row === first.misfit?.row && (statistic === undefined || doubt === ""),
+  );
+  checkFit(isExcused ? scan : first);
   return { frame, scan, findings };
 }
