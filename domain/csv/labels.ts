@@ -17,12 +17,17 @@ function shapeOf(cell: string): string {
     .replace(/\d+/g, "0");
 }
 
+function isStepping(cells: readonly string[], step: number): boolean {
+  return (
+    cells.length > 1 &&
+    step !== 0 &&
+    cells.every((cell, i) => /^\d+$/.test(cell) && +cell === +cells[0] + i * step)
+  );
+}
+
 function amongNumbers(cell: string, others: readonly string[]): number | null {
   const step = Number(others[1]) - Number(others[0]);
-  const isIndex =
-    others.length > 1 &&
-    step !== 0 &&
-    others.every((other, i) => /^\d+$/.test(other) && +other === +others[0] + i * step);
+  const isIndex = isStepping(others, step);
   if (isWord(cell) && !/\d/.test(cell)) {
     return isIndex ? WORD_AMONG_NUMBERS : UNLIKE;
   }
