@@ -77,7 +77,7 @@ test("an oversized, binary or ambiguous file gets a message that names the cause
   await expect(user.text("not a text file")).toBeVisible();
   await user.tap("Back");
   await user.openCsv("either.csv", "1,20\n2,30");
-  await expect(user.text("Choose the separator")).toBeVisible();
-  await user.choose("One column");
+  await expect(user.text("can be one number or several columns")).toBeVisible();
+  await user.tap("One column");
   await expect(user.row("Column 1", "checkbox")).toContainText("max 2.3");
 });

@@ -83,8 +83,7 @@ export function showAlpha(alpha: number): string {
 
 /** No-break spaces keep each label with its figure. */
 export function showExtremes({ min, max }: Readonly<Record<"min" | "max", number>>): string {
-  const [low, high] = [min, max].map((value) => Number(value.toPrecision(12)));
-  return `min\u00a0${low} · max\u00a0${high}`;
+  return `min\u00a0${min} · max\u00a0${max}`;
 }
 
 export function showRange(range: Readonly<Record<"n" | "min" | "max", number>>): string {

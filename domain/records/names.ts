@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MAX_NAME } from "@/domain/limits";
+import { shorten } from "@/domain/shorten";
 
 export type NameRule = z.ZodType<string, string>;
 
@@ -29,10 +30,10 @@ export function nameRule(
 /** `wanted`, cut to length and numbered if need be so that it is not in `taken`, which it joins. */
 export function claimName(wanted: string, taken: Set<string>): string {
   const base = wanted.replace(/[\s\u0000-\u001f]+/g, " ").trim();
-  let name = base.slice(0, MAX_NAME).trim();
+  let name = shorten(base, MAX_NAME);
   for (let number = 2; taken.has(name); number++) {
     const suffix = ` (${number})`;
-    name = base.slice(0, MAX_NAME - suffix.length).trim() + suffix;
+    name = shorten(base, MAX_NAME - suffix.length) + suffix;
   }
   taken.add(name);
   return name;

@@ -70,7 +70,7 @@ export function ListRow({
         )}
         <View style={[layout.fill, { gap: 2 }]}>
           <View style={layout.row}>
-            <ThemedText variant="strong" numberOfLines={2} style={{ flexShrink: 1 }}>
+            <ThemedText variant="strong" style={{ flexShrink: 1 }}>
               {title}
             </ThemedText>
             {badge && (

@@ -25,7 +25,7 @@ export function RowList<T extends { readonly id: string }>({
   const list = (
     <FlashList
       data={items}
-      drawDistance={120}
+      drawDistance={header ? 400 : 120}
       keyExtractor={({ id }) => id}
       // The key stops a recycled row from keeping another item's swipe.
       renderItem={({ item }) => (

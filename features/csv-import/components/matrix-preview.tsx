@@ -1,67 +1,44 @@
 import { type ReactElement, useMemo } from "react";
 
 import type { PickedFile } from "@/core/files/file-gateway";
-import { addMatrix } from "@/core/library/matrices";
-import { useStack } from "@/core/navigation";
-import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
-import type { CsvOptions } from "@/domain/csv/options";
-import { type MatrixSheet, readMatrix } from "@/domain/csv/read-matrix";
+import { useDecimals } from "@/core/state/services";
+import { counted, showCount } from "@/domain/numbers/display";
 import { showMatrix } from "@/domain/reports/matrix-table";
-import { useCsvImport } from "@/features/csv-import/hooks/use-csv-import";
-import { Banner } from "@/shared/components/banner";
+import { useMatrixImport } from "@/features/csv-import/hooks/use-matrix-import";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
-import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
+import { ImportFooter } from "./import-footer";
 import { ReadingCard } from "./reading-card";
-
-function* matrixSteps(bytes: Uint8Array, options: CsvOptions): Generator<number, MatrixSheet> {
-  yield 0;
-  return readMatrix(bytes, options);
-}
 
 interface MatrixPreviewProps {
   readonly file: PickedFile;
 }
 
 export function MatrixPreview({ file }: MatrixPreviewProps): ReactElement {
-  const { library } = useServices();
-  const stack = useStack();
+  const { csvImport, matrix, busy, problem, run } = useMatrixImport(file);
   const decimals = useDecimals();
-  const { folder } = useActiveFolder();
-  const { runAction, busy, problem } = useAsyncAction();
-  const csvImport = useCsvImport(file.bytes, matrixSteps);
-  const { sheet } = csvImport;
-  const table = useMemo(() => sheet && showMatrix(sheet, decimals), [sheet, decimals]);
-  const store = async (matrix: MatrixSheet): Promise<void> => {
-    const name = file.name.replace(/\.\w+$/, "").trim() || "Matrix";
-    stack.replace("Factorization", {
-      matrixId: await addMatrix(library, folder.id, {
-        ...matrix,
-        name,
-        source: { origin: "imported" },
-      }),
-    });
-  };
-  const footer = sheet && (
-    <>
-      <Banner tone="bad" text={problem} />
-      <PillButton
-        label="Import matrix"
-        disabled={busy}
-        onPress={() => runAction(() => store(sheet))}
-      />
-    </>
+  const table = useMemo(() => matrix && showMatrix(matrix, decimals), [matrix, decimals]);
+  const n = csvImport.sheet?.n;
+  const footer = csvImport.problem === undefined && (
+    <ImportFooter csvImport={csvImport} problem={problem}>
+      <PillButton label="Import matrix" disabled={busy || !matrix} onPress={run} />
+    </ImportFooter>
   );
   return (
     <Page title="Import a matrix" subtitle={file.name} footer={footer}>
-      <ReadingCard csvImport={csvImport} />
       {table && (
         <Card>
-          <DataGrid {...table} />
+          <DataGrid
+            {...table}
+            caption={counted(table.rows.length, "variable") + (n ? ` · n = ${showCount(n)}` : "")}
+          />
         </Card>
+      )}
+      {(csvImport.sheet ?? csvImport.problem) !== undefined && (
+        <ReadingCard csvImport={csvImport} />
       )}
     </Page>
   );

@@ -1,49 +1,43 @@
-import { type ReactElement, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { View } from "react-native";
 
-import {
-  type CsvOptions,
-  DECIMAL_NAMES,
-  ENCODING_NAMES,
-  SEPARATOR_NAMES,
-} from "@/domain/csv/options";
+import { DECIMAL_NAMES, ENCODING_NAMES, SEPARATOR_NAMES } from "@/domain/csv/options";
 import type { CsvImport } from "@/features/csv-import/hooks/use-csv-import";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
-import { PillButton } from "@/shared/components/pill-button";
-import { ProgressBar } from "@/shared/components/progress-bar";
+import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 
-const SETTINGS: readonly { key: keyof CsvOptions; label: string; names: Record<string, string> }[] =
-  [
-    { key: "separator", label: "Separator", names: SEPARATOR_NAMES },
-    { key: "decimal", label: "Decimal mark", names: DECIMAL_NAMES },
-    { key: "encoding", label: "Encoding", names: ENCODING_NAMES },
-  ];
+import { RowTable } from "./row-table";
 
-interface ReadingCardProps {
-  readonly csvImport: CsvImport<CsvOptions>;
+type ChipOption = "separator" | "decimal" | "encoding";
+
+const SETTINGS: readonly { key: ChipOption; label: string; names: Record<string, string> }[] = [
+  { key: "separator", label: "Separator", names: SEPARATOR_NAMES },
+  { key: "decimal", label: "Decimal mark", names: DECIMAL_NAMES },
+  { key: "encoding", label: "Encoding", names: ENCODING_NAMES },
+];
+
+interface ReadingCardProps extends PropsWithChildren {
+  readonly csvImport: CsvImport;
 }
 
-/** How the file is being read. The settings open by themselves when it cannot be. */
-export function ReadingCard({ csvImport }: ReadingCardProps): ReactElement {
-  const { options, setOptions, progress, sheet, problem } = csvImport;
+/** The file's rows and how they are read. The settings open by themselves when they cannot be. */
+export function ReadingCard({ csvImport, children }: ReadingCardProps): ReactElement {
+  const { options, setOptions, changeRole, sheet, problem } = csvImport;
   const [opened, setOpened] = useState(false);
-  const open = opened || problem !== undefined || Object.keys(options).length > 0;
+  if (problem !== undefined && !opened) {
+    setOpened(true);
+  }
   return (
     <Card>
-      {progress !== undefined && <ProgressBar label="Reading" share={progress} />}
       <Banner tone="bad" text={problem} />
-      {sheet && (
-        <ThemedText color="secondary">
-          {SETTINGS.map(
-            ({ key, label, names }) =>
-              `${label}: ${names[sheet[key] ?? options[key] ?? ""] ?? "Automatic"}`,
-          ).join(" · ")}
-        </ThemedText>
-      )}
-      {open
-        ? SETTINGS.map(({ key, label, names }) => (
+      {sheet && <RowTable rows={sheet.rows} onChangeRole={changeRole} />}
+      <Banner tone="accent" text={sheet?.notes.join(" ")} />
+      {opened ? (
+        <>
+          {SETTINGS.map(({ key, label, names }) => (
             <ChoiceChips
               key={key}
               label={label}
@@ -52,14 +46,22 @@ export function ReadingCard({ csvImport }: ReadingCardProps): ReactElement {
               value={options[key]}
               onChange={(choice) => setOptions({ ...options, [key]: choice })}
             />
-          ))
-        : sheet && (
-            <PillButton
-              variant="outlined"
-              label="Change how it is read"
-              onPress={() => setOpened(true)}
-            />
-          )}
+          ))}
+          {children}
+        </>
+      ) : (
+        sheet && (
+          <View>
+            <ThemedText variant="small" color="secondary">
+              {`Separator: ${SEPARATOR_NAMES[sheet.separator]} · Decimal mark: ${DECIMAL_NAMES[sheet.decimal]}`}
+            </ThemedText>
+            <TextButton label="Change how it is read" onPress={() => setOpened(true)} />
+          </View>
+        )
+      )}
+      {Object.keys(options).length > 0 && (
+        <TextButton label="Undo my changes" onPress={() => setOptions({})} />
+      )}
     </Card>
   );
 }

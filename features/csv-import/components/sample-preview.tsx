@@ -2,26 +2,37 @@ import type { ReactElement } from "react";
 
 import type { PreviewedFile } from "@/core/state/session";
 import { counted } from "@/domain/numbers/display";
-import { useSampleImport } from "@/features/csv-import/hooks/use-sample-import";
-import { Banner } from "@/shared/components/banner";
+import { type ColumnRow, useSampleImport } from "@/features/csv-import/hooks/use-sample-import";
 import { ButtonRow } from "@/shared/components/button-row";
 import { ListRow } from "@/shared/components/list-row";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { RowList } from "@/shared/components/row-list";
+import { TextButton } from "@/shared/components/text-button";
 
+import { ImportFooter } from "./import-footer";
+import { MissingCodesInput } from "./missing-codes-input";
 import { ReadingCard } from "./reading-card";
 
 interface SamplePreviewProps {
   readonly file: PreviewedFile;
 }
 
+function columnRow({ showSkipped, ...row }: ColumnRow): ReactElement {
+  return (
+    <>
+      <ListRow {...row} />
+      {showSkipped && <TextButton label="Show skipped cells" onPress={showSkipped} />}
+    </>
+  );
+}
+
 export function SamplePreview({ file }: SamplePreviewProps): ReactElement {
   const { csvImport, rows, chosenCount, tickAll, stored, problem, run } = useSampleImport(file);
-  const footer = csvImport.sheet && (
-    <>
-      <Banner tone="bad" text={problem} />
+  const { sheet, options, setOptions } = csvImport;
+  const footer = csvImport.problem === undefined && (
+    <ImportFooter csvImport={csvImport} problem={problem}>
       {stored === null ? (
         <ButtonRow>
           <PillButton
@@ -39,17 +50,19 @@ export function SamplePreview({ file }: SamplePreviewProps): ReactElement {
       ) : (
         <ProgressBar label="Importing" share={stored} />
       )}
-    </>
+    </ImportFooter>
   );
-  const header = (
-    <>
-      <ReadingCard csvImport={csvImport} />
-      <Banner tone="accent" text={csvImport.sheet?.notes.join(" ")} />
-    </>
+  const header = (sheet ?? csvImport.problem) !== undefined && (
+    <ReadingCard csvImport={csvImport}>
+      <MissingCodesInput
+        codes={options.missingCodes ?? sheet?.missingCodes ?? []}
+        onChange={(missingCodes) => setOptions({ ...options, missingCodes })}
+      />
+    </ReadingCard>
   );
   return (
     <Page title="Import samples" subtitle={file.name} hasList footer={footer}>
-      <RowList items={rows} header={header} row={(row) => <ListRow {...row} />} />
+      <RowList items={rows} header={header} row={columnRow} />
     </Page>
   );
 }

@@ -1,22 +1,60 @@
 import { useCallback, useState } from "react";
 
 import { usePaced } from "@/core/state/use-paced";
-import type { CsvOptions } from "@/domain/csv/options";
+import type { CsvOptions, RowRole } from "@/domain/csv/options";
+import type { PreviewRow, Sheet } from "@/domain/csv/sheet";
 
-type Reader<Sheet> = (bytes: Uint8Array, options: CsvOptions) => Generator<number, Sheet>;
+/** A small file is read within the tap, so its preview does not flicker. */
+const HEAD_START_MS = 30;
 
-export interface CsvImport<Sheet> {
+type Reader<Read> = (bytes: Uint8Array, options: CsvOptions) => Generator<number, Read>;
+
+export interface CsvImport<Read extends Sheet = Sheet> {
   readonly options: CsvOptions;
   readonly setOptions: (options: CsvOptions) => void;
+  readonly changeRole: (row: PreviewRow) => void;
   readonly progress?: number;
-  readonly sheet?: Sheet;
+  /** While the file is read again, the last reading stays. */
+  readonly sheet?: Read;
   readonly problem?: string;
+  /** The sheet is up to date, and no question is open. */
+  readonly isSettled: boolean;
+}
+
+/** Only a row above the data can be a header; any other goes between data and left out. */
+function nextRole({ number, role }: PreviewRow, rows: readonly PreviewRow[]): RowRole {
+  if (role !== "data") {
+    return role === "leftOut" ? "data" : "leftOut";
+  }
+  return rows.some((other) => other.role === "data" && other.number < number)
+    ? "leftOut"
+    : "header";
 }
 
 /** Reads the file, and again whenever an option changes. Nothing is stored. */
-export function useCsvImport<Sheet>(bytes: Uint8Array, read: Reader<Sheet>): CsvImport<Sheet> {
+export function useCsvImport<Read extends Sheet>(
+  bytes: Uint8Array,
+  read: Reader<Read>,
+): CsvImport<Read> {
   const [options, setOptions] = useState<CsvOptions>({});
   const start = useCallback(() => read(bytes, options), [read, bytes, options]);
-  const { value, ...rest } = usePaced(start, 0);
-  return { ...rest, sheet: value, options, setOptions };
+  const { value, progress, problem } = usePaced(start, HEAD_START_MS);
+  const [last, setLast] = useState(value);
+  if (progress === undefined && value !== last) {
+    setLast(value);
+  }
+  const sheet = progress === undefined ? value : last;
+  return {
+    options,
+    setOptions,
+    changeRole: (row) =>
+      setOptions({
+        ...options,
+        rowRoles: { ...options.rowRoles, [row.number]: nextRole(row, sheet?.rows ?? []) },
+      }),
+    progress,
+    sheet,
+    problem,
+    isSettled: value !== undefined && value.question === null,
+  };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { importSamples } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
@@ -14,15 +14,22 @@ import {
 import { columnRemark } from "@/domain/csv/remarks";
 import { showRange } from "@/domain/numbers/display";
 import { namesOf } from "@/domain/records/names";
-import { extentOf } from "@/math";
 import type { RowProps } from "@/shared/components/list-row";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import { type CsvImport, useCsvImport } from "./use-csv-import";
 
+const EXAMPLES = 3;
+
+export interface ColumnRow extends RowProps {
+  readonly id: string;
+  /** Lists its other skipped cells; null if there are none. */
+  readonly showSkipped: (() => void) | null;
+}
+
 export interface SampleImport {
   readonly csvImport: CsvImport<SampleSheet>;
-  readonly rows: readonly (RowProps & { readonly id: string })[];
+  readonly rows: readonly ColumnRow[];
   readonly chosenCount: number;
   readonly tickAll: (ticked: boolean) => void;
   /** The share stored, while the import runs. */
@@ -31,43 +38,43 @@ export interface SampleImport {
   readonly run: () => void;
 }
 
-function figuresOf({ values, problem }: CsvColumn): string | undefined {
-  return problem ? undefined : showRange({ n: values.length, ...extentOf(values) });
-}
-
 export function useSampleImport({ bytes, onImported }: PreviewedFile): SampleImport {
   const { library } = useServices();
   const stack = useStack();
   const { folder, contents } = useActiveFolder();
   const csvImport = useCsvImport(bytes, readSamples);
-  const [ticks, setTicks] = useState(new Map<CsvColumn, boolean>());
+  const [ticks, setTicks] = useState<Partial<Record<string, boolean>>>({});
+  const [expanded, setExpanded] = useState<readonly string[]>([]);
   const [stored, setStored] = useState(0);
   const { runAction, busy, problem } = useAsyncAction();
-  const columns = useMemo(() => csvImport.sheet?.columns ?? [], [csvImport.sheet]);
-  const figures = useMemo(() => columns.map(figuresOf), [columns]);
+  const columns = csvImport.sheet?.columns ?? [];
   const [taken] = useState(() => namesOf(contents?.samples ?? []));
   const isTicked = (column: CsvColumn): boolean =>
-    !column.problem && (ticks.get(column) ?? isTickedAtFirst(column));
+    !column.problem && (ticks[column.id] ?? isTickedAtFirst(column));
   const chosen = columns.filter(isTicked);
-  const rows = columns.map((column, i) => ({
-    id: column.name,
-    title: column.name,
-    figures: figures[i],
-    detail: [
-      columnRemark(column),
-      taken.has(column.name) && "The name is in use, so it gets a number.",
-    ]
-      .filter(Boolean)
-      .join(" "),
-    ticked: isTicked(column),
-    disabled: column.problem !== null,
-    onPress: () => setTicks(new Map(ticks).set(column, !isTicked(column))),
-  }));
+  const rowOfColumn = (column: CsvColumn): ColumnRow => {
+    const { id, name, values, min, max } = column;
+    const isExpanded = expanded.includes(id);
+    const inUse = taken.has(name) && "The name is in use, so it gets a number.";
+    const hasMore = !column.problem && !isExpanded && column.skippedCount > EXAMPLES;
+    return {
+      id,
+      title: name,
+      figures: column.problem ? undefined : showRange({ n: values.length, min, max }),
+      detail: [columnRemark(column, isExpanded ? Infinity : EXAMPLES), inUse]
+        .filter(Boolean)
+        .join(" "),
+      ticked: isTicked(column),
+      disabled: column.problem !== null,
+      onPress: () => setTicks({ ...ticks, [id]: !isTicked(column) }),
+      showSkipped: hasMore ? () => setExpanded([...expanded, id]) : null,
+    };
+  };
   return {
     csvImport,
-    rows,
+    rows: columns.map(rowOfColumn),
     chosenCount: chosen.length,
-    tickAll: (ticked) => setTicks(new Map(columns.map((column) => [column, ticked]))),
+    tickAll: (ticked) => setTicks(Object.fromEntries(columns.map(({ id }) => [id, ticked]))),
     stored: busy ? stored : null,
     problem,
     run: () =>
