@@ -134,7 +134,7 @@ export function dropCodes(column: RawColumn, codes: readonly number[]): void {
   if (!codes.some((code) => values.includes(code))) {
     return;
   }
-  Object.assign(column, { values: [], gaps: [], nextRow: 0 });
+  Object.assign(column, { values: [], kept: 0, gaps: [], nextRow: 0 });
   for (let i = 0, row = 0, gap = 0, dropped = 0; i < values.length; i++, row++) {
     if (gaps[gap] === row) {
       row += gaps[gap + 1];

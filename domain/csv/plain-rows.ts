@@ -63,7 +63,7 @@ function addPlainRow(scan: Scan, source: Source, start: number): number {
         column.gaps.push(column.nextRow, place - column.nextRow);
       }
       column.nextRow = place + 1;
-      column.values.push(isNegative ? -value : value);
+      column.values[column.kept++] = isNegative ? -value : value;
       hasValue = true;
       continue;
     }

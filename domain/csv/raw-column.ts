@@ -53,7 +53,9 @@ export interface RawColumn {
   /** The character code of its decimal mark. */
   readonly markCode: number;
   readonly evidence: Evidence;
+  /** During a scan, only the first `kept` are values, and the rest is room for more. */
   values: number[];
+  kept: number;
   /** Values beyond the limit, which are not kept. */
   overflow: number;
   words: number;
@@ -74,6 +76,7 @@ export function newColumn(reading: Reading): RawColumn {
     markCode: reading.mark === "point" ? 46 : 44,
     evidence: { lists: 0, addresses: 0, unread: 0, units: new Map() },
     values: [],
+    kept: 0,
     overflow: 0,
     words: 0,
     gaps: [],
@@ -90,7 +93,7 @@ export function addValue(column: RawColumn, value: number, row: number): void {
     column.gaps.push(column.nextRow, row - column.nextRow);
   }
   column.nextRow = row + 1;
-  column.values.push(value);
+  column.values[column.kept++] = value;
 }
 
 /** The value of a bare number of a form that the column has shown before; else NaN. */
@@ -178,8 +181,7 @@ export function addCell(column: RawColumn, cell: string, row: number): void {
     column.evidence.unread++;
   } else if (!isMissing(cell)) {
     column.words++;
-    column.isText =
-      column.words > CLEARLY_TEXT && column.values.length + column.evidence.unread === 0;
+    column.isText = column.words > CLEARLY_TEXT && column.kept + column.evidence.unread === 0;
   }
   if (column.skippedTexts.size < SKIPS_LISTED) {
     column.skippedTexts.set(row, cell.slice(0, 200).trim());

@@ -103,7 +103,7 @@ function isNote(scan: Scan, cells: Row): boolean {
     return false;
   }
   const first = scan.columns[0];
-  const isLabel = cells.length >= width && !(first?.values.length > first?.words);
+  const isLabel = cells.length >= width && !(first?.kept > first?.words);
   return cells.length < width
     ? cells.length === 1
     : !isLabel && /\s/.test(cells[0].trim()) && isBlankRow(cells.slice(1));

@@ -4,12 +4,14 @@ import { columnMarks, type MarkChoice } from "./decimal-mark";
 import { addPlainRows } from "./plain-rows";
 import type { RawColumn, Reading } from "./raw-column";
 import { addRow, newScan, type Scan, type ScanPlan } from "./scan-state";
-import { closeSlice, sliceAt, sliceIndexOf, type Source } from "./source";
+import { closeSlice, sliceAt, sliceIndexOf, type Source, type SourceSlice } from "./source";
 import { unitProfile } from "./units";
 
 /** With room for summary rows and codes, which are taken out later. */
 const MOST_KEPT = 1.5 * MAX_VALUES;
 const MOST_PASSES = 4;
+/** Each is an argument of one call. */
+const MOST_COPIES = 10_000;
 
 export interface SettledScan extends Scan {
   readonly marks: readonly MarkChoice[];
@@ -17,11 +19,32 @@ export interface SettledScan extends Scan {
 
 function trimOverflow(columns: readonly RawColumn[]): void {
   for (const column of columns) {
-    if (column.values.length > MOST_KEPT) {
-      column.overflow += column.values.length - MOST_KEPT;
-      column.values.length = MOST_KEPT;
+    if (column.kept > MOST_KEPT) {
+      column.overflow += column.kept - MOST_KEPT;
+      column.kept = MOST_KEPT;
       column.gaps.length = Math.min(column.gaps.length, 2 * MOST_KEPT);
     }
+  }
+}
+
+/**
+ * Lengthens each column to what the first slice lets expect, with copies of its values as filler.
+ * On Hermes, writing over an element is several times faster than adding one, or filling a hole.
+ */
+function* makeRoom(scan: Scan, { text }: Source, { from, to }: SourceSlice): Generator<number> {
+  const slicesLeft = (text.length - to) / Math.max(1, to - from);
+  const most = Math.min(MOST_KEPT, scan.plan.lastRow - scan.row);
+  for (const column of scan.columns.filter(({ kept }) => kept > 0)) {
+    const { values, kept } = column;
+    const copies = Math.ceil(Math.min(slicesLeft, most / kept, MOST_COPIES));
+    column.values = values.concat(...new Array<number[]>(copies).fill(values));
+    yield to / text.length;
+  }
+}
+
+function dropRoom({ columns }: Scan): void {
+  for (const column of columns) {
+    column.values.length = column.kept;
   }
 }
 
@@ -47,7 +70,11 @@ function* scanRows(
     const hasMore = closeSlice(source, index, { to: slice.to, row: scan.row });
     yield slice.to / source.text.length;
     if (!hasMore || scan.row >= plan.lastRow || (index === first && isInVain(scan))) {
+      dropRoom(scan);
       return scan;
+    }
+    if (index === first) {
+      yield* makeRoom(scan, source, slice);
     }
   }
 }
