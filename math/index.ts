@@ -2,11 +2,27 @@ export { cdf, density, type Distribution, quantile, upperTail } from "./distribu
 export { type IntervalWarning, intervalWarning } from "./inference/interval-warning";
 export {
   type Interval,
+  type IntervalOptions,
   type MeanInterval,
   meanInterval,
+  type MeanIntervalOptions,
   sdInterval,
   varianceInterval,
 } from "./inference/intervals";
+export { criticalValues } from "./inference/critical-values";
+export { differenceInterval, type DifferenceTest, differenceTest } from "./inference/difference";
+export type { Estimate } from "./inference/estimate";
+export {
+  type Proportion,
+  type ProportionInterval,
+  proportionInterval,
+  type ProportionTest,
+  proportionTest,
+  waldInterval,
+} from "./inference/proportion";
+export { sampleSize, type SizeGoal } from "./inference/sample-size";
+export { skewInterval } from "./inference/skew-interval";
+export { farthestValue } from "./sample/farthest-value";
 export {
   automaticBins,
   binValues,
@@ -39,6 +55,7 @@ export {
   sdTest,
   shapeTests,
   type Test,
+  zTest,
 } from "./inference/hypothesis-tests";
 export { empiricalCdf, type OrderStatistics, orderStatistics } from "./sample/order-statistics";
 export { runToEnd } from "./steps";

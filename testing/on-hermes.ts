@@ -4,8 +4,8 @@ import "@/core/adapters/text-decoder";
 import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
 import { readValueText } from "@/domain/paste/read-values";
-import { intervalWording } from "@/domain/reports/mean-interval";
 import * as math from "@/math";
+import { intervalErrors } from "@/math/testing/interval-errors";
 
 declare const INPUT;
 declare function print(line: string): void;
@@ -55,6 +55,7 @@ print(
       [1, 3, 2],
     ]).matrix[0][1],
     files: INPUT.files.map(read),
-    reportLine: intervalWording({ name: "Long", ...pasted, confidence: 0.95 }, 3).reportLine,
+    intervalErrors: intervalErrors(INPUT.intervals),
+    pasted: { n: pasted.summary.n, ...pasted.interval },
   }),
 );

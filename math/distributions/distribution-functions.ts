@@ -1,10 +1,12 @@
-/** One distribution with its parameters fixed. `quantile` is only asked for 0 < p < 1. */
+/** One distribution with its parameters fixed. The quantiles are only asked for 0 < p < 1. */
 export interface DistributionFunctions {
   readonly support: readonly [number, number];
   density(x: number): number;
   cdf(x: number): number;
   upperTail(x: number): number;
   quantile(p: number): number;
+  /** The x with P(X > x) = p, which keeps the digits that 1 − p would lose. */
+  upperQuantile(p: number): number;
 }
 
 export const WHOLE_LINE = [-Infinity, Infinity] as const;

@@ -7,5 +7,6 @@ export function exponentialFunctions(rate: number): DistributionFunctions {
     cdf: (x) => (x <= 0 ? 0 : -Math.expm1(-rate * x)),
     upperTail: (x) => (x <= 0 ? 1 : Math.exp(-rate * x)),
     quantile: (p) => -Math.log1p(-p) / rate,
+    upperQuantile: (p) => -Math.log(p) / rate,
   };
 }

@@ -15,5 +15,6 @@ export function normalFunctions(mean: number, sd: number): DistributionFunctions
     cdf: (x) => standardCdf((x - mean) / sd),
     upperTail: (x) => standardCdf((mean - x) / sd),
     quantile: (p) => mean + sd * standardQuantile(p),
+    upperQuantile: (p) => mean - sd * standardQuantile(p),
   };
 }

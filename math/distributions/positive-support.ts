@@ -14,6 +14,7 @@ export function positiveSupportFunctions(
     cdf: (x) => tailsAt(x).lower,
     upperTail: (x) => tailsAt(x).upper,
     quantile: (p) => invertTails(tailsAt, { lower: p, upper: 1 - p }, guess(p)),
+    upperQuantile: (p) => invertTails(tailsAt, { lower: 1 - p, upper: p }, guess(1 - p)),
   };
 }
 

@@ -66,5 +66,6 @@ export function studentFunctions(degrees: number): DistributionFunctions {
     cdf,
     upperTail: (t) => cdf(-t),
     quantile: (p) => studentQuantile(df, p),
+    upperQuantile: (p) => 0 - studentQuantile(df, p),
   };
 }

@@ -12,5 +12,6 @@ export function uniformFunctions(min: number, max: number): DistributionFunction
     cdf: (x) => share(min, x),
     upperTail: (x) => share(x, max),
     quantile: (p) => (p < 0.5 ? min + (p * width) / scale : max - ((1 - p) * width) / scale),
+    upperQuantile: (p) => min * p + max * (1 - p),
   };
 }

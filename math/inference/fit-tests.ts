@@ -2,7 +2,7 @@ import { type Distribution, functionsOf } from "../distributions/distribution";
 import { binValues, type Histogram } from "../sample/histogram";
 import { type OrderStatistics, orderStatistics } from "../sample/order-statistics";
 import { summarize, type Summary } from "../sample/summary";
-import { isUnavailable, type Outcome, type Unavailable } from "../unavailable";
+import { isUnavailable, OUT_OF_RANGE, type Outcome, type Unavailable } from "../unavailable";
 import { type Test, requireSpread } from "./hypothesis-tests";
 import { kolmogorovTest } from "./kolmogorov";
 import { type PearsonTest, pearsonTest } from "./pearson";
@@ -36,7 +36,7 @@ export function fittedDistributions(summary: Outcome<Summary>): Outcome<FittedDi
   }
   const { mean, sd, min, max } = sample;
   if (!(sd > 1e-300 && sd < Infinity)) {
-    return { unavailable: "out of range" };
+    return OUT_OF_RANGE;
   }
   return {
     normal: { kind: "normal", mean, sd },

@@ -4,6 +4,7 @@ import { normalFunctions } from "../distributions/normal";
 import { studentFunctions } from "../distributions/student";
 import type { Summary } from "../sample/summary";
 import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
+import { type Estimate, testableEstimate } from "./estimate";
 import { kurtosisError, skewnessError } from "./shape-errors";
 
 export type Alternative = "twoSided" | "less" | "greater";
@@ -19,45 +20,65 @@ export interface ShapeTests {
 }
 
 /** A two-sided p-value is twice the smaller tail. */
-function testAgainst(
-  functions: DistributionFunctions,
+export function pValue(less: number, greater: number, alternative: Alternative): number {
+  const twoSided = Math.min(1, 2 * Math.min(less, greater));
+  return { less, greater, twoSided }[alternative];
+}
+
+export function testAgainst(
+  { cdf, upperTail }: DistributionFunctions,
   statistic: number,
   alternative: Alternative,
 ): Test {
-  const less = functions.cdf(statistic);
-  const greater = functions.upperTail(statistic);
-  const twoSided = Math.min(1, 2 * Math.min(less, greater));
-  return { statistic, p: { less, greater, twoSided }[alternative] };
+  return { statistic, p: pValue(cdf(statistic), upperTail(statistic), alternative) };
 }
 
 export function requireSpread(summary: Outcome<Summary>): Outcome<Summary> {
   return !isUnavailable(summary) && summary.min === summary.max ? ZERO_VARIANCE : summary;
 }
 
-/** The one-sample t test of μ = μ0. */
-export function meanTest(
-  summary: Outcome<Summary>,
-  mu0: number,
+function locationTest(
+  estimate: Outcome<Estimate>,
+  { mu0, sigmaKnown }: { readonly mu0: number; readonly sigmaKnown: boolean },
   alternative: Alternative,
 ): Outcome<Test> {
-  const sample = requireSpread(summary);
+  const sample = testableEstimate(estimate, sigmaKnown);
   if (isUnavailable(sample)) {
     return sample;
   }
   if (!Number.isFinite(mu0)) {
     return NOT_FINITE;
   }
-  const t = ((sample.mean - mu0) / sample.sd) * Math.sqrt(sample.n);
-  return testAgainst(studentFunctions(sample.n - 1), t, alternative);
+  const statistic = ((sample.mean - mu0) / sample.sd) * Math.sqrt(sample.n);
+  const functions = sigmaKnown ? normalFunctions(0, 1) : studentFunctions(sample.n - 1);
+  return testAgainst(functions, statistic, alternative);
+}
+
+/** The one-sample t test of μ = μ0. */
+export function meanTest(
+  estimate: Outcome<Estimate>,
+  mu0: number,
+  alternative: Alternative,
+): Outcome<Test> {
+  return locationTest(estimate, { mu0, sigmaKnown: false }, alternative);
+}
+
+/** The z test of μ = μ0, where the estimate's SD is a known σ. */
+export function zTest(
+  estimate: Outcome<Estimate>,
+  mu0: number,
+  alternative: Alternative,
+): Outcome<Test> {
+  return locationTest(estimate, { mu0, sigmaKnown: true }, alternative);
 }
 
 /** The χ² test of σ = σ0. */
 export function sdTest(
-  summary: Outcome<Summary>,
+  estimate: Outcome<Estimate>,
   sigma0: number,
   alternative: Alternative,
 ): Outcome<Test> {
-  const sample = requireSpread(summary);
+  const sample = testableEstimate(estimate);
   if (isUnavailable(sample)) {
     return sample;
   }

@@ -1,7 +1,8 @@
 import { chiSquareFunctions } from "../distributions/chi-square";
-import { criticalT } from "../distributions/student";
-import type { Summary } from "../sample/summary";
-import { isUnavailable, type Outcome, TOO_FEW } from "../unavailable";
+import { isUnavailable, OUT_OF_RANGE, type Outcome } from "../unavailable";
+import { confidenceFault, criticalMultiple } from "./confidence";
+import { type Estimate, possibleEstimate } from "./estimate";
+import type { Alternative } from "./hypothesis-tests";
 
 export interface Interval {
   readonly lower: number;
@@ -9,37 +10,48 @@ export interface Interval {
 }
 
 export interface MeanInterval extends Interval {
+  /** From the estimate to a limit; finite for one side too. */
   readonly margin: number;
   readonly standardError: number;
+  /** Infinity where the critical value is z. */
   readonly df: number;
   readonly critical: number;
 }
 
-function usable(summary: Outcome<Summary>, confidence: number): Outcome<Summary> {
-  if (isUnavailable(summary)) {
-    return summary;
-  }
-  if (summary.n < 2) {
-    return TOO_FEW;
-  }
-  return confidence > 0 && confidence < 1
-    ? summary
-    : { unavailable: "confidence must lie between 0 and 1" };
+export interface IntervalOptions {
+  /** "less" leaves the lower end open, and "greater" the upper. */
+  readonly side?: Alternative;
 }
 
-/** Student's interval, x̄ ± t(1 − α/2, n − 1)·s/√n. */
-export function meanInterval(summary: Outcome<Summary>, confidence: number): Outcome<MeanInterval> {
-  const sample = usable(summary, confidence);
-  if (isUnavailable(sample)) {
-    return sample;
+export interface MeanIntervalOptions extends IntervalOptions {
+  readonly sigmaKnown?: boolean;
+}
+
+/** A quantity whose error, over its standard error, follows t; or z where df is Infinity. */
+export interface Studentized {
+  readonly centre: number;
+  readonly standardError: number;
+  readonly df: number;
+}
+
+export function intervalAround(
+  { centre, standardError, df }: Studentized,
+  confidence: number,
+  side: Alternative,
+): Outcome<MeanInterval> {
+  const fault = confidenceFault(confidence, side);
+  if (fault) {
+    return fault;
   }
-  const df = sample.n - 1;
-  const critical = criticalT(df, confidence, 1 - confidence);
-  const standardError = sample.sd / Math.sqrt(sample.n);
+  const critical = criticalMultiple(df, confidence, side);
   const margin = critical * standardError;
+  // A limit that overflowed would pass for an open end.
+  if (!(centre - margin > -Infinity && centre + margin < Infinity)) {
+    return OUT_OF_RANGE;
+  }
   return {
-    lower: sample.mean - margin,
-    upper: sample.mean + margin,
+    lower: side === "less" ? -Infinity : centre - margin,
+    upper: side === "greater" ? Infinity : centre + margin,
     margin,
     standardError,
     df,
@@ -47,26 +59,45 @@ export function meanInterval(summary: Outcome<Summary>, confidence: number): Out
   };
 }
 
-/** The equal-tailed χ² interval for σ². */
-export function varianceInterval(summary: Outcome<Summary>, confidence: number): Outcome<Interval> {
-  const sample = usable(summary, confidence);
+/** Student's interval, x̄ ± t(1 − α/2, n − 1)·s/√n, or x̄ ± z·σ/√n where σ is known. */
+export function meanInterval(
+  estimate: Outcome<Estimate>,
+  confidence: number,
+  options?: MeanIntervalOptions,
+): Outcome<MeanInterval> {
+  const sigmaKnown = options?.sigmaKnown;
+  const sample = possibleEstimate(estimate, sigmaKnown);
+  if (isUnavailable(sample)) {
+    return sample;
+  }
+  const { n, mean, sd } = sample;
+  return intervalAround(
+    { centre: mean, standardError: sd / Math.sqrt(n), df: sigmaKnown ? Infinity : n - 1 },
+    confidence,
+    options?.side ?? "twoSided",
+  );
+}
+
+/** The equal-tailed χ² interval for σ, scaled from s so that it holds where s² underflows. */
+export function sdInterval(estimate: Outcome<Estimate>, confidence: number): Outcome<Interval> {
+  const sample = confidenceFault(confidence, "twoSided") ?? possibleEstimate(estimate);
   if (isUnavailable(sample)) {
     return sample;
   }
   const df = sample.n - 1;
-  const { quantile } = chiSquareFunctions(df);
+  const { quantile, upperQuantile } = chiSquareFunctions(df);
   const tail = (1 - confidence) / 2;
   return {
-    lower: sample.variance * (df / quantile(1 - tail)),
-    upper: sample.variance * (df / quantile(tail)),
+    lower: sample.sd * Math.sqrt(df / upperQuantile(tail)),
+    upper: sample.sd * Math.sqrt(df / quantile(tail)),
   };
 }
 
-/** The root of the variance interval, scaled from s so that it holds where s² underflows. */
-export function sdInterval(summary: Summary, confidence: number): Outcome<Interval> {
-  const unit = varianceInterval({ ...summary, variance: 1 }, confidence);
-  if (isUnavailable(unit)) {
-    return unit;
-  }
-  return { lower: summary.sd * Math.sqrt(unit.lower), upper: summary.sd * Math.sqrt(unit.upper) };
+/** The same for σ². */
+export function varianceInterval(
+  estimate: Outcome<Estimate>,
+  confidence: number,
+): Outcome<Interval> {
+  const ofSd = sdInterval(estimate, confidence);
+  return isUnavailable(ofSd) ? ofSd : { lower: ofSd.lower ** 2, upper: ofSd.upper ** 2 };
 }

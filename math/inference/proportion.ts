@@ -1,0 +1,99 @@
+import { normalFunctions } from "../distributions/normal";
+import { betaTails } from "../special/incomplete-beta";
+import { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "../unavailable";
+import { confidenceFault, criticalMultiple } from "./confidence";
+import { type Alternative, pValue, type Test, testAgainst } from "./hypothesis-tests";
+import {
+  type Interval,
+  intervalAround,
+  type IntervalOptions,
+  type MeanInterval,
+} from "./intervals";
+
+export interface Proportion {
+  readonly successes: number;
+  readonly n: number;
+}
+
+export interface ProportionInterval extends Interval {
+  readonly critical: number;
+}
+
+export interface ProportionTest extends Test {
+  /** The binomial tail, doubled if two-sided. */
+  readonly exactP: number;
+}
+
+function countFault({ successes, n }: Proportion): Unavailable | null {
+  if (n < 1) {
+    return TOO_FEW;
+  }
+  if (!Number.isSafeInteger(n) || !Number.isInteger(successes)) {
+    return { unavailable: "counts must be whole numbers" };
+  }
+  return successes < 0 || successes > n ? { unavailable: "successes must lie from 0 to n" } : null;
+}
+
+/** Wilson's (1927) score interval. An open end is 0 or 1. */
+export function proportionInterval(
+  proportion: Proportion,
+  confidence: number,
+  { side = "twoSided" }: IntervalOptions = {},
+): Outcome<ProportionInterval> {
+  const fault = countFault(proportion) ?? confidenceFault(confidence, side);
+  if (fault) {
+    return fault;
+  }
+  const { successes: x, n } = proportion;
+  const z = criticalMultiple(Infinity, confidence, side);
+  const far = x + (z * z) / 2 + z * Math.sqrt((x * (n - x)) / n + (z * z) / 4);
+  return {
+    // From the product of the two roots, since their difference cancels when x is small.
+    lower: side === "less" || x === 0 ? 0 : (x / n) * (x / far),
+    upper: side === "greater" || x === n ? 1 : Math.min(1, far / (n + z * z)),
+    critical: z,
+  };
+}
+
+/** The textbook p̂ ± z·SE. Its limits are clipped to [0, 1]; its margin is not. */
+export function waldInterval(
+  proportion: Proportion,
+  confidence: number,
+  { side = "twoSided" }: IntervalOptions = {},
+): Outcome<MeanInterval> {
+  const { successes: x, n } = proportion;
+  const standardError = Math.sqrt((x * (n - x)) / n) / n;
+  const interval =
+    countFault(proportion) ??
+    intervalAround({ centre: x / n, standardError, df: Infinity }, confidence, side);
+  return isUnavailable(interval)
+    ? interval
+    : { ...interval, lower: Math.max(0, interval.lower), upper: Math.min(1, interval.upper) };
+}
+
+/** The z test of p = p0, with no continuity correction, and the exact binomial p-value. */
+export function proportionTest(
+  proportion: Proportion,
+  p0: number,
+  alternative: Alternative,
+): Outcome<ProportionTest> {
+  const fault = countFault(proportion);
+  if (fault) {
+    return fault;
+  }
+  if (!(p0 > 0 && p0 < 1)) {
+    return { unavailable: "p0 must lie between 0 and 1" };
+  }
+  const { successes: x, n } = proportion;
+  // Counting the rarer outcome keeps the digits where p0 is next to 1.
+  const excess = p0 > 0.5 ? n * (1 - p0) - (n - x) : x - n * p0;
+  const z = excess / Math.sqrt(n * p0 * (1 - p0));
+  // P(X ≥ x) = I_p(x, n − x + 1).
+  const odds = p0 / (1 - p0);
+  const atMost = x === n ? 1 : betaTails(x + 1, n - x, odds).upper;
+  const atLeast = x === 0 ? 1 : betaTails(x, n - x + 1, odds).lower;
+  return {
+    ...testAgainst(normalFunctions(0, 1), z, alternative),
+    exactP: pValue(atMost, atLeast, alternative),
+  };
+}
