@@ -206,6 +206,14 @@ describe("edges", () => {
 });
 
 describe("properties", () => {
+  test("the default interval is the two-sided one with s", () => {
+    assertProperty(
+      fc.property(estimate, level, (sample, c) => {
+        expect(meanInterval(sample, c)).toEqual(meanInterval(sample, c, { side: "twoSided" }));
+      }),
+    );
+  });
+
   test("sampleSize is the least n", () => {
     assertProperty(
       fc.property(powerOfTen(-6.8, 3), level, fc.boolean(), (margin, c, sigmaKnown) => {
