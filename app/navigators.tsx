@@ -5,7 +5,10 @@ import type { ReactElement } from "react";
 
 import type { StackParams, TabParams } from "@/core/navigation";
 import { AnalysisScreen } from "@/features/analysis/screens/analysis-screen";
+import { ComparisonScreen } from "@/features/analysis/screens/comparison-screen";
 import { FitScreen } from "@/features/analysis/screens/fit-screen";
+import { SummaryScreen } from "@/features/analysis/screens/summary-screen";
+import { ValuesScreen } from "@/features/analysis/screens/values-screen";
 import { CsvPreviewScreen } from "@/features/csv-import/screens/csv-preview-screen";
 import { DistributionsScreen } from "@/features/distributions/screens/distributions-screen";
 import { CorrelationScreen } from "@/features/factors/screens/correlation-screen";
@@ -51,6 +54,9 @@ export function Navigators(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />
+        <Stack.Screen name="Values" component={ValuesScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="Fit" component={FitScreen} />
         <Stack.Screen name="CsvPreview" component={CsvPreviewScreen} />
         <Stack.Screen name="Correlation" component={CorrelationScreen} />

@@ -17,6 +17,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   SampleEditor: { sampleId?: string };
   Analysis: { sampleId: string };
+  Values: { sampleId: string };
+  Summary: undefined;
+  Comparison: { sampleIds: readonly string[] };
   Fit: { sampleId: string };
   CsvPreview: { target: "samples" | "matrix" };
   Correlation: { sampleIds: readonly string[] };

@@ -9,3 +9,5 @@ export const MAX_NAME = 80;
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 /** Of folders, and of each kind of item in a folder. It keeps every index under 1 MB. */
 export const MAX_ITEMS = 1000;
+/** Of one sample. Their places are kept in its folder's index. */
+export const MAX_EXCLUDED = 1000;

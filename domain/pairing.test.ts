@@ -4,7 +4,7 @@ import { assertProperty } from "@/testing/assertions";
 
 import { pairingOf } from "./pairing";
 
-const sample = (name, n, fileId = null, gaps = []) => ({ name, n, fileId, gaps });
+const sample = (name, n, fileId = null, gaps = []) => ({ name, n, fileId, gaps, excluded: [] });
 
 test.each([
   [[sample("A", 5), sample("B", 6)], "A: n = 5; B: n = 6"],
@@ -52,4 +52,13 @@ test("samples of one file keep exactly the rows that all of them have", () => {
       ]);
     }),
   );
+});
+
+test("an excluded value is a gap", () => {
+  const pairing = pairingOf([
+    { ...sample("A", 5), excluded: [1] },
+    { ...sample("B", 5), excluded: [4] },
+  ]);
+  expect(pairing.consent.answer).toBe("Use the 3 complete rows");
+  expect(pairing.column(1, [10, 11, 12, 13, 14])).toEqual([10, 12, 13]);
 });

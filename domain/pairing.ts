@@ -1,29 +1,38 @@
-import { MAX_VARIABLES, MIN_VARIABLES } from "./limits";
 import { counted, showCount } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { type Gaps, sameValues } from "@/domain/records/sample";
+
+import { MAX_VARIABLES, MIN_VARIABLES } from "./limits";
 import { Refusal } from "./refusal";
 
-const LEAST_ROWS = 3;
+const LEAST_ROWS = { correlation: 3, comparison: 2 };
 
 export interface Pairable {
   readonly name: string;
+  /** Of all its values. */
   readonly n: number;
   readonly fileId: string | null;
   readonly gaps: Gaps;
+  readonly excluded: readonly number[];
 }
 
 /** Which value of each sample goes with which of the others. */
 export interface Pairing {
   readonly n: number;
+  /** They are paired by position, though an import skipped rows. */
+  readonly isUnmatched: boolean;
   /** What the user must agree to first. */
   readonly consent: { readonly question: string; readonly answer: string } | null;
-  /** The values to correlate of the sample at `index`. Throws a Refusal if they are all equal. */
+  /** The paired values of the sample at `index`. For a correlation, throws if they are all equal. */
   readonly column: (index: number, values: readonly number[]) => readonly number[];
 }
 
 /** Calls `visit` with each value's place in the sample and its row in the file. */
-function forEachRow({ n, gaps }: Pairable, visit: (place: number, row: number) => void): void {
+export function forEachRow(
+  { n, gaps }: Pick<Pairable, "n" | "gaps">,
+  visit: (place: number, row: number) => void,
+): void {
   for (let place = 0, row = 0, run = 0; place < n; place++, row++) {
     if (gaps[run] === row) {
       row += gaps[run + 1];
@@ -33,19 +42,28 @@ function forEachRow({ n, gaps }: Pairable, visit: (place: number, row: number) =
   }
 }
 
-function byCompleteRows(samples: readonly Pairable[]): Pairing {
+/** The rows in which every sample has a value that is not excluded. */
+function completeRows(
+  samples: readonly Pairable[],
+): Pick<Pairing, "n" | "column"> & { rows: number } {
+  const [first] = samples;
+  if (
+    samples.every(
+      ({ n, gaps, excluded }) =>
+        n === first.n && sameValues(gaps, first.gaps) && excluded.length === 0,
+    )
+  ) {
+    return { n: first.n, rows: first.n, column: (_, values) => values };
+  }
   const lengths = samples.map(({ n, gaps }) => gaps.reduce((rows, x, i) => rows + (i % 2) * x, n));
   const present = new Uint8Array(Math.max(...lengths));
   for (const sample of samples) {
-    forEachRow(sample, (_, row) => present[row]++);
+    let next = 0;
+    forEachRow(sample, (place, row) => (sample.excluded[next] === place ? next++ : present[row]++));
   }
-  const n = present.filter((count) => count === samples.length).length;
   return {
-    n,
-    consent: {
-      question: `These samples come from one file but skipped different rows. ${showCount(n)} of its ${counted(present.length, "row")} have a value in all of them.`,
-      answer: `Use the ${counted(n, "complete row")}`,
-    },
+    n: present.filter((count) => count === samples.length).length,
+    rows: present.length,
     column: (index, values) => {
       const kept: number[] = [];
       forEachRow(
@@ -57,44 +75,75 @@ function byCompleteRows(samples: readonly Pairable[]): Pairing {
   };
 }
 
-function byPosition(samples: readonly Pairable[], aligned: boolean): Pairing {
-  const { n } = samples[0];
-  if (samples.some((sample) => sample.n !== n)) {
-    throw new Refusal(
-      `The samples must have equal lengths. ${samples.map((sample) => `${sample.name}: n = ${showCount(sample.n)}`).join("; ")}.`,
-    );
+function consentFor(
+  samples: readonly Pairable[],
+  unmatched: readonly Pairable[],
+  { n, rows }: { n: number; rows: number },
+): Pairing["consent"] {
+  if (unmatched.length > 0) {
+    return {
+      question: `Rows were skipped in ${unmatched.map(({ name }) => quoted(name)).join(", ")}. These samples come from different files or have had values added, so their rows cannot be matched. Pairing them by position may give wrong results.`,
+      answer: "Pair by position",
+    };
   }
-  const gapped = aligned ? [] : samples.filter(({ gaps }) => gaps.length > 0);
-  const question = `Rows were skipped in the import of ${gapped.map(({ name }) => quoted(name)).join(", ")}. These samples come from different files or have been edited, so their rows cannot be matched. Pairing them by position may give wrong correlations.`;
-  return {
-    n,
-    consent: gapped.length > 0 ? { question, answer: "Pair by position" } : null,
-    column: (_, values) => values,
-  };
+  const cause = samples.some(({ excluded }) => excluded.length > 0)
+    ? "Some values are excluded."
+    : "These samples come from one file but skipped different rows.";
+  return n === rows
+    ? null
+    : {
+        question: `${cause} ${showCount(n)} of the ${counted(rows, "row")} have a value in all of them.`,
+        answer: `Use the ${counted(n, "complete row")}`,
+      };
 }
 
-/** Throws a Refusal if these samples cannot be correlated. */
-export function pairingOf(samples: readonly Pairable[]): Pairing {
+function checkNotConstant(name: string, kept: readonly number[], isCut: boolean): void {
+  if (kept.every((value) => value === kept[0])) {
+    throw new Refusal(
+      `“${name}” is constant${isCut ? " on the complete rows" : ""}, so its correlations are undefined. Leave it out.`,
+    );
+  }
+}
+
+/** Throws a Refusal if these samples cannot be paired. */
+export function pairingOf(
+  samples: readonly Pairable[],
+  purpose: keyof typeof LEAST_ROWS = "correlation",
+): Pairing {
   if (samples.length < MIN_VARIABLES || samples.length > MAX_VARIABLES) {
     throw new Refusal(`Select ${MIN_VARIABLES} to ${MAX_VARIABLES} samples.`);
   }
   const [first] = samples;
   const oneFile = first.fileId !== null && samples.every(({ fileId }) => fileId === first.fileId);
-  const sameRows = samples.every(({ n, gaps }) => n === first.n && sameValues(gaps, first.gaps));
-  const pairing = oneFile && !sameRows ? byCompleteRows(samples) : byPosition(samples, oneFile);
-  if (pairing.n < LEAST_ROWS) {
+  if (!oneFile && samples.some(({ n }) => n !== first.n)) {
     throw new Refusal(
-      `A correlation needs at least ${LEAST_ROWS} complete rows, and these samples have ${pairing.n}.`,
+      `The samples must have equal lengths. ${samples.map(({ name, n }) => `${name}: n = ${showCount(n)}`).join("; ")}.`,
     );
   }
-  const column: Pairing["column"] = (index, values) => {
-    const kept = pairing.column(index, values);
-    if (kept.some((value) => value !== kept[0])) {
-      return kept;
-    }
+  const complete = completeRows(
+    oneFile ? samples : samples.map((sample) => ({ ...sample, gaps: [] })),
+  );
+  if (complete.n < LEAST_ROWS[purpose]) {
     throw new Refusal(
-      `“${samples[index].name}” is constant${kept.length < values.length ? " on the complete rows" : ""}, so its correlations are undefined. Leave it out.`,
+      `A ${purpose} needs at least ${LEAST_ROWS[purpose]} complete rows, and these samples have ${complete.n}.`,
     );
+  }
+  const unmatched = oneFile ? [] : samples.filter(({ gaps }) => gaps.length > 0);
+  return {
+    n: complete.n,
+    isUnmatched: unmatched.length > 0,
+    consent: consentFor(samples, unmatched, complete),
+    column: (index, values) => {
+      const kept = complete.column(index, values);
+      if (purpose === "correlation") {
+        checkNotConstant(samples[index].name, kept, kept.length < values.length);
+      }
+      return kept;
+    },
   };
-  return { ...pairing, column };
+}
+
+/** The list shows the newest first. The samples of one file keep the order of its columns. */
+export function oldestFirst(samples: SampleRecord[]): SampleRecord[] {
+  return samples.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }

@@ -37,6 +37,7 @@ test("the hypothesis sheet gives the reference t and χ² tests", async ({ user 
   await expect((await user.front()).getByRole("cell")).toHaveText([
     "-1.700",
     "7",
+    "-1.415",
     "0.0665",
     "Reject",
   ]);
@@ -45,6 +46,8 @@ test("the hypothesis sheet gives the reference t and χ² tests", async ({ user 
   await expect((await user.front()).getByRole("cell")).toHaveText([
     "8.681",
     "7",
+    "2.167",
+    "14.067",
     "0.553",
     "Accept",
   ]);

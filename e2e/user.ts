@@ -43,6 +43,13 @@ export class User {
     await (await this.front()).getByRole("radio", { name, exact: true }).click();
   }
 
+  /** Fills fields by their labels. */
+  async fill(texts) {
+    for (const [label, text] of Object.entries(texts)) {
+      await this.field(label).fill(text);
+    }
+  }
+
   async tab(name) {
     await this.page.getByRole("tab", { name }).click();
   }
@@ -115,6 +122,11 @@ export class User {
   async saveResult(card) {
     await this.button("Save result", this.card(card)).click();
     await expect(this.card(card)).toContainText("Saved.");
+  }
+
+  /** The CSV of a card. */
+  exported(card) {
+    return this.fileFrom(this.button("Export", this.card(card)));
   }
 
   /** Presses the button, and gives the text of the file that leaves the app. */

@@ -205,7 +205,15 @@ async function expectDamageStaysSmall(sound, { key: pick, kind }) {
 
 /** The same data as release 1.0.0 would have stored it. */
 function asFormat1({ data }) {
-  const oldRecord = ({ excluded, factorSettings, sources, settings, line, ...record }) => ({
+  const oldRecord = ({
+    excluded,
+    factorSettings,
+    remarks,
+    sources,
+    settings,
+    line,
+    ...record
+  }) => ({
     ...record,
     ...(sources && {
       sourceType: sources[0].type,

@@ -124,15 +124,21 @@ export function checkedName(rule: NameRule, name: string): string {
   return checked.data;
 }
 
+export function findById<T extends { id: string }>(items: readonly T[], id: string): T {
+  const found = items.find((item) => item.id === id);
+  if (!found) {
+    throw new Refusal("That item has been deleted.");
+  }
+  return found;
+}
+
 export function updateById<T extends { id: string }>(
   items: readonly T[],
   id: string,
   update: (item: T) => T,
 ): T[] {
-  if (!items.some((item) => item.id === id)) {
-    throw new Refusal("That item has been deleted.");
-  }
-  return items.map((item) => (item.id === id ? update(item) : item));
+  const found = findById(items, id);
+  return items.map((item) => (item === found ? update(item) : item));
 }
 
 export function removeById<T extends { id: string }>(items: readonly T[], id: string): T[] {

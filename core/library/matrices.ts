@@ -10,7 +10,12 @@ import { matrixRecord, newItem } from "./new-records";
 
 export type MatrixSource =
   | { readonly origin: "entered" | "imported"; readonly n?: number | null }
-  | { readonly origin: "computed"; readonly samples: readonly SampleRecord[]; readonly n: number };
+  | {
+      readonly origin: "computed";
+      readonly samples: readonly SampleRecord[];
+      readonly n: number;
+      readonly remarks?: readonly string[];
+    };
 
 function matrixBulk(matrix: Correlations): Bulk {
   return recordBulk(correlationsSchema.parse(matrix));
@@ -35,6 +40,7 @@ export async function addMatrix(
       origin: source.origin,
       sourceSampleIds: samples.map(({ id }) => id),
       n: source.n ?? null,
+      remarks: source.origin === "computed" ? [...(source.remarks ?? [])] : [],
       stale: !samples.every((sample) => isCurrent(contents, sample)),
     };
     return { contents: { ...contents, matrices: [record, ...contents.matrices] }, bulk: [bulk] };

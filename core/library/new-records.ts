@@ -39,6 +39,7 @@ export function matrixRecord(item: NewItem, { name, varNames }: MatrixData): Mat
     n: null,
     stale: false,
     factorSettings: DEFAULT_FACTOR_SETTINGS,
+    remarks: [],
     updatedAt: item.createdAt,
   };
 }

@@ -1,11 +1,15 @@
 import type { Pace } from "@/core/pacing";
 import { type Bulk, freshId, numberBulk, numbersIn } from "@/core/storage/bulk";
+import { MAX_EXCLUDED } from "@/domain/limits";
+import { showCount } from "@/domain/numbers/display";
 import { withStaleDependants } from "@/domain/records/folder-contents";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { type Gaps, listFigures, sameValues, type SampleData } from "@/domain/records/sample";
+import { exclusionsAfterEdit, type SampleEdit } from "@/domain/records/sample-edit";
+import { Refusal } from "@/domain/refusal";
 
-import { checkedName, type Library, removeById, updateById } from "./library";
+import { checkedName, findById, type Library, removeById, updateById } from "./library";
 import { newItem, sampleRecord } from "./new-records";
 
 export function readValues(library: Library, sample: SampleRecord): Promise<readonly number[]> {
@@ -66,38 +70,78 @@ export function importSamples(
   });
 }
 
-/** Renames a sample. Given `values` too, replaces them and marks what derives from it as stale. */
+interface SampleUpdate {
+  readonly fields: Partial<SampleRecord>;
+  readonly bulk?: readonly Bulk[];
+  /** What derives from the sample becomes stale. */
+  readonly outdates: boolean;
+}
+
 function updateSample(
   library: Library,
   { id, folderId }: SampleRecord,
-  { name, values }: { name: string; values?: readonly number[] },
+  plan: (sample: SampleRecord) => SampleUpdate,
 ): Promise<void> {
   return library.changeContents(folderId, (contents) => {
-    const bulk = values && numberBulk(values);
+    const { fields, bulk, outdates } = plan(findById(contents.samples, id));
     const samples = updateById(contents.samples, id, (sample) => ({
       ...sample,
-      ...(bulk && { ...listFigures(values, []), excluded: [], bulk: bulk.ref, fileId: null }),
-      name: checkedName(nameRule(contents.samples, id), name),
+      ...fields,
+      name: checkedName(nameRule(contents.samples, id), fields.name ?? sample.name),
       updatedAt: new Date().toISOString(),
     }));
-    if (!bulk) {
-      return { contents: { ...contents, samples } };
-    }
-    return { contents: { ...withStaleDependants(contents, id), samples }, bulk: [bulk] };
+    return {
+      contents: { ...(outdates ? withStaleDependants(contents, id) : contents), samples },
+      bulk,
+    };
   });
 }
 
 export function renameSample(library: Library, sample: SampleRecord, name: string): Promise<void> {
-  return updateSample(library, sample, { name });
+  return updateSample(library, sample, () => ({ fields: { name }, outdates: false }));
 }
 
 export async function editSample(
   library: Library,
   sample: SampleRecord,
-  { name, values }: SampleData,
+  { name, values, origins }: SampleEdit,
 ): Promise<void> {
-  const unchanged = sameValues(await readValues(library, sample), values);
-  await updateSample(library, sample, { name, values: unchanged ? undefined : values });
+  const old = await readValues(library, sample);
+  if (sameValues(old, values)) {
+    return renameSample(library, sample, name);
+  }
+  const excluded = exclusionsAfterEdit(
+    { values: old, excluded: sample.excluded },
+    { values, origins },
+  );
+  const bulk = numberBulk(values);
+  const fields = { name, ...listFigures(values, excluded), excluded, bulk: bulk.ref, fileId: null };
+  return updateSample(library, sample, () => ({ fields, bulk: [bulk], outdates: true }));
+}
+
+interface Exclusion {
+  /** All the sample's values. */
+  readonly values: readonly number[];
+  readonly places: readonly number[];
+  readonly excluded: boolean;
+}
+
+/** Leaves values out of every analysis, or takes them back. None is deleted. */
+export function setExcluded(
+  library: Library,
+  sample: SampleRecord,
+  change: Exclusion,
+): Promise<void> {
+  return updateSample(library, sample, (current) => {
+    const others = current.excluded.filter((place) => !change.places.includes(place));
+    const excluded = change.excluded ? [...others, ...change.places].sort((a, b) => a - b) : others;
+    if (excluded.length > MAX_EXCLUDED) {
+      throw new Refusal(
+        `At most ${showCount(MAX_EXCLUDED)} values can be excluded. Remove them instead.`,
+      );
+    }
+    return { fields: { ...listFigures(change.values, excluded), excluded }, outdates: true };
+  });
 }
 
 export function deleteSample(library: Library, { id, folderId }: SampleRecord): Promise<void> {

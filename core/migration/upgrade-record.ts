@@ -15,6 +15,7 @@ const UPGRADES: Record<Collection, (old: unknown, read: ReadBulk) => Promise<obj
   matrices: async (old) => ({
     ...FORMAT_1.matrix.parse(old),
     factorSettings: DEFAULT_FACTOR_SETTINGS,
+    remarks: [],
   }),
   histograms: async (old) => FORMAT_1.histogram.parse(old),
   results: async (old, read) => {

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import type { FileGateway } from "@/core/files/file-gateway";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { csvFileName, reportCsv, valuesCsv } from "@/domain/reports/csv-export";
 import { printPage } from "@/domain/reports/print-page";
 import { type Report, type ShownReport, showReport } from "@/domain/reports/report";
@@ -44,8 +45,11 @@ function csvActions(
   };
 }
 
-export function useValuesExport(name: string, values: readonly number[]): ExportActions {
-  return csvActions(useServices().files, [name, "Values"], () => valuesCsv(name, values));
+export function useValuesExport(
+  { name, excluded }: SampleRecord,
+  values: readonly number[],
+): ExportActions {
+  return csvActions(useServices().files, [name, "Values"], () => valuesCsv(name, values, excluded));
 }
 
 /** What leaves the app says if it is stale. */

@@ -11,21 +11,32 @@ interface BottomAxis {
   readonly smallestStep?: number;
 }
 
+interface PlacedTick {
+  readonly label: string;
+  readonly x: number;
+  /** An outer label slides inwards, to stay on the canvas. */
+  readonly labelX: number;
+}
+
+export function horizontalTicks(
+  canvas: SvgCanvas,
+  { span, pixels, smallestStep }: Omit<BottomAxis, "y" | "title">,
+): PlacedTick[] {
+  const scale = linearScale(span, pixels);
+  const room = (label: string): number => 1.25 * labelWidth(label) + 10;
+  return roundTicks(span, pixels[1] - pixels[0], { room, smallestStep }).map(({ value, label }) => {
+    const [x, half] = [scale(value), labelWidth(label) / 2];
+    return { label, x, labelX: Math.min(Math.max(x, half), canvas.width - half) };
+  });
+}
+
 /** Takes AXIS_HEIGHT pixels below `y`. */
 export function drawBottomAxis(canvas: SvgCanvas, axis: BottomAxis): void {
-  const { span, pixels, y, title, smallestStep } = axis;
-  const scale = linearScale(span, pixels);
-  // The extra room lets an outer label slide inwards without meeting its neighbour.
-  const room = (label: string): number => 1.25 * labelWidth(label) + 10;
+  const { pixels, y, title } = axis;
   canvas.line([pixels[0], y], [pixels[1], y], { stroke: "secondary" });
-  for (const { value, label } of roundTicks(span, pixels[1] - pixels[0], { room, smallestStep })) {
-    const x = scale(value);
-    const half = labelWidth(label) / 2;
+  for (const { label, x, labelX } of horizontalTicks(canvas, axis)) {
     canvas.line([x, y], [x, y + 4], { stroke: "secondary" });
-    canvas.label([Math.min(Math.max(x, half), canvas.width - half), y + 16], label, {
-      anchor: "middle",
-      font: "mono",
-    });
+    canvas.label([labelX, y + 16], label, { anchor: "middle", font: "mono" });
   }
   canvas.label([(pixels[0] + pixels[1]) / 2, y + 32], title, { anchor: "middle" });
 }

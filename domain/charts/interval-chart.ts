@@ -1,33 +1,14 @@
 import { showBrief, showLevel } from "@/domain/numbers/display";
-import { showLimits } from "@/domain/reports/mean-interval";
-import type { MeanInterval, Summary } from "@/math";
 
 import { linearScale, type Scale, type Span } from "./axis";
-import { AXIS_HEIGHT, drawBottomAxis } from "./bottom-axis";
-import { dotLifts, intervalSpans, type Spread } from "./interval-layout";
-import { type Chart, SvgCanvas } from "./svg-canvas";
+import { AXIS_HEIGHT, drawBottomAxis, horizontalTicks } from "./bottom-axis";
+import { dotLifts, type IntervalPlot, intervalSpans, type Spread } from "./interval-layout";
+import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
 
-interface Level {
-  readonly confidence: number;
-  readonly interval: MeanInterval;
-}
-
-interface IntervalPlot {
-  readonly summary: Summary;
-  readonly spread: Spread;
-  /** From the narrowest to the widest. */
-  readonly levels: readonly Level[];
-  readonly confidence: number;
-}
-
-const LEFT = 36;
-const DATA_TOP = 16;
-const DATA_BASE = 44;
+const DATA_TOP = 20;
+const DATA_BASE = 50;
 const ROW = 20;
-
-function rangeText({ min, max, sd }: Summary): string {
-  return `Data from ${showBrief(min, sd)} to ${showBrief(max, sd)}`;
-}
+const FUNNEL = 22;
 
 function drawSpread(canvas: SvgCanvas, spread: Spread, scale: Scale): void {
   if ("dots" in spread) {
@@ -45,69 +26,97 @@ function drawSpread(canvas: SvgCanvas, spread: Spread, scale: Scale): void {
   canvas.path(bars.join(""), { fill: "secondAccent", opacity: 0.6 });
 }
 
+interface LevelPlace {
+  readonly scale: Scale;
+  readonly pixels: Span;
+  readonly y: number;
+}
+
 function drawLevel(
   canvas: SvgCanvas,
-  { confidence, interval }: Level,
-  { chosen, scale, y }: { chosen: boolean; scale: Scale; y: number },
+  plot: IntervalPlot,
+  { level, scale, pixels, y }: LevelPlace & { level: IntervalPlot["levels"][number] },
 ): void {
-  const [from, to] = [scale(interval.lower), scale(interval.upper)];
+  const { confidence, lower, upper } = level;
+  const chosen = confidence === plot.confidence;
+  const [from, to] = [
+    lower === null ? pixels[0] : scale(lower),
+    upper === null ? pixels[1] : scale(upper),
+  ];
   const stroke = chosen ? "accent" : "secondary";
+  const start = lower === null ? `M${from + 7} ${y - 6}l-7 6l7 6` : `M${from} ${y - 6}v12`;
+  const end = upper === null ? `M${to - 7} ${y - 6}l7 6l-7 6` : `M${to} ${y - 6}v12`;
   canvas.label(
     [0, y + 4],
     showLevel(confidence),
     chosen ? { color: "accentText", font: "bold" } : {},
   );
-  canvas.line([from, y], [to, y], { stroke, width: chosen ? 5 : 1.5 });
-  canvas.path(`M${from} ${y - 6}v12M${to} ${y - 6}v12`, { stroke, width: chosen ? 2 : 1.5 });
-  canvas.circle([(from + to) / 2, y], chosen ? 4.5 : 3, { fill: "card", stroke, width: 2 });
+  canvas.line([from + (lower === null ? 3 : 0), y], [to - (upper === null ? 3 : 0), y], {
+    stroke,
+    width: chosen ? 5 : 1.5,
+  });
+  canvas.path(start + end, { stroke, width: chosen ? 2 : 1.5 });
+  canvas.circle([scale(plot.estimate), y], chosen ? 4.5 : 3, { fill: "card", stroke, width: 2 });
+}
+
+/** The data's own scale goes above it, with lines through it, so that the close-up's is not read for it. */
+function drawDataScale(canvas: SvgCanvas, span: Span, pixels: Span): void {
+  for (const { x, labelX, label } of horizontalTicks(canvas, { span, pixels })) {
+    canvas.line([x, DATA_TOP - 5], [x, DATA_BASE], { stroke: "border" });
+    canvas.label([labelX, 11], label, { anchor: "middle", font: "mono" });
+  }
 }
 
 function drawIntervals(canvas: SvgCanvas, plot: IntervalPlot): string {
-  const { summary, spread, levels, confidence } = plot;
-  const spans = intervalSpans(summary, levels[levels.length - 1].interval);
-  const top = DATA_BASE + (spans.zoomed ? 20 : 4);
+  const { data, levels } = plot;
+  const spans = intervalSpans(plot);
+  const top = data ? DATA_BASE + (spans.zoomed ? FUNNEL : 4) : 0;
   const axis = top + levels.length * ROW + 4;
-  const pixels: Span = [LEFT, canvas.width - 1];
+  const pixels: Span = [
+    8 + Math.max(28, ...levels.map(({ confidence }) => labelWidth(showLevel(confidence)))),
+    canvas.width - 2,
+  ];
   const onData = linearScale(spans.data, pixels);
-  const scale = linearScale(spans.intervals, pixels);
   if (spans.zoomed) {
     const [from, to] = spans.intervals.map(onData);
-    canvas.path(`M${from} ${DATA_BASE}H${to}L${pixels[1]} ${top}V${axis}H${LEFT}V${top}z`, {
+    drawDataScale(canvas, spans.data, pixels);
+    canvas.path(`M${from} ${DATA_BASE}H${to}L${pixels[1]} ${top}V${axis}H${pixels[0]}V${top}z`, {
       fill: "accentTint",
       opacity: 0.55,
-    });
-    canvas.path(`M${from - 0.75} ${DATA_TOP - 2}H${to + 0.75}V${DATA_BASE}H${from - 0.75}z`, {
-      fill: "accent",
-      opacity: 0.35,
+      stroke: "border",
     });
   }
-  canvas.label([0, DATA_BASE - 2], "Data");
-  canvas.label([0, 10], rangeText(summary));
-  canvas.line([LEFT, DATA_BASE], [pixels[1], DATA_BASE], { stroke: "border" });
-  drawSpread(canvas, spread, onData);
+  if (data) {
+    canvas.label([0, DATA_BASE - 2], "Data");
+    canvas.line([pixels[0], DATA_BASE], [pixels[1], DATA_BASE], {
+      stroke: spans.zoomed ? "secondary" : "border",
+    });
+    drawSpread(canvas, data, onData);
+  }
+  const scale = linearScale(spans.intervals, pixels);
   levels.forEach((level, i) =>
-    drawLevel(canvas, level, {
-      chosen: level.confidence === confidence,
-      scale,
-      y: top + (i + 0.5) * ROW,
-    }),
+    drawLevel(canvas, plot, { level, scale, pixels, y: top + (i + 0.5) * ROW }),
   );
   drawBottomAxis(canvas, {
     span: spans.intervals,
     pixels,
     y: axis,
-    title: spans.zoomed ? "Value, close up on the mean" : "Value",
+    title: spans.zoomed ? `${plot.title}, close up` : plot.title,
   });
   return canvas.toSvg(axis + AXIS_HEIGHT);
 }
 
-/** The three intervals under the data. When they are narrow beside it, their axis is a close-up. */
-export function intervalChart(plot: IntervalPlot, decimals: number): Chart {
-  const spoken = plot.levels.map(
-    ({ confidence, interval }) => `${showLevel(confidence)} ${showLimits(interval, decimals)}`,
+/** The intervals at each level, under the data. When they are narrow beside it, their axis is a close-up. */
+export function intervalChart(plot: IntervalPlot): Chart {
+  const [from, to] = intervalSpans(plot).intervals;
+  const spoken = (limit: number | null): string =>
+    limit === null ? "open" : showBrief(limit, (to - from) / 10);
+  const levels = plot.levels.map(
+    ({ confidence, lower, upper }) =>
+      `${showLevel(confidence)} from ${spoken(lower)} to ${spoken(upper)}`,
   );
   return {
-    summary: `Intervals for the mean: ${spoken.join("; ")}. ${rangeText(plot.summary)}.`,
+    summary: `${plot.title}: ${levels.join("; ")}.`,
     draw: (width, theme) => drawIntervals(new SvgCanvas(width, theme), plot),
   };
 }

@@ -12,7 +12,11 @@ test.each([
   const values = draw(n, seededRandom(3).normal);
   const summary = summarize(values);
   const widest = meanInterval(summary, 0.99);
-  const spans = intervalSpans(summary, widest);
+  const spans = intervalSpans({
+    estimate: summary.mean,
+    levels: [widest],
+    data: spreadOf(values, summary),
+  });
   expect(spans.zoomed).toBe(zoomed);
   expect((2 * widest.margin) / (spans.intervals[1] - spans.intervals[0])).toBeGreaterThan(0.33);
   const spread = spreadOf(values, summary);

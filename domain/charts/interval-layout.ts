@@ -1,4 +1,6 @@
-import { binValues, type Interval, isUnavailable, type Summary } from "@/math";
+import { z } from "zod";
+
+import { binValues, isUnavailable, type Summary } from "@/math";
 
 import { padded, type Span } from "./axis";
 
@@ -7,27 +9,58 @@ const SILHOUETTE_BINS = 40;
 /** On an axis that also held the data, narrower intervals could not be told apart. */
 const SHARED_AXIS_FROM = 0.35;
 
+export const intervalPlotSchema = z.object({
+  kind: z.literal("interval"),
+  title: z.string(),
+  estimate: z.number(),
+  /** From the narrowest to the widest. An open end is null. */
+  levels: z.array(
+    z.object({
+      confidence: z.number(),
+      lower: z.number().nullable(),
+      upper: z.number().nullable(),
+    }),
+  ),
+  confidence: z.number(),
+  /** A dot for each of a few values; the outline of a histogram, with heights up to 1, for many. */
+  data: z
+    .union([
+      z.object({ dots: z.array(z.number()) }),
+      z.object({ edges: z.array(z.number()), heights: z.array(z.number()) }),
+    ])
+    .nullable(),
+});
+
+export type IntervalPlot = z.infer<typeof intervalPlotSchema>;
+export type Spread = NonNullable<IntervalPlot["data"]>;
+
 export interface IntervalSpans {
   readonly data: Span;
   readonly intervals: Span;
   readonly zoomed: boolean;
 }
 
-export function intervalSpans({ min, max }: Summary, widest: Interval): IntervalSpans {
-  const whole: Span = [Math.min(min, widest.lower), Math.max(max, widest.upper)];
-  const zoomed = widest.upper - widest.lower < SHARED_AXIS_FROM * (whole[1] - whole[0]);
-  const data = padded(whole, 0.03);
-  return { data, intervals: zoomed ? padded([widest.lower, widest.upper], 0.15) : data, zoomed };
+export function intervalSpans({
+  estimate,
+  levels,
+  data,
+}: Pick<IntervalPlot, "estimate" | "levels" | "data">): IntervalSpans {
+  // An open end gets as much room as the other one.
+  const ends = levels.flatMap(({ lower, upper }) => [
+    lower ?? 2 * estimate - (upper ?? estimate),
+    upper ?? 2 * estimate - (lower ?? estimate),
+  ]);
+  const widest: Span = [Math.min(estimate, ...ends), Math.max(estimate, ...ends)];
+  const values = data === null ? [] : "dots" in data ? data.dots : data.edges;
+  const whole: Span = [Math.min(widest[0], ...values), Math.max(widest[1], ...values)];
+  const zoomed = widest[1] - widest[0] < SHARED_AXIS_FROM * (whole[1] - whole[0]);
+  const all = padded(whole, 0.03);
+  return { data: all, intervals: zoomed ? padded(widest, 0.15) : all, zoomed };
 }
 
-export type Spread =
-  | { readonly dots: readonly number[] }
-  | { readonly edges: readonly number[]; readonly heights: readonly number[] };
-
-/** A dot for each of a few values; the outline of a histogram, with heights up to 1, for many. */
 export function spreadOf(values: readonly number[], summary: Summary): Spread {
   if (values.length <= MOST_DOTS) {
-    return { dots: values };
+    return { dots: [...values] };
   }
   const bins = binValues(
     values,

@@ -36,6 +36,26 @@ export function showFigure(value: number, decimals: number, resolution: number =
   return value.toFixed(Math.min(places, DOUBLE_DIGITS - 1 - exponent));
 }
 
+/** One of a pair of limits, in the notation of `size`, the larger of the two. */
+export function showLimit(
+  value: number,
+  decimals: number,
+  { resolution, size }: { resolution: number; size: number },
+): string {
+  const isPlain = (x: number): boolean =>
+    exponentOf(x) >= PLAIN_FROM && exponentOf(x) < PLAIN_BELOW;
+  if (value === 0 || isPlain(value) === isPlain(size)) {
+    return showFigure(value, decimals, resolution);
+  }
+  const digits = Math.max(3, resolution > 0 ? exponentOf(value) - exponentOf(resolution) + 2 : 0);
+  return isPlain(size)
+    ? showFixed(
+        value,
+        Math.min(digits - 1 - exponentOf(value), DOUBLE_DIGITS - 1 - exponentOf(size)),
+      )
+    : value.toExponential(Math.min(digits, DOUBLE_DIGITS) - 1).replace("e+", "e");
+}
+
 export function showSignificant(value: number, digits: number): string {
   if (value === 0) {
     return "0";
@@ -54,7 +74,7 @@ export function counted(count: number, one: string, many: string = `${one}s`): s
 }
 
 export function showLevel(confidence: number): string {
-  return `${Math.round(confidence * 100)}%`;
+  return `${Number((confidence * 100).toPrecision(12))}%`;
 }
 
 let timeFormat: Intl.DateTimeFormat | undefined;
@@ -88,4 +108,17 @@ export function showExtremes({ min, max }: Readonly<Record<"min" | "max", number
 
 export function showRange(range: Readonly<Record<"n" | "min" | "max", number>>): string {
   return `n\u00a0${showCount(range.n)} · ${showExtremes(range)}`;
+}
+
+export function showSampleSize({
+  n,
+  excluded,
+}: {
+  n: number;
+  excluded: readonly number[];
+}): string {
+  return (
+    counted(n - excluded.length, "value") +
+    (excluded.length > 0 ? `, ${showCount(excluded.length)} excluded` : "")
+  );
 }

@@ -43,6 +43,8 @@ export const matrixSchema = z.object({
   n: z.int().nullable(),
   stale: z.boolean(),
   factorSettings: factorSettingsSchema,
+  /** How its rows were chosen, where every report must say so. */
+  remarks: z.array(z.string()),
   updatedAt: time,
 });
 

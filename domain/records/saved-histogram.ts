@@ -14,6 +14,8 @@ export const FIT_PARAMETERS: Record<FitName, readonly string[]> = {
 export const savedHistogramSchema = z.object({
   edges: z.array(z.number()),
   counts: z.array(z.int()),
+  /** The values that were left out, in words. */
+  excluded: z.string().optional(),
   /** The curves that were on, with parameters in the order of FIT_PARAMETERS. */
   fittedDensities: z.array(z.object({ dist: z.enum(FITS), params: z.array(z.number()) })),
 });

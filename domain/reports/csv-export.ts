@@ -42,9 +42,15 @@ export function reportCsv(report: Report): string {
 }
 
 /** One column under the sample's name. The reader knows our files by the BOM and the quoted name. */
-export function valuesCsv(name: string, values: readonly number[]): string {
+export function valuesCsv(
+  name: string,
+  values: readonly number[],
+  excluded: readonly number[] = [],
+): string {
   const header = Papa.unparse([[guardedHeading(name)]], { quotes: true });
-  return BOM + [header].concat(values.map(exactText), "").join(LINE_END);
+  const lines = values.map(exactText);
+  excluded.forEach((place) => (lines[place] += ",excluded"));
+  return BOM + [excluded.length > 0 ? `${header},Status` : header].concat(lines, "").join(LINE_END);
 }
 
 /** Without the characters that a path, a URI or a shell gives meaning to, and short in UTF-8. */

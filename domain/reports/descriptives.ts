@@ -1,3 +1,4 @@
+import type { Provenance } from "@/domain/inference/study";
 import { OUT_OF_RANGE } from "@/domain/numbers/display";
 import { type Extent, type Summary, TOO_FEW } from "@/math";
 
@@ -25,15 +26,11 @@ export function meanCell(summary: Extent, resolution: number): Cell {
 }
 
 /** The square of a tiny SD is too small for a double, and must not read as 0. */
-export function varianceCell(variance: number, { sd }: Summary, resolution: number = 0): Cell {
-  return sd > 0 && sd < 1e-150 ? OUT_OF_RANGE : resolvedCell(variance, resolution);
+export function isTooSmallToSquare(sd: number): boolean {
+  return sd > 0 && sd < 1e-150;
 }
 
-export function sampleSource(name: string): Report["sources"] {
-  return [{ label: "Sample", name }];
-}
-
-export function descriptivesReport(name: string, summary: Summary): Report {
+export function descriptivesReport({ sources, facts }: Provenance, summary: Summary): Report {
   const { n, sd, min, max } = summary;
   const missing = n < 4 ? TOO_FEW.unavailable : "zero variance";
   const shape = (value: number | null): Cell =>
@@ -41,7 +38,7 @@ export function descriptivesReport(name: string, summary: Summary): Report {
   const rows = [
     ["n", countCell(n)],
     ["Mean", meanCell(summary, sd / Math.sqrt(n))],
-    ["Variance s²", varianceCell(summary.variance, summary)],
+    ["Variance s²", isTooSmallToSquare(sd) ? OUT_OF_RANGE : summary.variance],
     ["SD s", sd],
     ["Skewness G1", shape(summary.skewness)],
     ["Kurtosis G2", shape(summary.kurtosis)],
@@ -51,9 +48,9 @@ export function descriptivesReport(name: string, summary: Summary): Report {
   return {
     kind: "descriptives",
     title: "Descriptives",
-    sources: sampleSource(name),
+    sources,
     settings: {},
-    params: [["n", countCell(n)]],
+    params: facts,
     headline: ["mean ", meanCell(summary, sd / Math.sqrt(n)), " · s ", sd],
     tables: [tableOf("", ["Statistic", "Value"], rows)],
     notes: [],

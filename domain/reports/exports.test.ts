@@ -1,5 +1,9 @@
 import Papa from "papaparse";
 
+import { testResult } from "@/domain/inference/hypothesis";
+import { intervalContext, intervalResult } from "@/domain/inference/interval-result";
+import { spreadReport } from "@/domain/inference/spread-intervals";
+import { sampleProvenance, sampleStudy } from "@/domain/inference/study";
 import { factorize, fitTests, summarize } from "@/math";
 import factorizations from "@/testing/fixtures/reference/factorizations.json";
 import samples from "@/testing/fixtures/reference/samples.json";
@@ -8,31 +12,33 @@ import { csvFileName, reportCsv } from "./csv-export";
 import { descriptivesReport } from "./descriptives";
 import { factorizationReport, unfactorableMessage } from "./factorization";
 import { fitReport } from "./fit";
-import { hypothesisReport } from "./hypothesis";
-import { intervalsReport } from "./intervals";
+import { joinReports } from "./join-reports";
 import { printPage } from "./print-page";
 import { cellValue, reportSchema, showReport } from "./report";
 import { markedStale } from "./staleness";
 
-const describing = (name, values) => descriptivesReport(name, summarize(values));
+const describing = (name, values) =>
+  descriptivesReport(sampleProvenance(name, values.length), summarize(values));
 const reportsOf = (values) => {
   const summary = summarize(values);
+  const provenance = sampleProvenance("S", values.length);
+  const study = sampleStudy(provenance, { values, summary });
+  const choices = { confidence: 0.99, side: "twoSided", sigma: null };
+  const tested = (about, nullValue, alternative) =>
+    testResult(study, { about, nullValue, alternative, alpha: 0.05, sigma: null }).report;
   return [
-    descriptivesReport("S", summary),
-    intervalsReport("S", summary, 0.99),
-    fitReport({ name: "S", summary }, fitTests(values, 0.05), { alpha: 0.05, bins: 5 }),
-    hypothesisReport("S", summary, {
-      about: "mean",
-      value: 1e300,
-      alternative: "less",
-      alpha: 0.05,
-    }),
-    hypothesisReport("S", summary, {
-      about: "sd",
-      value: 1e-300,
-      alternative: "greater",
-      alpha: 0.05,
-    }),
+    descriptivesReport(provenance, summary),
+    joinReports([
+      intervalResult(
+        study,
+        choices,
+        intervalContext(study, (i) => i),
+      ).report,
+      spreadReport(study, 0.99),
+    ]),
+    fitReport({ provenance, summary }, fitTests(values, 0.05), { alpha: 0.05, bins: 5 }),
+    tested("mean", 1e300, "less"),
+    tested("sd", 1e-300, "greater"),
   ];
 };
 
@@ -65,7 +71,7 @@ test("CSV keeps every digit, and print every column, of a 24-factor solution", (
   const { names, matrix } = factorizations[1];
   const options = { method: "components", rotation: "varimax", factors: 24 };
   const report = factorizationReport(
-    { name: "H", n: 145, varNames: names },
+    { remarks: [], name: "H", n: 145, varNames: names },
     options,
     factorize(matrix, options),
   );

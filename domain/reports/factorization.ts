@@ -49,7 +49,12 @@ function flags(
 }
 
 export function factorizationReport(
-  { name, n, varNames }: Pick<MatrixRecord, "name" | "n"> & Pick<Correlations, "varNames">,
+  {
+    name,
+    n,
+    remarks,
+    varNames,
+  }: Pick<MatrixRecord, "name" | "n" | "remarks"> & Pick<Correlations, "varNames">,
   options: FactorOptions,
   result: Factorization,
 ): Report {
@@ -102,7 +107,7 @@ export function factorizationReport(
       varianceTable(["Extracted variance", sums], result.extractedVariance, k),
       ...(rotated ? [varianceTable(["Rotated variance", sums], result.rotatedVariance, k)] : []),
     ],
-    notes: flags(result, varNames),
+    notes: [...remarks, ...flags(result, varNames)],
   };
 }
 

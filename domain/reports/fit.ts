@@ -1,8 +1,9 @@
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
+import type { Provenance } from "@/domain/inference/study";
 import { FITS } from "@/domain/records/saved-histogram";
 import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
 
-import { cellAboveNoise, sampleSource, shapeNoise } from "./descriptives";
+import { cellAboveNoise, shapeNoise } from "./descriptives";
 import {
   type Cell,
   countCell,
@@ -101,20 +102,16 @@ interface FitSettings {
 }
 
 export function fitReport(
-  { name, summary }: { name: string; summary: Summary },
+  { provenance, summary }: { provenance: Provenance; summary: Summary },
   tests: FitTests,
   { alpha, bins }: FitSettings,
 ): Report {
   return {
     kind: "fit",
     title: "Normality/Fit",
-    sources: sampleSource(name),
+    sources: provenance.sources,
     settings: { alpha, bins },
-    params: [
-      ["n", countCell(summary.n)],
-      ["α", exactCell(alpha)],
-      ["Bins", countCell(bins)],
-    ],
+    params: [...provenance.facts, ["α", exactCell(alpha)], ["Bins", countCell(bins)]],
     headline: [`α ${alpha} · ${bins} bins`],
     tables: [shapeTable(summary, alpha), ...fitTables(tests, summary.n, alpha)],
     notes: conclusions(tests, alpha),

@@ -1,4 +1,5 @@
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
+import { sampleProvenance } from "@/domain/inference/study";
 import {
   binWidth,
   FIT_PARAMETERS,
@@ -6,11 +7,12 @@ import {
   totalCount,
 } from "@/domain/records/saved-histogram";
 
-import { cellAboveNoise, sampleSource } from "./descriptives";
+import { cellAboveNoise } from "./descriptives";
 import { type Cell, countCell, type Report, tableOf } from "./report";
 
 export function histogramReport(name: string, histogram: SavedHistogram): Report {
   const { edges, counts, fittedDensities } = histogram;
+  const { sources, facts } = sampleProvenance(name, totalCount(histogram), histogram.excluded);
   const width = binWidth(histogram);
   const onAxis = (value: number): Cell => cellAboveNoise(value, width * 1e-13, width);
   const bins = counts.map((count, i) => [
@@ -28,12 +30,9 @@ export function histogramReport(name: string, histogram: SavedHistogram): Report
   return {
     kind: "fit",
     title: "Histogram",
-    sources: sampleSource(name),
+    sources,
     settings: { bins: counts.length },
-    params: [
-      ["n", countCell(totalCount(histogram))],
-      ["Bins", countCell(counts.length)],
-    ],
+    params: [...facts, ["Bins", countCell(counts.length)]],
     headline: [`${counts.length} bins`],
     tables: [
       tableOf("", ["Bin", "From", "To", "Count"], bins),

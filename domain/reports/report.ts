@@ -5,6 +5,7 @@ import {
   showCount,
   showFigure,
   showFixed,
+  showLimit,
   SMALLEST_P,
 } from "@/domain/numbers/display";
 import { exactText } from "@/domain/numbers/token";
@@ -18,7 +19,8 @@ const formatSchema = z.union([z.enum(["count", "fixed", "exact"]), z.number()]);
 const cellSchema = z.union([
   z.string(),
   z.number(),
-  z.object({ value: z.number(), format: formatSchema }),
+  // A limit has the size of the larger of its pair, so that both are in one notation.
+  z.object({ value: z.number(), format: formatSchema, size: z.number().optional() }),
   z.object({ rejected: z.boolean() }),
 ]);
 
@@ -49,7 +51,7 @@ export type Table = z.infer<typeof tableSchema>;
 export type Report = z.infer<typeof reportSchema>;
 
 /** JSON has no Infinity. */
-function storable(cell: Cell): Cell {
+export function storable(cell: Cell): Cell {
   const value = cellValue(cell);
   return typeof value === "number" && !Number.isFinite(value) ? OUT_OF_RANGE : cell;
 }
@@ -60,7 +62,6 @@ export const fixedCell = (value: number): Cell => storable({ value, format: "fix
 export const exactCell = (value: number): Cell => ({ value, format: "exact" });
 export const resolvedCell = (value: number, resolution: number): Cell =>
   storable({ value, format: Number.isFinite(resolution) ? resolution : 0 });
-export const figureCell = (value: number): Cell => storable(value);
 export const pCell = (p: number): Cell => (p < SMALLEST_P ? `< ${SMALLEST_P}` : p);
 
 /** The cell as a spreadsheet gets it. */
@@ -85,9 +86,9 @@ export function showCell(cell: Cell, decimals: number): string {
   if (typeof cell === "string" || "rejected" in cell) {
     return String(cellValue(cell));
   }
-  const { value, format } = cell;
+  const { value, format, size = value } = cell;
   if (typeof format === "number") {
-    return showFigure(value, decimals, format);
+    return showLimit(value, decimals, { resolution: format, size });
   }
   return { count: showCount, fixed: showFixed, exact: exactText }[format](value, decimals);
 }

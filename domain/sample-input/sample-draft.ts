@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { MAX_VALUES } from "@/domain/limits";
 import { exactText } from "@/domain/numbers/token";
 import { numberStyleSchema } from "@/domain/paste/number-style";
+import { ADDED } from "@/domain/records/sample-edit";
 
 import type { ValueRow } from "./rows";
 import { inputOf, readText, type SampleInput, withOpenText } from "./sample-input";
@@ -24,6 +26,7 @@ function isStoredRow(row: unknown): boolean {
 const storedSchema = z.object({
   // A schema for each of 100,000 rows would hold the thread.
   rows: z.custom<StoredRow[]>((rows) => Array.isArray(rows) && rows.every(isStoredRow)),
+  origins: z.array(z.tuple([z.int(), z.int().min(1).max(MAX_VALUES)])),
   text: z.string(),
   name: z.string().nullable(),
   styles: z.array(numberStyleSchema),
@@ -42,6 +45,25 @@ function rowJson(row: ValueRow): string {
 /** A key in the box leaves the rows as they were, and must not cost a pass over them. */
 const rowPieces = new WeakMap<readonly ValueRow[], string[]>();
 
+const originPieces = new WeakMap<readonly number[], string>();
+
+/** As runs of a first origin and a count. */
+function originsJson(origins: readonly number[]): string {
+  const runs: [number, number][] = [];
+  const count = originPieces.has(origins) ? 0 : origins.length;
+  for (let i = 0; i < count; i++) {
+    const last = origins[i - 1];
+    if (i > 0 && origins[i] === (last === ADDED ? ADDED : last + 1)) {
+      runs[runs.length - 1][1]++;
+    } else {
+      runs.push([origins[i], 1]);
+    }
+  }
+  const json = originPieces.get(origins) ?? JSON.stringify(runs);
+  originPieces.set(origins, json);
+  return json;
+}
+
 /** The draft's JSON, in pieces that are made one at a time. */
 export function* sampleDraftPieces({ name, input }: UnsavedSample): Generator<string> {
   const { rows, styles, open } = input;
@@ -59,16 +81,23 @@ export function* sampleDraftPieces({ name, input }: UnsavedSample): Generator<st
         .join();
     yield pieces[i];
   }
-  yield `],"text":${JSON.stringify(open.text)},`;
+  yield `],"origins":${originsJson(input.origins)},`;
+  yield `"text":${JSON.stringify(open.text)},`;
   yield JSON.stringify({ name, styles, answer, place, isPasted }).slice(1);
 }
 
 export function* readSampleDraft(json: unknown): Generator<number, UnsavedSample> {
-  const { rows, name, styles, ...open } = storedSchema.parse(json);
+  const { rows, origins: runs, name, styles, ...open } = storedSchema.parse(json);
   const listed = rows.map((row) =>
     typeof row === "number" ? row : { text: row[0], value: row[1] ?? NaN },
   );
-  const input = { ...inputOf(listed), styles };
+  const input = {
+    ...inputOf(listed),
+    styles,
+    origins: runs.flatMap(([first, count]) =>
+      Array.from({ length: count }, (_, i) => (first === ADDED ? ADDED : first + i)),
+    ),
+  };
   const read = yield* readText(input, open.text);
   return { name, input: open.text === "" ? input : withOpenText(input, { ...open, read }) };
 }

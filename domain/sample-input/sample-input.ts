@@ -2,6 +2,7 @@ import { MAX_VALUES } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
 import { type NumberStyle, parseValue } from "@/domain/paste/number-style";
 import { readValueText, type TextReading, type ValueText } from "@/domain/paste/read-values";
+import { ADDED } from "@/domain/records/sample-edit";
 import { runToEnd } from "@/math";
 
 import { rowsOf, rowValue, type ValueRow } from "./rows";
@@ -27,11 +28,14 @@ export interface OpenText {
 interface Removal {
   readonly at: number;
   readonly rows: readonly ValueRow[];
+  readonly origins: readonly number[];
 }
 
 /** What the sample editor holds: a list of rows, followed by those of the text in the box. */
 export interface SampleInput {
   readonly rows: readonly ValueRow[];
+  /** Each listed row's place in the stored sample, or ADDED. */
+  readonly origins: readonly number[];
   readonly open: OpenText;
   /** Each number style in which listed rows were read. */
   readonly styles: readonly NumberStyle[];
@@ -53,7 +57,14 @@ const EMPTY_BOX: OpenText = {
 };
 
 export function inputOf(rows: readonly ValueRow[]): SampleInput {
-  return { rows, open: EMPTY_BOX, styles: [], removals: [], refusal: null };
+  return {
+    rows,
+    origins: rows.map((_, place) => place),
+    open: EMPTY_BOX,
+    styles: [],
+    removals: [],
+    refusal: null,
+  };
 }
 
 /** Undefined while the text waits for an answer. */
@@ -70,6 +81,10 @@ export function boxRows(open: OpenText): readonly ValueRow[] {
 
 export function allValues({ rows, open }: SampleInput): number[] {
   return rows.concat(boxRows(open)).map(rowValue);
+}
+
+export function allOrigins({ origins, open }: SampleInput): number[] {
+  return origins.concat(boxRows(open).map(() => ADDED));
 }
 
 function withStyle(
@@ -97,17 +112,23 @@ export function readText(input: SampleInput, text: string): Generator<number, Va
   return readValueText(text, { continues, style });
 }
 
+/** Unless `origins` says otherwise, a row that takes the place of one other inherits its origin. */
 function splice(
   input: SampleInput,
-  { at, replaces }: Place,
+  { at, replaces, origins }: Place & Partial<Pick<Removal, "origins">>,
   added: readonly ValueRow[],
 ): SampleInput {
   const { rows, open } = input;
+  const inherits = replaces === 1 && added.length === 1;
+  const fresh = origins ?? new Array<number>(added.length).fill(ADDED);
   const { place } = open;
   const moved = place && place.at > at && { ...place, at: place.at + added.length - replaces };
   return {
     ...input,
     rows: rows.slice(0, at).concat(added, rows.slice(at + replaces)),
+    origins: inherits
+      ? input.origins
+      : input.origins.slice(0, at).concat(fresh, input.origins.slice(at + replaces)),
     open: moved ? { ...open, place: moved } : open,
     refusal: null,
   };
@@ -202,7 +223,10 @@ export function removeRows(input: SampleInput, at: number, count: number): Sampl
   if (rows.length === 0) {
     return settled;
   }
-  const removals = [...settled.removals, { at, rows }];
+  const removals = [
+    ...settled.removals,
+    { at, rows, origins: settled.origins.slice(at, at + count) },
+  ];
   return splice({ ...settled, removals }, { at, replaces: rows.length }, []);
 }
 
@@ -216,5 +240,5 @@ export function undoRemoval(input: SampleInput): SampleInput {
     return { ...input, refusal: `Undo would pass the limit of ${showCount(MAX_VALUES)} values.` };
   }
   const removals = input.removals.slice(0, -1);
-  return splice({ ...input, removals }, { at: removal.at, replaces: 0 }, removal.rows);
+  return splice({ ...input, removals }, { ...removal, replaces: 0 }, removal.rows);
 }

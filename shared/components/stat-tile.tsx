@@ -5,20 +5,22 @@ import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
 import { useColors } from "@/shared/theme/colors";
 import { CORNER_RADIUS, layout, MONO_ADVANCE } from "@/shared/theme/sizes";
 
+import { useCardContentWidth } from "./card";
 import { ThemedText } from "./themed-text";
 
 interface StatTileProps {
   readonly label: string;
   readonly value: string;
   readonly detail?: string;
+  readonly note?: string;
 }
 
 /** A long figure shrinks to stay on one line, down to a size at which it wraps instead. */
-export function StatTile({ label, value, detail }: StatTileProps): ReactElement {
+export function StatTile({ label, value, detail, note }: StatTileProps): ReactElement {
   const colors = useColors();
-  const [width, onLayout] = useMeasuredWidth();
+  const [width, onLayout] = useMeasuredWidth(useCardContentWidth());
   const fitted = Math.floor((width - 36) / (value.length * MONO_ADVANCE));
-  const fontSize = width === 0 ? 24 : Math.max(16, Math.min(24, fitted));
+  const fontSize = Math.max(16, Math.min(24, fitted));
   return (
     <View
       aria-live="polite"
@@ -43,6 +45,11 @@ export function StatTile({ label, value, detail }: StatTileProps): ReactElement 
       {detail && (
         <ThemedText variant="number" selectable>
           {detail}
+        </ThemedText>
+      )}
+      {note && (
+        <ThemedText variant="small" color="secondary">
+          {note}
         </ThemedText>
       )}
     </View>

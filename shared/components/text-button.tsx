@@ -7,15 +7,17 @@ import { ThemedText } from "./themed-text";
 
 interface TextButtonProps {
   readonly label: string;
+  /** Said in place of the label, where that needs its context. */
+  readonly spoken?: string;
   readonly onPress: () => void;
 }
 
 /** A minor action, where a pill would crowd the line. */
-export function TextButton({ label, onPress }: TextButtonProps): ReactElement {
+export function TextButton({ label, spoken, onPress }: TextButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={spoken ?? label}
       onPress={() => onPress()}
       style={({ pressed }) => [layout.centred, styles.button, touchFeedback(pressed)]}
     >

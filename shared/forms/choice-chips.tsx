@@ -37,7 +37,7 @@ export function Chip({ label, role, checked, onPress }: ChipProps): ReactElement
   );
 }
 
-interface ChoiceChipsProps<T> {
+export interface ChoiceChipsProps<T> {
   readonly label: string;
   readonly options: readonly T[];
   readonly nameOf: (option: T) => string;

@@ -1,67 +1,32 @@
-import { type ReactElement, useMemo, useState } from "react";
+import type { ReactElement } from "react";
 
-import { useAlpha } from "@/core/state/use-levels";
-import { numberField, positiveField } from "@/domain/numbers/number-field";
-import {
-  ALTERNATIVE_SIGNS,
-  type Hypothesis,
-  hypothesisReport,
-  TESTED,
-} from "@/domain/reports/hypothesis";
 import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
-import type { Alternative } from "@/math";
+import { useTest } from "@/features/analysis/hooks/use-test";
 import { BottomSheet } from "@/shared/components/bottom-sheet";
-import { ChoiceChips } from "@/shared/forms/choice-chips";
-import { LabeledInput } from "@/shared/forms/labeled-input";
+import type { NumberInput } from "@/shared/forms/use-number-input";
 
-import { AlphaChips } from "./alpha-chips";
-import { SampleReport } from "./sample-report";
-
-const RULES = { mean: numberField(), sd: positiveField("σ0") };
-const ALTERNATIVES = Object.keys(ALTERNATIVE_SIGNS) as Alternative[];
+import { SigmaInput } from "./intervals-section";
+import { ResultBar } from "./result-bar";
+import { TestForm } from "./test-form";
 
 interface HypothesisSheetProps {
   readonly sample: LoadedSample;
-  readonly about: Hypothesis["about"];
+  readonly about: "mean" | "sd";
+  readonly sigma: NumberInput;
   readonly onClose: () => void;
 }
 
 export function HypothesisSheet({
-  sample: { record, summary },
+  sample,
   about,
+  sigma,
   onClose,
 }: HypothesisSheetProps): ReactElement {
-  const [alpha] = useAlpha();
-  const [text, setText] = useState("");
-  const [alternative, setAlternative] = useState<Alternative>("twoSided");
-  const { title, symbol } = TESTED[about];
-  const { data: value, error } = useMemo(() => RULES[about].safeParse(text), [about, text]);
-  const report = useMemo(
-    () =>
-      value === undefined
-        ? null
-        : hypothesisReport(record.name, summary, { about, value, alternative, alpha }),
-    [record.name, summary, about, value, alternative, alpha],
-  );
+  const test = useTest(sample.study, about, sigma.value ?? null);
   return (
-    <BottomSheet title={title} onClose={onClose}>
-      <LabeledInput
-        numeric
-        label={`Hypothesized ${symbol}0`}
-        value={text}
-        onChangeText={setText}
-        error={text === "" ? undefined : error?.issues[0].message}
-        help="The result appears as you type."
-      />
-      <ChoiceChips
-        label="Alternative"
-        options={ALTERNATIVES}
-        nameOf={(side) => `${symbol} ${ALTERNATIVE_SIGNS[side]} ${symbol}0`}
-        value={alternative}
-        onChange={setAlternative}
-      />
-      <AlphaChips />
-      {report && <SampleReport sample={record} report={report} />}
+    <BottomSheet title={about === "mean" ? "Test the mean" : "Test the SD"} onClose={onClose}>
+      <TestForm test={test}>{about === "mean" && <SigmaInput sigma={sigma} />}</TestForm>
+      {test.result && <ResultBar report={test.result.report} sources={[sample.record]} />}
     </BottomSheet>
   );
 }

@@ -25,7 +25,7 @@ export interface Fit {
 
 /** Each pass over the values is kept for as long as its own inputs stay the same. */
 export function useFit(
-  { record: { name }, values, summary }: LoadedSample,
+  { provenance, values, summary }: LoadedSample,
   binCount: number,
   curves: readonly FitName[],
 ): Fit {
@@ -34,14 +34,14 @@ export function useFit(
   const bins = useMemo(() => binValues(values, summary, binCount), [values, summary, binCount]);
   const testsAt = useMemo(() => prepareFitTests(sorted, summary), [sorted, summary]);
   const report = useMemo(
-    () => fitReport({ name, summary }, testsAt(bins, alpha), { alpha, bins: binCount }),
-    [name, summary, testsAt, bins, alpha, binCount],
+    () => fitReport({ provenance, summary }, testsAt(bins, alpha), { alpha, bins: binCount }),
+    [provenance, summary, testsAt, bins, alpha, binCount],
   );
   const histogram = useMemo(() => {
     const distributions = fittedDistributions(summary);
     return isUnavailable(bins) || isUnavailable(distributions)
       ? null
-      : withCurves(bins, distributions, curves);
-  }, [bins, summary, curves]);
+      : { ...withCurves(bins, distributions, curves), excluded: provenance.excluded };
+  }, [bins, summary, curves, provenance]);
   return { report, histogram, sorted };
 }

@@ -7,7 +7,8 @@ import { useStack } from "@/core/navigation";
 import { type Pace, runPaced, stageOf } from "@/core/pacing";
 import { useActiveFolder, useServices } from "@/core/state/services";
 import { usePacedJob } from "@/core/state/use-paced";
-import { type Pairing, pairingOf } from "@/domain/pairing";
+import { counted } from "@/domain/numbers/display";
+import { oldestFirst, type Pairing, pairingOf } from "@/domain/pairing";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { Refusal } from "@/domain/refusal";
 import { correlationSteps, isUnavailable } from "@/math";
@@ -28,9 +29,11 @@ interface Job {
   readonly agreed: boolean;
 }
 
-/** The list shows the newest first. The samples of one file keep the order of its columns. */
-function oldestFirst(samples: SampleRecord[]): SampleRecord[] {
-  return samples.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+function exclusionRemarks(samples: readonly SampleRecord[]): string[] {
+  const count = samples.reduce((sum, { excluded }) => sum + excluded.length, 0);
+  return count > 0
+    ? [`Rows with an excluded value are left out (${counted(count, "value")}).`]
+    : [];
 }
 
 /** Resolves to the new matrix's id, or to what the user must agree to first. */
@@ -65,7 +68,7 @@ async function buildMatrix(
     name,
     varNames,
     values: result.matrix,
-    source: { origin: "computed", samples, n: pairing.n },
+    source: { origin: "computed", samples, n: pairing.n, remarks: exclusionRemarks(samples) },
   });
   return { matrixId };
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import type { Selection } from "@/features/samples/hooks/use-selection";
+import { ButtonRow } from "@/shared/components/button-row";
 import { IconButton } from "@/shared/components/icon-button";
 import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
@@ -31,7 +32,21 @@ export function SelectionBar({ selection, allIds }: SelectionBarProps): ReactEle
           onPress={() => selection.start(all ? [] : allIds)}
         />
       </View>
-      <PillButton label="Build correlation matrix" disabled={!fits} onPress={selection.build} />
+      <ButtonRow>
+        <PillButton
+          grow
+          label="Build correlation matrix"
+          disabled={!fits}
+          onPress={selection.build}
+        />
+        <PillButton
+          grow
+          variant="outlined"
+          label="Compare"
+          disabled={count !== 2}
+          onPress={selection.compare}
+        />
+      </ButtonRow>
     </>
   );
 }

@@ -9,7 +9,12 @@ import type { SampleRecord } from "@/domain/records/index-records";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
-import { allValues, inputOf, type SampleInput } from "@/domain/sample-input/sample-input";
+import {
+  allOrigins,
+  allValues,
+  inputOf,
+  type SampleInput,
+} from "@/domain/sample-input/sample-input";
 import { tallyRows } from "@/domain/sample-input/tally";
 import { useNameForm } from "@/shared/forms/use-name-form";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
@@ -84,7 +89,7 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
   const { runAction, busy, problem } = useAsyncAction();
 
   const store = async (name: string): Promise<void> => {
-    const sample = { name, values: allValues(input) };
+    const sample = { name, values: allValues(input), origins: allOrigins(input) };
     const sampleId = await draft.save(() =>
       original
         ? editSample(library, original.record, sample).then(() => original.record.id)

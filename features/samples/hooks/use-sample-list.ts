@@ -14,6 +14,7 @@ export interface SampleList extends FolderTab, ManagedList<SampleRecord> {
   readonly figuresOf: (sample: SampleRecord) => string;
   readonly open: (sampleId: string) => void;
   readonly create: () => void;
+  readonly openSummary: () => void;
   readonly importCsv: () => void;
   readonly selection: Selection;
   readonly loadExample: () => void;
@@ -40,10 +41,12 @@ export function useSampleList(): SampleList {
   return {
     ...tab,
     ...list,
-    figuresOf: ({ n, mean, standardError }) =>
-      `n ${showCount(n)} · mean ${showFigure(mean, decimals, standardError)}`,
+    figuresOf: ({ n, excluded, mean, standardError }) =>
+      `n ${showCount(n - excluded.length)} · mean ${showFigure(mean, decimals, standardError)}` +
+      (excluded.length > 0 ? ` · ${showCount(excluded.length)} excluded` : ""),
     open,
     create: () => stack.navigate("SampleEditor", {}),
+    openSummary: () => stack.navigate("Summary"),
     importCsv: () => list.runAction(tab.pickCsv),
     selection: useSelection(samples),
     loadExample: () =>

@@ -12,6 +12,7 @@ export interface Selection {
   readonly start: (ids: readonly string[]) => void;
   readonly toggle: (id: string) => void;
   readonly cancel: () => void;
+  readonly compare: () => void;
   readonly build: () => void;
 }
 
@@ -43,6 +44,7 @@ export function useSelection(samples: readonly SampleRecord[]): Selection {
     toggle: (id) =>
       start(ids?.includes(id) ? ids.filter((other) => other !== id) : [...(ids ?? []), id]),
     cancel,
+    compare: () => stack.navigate("Comparison", { sampleIds: ids ?? [] }),
     build: () => stack.navigate("Correlation", { sampleIds: ids ?? [] }),
   };
 }

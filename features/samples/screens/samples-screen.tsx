@@ -30,6 +30,7 @@ function NoSamples({ list }: NoSamplesProps): ReactElement {
     >
       <PillButton label="New sample" icon="plus" onPress={list.create} />
       <PillButton variant="outlined" label="Import CSV" onPress={list.importCsv} />
+      <PillButton variant="outlined" label="From a summary" onPress={list.openSummary} />
       <PillButton variant="outlined" label="Load the example" onPress={list.loadExample} />
       <ThemedText variant="small" color="secondary" style={{ textAlign: "center" }}>
         {EXAMPLE_CREDIT}
@@ -62,6 +63,7 @@ export function SamplesScreen(): ReactElement {
       <ButtonRow>
         <PillButton grow label="New sample" onPress={list.create} />
         <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
+        <PillButton grow variant="outlined" label="From a summary" onPress={list.openSummary} />
         {samples.length > 1 && (
           <PillButton grow variant="outlined" label="Select" onPress={() => selection.start([])} />
         )}

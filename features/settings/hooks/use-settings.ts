@@ -30,14 +30,18 @@ export function useSettings(): SettingsForm {
     },
     setAside: useCatalog(({ setAside }) => setAside).map(({ label }) => label),
     deleteSetAside: () => deleteSetAside(library),
-    change: (changed) =>
-      runAction(async () => {
-        await changeSettings(library, changed);
+    change: (changed) => {
+      // Not started inside runAction, which would drop a key typed while the last is being saved.
+      const saved = changeSettings(library, changed);
+      saved.catch(() => undefined);
+      void runAction(async () => {
+        await saved;
         // A new default applies at once, over what was picked on an analysis screen.
         session.setState({
           ...(changed.defaultConfidence && { confidence: null }),
           ...(changed.defaultAlpha && { alpha: null }),
         });
-      }),
+      });
+    },
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { LEVEL_RULE } from "@/domain/inference/input-rules";
 import { showAlpha, showLevel } from "@/domain/numbers/display";
 import { ALPHAS, CONFIDENCE_LEVELS, DECIMALS } from "@/domain/records/settings";
 import { BackupCard } from "@/features/settings/components/backup-card";
@@ -8,6 +9,7 @@ import { useSettings } from "@/features/settings/hooks/use-settings";
 import { Card } from "@/shared/components/card";
 import { Page } from "@/shared/components/page";
 import { ThemedText } from "@/shared/components/themed-text";
+import { ChipsWithOther } from "@/shared/forms/chips-with-other";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 
 export function SettingsScreen(): ReactElement {
@@ -15,7 +17,9 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title="Settings" problem={problem}>
       <Card>
-        <ChoiceChips
+        <ChipsWithOther
+          otherLabel="Level in %"
+          rule={LEVEL_RULE}
           label="Default confidence"
           options={CONFIDENCE_LEVELS}
           nameOf={showLevel}

@@ -1,0 +1,275 @@
+import { type IntervalPlot, spreadOf } from "@/domain/charts/interval-layout";
+import { showLevel } from "@/domain/numbers/display";
+import { CONFIDENCE_LEVELS, DEFAULT_SETTINGS } from "@/domain/records/settings";
+import { meanCell } from "@/domain/reports/descriptives";
+import {
+  type Cell,
+  countCell,
+  exactCell,
+  type Report,
+  showLine,
+  storable,
+  tableOf,
+} from "@/domain/reports/report";
+import {
+  type Alternative,
+  type Interval,
+  isUnavailable,
+  type Outcome,
+  proportionInterval,
+  skewInterval,
+  waldInterval,
+} from "@/math";
+
+import {
+  type Caution,
+  intervalCaution,
+  type Numbering,
+  type Signs,
+  signsOf,
+} from "./interval-caution";
+import {
+  computeInterval,
+  type IntervalChoices,
+  type MethodResult,
+  type WorkingStep,
+} from "./interval-method";
+import { limitCells, type Limits, limitsLine } from "./limits";
+import { PARAMETERS, reportLine, type Study } from "./study";
+
+export const SIDE_NAMES: Record<Alternative, string> = {
+  twoSided: "Two-sided",
+  greater: "Lower bound",
+  less: "Upper bound",
+};
+
+interface NamedLimits {
+  readonly label: string;
+  readonly cells: readonly [Cell, Cell];
+}
+
+/** All that the card, the chart and the report say of an interval. */
+export interface IntervalResult {
+  readonly title: string;
+  /** Such as "95% confidence interval". */
+  readonly label: string;
+  readonly limits: readonly Cell[];
+  readonly estimate: readonly Cell[];
+  /** n and the SD, in one line. */
+  readonly basis: readonly Cell[];
+  /** Other intervals for the same thing, each a quiet line under the main one. */
+  readonly others: readonly { readonly label: string; readonly limits: readonly Cell[] }[];
+  readonly caution: Caution | null;
+  readonly meaning: string;
+  readonly working: readonly WorkingStep[];
+  readonly line: readonly Cell[];
+  readonly plot: IntervalPlot;
+  readonly report: Report;
+}
+
+/** A proportion's limit of exactly 0 or 1 needs no decimals. */
+function proportionCells(limits: Limits): [Cell, Cell] {
+  const [lower, upper] = limitCells(limits);
+  return [limits.lower === 0 ? exactCell(0) : lower, limits.upper === 1 ? exactCell(1) : upper];
+}
+
+function otherLimits(
+  study: Study,
+  choices: IntervalChoices,
+  { resolution, binary }: Pick<Limits, "resolution"> & Pick<Signs, "binary">,
+): NamedLimits[] {
+  const { confidence, side, sigma } = choices;
+  const named = (
+    label: string,
+    interval: Outcome<Interval>,
+    cellsOf = limitCells,
+  ): NamedLimits[] =>
+    isUnavailable(interval) ? [] : [{ label, cells: cellsOf({ ...interval, resolution }) }];
+  if (study.kind === "proportion") {
+    return named(
+      "Textbook p̂ ± z·SE",
+      waldInterval(study.proportion, confidence, { side }),
+      proportionCells,
+    );
+  }
+  const observed = study.kind === "independent" ? undefined : study.observed;
+  if (binary) {
+    return [
+      ...named(
+        "As a proportion (Wilson)",
+        proportionInterval(binary, confidence, { side }),
+        proportionCells,
+      ),
+      ...named("Textbook p̂ ± z·SE", waldInterval(binary, confidence, { side }), proportionCells),
+    ];
+  }
+  const allowsForSkew = observed && sigma === null && observed.summary.sd > 0;
+  return allowsForSkew
+    ? named("Allowing for skew", skewInterval(observed.summary, confidence, { side }))
+    : [];
+}
+
+function basisOf(study: Study, sigma: number | null): Cell[] {
+  if (study.kind === "proportion") {
+    return [countCell(study.proportion.successes), " of ", countCell(study.proportion.n)];
+  }
+  if (study.kind === "independent") {
+    return ["n\u00a0", countCell(study.pair[0].n), " and ", countCell(study.pair[1].n)];
+  }
+  const { n, sd } = study.estimate;
+  return [
+    "n\u00a0",
+    countCell(n),
+    ...(sigma === null ? [" · s\u00a0", sd] : [" · σ\u00a0", exactCell(sigma)]),
+  ];
+}
+
+function meaningOf({ kind }: Study, level: string): string {
+  return kind === "proportion"
+    ? `Of intervals built this way from random samples, about ${level} contain the true proportion.`
+    : `Of intervals built this way from random samples of a normal population, ${level} contain the true ${PARAMETERS[kind].noun}.`;
+}
+
+function plotOf(
+  study: Study,
+  choices: IntervalChoices,
+  { estimate, data }: Pick<IntervalPlot, "estimate" | "data">,
+): IntervalPlot {
+  const confidences = [...new Set([...CONFIDENCE_LEVELS, choices.confidence])].sort(
+    (a, b) => a - b,
+  );
+  const levels = confidences.flatMap((confidence) => {
+    const found = computeInterval(study, { ...choices, confidence });
+    if (isUnavailable(found)) {
+      return [];
+    }
+    const { side } = choices;
+    return {
+      confidence,
+      lower: side === "less" ? null : found.lower,
+      upper: side === "greater" ? null : found.upper,
+    };
+  });
+  return {
+    kind: "interval",
+    title: PARAMETERS[study.kind].label,
+    estimate,
+    levels,
+    confidence: choices.confidence,
+    data,
+  };
+}
+
+interface ReportParts extends Pick<IntervalResult, "caution" | "plot"> {
+  readonly main: MethodResult;
+  readonly rows: Cell[][];
+  readonly headline: Cell[];
+}
+
+function reportOf(
+  study: Study,
+  choices: IntervalChoices,
+  { main, rows, headline, caution }: ReportParts,
+): Report {
+  const { confidence, side, sigma } = choices;
+  const isComparison = study.kind === "paired" || study.kind === "independent";
+  const statesSigma = sigma !== null && study.sources.length > 0;
+  return {
+    kind: isComparison ? "comparison" : "intervals",
+    title: isComparison ? "Comparison" : "Intervals",
+    sources: study.sources,
+    settings: {
+      confidence,
+      side,
+      ...(sigma !== null && { sigma }),
+      ...(isComparison && { paired: study.kind === "paired" }),
+    },
+    params: [
+      ...study.facts,
+      [
+        "Confidence",
+        showLevel(confidence) + (side === "twoSided" ? "" : `, ${SIDE_NAMES[side].toLowerCase()}`),
+      ],
+      ...(statesSigma ? [["Known σ", exactCell(sigma)] satisfies [string, Cell]] : []),
+    ],
+    headline,
+    tables: [
+      tableOf("", ["Parameter", "Estimate", "Lower", "Upper"], rows),
+      tableOf(
+        "",
+        [`Working, ${main.method}`, "Value"],
+        main.working.map(({ label, value }) => [label, value]),
+      ),
+    ],
+    notes: caution ? [showLine(caution.text, DEFAULT_SETTINGS.decimals)] : [],
+  };
+}
+
+/** What does not depend on the choices, and takes a pass over the values. */
+export interface IntervalContext {
+  readonly data: IntervalPlot["data"];
+  readonly signs: Signs;
+}
+
+export function intervalContext(study: Study, placeOf: Numbering): IntervalContext {
+  const observed = "observed" in study ? study.observed : undefined;
+  return {
+    data: observed ? spreadOf(observed.values, observed.summary) : null,
+    signs: signsOf(study, placeOf),
+  };
+}
+
+function estimateCell(study: Study, { estimate, resolution }: MethodResult): Cell {
+  const sizes = study.kind === "independent" ? study.pair.map(({ mean }) => Math.abs(mean)) : [0];
+  const size = Math.max(...sizes);
+  const extent = ("observed" in study && study.observed?.summary) || { min: -size, max: size };
+  return meanCell({ ...extent, mean: estimate }, resolution);
+}
+
+export function intervalResult(
+  study: Study,
+  choices: IntervalChoices,
+  { data, signs }: IntervalContext,
+): Outcome<IntervalResult> {
+  const main = computeInterval(study, choices);
+  if (isUnavailable(main)) {
+    return main;
+  }
+  const { symbol, noun, label } = PARAMETERS[study.kind];
+  const { side, sigma } = choices;
+  const level = showLevel(choices.confidence);
+  const estimate = estimateCell(study, main);
+  const cells = study.kind === "proportion" ? proportionCells(main) : limitCells(main);
+  const limits = limitsLine(cells, side, symbol);
+  const others = otherLimits(study, choices, { ...main, ...signs });
+  const kindOfLimits = side === "twoSided" ? "CI" : SIDE_NAMES[side].toLowerCase();
+  const headline = [
+    `${level} ${kindOfLimits} `,
+    ...limits,
+    sigma === null ? "" : ` (σ = ${sigma})`,
+  ];
+  const shared = {
+    caution: intervalCaution(study, choices, signs),
+    plot: plotOf(study, choices, { estimate: main.estimate, data }),
+  };
+  const rows = [{ label, cells }, ...others].map((row) => [row.label, estimate, ...row.cells]);
+  return {
+    ...shared,
+    title: `Interval for the ${noun}`,
+    label: side === "twoSided" ? `${level} confidence interval` : `${level} ${kindOfLimits}`,
+    limits,
+    estimate:
+      side === "twoSided" && main.margin !== null
+        ? [estimate, " ± ", storable(main.margin)]
+        : [`${noun} `, estimate],
+    basis: [...basisOf(study, sigma), ` · ${main.method}`],
+    others: others.map((other) => ({
+      label: other.label,
+      limits: limitsLine(other.cells, side, symbol),
+    })),
+    meaning: meaningOf(study, level),
+    working: main.working,
+    line: reportLine(study, [`${noun} `, estimate, ", ", ...headline]),
+    report: reportOf(study, choices, { ...shared, main, rows, headline }),
+  };
+}

@@ -1,0 +1,30 @@
+import type { Cell } from "@/domain/reports/report";
+import type { Alternative, Interval } from "@/math";
+
+const OPEN_END = "none";
+
+/** Limits, and the margin whose first two digits they must show. */
+export interface Limits extends Interval {
+  readonly resolution: number;
+}
+
+/** Both in one notation. An open end has no figure. */
+export function limitCells({ lower, upper, resolution }: Limits): [Cell, Cell] {
+  const finite = [lower, upper].filter(Number.isFinite);
+  const size = Math.max(0, ...finite.map(Math.abs));
+  const cell = (value: number): Cell =>
+    Number.isFinite(value) ? { value, format: resolution, size } : OPEN_END;
+  return [cell(lower), cell(upper)];
+}
+
+/** "[a, b]", or for one side "μ ≥ a". */
+export function limitsLine(
+  [lower, upper]: readonly Cell[],
+  side: Alternative = "twoSided",
+  symbol: string = "",
+): Cell[] {
+  if (side === "twoSided") {
+    return ["[", lower, ", ", upper, "]"];
+  }
+  return side === "greater" ? [`${symbol} ≥ `, lower] : [`${symbol} ≤ `, upper];
+}

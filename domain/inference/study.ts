@@ -1,0 +1,178 @@
+import { counted, showCount } from "@/domain/numbers/display";
+import { exactText } from "@/domain/numbers/token";
+import type { Pairable, Pairing } from "@/domain/pairing";
+import { includedValues } from "@/domain/records/sample";
+import { Refusal } from "@/domain/refusal";
+import { type Cell, countCell, exactCell, type Report } from "@/domain/reports/report";
+import {
+  type Estimate,
+  extentOf,
+  isUnavailable,
+  type Proportion,
+  summarize,
+  type Summary,
+} from "@/math";
+
+/** Where a result's figures come from, as its report states it. */
+export interface Provenance {
+  /** Leads the report line. Empty for a typed summary. */
+  readonly name: string;
+  readonly sources: Report["sources"];
+  readonly facts: Report["params"];
+  /** The values left out, in words; empty if none are. */
+  readonly excluded: string;
+}
+
+/** The values behind an estimate, where they are known. */
+export interface Observed {
+  readonly values: readonly number[];
+  readonly summary: Summary;
+}
+
+export type StudyData =
+  | { readonly kind: "mean" | "paired"; readonly estimate: Estimate; readonly observed?: Observed }
+  | { readonly kind: "independent"; readonly pair: readonly [Estimate, Estimate] }
+  | { readonly kind: "proportion"; readonly proportion: Proportion };
+
+/** What an interval or a test is about. */
+export type Study = Provenance & StudyData;
+
+export const PARAMETERS: Record<Study["kind"], { symbol: string; noun: string; label: string }> = {
+  mean: { symbol: "μ", noun: "mean", label: "Mean" },
+  paired: { symbol: "μ1 − μ2", noun: "mean difference", label: "Difference" },
+  independent: { symbol: "μ1 − μ2", noun: "difference of means", label: "Difference" },
+  proportion: { symbol: "p", noun: "proportion", label: "Proportion" },
+};
+
+const EXCLUSIONS_NAMED = 5;
+
+export function exclusionText(values: readonly number[], excluded: readonly number[]): string {
+  return excluded.length > EXCLUSIONS_NAMED
+    ? counted(excluded.length, "value")
+    : excluded
+        .map((place) => `value ${showCount(place + 1)} (${exactText(values[place])})`)
+        .join(", ");
+}
+
+function excludedFact(excluded: string): Report["params"] {
+  return excluded === "" ? [] : [["Excluded", excluded]];
+}
+
+export function sampleProvenance(name: string, n: number, excluded: string = ""): Provenance {
+  const facts: Report["params"] = [["n", countCell(n)], ...excludedFact(excluded)];
+  return { name, sources: [{ label: "Sample", name }], facts, excluded };
+}
+
+export function sampleStudy(provenance: Provenance, observed: Observed): Study {
+  return { ...provenance, kind: "mean", estimate: observed.summary, observed };
+}
+
+/** The count of 1s in a sample that holds only 0s and 1s. */
+export function binaryProportion({ values, summary }: Observed): Proportion | null {
+  const { n, mean, min, max } = summary;
+  const isBinary = min >= 0 && max <= 1 && values.every((value) => value === 0 || value === 1);
+  return isBinary ? { successes: Math.round(n * mean), n } : null;
+}
+
+export function summaryStudy(estimate: Estimate, sigmaKnown: boolean): Study {
+  const facts: Report["params"] = [
+    ["n", countCell(estimate.n)],
+    ["Mean", exactCell(estimate.mean)],
+    [sigmaKnown ? "Known σ" : "s", exactCell(estimate.sd)],
+  ];
+  return { name: "", sources: [], facts, excluded: "", kind: "mean", estimate };
+}
+
+/** For the SD's interval and test, which need no mean. */
+export function sdStudy({ n, sd }: Omit<Estimate, "mean">): Study {
+  const facts: Report["params"] = [
+    ["n", countCell(n)],
+    ["s", exactCell(sd)],
+  ];
+  return { ...summaryStudy({ n, sd, mean: 0 }, false), facts };
+}
+
+export function proportionStudy(proportion: Proportion): Study {
+  const facts: Report["params"] = [
+    ["Successes", countCell(proportion.successes)],
+    ["n", countCell(proportion.n)],
+  ];
+  return { name: "", sources: [], facts, excluded: "", kind: "proportion", proportion };
+}
+
+function summaryOf(values: readonly number[]): Summary {
+  const summary = summarize(values);
+  if (isUnavailable(summary)) {
+    throw new Refusal(`These samples cannot be compared: ${summary.unavailable}.`);
+  }
+  return summary;
+}
+
+export interface Compared extends Pairable {
+  /** All of them, the excluded ones too. */
+  readonly values: readonly number[];
+}
+
+/** Differences of decimals that are equal as written can differ in their last bits. */
+function differencesOf(a: readonly number[], b: readonly number[]): Observed {
+  const values = a.map((value, i) => value - b[i]);
+  const summary = summaryOf(values);
+  const size = Math.max(...[a, b].map(extentOf).flatMap(({ min, max }) => [-min, max]));
+  const spread = summary.max - summary.min;
+  if (spread === 0 || spread > 2 * Number.EPSILON * size || a.concat(b).every(Number.isInteger)) {
+    return { values, summary };
+  }
+  const equal = values.map(() => summary.mean);
+  return { values: equal, summary: summaryOf(equal) };
+}
+
+/** The first sample less the second: on the rows of `pairing`, or as independent without one. */
+export function comparisonStudy(samples: readonly Compared[], pairing: Pairing | null): Study {
+  const [a, b] = samples;
+  const excluded = samples
+    .filter((sample) => sample.excluded.length > 0)
+    .map((sample) => `${exclusionText(sample.values, sample.excluded)} of ${sample.name}`)
+    .join("; ");
+  const about = (counts: Report["params"]): Provenance => ({
+    name: `${a.name} − ${b.name}`,
+    sources: [
+      { label: "Sample 1", name: a.name },
+      { label: "Sample 2", name: b.name },
+    ],
+    facts: [["Difference", "sample 1 − sample 2"], ...counts, ...excludedFact(excluded)],
+    excluded,
+  });
+  if (pairing) {
+    const observed = differencesOf(pairing.column(0, a.values), pairing.column(1, b.values));
+    const design = pairing.isUnmatched ? "Paired by position" : "Paired";
+    const facts: Report["params"] = [
+      ["Design", design],
+      ["Pairs", countCell(pairing.n)],
+    ];
+    return { ...about(facts), kind: "paired", estimate: observed.summary, observed };
+  }
+  const [first, second] = samples.map((sample) =>
+    summaryOf(includedValues(sample.values, sample.excluded)),
+  );
+  const facts: Report["params"] = [
+    ["Design", "Independent (Welch)"],
+    ["n1", countCell(first.n)],
+    ["n2", countCell(second.n)],
+  ];
+  return { ...about(facts), kind: "independent", pair: [first, second] };
+}
+
+/** A report line: the study's name, the finding, n, and what was excluded. */
+export function reportLine(study: Study, finding: readonly Cell[]): Cell[] {
+  const sizes =
+    study.kind === "independent"
+      ? study.pair
+      : ["estimate" in study ? study.estimate : study.proportion];
+  return [
+    study.name && `${study.name}: `,
+    ...finding,
+    `, n = ${sizes.map(({ n }) => showCount(n)).join(" and ")}`,
+    study.kind === "paired" ? " pairs" : "",
+    study.excluded && `, ${study.excluded} excluded`,
+  ];
+}

@@ -1,0 +1,113 @@
+import reference from "@/testing/fixtures/reference/intervals.json";
+
+import { expect, SAMPLE_A, test } from "./user";
+
+const copied = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+test("a sample's interval at any level, on one side, with σ known, and its sample size", async ({
+  user,
+  page,
+}) => {
+  await user.createSample("A", SAMPLE_A);
+  const card = user.card("Interval for the mean");
+  await expect(card).toContainText(/\[3.213, 6.787\].*Allowing for skew\[3.213, 7.580\]/);
+  await user.tap("How many values do I need?");
+  await user.field("Margin").fill("0");
+  await expect(card).toContainText("The margin must be above 0.");
+  await user.field("Margin").fill("0.5");
+  await expect(card).toContainText("n = 73");
+  await user.tap("Options");
+  await user.choose("Lower bound");
+  await expect(card).toContainText("μ ≥ 3.568");
+  await user.choose("Two-sided");
+  await user.choose("Other");
+  await page.keyboard.type("98");
+  await expect(card).toContainText("[2.734, 7.266]");
+  await user.fill({ "Level in %": "99.9", "Known σ": "2" });
+  await user.tap("Copy report line");
+  // 5 ± 3.2905 × 2 / √8
+  expect(await copied(page)).toBe("A: mean 5.000, 99.9% CI [2.673, 7.327] (σ = 2), n = 8");
+});
+
+test("a summary gives intervals and tests, and impossible input names its field", async ({
+  user,
+  page,
+}) => {
+  await user.tap("From a summary");
+  await user.fill({ "Sample size n": "1", Mean: "72.5", "SD s": "-8.4" });
+  await expect(user.text("n must be a whole number, at least 2.")).toBeVisible();
+  await expect(user.text("The SD s cannot be negative.")).toBeVisible();
+  await user.fill({ "Sample size n": "40", "SD s": "8.4" });
+  await user.choose("Other");
+  await user.field("Level in %").fill("96");
+  await expect(user.text("[69.678, 75.322]")).toBeVisible();
+  await expect(user.card("Variance and SD")).toContainText("70.560");
+  await user.choose("Mean and σ");
+  await expect(user.text("[69.772, 75.228]")).toBeVisible();
+  await user.field("Hypothesized μ0").fill("70");
+  // z = 2.5 / (8.4 / √40)
+  await expect(user.cells(user.card("Test"), "z")).toHaveText("1.882");
+  await user.choose("95%");
+  await user.choose("Proportion");
+  await user.fill({ Successes: "42" });
+  await expect(user.text("Successes must be a whole number, from 0 to 40.")).toBeVisible();
+  await user.fill({ "Sample size n": "150" });
+  await expect(user.card("Interval for the proportion")).toContainText(
+    /\[0.214, 0.357\].*Textbook p̂ ± z·SE\[0.208, 0.352\]/,
+  );
+  await user.fill({ Successes: "0", "Sample size n": "20", Margin: "0.03" });
+  await expect(user.text("[0, 0.161]")).toBeVisible();
+  await expect(user.text("n = 1,068")).toBeVisible();
+  await user.tap("Save result", "Back");
+  await user.tab("Folders");
+  await user.tap("Saved results");
+  await user.row("Intervals").click();
+  await expect(user.cells(page, "Proportion")).toHaveText(["0.000", "0", "0.161"]);
+});
+
+test("the outlier is named, excluded, stated in exports, kept through an edit and taken back", async ({
+  user,
+  page,
+}) => {
+  await user.createSample("R", "3.1, 2.9, 3.4, 3.0, 3.3, 28.9, 3.2, 2.8");
+  const card = user.card("Interval for the mean");
+  await expect(card).toContainText(
+    "Value 6, 28.9, lies far from the rest. Without it: [2.900, 3.300].",
+  );
+  await user.saveResult("Intervals");
+  await user.tap("Exclude value 6", "Copy report line");
+  expect(await copied(page)).toBe(
+    "R: mean 3.100, 95% CI [2.900, 3.300], n = 7, value 6 (28.9) excluded",
+  );
+  await expect(user.row("Intervals, Stale")).toBeVisible();
+  expect(await user.exported("Intervals")).toContain("Excluded,value 6 (28.9)");
+  expect(await user.exported("Values")).toContain("\r\n28.9,excluded\r\n");
+  await user.tap("Edit sample", "Remove value 1", "Save");
+  await expect(card).toContainText("Excluded: value 5 (28.9).");
+  await user.tap("Include again");
+  await expect(card).toContainText("Value 5, 28.9, lies far");
+});
+
+test("two samples are compared, paired or independent, and the result goes stale with either", async ({
+  user,
+}) => {
+  const { a, b } = reference.differences.find(({ name }) => name === "sleep");
+  await user.openCsv(
+    "sleep.csv",
+    ["Drug 1,Drug 2", ...a.map((value, i) => [value, b[i]])].join("\n"),
+  );
+  await user.tap("Import 2 samples", "Select", "Select all", "Compare");
+  await expect(user.text("Drug 1 − Drug 2")).toBeVisible();
+  await user.choose("Paired");
+  await expect(user.text("[-2.460, -0.700]")).toBeVisible();
+  await expect(user.cells(user.card("Test"), "p")).toHaveText("0.00283");
+  await user.choose("Independent");
+  await expect(user.text("[-3.365, 0.205]")).toBeVisible();
+  await expect(user.cells(user.card("Test"), "df")).toHaveText("17.776");
+  await user.tap("Swap");
+  await expect(user.text("[-0.205, 3.365]")).toBeVisible();
+  await user.tap("Save result", "Back", "Cancel selection", "Actions for Drug 1", "Edit values");
+  await user.field("Value 1").fill("0.8");
+  await user.tap("Save");
+  await expect(user.row("Comparison, Stale")).toBeVisible();
+});

@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from "react";
+
+import { showCount, showLevel } from "@/domain/numbers/display";
+import type { SampleSizeView } from "@/features/analysis/hooks/use-sample-size";
+import { isUnavailable } from "@/math";
+import { Banner } from "@/shared/components/banner";
+import { StatTile } from "@/shared/components/stat-tile";
+import { LabeledInput } from "@/shared/forms/labeled-input";
+
+import { CopyLine } from "./copy-line";
+
+interface SampleSizeFormProps extends PropsWithChildren {
+  readonly size: SampleSizeView;
+  readonly confidence: number;
+}
+
+export function SampleSizeForm({
+  size: { margin, result },
+  confidence,
+  children,
+}: SampleSizeFormProps): ReactElement {
+  return (
+    <>
+      <LabeledInput
+        label="Margin"
+        help={`The ± that you want, at ${showLevel(confidence)}.`}
+        {...margin.props}
+      />
+      {children}
+      {result && isUnavailable(result) && (
+        <Banner tone="caution" text={`No sample size: ${result.unavailable}.`} />
+      )}
+      {result && !isUnavailable(result) && (
+        <>
+          <StatTile label="Values needed" value={`n = ${showCount(result.n)}`} />
+          <CopyLine line={result.line} label="Copy sample size" />
+        </>
+      )}
+    </>
+  );
+}

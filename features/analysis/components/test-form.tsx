@@ -1,0 +1,62 @@
+import type { PropsWithChildren, ReactElement } from "react";
+
+import { useDecimals } from "@/core/state/services";
+import { ALTERNATIVE_SIGNS, type TestResult } from "@/domain/inference/hypothesis";
+import { showReport } from "@/domain/reports/report";
+import type { TestView } from "@/features/analysis/hooks/use-test";
+import type { Alternative } from "@/math";
+import { DataGrid } from "@/shared/components/data-grid";
+import { ThemedText } from "@/shared/components/themed-text";
+import { ChoiceChips } from "@/shared/forms/choice-chips";
+import { LabeledInput } from "@/shared/forms/labeled-input";
+
+import { AlphaChips } from "./alpha-chips";
+import { CopyLine } from "./copy-line";
+
+const ALTERNATIVES = Object.keys(ALTERNATIVE_SIGNS) as Alternative[];
+
+interface TestOutcomeProps {
+  readonly result: TestResult;
+}
+
+export function TestOutcome({ result: { report, line } }: TestOutcomeProps): ReactElement {
+  const { tables, notes } = showReport(report, useDecimals());
+  return (
+    <>
+      {notes.map((note) => (
+        <ThemedText key={note}>{note}</ThemedText>
+      ))}
+      <DataGrid {...tables[0]} caption={report.title} />
+      <CopyLine line={line} label="Copy test line" />
+    </>
+  );
+}
+
+interface TestFormProps extends PropsWithChildren {
+  readonly test: TestView;
+}
+
+/** The hypothesis, any further fields, and the result as it is typed. */
+export function TestForm({ test, children }: TestFormProps): ReactElement {
+  const { symbol, nullName, nullValue, result } = test;
+  const against = nullName === "difference" ? (nullValue.value ?? "it") : nullName;
+  return (
+    <>
+      <LabeledInput
+        label={`Hypothesized ${nullName}`}
+        help="The result appears as you type."
+        {...nullValue.props}
+      />
+      <ChoiceChips
+        label="Alternative"
+        options={ALTERNATIVES}
+        nameOf={(side) => `${symbol} ${ALTERNATIVE_SIGNS[side]} ${against}`}
+        value={test.alternative}
+        onChange={test.setAlternative}
+      />
+      <AlphaChips />
+      {children}
+      {result && <TestOutcome result={result} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { ScreenProps } from "@/core/navigation";
+import { IntervalCard } from "@/features/analysis/components/interval-card";
+import { ResultBar } from "@/features/analysis/components/result-bar";
+import { TestForm } from "@/features/analysis/components/test-form";
+import { type Design, useComparison } from "@/features/analysis/hooks/use-comparison";
+import { Banner } from "@/shared/components/banner";
+import { Card } from "@/shared/components/card";
+import { Page } from "@/shared/components/page";
+import { PillButton } from "@/shared/components/pill-button";
+import { TextButton } from "@/shared/components/text-button";
+import { ThemedText } from "@/shared/components/themed-text";
+import { ChoiceChips } from "@/shared/forms/choice-chips";
+import { layout } from "@/shared/theme/sizes";
+
+const DESIGN_NAMES = { paired: "Paired", independent: "Independent" };
+
+export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison">): ReactElement {
+  const view = useComparison(params.sampleIds);
+  const { samples, design, consent, study, report } = view;
+  const [first, second] = samples.map(({ name }) => name);
+  return (
+    <Page title="Compare" footer={report && <ResultBar report={report} sources={samples} />}>
+      <Card>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <ThemedText variant="small" color="secondary">
+              The difference μ1 − μ2 is
+            </ThemedText>
+            <ThemedText variant="strong">{`${first} − ${second}`}</ThemedText>
+          </View>
+          <TextButton label="Swap" onPress={view.swap} />
+        </View>
+        <ChoiceChips<Design | null>
+          hideLabel
+          label="Design"
+          options={["paired", "independent"]}
+          nameOf={(option) => DESIGN_NAMES[option ?? "paired"]}
+          value={design}
+          onChange={(option) => option && view.setDesign(option)}
+        />
+        {design === null && (
+          <ThemedText color="secondary">
+            Paired: each row is one subject, measured twice. Independent: two separate groups.
+          </ThemedText>
+        )}
+        <Banner tone="bad" text={view.problem} />
+        <Banner tone="caution" text={consent?.question} />
+        {consent && <PillButton label={consent.answer} onPress={view.agree} />}
+        <Banner tone="accent" text={study?.excluded && `Excluded: ${study.excluded}.`} />
+      </Card>
+      <IntervalCard interval={view.interval} />
+      {study && (
+        <Card title="Test">
+          <TestForm test={view.test} />
+        </Card>
+      )}
+    </Page>
+  );
+}

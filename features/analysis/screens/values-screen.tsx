@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  VirtualizedList,
+} from "react-native";
+
+import type { ScreenProps } from "@/core/navigation";
+import { showCount, showSampleSize } from "@/domain/numbers/display";
+import { exactText } from "@/domain/numbers/token";
+import { type LoadedSample, useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
+import { useValues } from "@/features/analysis/hooks/use-values";
+import { LoadingPage } from "@/shared/components/loading-page";
+import { Page, useBottomRoom } from "@/shared/components/page";
+import { TextButton } from "@/shared/components/text-button";
+import { ThemedText } from "@/shared/components/themed-text";
+import { ChoiceChips } from "@/shared/forms/choice-chips";
+import { useColors } from "@/shared/theme/colors";
+import { CONTROL_HEIGHT, GUTTER, layout } from "@/shared/theme/sizes";
+
+interface ValuesPageProps {
+  readonly sample: LoadedSample;
+}
+
+function ValuesPage({ sample }: ValuesPageProps): ReactElement {
+  const { record, allValues } = sample;
+  const { isSorted, setSorted, placeAt, toggle, problem } = useValues(sample);
+  const { border } = useColors();
+  const height = CONTROL_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const paddingBottom = useBottomRoom();
+  const row = (place: number): ReactElement => {
+    const isExcluded = record.excluded.includes(place);
+    return (
+      <View style={[layout.row, styles.row, { height, borderColor: border }]}>
+        <ThemedText variant="cell" color="secondary" style={styles.number}>
+          {showCount(place + 1)}
+        </ThemedText>
+        <ThemedText
+          variant="number"
+          color={isExcluded ? "secondary" : "text"}
+          style={[layout.fill, isExcluded && styles.struck]}
+        >
+          {exactText(allValues[place])}
+        </ThemedText>
+        <TextButton
+          label={isExcluded ? "Include" : "Exclude"}
+          spoken={`${isExcluded ? "Include" : "Exclude"} value ${place + 1}`}
+          onPress={() => toggle(place)}
+        />
+      </View>
+    );
+  };
+  const order = (
+    <ChoiceChips
+      hideLabel
+      label="Order"
+      options={[false, true]}
+      nameOf={(sorted) => (sorted ? "Sorted" : "As entered")}
+      value={isSorted}
+      onChange={setSorted}
+    />
+  );
+  return (
+    <Page
+      hasList
+      title="Values"
+      subtitle={`${record.name} · ${showSampleSize(record)}`}
+      problem={problem}
+      toolbar={order}
+    >
+      {placeAt ? (
+        <VirtualizedList<number>
+          key={String(isSorted)}
+          data={record}
+          getItemCount={() => allValues.length}
+          getItem={(_, index) => placeAt(index)}
+          keyExtractor={String}
+          getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
+          renderItem={({ item }) => row(item)}
+          initialNumToRender={16}
+          windowSize={3}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        />
+      ) : (
+        <ActivityIndicator aria-label="Sorting" />
+      )}
+    </Page>
+  );
+}
+
+export function ValuesScreen({ route: { params } }: ScreenProps<"Values">): ReactElement {
+  const { sample, problem } = useLoadedSample(params.sampleId);
+  return sample ? <ValuesPage sample={sample} /> : <LoadingPage title="Values" problem={problem} />;
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1 },
+  number: { minWidth: 36, textAlign: "right", paddingRight: 8 },
+  struck: { textDecorationLine: "line-through" },
+});
