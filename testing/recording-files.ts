@@ -25,12 +25,16 @@ export class RecordingFiles implements FileGateway {
   saved: string[] = [];
   mailed: string[] = [];
   printed: string[] = [];
+  pdfs: { name: string; html: string }[] = [];
+  images: { name: string; png: string }[] = [];
 
   pick = async () => this.toPick;
   canMail = async () => this.hasMail;
   share = async (uri) => void this.shared.push(uri);
   mail = async (uri) => void this.mailed.push(uri);
   print = async (html) => void this.printed.push(html);
+  sharePdf = async (name, html) => void this.pdfs.push({ name, html });
+  shareImage = async (name, png) => void this.images.push({ name, png });
   write = async (name, text) => {
     this.written.set(name, text);
     return name;

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
-import { printAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
@@ -15,7 +15,7 @@ import "./text-decoder";
 // expo-file-system runs on the in-memory file system that it ships for Jest.
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-mail-composer", () => ({ composeAsync: jest.fn(), isAvailableAsync: jest.fn() }));
-jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 function offer(bytes) {
@@ -219,4 +219,75 @@ test("cancelling a print is no error, but a failed one is", async () => {
     .mockRejectedValueOnce(new Error("jammed"));
   await expect(deviceFiles.print("<p>")).resolves.toBeUndefined();
   await expect(deviceFiles.print("<p>")).rejects.toThrow("jammed");
+});
+
+describe("PDFs and images", () => {
+  const HTML =
+    "<title>@page { margin: 1 }</title><style>@page { margin: 16mm } p { margin: 0 }</style>";
+
+  function offerPdf() {
+    const folder = new Directory(Paths.cache, "Print");
+    folder.create({ idempotent: true });
+    const pdf = new File(folder, "made.pdf");
+    pdf.write("%PDF");
+    printToFileAsync.mockResolvedValue({ uri: pdf.uri });
+    return pdf;
+  }
+
+  // The share sheet resolves in the same way when it is cancelled.
+  beforeEach(() => shareAsync.mockReset().mockResolvedValue(undefined));
+
+  test("a PDF is moved under its name, shared, and cleared at the next launch", async () => {
+    const made = offerPdf();
+    await deviceFiles.sharePdf("Run.pdf", HTML);
+    const [uri, type] = shareAsync.mock.lastCall;
+    expect(uri).toMatch(/\/exports\/.+\/Run\.pdf$/);
+    expect(type).toEqual({ mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+    expect([await new File(uri).text(), made.exists]).toEqual(["%PDF", false]);
+    clearTemporaryFiles();
+    expect(new File(uri).exists).toBe(false);
+  });
+
+  test.each([
+    ["en-US", 612, 792],
+    ["fr-CA", 612, 792],
+    ["en-GB", 595, 842],
+    ["ca-ES-u-ca-gregory", 595, 842],
+    ["de", 595, 842],
+  ])("%s gets pages of %d by %d, with the margins set once", async (locale, width, height) => {
+    jest.spyOn(Intl.DateTimeFormat.prototype, "resolvedOptions").mockReturnValue({ locale });
+    offerPdf();
+    await deviceFiles.sharePdf("Run.pdf", HTML);
+    await deviceFiles.print(HTML);
+    const side = expect.closeTo(45.35);
+    const margins = { top: side, right: side, bottom: side, left: side };
+    const content =
+      Platform.OS === "ios" ? { html: HTML.replace("margin: 16mm ", ""), margins } : { html: HTML };
+    expect(printToFileAsync).toHaveBeenLastCalledWith({ width, height, ...content });
+    expect(printAsync).toHaveBeenLastCalledWith({ width, height, ...content });
+  });
+
+  test("a PDF that cannot be made or moved is refused, and nothing stays", async () => {
+    const made = offerPdf();
+    printToFileAsync.mockImplementationOnce(diskFull);
+    await expect(deviceFiles.sharePdf("Run.pdf", HTML)).rejects.toThrow("PDF could not be made");
+    jest.spyOn(File.prototype, "moveSync").mockImplementation(diskFull);
+    await expect(deviceFiles.sharePdf("Run.pdf", HTML)).rejects.toThrow(Refusal);
+    clearTemporaryFiles();
+    expect([shareAsync.mock.calls, made.exists]).toEqual([[], false]);
+  });
+
+  test("an image is shared as its bytes", async () => {
+    await deviceFiles.shareImage("Bars.png", "iVBORw==");
+    const [uri, type] = shareAsync.mock.lastCall;
+    expect([new File(uri).name, type.mimeType]).toEqual(["Bars.png", "image/png"]);
+    expect([...(await new File(uri).bytes())]).toEqual([0x89, 0x50, 0x4e, 0x47]);
+  });
+
+  test("an image that cannot be shared or written is an error", async () => {
+    shareAsync.mockRejectedValueOnce(new Error("busy"));
+    await expect(deviceFiles.shareImage("Bars.png", "iVBORw==")).rejects.toThrow("busy");
+    jest.spyOn(File.prototype, "write").mockImplementation(diskFull);
+    await expect(deviceFiles.shareImage("Bars.png", "iVBORw==")).rejects.toThrow(Refusal);
+  });
 });

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
-import { printAsync } from "expo-print";
+import { type FilePrintOptions, printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
@@ -26,12 +26,21 @@ const CSV_TYPES = [
 const EXPORTS = "exports";
 /** Where expo-document-picker puts its copies. */
 const PICKER_COPIES = "DocumentPicker";
+/** Where expo-print puts its PDFs. */
+const PRINT_OUTPUT = "Print";
 const SAVE_CHUNK_BYTES = 4 * 1024 * 1024;
+
+const A4_POINTS = { width: 595, height: 842 };
+const LETTER_POINTS = { width: 612, height: 792 };
+const LETTER_REGIONS = /[-_](BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)(?![A-Za-z])/;
+const MARGIN_POINTS = (16 / 25.4) * 72;
+const CSS_PAGE_MARGIN = /(<style[^<]*?@page\s*\{[^}]*?)margin:[^;}]*;?/;
 
 const NOT_OPENED =
   "The file could not be opened. Check that it is on this device and that some storage is free, then try again.";
 const NOT_WRITTEN =
   "The file could not be written. Free some storage on this device, then try again.";
+const NO_PDF = "The PDF could not be made. Check that some storage is free, then try again.";
 const NOT_SAVED =
   "The file could not be saved there. Choose another folder, or free some storage and try again.";
 
@@ -106,19 +115,29 @@ async function pickLarge(): Promise<OpenFile | null> {
   };
 }
 
-async function write(name: string, text: string): Promise<string> {
+async function exportFile(name: string, fill: (file: File) => void): Promise<string> {
   // A folder of its own: the app that got an earlier file of this name may not have read it yet.
   const folder = new Directory(Paths.cache, EXPORTS, freshId());
   const file = new File(folder, name);
   try {
     folder.create({ intermediates: true });
-    file.create();
-    file.write(text);
+    fill(file);
     return file.uri;
   } catch (cause) {
     discard(folder);
     throw new Refusal(NOT_WRITTEN, { cause });
   }
+}
+
+function write(
+  name: string,
+  content: string,
+  encoding: "utf8" | "base64" = "utf8",
+): Promise<string> {
+  return exportFile(name, (file) => {
+    file.create();
+    file.write(content, { encoding });
+  });
 }
 
 async function append(uri: string, text: string): Promise<void> {
@@ -183,9 +202,45 @@ async function save(uri: string): Promise<boolean> {
   }
 }
 
+function share(uri: string): Promise<void> {
+  return shareAsync(uri, fileType(uri));
+}
+
+function pageOptions(html: string): FilePrintOptions {
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+  const paper = LETTER_REGIONS.test(locale) ? LETTER_POINTS : A4_POINTS;
+  if (Platform.OS !== "ios") {
+    return { ...paper, html };
+  }
+  // iOS needs `margins`. A WebKit that also obeys the CSS would double them, so that rule goes.
+  return {
+    ...paper,
+    html: html.replace(CSS_PAGE_MARGIN, "$1"),
+    margins: {
+      top: MARGIN_POINTS,
+      right: MARGIN_POINTS,
+      bottom: MARGIN_POINTS,
+      left: MARGIN_POINTS,
+    },
+  };
+}
+
+async function renderPdf(html: string): Promise<File> {
+  try {
+    return new File((await printToFileAsync(pageOptions(html))).uri);
+  } catch (cause) {
+    throw new Refusal(NO_PDF, { cause });
+  }
+}
+
+async function sharePdf(name: string, html: string): Promise<void> {
+  const pdf = await renderPdf(html);
+  await share(await exportFile(name, (file) => pdf.moveSync(file)));
+}
+
 async function print(html: string): Promise<void> {
   try {
-    await printAsync({ html });
+    await printAsync(pageOptions(html));
   } catch (error) {
     // This is how iOS reports that the user closed the dialog.
     if (codeOf(error) !== "ERR_PRINT_INCOMPLETE") {
@@ -196,7 +251,7 @@ async function print(html: string): Promise<void> {
 
 /** Sharing never says when the other app is done with a file, so old ones go at the next launch. */
 export function clearTemporaryFiles(): void {
-  for (const name of [EXPORTS, PICKER_COPIES]) {
+  for (const name of [EXPORTS, PICKER_COPIES, PRINT_OUTPUT]) {
     discard(new Directory(Paths.cache, name));
   }
 }
@@ -209,7 +264,9 @@ export const deviceFiles: FileGateway = {
   save,
   canSave: Platform.OS === "android",
   print,
-  share: (uri) => shareAsync(uri, fileType(uri)),
+  share,
+  sharePdf,
+  shareImage: async (name, pngBase64) => share(await write(name, pngBase64, "base64")),
   canMail: () => isAvailableAsync().catch(() => false),
   // Android reports "sent" whatever happened, so the status is dropped.
   mail: async (uri, subject) => void (await composeAsync({ subject, attachments: [uri] })),

@@ -81,10 +81,10 @@ function fileAt(uri: string): WrittenFile {
   return file;
 }
 
-async function write(name: string, text: string): Promise<string> {
+async function write(name: string, content: BlobPart): Promise<string> {
   clearTemporaryFiles();
   const uri = freshId();
-  written.set(uri, { name, parts: [new Blob([text])] });
+  written.set(uri, { name, parts: [new Blob([content])] });
   return uri;
 }
 
@@ -97,6 +97,11 @@ async function download(uri: string): Promise<void> {
   const href = URL.createObjectURL(new Blob(parts, { type: fileType(name).mimeType }));
   downloads.set(href, uri);
   Object.assign(document.createElement("a"), { href, download: name }).click();
+}
+
+async function shareImage(name: string, pngBase64: string): Promise<void> {
+  const bytes = Uint8Array.from(atob(pngBase64), (character) => character.charCodeAt(0));
+  await download(await write(name, bytes));
 }
 
 /** On the web expo-print ignores the HTML and prints the app, so a frame is printed instead. */
@@ -123,6 +128,8 @@ export const deviceFiles: FileGateway = {
   write,
   append,
   print,
+  sharePdf: (_name, html) => print(html),
+  shareImage,
   share: download,
   canSave: false,
   save: (uri) => download(uri).then(() => true),

@@ -32,7 +32,12 @@ export interface FileGateway {
   save(uri: string): Promise<boolean>;
   canMail(): Promise<boolean>;
   mail(uri: string, subject: string): Promise<void>;
+  /** The HTML sets `@page { margin: 16mm }` in a style element, and no body margin. */
   print(html: string): Promise<void>;
+  /** Takes HTML as `print` does, and a name that ends in ".pdf". A browser prints instead. */
+  sharePdf(name: string, html: string): Promise<void>;
+  /** The name ends in ".png". */
+  shareImage(name: string, pngBase64: string): Promise<void>;
 }
 
 interface FileType {
@@ -43,6 +48,8 @@ interface FileType {
 const ANY_DATA: FileType = { mimeType: "application/octet-stream", UTI: "public.data" };
 const FILE_TYPES: Record<string, FileType | undefined> = {
   ".csv": { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  ".pdf": { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
+  ".png": { mimeType: "image/png", UTI: "public.png" },
   // Given a type that does not match the extension, Android changes the end of a saved name.
   ".jsonl": ANY_DATA,
 };

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from "react";
-import { parse, SvgAst, type XmlAST } from "react-native-svg";
+import { type JsxAST, parse, SvgAst, type XmlAST } from "react-native-svg";
 
 export interface SvgPictureProps {
   readonly svg: string;
@@ -15,6 +15,10 @@ function withPlainText(node: XmlAST): XmlAST {
   return { ...node, children };
 }
 
+export function parseSvg(svg: string): JsxAST | null {
+  return parse(svg, withPlainText);
+}
+
 export function SvgPicture({ svg }: SvgPictureProps): ReactElement {
-  return <SvgAst ast={useMemo(() => parse(svg, withPlainText), [svg])} />;
+  return <SvgAst ast={useMemo(() => parseSvg(svg), [svg])} />;
 }
