@@ -59,3 +59,8 @@ export {
 } from "./inference/hypothesis-tests";
 export { empiricalCdf, type OrderStatistics, orderStatistics } from "./sample/order-statistics";
 export { runToEnd } from "./steps";
+export { bonettFor, bonettInterval } from "./inference/bonett";
+export { SHAPIRO_WILK_MAX_SIZE, shapiroWilk } from "./inference/shapiro-wilk";
+export { type BoxPlot, boxPlot } from "./sample/box-plot";
+export { type Quartiles, quartiles } from "./sample/quartiles";
+export { valuesAtRanks } from "./sample/ranks";

@@ -1,6 +1,7 @@
 // For tests and benches: one comparison with intervals.json, which runs on Node and on Hermes.
 import {
   type Alternative,
+  bonettInterval,
   differenceInterval,
   differenceTest,
   type Interval,
@@ -10,9 +11,12 @@ import {
   type Outcome,
   proportionInterval,
   proportionTest,
+  quartiles,
   sampleSize,
+  shapiroWilk,
   skewInterval,
   summarize,
+  type Test,
 } from "..";
 
 /** In `limits`, null is an open end. */
@@ -28,7 +32,14 @@ export interface IntervalReference {
   readonly means: (Row & { n: number; mean: number; sd: number; known: boolean })[];
   readonly proportions: (Row & Record<"successes" | "n" | "p0" | "p" | "exactP", number>)[];
   readonly sizes: (Record<"sd" | "margin" | "confidence" | "n", number> & { known: boolean })[];
-  readonly samples: { values: number[]; confidence: number; skewLimits: Limits | null }[];
+  readonly samples: {
+    values: number[];
+    confidence: number;
+    quartiles: number[];
+    shapiroWilk: Test;
+    skewLimits: Limits | null;
+    bonettLimits: Limits | null;
+  }[];
   readonly differences: (Row &
     Record<"df" | "statistic" | "p", number> & { a: number[]; b: number[]; paired: boolean })[];
 }
@@ -39,6 +50,9 @@ export const INTERVAL_TARGETS = {
   "Proportion tests": 1e-6,
   "Sample sizes": 0,
   "Skew intervals": 1e-9,
+  "Bonett intervals": 1e-9,
+  Quartiles: 1e-13,
+  "Shapiro–Wilk tests": 1e-5,
   "Difference intervals and df": 1e-9,
   "Difference tests": 1e-6,
 };
@@ -61,6 +75,14 @@ function worst<Key extends string>(
 
 function ends([lower, upper]: Limits): Interval {
   return { lower: lower ?? -Infinity, upper: upper ?? Infinity };
+}
+
+/** Null limits mean that the interval must be unavailable. */
+function limitsError(ours: Outcome<Interval>, limits: Limits | null): number {
+  if (limits === null) {
+    return isUnavailable(ours) ? 0 : WRONG;
+  }
+  return worst(ours, ends(limits));
 }
 
 function sideOf({ side }: Row): Alternative {
@@ -100,13 +122,16 @@ export function intervalErrors(
     "Sample sizes": sizes.map(({ sd, margin, known, confidence, n }) =>
       worst(sampleSize({ sd, margin, sigmaKnown: known }, confidence), { n }),
     ),
-    "Skew intervals": samples.map(({ values, confidence, skewLimits }) => {
-      const interval = skewInterval(summarize(values), confidence);
-      if (skewLimits === null) {
-        return isUnavailable(interval) ? 0 : WRONG;
-      }
-      return worst(interval, ends(skewLimits));
-    }),
+    "Skew intervals": samples.map(({ values, confidence, skewLimits }) =>
+      limitsError(skewInterval(summarize(values), confidence), skewLimits),
+    ),
+    "Bonett intervals": samples.map(({ values, confidence, bonettLimits }) =>
+      limitsError(bonettInterval(values, confidence), bonettLimits),
+    ),
+    Quartiles: samples.map(({ values, quartiles: [q1, median, q3] }) =>
+      worst(quartiles(values), { q1, median, q3 }),
+    ),
+    "Shapiro–Wilk tests": samples.map((row) => worst(shapiroWilk(row.values), row.shapiroWilk)),
     "Difference intervals and df": differences.map(([interval]) => interval),
     "Difference tests": differences.map(([, test]) => test),
   };
