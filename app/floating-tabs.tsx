@@ -7,6 +7,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import type { TabParams } from "@/core/navigation";
 import { Icon, type IconName } from "@/shared/components/icon";
+import { useShieldedScene } from "@/shared/components/tap-shield";
 import { ThemedText } from "@/shared/components/themed-text";
 import { useColors } from "@/shared/theme/colors";
 import { layout, touchFeedback } from "@/shared/theme/sizes";
@@ -21,6 +22,7 @@ const ICONS: Record<keyof TabParams, IconName> = {
 export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  useShieldedScene(state.routes[state.index].key);
   return (
     <View
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}

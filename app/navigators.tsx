@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { Fragment, type PropsWithChildren, type ReactElement } from "react";
 
 import type { StackParams, TabParams } from "@/core/navigation";
+import { activeFolder } from "@/core/library/catalog";
+import { useCatalog } from "@/core/state/services";
+import { ShieldedWindow, TapShieldProvider } from "@/shared/components/tap-shield";
 import { AnalysisScreen } from "@/features/analysis/screens/analysis-screen";
 import { ComparisonScreen } from "@/features/analysis/screens/comparison-screen";
 import { FitScreen } from "@/features/analysis/screens/fit-screen";
@@ -29,14 +32,22 @@ import { FloatingTabs } from "./floating-tabs";
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** Starts its screen afresh in each folder, with no selection, search or error left over. */
+function PerFolder({ children }: PropsWithChildren): ReactElement {
+  const { id } = useCatalog(activeFolder);
+  return <Fragment key={id}>{children}</Fragment>;
+}
+
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabs {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Samples" component={SamplesScreen} />
-      <Tab.Screen name="Factors" component={FactorsScreen} />
+      <Tab.Group screenLayout={({ children }) => <PerFolder>{children}</PerFolder>}>
+        <Tab.Screen name="Samples" component={SamplesScreen} />
+        <Tab.Screen name="Factors" component={FactorsScreen} />
+      </Tab.Group>
       <Tab.Screen name="Distributions" component={DistributionsScreen} />
       <Tab.Screen name="Folders" component={FoldersScreen} />
     </Tab.Navigator>
@@ -50,7 +61,14 @@ export function Navigators(): ReactElement {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: background } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <TapShieldProvider>
+            <ShieldedWindow scene={state.routes[state.index].key}>{children}</ShieldedWindow>
+          </TapShieldProvider>
+        )}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />

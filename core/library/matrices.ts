@@ -1,11 +1,11 @@
 import { type Bulk, recordBulk } from "@/core/storage/bulk";
-import { isCurrent, withStaleDependants } from "@/domain/records/folder-contents";
+import { isCurrent, withoutSources, withStaleDependants } from "@/domain/records/folder-contents";
 import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 
-import { checkedName, type Library, removeById, updateById } from "./library";
+import { checkedName, type Library, updateById } from "./library";
 import { matrixRecord, newItem } from "./new-records";
 
 export type MatrixSource =
@@ -100,7 +100,7 @@ export async function editMatrix(
 
 export function deleteMatrix(library: Library, { id, folderId }: MatrixRecord): Promise<void> {
   return library.changeContents(folderId, (contents) => ({
-    contents: { ...withStaleDependants(contents, id), matrices: removeById(contents.matrices, id) },
+    contents: withoutSources(contents, [id]),
     isDeletion: true,
   }));
 }

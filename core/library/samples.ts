@@ -2,14 +2,14 @@ import type { Pace } from "@/core/pacing";
 import { type Bulk, freshId, numberBulk, numbersIn } from "@/core/storage/bulk";
 import { MAX_EXCLUDED } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
-import { withStaleDependants } from "@/domain/records/folder-contents";
+import { withoutSources, withStaleDependants } from "@/domain/records/folder-contents";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { type Gaps, listFigures, sameValues, type SampleData } from "@/domain/records/sample";
 import { exclusionsAfterEdit, type SampleEdit } from "@/domain/records/sample-edit";
 import { Refusal } from "@/domain/refusal";
 
-import { checkedName, findById, type Library, removeById, updateById } from "./library";
+import { checkedName, findById, type Library, updateById } from "./library";
 import { newItem, sampleRecord } from "./new-records";
 
 export function readValues(library: Library, sample: SampleRecord): Promise<readonly number[]> {
@@ -144,13 +144,17 @@ export function setExcluded(
   });
 }
 
-export function deleteSample(library: Library, { id, folderId }: SampleRecord): Promise<void> {
+export function deleteSamples(
+  library: Library,
+  folderId: string,
+  ids: readonly string[],
+): Promise<void> {
   return library.changeContents(folderId, (contents) => ({
-    contents: {
-      ...withStaleDependants(contents, id),
-      samples: removeById(contents.samples, id),
-      histograms: contents.histograms.filter(({ sampleId }) => sampleId !== id),
-    },
+    contents: withoutSources(contents, ids),
     isDeletion: true,
   }));
+}
+
+export function deleteSample(library: Library, { id, folderId }: SampleRecord): Promise<void> {
+  return deleteSamples(library, folderId, [id]);
 }

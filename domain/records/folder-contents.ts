@@ -58,6 +58,51 @@ export function withStaleDependants(contents: FolderContents, sourceId: string):
   };
 }
 
+function renamed<T>(items: readonly T[], rename: (item: T) => T): readonly T[] {
+  const next = items.map(rename);
+  return next.every((item, i) => item === items[i]) ? items : next;
+}
+
+/** A source that is gone keeps the stored name. Untouched lists keep their identity. */
+export function withCurrentNames(contents: FolderContents): FolderContents {
+  const names = new Map<string | null, string>(
+    [...contents.samples, ...contents.matrices].map(({ id, name }) => [id, name]),
+  );
+  return {
+    ...contents,
+    results: renamed(contents.results, (result) => {
+      const sources = renamed(result.sources, (source) => {
+        const name = names.get(source.id) ?? source.name;
+        return name === source.name ? source : { ...source, name };
+      });
+      return sources === result.sources ? result : { ...result, sources: [...sources] };
+    }),
+    histograms: renamed(contents.histograms, (histogram) => {
+      const sourceName = names.get(histogram.sampleId) ?? histogram.sourceName;
+      return sourceName === histogram.sourceName ? histogram : { ...histogram, sourceName };
+    }),
+  };
+}
+
+/** Deletes samples or matrices, and their histograms. Their results stay, stale, under the last name. */
+export function withoutSources(contents: FolderContents, ids: readonly string[]): FolderContents {
+  const gone = new Set<string | null>(ids);
+  const kept = <T>(items: readonly T[], sourceOf: (item: T) => string | null): readonly T[] => {
+    const left = items.filter((item) => !gone.has(sourceOf(item)));
+    return left.length === items.length ? items : left;
+  };
+  const { samples, matrices, results, histograms } = ids.reduce(
+    withStaleDependants,
+    withCurrentNames(contents),
+  );
+  return {
+    results,
+    samples: kept(samples, ({ id }) => id),
+    matrices: kept(matrices, ({ id }) => id),
+    histograms: kept(histograms, ({ sampleId }) => sampleId),
+  };
+}
+
 /** After damage: what points at a source that is gone stays, and is stale. */
 export function withoutLostSources(contents: FolderContents): FolderContents {
   const { samples, matrices, results, histograms } = contents;

@@ -50,7 +50,7 @@ export const matrixSchema = z.object({
 
 export const resultSchema = z.object({
   ...item,
-  /** A source's name is the one that it had when the result was saved. */
+  /** A source's name may be an old one: show it through `withCurrentNames`. */
   sources: z
     .array(z.object({ type: z.enum(["sample", "matrix"]), id: z.string(), name: z.string() }))
     .max(2),

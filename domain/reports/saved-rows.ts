@@ -1,5 +1,9 @@
 import { counted, showTime } from "@/domain/numbers/display";
-import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
+import {
+  EMPTY_FOLDER,
+  type FolderContents,
+  withCurrentNames,
+} from "@/domain/records/folder-contents";
 
 /** How a saved result or histogram is listed. */
 export interface SavedRow {
@@ -14,7 +18,7 @@ export interface SavedRow {
 
 /** A folder's saved results and histograms, newest first; with `sourceId`, those of one source. */
 export function savedRows(contents: FolderContents | null, sourceId?: string): SavedRow[] {
-  const { results, histograms } = contents ?? EMPTY_FOLDER;
+  const { results, histograms } = withCurrentNames(contents ?? EMPTY_FOLDER);
   return [
     ...results.map((record) => ({
       ...record,

@@ -6,6 +6,7 @@ import { useColors } from "@/shared/theme/colors";
 import { GUTTER, layout } from "@/shared/theme/sizes";
 
 import { IconButton } from "./icon-button";
+import { ShieldedWindow } from "./tap-shield";
 import { ThemedText } from "./themed-text";
 
 interface BottomSheetProps extends PropsWithChildren {
@@ -26,34 +27,36 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[layout.fill, { backgroundColor: colors.scrim }]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={{ flexGrow: 1, minHeight: top + GUTTER }}
-        />
-        <View style={[layout.column, styles.sheet, { backgroundColor: colors.card }]}>
-          <View style={[layout.row, styles.header]}>
-            <ThemedText variant="heading" numberOfLines={2} style={layout.fill}>
-              {title}
-            </ThemedText>
-            <IconButton label="Close" icon="close" onPress={onClose} />
+      <ShieldedWindow scene={title}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[layout.fill, { backgroundColor: colors.scrim }]}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={{ flexGrow: 1, minHeight: top + GUTTER }}
+          />
+          <View style={[layout.column, styles.sheet, { backgroundColor: colors.card }]}>
+            <View style={[layout.row, styles.header]}>
+              <ThemedText variant="heading" numberOfLines={2} style={layout.fill}>
+                {title}
+              </ThemedText>
+              <IconButton label="Close" icon="close" onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                layout.stack,
+                { paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER },
+              ]}
+            >
+              {children}
+            </ScrollView>
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              layout.stack,
-              { paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </ShieldedWindow>
     </Modal>
   );
 }

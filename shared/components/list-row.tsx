@@ -11,6 +11,8 @@ import { ThemedText } from "./themed-text";
 export interface RowProps {
   readonly title: string;
   readonly figures?: string;
+  /** Figures among words and Greek letters, which the font of `figures` lacks. */
+  readonly summary?: string;
   readonly detail: string;
   readonly rail?: ColorName;
   readonly badge?: { readonly text: string; readonly tone: Tone } | false;
@@ -36,6 +38,7 @@ function TickMark({ ticked, disabled }: Pick<RowProps, "ticked" | "disabled">): 
 export function ListRow({
   title,
   figures,
+  summary,
   detail,
   rail = "accent",
   badge,
@@ -58,7 +61,9 @@ export function ListRow({
         role={isTickBox ? "checkbox" : "button"}
         aria-checked={ticked}
         disabled={disabled}
-        aria-label={[title, badge && badge.text, figures, detail].filter(Boolean).join(", ")}
+        aria-label={[title, badge && badge.text, figures, summary, detail]
+          .filter(Boolean)
+          .join(", ")}
         onPress={onPress}
         onLongPress={onLongPress}
         style={({ pressed }) => [styles.body, touchFeedback(pressed)]}
@@ -82,6 +87,7 @@ export function ListRow({
             )}
           </View>
           {figures && <ThemedText variant="cell">{figures}</ThemedText>}
+          {summary && <ThemedText>{summary}</ThemedText>}
           {detail !== "" && (
             <ThemedText variant="small" color="secondary">
               {detail}

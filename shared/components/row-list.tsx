@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
@@ -12,6 +12,8 @@ interface RowListProps<T> {
   readonly row: (item: T) => ReactElement;
   readonly header?: ReactElement | false;
   readonly empty?: ReactElement;
+  /** An item added at the end is scrolled into view. */
+  readonly showEnd?: boolean;
 }
 
 /** Never feed it from useDeferredValue: FlashList then draws rows that its data lacks, and throws. */
@@ -20,10 +22,20 @@ export function RowList<T extends { readonly id: string }>({
   row,
   header,
   empty,
+  showEnd,
 }: RowListProps<T>): ReactElement {
   const paddingBottom = useBottomRoom();
+  const scroller = useRef<FlashListRef<T>>(null);
+  const count = useRef(items.length);
+  useEffect(() => {
+    if (showEnd && items.length > count.current) {
+      scroller.current?.scrollToEnd({ animated: false });
+    }
+    count.current = items.length;
+  }, [showEnd, items.length]);
   const list = (
     <FlashList
+      ref={scroller}
       data={items}
       drawDistance={header ? 400 : 120}
       keyExtractor={({ id }) => id}

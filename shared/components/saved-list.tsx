@@ -25,7 +25,9 @@ export function SavedListRow<Row extends Listed>({
 }: SavedListRowProps<Row>): ReactElement {
   return (
     <ListRow
-      {...row}
+      title={row.title}
+      summary={row.figures}
+      detail={row.detail}
       rail="secondAccent"
       badge={row.stale && { text: "Stale", tone: "caution" }}
       onPress={() => onOpen(row)}

@@ -7,8 +7,10 @@ import type { MatrixRecord } from "@/domain/records/index-records";
 import { nameRule } from "@/domain/records/names";
 import { Refusal } from "@/domain/refusal";
 import { type ManagedList, useManagedList } from "@/shared/hooks/use-managed-list";
+import { type Search, useSearch } from "@/shared/hooks/use-search";
 
 export interface MatrixList extends FolderTab, ManagedList<MatrixRecord> {
+  readonly search: Search<MatrixRecord>;
   readonly open: (matrixId: string) => void;
   readonly create: () => void;
   readonly importCsv: () => void;
@@ -32,6 +34,7 @@ export function useMatrixList(): MatrixList {
   return {
     ...tab,
     ...list,
+    search: useSearch(tab.contents?.matrices ?? [], ({ name }) => name),
     open: (matrixId) => stack.navigate("Factorization", { matrixId }),
     create: () => stack.navigate("MatrixEditor", {}),
     importCsv: () => list.runAction(tab.pickCsv),

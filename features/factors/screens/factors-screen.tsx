@@ -11,7 +11,7 @@ import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
-import { RowList } from "@/shared/components/row-list";
+import { SearchableList } from "@/shared/components/searchable-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 
 export function FactorsScreen(): ReactElement {
@@ -43,8 +43,9 @@ export function FactorsScreen(): ReactElement {
         </EmptyState>
       )}
       {hasList && (
-        <RowList
-          items={matrices}
+        <SearchableList
+          label="Search matrices"
+          search={list.search}
           header={<ButtonRow>{actions}</ButtonRow>}
           row={(matrix) => (
             <SwipeRow

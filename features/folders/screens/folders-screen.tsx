@@ -33,6 +33,7 @@ export function FoldersScreen(): ReactElement {
       <RowList
         items={list.folders}
         header={header}
+        showEnd
         row={(folder) => (
           <SwipeRow
             title={folder.name}

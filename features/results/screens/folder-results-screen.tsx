@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
-import { type ScreenProps, useOpenSaved } from "@/core/navigation";
-import { useCatalog } from "@/core/state/services";
-import { savedRows } from "@/domain/reports/saved-rows";
+import type { ScreenProps } from "@/core/navigation";
+import { useFolderResults } from "@/features/results/hooks/use-folder-results";
 import { EmptyState } from "@/shared/components/empty-state";
 import { LoadingPage } from "@/shared/components/loading-page";
 import { Page } from "@/shared/components/page";
-import { RowList } from "@/shared/components/row-list";
+import { SearchableList } from "@/shared/components/searchable-list";
 import { SavedListRow } from "@/shared/components/saved-list";
 
 export function FolderResultsScreen({
@@ -15,21 +14,21 @@ export function FolderResultsScreen({
     params: { folderId },
   },
 }: ScreenProps<"FolderResults">): ReactElement {
-  const { folders, contentsByFolder } = useCatalog((catalog) => catalog);
-  const open = useOpenSaved();
-  if (!contentsByFolder[folderId]) {
+  const { folderName, readable, search, open } = useFolderResults(folderId);
+  if (!readable) {
     return <LoadingPage title="Saved results" problem={UNREADABLE_FOLDER} />;
   }
   return (
-    <Page title="Saved results" subtitle={folders.find(({ id }) => id === folderId)?.name} hasList>
-      <RowList
-        items={savedRows(contentsByFolder[folderId])}
+    <Page title="Saved results" subtitle={folderName} hasList>
+      <SearchableList
+        label="Search saved results"
+        search={search}
         row={(row) => <SavedListRow row={row} onOpen={open} />}
         empty={
           <EmptyState
             icon="content-save-outline"
             title="Nothing saved yet"
-            hint="Tap Save result under any table to keep it here."
+            hint="Tap Save result in any analysis to keep it here."
           />
         }
       />

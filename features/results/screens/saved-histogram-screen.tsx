@@ -2,22 +2,17 @@ import type { ReactElement } from "react";
 
 import { readHistogram } from "@/core/library/saved";
 import type { ScreenProps } from "@/core/navigation";
-import { useCatalog } from "@/core/state/services";
 import { useStored } from "@/core/state/use-stored";
-import { histogramPlot } from "@/domain/charts/fit-plots";
-import { plotChart } from "@/domain/charts/plot-chart";
 import { histogramReport } from "@/domain/reports/histogram";
 import { DeleteSavedButton } from "@/features/results/components/delete-saved-button";
 import { SavedPage } from "@/features/results/components/saved-page";
-import { ChartView } from "@/shared/charts/chart-view";
+import { useSaved } from "@/features/results/hooks/use-saved";
 import { LoadingPage } from "@/shared/components/loading-page";
 
 export function SavedHistogramScreen({
   route: { params },
 }: ScreenProps<"SavedHistogram">): ReactElement {
-  const record = useCatalog(({ contentsByFolder }) =>
-    contentsByFolder[params.folderId]?.histograms.find(({ id }) => id === params.id),
-  );
+  const record = useSaved(params.folderId).histograms.find(({ id }) => id === params.id);
   const saved = useStored(record, readHistogram);
   if (!saved.ready) {
     return (
@@ -29,11 +24,5 @@ export function SavedHistogramScreen({
     );
   }
   const report = histogramReport(saved.record.sourceName, saved.content);
-  return (
-    <SavedPage
-      record={saved.record}
-      report={report}
-      chart={<ChartView {...plotChart(histogramPlot(saved.content))} />}
-    />
-  );
+  return <SavedPage record={saved.record} report={report} />;
 }

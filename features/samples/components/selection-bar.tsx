@@ -2,35 +2,44 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
+import { showCount } from "@/domain/numbers/display";
 import type { Selection } from "@/features/samples/hooks/use-selection";
 import { ButtonRow } from "@/shared/components/button-row";
 import { IconButton } from "@/shared/components/icon-button";
 import { PillButton } from "@/shared/components/pill-button";
+import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
-import { layout } from "@/shared/theme/sizes";
+import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 interface SelectionBarProps {
   readonly selection: Selection;
-  readonly allIds: readonly string[];
 }
 
-export function SelectionBar({ selection, allIds }: SelectionBarProps): ReactElement {
+export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
   const count = selection.ids?.length ?? 0;
-  const all = count === allIds.length;
   const fits = count >= MIN_VARIABLES && count <= MAX_VARIABLES;
   return (
     <>
-      <View style={layout.row}>
+      <View style={[layout.row, { gap: 0 }]}>
         <IconButton label="Cancel selection" icon="close" color="text" onPress={selection.cancel} />
         <ThemedText
           aria-live="polite"
           style={layout.fill}
-        >{`${count} selected${fits ? "" : `; pick ${MIN_VARIABLES} to ${MAX_VARIABLES}`}`}</ThemedText>
-        <PillButton
-          variant="outlined"
-          label={all ? "Select none" : "Select all"}
-          onPress={() => selection.start(all ? [] : allIds)}
+        >{`${showCount(count)} selected`}</ThemedText>
+        <TextButton
+          label={selection.hasAll ? "Select none" : "Select all"}
+          onPress={selection.toggleAll}
         />
+        <View style={{ width: TOUCH_TARGET }}>
+          {count > 0 && (
+            <IconButton
+              label="Delete selected"
+              icon="trash-can-outline"
+              color="bad"
+              onPress={selection.askToDelete}
+            />
+          )}
+        </View>
       </View>
       <ButtonRow>
         <PillButton
@@ -47,6 +56,12 @@ export function SelectionBar({ selection, allIds }: SelectionBarProps): ReactEle
           onPress={selection.compare}
         />
       </ButtonRow>
+      {count > MAX_VARIABLES && (
+        <ThemedText
+          variant="small"
+          color="secondary"
+        >{`For a matrix, pick ${MIN_VARIABLES} to ${MAX_VARIABLES}.`}</ThemedText>
+      )}
     </>
   );
 }

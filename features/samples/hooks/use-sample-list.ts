@@ -5,7 +5,9 @@ import { type FolderTab, useFolderTab } from "@/core/state/use-folder-tab";
 import { showCount, showFigure } from "@/domain/numbers/display";
 import { EXAMPLE_SAMPLE } from "@/domain/records/example";
 import type { SampleRecord } from "@/domain/records/index-records";
+import { listedMean } from "@/domain/records/listed-mean";
 import { nameRule } from "@/domain/records/names";
+import { type Search, useSearch } from "@/shared/hooks/use-search";
 import { type ManagedList, useManagedList } from "@/shared/hooks/use-managed-list";
 
 import { type Selection, useSelection } from "./use-selection";
@@ -16,6 +18,7 @@ export interface SampleList extends FolderTab, ManagedList<SampleRecord> {
   readonly create: () => void;
   readonly openSummary: () => void;
   readonly importCsv: () => void;
+  readonly search: Search<SampleRecord>;
   readonly selection: Selection;
   readonly loadExample: () => void;
 }
@@ -37,18 +40,25 @@ export function useSampleList(): SampleList {
     rename: (name) => renameSample(library, sample, name),
     remove: () => deleteSample(library, sample),
   }));
+  const search = useSearch(samples, ({ name }) => name);
   const open = (sampleId: string): void => stack.navigate("Analysis", { sampleId });
   return {
     ...tab,
     ...list,
-    figuresOf: ({ n, excluded, mean, standardError }) =>
-      `n ${showCount(n - excluded.length)} · mean ${showFigure(mean, decimals, standardError)}` +
-      (excluded.length > 0 ? ` · ${showCount(excluded.length)} excluded` : ""),
+    figuresOf: (sample) => {
+      const { n, excluded, standardError } = sample;
+      const mean = showFigure(listedMean(sample), decimals, standardError);
+      return (
+        `n ${showCount(n - excluded.length)} · mean ${mean}` +
+        (excluded.length > 0 ? ` · ${showCount(excluded.length)} excluded` : "")
+      );
+    },
     open,
     create: () => stack.navigate("SampleEditor", {}),
     openSummary: () => stack.navigate("Summary"),
     importCsv: () => list.runAction(tab.pickCsv),
-    selection: useSelection(samples),
+    search,
+    selection: useSelection(search.matches),
     loadExample: () =>
       list.runAction(() => addSample(library, tab.folder.id, EXAMPLE_SAMPLE).then(open)),
   };

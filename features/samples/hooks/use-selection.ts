@@ -1,29 +1,65 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
+import { deleteSamples } from "@/core/library/samples";
+import { counted } from "@/domain/numbers/display";
+import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
 import { useStack } from "@/core/navigation";
-import { useServices, useSession } from "@/core/state/services";
+import { useActiveFolder, useServices, useSession } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
+
+interface Deletion {
+  readonly title: string;
+  readonly consequence: string;
+  readonly remove: () => Promise<void>;
+}
 
 export interface Selection {
   /** In the list's order; null when not selecting. */
   readonly ids: readonly string[] | null;
   readonly start: (ids: readonly string[]) => void;
   readonly toggle: (id: string) => void;
+  /** Every sample that the search shows is selected. */
+  readonly hasAll: boolean;
+  readonly toggleAll: () => void;
+  /** What the confirmation is open on. */
+  readonly deletion: Deletion | null;
+  readonly askToDelete: () => void;
+  readonly stopAsking: () => void;
   readonly cancel: () => void;
   readonly compare: () => void;
   readonly build: () => void;
 }
 
-export function useSelection(samples: readonly SampleRecord[]): Selection {
-  const { session } = useServices();
+function consequenceOf({ histograms, results }: FolderContents, ids: readonly string[]): string {
+  const gone = new Set<string | null>(ids);
+  const deleted = histograms.filter(({ sampleId }) => gone.has(sampleId)).length;
+  const kept = results.filter(({ sources }) => sources.some(({ id }) => gone.has(id))).length;
+  return (
+    `This deletes ${counted(ids.length, "sample")}` +
+    (deleted > 0 ? ` and ${counted(deleted, "saved histogram")}.` : ".") +
+    (kept > 0
+      ? ` ${counted(kept, "saved result stays", "saved results stay")}, marked as stale.`
+      : "")
+  );
+}
+
+export function useSelection(shown: readonly SampleRecord[]): Selection {
+  const { library, session } = useServices();
+  const { folder, contents: read } = useActiveFolder();
+  const contents = read ?? EMPTY_FOLDER;
+  const [deletion, setDeletion] = useState<Deletion | null>(null);
   const stack = useStack();
   const picked = useSession(({ selection }) => selection);
-  const ids = picked && samples.map(({ id }) => id).filter((id) => picked.includes(id));
+  const ids = picked && contents.samples.map(({ id }) => id).filter((id) => picked.includes(id));
   const start = (selection: readonly string[]): void => session.setState({ selection });
   const cancel = useCallback(() => session.setState({ selection: null }), [session]);
   const selecting = picked !== null;
+  const chosen = ids ?? [];
+  const hasAll = chosen.length > 0 && shown.every(({ id }) => chosen.includes(id));
+
+  useEffect(() => cancel, [cancel, folder.id]);
 
   useFocusEffect(
     useCallback(() => {
@@ -42,9 +78,19 @@ export function useSelection(samples: readonly SampleRecord[]): Selection {
     ids,
     start,
     toggle: (id) =>
-      start(ids?.includes(id) ? ids.filter((other) => other !== id) : [...(ids ?? []), id]),
+      start(ids?.includes(id) ? ids.filter((other) => other !== id) : [...chosen, id]),
+    hasAll,
+    toggleAll: () => start(hasAll ? [] : [...chosen, ...shown.map(({ id }) => id)]),
+    deletion,
+    askToDelete: () =>
+      setDeletion({
+        title: `Delete ${counted(chosen.length, "sample")}?`,
+        consequence: consequenceOf(contents, chosen),
+        remove: () => deleteSamples(library, folder.id, chosen).then(cancel),
+      }),
+    stopAsking: () => setDeletion(null),
     cancel,
-    compare: () => stack.navigate("Comparison", { sampleIds: ids ?? [] }),
-    build: () => stack.navigate("Correlation", { sampleIds: ids ?? [] }),
+    compare: () => stack.navigate("Comparison", { sampleIds: chosen }),
+    build: () => stack.navigate("Correlation", { sampleIds: chosen }),
   };
 }

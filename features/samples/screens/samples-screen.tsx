@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
@@ -7,21 +8,40 @@ import type { SampleRecord } from "@/domain/records/index-records";
 import { SelectionBar } from "@/features/samples/components/selection-bar";
 import { type SampleList, useSampleList } from "@/features/samples/hooks/use-sample-list";
 import { Banner } from "@/shared/components/banner";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
+import { ConfirmDelete } from "@/shared/components/confirm-delete";
+import { TextButton } from "@/shared/components/text-button";
+import { layout } from "@/shared/theme/sizes";
 import { ButtonRow } from "@/shared/components/button-row";
 import { EmptyState } from "@/shared/components/empty-state";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
-import { RowList } from "@/shared/components/row-list";
+import { SearchableList } from "@/shared/components/searchable-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 import { ThemedText } from "@/shared/components/themed-text";
 
-interface NoSamplesProps {
+interface ListProps {
   readonly list: SampleList;
 }
 
-function NoSamples({ list }: NoSamplesProps): ReactElement {
+function ListActions({ list }: ListProps): ReactElement {
+  return (
+    <View>
+      <ButtonRow>
+        <PillButton grow label="New sample" onPress={list.create} />
+        <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
+      </ButtonRow>
+      <View style={[layout.wrap, { justifyContent: "space-between", marginBottom: -8 }]}>
+        <TextButton label="From a summary" onPress={list.openSummary} />
+        <TextButton label="Select" onPress={() => list.selection.start([])} />
+      </View>
+    </View>
+  );
+}
+
+function NoSamples({ list }: ListProps): ReactElement {
   return (
     <EmptyState
       icon="flask-outline"
@@ -57,18 +77,7 @@ export function SamplesScreen(): ReactElement {
   );
   const toolbar =
     hasList &&
-    (selection.ids ? (
-      <SelectionBar selection={selection} allIds={samples.map(({ id }) => id)} />
-    ) : (
-      <ButtonRow>
-        <PillButton grow label="New sample" onPress={list.create} />
-        <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
-        <PillButton grow variant="outlined" label="From a summary" onPress={list.openSummary} />
-        {samples.length > 1 && (
-          <PillButton grow variant="outlined" label="Select" onPress={() => selection.start([])} />
-        )}
-      </ButtonRow>
-    ));
+    (selection.ids ? <SelectionBar selection={selection} /> : <ListActions list={list} />);
   return (
     <Page
       title="Samples"
@@ -79,8 +88,13 @@ export function SamplesScreen(): ReactElement {
     >
       {samples === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
       {samples?.length === 0 && <NoSamples list={list} />}
-      {hasList && <RowList items={samples} row={row} />}
+      {hasList && <SearchableList label="Search samples" search={list.search} row={row} />}
       {list.managed && <ItemSheet item={list.managed} onClose={list.stopManaging} />}
+      {selection.deletion && (
+        <BottomSheet title={selection.deletion.title} onClose={selection.stopAsking}>
+          <ConfirmDelete {...selection.deletion} onDone={selection.stopAsking} />
+        </BottomSheet>
+      )}
     </Page>
   );
 }
