@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
 import { BackHandler, Platform } from "react-native";
 
@@ -9,10 +9,12 @@ const pickable = (name) => ({ name, bytes: readFileSync(`testing/fixtures/inputs
 test("a sample is tested, fitted, saved and reopened", async () => {
   await launch();
   await createSample("A", "2 4 4 4 5 5 7 9");
+  await press("Hypotheses", "tab");
   await press("Test the mean");
   await fill("Hypothesized μ0", "3");
   expect(screen.getByText("At α = 0.05, the data give evidence that μ ≠ 3.")).toBeOnTheScreen();
   await press("Close");
+  await press("Histogram", "tab");
   await press("Open histogram and fit");
   await fill("Bins", "7");
   layOut();
@@ -25,10 +27,15 @@ test("a sample is tested, fitted, saved and reopened", async () => {
 test("Export offers mail where there is an account, and else uses the share sheet", async () => {
   const { files } = await launch();
   await createSample("A", "1 -1.5");
-  await press("Export");
+  await press("Descriptives", "tab");
+  const exportValues = async () => {
+    fireEvent.press(screen.getAllByRole("button", { name: "Export" })[0]);
+    await settle();
+  };
+  await exportValues();
   expect(files.shared.map((uri) => files.written.get(uri))).toEqual(['\ufeff"A"\r\n1\r\n-1.5\r\n']);
   files.hasMail = true;
-  await press("Export");
+  await exportValues();
   await press("CSV by mail");
   expect(files.mailed).toEqual(["A - Values.csv"]);
 });

@@ -5,6 +5,7 @@ test("acceptance 5: with a negative value the exponential fit is not applicable"
   page,
 }) => {
   await user.createSample("N", "-1 2 3 5 8 13");
+  await user.tab("Histogram");
   await user.tap("Open histogram and fit");
   const table = page.getByRole("table", { name: "Kolmogorov–Smirnov (p is approximate)" });
   await expect(user.cells(table, "Exponential")).toHaveText("not applicable");
@@ -30,6 +31,7 @@ test("acceptance 9: the standard normal CDF at 1.96 is 0.975002", async ({ user 
 
 test("the hypothesis sheet gives the reference t and χ² tests", async ({ user }) => {
   await user.createSample("A", SAMPLE_A);
+  await user.tab("Hypotheses");
   await user.tap("Test the mean");
   await user.field("Hypothesized μ0").fill("6.285079208231372");
   await user.choose("μ < μ0");

@@ -45,7 +45,7 @@ test("acceptance 11: a saved factorization is shared as a CSV with the screen's 
 }) => {
   await user.createMatrix("M", 3, [0.8, 0.7, 0.4]);
   await user.choose("Principal factors");
-  await user.saveResult("Solution");
+  await user.saveResult();
   await user.row("Principal factors").click();
   await expect(user.button("Delete result")).toBeVisible();
   await expect(user.text("Heywood case")).toBeVisible();
@@ -74,7 +74,7 @@ test("gaps are aligned once the user agrees, and editing a sample makes the fact
   );
   await expect(user.cells(user.card("Correlation matrix"), "x")).toHaveText(["1.000", "1.000"]);
   await expect(user.card("Solution")).toContainText("n: 4");
-  await user.saveResult("Solution");
+  await user.saveResult();
   await user.tap("Back");
   await expect(user.row("x, y")).toBeVisible();
   await user.tab("Samples");

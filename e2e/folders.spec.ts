@@ -45,6 +45,7 @@ test("acceptance 12: editing a value makes the saved result stale", async ({ use
 test("a deleted sample's result stays, stale, and its histogram goes", async ({ user }) => {
   await user.createSample("A", SAMPLE_A);
   await user.saveResult("Descriptives");
+  await user.tab("Histogram");
   await user.tap("Open histogram and fit", "Save histogram", "Back");
   await expect(user.row("Histogram of 4 bins")).toBeVisible();
   await user.tap("Back", "Actions for A", "Delete", "Delete");
@@ -58,14 +59,17 @@ test("a deleted sample's result stays, stale, and its histogram goes", async ({ 
 
 test("exported values import back, beside the sample whose name they share", async ({ user }) => {
   await user.createSample("=1+1", "-1.5 0.1 1e-7");
-  const csv = await user.fileFrom(user.button("Export", user.card("Values")));
+  const csv = await user.exported("Values");
   await user.tap("Back");
   await user.openCsv("values.csv", csv);
   await user.tap("Import 1 sample");
   await user.row("=1\\+1 \\(2\\)").click();
-  expect(
-    (await user.fileFrom(user.button("Export", user.card("Values")))).split("\r\n").slice(1),
-  ).toEqual(["-1.5", "0.1", "1e-7", ""]);
+  expect((await user.exported("Values")).split("\r\n").slice(1)).toEqual([
+    "-1.5",
+    "0.1",
+    "1e-7",
+    "",
+  ]);
 });
 
 test("an oversized, binary or ambiguous file gets a message that names the cause", async ({

@@ -83,6 +83,7 @@ test("the outlier is named, excluded, stated in exports, kept through an edit an
   expect(await user.exported("Intervals")).toContain("Excluded,value 6 (28.9)");
   expect(await user.exported("Values")).toContain("\r\n28.9,excluded\r\n");
   await user.tap("Edit sample", "Remove value 1", "Save");
+  await user.tab("Intervals");
   await expect(card).toContainText("Excluded: value 5 (28.9).");
   await user.tap("Include again");
   await expect(card).toContainText("Value 5, 28.9, lies far");

@@ -8,6 +8,7 @@ test("acceptance 1: the first launch has one active Default folder", async ({ us
 
 test("acceptance 2: sample A has mean 5.000, s² 4.571 and s 2.138", async ({ user }) => {
   await user.createSample("A", SAMPLE_A);
+  await user.tab("Descriptives");
   const table = user.card("Descriptives");
   await expect(user.cells(table, "Mean")).toHaveText("5.000");
   await expect(user.cells(table, "Variance s²")).toHaveText("4.571");
@@ -59,6 +60,7 @@ test("decimal commas wait for a choice", async ({ user }) => {
   await expect(user.button("Save")).toBeDisabled();
   await user.row("Decimal commas", "checkbox").click();
   await user.tap("Save");
+  await user.tab("Descriptives");
   await expect(user.cells(user.card("Descriptives"), "Mean")).toHaveText("35.429");
   await expect(user.cells(user.card("Descriptives"), "Skewness G1")).toHaveText("n too small");
 });
@@ -74,6 +76,7 @@ test("an invalid token deep in 100,000 values can be reached and mended", async 
   await expect(user.field("Value 87655")).toBeInViewport();
   await user.field("Value 87655").fill("87655");
   await user.tap("Save");
+  await user.tab("Descriptives");
   await expect(user.cells(user.card("Descriptives"), "Mean")).toHaveText("50000.500");
 });
 

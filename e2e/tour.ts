@@ -8,14 +8,34 @@ const LONG_NAME = "Tensile strength of the annealed specimens from the second fu
 export async function tour(user: User, look: (name: string) => Promise<void>) {
   const { normal, exponential } = seededRandom(2);
   await look("no samples");
+  await user.tap("From a summary");
+  await user.fill({
+    "Sample size n": "40",
+    Mean: "72.5",
+    "SD s": "8.4",
+    "Hypothesized μ0": "70",
+    Margin: "1",
+  });
+  await user.tap("Options", "The working");
+  await look("summary");
+  await user.tap("Back");
   await user.tap("Load the example");
-  await expect(user.card("Histogram")).toBeVisible();
-  await look("analysis");
+  for (const section of ["Intervals", "Descriptives", "Normality/Fit", "Histogram"]) {
+    await user.tab(section);
+    await look(section);
+  }
+  await user.tab("Descriptives");
+  await user.tap("Show values", "Exclude value 4");
+  await look("values");
+  await user.tap("Include value 4", "Back");
   await user.saveResult("Intervals");
+  await user.tab("Hypotheses");
   await user.tap("Test the mean");
   await user.field("Hypothesized μ0").fill("792.458");
   await look("hypothesis");
-  await user.tap("Close", "Open histogram and fit", "Save histogram");
+  await user.tap("Close");
+  await user.tab("Histogram");
+  await user.tap("Open histogram and fit", "Save histogram");
   await look("fit");
   await user.tap("Back", "Edit sample");
   await user.field("Add values").fill("36,7\n35,1");
@@ -34,7 +54,6 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
     LONG_NAME,
     draw(100_000, () => (1e7 + exponential()).toFixed(3)).join("\n"),
   );
-  await expect(user.card("Histogram")).toBeVisible();
   await look("long analysis");
   await user.tap("Back");
   await look("samples");
@@ -96,4 +115,12 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await look("stale result");
   await user.tap("Back", "Back", "Settings");
   await look("settings");
+  await user.tap("Back");
+  await user.tab("Samples");
+  await user.tap("Select");
+  await user.row("Item 1", "checkbox").click();
+  await user.row("Item 3", "checkbox").click();
+  await user.tap("Compare");
+  await user.choose("Independent");
+  await look("comparison");
 }

@@ -87,7 +87,7 @@ export class User {
 
   /** The values of the sample whose analysis is open. */
   async savedValues() {
-    const csv = await this.fileFrom(this.button("Export", this.card("Values")));
+    const csv = await this.exported("Values");
     return csv.trim().split("\r\n").slice(1).map(Number);
   }
 
@@ -119,14 +119,23 @@ export class User {
     await this.tap("Save");
   }
 
-  async saveResult(card) {
-    await this.button("Save result", this.card(card)).click();
-    await expect(this.card(card)).toContainText("Saved.");
+  /** With a section's name, opens that first. */
+  async saveResult(section) {
+    if (section) {
+      await this.tab(section);
+    }
+    await this.tap("Save result");
+    await expect(this.button("Saved")).toBeVisible();
   }
 
-  /** The CSV of a card. */
-  exported(card) {
-    return this.fileFrom(this.button("Export", this.card(card)));
+  /** The CSV of a section of the analysis, or of its Values card. */
+  async exported(section) {
+    await this.tab(section === "Values" ? "Descriptives" : section);
+    return this.fileFrom(
+      section === "Values"
+        ? this.button("Export", this.card("Values"))
+        : this.button("Export").last(),
+    );
   }
 
   /** Presses the button, and gives the text of the file that leaves the app. */

@@ -36,6 +36,7 @@ const reportWith = (stamp) => ({
   params: [],
   headline: [],
   tables: [],
+  charts: [],
   notes: [],
 });
 const saveOn = (library, source, stamp) =>

@@ -96,6 +96,10 @@ function upgradeReport({ title, params, tables, notes }: OldReport): Report {
     ]),
     ...describe(kind, Object.fromEntries(rest), upgraded[0].rows),
     tables: upgraded,
+    charts:
+      kind === "factorization"
+        ? [{ kind: "scree", eigenvalues: tables[0].rows.map((row) => row[1]) }]
+        : [],
     notes,
   });
 }

@@ -2,12 +2,13 @@ import { useMemo } from "react";
 
 import type { FileGateway } from "@/core/files/file-gateway";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { csvFileName, reportCsv, valuesCsv } from "@/domain/reports/csv-export";
+import { exportFileName, reportCsv, valuesCsv } from "@/domain/reports/csv-export";
 import { printPage } from "@/domain/reports/print-page";
 import { type Report, type ShownReport, showReport } from "@/domain/reports/report";
 import { markedStale } from "@/domain/reports/staleness";
 
 import { useDecimals, useServices } from "./services";
+import { type ShareableChart, useReportCharts } from "./use-shareable-chart";
 
 type Job = () => Promise<void>;
 
@@ -21,6 +22,7 @@ export type ExportActions = {
 
 export interface ReportExport {
   readonly shown: ShownReport;
+  readonly charts: readonly ShareableChart[];
   readonly actions: ExportActions;
 }
 
@@ -29,7 +31,7 @@ function csvActions(
   names: readonly string[],
   csv: () => string,
 ): ExportActions {
-  const write = (): Promise<string> => files.write(csvFileName(...names), csv());
+  const write = (): Promise<string> => files.write(exportFileName(names, "csv"), csv());
   const share = async (): Promise<void> => files.share(await write());
   const save = async (): Promise<void> => void (await files.save(await write()));
   const mail = async (): Promise<void> => files.mail(await write(), names.join(": "));
@@ -72,6 +74,7 @@ export function useReportExport(report: Report, stale: boolean = false): ReportE
   const decimals = useDecimals();
   return {
     shown: useMemo(() => showReport(report, decimals), [report, decimals]),
+    charts: useReportCharts(report),
     actions: useReportExporter()(report, stale),
   };
 }

@@ -8,6 +8,7 @@ import {
 } from "@/domain/records/saved-histogram";
 import { cdf, density, type Distribution, empiricalCdf, type OrderStatistics } from "@/math";
 
+import type { Point } from "./paths";
 import { type Curve, highestPoint, type PlotData, type Series } from "./plot-data";
 
 const STROKES = {
@@ -50,13 +51,27 @@ export function histogramPlot(histogram: SavedHistogram): PlotData {
     top: 1.08 * Math.min(peak, 2 * tallest),
     xTitle: "Value",
     yTitle: "Count",
-    whole: "y",
+    whole: width === 1 && Math.abs(histogram.edges[0] % 1) === 0.5 ? "xy" : "y",
     bars: histogram,
     series,
   };
 }
 
-export function cumulativePlot(histogram: SavedHistogram, sorted: OrderStatistics): PlotData {
+const MOST_STEPS = 300;
+
+/** Values with the share of the sample at or below each. Of many, an even choice. */
+export function cdfSteps({ n, at }: OrderStatistics): [number, number][] {
+  const count = Math.min(n, MOST_STEPS);
+  return Array.from({ length: count }, (_, i) => {
+    const below = Math.ceil(((i + 1) * n) / count);
+    return [at(below - 1), below / n];
+  });
+}
+
+export function cumulativePlot(histogram: SavedHistogram, steps: readonly Point[]): PlotData {
+  const sorted = { n: steps.length, at: (i: number) => steps[i][0] };
+  const shareUpTo = (x: number): number =>
+    steps[Math.round(empiricalCdf(sorted, x) * sorted.n) - 1]?.[1] ?? 0;
   return {
     summary:
       "The sample’s empirical CDF against the fitted CDFs. D in the table below is the largest gap.",
@@ -64,9 +79,6 @@ export function cumulativePlot(histogram: SavedHistogram, sorted: OrderStatistic
     top: 1,
     xTitle: "Value",
     yTitle: "Share at or below",
-    series: [
-      { label: "Sample", color: "text", shape: (x) => empiricalCdf(sorted, x) },
-      ...curves(histogram, cdf),
-    ],
+    series: [{ label: "Sample", color: "text", shape: shareUpTo }, ...curves(histogram, cdf)],
   };
 }

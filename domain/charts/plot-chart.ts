@@ -8,6 +8,8 @@ const CEILING = 22;
 const FLOOR = 154;
 const LEGEND_LINE = 18;
 const SWATCH = 22;
+/** The screen puts its share button there. */
+const SHARE_CORNER = 30;
 
 function drawSeries(canvas: SvgCanvas, series: Series, frame: Frame): void {
   const { color, dash, shape, shadeUpTo } = series;
@@ -17,9 +19,11 @@ function drawSeries(canvas: SvgCanvas, series: Series, frame: Frame): void {
   if (shadeUpTo !== undefined) {
     canvas.path(polyline(areaUpTo(points, shadeUpTo), frame), { fill: color, opacity: 0.3 });
   }
-  canvas.path(polyline(points, frame), { stroke: color, width: 2, dash });
+  canvas.path(series.isScatter ? "" : polyline(points, frame), { stroke: color, width: 2, dash });
   if (points === shape) {
-    points.forEach(([x, y]) => canvas.circle([toX(x), toY(y)], 3, { fill: color }));
+    points.forEach(([x, y]) =>
+      canvas.circle([toX(x), toY(y)], points.length > 40 ? 2 : 3, { fill: color }),
+    );
   }
 }
 
@@ -30,12 +34,16 @@ interface Frame extends Projection {
 /** Wraps at the canvas's width, and returns where it ends. */
 function drawLegend(canvas: SvgCanvas, series: readonly Series[], top: number): number {
   let [x, y] = [0, top];
-  for (const { label, color, dash } of series) {
+  for (const { label, color, dash, isScatter } of series) {
     const width = SWATCH + 6 + labelWidth(label);
-    if (x === 0 || x + width > canvas.width) {
+    if (x === 0 || x + width > canvas.width - SHARE_CORNER) {
       [x, y] = [0, y + LEGEND_LINE];
     }
-    canvas.line([x, y - 8], [x + SWATCH, y - 8], { stroke: color, width: 2, dash });
+    if (isScatter) {
+      canvas.circle([x + SWATCH - 4, y - 8], 3, { fill: color });
+    } else {
+      canvas.line([x, y - 8], [x + SWATCH, y - 8], { stroke: color, width: 2, dash });
+    }
     canvas.label([x + SWATCH + 6, y - 4], label);
     x += width + 10;
   }
@@ -43,12 +51,12 @@ function drawLegend(canvas: SvgCanvas, series: readonly Series[], top: number): 
 }
 
 function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
-  const { span, top, whole, bars, series } = plot;
-  const smallestStep = whole === "y" ? 1 : 0;
-  const ticks = roundTicks([0, top], FLOOR - CEILING, { room: () => 24, smallestStep });
+  const { span, bottom = 0, top, whole = "", bars, series } = plot;
+  const smallestStep = whole.includes("y") ? 1 : 0;
+  const ticks = roundTicks([bottom, top], FLOOR - CEILING, { room: () => 24, smallestStep });
   const left = Math.max(...ticks.map(({ label }) => labelWidth(label))) + 6;
   const pixels: Span = [left, canvas.width - 4];
-  const toY = linearScale([0, top], [FLOOR, CEILING]);
+  const toY = linearScale([bottom, top], [FLOOR, CEILING]);
   const frame = { span, top, toX: linearScale(span, pixels), toY };
   canvas.label([0, 10], plot.yTitle);
   for (const { value, label } of ticks) {
@@ -65,7 +73,7 @@ function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
     pixels,
     y: FLOOR,
     title: plot.xTitle,
-    smallestStep: whole === "x" ? 1 : 0,
+    smallestStep: whole.includes("x") ? 1 : 0,
   });
   return canvas.toSvg(drawLegend(canvas, series, FLOOR + AXIS_HEIGHT + 4));
 }

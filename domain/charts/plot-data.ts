@@ -10,6 +10,8 @@ export interface Series {
   readonly dash?: string;
   /** A function is drawn as a curve, and points as a line with dots. */
   readonly shape: Curve | readonly Point[];
+  /** Its points are not joined. */
+  readonly isScatter?: boolean;
   readonly shadeUpTo?: number;
 }
 
@@ -17,11 +19,13 @@ export interface Series {
 export interface PlotData {
   readonly summary: string;
   readonly span: Span;
+  /** 0 unless it is given. */
+  readonly bottom?: number;
   readonly top: number;
   readonly xTitle: string;
   readonly yTitle: string;
   /** The axis that counts things, and so has whole ticks only. */
-  readonly whole?: "x" | "y";
+  readonly whole?: "x" | "y" | "xy";
   readonly bars?: { readonly edges: readonly number[]; readonly counts: readonly number[] };
   readonly series: readonly Series[];
 }

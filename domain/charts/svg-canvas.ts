@@ -78,6 +78,11 @@ export class SvgCanvas {
     this.shapes += `<text x="${pixel(x)}" y="${pixel(y)}" text-anchor="${anchor}" font-family="${fonts[font]}" font-size="${LABEL_SIZE}" fill="${colors[color]}">${escapeMarkup(text)}</text>`;
   }
 
+  /** Adds shapes that another canvas drew, moved by this much. */
+  place([x, y]: Point, shapes: string): void {
+    this.shapes += `<g transform="translate(${x} ${y})">${shapes}</g>`;
+  }
+
   toSvg(height: number): string {
     const { width } = this;
     return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${this.shapes}</svg>`;

@@ -200,6 +200,7 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
       ],
       headline: [`${claim} · α ${alpha} · `, ...figures],
       tables: [tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows)],
+      charts: [],
       notes,
     },
   };

@@ -60,6 +60,7 @@ export interface IntervalResult {
   /** Other intervals for the same thing, each a quiet line under the main one. */
   readonly others: readonly { readonly label: string; readonly limits: readonly Cell[] }[];
   readonly caution: Caution | null;
+  readonly method: string;
   readonly meaning: string;
   readonly working: readonly WorkingStep[];
   readonly line: readonly Cell[];
@@ -169,7 +170,7 @@ interface ReportParts extends Pick<IntervalResult, "caution" | "plot"> {
 function reportOf(
   study: Study,
   choices: IntervalChoices,
-  { main, rows, headline, caution }: ReportParts,
+  { main, rows, headline, caution, plot }: ReportParts,
 ): Report {
   const { confidence, side, sigma } = choices;
   const isComparison = study.kind === "paired" || study.kind === "independent";
@@ -201,6 +202,7 @@ function reportOf(
         main.working.map(({ label, value }) => [label, value]),
       ),
     ],
+    charts: [plot],
     notes: caution ? [showLine(caution.text, DEFAULT_SETTINGS.decimals)] : [],
   };
 }
@@ -267,6 +269,7 @@ export function intervalResult(
       label: other.label,
       limits: limitsLine(other.cells, side, symbol),
     })),
+    method: main.method,
     meaning: meaningOf(study, level),
     working: main.working,
     line: reportLine(study, [`${noun} `, estimate, ", ", ...headline]),

@@ -49,6 +49,7 @@ export function sizeResult(
       params: [["Confidence", showLevel(confidence)]],
       headline: [`n ${showCount(size.n)} for ± ${margin} at ${showLevel(confidence)}`],
       tables: [tableOf("", ["Sample size", "Value"], rows)],
+      charts: [],
       notes: [],
     },
   };

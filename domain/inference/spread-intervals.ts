@@ -1,3 +1,4 @@
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { OUT_OF_RANGE, showLevel } from "@/domain/numbers/display";
 import { isTooSmallToSquare } from "@/domain/reports/descriptives";
 import {
@@ -13,32 +14,38 @@ import { type Estimate, type Interval, type Outcome, sdInterval, varianceInterva
 import { limitCells, limitsLine } from "./limits";
 import type { Study } from "./study";
 
-function chiSquareTable(estimate: Estimate, confidence: number): Table {
+const CHI_SQUARE_NOTE =
+  "The χ² intervals for the variance and SD hold only for normal data, however large n is.";
+const BONETT_NOTE = " Bonett’s allows for other shapes.";
+
+type Bonett = (confidence: number) => Outcome<Interval>;
+
+function spreadRow(label: string, value: number, interval: Outcome<Interval>): Cell[] {
+  return rowOf(label, interval, ({ lower, upper }) => {
+    const resolution = (upper - lower) / 2;
+    return [resolvedCell(value, resolution), ...limitCells({ lower, upper, resolution })];
+  });
+}
+
+function spreadTable(estimate: Estimate, confidence: number, bonett?: Bonett): Table {
   const { sd } = estimate;
-  const row = (label: string, value: number, interval: Outcome<Interval>): Cell[] =>
-    rowOf(label, interval, ({ lower, upper }) => {
-      const resolution = (upper - lower) / 2;
-      const underflows = value !== sd && isTooSmallToSquare(sd);
-      return underflows
-        ? [OUT_OF_RANGE]
-        : [resolvedCell(value, resolution), ...limitCells({ lower, upper, resolution })];
-    });
-  return tableOf(
-    "Two-sided χ², for normal data only",
-    ["Spread", "Estimate", "Lower", "Upper"],
-    [
-      row("Variance", sd * sd, varianceInterval(estimate, confidence)),
-      row("SD", sd, sdInterval(estimate, confidence)),
-    ],
-  );
+  const variance = isTooSmallToSquare(sd)
+    ? { unavailable: OUT_OF_RANGE }
+    : varianceInterval(estimate, confidence);
+  const rows = [
+    spreadRow("Variance", sd * sd, variance),
+    spreadRow("SD", sd, sdInterval(estimate, confidence)),
+    ...(bonett ? [spreadRow("SD, Bonett", sd, bonett(confidence))] : []),
+  ];
+  return tableOf("", ["Two-sided", "Estimate", "Lower", "Upper"], rows);
 }
 
 /** The intervals for the variance and the SD. Null unless the study is of one mean. */
-export function spreadReport(study: Study, confidence: number): Report | null {
+export function spreadReport(study: Study, confidence: number, bonett?: Bonett): Report | null {
   if (study.kind !== "mean") {
     return null;
   }
-  const table = chiSquareTable(study.estimate, confidence);
+  const table = spreadTable(study.estimate, confidence, bonett);
   return {
     kind: "intervals",
     title: "Intervals",
@@ -50,6 +57,14 @@ export function spreadReport(study: Study, confidence: number): Report | null {
       ...(table.rows[1].length > 2 ? limitsLine(table.rows[1].slice(2)) : []),
     ],
     tables: [table],
-    notes: [],
+    charts: [],
+    notes: [CHI_SQUARE_NOTE + (bonett ? BONETT_NOTE : "")],
   };
+}
+
+export function sampleSpreadReport(
+  { study, bonett }: LoadedSample,
+  confidence: number,
+): Report | null {
+  return spreadReport(study, confidence, bonett());
 }

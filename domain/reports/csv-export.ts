@@ -54,7 +54,7 @@ export function valuesCsv(
 }
 
 /** Without the characters that a path, a URI or a shell gives meaning to, and short in UTF-8. */
-export function csvFileName(...parts: readonly string[]): string {
+export function exportFileName(parts: readonly string[], extension: string): string {
   const safe = parts.map((part) =>
     Array.from(
       part
@@ -68,5 +68,5 @@ export function csvFileName(...parts: readonly string[]): string {
       .join("")
       .trim(),
   );
-  return `${safe.filter((part) => part !== "").join(" - ")}.csv`;
+  return `${safe.filter((part) => part !== "").join(" - ")}.${extension}`;
 }

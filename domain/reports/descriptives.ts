@@ -1,6 +1,13 @@
-import type { Provenance } from "@/domain/inference/study";
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { OUT_OF_RANGE } from "@/domain/numbers/display";
-import { type Extent, type Summary, TOO_FEW } from "@/math";
+import {
+  type BoxPlot,
+  type Extent,
+  isUnavailable,
+  type Outcome,
+  type Summary,
+  TOO_FEW,
+} from "@/math";
 
 import { type Cell, countCell, fixedCell, type Report, resolvedCell, tableOf } from "./report";
 
@@ -30,8 +37,29 @@ export function isTooSmallToSquare(sd: number): boolean {
   return sd > 0 && sd < 1e-150;
 }
 
-export function descriptivesReport({ sources, facts }: Provenance, summary: Summary): Report {
-  const { n, sd, min, max } = summary;
+function orderRows({ min, max, sd }: Summary, box: Outcome<BoxPlot>): Cell[][] {
+  const middle: [string, number][] = isUnavailable(box)
+    ? []
+    : [
+        ["First quartile", box.q1],
+        ["Median", box.median],
+        ["Third quartile", box.q3],
+      ];
+  return [
+    ["Minimum", resolvedCell(min, sd)],
+    ...middle.map(([label, value]) => [label, resolvedCell(value, sd)]),
+    ["Maximum", resolvedCell(max, sd)],
+  ];
+}
+
+export function descriptivesReport({
+  provenance,
+  summary,
+  ...sample
+}: Pick<LoadedSample, "provenance" | "summary" | "box">): Report {
+  const { sources, facts } = provenance;
+  const { n, mean, sd, min } = summary;
+  const box = sample.box();
   const missing = n < 4 ? TOO_FEW.unavailable : "zero variance";
   const shape = (value: number | null): Cell =>
     value === null ? missing : cellAboveNoise(value, shapeNoise(summary));
@@ -40,10 +68,11 @@ export function descriptivesReport({ sources, facts }: Provenance, summary: Summ
     ["Mean", meanCell(summary, sd / Math.sqrt(n))],
     ["Variance s²", isTooSmallToSquare(sd) ? OUT_OF_RANGE : summary.variance],
     ["SD s", sd],
+    ["Standard error", sd / Math.sqrt(n)],
+    ["Coefficient of variation", min >= 0 && mean > 0 ? sd / mean : "not applicable"],
     ["Skewness G1", shape(summary.skewness)],
     ["Kurtosis G2", shape(summary.kurtosis)],
-    ["Minimum", resolvedCell(min, sd)],
-    ["Maximum", resolvedCell(max, sd)],
+    ...orderRows(summary, box),
   ];
   return {
     kind: "descriptives",
@@ -53,6 +82,7 @@ export function descriptivesReport({ sources, facts }: Provenance, summary: Summ
     params: facts,
     headline: ["mean ", meanCell(summary, sd / Math.sqrt(n)), " · s ", sd],
     tables: [tableOf("", ["Statistic", "Value"], rows)],
+    charts: isUnavailable(box) ? [] : [{ kind: "box", ...box }],
     notes: [],
   };
 }

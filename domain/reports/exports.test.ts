@@ -1,42 +1,41 @@
 import Papa from "papaparse";
 
+import { loadSample } from "@/domain/analysis/sample-analysis";
 import { testResult } from "@/domain/inference/hypothesis";
 import { intervalContext, intervalResult } from "@/domain/inference/interval-result";
-import { spreadReport } from "@/domain/inference/spread-intervals";
-import { sampleProvenance, sampleStudy } from "@/domain/inference/study";
-import { factorize, fitTests, summarize } from "@/math";
+import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
+import { factorize } from "@/math";
 import factorizations from "@/testing/fixtures/reference/factorizations.json";
 import samples from "@/testing/fixtures/reference/samples.json";
 
-import { csvFileName, reportCsv } from "./csv-export";
+import { exportFileName, reportCsv } from "./csv-export";
 import { descriptivesReport } from "./descriptives";
 import { factorizationReport, unfactorableMessage } from "./factorization";
-import { fitReport } from "./fit";
+import { fitResult } from "./fit";
 import { joinReports } from "./join-reports";
 import { printPage } from "./print-page";
 import { cellValue, reportSchema, showReport } from "./report";
 import { markedStale } from "./staleness";
 
-const describing = (name, values) =>
-  descriptivesReport(sampleProvenance(name, values.length), summarize(values));
+const loaded = (name, values) => loadSample({ name, excluded: [] }, values);
+const describing = (name, values) => descriptivesReport(loaded(name, values));
 const reportsOf = (values) => {
-  const summary = summarize(values);
-  const provenance = sampleProvenance("S", values.length);
-  const study = sampleStudy(provenance, { values, summary });
+  const sample = loaded("S", values);
+  const { study } = sample;
   const choices = { confidence: 0.99, side: "twoSided", sigma: null };
   const tested = (about, nullValue, alternative) =>
     testResult(study, { about, nullValue, alternative, alpha: 0.05, sigma: null }).report;
   return [
-    descriptivesReport(provenance, summary),
+    descriptivesReport(sample),
     joinReports([
       intervalResult(
         study,
         choices,
         intervalContext(study, (i) => i),
       ).report,
-      spreadReport(study, 0.99),
+      sampleSpreadReport(sample, 0.99),
     ]),
-    fitReport({ provenance, summary }, fitTests(values, 0.05), { alpha: 0.05, bins: 5 }),
+    fitResult(sample, { alpha: 0.05, binCount: 5 }).report,
     tested("mean", 1e300, "less"),
     tested("sd", 1e-300, "greater"),
   ];
@@ -58,7 +57,9 @@ test.each([
   ["<>:?*", "R.csv"],
   ["Größe", "Größe - R.csv"],
   ["😀".repeat(80), `${"😀".repeat(40)} - R.csv`],
-])("%p gives a safe file name", (name, file) => expect(csvFileName(name, "R")).toBe(file));
+])("%p gives a safe file name", (name, file) =>
+  expect(exportFileName([name, "R"], "csv")).toBe(file),
+);
 
 test("a stale report says so in its CSV and on its page", () => {
   const stale = markedStale(describing("A", [1, 2]));
@@ -110,7 +111,7 @@ test.each(
   }
 });
 
-test("the conclusion follows the corrected KS verdict", () => {
+test("the verdict is not the lenient plain KS one", () => {
   // R's ks.test gives D = 0.255 and p = 0.149, so D* is 1.18, past 0.895.
   const values = [1, 1, 1, 2, 2, 2, 2, 3, 3, 3, 4, 4, 5, 5, 6, 8, 10, 13, 17, 25];
   const { tables, notes } = reportsOf(values)[2];
@@ -119,7 +120,7 @@ test("the conclusion follows the corrected KS verdict", () => {
     "Reject",
   ]);
   expect(tables[2].caption).toContain("approximate");
-  expect(notes[0]).toMatch(/Rejected: normal/);
+  expect(notes[0]).toMatch(/^Normal: rejected/);
 });
 
 test.each([

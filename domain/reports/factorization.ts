@@ -107,6 +107,7 @@ export function factorizationReport(
       varianceTable(["Extracted variance", sums], result.extractedVariance, k),
       ...(rotated ? [varianceTable(["Rotated variance", sums], result.rotatedVariance, k)] : []),
     ],
+    charts: [{ kind: "scree", eigenvalues: result.eigenvalues }],
     notes: [...remarks, ...flags(result, varNames)],
   };
 }

@@ -1,9 +1,11 @@
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { qqPoints } from "@/domain/charts/qq-plot";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
-import type { Provenance } from "@/domain/inference/study";
 import { FITS } from "@/domain/records/saved-histogram";
-import { type FitTests, isUnavailable, shapeTests, type Summary, type Test } from "@/math";
+import { type FitTests, shapeTests, type Summary, type Test } from "@/math";
 
 import { cellAboveNoise, shapeNoise } from "./descriptives";
+import { fitVerdicts, type Verdict } from "./fit-verdicts";
 import {
   type Cell,
   countCell,
@@ -69,51 +71,46 @@ function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number):
   ];
 }
 
-function conclusions({ kolmogorov }: FitTests, alpha: number): string[] {
-  const verdicts = FITS.flatMap((kind) => {
-    const test = kolmogorov[kind];
-    if (isUnavailable(test)) {
-      return [];
-    }
-    return {
-      kind,
-      rejected: "correctedRejected" in test ? test.correctedRejected : test.p < alpha,
-    };
-  });
-  const sentence = (lead: string, rejected: boolean): string[] => {
-    const names = verdicts.filter((fit) => fit.rejected === rejected).map(({ kind }) => kind);
-    return names.length > 0 ? [`${lead}: ${names.join(", ")}.`] : [];
-  };
-  if (verdicts.length === 0) {
-    return [];
-  }
-  return [
-    [
-      `By the KS test at α = ${alpha}, corrected where it can be.`,
-      ...sentence("Consistent with the data", false),
-      ...sentence("Rejected", true),
-    ].join(" "),
-  ];
+export const LENIENT_KS_NOTE =
+  "The plain Kolmogorov–Smirnov p assumes parameters that are known beforehand. These are fitted to the sample, so that p is too lenient. “Accept” means only that a test does not reject.";
+
+export interface FitResult {
+  readonly verdicts: readonly Verdict[];
+  readonly report: Report;
 }
 
-interface FitSettings {
-  readonly alpha: number;
-  readonly bins: number;
-}
-
-export function fitReport(
-  { provenance, summary }: { provenance: Provenance; summary: Summary },
-  tests: FitTests,
-  { alpha, bins }: FitSettings,
-): Report {
+export function fitResult(
+  sample: LoadedSample,
+  { alpha, binCount }: { alpha: number; binCount: number },
+): FitResult {
+  const { provenance, summary } = sample;
+  const tests = sample.fitTests(binCount, alpha);
+  const shapiro = sample.shapiroWilk();
+  const verdicts = fitVerdicts({ ...tests.kolmogorov, shapiro }, summary.n, alpha);
+  const shapiroRow = rowOf("Normal", shapiro, (test) => [
+    test.statistic,
+    ...decisionCells(test, alpha),
+  ]);
+  const { mean, sd } = summary;
   return {
-    kind: "fit",
-    title: "Normality/Fit",
-    sources: provenance.sources,
-    settings: { alpha, bins },
-    params: [...provenance.facts, ["α", exactCell(alpha)], ["Bins", countCell(bins)]],
-    headline: [`α ${alpha} · ${bins} bins`],
-    tables: [shapeTable(summary, alpha), ...fitTables(tests, summary.n, alpha)],
-    notes: conclusions(tests, alpha),
+    verdicts,
+    report: {
+      kind: "fit",
+      title: "Normality/Fit",
+      sources: provenance.sources,
+      settings: { alpha, bins: binCount },
+      params: [...provenance.facts, ["α", exactCell(alpha)], ["Bins", countCell(binCount)]],
+      headline: [`α ${alpha} · ${binCount} bins · normal ${verdicts[0].finding}`],
+      tables: [
+        tableOf("Shapiro–Wilk", ["Fit", "W", "p", "Decision"], [shapiroRow]),
+        ...fitTables(tests, summary.n, alpha),
+        shapeTable(summary, alpha),
+      ],
+      charts: [{ kind: "qq", mean, sd, points: qqPoints(sample.sorted()) }],
+      notes: [
+        ...verdicts.map(({ name, finding, sentence }) => `${name}: ${finding}. ${sentence}`),
+        LENIENT_KS_NOTE,
+      ],
+    },
   };
 }

@@ -38,6 +38,7 @@ export function histogramReport(name: string, histogram: SavedHistogram): Report
       tableOf("", ["Bin", "From", "To", "Count"], bins),
       ...(curves.length > 0 ? [tableOf("", ["Fitted curve", "Value"], curves)] : []),
     ],
+    charts: [{ kind: "histogram", histogram }],
     notes: ["A bin holds its lower edge but not its upper one; the last holds both."],
   };
 }

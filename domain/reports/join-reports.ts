@@ -26,6 +26,7 @@ export function joinReports(parts: readonly (Report | null | undefined)[]): Repo
         i === 0 && kind !== lead.kind ? { ...table, caption: table.caption || title } : table,
       ),
     ),
+    charts: reports.flatMap(({ charts }) => charts),
     notes: reports.flatMap(({ notes }) => notes),
   };
 }

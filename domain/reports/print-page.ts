@@ -1,46 +1,97 @@
+import { CHART_TITLES, chartOf, type ChartSpec } from "@/domain/charts/chart-spec";
+import { PRINT_THEME } from "@/domain/charts/print-theme";
 import { escapeMarkup } from "@/domain/escape-markup";
 
 import type { ShownReport, ShownTable } from "./report";
 
 /** Wider tables are printed in parts, each with the first column, so that no figure is cut off. */
 const COLUMNS_PER_PART = 8;
+const CHART_WIDTH = 310;
 
+// A margin on the body would stop at page breaks.
 const STYLE = `
-  body { font: 11pt sans-serif; color: #0A1628; margin: 24pt }
-  h1 { font-size: 16pt }
-  p, th { overflow-wrap: anywhere }
-  table { border-collapse: collapse; margin: 14pt 0; font-size: 9.5pt }
-  caption { text-align: left; font-weight: bold; white-space: nowrap; padding-bottom: 4pt }
-  tr { break-inside: avoid }
-  th, td { padding: 3pt 6pt; border-bottom: 1px solid #D8E3EF; text-align: right }
+  @page { margin: 16mm }
+  body { font: 10pt/1.35 sans-serif; color: #000; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact }
+  h1 { font-size: 16pt; margin: 0 }
+  h2 { font-size: 11.5pt; margin: 12pt 0 4pt; padding-bottom: 2pt; border-bottom: 1px solid #000; break-after: avoid }
+  h1, p, th { overflow-wrap: anywhere }
+  p { margin: 4pt 0 }
+  section { break-inside: avoid }
+  section.long { break-inside: auto }
+  table, figure { display: inline-table; vertical-align: top; margin: 6pt 12pt 6pt 0; border-collapse: collapse; font-size: 9pt }
+  .long table { display: table }
+  caption, figcaption { text-align: left; font-weight: bold; white-space: nowrap; padding-bottom: 3pt }
+  tr, figure { break-inside: avoid }
+  th, td { padding: 2pt 5pt; border-bottom: 1px solid #BBB; text-align: right }
   th:first-child { text-align: left }
+  tbody th { font-weight: normal }
   thead th { overflow-wrap: normal }
-  td { font-family: monospace }`;
+  td { font-family: monospace; white-space: nowrap }`;
 
-function tag(name: string, text: string): string {
-  return `<${name}>${escapeMarkup(text)}</${name}>`;
+/** With more rows than this a section may run over a page break. */
+const LONG_SECTION = 30;
+
+export interface PageSection {
+  readonly heading?: string;
+  /** Sentences that come before the figures. */
+  readonly lead?: readonly string[];
+  readonly tables?: readonly ShownTable[];
+  readonly charts?: readonly ChartSpec[];
+  readonly notes?: readonly string[];
+}
+
+function tag(name: string, text: string | undefined): string {
+  return text ? `<${name}>${escapeMarkup(text)}</${name}>` : "";
 }
 
 function tableHtml({ caption, columns, rows }: ShownTable): string {
   let html = "";
   for (let from = 1; from < columns.length; from += COLUMNS_PER_PART) {
     const line = (cells: readonly string[], name: string): string =>
-      `<tr>${tag("th", cells[0])}${cells
+      `<tr>${tag("th", cells[0] || " ")}${cells
         .slice(from, from + COLUMNS_PER_PART)
-        .map((cell) => tag(name, cell))
+        .map((cell) => tag(name, cell || " "))
         .join("")}</tr>`;
     html += `<table>${tag("caption", caption)}<thead>${line(columns, "th")}</thead><tbody>${rows.map((row) => line(row, "td")).join("")}</tbody></table>`;
   }
   return html;
 }
 
-export function printPage({ title, subtitle, tables, notes }: ShownReport): string {
-  const head = `<meta charset="utf-8">${tag("title", title)}<style>${STYLE}</style>`;
-  const body = [
-    tag("h1", title),
-    tag("p", subtitle),
+function chartHtml(spec: ChartSpec): string {
+  return `<figure>${tag("figcaption", CHART_TITLES[spec.kind])}${chartOf(spec).draw(CHART_WIDTH, PRINT_THEME)}</figure>`;
+}
+
+function sectionHtml({
+  heading,
+  lead = [],
+  tables = [],
+  charts = [],
+  notes = [],
+}: PageSection): string {
+  const isLong = tables.flatMap(({ rows }) => rows).length > LONG_SECTION;
+  const parts = [
+    tag("h2", heading),
+    ...lead.map((line) => tag("p", line)),
     ...tables.map(tableHtml),
+    charts.length > 1
+      ? `<div>${charts.map(chartHtml).join("")}</div>`
+      : charts.map(chartHtml).join(""),
     ...notes.map((note) => tag("p", note)),
   ];
-  return `<!doctype html><html lang="en"><head>${head}</head><body>${body.join("")}</body></html>`;
+  return `<section${isLong || !heading ? ' class="long"' : ""}>${parts.join("")}</section>`;
+}
+
+/** A whole page, which loads nothing from outside. */
+export function pageHtml(
+  title: string,
+  subtitle: string,
+  sections: readonly PageSection[],
+): string {
+  const head = `<meta charset="utf-8">${tag("title", title)}<style>${STYLE}</style>`;
+  const body = tag("h1", title) + tag("p", subtitle) + sections.map(sectionHtml).join("");
+  return `<!doctype html><html lang="en"><head>${head}</head><body>${body}</body></html>`;
+}
+
+export function printPage({ title, subtitle, tables, charts, notes }: ShownReport): string {
+  return pageHtml(title, subtitle, [{ lead: notes, tables, charts }]);
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { type ChartSpec, chartSpecSchema } from "@/domain/charts/chart-spec";
 import {
   OUT_OF_RANGE,
   showCount,
@@ -43,6 +44,7 @@ export const reportSchema = z.object({
   /** The settings and the main figure in one line, piece by piece. */
   headline: z.array(cellSchema),
   tables: z.array(tableSchema),
+  charts: z.array(chartSpecSchema),
   notes: z.array(z.string()),
 });
 
@@ -118,6 +120,7 @@ export interface ShownReport {
   readonly title: string;
   readonly subtitle: string;
   readonly tables: readonly ShownTable[];
+  readonly charts: readonly ChartSpec[];
   readonly notes: readonly string[];
 }
 
@@ -142,6 +145,7 @@ export function showReport(report: Report, decimals: number): ShownReport {
     subtitle: reportFacts(report)
       .map(([label, cell]) => `${label}:\u00a0${showCell(cell, decimals)}`)
       .join(" · "),
+    charts: report.charts,
     notes: report.notes,
     tables: report.tables.map((table) => showTable(table, decimals)),
   };

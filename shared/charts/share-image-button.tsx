@@ -35,5 +35,5 @@ export function ShareImageButton({ svg, share }: ChartImage): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  corner: { alignSelf: "flex-end", marginTop: -36 },
+  corner: { alignSelf: "flex-end", marginTop: -26, marginBottom: -10 },
 });

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
-import { useColors } from "@/shared/theme/colors";
 import { CONTROL_HEIGHT, layout, touchFeedback } from "@/shared/theme/sizes";
 
 import { Banner } from "./banner";
@@ -15,6 +14,7 @@ import { ThemedText } from "./themed-text";
 type Job = () => Promise<void | Readonly<Record<string, () => Promise<void>>>>;
 
 const ICONS: Partial<Record<string, IconName>> = {
+  Saved: "check",
   Export: "tray-arrow-down",
   Share: "share-variant-outline",
   Print: "printer-outline",
@@ -25,7 +25,7 @@ export interface ActionBarProps {
   readonly actions: Readonly<Record<string, Job>>;
   readonly save?: () => Promise<void>;
   readonly saveLabel?: string;
-  /** What the actions apply to. "Saved" shows only while it stays the same. */
+  /** What the actions apply to. While it stays the same, it is saved only once. */
   readonly content?: unknown;
 }
 
@@ -35,7 +35,6 @@ export function ActionBar({
   saveLabel = "Save result",
   content,
 }: ActionBarProps): ReactElement {
-  const { border } = useColors();
   const { runAction, busy, problem } = useAsyncAction();
   const [saved, setSaved] = useState<{ content: unknown } | null>(null);
   const [choices, setChoices] = useState<Readonly<Record<string, Job>> | null>(null);
@@ -44,16 +43,20 @@ export function ActionBar({
       const further = await job();
       setChoices(choices || !further ? null : further);
     });
-  const jobs = {
-    ...(save && { [saveLabel]: () => save().then(() => setSaved({ content })) }),
+  const isSaved = saved !== null && saved.content === content;
+  const jobs: ActionBarProps["actions"] = {
+    ...(save &&
+      (isSaved
+        ? { Saved: async () => undefined }
+        : { [saveLabel]: () => save().then(() => setSaved({ content })) })),
     ...actions,
   };
   return (
     <>
-      <View style={[styles.bar, { borderColor: border }]}>
-        {Object.entries(jobs).map(([label, job]) => (
+      <View style={styles.bar}>
+        {Object.entries(jobs).map(([label, job], i) => (
           <Pressable
-            key={label}
+            key={i}
             role="button"
             aria-label={label}
             aria-busy={busy}
@@ -75,14 +78,11 @@ export function ActionBar({
         </ButtonRow>
       )}
       <Banner tone="bad" text={problem} />
-      {!problem && saved !== null && saved.content === content && (
-        <Banner tone="good" text="Saved. It is listed under Saved results." />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", flexWrap: "wrap", borderTopWidth: 1, paddingTop: 8 },
+  bar: { flexDirection: "row", flexWrap: "wrap" },
   action: { flexGrow: 1, minHeight: CONTROL_HEIGHT, minWidth: 44, gap: 2 },
 });

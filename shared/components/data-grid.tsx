@@ -2,27 +2,20 @@ import { memo, type ReactElement, useMemo, useState } from "react";
 import { Animated, Platform, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
-import { type ColorName, useColors } from "@/shared/theme/colors";
+import { useColors } from "@/shared/theme/colors";
 import { layout } from "@/shared/theme/sizes";
 
+import { useCardContentWidth } from "./card";
 import { CELL_GAP, CELL_SIZE, columnWidths, fitGrid } from "./grid-columns";
+import { cellColor, type GridContent, spokenRow } from "./grid-content";
+import { StackedRows } from "./stacked-rows";
 import { textVariants, ThemedText } from "./themed-text";
 
-export interface GridContent {
-  readonly caption: string;
-  readonly columns: readonly string[];
-  /** The last cell of a short row spans the columns that are left. */
-  readonly rows: readonly (readonly string[])[];
-  /** For each cell: "figure", "accepted", "rejected", or else it is text. */
-  readonly kinds: readonly (readonly string[])[];
-}
-
-const VERDICT_COLORS = new Map<string, ColorName>([
-  ["accepted", "good"],
-  ["rejected", "bad"],
-]);
+/** A table of up to this many columns is stacked, not scrolled, when it is too wide. */
+const STACKED_UP_TO = 5;
 
 interface RowProps {
+  readonly columns: readonly string[];
   readonly cells: readonly string[];
   readonly kinds?: readonly string[];
   readonly widths: readonly number[];
@@ -33,6 +26,7 @@ interface RowProps {
 }
 
 function Row({
+  columns,
   cells: [label, ...cells],
   kinds = [],
   widths,
@@ -47,17 +41,16 @@ function Row({
   const pinned = scroll && { backgroundColor: colors.card, transform: [{ translateX: scroll }] };
   const cell = (text: string, i: number): ReactElement => {
     const spanned = widths.slice(i + 1, i + 1 < cells.length ? i + 2 : undefined);
-    const verdict = VERDICT_COLORS.get(kinds[i + 1]);
-    const variant =
-      isHead || verdict
-        ? textVariants.tag
-        : textVariants[kinds[i + 1] === "figure" ? "cell" : "small"];
+    const isBold = isHead ?? kinds[i + 1] === "rejected";
+    const variant = isBold
+      ? textVariants.tag
+      : textVariants[kinds[i + 1] === "figure" ? "cell" : "small"];
     const own = {
       fontSize,
       paddingLeft: (CELL_GAP - 4) * scale,
       width: spanned.reduce((sum, width) => sum + width),
       flexGrow: spanned.length,
-      color: colors[verdict ?? "text"],
+      color: colors[cellColor(kinds[i + 1])],
     };
     return (
       <Text key={i} role={isHead ? "columnheader" : "cell"} style={[variant, styles.cell, own]}>
@@ -68,6 +61,7 @@ function Row({
   return (
     <View
       role="row"
+      {...(!isHead && spokenRow(columns, [label, ...cells]))}
       style={[styles.row, isHead && { borderBottomWidth: 1, borderColor: colors.border }]}
     >
       <Label
@@ -87,17 +81,21 @@ const sameList = <T,>(a: readonly T[], b: readonly T[]): boolean =>
 // A change of setting rebuilds a whole report, though most of its rows stay as they were.
 const StableRow = memo(
   Row,
-  (a, b) => sameList(a.cells, b.cells) && sameList(a.widths, b.widths) && a.scroll === b.scroll,
+  (a, b) =>
+    sameList(a.cells, b.cells) &&
+    sameList(a.columns, b.columns) &&
+    sameList(a.widths, b.widths) &&
+    a.scroll === b.scroll,
 );
 
-/** Scrolls sideways when it is too wide; the first column stays in view. */
+/** A wide table scrolls sideways; the first column stays in view. */
 export function DataGrid({ caption, columns, rows, kinds }: GridContent): ReactElement {
-  const [available, onLayout] = useMeasuredWidth();
+  const [available, onLayout] = useMeasuredWidth(useCardContentWidth());
   const [scroll] = useState(() => new Animated.Value(0));
   const { fontScale } = useWindowDimensions();
   const natural = useMemo(() => columnWidths(columns, rows, fontScale), [columns, rows, fontScale]);
   const { widths, scale, scrolls } = fitGrid(natural, available, fontScale);
-  const shape = { widths, scale, scroll: scrolls ? scroll : null };
+  const shape = { columns, widths, scale, scroll: scrolls ? scroll : null };
   const onScroll = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: scroll } } }], {
@@ -105,9 +103,18 @@ export function DataGrid({ caption, columns, rows, kinds }: GridContent): ReactE
       }),
     [scroll],
   );
+  const heading = caption !== "" && <ThemedText variant="strong">{caption}</ThemedText>;
+  if (scrolls && columns.length <= STACKED_UP_TO && rows.length <= 12) {
+    return (
+      <View onLayout={onLayout} style={layout.tight}>
+        {heading}
+        <StackedRows caption={caption} columns={columns} rows={rows} kinds={kinds} />
+      </View>
+    );
+  }
   return (
     <View onLayout={onLayout} style={layout.tight}>
-      {caption !== "" && <ThemedText variant="strong">{caption}</ThemedText>}
+      {heading}
       {scrolls && (
         <ThemedText variant="tag" color="accentText" style={{ textAlign: "right" }}>
           Scroll for more columns →

@@ -30,6 +30,8 @@ interface PageProps extends PropsWithChildren {
   readonly footer?: ReactNode;
   /** The child is a list that scrolls by itself. */
   readonly hasList?: boolean;
+  /** When it changes, the content starts again from its top. */
+  readonly scrollKey?: string;
   /** Content added at the end is scrolled into view. */
   readonly showEnd?: boolean;
 }
@@ -48,6 +50,7 @@ export function Page({
   toolbar,
   footer,
   hasList,
+  scrollKey,
   showEnd,
   children,
 }: PageProps): ReactElement {
@@ -88,6 +91,7 @@ export function Page({
         <View style={[layout.fill, layout.column]}>{children}</View>
       ) : (
         <ScrollView
+          key={scrollKey}
           ref={scroller}
           onContentSizeChange={() => showEnd && scroller.current?.scrollToEnd()}
           keyboardShouldPersistTaps="handled"

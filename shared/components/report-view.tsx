@@ -1,8 +1,11 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from "react";
+import { type ComponentProps, type ReactElement, useDeferredValue } from "react";
+
+import { ChartView } from "@/shared/charts/chart-view";
 
 import { ActionBar, type ActionBarProps } from "./action-bar";
 import { Banner } from "./banner";
-import { DataGrid, type GridContent } from "./data-grid";
+import { DataGrid } from "./data-grid";
+import type { GridContent } from "./grid-content";
 import { ThemedText } from "./themed-text";
 
 /** Under more rows than this the actions would be screens away, so they come first. */
@@ -14,12 +17,12 @@ interface ReportViewProps extends Omit<ActionBarProps, "content"> {
     readonly tables: readonly GridContent[];
     readonly notes: readonly string[];
   };
-  readonly chart?: ReactNode;
+  readonly charts: readonly ComponentProps<typeof ChartView>[];
   /** The notes are warnings, and come before the tables. */
   readonly warnings?: boolean;
 }
 
-export function ReportView({ shown, chart, warnings, ...actions }: ReportViewProps): ReactElement {
+export function ReportView({ shown, charts, warnings, ...actions }: ReportViewProps): ReactElement {
   const long = shown.tables.flatMap(({ rows }) => rows).length > LONG_REPORT;
   // Of a long report, the tables that are screens away are drawn a moment later.
   const complete = useDeferredValue(true, !long);
@@ -31,7 +34,9 @@ export function ReportView({ shown, chart, warnings, ...actions }: ReportViewPro
         {shown.subtitle}
       </ThemedText>
       {warnings && shown.notes.map((note) => <Banner key={note} tone="caution" text={note} />)}
-      {chart}
+      {charts.map((chart, i) => (
+        <ChartView key={i} {...chart} />
+      ))}
       {long && strip}
       {tables.map((table, i) => (
         <DataGrid key={i} {...table} />

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: 4,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: PILL_RADIUS,
     borderWidth: 1,
   },

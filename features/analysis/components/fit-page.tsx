@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { useFitView } from "@/features/analysis/hooks/use-fit-view";
-import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
-import { ChartView } from "@/shared/charts/chart-view";
-import { ActionBar } from "@/shared/components/action-bar";
 import { Card } from "@/shared/components/card";
 import { Page } from "@/shared/components/page";
 import { Chip } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 import { layout } from "@/shared/theme/sizes";
 
-import { AlphaChips } from "./alpha-chips";
-import { SampleReport } from "./sample-report";
+import { BarChips } from "./bar-chips";
+import { FitCards } from "./fit-cards";
+import { ReportCharts } from "./report-charts";
+import { ResultBar } from "./result-bar";
 
 export const FIT_TITLE = "Histogram and fit";
 
@@ -23,47 +23,45 @@ interface FitPageProps {
 
 export function FitPage({ sample }: FitPageProps): ReactElement {
   const view = useFitView(sample);
-  const { drawn } = view;
+  const { drawn, fit } = view;
+  const sources = [sample.record];
+  const whole = drawn && {
+    ...fit.report,
+    charts: [...drawn.bars.charts, ...drawn.cumulative.charts],
+  };
   return (
-    <Page title={FIT_TITLE} subtitle={sample.record.name}>
+    <Page
+      title={FIT_TITLE}
+      subtitle={sample.record.name}
+      footer={whole && <ResultBar report={whole} sources={sources} />}
+    >
       <Card lead title="Histogram">
-        <LabeledInput
-          numeric
-          keyboardType="number-pad"
-          label="Bins"
-          placeholder="Automatic"
-          value={view.binText}
-          onChangeText={view.setBinText}
-          help={view.binHelp}
-          error={view.binError}
-        />
+        <LabeledInput keyboardType="number-pad" {...view.bins} />
+        <BarChips sample={sample} isCentred={view.isCentred} onChange={view.setCentred} />
         <View role="group" aria-label="Fitted curves" style={layout.wrap}>
-          {view.applicable.map((fit) => (
+          {view.applicable.map((name) => (
             <Chip
-              key={fit}
+              key={name}
               role="checkbox"
-              label={DISTRIBUTION_NAMES[fit]}
-              checked={view.curves.includes(fit)}
-              onPress={() => view.toggle(fit)}
+              label={DISTRIBUTION_NAMES[name]}
+              checked={view.curves.includes(name)}
+              onPress={() => view.toggle(name)}
             />
           ))}
         </View>
         {drawn && (
           <>
-            <ChartView {...drawn.bars} />
-            <ActionBar saveLabel="Save histogram" {...drawn.actionBar} />
+            <ReportCharts report={drawn.bars} />
+            <ResultBar report={drawn.bars} sources={sources} histogram={drawn.histogram} />
           </>
         )}
       </Card>
       {drawn && (
         <>
           <Card title="Empirical and fitted CDF">
-            <ChartView {...drawn.cumulative} />
+            <ReportCharts report={drawn.cumulative} />
           </Card>
-          <Card title="Fit tests">
-            <AlphaChips />
-            <SampleReport sample={sample.record} report={view.report} />
-          </Card>
+          <FitCards fit={fit} />
         </>
       )}
     </Page>

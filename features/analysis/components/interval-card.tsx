@@ -1,12 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 
 import { useDecimals } from "@/core/state/services";
-import { intervalChart } from "@/domain/charts/interval-chart";
 import { SIDE_NAMES } from "@/domain/inference/interval-result";
 import { type Cell, showLine } from "@/domain/reports/report";
 import type { IntervalView } from "@/features/analysis/hooks/use-interval";
 import { type Alternative, isUnavailable } from "@/math";
-import { ChartView } from "@/shared/charts/chart-view";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
 import { Fold } from "@/shared/components/fold";
@@ -17,6 +15,7 @@ import { ChoiceChips } from "@/shared/forms/choice-chips";
 
 import { CopyLine } from "./copy-line";
 import { LevelChips } from "./level-chips";
+import { ReportCharts } from "./report-charts";
 
 const SIDES = Object.keys(SIDE_NAMES) as Alternative[];
 
@@ -56,7 +55,7 @@ export function IntervalCard({
       ))}
       <Banner tone="caution" text={result.caution && show(result.caution.text)} />
       {remedies}
-      <ChartView {...intervalChart(result.plot)} />
+      <ReportCharts report={result.report} />
       <CopyLine line={result.line} />
       <Fold title="Options" detail={chosen.filter(Boolean).join(" · ")}>
         <ChoiceChips

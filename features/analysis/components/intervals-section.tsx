@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { LoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import type { SampleIntervals } from "@/features/analysis/hooks/use-sample-intervals";
 import { Banner } from "@/shared/components/banner";
 import { Fold } from "@/shared/components/fold";
@@ -61,7 +61,7 @@ export function IntervalsSection({ sample, view }: IntervalsSectionProps): React
           <SampleSizeForm size={view.size} confidence={interval.confidence} />
         </Fold>
       </IntervalCard>
-      <SpreadCard tables={view.spread} />
+      {view.spread && <SpreadCard report={view.spread} />}
     </>
   );
 }

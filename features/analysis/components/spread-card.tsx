@@ -1,22 +1,24 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
 import { useDecimals } from "@/core/state/services";
-import { showTable, type Table } from "@/domain/reports/report";
+import { type Report, showTable } from "@/domain/reports/report";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
+import { ThemedText } from "@/shared/components/themed-text";
 
 interface SpreadCardProps extends PropsWithChildren {
-  readonly tables: readonly Table[];
+  readonly report: Report;
 }
 
-export function SpreadCard({ tables, children }: SpreadCardProps): ReactElement {
+export function SpreadCard({ report, children }: SpreadCardProps): ReactElement {
   const decimals = useDecimals();
   return (
     <Card title="Variance and SD">
       {children}
-      {tables.map((table) => (
-        <DataGrid key={table.caption} {...showTable(table, decimals)} />
-      ))}
+      <DataGrid {...showTable(report.tables[0], decimals)} />
+      <ThemedText variant="small" color="secondary">
+        {report.notes[0]}
+      </ThemedText>
     </Card>
   );
 }

@@ -1,77 +1,79 @@
 import { useMemo, useState } from "react";
 
-import { saveHistogram } from "@/core/library/saved";
-import { useServices } from "@/core/state/services";
-import { useReportExporter } from "@/core/state/use-export-actions";
-import { cumulativePlot, histogramPlot } from "@/domain/charts/fit-plots";
-import { plotChart } from "@/domain/charts/plot-chart";
-import type { Chart } from "@/domain/charts/svg-canvas";
+import { useAlpha } from "@/core/state/use-levels";
+import { histogramOf, type LoadedSample } from "@/domain/analysis/sample-analysis";
+import { cdfSteps } from "@/domain/charts/fit-plots";
 import { wholeField } from "@/domain/numbers/number-field";
-import { type FitName, FITS } from "@/domain/records/saved-histogram";
+import { type FitName, FITS, type SavedHistogram } from "@/domain/records/saved-histogram";
+import { type FitResult, fitResult } from "@/domain/reports/fit";
 import { histogramReport } from "@/domain/reports/histogram";
 import type { Report } from "@/domain/reports/report";
 import { automaticBins, exponentialApplies, MAX_BINS, MIN_BINS } from "@/math";
-import type { ActionBarProps } from "@/shared/components/action-bar";
-
-import { useFit } from "./use-fit";
-import type { LoadedSample } from "./use-loaded-sample";
+import type { LabeledInputProps } from "@/shared/forms/labeled-input";
+import { useNumberInput } from "@/shared/forms/use-number-input";
 
 const BIN_RULE = wholeField(MIN_BINS, MAX_BINS);
 
 interface DrawnFit {
-  readonly bars: Chart;
-  readonly cumulative: Chart;
-  readonly actionBar: ActionBarProps;
+  readonly histogram: SavedHistogram;
+  readonly bars: Report;
+  readonly cumulative: Pick<Report, "charts" | "sources">;
 }
 
 export interface FitView {
-  readonly report: Report;
-  /** Null while the bin count is invalid, and for a sample with no spread. */
-  readonly drawn: DrawnFit | null;
-  readonly binText: string;
-  readonly setBinText: (text: string) => void;
-  readonly binHelp: string;
-  readonly binError: string | undefined;
+  readonly bins: LabeledInputProps;
+  readonly isCentred: boolean;
+  readonly setCentred: (centred: boolean) => void;
   readonly applicable: readonly FitName[];
   readonly curves: readonly FitName[];
   readonly toggle: (fit: FitName) => void;
+  readonly fit: FitResult;
+  /** Null while the bin count is invalid, and for a sample with no spread. */
+  readonly drawn: DrawnFit | null;
+}
+
+function drawFit(sample: LoadedSample, histogram: SavedHistogram | null): DrawnFit | null {
+  return (
+    histogram && {
+      histogram,
+      bars: histogramReport(sample.record.name, histogram),
+      cumulative: {
+        sources: sample.provenance.sources,
+        charts: [{ kind: "cdf", histogram, steps: cdfSteps(sample.sorted()) }],
+      },
+    }
+  );
 }
 
 export function useFitView(sample: LoadedSample): FitView {
-  const { library } = useServices();
-  const exportReport = useReportExporter();
-  const { record, summary } = sample;
-  const { n } = summary;
-  const [binText, setBinText] = useState("");
+  const { summary } = sample;
+  const [alpha] = useAlpha();
+  const typed = useNumberInput(BIN_RULE);
+  const [isCentred, setCentred] = useState(false);
   const [curves, setCurves] = useState<readonly FitName[]>(FITS);
-  const typed = useMemo(
-    () => (binText.trim() === "" ? null : BIN_RULE.safeParse(binText)),
-    [binText],
+  const automatic = automaticBins(summary.n);
+  const binCount = typed.value ?? automatic;
+  const fit = useMemo(() => fitResult(sample, { alpha, binCount }), [sample, alpha, binCount]);
+  const drawn = useMemo(
+    () => drawFit(sample, histogramOf(sample, { binCount, isCentred, curves })),
+    [sample, binCount, isCentred, curves],
   );
-  const { report, histogram, sorted } = useFit(sample, typed?.data ?? automaticBins(n), curves);
-  const charts = useMemo(
-    () =>
-      histogram && {
-        bars: plotChart(histogramPlot(histogram)),
-        cumulative: plotChart(cumulativePlot(histogram, sorted)),
-      },
-    [histogram, sorted],
-  );
-  const actionBar = histogram && {
-    actions: exportReport(histogramReport(record.name, histogram)),
-    content: histogram,
-    save: () => saveHistogram(library, record, histogram),
-  };
   return {
-    report,
-    drawn: charts && actionBar && !typed?.error ? { ...charts, actionBar } : null,
-    binText,
-    setBinText,
-    binHelp: `${MIN_BINS} to ${MAX_BINS}, or empty for automatic (${automaticBins(n)}).`,
-    binError: typed?.error?.issues[0].message,
-    applicable: FITS.filter((fit) => fit !== "exponential" || exponentialApplies(summary)),
+    bins: {
+      ...typed.props,
+      label: "Bins",
+      placeholder: "Automatic",
+      help: `${MIN_BINS} to ${MAX_BINS}, or empty for automatic (${automatic}).${isCentred ? " The Pearson test uses these." : ""}`,
+    },
+    isCentred,
+    setCentred,
+    applicable: FITS.filter((name) => name !== "exponential" || exponentialApplies(summary)),
     curves,
-    toggle: (fit) =>
-      setCurves(curves.includes(fit) ? curves.filter((other) => other !== fit) : [...curves, fit]),
+    toggle: (name) =>
+      setCurves(
+        curves.includes(name) ? curves.filter((other) => other !== name) : [...curves, name],
+      ),
+    fit,
+    drawn: typed.props.error ? null : drawn,
   };
 }

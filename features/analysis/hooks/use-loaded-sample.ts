@@ -1,48 +1,23 @@
 import { useMemo } from "react";
 
-import { useSample } from "@/core/state/use-sample";
-import type { Numbering } from "@/domain/inference/interval-caution";
-import {
-  exclusionText,
-  type Observed,
-  type Provenance,
-  sampleProvenance,
-  sampleStudy,
-  type Study,
-} from "@/domain/inference/study";
+import { readValues } from "@/core/library/samples";
+import { useActiveFolder } from "@/core/state/services";
+import { useStored } from "@/core/state/use-stored";
+import { type LoadedSample, loadSample } from "@/domain/analysis/sample-analysis";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { includedValues } from "@/domain/records/sample";
-import { isUnavailable, summarize, TOO_FEW } from "@/math";
+import { TOO_FEW } from "@/math";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
-/** The sample under analysis. `values` and `summary` leave out what is excluded. */
-export interface LoadedSample extends Observed {
-  readonly record: SampleRecord;
-  readonly allValues: readonly number[];
-  readonly provenance: Provenance;
-  readonly study: Study;
-  /** The place among all values of one that is in use. */
-  readonly placeOf: Numbering;
+/** The analysis, its fit view and its values are screens of one sample, and share their passes over it. */
+let latest: LoadedSample | null = null;
+
+function loadedValues({ bulk }: SampleRecord): readonly number[] | null {
+  return latest?.record.bulk.id === bulk.id ? latest.allValues : null;
 }
 
-function load(record: SampleRecord, allValues: readonly number[]): LoadedSample | null {
-  const { name, excluded } = record;
-  const values = includedValues(allValues, excluded);
-  const summary = summarize(values);
-  if (isUnavailable(summary)) {
-    return null;
-  }
-  const provenance = sampleProvenance(name, summary.n, exclusionText(allValues, excluded));
-  return {
-    record,
-    allValues,
-    values,
-    summary,
-    provenance,
-    study: sampleStudy(provenance, { values, summary }),
-    placeOf: (index) =>
-      excluded.reduce((place, left) => (left <= place ? place + 1 : place), index),
-  };
+function loadShared(record: SampleRecord, values: readonly number[]): LoadedSample | null {
+  latest = latest?.record === record ? latest : loadSample(record, values);
+  return latest;
 }
 
 /** Without a sample or a problem, the sample is still being read. */
@@ -50,12 +25,17 @@ export function useLoadedSample(sampleId: string): {
   sample: LoadedSample | null;
   problem: string | null;
 } {
-  const stored = useHeldWhileHidden(useSample(sampleId));
-  const record = stored.ready ? stored.record : null;
-  const values = stored.ready ? stored.content : null;
-  const sample = useMemo(() => record && values && load(record, values), [record, values]);
-  if (!stored.ready) {
-    return { sample, problem: stored.problem };
+  const { contents } = useActiveFolder();
+  const record = useHeldWhileHidden(contents?.samples.find(({ id }) => id === sampleId));
+  const loaded = useMemo(() => record && loadedValues(record), [record]);
+  const stored = useStored(loaded ? undefined : record, readValues);
+  const values = loaded ?? (stored.ready ? stored.content : null);
+  const sample = useMemo(
+    () => (record && values ? loadShared(record, values) : null),
+    [record, values],
+  );
+  if (values) {
+    return { sample, problem: sample ? null : TOO_FEW.unavailable };
   }
-  return { sample, problem: sample ? null : TOO_FEW.unavailable };
+  return { sample, problem: stored.ready ? null : stored.problem };
 }

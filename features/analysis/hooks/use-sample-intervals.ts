@@ -2,22 +2,22 @@ import { useMemo } from "react";
 
 import { setExcluded } from "@/core/library/samples";
 import { useServices } from "@/core/state/services";
-import { spreadReport } from "@/domain/inference/spread-intervals";
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
-import type { Report, Table } from "@/domain/reports/report";
+import type { Report } from "@/domain/reports/report";
 import { isUnavailable } from "@/math";
 import type { NumberInput } from "@/shared/forms/use-number-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import { type IntervalView, useInterval } from "./use-interval";
-import type { LoadedSample } from "./use-loaded-sample";
 import { type SampleSizeView, useSampleSize } from "./use-sample-size";
 
 export interface SampleIntervals {
   readonly interval: IntervalView;
   readonly sigma: NumberInput;
   readonly size: SampleSizeView;
-  readonly spread: readonly Table[];
+  readonly spread: Report | null;
   readonly report: Report | null;
   /** The place among all values of the one that the caution names. */
   readonly outlier: number | null;
@@ -36,13 +36,13 @@ export function useSampleIntervals(sample: LoadedSample, sigma: NumberInput): Sa
     { sd: sigma.value ?? summary.sd, sigmaKnown: sigma.value !== undefined },
     confidence,
   );
-  const spread = useMemo(() => spreadReport(study, confidence), [study, confidence]);
+  const spread = useMemo(() => sampleSpreadReport(sample, confidence), [sample, confidence]);
   const outlier = result && !isUnavailable(result) ? result.caution?.outlier : undefined;
   return {
     interval,
     sigma,
     size,
-    spread: spread?.tables ?? [],
+    spread,
     report: joinReports([reportIn(result), spread, size.report]),
     outlier: outlier ?? null,
     exclude: (place) =>

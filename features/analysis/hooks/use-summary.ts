@@ -11,7 +11,7 @@ import { spreadReport } from "@/domain/inference/spread-intervals";
 import { proportionStudy, sdStudy, type Study, summaryStudy } from "@/domain/inference/study";
 import { showBrief } from "@/domain/numbers/display";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
-import type { Report, Table } from "@/domain/reports/report";
+import type { Report } from "@/domain/reports/report";
 import type { Estimate } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 import { type NumberInput, useNumberInput } from "@/shared/forms/use-number-input";
@@ -36,7 +36,7 @@ export interface SummaryView {
   readonly setKind: (kind: SummaryKind) => void;
   readonly fields: readonly LabeledInputProps[];
   readonly interval: IntervalView;
-  readonly spread: Table | null;
+  readonly spread: Report | null;
   readonly testsSd: boolean;
   readonly setTestsSd: (testsSd: boolean) => void;
   /** Null while there is nothing to test. */
@@ -138,7 +138,7 @@ export function useSummary(): SummaryView {
     setKind,
     fields: typed.fields,
     interval,
-    spread: spread?.tables[0] ?? null,
+    spread,
     ...testing,
     ...sizing,
     report: joinReports([

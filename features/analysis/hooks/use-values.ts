@@ -3,9 +3,8 @@ import { useCallback, useState } from "react";
 import { setExcluded } from "@/core/library/samples";
 import { useServices } from "@/core/state/services";
 import { usePaced } from "@/core/state/use-paced";
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
-
-import type { LoadedSample } from "./use-loaded-sample";
 
 const PLACES_A_STEP = 10_000;
 

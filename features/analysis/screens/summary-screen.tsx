@@ -40,7 +40,7 @@ export function SummaryScreen(): ReactElement {
       </Card>
       <IntervalCard interval={interval} />
       {spread && (
-        <SpreadCard tables={[spread]}>{interval.result === null && <LevelChips />}</SpreadCard>
+        <SpreadCard report={spread}>{interval.result === null && <LevelChips />}</SpreadCard>
       )}
       {test && (
         <Card title="Test">

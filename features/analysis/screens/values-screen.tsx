@@ -8,9 +8,10 @@ import {
 } from "react-native";
 
 import type { ScreenProps } from "@/core/navigation";
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { showCount, showSampleSize } from "@/domain/numbers/display";
 import { exactText } from "@/domain/numbers/token";
-import { type LoadedSample, useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
+import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { useValues } from "@/features/analysis/hooks/use-values";
 import { LoadingPage } from "@/shared/components/loading-page";
 import { Page, useBottomRoom } from "@/shared/components/page";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { type ShareableChart, useChartSharing } from "@/core/state/use-shareable-chart";
 import {
   type Answer,
   answer,
@@ -11,7 +12,8 @@ import {
   readQuery,
 } from "@/domain/calculator";
 import { densityPlot } from "@/domain/charts/density-plot";
-import type { PlotData } from "@/domain/charts/plot-data";
+import { plotChart } from "@/domain/charts/plot-chart";
+import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 
 interface Input extends Record<FieldName, string> {
@@ -25,7 +27,7 @@ export interface Calculator {
   readonly fields: readonly LabeledInputProps[];
   /** Null while the input is invalid. */
   readonly compute: (() => void) | null;
-  readonly result: (Answer & { readonly plot: PlotData | null }) | null;
+  readonly result: (Answer & { readonly chart: ShareableChart | null }) | null;
 }
 
 const START = {
@@ -37,6 +39,7 @@ const START = {
 export function useCalculator(): Calculator {
   const [input, setInput] = useState(START);
   const [result, setResult] = useState<Calculator["result"]>(null);
+  const shareable = useChartSharing();
   const { query, errors } = readQuery(input.kind, input.mode, input);
   const change: Calculator["change"] = (changed) => {
     setInput((last) => ({ ...last, ...changed }));
@@ -46,7 +49,11 @@ export function useCalculator(): Calculator {
     query &&
     ((): void => {
       const found = answer(query);
-      setResult({ ...found, plot: densityPlot(query.distribution, found.x) });
+      const plot = densityPlot(query.distribution, found.x);
+      setResult({
+        ...found,
+        chart: plot && shareable(plotChart(plot), [DISTRIBUTION_NAMES[input.kind], "Density"]),
+      });
     });
   const fields = fieldsOf(input.kind, input.mode).map((name): LabeledInputProps => ({
     label: FIELDS[name].label,

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { KINDS, type Mode } from "@/domain/calculator";
-import { plotChart } from "@/domain/charts/plot-chart";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { useCalculator } from "@/features/distributions/hooks/use-calculator";
 import { ChartView } from "@/shared/charts/chart-view";
@@ -53,8 +52,8 @@ export function DistributionsScreen(): ReactElement {
         <Card lead title="Result">
           <StatTile label={result.label} value={result.value} />
           {result.otherTail && <LabelValueRow {...result.otherTail} />}
-          {result.plot ? (
-            <ChartView {...plotChart(result.plot)} />
+          {result.chart ? (
+            <ChartView {...result.chart} />
           ) : (
             <ThemedText color="secondary">
               This density is too narrow or too wide to draw.

@@ -5,7 +5,6 @@ import { matrixFacts } from "@/domain/reports/matrix-table";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { useFactorization } from "@/features/factors/hooks/use-factorization";
 import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
-import { ChartView } from "@/shared/charts/chart-view";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
 import { IconButton } from "@/shared/components/icon-button";
@@ -73,7 +72,7 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
       {progress !== undefined && <ProgressBar label="Iterating" share={progress} />}
       {solution && (
         <Card lead title="Solution">
-          <ReportView warnings {...solution} chart={<ChartView {...solution.scree} />} />
+          <ReportView warnings {...solution} />
         </Card>
       )}
       <MatrixCard matrix={content} />

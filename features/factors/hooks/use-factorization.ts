@@ -5,9 +5,7 @@ import { useOpenSaved, useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
 import { type ReportExport, useReportExporter } from "@/core/state/use-export-actions";
 import { usePaced } from "@/core/state/use-paced";
-import { plotChart } from "@/domain/charts/plot-chart";
-import { screePlot } from "@/domain/charts/scree-plot";
-import type { Chart } from "@/domain/charts/svg-canvas";
+import { useReportCharts } from "@/core/state/use-shareable-chart";
 import { wholeField } from "@/domain/numbers/number-field";
 import { factorizationReport, unfactorableMessage } from "@/domain/reports/factorization";
 import { type Report, showReport } from "@/domain/reports/report";
@@ -27,11 +25,11 @@ interface Choices extends Omit<FactorOptions, "factors"> {
 interface Outcome {
   readonly countError?: string;
   readonly problem?: string;
-  readonly solution?: { readonly report: Report; readonly scree: Chart };
+  readonly solution?: { readonly report: Report };
 }
 
 export interface FactorizationView extends Omit<Outcome, "solution"> {
-  readonly solution?: ReportExport & { readonly scree: Chart; readonly save: () => Promise<void> };
+  readonly solution?: ReportExport & { readonly save: () => Promise<void> };
   readonly saved: readonly SavedRow[];
   readonly openSaved: (row: SavedRow) => void;
   readonly edit: () => void;
@@ -56,7 +54,6 @@ function* solve(
   return {
     solution: {
       report: factorizationReport({ ...record, ...content }, options, result),
-      scree: plotChart(screePlot(result.eigenvalues)),
     },
   };
 }
@@ -75,6 +72,7 @@ export function useFactorization({ record, content }: StoredMatrix): Factorizati
   const decimals = useDecimals();
   const exportReport = useReportExporter();
   const solution = value?.solution;
+  const charts = useReportCharts(solution?.report);
   const shown = useMemo(
     () => solution && showReport(solution.report, decimals),
     [solution, decimals],
@@ -85,7 +83,7 @@ export function useFactorization({ record, content }: StoredMatrix): Factorizati
     solution: solution &&
       shown && {
         shown,
-        scree: solution.scree,
+        charts,
         actions: exportReport(solution.report, record.stale),
         save: () =>
           saveResult(library, record.folderId, { report: solution.report, sources: [record] }),

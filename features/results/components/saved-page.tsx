@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { useReportExport } from "@/core/state/use-export-actions";
 import { showTime } from "@/domain/numbers/display";
@@ -15,10 +15,9 @@ import { DeleteSavedButton } from "./delete-saved-button";
 interface SavedPageProps {
   readonly record: ResultRecord | HistogramRecord;
   readonly report: Report;
-  readonly chart?: ReactNode;
 }
 
-export function SavedPage({ record, report, chart }: SavedPageProps): ReactElement {
+export function SavedPage({ record, report }: SavedPageProps): ReactElement {
   const exportActions = useReportExport(report, record.stale);
   return (
     <Page
@@ -30,7 +29,6 @@ export function SavedPage({ record, report, chart }: SavedPageProps): ReactEleme
       <Card>
         <ReportView
           {...exportActions}
-          chart={chart}
           warnings={"kind" in record && record.kind === "factorization"}
         />
       </Card>

@@ -1,0 +1,134 @@
+import type { Numbering } from "@/domain/inference/interval-caution";
+import {
+  exclusionText,
+  type Observed,
+  type Provenance,
+  sampleProvenance,
+  sampleStudy,
+  type Study,
+} from "@/domain/inference/study";
+import type { SampleRecord } from "@/domain/records/index-records";
+import { includedValues } from "@/domain/records/sample";
+import { type FitName, type SavedHistogram, withCurves } from "@/domain/records/saved-histogram";
+import { ZERO_VARIANCE_NOTE } from "@/domain/reports/descriptives";
+import {
+  binValues,
+  bonettFor,
+  boxPlot,
+  type BoxPlot,
+  fittedDistributions,
+  type FitTests,
+  type Histogram,
+  type Interval,
+  isUnavailable,
+  type OrderStatistics,
+  orderStatistics,
+  type Outcome,
+  prepareFitTests,
+  shapiroWilk,
+  summarize,
+  type Test,
+} from "@/math";
+
+/** Whole numbers that span more than this get too many bars. */
+const MOST_CENTRED_BARS = 30;
+
+function once<T>(compute: () => T): () => T {
+  let done: { value: T } | undefined;
+  return () => (done ??= { value: compute() }).value;
+}
+
+/**
+ * A sample under analysis. `values` and `summary` leave out what is excluded. Each further pass
+ * over the values is made when it is first asked for, and only once.
+ */
+export interface LoadedSample extends Observed {
+  readonly record: SampleRecord;
+  readonly allValues: readonly number[];
+  readonly provenance: Provenance;
+  readonly study: Study;
+  /** The place among all values of one that is in use. */
+  readonly placeOf: Numbering;
+  readonly sorted: () => OrderStatistics;
+  readonly box: () => Outcome<BoxPlot>;
+  readonly shapiroWilk: () => Outcome<Test>;
+  readonly bonett: () => (confidence: number) => Outcome<Interval>;
+  readonly bins: (count: number) => Outcome<Histogram>;
+  /** One centred bar for each value; null unless they are whole numbers in a small range. */
+  readonly centredBins: () => Histogram | null;
+  readonly fitTests: (binCount: number, alpha: number) => FitTests;
+}
+
+function countEachValue({ values, summary: { min, max } }: Observed): Histogram | null {
+  const isFew = max > min && max - min < MOST_CENTRED_BARS && Math.max(-min, max) < 1e15;
+  if (!isFew || !values.every(Number.isInteger)) {
+    return null;
+  }
+  const counts = new Array<number>(max - min + 1).fill(0);
+  values.forEach((value) => counts[value - min]++);
+  return { edges: [...counts.map((_, i) => min + i - 0.5), max + 0.5], counts };
+}
+
+/** Null if fewer than two values are in use. */
+export function loadSample(
+  record: SampleRecord,
+  allValues: readonly number[],
+): LoadedSample | null {
+  const { name, excluded } = record;
+  const values = includedValues(allValues, excluded);
+  const summary = summarize(values);
+  if (isUnavailable(summary)) {
+    return null;
+  }
+  const provenance = sampleProvenance(name, summary.n, exclusionText(allValues, excluded));
+  const sorted = once(() => orderStatistics(values, summary));
+  const tester = once(() => prepareFitTests(sorted(), summary));
+  const binned: Partial<Record<number, Outcome<Histogram>>> = {};
+  const bins: LoadedSample["bins"] = (count) =>
+    (binned[count] ??= binValues(values, summary, count));
+  return {
+    record,
+    allValues,
+    values,
+    summary,
+    provenance,
+    study: sampleStudy(provenance, { values, summary }),
+    placeOf: (index) =>
+      excluded.reduce((place, left) => (left <= place ? place + 1 : place), index),
+    sorted,
+    box: once(() => boxPlot(values)),
+    shapiroWilk: once(() => shapiroWilk(values)),
+    bonett: once(() => bonettFor(values, summary)),
+    bins,
+    centredBins: once(() => countEachValue({ values, summary })),
+    fitTests: (binCount, alpha) => tester()(bins(binCount), alpha),
+  };
+}
+
+interface HistogramChoices {
+  readonly binCount: number;
+  readonly isCentred: boolean;
+  readonly curves: readonly FitName[];
+}
+
+/** Null when the sample has no spread to bin. */
+export function histogramOf(
+  sample: LoadedSample,
+  { binCount, isCentred, curves }: HistogramChoices,
+): SavedHistogram | null {
+  const bins = (isCentred && sample.centredBins()) || sample.bins(binCount);
+  const distributions = fittedDistributions(sample.summary);
+  return isUnavailable(bins) || isUnavailable(distributions)
+    ? null
+    : { ...withCurves(bins, distributions, curves), excluded: sample.provenance.excluded };
+}
+
+/** Why the sample has no fit, tests or histogram; null if it has. */
+export function noSpreadNote({ summary }: LoadedSample): string | null {
+  if (summary.sd === 0) {
+    return ZERO_VARIANCE_NOTE;
+  }
+  return isUnavailable(fittedDistributions(summary))
+    ? "The spread of this sample is too small to test or bin."
+    : null;
+}

@@ -1,0 +1,54 @@
+import { z } from "zod";
+
+import { savedHistogramSchema } from "@/domain/records/saved-histogram";
+
+import { boxChart, boxPlotSchema } from "./box-chart";
+import { cumulativePlot, histogramPlot } from "./fit-plots";
+import { intervalChart } from "./interval-chart";
+import { intervalPlotSchema } from "./interval-layout";
+import { plotChart } from "./plot-chart";
+import { qqPlot } from "./qq-plot";
+import { screePlot } from "./scree-plot";
+import type { Chart } from "./svg-canvas";
+
+const points = z.array(z.tuple([z.number(), z.number()]));
+
+/** A chart as data, which a report can store. */
+export const chartSpecSchema = z.discriminatedUnion("kind", [
+  intervalPlotSchema,
+  z.object({ kind: z.literal("histogram"), histogram: savedHistogramSchema }),
+  /** Each step is a value and the share of the sample at or below it. */
+  z.object({ kind: z.literal("cdf"), histogram: savedHistogramSchema, steps: points }),
+  /** Each point is a normal score and a value. */
+  z.object({ kind: z.literal("qq"), mean: z.number(), sd: z.number(), points }),
+  boxPlotSchema,
+  z.object({ kind: z.literal("scree"), eigenvalues: z.array(z.number()) }),
+]);
+
+export type ChartSpec = z.infer<typeof chartSpecSchema>;
+
+export const CHART_TITLES: Record<ChartSpec["kind"], string> = {
+  interval: "Confidence intervals",
+  histogram: "Histogram",
+  cdf: "Empirical and fitted CDF",
+  qq: "Normal Q-Q plot",
+  box: "Box plot",
+  scree: "Scree chart",
+};
+
+export function chartOf(spec: ChartSpec): Chart {
+  switch (spec.kind) {
+    case "interval":
+      return intervalChart(spec);
+    case "histogram":
+      return plotChart(histogramPlot(spec.histogram));
+    case "cdf":
+      return plotChart(cumulativePlot(spec.histogram, spec.steps));
+    case "qq":
+      return plotChart(qqPlot(spec));
+    case "box":
+      return boxChart(spec);
+    case "scree":
+      return plotChart(screePlot(spec.eigenvalues));
+  }
+}

@@ -1,0 +1,17 @@
+import { chartOf } from "./chart-spec";
+import { chartImage } from "./print-theme";
+import { qqPoints } from "./qq-plot";
+
+test("a name stays text in a chart's image", () => {
+  const svg = chartImage(chartOf({ kind: "scree", eigenvalues: [1.6, 0.4] }), "<b>x</b> & y");
+  expect(svg).toContain(">&#60;b&#62;x&#60;/b&#62; &#38; y</text>");
+  expect(svg.match(/<svg/g)).toHaveLength(1);
+});
+
+test("a Q-Q plot has R's normal scores, and of a long sample keeps both ends", () => {
+  const sorted = (n) => ({ n, at: (rank) => rank });
+  // qnorm(ppoints(3))
+  expect(qqPoints(sorted(3))[0][0]).toBeCloseTo(-0.8694238, 6);
+  const ranks = qqPoints(sorted(100_000)).map(([, value]) => value);
+  expect([ranks[0], ranks.at(-1), ranks.length <= 120]).toEqual([0, 99_999, true]);
+});

@@ -1,0 +1,117 @@
+import type { ReactElement } from "react";
+
+import { useDecimals } from "@/core/state/services";
+import { useValuesExport } from "@/core/state/use-export-actions";
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { showTable } from "@/domain/reports/report";
+import type { AnalysisView } from "@/features/analysis/hooks/use-analysis";
+import { ActionBar } from "@/shared/components/action-bar";
+import { Banner } from "@/shared/components/banner";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
+import { ButtonRow } from "@/shared/components/button-row";
+import { Card } from "@/shared/components/card";
+import { DataGrid } from "@/shared/components/data-grid";
+import { Fold } from "@/shared/components/fold";
+import { PillButton } from "@/shared/components/pill-button";
+import { ThemedText } from "@/shared/components/themed-text";
+
+import { BarChips } from "./bar-chips";
+import { FitCards } from "./fit-cards";
+import { IntervalsSection, SigmaInput } from "./intervals-section";
+import { ReportCharts } from "./report-charts";
+import { ResultBar } from "./result-bar";
+import { TestForm, TestOutcome } from "./test-form";
+
+interface SectionProps {
+  readonly sample: LoadedSample;
+  readonly view: AnalysisView;
+}
+
+function DescriptivesSection({
+  sample: { record, allValues },
+  view: { report, open },
+}: SectionProps): ReactElement {
+  const decimals = useDecimals();
+  return (
+    <>
+      {report && (
+        <Card lead title="Descriptives">
+          <DataGrid {...showTable(report.tables[0], decimals)} />
+          <ReportCharts report={report} />
+        </Card>
+      )}
+      <Card title="Values">
+        <PillButton variant="outlined" label="Show values" onPress={() => open("Values")} />
+        <ActionBar actions={useValuesExport(record, allValues)} />
+      </Card>
+    </>
+  );
+}
+
+function HypothesesSection({
+  sample,
+  view: { hypotheses, intervals },
+}: SectionProps): ReactElement {
+  const { about, test, isOpen, open, close } = hypotheses;
+  return (
+    <Card lead title="Hypotheses">
+      <ThemedText color="secondary">
+        Compare the mean or the SD with a value that you expect.
+      </ThemedText>
+      <ButtonRow>
+        <PillButton grow variant="outlined" label="Test the mean" onPress={() => open("mean")} />
+        <PillButton grow variant="outlined" label="Test the SD" onPress={() => open("sd")} />
+      </ButtonRow>
+      {!isOpen && test.result && <TestOutcome result={test.result} />}
+      {isOpen && (
+        <BottomSheet title={about === "mean" ? "Test the mean" : "Test the SD"} onClose={close}>
+          <TestForm test={test} />
+          {about === "mean" && (
+            <Fold title="Options" detail={intervals.sigma.value === undefined ? "" : "σ known"}>
+              <SigmaInput sigma={intervals.sigma} />
+            </Fold>
+          )}
+          {test.result && <ResultBar report={test.result.report} sources={[sample.record]} />}
+        </BottomSheet>
+      )}
+    </Card>
+  );
+}
+
+function HistogramSection({ sample, view }: SectionProps): ReactElement {
+  return (
+    <Card lead title="Histogram">
+      <BarChips sample={sample} isCentred={view.isCentred} onChange={view.setCentred} />
+      {view.report && <ReportCharts report={view.report} />}
+      <PillButton
+        variant="outlined"
+        label="Open histogram and fit"
+        onPress={() => view.open("Fit")}
+      />
+    </Card>
+  );
+}
+
+export function OpenSection({ sample, view }: SectionProps): ReactElement | null {
+  if (view.note) {
+    return <Banner tone="caution" text={view.note} />;
+  }
+  switch (view.section) {
+    case "Descriptives":
+      return <DescriptivesSection sample={sample} view={view} />;
+    case "Intervals":
+      return <IntervalsSection sample={sample} view={view.intervals} />;
+    case "Normality/Fit":
+      return (
+        view.fit && (
+          <FitCards fit={view.fit}>
+            <ReportCharts report={view.fit.report} />
+          </FitCards>
+        )
+      );
+    case "Hypotheses":
+      return <HypothesesSection sample={sample} view={view} />;
+    case "Histogram":
+      return <HistogramSection sample={sample} view={view} />;
+  }
+}

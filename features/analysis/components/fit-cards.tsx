@@ -1,0 +1,52 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { useDecimals } from "@/core/state/services";
+import { type FitResult, LENIENT_KS_NOTE } from "@/domain/reports/fit";
+import { showTable } from "@/domain/reports/report";
+import { Card } from "@/shared/components/card";
+import { DataGrid } from "@/shared/components/data-grid";
+import { ThemedText } from "@/shared/components/themed-text";
+
+import { AlphaChips } from "./alpha-chips";
+
+interface FitCardsProps {
+  readonly fit: FitResult;
+  /** The chart that goes with the verdicts. */
+  readonly children?: ReactNode;
+}
+
+/** One verdict for each distribution, and beneath it every test. */
+export const FitCards = memo(function FitCards({
+  fit: { verdicts, report },
+  children,
+}: FitCardsProps): ReactElement {
+  const decimals = useDecimals();
+  return (
+    <>
+      <Card lead title="Verdicts">
+        <AlphaChips />
+        {verdicts.map(({ name, finding, sentence, isRejected }) => (
+          <View key={name} accessible>
+            <ThemedText
+              variant="strong"
+              color={isRejected ? "bad" : "text"}
+            >{`${name}: ${finding}`}</ThemedText>
+            <ThemedText variant="small" color="secondary">
+              {sentence}
+            </ThemedText>
+          </View>
+        ))}
+        {children}
+      </Card>
+      <Card title="Fit tests">
+        {report.tables.map((table) => (
+          <DataGrid key={table.caption} {...showTable(table, decimals)} />
+        ))}
+        <ThemedText variant="small" color="secondary">
+          {LENIENT_KS_NOTE}
+        </ThemedText>
+      </Card>
+    </>
+  );
+});
