@@ -79,3 +79,36 @@ test("any valid input gives an answer in words or digits, and a finite frame or 
     ),
   );
 });
+
+test.each([
+  ["f", { df1: "10", df2: "0.01", p: "0.99" }],
+  ["f", { df1: "0.01", df2: "10", p: "0.01" }],
+  ["chiSquare", { df: "0.01", p: "0.01" }],
+])("a %s quantile outside the doubles is out of range: %j", (kind, texts) => {
+  expect(ask(kind, "quantile", texts).value).toBe("out of range");
+});
+
+test("an answer names its distribution and parameters", () => {
+  const texts = {
+    mean: "0",
+    sd: "1",
+    df: "7",
+    df1: "10",
+    df2: "0,01",
+    rate: "2",
+    min: "-1",
+    max: "3",
+    x: "1",
+    p: "0.5",
+  };
+  for (const mode of ["cdf", "quantile"]) {
+    expect(KINDS.map((kind) => ask(kind, mode, texts).title)).toEqual([
+      "Normal(μ = 0, σ = 1)",
+      "t(df = 7)",
+      "χ²(df = 7)",
+      "F(df1 = 10, df2 = 0.01)",
+      "Exponential(λ = 2)",
+      "Uniform(a = -1, b = 3)",
+    ]);
+  }
+});

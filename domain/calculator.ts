@@ -85,6 +85,8 @@ export function readQuery(
 }
 
 export interface Answer {
+  /** The distribution with its parameters. */
+  readonly title: string;
   readonly x: number;
   readonly label: string;
   readonly value: string;
@@ -98,19 +100,40 @@ function showNonZero(value: number): string {
   return value < SMALLEST_P ? `< ${SMALLEST_P}` : showDigits(value);
 }
 
+function titleOf(d: Distribution): string {
+  switch (d.kind) {
+    case "normal":
+      return `Normal(μ = ${d.mean}, σ = ${d.sd})`;
+    case "t":
+      return `t(df = ${d.df})`;
+    case "chiSquare":
+      return `χ²(df = ${d.df})`;
+    case "f":
+      return `F(df1 = ${d.df1}, df2 = ${d.df2})`;
+    case "exponential":
+      return `Exponential(λ = ${d.rate})`;
+    case "uniform":
+      return `Uniform(a = ${d.min}, b = ${d.max})`;
+  }
+}
+
 export function answer({ distribution, mode, argument }: Query): Answer {
   const [low, high] = [quantile(distribution, 0), quantile(distribution, 1)];
+  const title = titleOf(distribution);
   if (mode === "quantile") {
     const x = quantile(distribution, argument);
     const show = low === 0 ? showNonZero : showDigits;
+    const underflowed = low === 0 && x === 0;
     return {
+      title,
       x,
       label: `x with P(X ≤ x) = ${argument}`,
-      value: Number.isFinite(x) ? show(x) : OUT_OF_RANGE,
+      value: Number.isFinite(x) && !underflowed ? show(x) : OUT_OF_RANGE,
       otherTail: null,
     };
   }
   return {
+    title,
     x: argument,
     label: `P(X ≤ ${argument})`,
     value: argument <= low ? "0" : showNonZero(cdf(distribution, argument)),

@@ -1,26 +1,22 @@
 export { cdf, density, type Distribution, quantile, upperTail } from "./distributions/distribution";
-export { type IntervalWarning, intervalWarning } from "./inference/interval-warning";
+export { intervalWarning } from "./inference/interval-warning";
 export {
   type Interval,
-  type IntervalOptions,
   type MeanInterval,
   meanInterval,
-  type MeanIntervalOptions,
   sdInterval,
   varianceInterval,
 } from "./inference/intervals";
 export { criticalValues } from "./inference/critical-values";
-export { differenceInterval, type DifferenceTest, differenceTest } from "./inference/difference";
+export { differenceInterval, differenceTest, meanDifference } from "./inference/difference";
 export type { Estimate } from "./inference/estimate";
 export {
   type Proportion,
-  type ProportionInterval,
   proportionInterval,
-  type ProportionTest,
   proportionTest,
   waldInterval,
 } from "./inference/proportion";
-export { sampleSize, type SizeGoal } from "./inference/sample-size";
+export { sampleSize } from "./inference/sample-size";
 export { skewInterval } from "./inference/skew-interval";
 export { farthestValue } from "./sample/farthest-value";
 export {
@@ -60,7 +56,6 @@ export {
 export { empiricalCdf, type OrderStatistics, orderStatistics } from "./sample/order-statistics";
 export { runToEnd } from "./steps";
 export { bonettFor, bonettInterval } from "./inference/bonett";
-export { SHAPIRO_WILK_MAX_SIZE, shapiroWilk } from "./inference/shapiro-wilk";
+export { shapiroWilk } from "./inference/shapiro-wilk";
 export { type BoxPlot, boxPlot } from "./sample/box-plot";
 export { type Quartiles, quartiles } from "./sample/quartiles";
-export { valuesAtRanks } from "./sample/ranks";

@@ -22,3 +22,8 @@ export function boundedDf(df: number): number {
   }
   return df > 1e100 ? 1e100 : df;
 }
+
+/** e^exponent·factor, also where the power underflows and a large factor brings it back. */
+export function scaledExp(exponent: number, factor: number): number {
+  return exponent > -700 ? Math.exp(exponent) * factor : Math.exp(exponent + Math.log(factor));
+}

@@ -93,3 +93,31 @@ test("no valid input gives NaN or a probability outside 0 to 1", () => {
     5000,
   );
 });
+
+test("a quantile outside the doubles is Infinity or 0", () => {
+  expect(quantile({ kind: "f", df1: 10, df2: 0.01 }, 0.99)).toBe(Infinity);
+  expect(quantile({ kind: "f", df1: 0.01, df2: 1e30 }, 0.01)).toBe(0);
+  expect(quantile({ kind: "chiSquare", df: 0.01 }, 0.01)).toBe(0);
+  expect(quantile({ kind: "t", df: 0.001 }, 0.01)).toBe(-Infinity);
+});
+
+// The expected values are from mpmath at 40 digits.
+test.each([
+  ["upperTail", { kind: "f", df1: 10, df2: 0.01 }, 1e307, 0.028478439872070004],
+  ["cdf", { kind: "f", df1: 0.01, df2: 10 }, 5e-324, 0.023603973426974418],
+  ["density", { kind: "f", df1: 10, df2: 0.001 }, 1e300, 3.5271369060168685e-304],
+  ["density", { kind: "f", df1: 4, df2: 10 }, 1e-200, 4.8e-200],
+  ["quantile", { kind: "f", df1: 0.01, df2: 10 }, 0.02815244986653636, 1e-308],
+  ["quantile", { kind: "f", df1: 10, df2: 0.01 }, 0.9718475501334637, 1e308],
+  ["density", { kind: "chiSquare", df: 4 }, 1e-200, 2.5e-201],
+  ["cdf", { kind: "chiSquare", df: 0.01 }, 5e-324, 0.0241661948617129],
+  ["density", { kind: "t", df: 0.01 }, 1e200, 4.8526328575587e-205],
+  ["quantile", { kind: "t", df: 0.01 }, 0.0004036244205379755, -1e308],
+  ["quantile", { kind: "t", df: 2 }, 1e-310, -7.071067811865486e154],
+  ["upperTail", { kind: "normal", mean: -1e308, sd: 1e308 }, 1e308, 0.02275013194817921],
+  ["quantile", { kind: "normal", mean: -1e308, sd: 1e308 }, 0.9772498680518208, 1e308],
+  ["density", { kind: "normal", mean: 0, sd: 1e-300 }, 4e-299, 1.4632702508383808e-48],
+  ["density", { kind: "exponential", rate: 1e300 }, 8e-298, 3.6678745841777906e-48],
+])("the %s of %j at %d holds at the ends of the doubles", (name, distribution, at, expected) => {
+  expectClose({ cdf, density, quantile, upperTail }[name](distribution, at), expected, 1e-10);
+});

@@ -9,12 +9,17 @@ function standardCdf(z: number): number {
 }
 
 export function normalFunctions(mean: number, sd: number): DistributionFunctions {
+  // Halving keeps a term finite where only the result lies inside the doubles.
+  const score = (x: number): number =>
+    Number.isFinite(x - mean) ? (x - mean) / sd : 2 * ((x / 2 - mean / 2) / sd);
+  const valueAt = (z: number): number =>
+    Number.isFinite(sd * z) ? mean + sd * z : 2 * (mean / 2 + (sd / 2) * z);
   return {
     support: WHOLE_LINE,
-    density: (x) => Math.exp(-0.5 * ((x - mean) / sd) ** 2) / SQRT_2PI / sd,
-    cdf: (x) => standardCdf((x - mean) / sd),
-    upperTail: (x) => standardCdf((mean - x) / sd),
-    quantile: (p) => mean + sd * standardQuantile(p),
-    upperQuantile: (p) => mean - sd * standardQuantile(p),
+    density: (x) => Math.exp(-0.5 * score(x) ** 2 - Math.log(sd)) / SQRT_2PI,
+    cdf: (x) => standardCdf(score(x)),
+    upperTail: (x) => standardCdf(-score(x)),
+    quantile: (p) => valueAt(standardQuantile(p)),
+    upperQuantile: (p) => valueAt(-standardQuantile(p)),
   };
 }

@@ -2,15 +2,27 @@ import { invertTails } from "../special/root-search";
 import type { Tails } from "../special/tails";
 import { type DistributionFunctions, POSITIVE_LINE } from "./distribution-functions";
 
-/** A distribution on x ≥ 0, from its tails, its density at 0 and a first guess at its quantiles. */
+/** Below this the lower tail is a pure power, and scaling the point may underflow. */
+export const POWER_LAW_BELOW = 1e-200;
+
+/**
+ * A distribution on x ≥ 0, from its tails and a first guess at its quantiles. `densityNearZero`
+ * serves at 0, and next to it where x·f(x) underflows before f(x) does.
+ */
 export function positiveSupportFunctions(
   tailsAt: (x: number) => Tails,
-  densityAtZero: number,
+  densityNearZero: (x: number) => number,
   guess: (p: number) => number,
 ): DistributionFunctions {
   return {
     support: POSITIVE_LINE,
-    density: (x) => (x === 0 ? densityAtZero : Math.max(0, tailsAt(x).slope / x)),
+    density: (x) => {
+      if (x < 0) {
+        return 0;
+      }
+      const { slope } = tailsAt(x);
+      return x < 1 && slope < 1e-300 ? densityNearZero(x) : slope / x;
+    },
     cdf: (x) => tailsAt(x).lower,
     upperTail: (x) => tailsAt(x).upper,
     quantile: (p) => invertTails(tailsAt, { lower: p, upper: 1 - p }, guess(p)),
@@ -18,10 +30,14 @@ export function positiveSupportFunctions(
   };
 }
 
-/** χ² and F densities behave as x^(df/2 − 1) near 0, so only df = 2 has a finite, non-zero one. */
-export function densityAtOrigin(df: number, atTwo: number): number {
+/** χ² and F densities behave as x^(df/2 − 1) near 0: flat at df = 2, and unbounded below it. */
+export function densityUpToTwo(
+  df: number,
+  atTwo: number,
+  { x, slope }: { x: number; slope: number },
+): number {
   if (df === 2) {
     return atTwo;
   }
-  return df < 2 ? Infinity : 0;
+  return x === 0 ? Infinity : slope / x;
 }

@@ -25,9 +25,15 @@ function peakDensity(df: number): number {
   return Math.exp(exponent) / SQRT_2PI;
 }
 
+/** ln(1 + t²/df), also where t² overflows. */
+function logKernel(df: number, t: number): number {
+  const size = Math.abs(t);
+  return size > POWER_LAW_FROM ? 2 * Math.log(size) - Math.log(df) : Math.log1p((t * t) / df);
+}
+
 /** The t > 0 with P(|T| ≤ t) = `inside` and P(|T| > t) = `outside`. */
 export function criticalT(df: number, inside: number, outside: number): number {
-  if (df === 2) {
+  if (df === 2 && outside > 1e-300) {
     return inside * Math.sqrt(2 / (outside * (1 + inside)));
   }
   if (df === 1) {
@@ -62,7 +68,7 @@ export function studentFunctions(degrees: number): DistributionFunctions {
   };
   return {
     support: WHOLE_LINE,
-    density: (t) => peakDensity(df) * Math.exp((-(df + 1) / 2) * Math.log1p((t * t) / df)),
+    density: (t) => peakDensity(df) * Math.exp((-(df + 1) / 2) * logKernel(df, t)),
     cdf,
     upperTail: (t) => cdf(-t),
     quantile: (p) => studentQuantile(df, p),

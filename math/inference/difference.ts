@@ -1,4 +1,5 @@
 import { studentFunctions } from "../distributions/student";
+import { unlessNegligible } from "../sample/summary";
 import {
   isUnavailable,
   NOT_FINITE,
@@ -33,7 +34,19 @@ function welchDf(a: Estimate, b: Estimate, standardError: number): number {
   return 1 / (term(a) + term(b));
 }
 
-function differenceOf(pair: EstimatePair): Outcome<Studentized> {
+/** x̄a − x̄b − δ0, with what rounding took from each mean and from their difference. */
+export function meanDifference([a, b]: readonly [Estimate, Estimate], delta0 = 0): number {
+  const rounded = a.mean - b.mean;
+  // Knuth's error-free sum.
+  const taken = a.mean - rounded;
+  const lost = unlessNegligible(
+    a.mean - (rounded + taken) + (taken - b.mean),
+    Math.max(a.sd, b.sd),
+  );
+  return rounded - delta0 + ((a.meanRemainder ?? 0) - (b.meanRemainder ?? 0) + lost);
+}
+
+function differenceOf(pair: EstimatePair, delta0 = 0): Outcome<Studentized> {
   const a = possibleEstimate(pair[0]);
   const b = possibleEstimate(pair[1]);
   if (isUnavailable(a)) {
@@ -42,7 +55,7 @@ function differenceOf(pair: EstimatePair): Outcome<Studentized> {
   if (isUnavailable(b)) {
     return b;
   }
-  const centre = a.mean - b.mean;
+  const centre = meanDifference([a, b], delta0);
   const standardError = Math.hypot(a.sd / Math.sqrt(a.n), b.sd / Math.sqrt(b.n));
   return Number.isFinite(centre) && Number.isFinite(standardError)
     ? { centre, standardError, df: welchDf(a, b, standardError) }
@@ -67,7 +80,10 @@ export function differenceTest(
   delta0: number,
   alternative: Alternative,
 ): Outcome<DifferenceTest> {
-  const difference = differenceOf(pair);
+  if (!Number.isFinite(delta0)) {
+    return NOT_FINITE;
+  }
+  const difference = differenceOf(pair, delta0);
   if (isUnavailable(difference)) {
     return difference;
   }
@@ -75,11 +91,6 @@ export function differenceTest(
   if (standardError === 0) {
     return ZERO_VARIANCE;
   }
-  if (!Number.isFinite(delta0)) {
-    return NOT_FINITE;
-  }
-  return {
-    ...testAgainst(studentFunctions(df), (centre - delta0) / standardError, alternative),
-    df,
-  };
+  const test = testAgainst(studentFunctions(df), centre / standardError, alternative);
+  return isUnavailable(test) ? test : { ...test, df };
 }

@@ -4,6 +4,8 @@ import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from 
 export interface Estimate {
   readonly n: number;
   readonly mean: number;
+  /** What rounding took from `mean`, which counts far from zero. A typed mean has none. */
+  readonly meanRemainder?: number;
   /** s, or σ where that is known. */
   readonly sd: number;
 }

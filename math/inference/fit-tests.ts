@@ -1,4 +1,5 @@
 import { type Distribution, functionsOf } from "../distributions/distribution";
+import { normalFunctions } from "../distributions/normal";
 import { binValues, type Histogram } from "../sample/histogram";
 import { type OrderStatistics, orderStatistics } from "../sample/order-statistics";
 import { summarize, type Summary } from "../sample/summary";
@@ -54,13 +55,31 @@ function noFit(reason: Unavailable): FitTests {
   };
 }
 
-function pearsonTests(bins: Outcome<Histogram>, normal: Distribution): FitTests["pearson"] {
+/** The fitted normal CDF of a deviation from the rounded mean. */
+function deviationCdf({ meanRemainder = 0, sd }: Summary): (deviation: number) => number {
+  return normalFunctions(meanRemainder, sd).cdf;
+}
+
+function normalCdf(summary: Summary): (x: number) => number {
+  const { mean, meanRemainder, sd } = summary;
+  if (!meanRemainder) {
+    return normalFunctions(mean, sd).cdf;
+  }
+  const cdf = deviationCdf(summary);
+  return (x) => cdf(x - mean);
+}
+
+function pearsonTests(bins: Outcome<Histogram>, summary: Summary): FitTests["pearson"] {
   if (isUnavailable(bins)) {
     return { normal: bins, uniform: bins };
   }
-  const { edges, counts } = bins;
+  const { counts } = bins;
+  const { mean, min, max } = summary;
+  // Far from zero the histogram's own edges are rounded, so they are laid out again as deviations.
+  const width = (max - min) / counts.length;
+  const innerEdges = counts.slice(1).map((_, i) => min - mean + width * (i + 1));
   // The outer two bins are open-ended.
-  const below = [0, ...edges.slice(1, -1).map(functionsOf(normal).cdf), 1];
+  const below = [0, ...innerEdges.map(deviationCdf(summary)), 1];
   return {
     normal: pearsonTest(
       counts,
@@ -83,14 +102,12 @@ export function prepareFitTests(
     return () => noFit(distributions);
   }
 
-  const [normal, uniform, exponential] = [
-    distributions.normal,
-    distributions.uniform,
-    distributions.exponential,
-  ].map((distribution) =>
-    isUnavailable(distribution)
-      ? distribution
-      : kolmogorovTest(sorted, functionsOf(distribution).cdf),
+  const normal = kolmogorovTest(sorted, normalCdf(summary));
+  const [uniform, exponential] = [distributions.uniform, distributions.exponential].map(
+    (distribution) =>
+      isUnavailable(distribution)
+        ? distribution
+        : kolmogorovTest(sorted, functionsOf(distribution).cdf),
   );
   return (bins, alpha) => {
     const corrected = (
@@ -104,7 +121,7 @@ export function prepareFitTests(
             ...stephensCorrection(kind, { distance: test.statistic, n: summary.n }, alpha),
           };
     return {
-      pearson: pearsonTests(bins, distributions.normal),
+      pearson: pearsonTests(bins, summary),
       kolmogorov: {
         normal: corrected("normal", normal),
         uniform,

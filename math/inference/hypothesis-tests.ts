@@ -3,7 +3,14 @@ import type { DistributionFunctions } from "../distributions/distribution-functi
 import { normalFunctions } from "../distributions/normal";
 import { studentFunctions } from "../distributions/student";
 import type { Summary } from "../sample/summary";
-import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
+import {
+  isUnavailable,
+  NOT_FINITE,
+  OUT_OF_RANGE,
+  type Outcome,
+  TOO_FEW,
+  ZERO_VARIANCE,
+} from "../unavailable";
 import { type Estimate, testableEstimate } from "./estimate";
 import { kurtosisError, skewnessError } from "./shape-errors";
 
@@ -25,12 +32,17 @@ export function pValue(less: number, greater: number, alternative: Alternative):
   return { less, greater, twoSided }[alternative];
 }
 
+/** The test, unless its p-value could not be computed. */
+export function requireP<T extends Test>(test: T): Outcome<T> {
+  return Number.isNaN(test.p) ? OUT_OF_RANGE : test;
+}
+
 export function testAgainst(
   { cdf, upperTail }: DistributionFunctions,
   statistic: number,
   alternative: Alternative,
-): Test {
-  return { statistic, p: pValue(cdf(statistic), upperTail(statistic), alternative) };
+): Outcome<Test> {
+  return requireP({ statistic, p: pValue(cdf(statistic), upperTail(statistic), alternative) });
 }
 
 export function requireSpread(summary: Outcome<Summary>): Outcome<Summary> {
@@ -49,7 +61,8 @@ function locationTest(
   if (!Number.isFinite(mu0)) {
     return NOT_FINITE;
   }
-  const statistic = ((sample.mean - mu0) / sample.sd) * Math.sqrt(sample.n);
+  const excess = sample.mean - mu0 + (sample.meanRemainder ?? 0);
+  const statistic = (excess / sample.sd) * Math.sqrt(sample.n);
   const functions = sigmaKnown ? normalFunctions(0, 1) : studentFunctions(sample.n - 1);
   return testAgainst(functions, statistic, alternative);
 }
@@ -99,8 +112,9 @@ export function shapeTests(summary: Outcome<Summary>): Outcome<ShapeTests> {
   if (skewness === null || kurtosis === null) {
     return TOO_FEW;
   }
-  return {
-    skewness: testAgainst(normalFunctions(0, 1), skewness / skewnessError(n), "twoSided"),
-    kurtosis: testAgainst(normalFunctions(0, 1), kurtosis / kurtosisError(n), "twoSided"),
-  };
+  const ofSkewness = testAgainst(normalFunctions(0, 1), skewness / skewnessError(n), "twoSided");
+  const ofKurtosis = testAgainst(normalFunctions(0, 1), kurtosis / kurtosisError(n), "twoSided");
+  return isUnavailable(ofSkewness) || isUnavailable(ofKurtosis)
+    ? OUT_OF_RANGE
+    : { skewness: ofSkewness, kurtosis: ofKurtosis };
 }

@@ -1,6 +1,7 @@
 import type { OrderStatistics } from "../sample/order-statistics";
 import { SQRT_2PI } from "../special/stirling";
-import type { Test } from "./hypothesis-tests";
+import type { Outcome } from "../unavailable";
+import { requireP, type Test } from "./hypothesis-tests";
 
 /** P(K > x) for Kolmogorov's distribution. Each series is used where 5 terms are exact. */
 function kolmogorovTail(x: number): number {
@@ -50,7 +51,7 @@ function largestDistance({ n, at: valueAt }: OrderStatistics, cdf: (x: number) =
 }
 
 /** D with its asymptotic p-value, which assumes that the parameters were known in advance. */
-export function kolmogorovTest(sorted: OrderStatistics, cdf: (x: number) => number): Test {
+export function kolmogorovTest(sorted: OrderStatistics, cdf: (x: number) => number): Outcome<Test> {
   const statistic = largestDistance(sorted, cdf);
-  return { statistic, p: kolmogorovTail(statistic * Math.sqrt(sorted.n)) };
+  return requireP({ statistic, p: kolmogorovTail(statistic * Math.sqrt(sorted.n)) });
 }

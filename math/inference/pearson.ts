@@ -1,6 +1,6 @@
 import { chiSquareFunctions } from "../distributions/chi-square";
 import type { Outcome } from "../unavailable";
-import type { Test } from "./hypothesis-tests";
+import { requireP, type Test } from "./hypothesis-tests";
 
 export interface PearsonTest extends Test {
   readonly df: number;
@@ -40,5 +40,5 @@ export function pearsonTest(
     (sum, { observed, expected }) => sum + (observed - expected) ** 2 / expected,
     0,
   );
-  return { statistic, df, p: chiSquareFunctions(df).upperTail(statistic) };
+  return requireP({ statistic, df, p: chiSquareFunctions(df).upperTail(statistic) });
 }

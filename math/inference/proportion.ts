@@ -1,6 +1,12 @@
 import { normalFunctions } from "../distributions/normal";
 import { betaTails } from "../special/incomplete-beta";
-import { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "../unavailable";
+import {
+  isUnavailable,
+  OUT_OF_RANGE,
+  type Outcome,
+  TOO_FEW,
+  type Unavailable,
+} from "../unavailable";
 import { confidenceFault, criticalMultiple } from "./confidence";
 import { type Alternative, pValue, type Test, testAgainst } from "./hypothesis-tests";
 import {
@@ -92,8 +98,7 @@ export function proportionTest(
   const odds = p0 / (1 - p0);
   const atMost = x === n ? 1 : betaTails(x + 1, n - x, odds).upper;
   const atLeast = x === 0 ? 1 : betaTails(x, n - x + 1, odds).lower;
-  return {
-    ...testAgainst(normalFunctions(0, 1), z, alternative),
-    exactP: pValue(atMost, atLeast, alternative),
-  };
+  const test = testAgainst(normalFunctions(0, 1), z, alternative);
+  const exactP = pValue(atMost, atLeast, alternative);
+  return isUnavailable(test) || Number.isNaN(exactP) ? OUT_OF_RANGE : { ...test, exactP };
 }

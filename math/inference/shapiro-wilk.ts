@@ -3,7 +3,7 @@ import { normalFunctions } from "../distributions/normal";
 import { standardQuantile } from "../distributions/normal-quantile";
 import { safeScale, summarize } from "../sample/summary";
 import { isUnavailable, type Outcome, TOO_FEW } from "../unavailable";
-import { requireSpread, type Test } from "./hypothesis-tests";
+import { requireP, requireSpread, type Test } from "./hypothesis-tests";
 
 export const SHAPIRO_WILK_MAX_SIZE = 5000;
 
@@ -83,5 +83,5 @@ export function shapiroWilk(values: ArrayLike<number>): Outcome<Test> {
   // Mirrored values are subtracted first, so their distance from zero drops out.
   const slope = weights(n).reduce((sum, a, i) => sum + a * (sorted[n - 1 - i] - sorted[i]), 0);
   const statistic = Math.min(1, (slope / scaled.sd) ** 2 / (n - 1));
-  return { statistic, p: n === 3 ? pOfThree(sorted) : approximateP(statistic, n) };
+  return requireP({ statistic, p: n === 3 ? pOfThree(sorted) : approximateP(statistic, n) });
 }

@@ -3,8 +3,8 @@ import * as fc from "fast-check";
 import { assertProperty } from "@/testing/assertions";
 import { draw, seededRandom } from "@/testing/random";
 
-import { boxPlot, quartiles, valuesAtRanks } from "..";
-import { probe } from "./ranks";
+import { boxPlot, quartiles } from "..";
+import { probe, valuesAtRanks } from "./ranks";
 
 const SHAPES = [
   ({ normal }) => normal(),

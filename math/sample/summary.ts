@@ -3,6 +3,8 @@ import { NOT_FINITE, type Outcome, TOO_FEW } from "../unavailable";
 export interface Summary {
   readonly n: number;
   readonly mean: number;
+  /** The exact mean less `mean`, where that matters beside the SD. */
+  readonly meanRemainder?: number;
   /** With the divisor n − 1. */
   readonly variance: number;
   readonly sd: number;
@@ -101,8 +103,13 @@ function powerSums(values: ArrayLike<number>, mean: number): PowerSums {
   return sums;
 }
 
+/** A rounding error, or 0 where it is too small beside the spread to be told from noise. */
+export function unlessNegligible(error: number, spread: number): number {
+  return Math.abs(error) > 1e-13 * spread ? error : 0;
+}
+
 /** The corrected two-pass method of Chan, Golub and LeVeque (1983), up to the fourth moment. */
-function moments(values: ArrayLike<number>, { mean, min, max }: Extent): Summary {
+function moments(values: ArrayLike<number>, { mean, min, max }: Extent): Required<Summary> {
   const n = values.length;
   const sums = powerSums(values, mean);
   const shift = sums.deviations / n;
@@ -116,7 +123,9 @@ function moments(values: ArrayLike<number>, { mean, min, max }: Extent): Summary
   const skewness = n < 4 ? null : ((m3 / m2 ** 1.5) * Math.sqrt(n * (n - 1))) / (n - 2);
   const kurtosis =
     n < 4 ? null : (((n + 1) * (m4 / (m2 * m2) - 3) + 6) * (n - 1)) / ((n - 2) * (n - 3));
-  return { n, mean, variance, sd: Math.sqrt(variance), min, max, skewness, kurtosis };
+  const sd = Math.sqrt(variance);
+  const meanRemainder = unlessNegligible(shift, sd);
+  return { n, mean, meanRemainder, variance, sd, min, max, skewness, kurtosis };
 }
 
 export function summarize(values: ArrayLike<number>): Outcome<Summary> {
@@ -138,10 +147,11 @@ export function summarize(values: ArrayLike<number>): Outcome<Summary> {
   if (min === max) {
     return { n, mean: min, variance: 0, sd: 0, min, max, skewness: null, kurtosis: null };
   }
-  const { mean, variance, sd, skewness, kurtosis } = moments(scaled, scaledExtent);
+  const { mean, meanRemainder, variance, sd, skewness, kurtosis } = moments(scaled, scaledExtent);
   return {
     n,
     mean: mean / scale,
+    meanRemainder: meanRemainder / scale,
     variance: variance / scale / scale,
     sd: sd / scale,
     min,

@@ -1,7 +1,7 @@
 import type { Tails } from "./tails";
 
-const SMALLEST = 1e-306;
-const LARGEST = 1e306;
+/** A search that ends above this has run into the largest double. */
+const LARGEST = Number.MAX_VALUE * (1 - 1e-14);
 const STEP_CAP = 200;
 
 /** Halley's step in ln x towards ln(target/area) = 0, or NaN where the tail has underflowed. */
@@ -28,8 +28,8 @@ export function invertTails(
   const side = lower < upper ? "lower" : "upper";
   const sign = lower < upper ? 1 : -1;
   const target = Math.min(lower, upper);
-  let low = SMALLEST / 10;
-  let high = LARGEST * 10;
+  let low = Number.MIN_VALUE;
+  let high = Number.MAX_VALUE;
   let x = start > low && start < high ? start : 1;
   for (let count = 0; count < STEP_CAP && high > low * (1 + 4e-16); count++) {
     const tails = tailsAt(x);
@@ -51,7 +51,7 @@ export function invertTails(
 }
 
 function withinRange(x: number): number {
-  if (x < SMALLEST) {
+  if (x <= Number.MIN_VALUE) {
     return 0;
   }
   return x > LARGEST ? Infinity : x;

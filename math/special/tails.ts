@@ -26,3 +26,15 @@ export function fromUpperTail(area: number, slope: number, bend: number): Tails 
   const upper = Math.min(area, 1);
   return { lower: 1 - upper, upper, slope, bend };
 }
+
+/** The tails at e^`logRatio` times the point of `edge`, below which the lower one goes as x^power. */
+export function powerLawBelow(edge: Tails, power: number, logRatio: number): Tails {
+  const lower = edge.lower * Math.exp(power * logRatio);
+  const upper = Math.min(1, edge.upper - edge.lower * Math.expm1(power * logRatio));
+  return { lower, upper, slope: power * lower, bend: power };
+}
+
+/** The tails of 1/X at 1/x. */
+export function reciprocalTails({ lower, upper, slope, bend }: Tails): Tails {
+  return { lower: upper, upper: lower, slope, bend: -bend };
+}
