@@ -26,9 +26,13 @@ export interface JudgedRow {
 interface Split {
   readonly rows: readonly JudgedRow[];
   readonly bits: number;
+  /** An empty row parts them from the data. */
+  readonly isApart?: boolean;
 }
 
 const CERTAIN_BITS = 7;
+const OVERWHELMING_BITS = 24;
+const NAMED_TOTAL_BITS = 10;
 const DOUBTFUL_BITS = 3;
 const ROW_COST = 2;
 const BLANK_BITS = 3;
@@ -136,8 +140,8 @@ function* judgeSplit(figures: Figures, span: Span): Generator<number, Split> {
   const [from, to] = span;
   const outnumbering = Math.max(0, rows.length - (to - from));
   const bothEnds = from > 0 && to < figures.rowNumbers.length ? DOUBTFUL_BITS : 0;
-  const bits = splitBits(rows, yield* isSetApart(figures, span));
-  return { rows, bits: bits - outnumbering - bothEnds };
+  const isApart = yield* isSetApart(figures, span);
+  return { rows, isApart, bits: splitBits(rows, isApart) - outnumbering - bothEnds };
 }
 
 /** The rows near the ends that are the extreme of a column by far, as a total is. */
@@ -187,9 +191,33 @@ function spansToTry(figures: Figures): Span[] {
   );
 }
 
-function findingsOf({ rowNumbers }: Figures, best: Split, rival: Split | undefined): Finding[] {
+/** Whether a label sets the rows apart, or else the arithmetic alone leaves no room for chance. */
+export function isBeyondChance(rows: readonly JudgedRow[]): boolean {
+  const bits = rows.reduce((sum, { match }) => sum + Math.max(0, match.firmBits - ROW_COST), 0);
+  return bits >= OVERWHELMING_BITS || rows.some(({ label }) => (label ?? 0) >= UNLIKE - 1);
+}
+
+/** A last row with a name of its own that adds up three rows or more, in every one of several columns. */
+function isNamedTotal(
+  { rowNumbers, series }: Figures,
+  { place, label, match }: JudgedRow,
+): boolean {
+  const isLast = place > 2 && place === rowNumbers.length - 1;
+  const isThroughout = match.columns > 1 && match.columns === series.length;
+  return (
+    isLast &&
+    isThroughout &&
+    label === 0 &&
+    match.name === "sum" &&
+    match.firmBits >= NAMED_TOTAL_BITS
+  );
+}
+
+function findingsOf(figures: Figures, best: Split, rival: Split | undefined): Finding[] {
   const exact = best.rows.filter(({ match }) => match.bits > 0 && match.isExact);
-  const isCertain = best.bits >= CERTAIN_BITS && exact.length > 0;
+  const isPlain =
+    best.isApart || isBeyondChance(best.rows) || exact.some((row) => isNamedTotal(figures, row));
+  const isCertain = isPlain === true && best.bits >= CERTAIN_BITS && exact.length > 0;
   // A row that adds little to a split without it may be data that matches by chance.
   const isSpare = (place: number): boolean =>
     rival !== undefined &&
@@ -198,7 +226,7 @@ function findingsOf({ rowNumbers }: Figures, best: Split, rival: Split | undefin
   return best.rows.flatMap(({ place, match, label }) => {
     const isExplained = match.bits > 0 || (label ?? 0) > 0 || exact.length > 1;
     return summaryFinding(
-      rowNumbers[place],
+      figures.rowNumbers[place],
       match.name,
       isCertain && isExplained && !isSpare(place),
     );

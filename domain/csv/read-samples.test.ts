@@ -283,11 +283,11 @@ test("exported values import back bit for bit, under their name", () => {
     "'tis",
   );
   assertProperty(
-    fc.property(
-      name,
-      values,
-      (title, list) => void expect(ticked(valuesCsv(title, list))).toEqual({ [title]: list }),
-    ),
+    fc.property(name, values, fc.array(fc.nat()), (title, list, picks) => {
+      const excluded = [...new Set(picks.map((pick) => pick % list.length))];
+      expect(ticked(valuesCsv(title, list))).toEqual({ [title]: list });
+      expect(ticked(valuesCsv(title, list, excluded))).toEqual({ [title]: list });
+    }),
   );
 });
 

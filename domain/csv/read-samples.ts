@@ -22,8 +22,9 @@ export interface SampleSheet extends Sheet {
   readonly missingCodes: readonly number[];
 }
 
-/** After a BOM, as `valuesCsv` writes it: a quoted name, then one bare number a line. */
-const OWN_EXPORT = /^"(?:[^"\r\n]|"")*"\r\n-?\d[\d.e+-]*\r\n/;
+/** After a BOM, as `valuesCsv` writes it: a quoted name, then one bare number a line, and perhaps its status. */
+const OWN_EXPORT =
+  /^"(?:[^"\r\n]|"")*"(?:\r\n-?\d[\d.e+-]*|(,Status)\r\n-?\d[\d.e+-]*(?:,excluded)?)\r\n/;
 
 const NAME_ROW: Record<number, RowRole> = { 1: "header" };
 
@@ -106,8 +107,10 @@ function* readSheet(
 function* readFile(bytes: Uint8Array, options: CsvOptions): Generator<number, SampleSheet> {
   const coded = yield* codedText(bytes, options);
   const head = headOf(coded.text);
-  const isOwnExport = bytes[0] === 0xef && OWN_EXPORT.test(coded.text.slice(0, 400));
-  const stated = coded.separator ?? (isOwnExport ? "none" : undefined);
+  const own = bytes[0] === 0xef ? OWN_EXPORT.exec(coded.text.slice(0, 400)) : null;
+  const isOwnExport = own !== null;
+  const ownSeparator = own?.[1] ? "comma" : "none";
+  const stated = coded.separator ?? (isOwnExport ? ownSeparator : undefined);
   yield 0;
   const { separator, doubt }: SeparatorGuess = stated
     ? { separator: stated }

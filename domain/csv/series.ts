@@ -28,6 +28,7 @@ export interface Series {
 
 export const EDGE_ROWS = 12;
 const SAMPLE_SIZE = 24;
+const MOST_COMPARED = 500;
 
 export function noMoments(origin: number): Moments {
   return { n: 0, origin, sum: 0, squares: 0, min: Infinity, max: -Infinity };
@@ -116,6 +117,22 @@ export function momentsBetween(series: Series, from: number, to: number): Moment
   return addMoments(addMoments(core, values, [from, margin]), values, [end, to]);
 }
 
+/** Whether two columns are equal or proportional, so that one matches whatever the other does. */
+export function isMultiple(a: Series, b: Series): boolean {
+  const pivot = a.values.findIndex((value) => value !== 0);
+  const ratio = b.values[pivot] / a.values[pivot];
+  const stride = Math.ceil(a.values.length / MOST_COMPARED);
+  if (a.values.length !== b.values.length || !ratio) {
+    return false;
+  }
+  for (let i = a.values.length - 1; i >= 0; i -= stride) {
+    if (Math.abs(b.values[i] - ratio * a.values[i]) > Math.abs(b.values[i]) * 1e-9) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Row numbers, years and times say nothing of a summary, and match one by chance. */
 export function isIndex({ values }: RawColumn): boolean {
   const middle = values.length >> 1;
@@ -125,4 +142,12 @@ export function isIndex({ values }: RawColumn): boolean {
     (value, i) => Math.abs(value - run[0] - i * step) <= Math.abs(step) * 1e-9,
   );
   return isEven && (run === values || (Math.abs(step) === 1 && values[middle] % 1 === 0));
+}
+
+/** Each value of a doubling series is near the sum of those before it, with no total among them. */
+export function isGeometric({ values }: RawColumn): boolean {
+  const ratio = values[1] / values[0];
+  return values.every(
+    (value, i) => i === 0 || Math.abs(value / values[i - 1] - ratio) <= Math.abs(ratio) * 1e-9,
+  );
 }

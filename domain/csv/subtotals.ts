@@ -1,4 +1,4 @@
-import { type Figures, judgeRow, type JudgedRow } from "./edge-summaries";
+import { type Figures, isBeyondChance, judgeRow, type JudgedRow } from "./edge-summaries";
 import { type Finding, summaryFinding } from "./findings";
 import { EDGE_ROWS, momentsBetween, type Series, valueAt } from "./series";
 import type { Span } from "./summary-match";
@@ -150,7 +150,7 @@ function findingsOf({ rowNumbers }: Figures, chain: Chain, direction: Direction)
   ) {
     return [];
   }
-  const isCertain = isComplete && chain.bits >= CERTAIN_BITS;
+  const isCertain = isComplete && chain.bits >= CERTAIN_BITS && isBeyondChance(chain.rows);
   return chain.rows.map(({ place, match }) =>
     summaryFinding(rowNumbers[place], match.name, isCertain),
   );

@@ -8,6 +8,8 @@ export type Span = readonly [number, number];
 export interface Match {
   readonly name: string;
   readonly bits: number;
+  /** The same, with no cell worth more than its digits can hold. */
+  readonly firmBits: number;
   readonly columns: number;
   /** False for a total that is only near the sum. */
   readonly isExact: boolean;
@@ -32,7 +34,7 @@ interface Cell {
   readonly step: number;
 }
 
-export const NO_MATCH: Match = { name: "", bits: 0, columns: 0, isExact: false };
+export const NO_MATCH: Match = { name: "", bits: 0, firmBits: 0, columns: 0, isExact: false };
 const STATISTICS = [
   "sum",
   "mean",
@@ -52,6 +54,7 @@ const [SUM, MEAN, GRAND_TOTAL, FIRST_TIE] = [0, 1, 2, 8];
 const TIE_BITS = 3;
 const NEAR_SUM_BITS = 3.5;
 const FINER_BITS = 4;
+const ROUND_UNITS = [1000, 100, 10];
 
 export function blockOf(series: Series, [first, last]: Span): Block {
   const from = countBefore(series, first);
@@ -144,10 +147,33 @@ function isNearSum({ block, value }: Cell): boolean {
   return block.n > 3 && ratio > 0.95 && ratio < 1.25 && value > 2 * block.max;
 }
 
-function tally(name: string, found: readonly number[], penalty: number): Match {
+/** A small whole number is hit often, however far it lies from the others. */
+function digitBits({ value, block }: Cell): number {
+  const { sample, step } = block.series;
+  const isRound = (unit: number): boolean =>
+    value % unit === 0 && sample.every((x) => x % unit === 0);
+  const unit = ROUND_UNITS.find(isRound) ?? Math.min(step, stepOf(value));
+  return Math.log2(Math.max(1, Math.abs(value) / unit));
+}
+
+function tally(
+  name: string,
+  cells: readonly Cell[],
+  { found, penalty }: { found: readonly number[]; penalty: number },
+): Match {
   const matched = found.filter((bits) => bits >= 0);
   const bits = matched.reduce((sum, each) => sum + each, 0);
-  return { name, bits: bits - penalty, columns: matched.length, isExact: true };
+  const firm = found.reduce(
+    (sum, each, i) => sum + (each > 0 ? Math.min(each, digitBits(cells[i])) : 0),
+    0,
+  );
+  return {
+    name,
+    bits: bits - penalty,
+    firmBits: firm - penalty,
+    columns: matched.length,
+    isExact: true,
+  };
 }
 
 /** A row of totals may have a mean in some columns, or count a part whose cell is missing. */
@@ -166,14 +192,14 @@ function sumMatch(cells: readonly Cell[]): Match {
   const found = sums.map((bits, i) => (bits < 0 ? otherBits(cells[i]) : bits));
   const misses = found.filter((bits) => bits < 0).length;
   return {
-    ...tally("sum", found, Math.min(8, 2 * misses)),
+    ...tally("sum", cells, { found, penalty: Math.min(8, 2 * misses) }),
     isExact: exact.some((bits) => bits > 2),
   };
 }
 
-function evenMatch(name: string, found: readonly number[]): Match {
+function evenMatch(name: string, cells: readonly Cell[], found: readonly number[]): Match {
   const misses = found.filter((bits) => bits < 0).length;
-  return 2 * misses > found.length ? NO_MATCH : tally(name, found, 4 * misses);
+  return 2 * misses > found.length ? NO_MATCH : tally(name, cells, { found, penalty: 4 * misses });
 }
 
 /** The median if it lies by the cell's value, found with no sorting; else NaN. */
@@ -219,6 +245,7 @@ export function bestMatch(blocks: readonly Block[], place: number, texts: Row = 
       ? sumMatch(cells)
       : evenMatch(
           name,
+          cells,
           cells.map((cell) => cellBits(cell, cell.block.figures[s], s)),
         ),
   );
@@ -226,6 +253,7 @@ export function bestMatch(blocks: readonly Block[], place: number, texts: Row = 
     matches.push(
       evenMatch(
         "median",
+        cells,
         cells.map((cell) => cellBits(cell, medianNear(cell), MEAN)),
       ),
     );

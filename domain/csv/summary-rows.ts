@@ -2,7 +2,7 @@ import { edgeSummaries } from "./edge-summaries";
 import type { Finding } from "./findings";
 import { isNumeric } from "./raw-column";
 import type { Scan } from "./scan-state";
-import { isIndex, momentsBetween, type Series, seriesOf } from "./series";
+import { isGeometric, isIndex, isMultiple, momentsBetween, type Series, seriesOf } from "./series";
 import type { Source } from "./source";
 import { subtotals } from "./subtotals";
 
@@ -14,7 +14,7 @@ export function* summaryRows(source: Source, scan: Scan): Generator<number, Find
   const usable = [...columns.keys()].filter(
     (c) => isNumeric(columns[c]) && columns[c].values.length > 2 && columns[c].overflow === 0,
   );
-  const measured = usable.filter((c) => !isIndex(columns[c]));
+  const measured = usable.filter((c) => !isIndex(columns[c]) && !isGeometric(columns[c]));
   const lacksLast = (c: number): number => Number(columns[c].nextRow < rowNumbers.length);
   const series: Series[] = [];
   for (const c of measured
@@ -23,7 +23,9 @@ export function* summaryRows(source: Source, scan: Scan): Generator<number, Find
     const each = seriesOf(columns[c], c);
     const { min, max } = momentsBetween(each, 0, each.values.length);
     columns[c].range = { min, max };
-    series.push(each);
+    if (!series.some((other) => isMultiple(other, each))) {
+      series.push(each);
+    }
     yield 0;
   }
   if (series.length === 0) {
