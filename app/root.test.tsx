@@ -54,7 +54,7 @@ test("imported samples are correlated on their complete rows, and the result is 
   await press("Share");
   await press("Print");
   expect(files.written.get(files.shared[0])).toMatch(
-    /^\ufeffNo\.,Eigenvalue,.*\r\n1,2,100,100\r\n[^]*\r\nn,4\r\n/,
+    /^\ufeffVariable,PC1,h²[^]*No\.,Eigenvalue,.*\r\n1,2,100,100\r\n[^]*\r\nn,4\r\n/,
   );
   expect(files.printed[0]).toContain("<td>2.000</td>");
 });

@@ -22,7 +22,8 @@ export type StackParams = {
   Comparison: { sampleIds: readonly string[] };
   Fit: { sampleId: string };
   CsvPreview: { target: "samples" | "matrix" };
-  Correlation: { sampleIds: readonly string[] };
+  /** With a `matrixId`, that matrix is built again. */
+  Correlation: { sampleIds: readonly string[]; matrixId?: string };
   MatrixEditor: { matrixId?: string };
   Factorization: { matrixId: string };
   FolderResults: { folderId: string };

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 
+import { gapsAfterEdit } from "@/domain/records/sample-edit";
 import { assertProperty } from "@/testing/assertions";
 
-import { pairingOf } from "./pairing";
+import { forEachRow, pairingOf } from "./pairing";
 
 const sample = (name, n, fileId = null, gaps = []) => ({ name, n, fileId, gaps, excluded: [] });
 
@@ -61,4 +62,25 @@ test("an excluded value is a gap", () => {
   ]);
   expect(pairing.consent.answer).toBe("Use the 3 complete rows");
   expect(pairing.column(1, [10, 11, 12, 13, 14])).toEqual([10, 12, 13]);
+});
+
+test("removing any values keeps every other one in its row", () => {
+  assertProperty(
+    fc.property(
+      fc.array(fc.constantFrom("skipped", "removed", "kept"), { maxLength: 30 }),
+      (fates) => {
+        const rowsOf = (...wanted) =>
+          fates.flatMap((fate, row) => (wanted.includes(fate) ? row : []));
+        const before = rowsOf("removed", "kept");
+        const imported = gapsAfterEdit({ n: fates.length, gaps: [] }, before);
+        const origins = rowsOf("kept").map((row) => before.indexOf(row));
+        const found = [];
+        forEachRow(
+          { n: origins.length, gaps: gapsAfterEdit({ n: before.length, gaps: imported }, origins) },
+          (_, row) => found.push(row),
+        );
+        expect(found).toEqual(rowsOf("kept"));
+      },
+    ),
+  );
 });

@@ -8,6 +8,11 @@ import { Refusal } from "./refusal";
 
 const LEAST_ROWS = { correlation: 3, comparison: 2 };
 
+const NAMES_LISTED = 3;
+
+export const UNMATCHED_REMARK =
+  "Its samples were paired by position, though their rows could not be matched.";
+
 export interface Pairable {
   readonly name: string;
   /** Of all its values. */
@@ -20,6 +25,8 @@ export interface Pairable {
 /** Which value of each sample goes with which of the others. */
 export interface Pairing {
   readonly n: number;
+  /** They share no file whose rows could be matched. */
+  readonly isByPosition: boolean;
   /** They are paired by position, though an import skipped rows. */
   readonly isUnmatched: boolean;
   /** What the user must agree to first. */
@@ -82,7 +89,7 @@ function consentFor(
 ): Pairing["consent"] {
   if (unmatched.length > 0) {
     return {
-      question: `Rows were skipped in ${unmatched.map(({ name }) => quoted(name)).join(", ")}. These samples come from different files or have had values added, so their rows cannot be matched. Pairing them by position may give wrong results.`,
+      question: `The rows of ${unmatched.map(({ name }) => quoted(name)).join(", ")} cannot be matched with the others: rows were skipped in another file, or values have been added since the import. Pairing by position may give wrong results.`,
       answer: "Pair by position",
     };
   }
@@ -131,6 +138,7 @@ export function pairingOf(
   const unmatched = oneFile ? [] : samples.filter(({ gaps }) => gaps.length > 0);
   return {
     n: complete.n,
+    isByPosition: !oneFile,
     isUnmatched: unmatched.length > 0,
     consent: consentFor(samples, unmatched, complete),
     column: (index, values) => {
@@ -146,4 +154,35 @@ export function pairingOf(
 /** The list shows the newest first. The samples of one file keep the order of its columns. */
 export function oldestFirst(samples: SampleRecord[]): SampleRecord[] {
   return samples.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+}
+
+/** What every report of a matrix must say of how its rows were chosen. */
+export function pairingRemarks(
+  samples: readonly Pick<Pairable, "excluded">[],
+  { isUnmatched }: Pairing,
+): string[] {
+  const count = samples.reduce((sum, { excluded }) => sum + excluded.length, 0);
+  return [
+    ...(isUnmatched ? [UNMATCHED_REMARK] : []),
+    ...(count > 0
+      ? [`Rows with an excluded value are left out (${counted(count, "value")}).`]
+      : []),
+  ];
+}
+
+/** "A1 to A20" only for samples that are neighbours in their folder. */
+export function matrixName(
+  chosen: readonly SampleRecord[],
+  folder: readonly SampleRecord[],
+): string {
+  const names = chosen.map(({ name }) => name);
+  const all = oldestFirst([...folder]);
+  const first = all.findIndex(({ id }) => id === chosen[0].id);
+  if (names.length > NAMES_LISTED && chosen.every(({ id }, i) => all[first + i]?.id === id)) {
+    return `${names[0]} to ${names[names.length - 1]}`;
+  }
+  const more = names.length - NAMES_LISTED;
+  return more > 1
+    ? `${names.slice(0, NAMES_LISTED).join(", ")} and ${more} more`
+    : names.join(", ");
 }

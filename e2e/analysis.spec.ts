@@ -23,6 +23,8 @@ test("acceptance 9: the standard normal CDF at 1.96 is 0.975002", async ({ user 
   await user.field("Value x").fill("1.96");
   await user.tap("Compute");
   await expect(user.text("0.975002")).toBeInViewport();
+  await user.choose("Normal");
+  await expect(user.card("Result")).toContainText("Normal(μ = 0, σ = 1)");
   await user.field("SD σ").fill("0");
   await expect(user.card("Result")).toHaveCount(0);
   await expect(user.text("σ must be above 0.")).toBeVisible();

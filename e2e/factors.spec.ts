@@ -33,10 +33,12 @@ test("acceptance 8: a matrix that is not positive semidefinite gives no result",
   await user.createMatrix("Bad", 3, [0.9, 0.9, -0.9]);
   await expect(user.text("not positive semidefinite")).toContainText("-0.800");
   await expect(user.card("Solution")).toHaveCount(0);
+  await user.tap("Back");
+  await user.row("Bad, Cannot be factorized").click();
   await user.tap("Edit matrix");
   await user.field("V2 × V3").fill("0,9");
   await user.tap("Save");
-  await expect(user.card("Solution")).toContainText("2.800");
+  await expect(user.card("Variance")).toContainText("2.800");
 });
 
 test("acceptance 11: a saved factorization is shared as a CSV with the screen's headers", async ({
@@ -138,4 +140,83 @@ test("a long import and correlation show progress, and cancelling makes no matri
   await user.tab("Factors");
   await page.clock.runFor(5000);
   await expect(user.text("No matrices yet")).toBeVisible();
+});
+
+const SURVEY =
+  "A1,A2,A3,A4,A5\n1,2,5,1,3\n2,,4,3,1\n,1,1,2,2\n4,5,3,5,6\n5,4,2,4,4\n6,6,6,1,5\n3,3,1,6,2";
+
+test("a corrected sample keeps its rows, and its stale matrix stays so until one tap rebuilds it", async ({
+  user,
+}) => {
+  await user.openCsv("s.csv", SURVEY);
+  await user.tap("Import 5 samples", "Select");
+  for (const name of ["A1", "A2", "A3", "A5"]) {
+    await user.row(name, "checkbox").click();
+  }
+  await user.tap("Build correlation matrix", "Use the 5 complete rows");
+  await user.choose("Varimax");
+  await user.choose("By hand");
+  await user.field("Number of factors").fill("1");
+  await expect(user.card("Solution")).toContainText(/Rotation:.None/);
+  await user.tap("Back");
+  await user.tab("Samples");
+  await user.tap("Actions for A1", "Edit values", "Remove value 1");
+  await user.field("Value 5").fill("2");
+  await user.tap("Save", "Edit sample");
+  await user.keys("7");
+  await user.tap("Save");
+  await expect(user.text("Its rows will no longer line up")).toBeVisible();
+  await user.tap("Keep editing", "Back", "Discard", "Back");
+  await user.tab("Factors");
+  await user.row("A1, A2, A3, A5, Stale").click();
+  await user.tap("Edit matrix");
+  await user.field("A1 × A2").fill("0.85");
+  await user.tap("Save", "Rebuild from its samples");
+  await expect(user.card("Solution")).toContainText(/n:.4.*1 \(by hand\)/);
+  await expect(user.text("Stale")).toHaveCount(0);
+  // Of (4, 5, 6, 2) and (5, 4, 6, 3): 5.5 / √(8.75 × 5).
+  await expect(user.cells(user.card("Correlation matrix"), "A1").nth(1)).toHaveText("0.832");
+});
+
+test("a matrix paired by position says so, and its export imports back unchanged", async ({
+  user,
+}) => {
+  for (const [name, values] of [
+    ["=x", "1 2 3 5"],
+    ["NA", "2 1 7 4"],
+  ]) {
+    await user.createSample(name, values);
+    await user.tap("Back");
+  }
+  await user.tap("Select", "Select all", "Build correlation matrix");
+  await expect(user.card("Solution")).toContainText("paired by position");
+  const exported = () => user.fileFrom(user.button("Export", user.card("Correlation matrix")));
+  const csv = await exported();
+  expect(csv).toContain("Rows,paired by position");
+  await user.tap("Back");
+  await user.openCsv("m.csv", csv);
+  await user.tap("Import matrix");
+  const again = await exported();
+  expect([again.split("\r\n").slice(0, 3), again.includes("\r\nn,4\r\n")]).toEqual([
+    csv.split("\r\n").slice(0, 3),
+    true,
+  ]);
+});
+
+test("the loadings lead, with their communalities, and a name's error goes with its cause", async ({
+  user,
+  page,
+}) => {
+  await user.createMatrix("M", 2, [0.6]);
+  const loadings = page.getByRole("table").first();
+  await expect(user.cells(loadings, "V1")).toHaveText(["0.894", "0.800"]);
+  await user.tap("Edit matrix");
+  await user.field("Variable 1").fill("V2");
+  await user.tap("Save");
+  await expect(user.text("already in use")).toBeVisible();
+  await user.field("Variable 1").fill("W");
+  await expect(user.text("already in use")).toHaveCount(0);
+  await user.tap("Save", "Back");
+  await user.openCsv("bad.csv", "a,b,c\n1,.9,.9\n.9,1,-.9\n.9,-.9,1");
+  await expect(user.text("not positive semidefinite")).toBeVisible();
 });

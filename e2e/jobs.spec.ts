@@ -47,12 +47,12 @@ test("with no request: a questionnaire file becomes shared loadings", async ({ u
   );
   await user.choose("Principal factors");
   await user.choose("Varimax");
-  const csv = await user.fileFrom(user.button("Share"));
+  const csv = await user.fileFrom(user.button("Share").last());
   const loadings = csv
-    .split("Variable,F1,F2\r\n")[1]
+    .split("Variable,F1,F2,h²\r\n")[1]
     .split("\r\n")
     .slice(0, 6)
-    .map((line) => line.split(",").slice(1).map(Number));
+    .map((line) => line.split(",").slice(1, 3).map(Number));
   const strong = loadings.map((row) => row.findIndex((loading) => loading > 0.75));
   expect([
     [0, 1, 0, 1, 0, 1],

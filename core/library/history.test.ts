@@ -210,6 +210,8 @@ function asFormat1({ data }) {
     excluded,
     factorSettings,
     remarks,
+    isFactorizable,
+    pairedByPosition,
     sources,
     settings,
     line,

@@ -1,12 +1,18 @@
 import { type Bulk, recordBulk } from "@/core/storage/bulk";
-import { isCurrent, withoutSources, withStaleDependants } from "@/domain/records/folder-contents";
+import {
+  type FolderContents,
+  isCurrent,
+  withoutSources,
+  withStaleDependants,
+} from "@/domain/records/folder-contents";
 import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
+import type { FactorSettings } from "@/domain/records/result-settings";
 
 import { checkedName, type Library, updateById } from "./library";
-import { matrixRecord, newItem } from "./new-records";
+import { matrixRecord, matrixShape, newItem } from "./new-records";
 
 export type MatrixSource =
   | { readonly origin: "entered" | "imported"; readonly n?: number | null }
@@ -15,6 +21,7 @@ export type MatrixSource =
       readonly samples: readonly SampleRecord[];
       readonly n: number;
       readonly remarks?: readonly string[];
+      readonly pairedByPosition?: boolean;
     };
 
 function matrixBulk(matrix: Correlations): Bulk {
@@ -25,6 +32,22 @@ export function readCorrelations(library: Library, { bulk }: MatrixRecord): Prom
   return library.read(bulk, ([content]) => correlationsSchema.parse(content));
 }
 
+function sourceFields(source: MatrixSource, contents: FolderContents): Partial<MatrixRecord> {
+  const {
+    samples = [],
+    remarks = [],
+    pairedByPosition = false,
+  } = source.origin === "computed" ? source : {};
+  return {
+    origin: source.origin,
+    sourceSampleIds: samples.map(({ id }) => id),
+    n: source.n ?? null,
+    remarks: [...remarks],
+    pairedByPosition,
+    stale: !samples.every((sample) => isCurrent(contents, sample)),
+  };
+}
+
 /** Resolves to the new matrix's id. A name that is in use gets a number. */
 export async function addMatrix(
   library: Library,
@@ -33,15 +56,10 @@ export async function addMatrix(
 ): Promise<string> {
   const bulk = matrixBulk(data);
   const item = newItem(folderId, bulk.ref);
-  const samples = source.origin === "computed" ? source.samples : [];
   await library.changeContents(folderId, (contents) => {
     const record: MatrixRecord = {
       ...matrixRecord(item, { ...data, name: claimName(data.name, namesOf(contents.matrices)) }),
-      origin: source.origin,
-      sourceSampleIds: samples.map(({ id }) => id),
-      n: source.n ?? null,
-      remarks: source.origin === "computed" ? [...(source.remarks ?? [])] : [],
-      stale: !samples.every((sample) => isCurrent(contents, sample)),
+      ...sourceFields(source, contents),
     };
     return { contents: { ...contents, matrices: [record, ...contents.matrices] }, bulk: [bulk] };
   });
@@ -49,53 +67,80 @@ export async function addMatrix(
 }
 
 interface MatrixUpdate {
-  readonly name: string;
-  readonly content?: { readonly matrix: Correlations; readonly valuesChanged: boolean };
+  readonly fields: (contents: FolderContents) => Partial<MatrixRecord>;
+  readonly matrix?: Correlations;
+  /** Its saved results become stale. */
+  readonly outdates?: boolean;
 }
 
 function updateMatrix(
   library: Library,
   { id, folderId }: MatrixRecord,
-  { name, content }: MatrixUpdate,
+  { fields, matrix, outdates }: MatrixUpdate,
 ): Promise<void> {
   return library.changeContents(folderId, (before) => {
-    const contents = content?.valuesChanged ? withStaleDependants(before, id) : before;
-    const bulk = content && matrixBulk(content.matrix);
-    const matrices = updateById(contents.matrices, id, (record): MatrixRecord => ({
-      ...record,
-      ...(bulk && { bulk: bulk.ref, k: content.matrix.varNames.length }),
-      // Once its numbers are changed by hand, it no longer comes from its samples or its file.
-      ...(content?.valuesChanged && {
-        origin: "entered",
-        sourceSampleIds: [],
-        n: null,
-        stale: false,
-      }),
-      name: checkedName(nameRule(contents.matrices, id), name),
-      updatedAt: new Date().toISOString(),
-    }));
+    const contents = outdates ? withStaleDependants(before, id) : before;
+    const bulk = matrix && matrixBulk(matrix);
+    const matrices = updateById(contents.matrices, id, (record): MatrixRecord => {
+      const changed = {
+        ...record,
+        updatedAt: new Date().toISOString(),
+        ...(bulk && { bulk: bulk.ref, ...matrixShape(matrix) }),
+        ...fields(contents),
+      };
+      return { ...changed, name: checkedName(nameRule(contents.matrices, id), changed.name) };
+    });
     return { contents: { ...contents, matrices }, bulk: bulk && [bulk] };
   });
 }
 
 export function renameMatrix(library: Library, record: MatrixRecord, name: string): Promise<void> {
-  return updateMatrix(library, record, { name });
+  return updateMatrix(library, record, { fields: () => ({ name }) });
 }
 
-/** New numbers make its saved results stale; new names do not. */
+export function setFactorSettings(
+  library: Library,
+  record: MatrixRecord,
+  factorSettings: FactorSettings,
+): Promise<void> {
+  return updateMatrix(library, record, {
+    fields: () => ({ factorSettings, updatedAt: record.updatedAt }),
+  });
+}
+
+/** Its correlations, computed again from its samples. */
+export function rebuildMatrix(
+  library: Library,
+  record: MatrixRecord,
+  { source, ...matrix }: Correlations & { source: MatrixSource },
+): Promise<void> {
+  return updateMatrix(library, record, {
+    matrix,
+    outdates: true,
+    fields: (contents) => sourceFields(source, contents),
+  });
+}
+
+/**
+ * New numbers make its saved results stale; new names do not. While any of its correlations is
+ * still one that its samples gave, it stays tied to them, and stale if it was.
+ */
 export async function editMatrix(
   library: Library,
   record: MatrixRecord,
-  data: MatrixData,
+  { name, ...matrix }: MatrixData,
 ): Promise<void> {
   const { values } = await readCorrelations(library, record);
-  await updateMatrix(library, record, {
-    name: data.name,
-    content: {
-      matrix: data,
-      valuesChanged: String(values) !== String(data.values),
-    },
+  const outdates = String(values) !== String(matrix.values);
+  const keepsAny = matrix.values.some((row, i) =>
+    row.some((r, j) => j > i && r === values[i]?.[j]),
+  );
+  const fields = (contents: FolderContents): Partial<MatrixRecord> => ({
+    name,
+    ...(outdates && { origin: "entered", n: null }),
+    ...(outdates && !keepsAny && sourceFields({ origin: "entered" }, contents)),
   });
+  await updateMatrix(library, record, { matrix, outdates, fields });
 }
 
 export function deleteMatrix(library: Library, { id, folderId }: MatrixRecord): Promise<void> {

@@ -5,9 +5,11 @@ import type {
   ResultRecord,
   SampleRecord,
 } from "@/domain/records/index-records";
+import type { Correlations } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
 import { DEFAULT_FACTOR_SETTINGS } from "@/domain/records/result-settings";
 import { listFigures, type SampleData } from "@/domain/records/sample";
+import { factorizationProblem } from "@/domain/reports/factorization";
 import { type Report, showLine } from "@/domain/reports/report";
 
 type NewItem = Pick<ResultRecord, "id" | "folderId" | "bulk" | "createdAt">;
@@ -29,16 +31,21 @@ export function sampleRecord(item: NewItem, { name, values }: SampleData): Sampl
   };
 }
 
-export function matrixRecord(item: NewItem, { name, varNames }: MatrixData): MatrixRecord {
+export function matrixShape(matrix: Correlations): Pick<MatrixRecord, "k" | "isFactorizable"> {
+  return { k: matrix.varNames.length, isFactorizable: factorizationProblem(matrix) === null };
+}
+
+export function matrixRecord(item: NewItem, { name, ...matrix }: MatrixData): MatrixRecord {
   return {
     ...item,
     name,
-    k: varNames.length,
+    ...matrixShape(matrix),
     origin: "entered",
     sourceSampleIds: [],
     n: null,
     stale: false,
     factorSettings: DEFAULT_FACTOR_SETTINGS,
+    pairedByPosition: false,
     remarks: [],
     updatedAt: item.createdAt,
   };

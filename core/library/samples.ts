@@ -6,7 +6,13 @@ import { withoutSources, withStaleDependants } from "@/domain/records/folder-con
 import type { SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { type Gaps, listFigures, sameValues, type SampleData } from "@/domain/records/sample";
-import { exclusionsAfterEdit, type SampleEdit } from "@/domain/records/sample-edit";
+import {
+  ADDED,
+  exclusionsAfterEdit,
+  gapsAfterEdit,
+  gapsWithoutFile,
+  type SampleEdit,
+} from "@/domain/records/sample-edit";
 import { Refusal } from "@/domain/refusal";
 
 import { checkedName, findById, type Library, updateById } from "./library";
@@ -115,8 +121,38 @@ export async function editSample(
     { values, origins },
   );
   const bulk = numberBulk(values);
-  const fields = { name, ...listFigures(values, excluded), excluded, bulk: bulk.ref, fileId: null };
-  return updateSample(library, sample, () => ({ fields, bulk: [bulk], outdates: true }));
+  const rows = await rowsAfterEdit(library, sample, origins);
+  const fields = {
+    name,
+    ...listFigures(values, excluded),
+    excluded,
+    bulk: bulk.ref,
+    ...rows.fields,
+  };
+  return updateSample(library, sample, () => ({
+    fields,
+    bulk: [bulk, ...rows.bulk],
+    outdates: true,
+  }));
+}
+
+/** Changing or removing a value keeps each other one in its row of the file. Adding one cannot. */
+async function rowsAfterEdit(
+  library: Library,
+  sample: SampleRecord,
+  origins: SampleEdit["origins"],
+): Promise<{ fields: Partial<SampleRecord>; bulk: Bulk[] }> {
+  if (sample.fileId === null) {
+    return { fields: {}, bulk: [] };
+  }
+  const old = { n: sample.n, gaps: await readGaps(library, sample) };
+  const staysInFile = origins !== undefined && !origins.includes(ADDED);
+  const gaps = staysInFile ? gapsAfterEdit(old, origins) : gapsWithoutFile(old, origins ?? []);
+  const bulk = gaps.length > 0 ? [numberBulk(gaps)] : [];
+  return {
+    fields: { fileId: staysInFile ? sample.fileId : null, gaps: bulk[0]?.ref ?? null },
+    bulk,
+  };
 }
 
 interface Exclusion {

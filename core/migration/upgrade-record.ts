@@ -1,7 +1,9 @@
 import type { Collection } from "@/domain/records/folder-contents";
 import type { BulkRef, Folder } from "@/domain/records/index-records";
+import { correlationsSchema } from "@/domain/records/matrix";
 import { DEFAULT_FACTOR_SETTINGS } from "@/domain/records/result-settings";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/records/settings";
+import { factorizationProblem } from "@/domain/reports/factorization";
 import { showLine } from "@/domain/reports/report";
 
 import { FORMAT_1 } from "./format-1";
@@ -12,11 +14,19 @@ type ReadBulk = <T>(ref: BulkRef, check: (parts: unknown[]) => T) => Promise<T |
 
 const UPGRADES: Record<Collection, (old: unknown, read: ReadBulk) => Promise<object>> = {
   samples: async (old) => ({ ...FORMAT_1.sample.parse(old), excluded: [] }),
-  matrices: async (old) => ({
-    ...FORMAT_1.matrix.parse(old),
-    factorSettings: DEFAULT_FACTOR_SETTINGS,
-    remarks: [],
-  }),
+  matrices: async (old, read) => {
+    const matrix = FORMAT_1.matrix.parse(old);
+    const problem = await read(matrix.bulk, ([json]) =>
+      factorizationProblem(correlationsSchema.parse(json)),
+    );
+    return {
+      ...matrix,
+      factorSettings: DEFAULT_FACTOR_SETTINGS,
+      isFactorizable: !problem,
+      pairedByPosition: false,
+      remarks: [],
+    };
+  },
   histograms: async (old) => FORMAT_1.histogram.parse(old),
   results: async (old, read) => {
     const { sourceType, sourceId, sourceName, ...result } = FORMAT_1.result.parse(old);

@@ -5,6 +5,7 @@ import {
   differenceInterval,
   type Estimate,
   isUnavailable,
+  meanDifference,
   type MeanInterval,
   meanInterval,
   type Outcome,
@@ -113,7 +114,7 @@ function forTwoMeans(
   const { standardError, margin } = interval;
   return withMargin(interval, choices, {
     method: "Welch’s t",
-    estimate: a.mean - b.mean,
+    estimate: meanDifference([a, b]),
     working: [
       ...[a, b].map(({ n, mean, sd }, i) =>
         step(

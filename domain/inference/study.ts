@@ -144,7 +144,7 @@ export function comparisonStudy(samples: readonly Compared[], pairing: Pairing |
   });
   if (pairing) {
     const observed = differencesOf(pairing.column(0, a.values), pairing.column(1, b.values));
-    const design = pairing.isUnmatched ? "Paired by position" : "Paired";
+    const design = pairing.isByPosition ? "Paired by position" : "Paired";
     const facts: Report["params"] = [
       ["Design", design],
       ["Pairs", countCell(pairing.n)],

@@ -43,6 +43,9 @@ export const matrixSchema = z.object({
   n: z.int().nullable(),
   stale: z.boolean(),
   factorSettings: factorSettingsSchema,
+  isFactorizable: z.boolean(),
+  /** Its samples share no file whose rows could be matched. */
+  pairedByPosition: z.boolean(),
   /** How its rows were chosen, where every report must say so. */
   remarks: z.array(z.string()),
   updatedAt: time,

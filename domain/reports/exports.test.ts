@@ -14,7 +14,7 @@ import { factorizationReport, unfactorableMessage } from "./factorization";
 import { fitResult } from "./fit";
 import { joinReports } from "./join-reports";
 import { printPage } from "./print-page";
-import { cellValue, reportSchema, showReport } from "./report";
+import { cellValue, decisionCells, reportSchema, showReport } from "./report";
 import { markedStale } from "./staleness";
 
 const loaded = (name, values) => loadSample({ name, excluded: [] }, values);
@@ -83,7 +83,7 @@ test("CSV keeps every digit, and print every column, of a 24-factor solution", (
       expect.arrayContaining([columns, ...rows.map((row) => row.map(cellValue))]),
     );
   }
-  expect(printPage(shown).match(/<td>/g)).toHaveLength(
+  expect(printPage(shown).match(/<td[ >]/g)).toHaveLength(
     shown.tables.flatMap(({ rows }) => rows.flatMap((row) => row.slice(1))).length,
   );
 });
@@ -135,4 +135,8 @@ test.each([
   expect(
     unfactorableMessage(factorize(values, { method: "components", rotation: "none" }), { values }),
   ).toContain(advice);
+});
+
+test("a test with no p-value has no decision", () => {
+  expect(decisionCells({ statistic: 1, p: NaN }, 0.05)).toEqual(["out of range"]);
 });

@@ -1,9 +1,16 @@
 import { counted, showFigure } from "@/domain/numbers/display";
-import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
-import type { Factorization, FactorOptions, Unfactorable } from "@/math";
+import type { FactorSettings } from "@/domain/records/result-settings";
+import {
+  type Factorization,
+  factorize,
+  type FactorOptions,
+  isUnavailable,
+  type Unfactorable,
+} from "@/math";
 
-import { countCell, fixedCell, type Report, type Table, tableOf } from "./report";
+import { type MatrixFacts, rowFacts } from "./matrix-table";
+import { type Cell, countCell, fixedCell, type Report, type Table, tableOf } from "./report";
 
 export const METHOD_NAMES: Record<FactorOptions["method"], string> = {
   components: "Principal components",
@@ -48,16 +55,18 @@ function flags(
   ].filter((flag) => flag !== false);
 }
 
+export const LARGE_LOADING = 0.4;
+
+function loadingCell(value: number): Cell {
+  return { value, format: "fixed", weight: Math.abs(value) >= LARGE_LOADING ? "large" : "small" };
+}
+
 export function factorizationReport(
-  {
-    name,
-    n,
-    remarks,
-    varNames,
-  }: Pick<MatrixRecord, "name" | "n" | "remarks"> & Pick<Correlations, "varNames">,
-  options: FactorOptions,
+  matrix: MatrixFacts & Pick<Correlations, "varNames">,
+  options: FactorSettings,
   result: Factorization,
 ): Report {
+  const { name, remarks, varNames } = matrix;
   const k = varNames.length;
   const count = result.extractedVariance.length;
   const iterated = options.method === "principalFactors";
@@ -66,14 +75,12 @@ export function factorizationReport(
   const columns = result.extractedVariance.map((_, f) => `${iterated ? "F" : "PC"}${f + 1}`);
   const sums = "Sum of squares";
   const params: Report["params"] = [
+    ...rowFacts(matrix),
     ["Variables", countCell(k)],
     ["Method", METHOD_NAMES[options.method]],
     [`${unit}s kept`, `${count} (${options.factors ? "by hand" : "eigenvalue > 1"})`],
-    ["Rotation", ROTATION_NAMES[options.rotation]],
+    ["Rotation", ROTATION_NAMES[rotated ? options.rotation : "none"]],
   ];
-  if (n !== null) {
-    params.unshift(["n", countCell(n)]);
-  }
   if (iterated) {
     params.push(["Iterations", countCell(result.iterations)]);
   }
@@ -81,7 +88,7 @@ export function factorizationReport(
     kind: "factorization",
     title: METHOD_NAMES[options.method],
     sources: [{ label: "Matrix", name }],
-    settings: { ...options, factors: options.factors ?? null },
+    settings: options,
     headline: [
       `${counted(count, unit.toLowerCase())}${rotated ? " · Varimax" : ""} · `,
       fixedCell((100 * result.extractedVariance.reduce((sum, x) => sum + x)) / k),
@@ -89,23 +96,27 @@ export function factorizationReport(
     ],
     params,
     tables: [
-      varianceTable(["Initial eigenvalues", "Eigenvalue"], result.eigenvalues, k),
       tableOf(
         rotated ? "Rotated loadings" : "Loadings",
-        ["Variable", ...columns],
-        varNames.map((variable, i) => [variable, ...result.loadings[i].map(fixedCell)]),
-      ),
-      tableOf(
-        "Communalities",
-        ["Variable", "Initial", "Extracted"],
+        ["Variable", ...columns, "h²"],
         varNames.map((variable, i) => [
           variable,
-          fixedCell(result.initialCommunalities[i]),
+          ...result.loadings[i].map(loadingCell),
           fixedCell(result.communalities[i]),
         ]),
       ),
+      varianceTable(["Initial eigenvalues", "Eigenvalue"], result.eigenvalues, k),
       varianceTable(["Extracted variance", sums], result.extractedVariance, k),
       ...(rotated ? [varianceTable(["Rotated variance", sums], result.rotatedVariance, k)] : []),
+      ...(iterated
+        ? [
+            tableOf(
+              "Initial communalities",
+              ["Variable", "Initial"],
+              varNames.map((variable, i) => [variable, fixedCell(result.initialCommunalities[i])]),
+            ),
+          ]
+        : []),
     ],
     charts: [{ kind: "scree", eigenvalues: result.eigenvalues }],
     notes: [...remarks, ...flags(result, varNames)],
@@ -132,4 +143,10 @@ export function unfactorableMessage(
       ? "Rounding of the correlations could be the cause; enter them with more decimals."
       : "No data can have all these correlations at once; check their values and signs.";
   return `This matrix is ${unavailable}: its smallest eigenvalue is ${showFigure(smallestEigenvalue, 3)}. ${advice}`;
+}
+
+/** Why the matrix cannot be factorized; null if it can. */
+export function factorizationProblem(matrix: Correlations): string | null {
+  const result = factorize(matrix.values, { method: "components", rotation: "none" });
+  return isUnavailable(result) ? unfactorableMessage(result, matrix) : null;
 }

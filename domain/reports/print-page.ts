@@ -2,7 +2,7 @@ import { CHART_TITLES, chartOf, type ChartSpec } from "@/domain/charts/chart-spe
 import { PRINT_THEME } from "@/domain/charts/print-theme";
 import { escapeMarkup } from "@/domain/escape-markup";
 
-import type { ShownReport, ShownTable } from "./report";
+import type { CellKind, ShownReport, ShownTable } from "./report";
 
 /** Wider tables are printed in parts, each with the first column, so that no figure is cut off. */
 const COLUMNS_PER_PART = 8;
@@ -26,6 +26,7 @@ const STYLE = `
   th:first-child { text-align: left }
   tbody th { font-weight: normal }
   thead th { overflow-wrap: normal }
+  td.large { font-weight: bold }
   td { font-family: monospace; white-space: nowrap }`;
 
 /** With more rows than this a section may run over a page break. */
@@ -44,15 +45,21 @@ function tag(name: string, text: string | undefined): string {
   return text ? `<${name}>${escapeMarkup(text)}</${name}>` : "";
 }
 
-function tableHtml({ caption, columns, rows }: ShownTable): string {
+function dataCell(text: string, kind: CellKind): string {
+  return `<td${kind === "large" ? ' class="large"' : ""}>${escapeMarkup(text)}</td>`;
+}
+
+function tableHtml({ caption, columns, rows, kinds }: ShownTable): string {
   let html = "";
   for (let from = 1; from < columns.length; from += COLUMNS_PER_PART) {
-    const line = (cells: readonly string[], name: string): string =>
+    const line = (cells: readonly string[], r: number | null): string =>
       `<tr>${tag("th", cells[0] || " ")}${cells
         .slice(from, from + COLUMNS_PER_PART)
-        .map((cell) => tag(name, cell || " "))
+        .map((cell, c) =>
+          r === null ? tag("th", cell || " ") : dataCell(cell, kinds[r][from + c]),
+        )
         .join("")}</tr>`;
-    html += `<table>${tag("caption", caption)}<thead>${line(columns, "th")}</thead><tbody>${rows.map((row) => line(row, "td")).join("")}</tbody></table>`;
+    html += `<table>${tag("caption", caption)}<thead>${line(columns, null)}</thead><tbody>${rows.map(line).join("")}</tbody></table>`;
   }
   return html;
 }

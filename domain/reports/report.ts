@@ -21,7 +21,12 @@ const cellSchema = z.union([
   z.string(),
   z.number(),
   // A limit has the size of the larger of its pair, so that both are in one notation.
-  z.object({ value: z.number(), format: formatSchema, size: z.number().optional() }),
+  z.object({
+    value: z.number(),
+    format: formatSchema,
+    size: z.number().optional(),
+    weight: z.enum(["large", "small"]).optional(),
+  }),
   z.object({ rejected: z.boolean() }),
 ]);
 
@@ -99,13 +104,13 @@ export function showLine(cells: readonly Cell[], decimals: number): string {
   return cells.map((cell) => showCell(cell, decimals)).join("");
 }
 
-export type CellKind = "text" | "figure" | "accepted" | "rejected";
+export type CellKind = "text" | "figure" | "large" | "small" | "accepted" | "rejected";
 
 function kindOf(cell: Cell): CellKind {
   if (typeof cell === "object" && "rejected" in cell) {
     return cell.rejected ? "rejected" : "accepted";
   }
-  return typeof cell === "string" ? "text" : "figure";
+  return typeof cell === "string" ? "text" : (typeof cell === "object" && cell.weight) || "figure";
 }
 
 export interface ShownTable {
@@ -161,5 +166,5 @@ export function rowOf<T extends object>(
 }
 
 export function decisionCells({ p }: Test, alpha: number): Cell[] {
-  return [pCell(p), { rejected: p < alpha }];
+  return Number.isNaN(p) ? [OUT_OF_RANGE] : [pCell(p), { rejected: p < alpha }];
 }

@@ -9,21 +9,23 @@ import { ThemedText } from "./themed-text";
 interface CardProps extends PropsWithChildren {
   readonly title?: string;
   readonly lead?: boolean;
+  /** Less padding, for a wide table. */
+  readonly compact?: boolean;
 }
 
-function paddingAt(windowWidth: number): number {
-  return windowWidth < 360 ? 14 : 24;
+function paddingAt(windowWidth: number, compact?: boolean): number {
+  return compact || windowWidth < 360 ? 14 : 24;
 }
 
 /** The width inside a card on a page, known before any layout. */
-export function useCardContentWidth(): number {
+export function useCardContentWidth(compact?: boolean): number {
   const { width } = useWindowDimensions();
-  return Math.min(width, COLUMN_WIDTH) - 2 * (GUTTER + paddingAt(width) + 1);
+  return Math.min(width, COLUMN_WIDTH) - 2 * (GUTTER + paddingAt(width, compact) + 1);
 }
 
-export function Card({ title, lead, children }: CardProps): ReactElement {
+export function Card({ title, lead, compact, children }: CardProps): ReactElement {
   const colors = useColors();
-  const padding = paddingAt(useWindowDimensions().width);
+  const padding = paddingAt(useWindowDimensions().width, compact);
   const paint = { backgroundColor: colors.card, borderColor: colors.border, padding };
   return (
     <View

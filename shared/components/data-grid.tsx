@@ -7,7 +7,7 @@ import { layout } from "@/shared/theme/sizes";
 
 import { useCardContentWidth } from "./card";
 import { CELL_GAP, CELL_SIZE, columnWidths, fitGrid } from "./grid-columns";
-import { cellColor, type GridContent, spokenRow } from "./grid-content";
+import { cellColor, type GridContent, isFigureKind, spokenRow } from "./grid-content";
 import { StackedRows } from "./stacked-rows";
 import { textVariants, ThemedText } from "./themed-text";
 
@@ -44,13 +44,14 @@ function Row({
     const isBold = isHead ?? kinds[i + 1] === "rejected";
     const variant = isBold
       ? textVariants.tag
-      : textVariants[kinds[i + 1] === "figure" ? "cell" : "small"];
+      : textVariants[isFigureKind(kinds[i + 1]) ? "cell" : "small"];
     const own = {
       fontSize,
       paddingLeft: (CELL_GAP - 4) * scale,
       width: spanned.reduce((sum, width) => sum + width),
       flexGrow: spanned.length,
       color: colors[cellColor(kinds[i + 1])],
+      backgroundColor: kinds[i + 1] === "large" ? colors.accentTint : undefined,
     };
     return (
       <Text key={i} role={isHead ? "columnheader" : "cell"} style={[variant, styles.cell, own]}>
@@ -83,14 +84,20 @@ const StableRow = memo(
   Row,
   (a, b) =>
     sameList(a.cells, b.cells) &&
+    sameList(a.kinds ?? [], b.kinds ?? []) &&
     sameList(a.columns, b.columns) &&
     sameList(a.widths, b.widths) &&
     a.scroll === b.scroll,
 );
 
+interface DataGridProps extends GridContent {
+  /** It is in a compact card. */
+  readonly compact?: boolean;
+}
+
 /** A wide table scrolls sideways; the first column stays in view. */
-export function DataGrid({ caption, columns, rows, kinds }: GridContent): ReactElement {
-  const [available, onLayout] = useMeasuredWidth(useCardContentWidth());
+export function DataGrid({ caption, columns, rows, kinds, compact }: DataGridProps): ReactElement {
+  const [available, onLayout] = useMeasuredWidth(useCardContentWidth(compact));
   const [scroll] = useState(() => new Animated.Value(0));
   const { fontScale } = useWindowDimensions();
   const natural = useMemo(() => columnWidths(columns, rows, fontScale), [columns, rows, fontScale]);

@@ -7,7 +7,7 @@ export interface GridContent {
   readonly columns: readonly string[];
   /** The last cell of a short row spans the columns that are left. */
   readonly rows: readonly (readonly string[])[];
-  /** For each cell: "figure", "accepted", "rejected", or else it is text. */
+  /** For each cell: "figure", a "large" or "small" one, "rejected", or else it is text. */
   readonly kinds: readonly (readonly string[])[];
 }
 
@@ -25,6 +25,16 @@ export function spokenRow(
     : { accessible: true, "aria-label": [label, ...named].join(", ") };
 }
 
+const CELL_COLORS: Partial<Record<string, ColorName>> = {
+  rejected: "bad",
+  large: "accentText",
+  small: "secondary",
+};
+
 export function cellColor(kind: string | undefined): ColorName {
-  return kind === "rejected" ? "bad" : "text";
+  return CELL_COLORS[kind ?? ""] ?? "text";
+}
+
+export function isFigureKind(kind: string | undefined): boolean {
+  return kind === "figure" || kind === "large" || kind === "small";
 }

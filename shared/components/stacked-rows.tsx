@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { layout } from "@/shared/theme/sizes";
 
-import { cellColor, type GridContent, spokenRow } from "./grid-content";
+import { cellColor, type GridContent, isFigureKind, spokenRow } from "./grid-content";
 import { ThemedText } from "./themed-text";
 
 /** A table too wide for the screen, with each row's cells under one another. */
@@ -22,7 +22,7 @@ export function StackedRows({ caption, columns, rows, kinds }: GridContent): Rea
               </ThemedText>
               <ThemedText
                 role="cell"
-                variant={kinds[r][c + 1] === "figure" ? "cell" : "small"}
+                variant={isFigureKind(kinds[r][c + 1]) ? "cell" : "small"}
                 color={cellColor(kinds[r][c + 1])}
                 style={styles.cell}
               >

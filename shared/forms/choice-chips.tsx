@@ -65,7 +65,7 @@ export function ChoiceChips<T>({
             role="radio"
             label={nameOf(option)}
             checked={option === value}
-            onPress={() => onChange(option)}
+            onPress={() => (option === value ? undefined : onChange(option))}
           />
         ))}
       </View>

@@ -13,7 +13,6 @@ import {
 } from "@/domain/calculator";
 import { densityPlot } from "@/domain/charts/density-plot";
 import { plotChart } from "@/domain/charts/plot-chart";
-import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 
 interface Input extends Record<FieldName, string> {
@@ -52,7 +51,7 @@ export function useCalculator(): Calculator {
       const plot = densityPlot(query.distribution, found.x);
       setResult({
         ...found,
-        chart: plot && shareable(plotChart(plot), [DISTRIBUTION_NAMES[input.kind], "Density"]),
+        chart: plot && shareable(plotChart(plot), [found.title, "Density"]),
       });
     });
   const fields = fieldsOf(input.kind, input.mode).map((name): LabeledInputProps => ({

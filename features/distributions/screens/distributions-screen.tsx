@@ -50,6 +50,7 @@ export function DistributionsScreen(): ReactElement {
       </Card>
       {result && (
         <Card lead title="Result">
+          <ThemedText>{result.title}</ThemedText>
           <StatTile label={result.label} value={result.value} />
           {result.otherTail && <LabelValueRow {...result.otherTail} />}
           {result.chart ? (

@@ -5,17 +5,19 @@ import { matrixFacts } from "@/domain/reports/matrix-table";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { useFactorization } from "@/features/factors/hooks/use-factorization";
 import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
+import { ActionBar } from "@/shared/components/action-bar";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
 import { IconButton } from "@/shared/components/icon-button";
 import { Page } from "@/shared/components/page";
+import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
-import { ReportView } from "@/shared/components/report-view";
 import { SavedList } from "@/shared/components/saved-list";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 
 import { MatrixCard } from "./matrix-card";
+import { SolutionCards } from "./solution-cards";
 
 interface FactorizationPageProps {
   readonly matrix: StoredMatrix;
@@ -29,14 +31,24 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
     <IconButton label="Edit matrix" icon="pencil-outline" color="text" onPress={view.edit} />
   );
   return (
-    <Page title={record.name} subtitle={matrixFacts(record)} action={edit}>
-      {record.stale && (
-        <Banner tone="caution" text={`${STALE_NOTE} Build the matrix again from its samples.`} />
-      )}
+    <Page
+      title={record.name}
+      subtitle={matrixFacts(record)}
+      action={edit}
+      problem={view.settingsProblem}
+      footer={
+        solution && (
+          <ActionBar actions={solution.actions} save={solution.save} content={solution.shown} />
+        )
+      }
+    >
+      <Banner tone="caution" text={record.stale ? STALE_NOTE : null} />
+      {view.rebuild && <PillButton label="Rebuild from its samples" onPress={view.rebuild} />}
       <Banner tone="bad" text={problem} />
       {!problem && (
-        <Card>
+        <Card compact>
           <ChoiceChips
+            hideLabel
             label="Method"
             options={["components", "principalFactors"] as const}
             nameOf={(method) => METHOD_NAMES[method]}
@@ -71,11 +83,11 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
       )}
       {progress !== undefined && <ProgressBar label="Iterating" share={progress} />}
       {solution && (
-        <Card lead title="Solution">
-          <ReportView warnings {...solution} />
-        </Card>
+        <SolutionCards shown={solution.shown} charts={solution.charts} count={solution.count} />
       )}
-      <MatrixCard matrix={content} />
+      <MatrixCard matrix={content}>
+        <ActionBar actions={view.matrixActions} />
+      </MatrixCard>
       <SavedList rows={view.saved} onOpen={view.openSaved} />
     </Page>
   );

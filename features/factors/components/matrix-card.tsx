@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
 
 import { useDecimals } from "@/core/state/services";
 import type { Correlations } from "@/domain/records/matrix";
@@ -10,11 +10,11 @@ import { PillButton } from "@/shared/components/pill-button";
 /** A larger one has hundreds of cells, and is drawn only when asked for. */
 const SHOWN_UP_TO = 8;
 
-interface MatrixCardProps {
+interface MatrixCardProps extends PropsWithChildren {
   readonly matrix: Correlations;
 }
 
-export function MatrixCard({ matrix }: MatrixCardProps): ReactElement {
+export function MatrixCard({ matrix, children }: MatrixCardProps): ReactElement {
   const decimals = useDecimals();
   const [asked, setAsked] = useState(false);
   const large = matrix.varNames.length > SHOWN_UP_TO;
@@ -28,6 +28,7 @@ export function MatrixCard({ matrix }: MatrixCardProps): ReactElement {
         />
       )}
       {(asked || !large) && <DataGrid {...showMatrix(matrix, decimals)} />}
+      {children}
     </Card>
   );
 }

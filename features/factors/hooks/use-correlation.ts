@@ -1,15 +1,27 @@
 import { useCallback, useEffect, useState } from "react";
 
 import type { Library } from "@/core/library/library";
-import { addMatrix } from "@/core/library/matrices";
+import {
+  addMatrix,
+  type MatrixSource,
+  readCorrelations,
+  rebuildMatrix,
+} from "@/core/library/matrices";
 import { readGaps, readValues } from "@/core/library/samples";
-import { useStack } from "@/core/navigation";
+import { type StackParams, useStack } from "@/core/navigation";
 import { type Pace, runPaced, stageOf } from "@/core/pacing";
 import { useActiveFolder, useServices } from "@/core/state/services";
 import { usePacedJob } from "@/core/state/use-paced";
-import { counted } from "@/domain/numbers/display";
-import { oldestFirst, type Pairing, pairingOf } from "@/domain/pairing";
-import type { SampleRecord } from "@/domain/records/index-records";
+import {
+  matrixName,
+  oldestFirst,
+  type Pairing,
+  pairingOf,
+  pairingRemarks,
+  UNMATCHED_REMARK,
+} from "@/domain/pairing";
+import { EMPTY_FOLDER } from "@/domain/records/folder-contents";
+import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { Refusal } from "@/domain/refusal";
 import { correlationSteps, isUnavailable } from "@/math";
 
@@ -26,28 +38,55 @@ export interface CorrelationRun {
 
 interface Job {
   readonly samples: readonly SampleRecord[];
+  readonly name: string;
+  /** The matrix that is built again, if one is. */
+  readonly existing: MatrixRecord | undefined;
   readonly agreed: boolean;
 }
 
-function exclusionRemarks(samples: readonly SampleRecord[]): string[] {
-  const count = samples.reduce((sum, { excluded }) => sum + excluded.length, 0);
-  return count > 0
-    ? [`Rows with an excluded value are left out (${counted(count, "value")}).`]
-    : [];
+/** A rebuild asks only if the rows can no longer be matched. */
+function isAgreed({ agreed, existing }: Job, { isUnmatched }: Pairing): boolean {
+  return (
+    agreed ||
+    (existing !== undefined && (!isUnmatched || existing.remarks.includes(UNMATCHED_REMARK)))
+  );
 }
 
-/** Resolves to the new matrix's id, or to what the user must agree to first. */
+async function storeMatrix(
+  library: Library,
+  { samples, name, existing }: Job,
+  { values, pairing }: { values: number[][]; pairing: Pairing },
+): Promise<string> {
+  const source: MatrixSource = {
+    origin: "computed",
+    samples,
+    n: pairing.n,
+    pairedByPosition: pairing.isByPosition,
+    remarks: pairingRemarks(samples, pairing),
+  };
+  const varNames = samples.map((sample) => sample.name);
+  if (!existing) {
+    return addMatrix(library, samples[0].folderId, { name, varNames, values, source });
+  }
+  const own =
+    existing.k === samples.length ? await readCorrelations(library, existing) : { varNames };
+  await rebuildMatrix(library, existing, { varNames: own.varNames, values, source });
+  return existing.id;
+}
+
+/** Resolves to the matrix's id, or to what the user must agree to first. */
 async function buildMatrix(
   library: Library,
-  { samples, agreed }: Job,
+  job: Job,
   pace: Pace,
 ): Promise<{ matrixId?: string; consent?: Pairing["consent"] }> {
+  const { samples } = job;
   const withGaps = samples.map(async (sample) => ({
     ...sample,
     gaps: await readGaps(library, sample),
   }));
   const pairing = pairingOf(await Promise.all(withGaps));
-  if (pairing.consent && !agreed) {
+  if (pairing.consent && !isAgreed(job, pairing)) {
     return { consent: pairing.consent };
   }
   const columns: (readonly number[])[] = [];
@@ -59,39 +98,34 @@ async function buildMatrix(
   if (isUnavailable(result)) {
     throw new Refusal(`These samples cannot be correlated: ${result.unavailable}.`);
   }
-  const varNames = samples.map(({ name }) => name);
-  const name =
-    varNames.length > 3
-      ? `${varNames[0]} to ${varNames[varNames.length - 1]}`
-      : varNames.join(", ");
-  const matrixId = await addMatrix(library, samples[0].folderId, {
-    name,
-    varNames,
-    values: result.matrix,
-    source: { origin: "computed", samples, n: pairing.n, remarks: exclusionRemarks(samples) },
-  });
-  return { matrixId };
+  return { matrixId: await storeMatrix(library, job, { values: result.matrix, pairing }) };
 }
 
 /** Starts at once unless the pairing needs the user's consent. Leaving the screen cancels it. */
-export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
+export function useCorrelation(params: StackParams["Correlation"]): CorrelationRun {
   const { library, session } = useServices();
   const stack = useStack();
   const { contents } = useActiveFolder();
-  const [samples] = useState(() =>
-    oldestFirst(contents?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []),
-  );
+  const [plan] = useState((): Omit<Job, "agreed"> => {
+    const { samples: all, matrices } = contents ?? EMPTY_FOLDER;
+    const chosen = params.sampleIds.flatMap((id) => all.find((sample) => sample.id === id) ?? []);
+    const existing = matrices.find(({ id }) => id === params.matrixId);
+    const samples = existing ? chosen : oldestFirst(chosen);
+    return { samples, existing, name: matrixName(samples, all) };
+  });
   const [agreed, setAgreed] = useState(false);
   const { progress, problem, value } = usePacedJob(
     useCallback(
-      (pace: Pace) => buildMatrix(library, { samples, agreed }, pace),
-      [library, samples, agreed],
+      (pace: Pace) => buildMatrix(library, { ...plan, agreed }, pace),
+      [library, plan, agreed],
     ),
   );
   const matrixId = value?.matrixId;
 
   useEffect(() => {
-    if (matrixId) {
+    if (matrixId && plan.existing) {
+      stack.goBack();
+    } else if (matrixId) {
       session.setState({ selection: null });
       stack.reset({
         index: 1,
@@ -101,7 +135,7 @@ export function useCorrelation(sampleIds: readonly string[]): CorrelationRun {
         ],
       });
     }
-  }, [matrixId, session, stack]);
+  }, [matrixId, plan, session, stack]);
 
   return {
     progress: progress ?? 1,

@@ -1,97 +1,162 @@
 import { useCallback, useMemo, useState } from "react";
 
+import { setFactorSettings } from "@/core/library/matrices";
 import { saveResult } from "@/core/library/saved";
 import { useOpenSaved, useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
-import { type ReportExport, useReportExporter } from "@/core/state/use-export-actions";
+import {
+  type ExportActions,
+  type ReportExport,
+  useReportExporter,
+} from "@/core/state/use-export-actions";
 import { usePaced } from "@/core/state/use-paced";
 import { useReportCharts } from "@/core/state/use-shareable-chart";
 import { wholeField } from "@/domain/numbers/number-field";
+import type { MatrixRecord } from "@/domain/records/index-records";
+import type { Correlations } from "@/domain/records/matrix";
+import type { FactorSettings } from "@/domain/records/result-settings";
 import { factorizationReport, unfactorableMessage } from "@/domain/reports/factorization";
-import { type Report, showReport } from "@/domain/reports/report";
+import { matrixReport } from "@/domain/reports/matrix-table";
+import { showReport } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
-import { factorizationSteps, type FactorOptions, isUnavailable } from "@/math";
+import { type Factorization, factorizationSteps, isUnavailable, type Unfactorable } from "@/math";
+import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import type { StoredMatrix } from "./use-matrix";
 
-/** Most solutions take less, and then need no progress line. */
-const HEAD_START_MS = 150;
+/** Most solutions take less, and then need no progress bar. */
+const HEAD_START_MS = 120;
 
-interface Choices extends Omit<FactorOptions, "factors"> {
+export interface FactorChoices extends Omit<FactorSettings, "factors"> {
   readonly byHand: boolean;
   readonly count: string;
 }
 
-interface Outcome {
-  readonly countError?: string;
-  readonly problem?: string;
-  readonly solution?: { readonly report: Report };
+export interface Solution extends ReportExport {
+  readonly count: number;
+  readonly save: () => Promise<void>;
 }
 
-export interface FactorizationView extends Omit<Outcome, "solution"> {
-  readonly solution?: ReportExport & { readonly save: () => Promise<void> };
+export interface FactorizationView {
+  readonly choices: FactorChoices;
+  readonly choose: (change: Partial<FactorChoices>) => void;
+  readonly countError: string | undefined;
+  readonly progress: number | undefined;
+  /** Why the matrix has no solution. */
+  readonly problem: string | undefined;
+  readonly settingsProblem: string | null;
+  readonly solution: Solution | null;
+  readonly matrixActions: ExportActions;
+  /** Null unless it is stale and all its samples are still there. */
+  readonly rebuild: (() => void) | null;
   readonly saved: readonly SavedRow[];
   readonly openSaved: (row: SavedRow) => void;
   readonly edit: () => void;
-  readonly choices: Choices;
-  readonly choose: (change: Partial<Choices>) => void;
-  readonly progress?: number;
+}
+
+function readChoices(
+  { method, rotation, byHand, count }: FactorChoices,
+  k: number,
+): { settings?: FactorSettings; countError?: string } {
+  const typed = byHand ? wholeField(1, k).safeParse(count) : undefined;
+  return typed?.error
+    ? { countError: typed.error.issues[0].message }
+    : { settings: { method, rotation, factors: typed?.data ?? null } };
 }
 
 function* solve(
+  matrix: Correlations,
+  settings: FactorSettings | undefined,
+): Generator<number, Factorization | Unfactorable | null> {
+  return settings
+    ? yield* factorizationSteps(matrix.values, {
+        ...settings,
+        factors: settings.factors ?? undefined,
+      })
+    : null;
+}
+
+function useChoices(
+  record: MatrixRecord,
+): Pick<FactorizationView, "choices" | "choose" | "settingsProblem"> {
+  const { library } = useServices();
+  const { follow, problem } = useAsyncAction();
+  const [choices, setChoices] = useState<FactorChoices>(() => {
+    const { factors, ...rest } = record.factorSettings;
+    return { ...rest, byHand: factors !== null, count: String(factors ?? 2) };
+  });
+  const choose: FactorizationView["choose"] = (change) => {
+    setChoices({ ...choices, ...change });
+    const { settings } = readChoices({ ...choices, ...change }, record.k);
+    if (settings) {
+      follow(setFactorSettings(library, record, settings));
+    }
+  };
+  return { choices, choose, settingsProblem: problem };
+}
+
+function useSolution(
   { record, content }: StoredMatrix,
-  { method, rotation, byHand, count }: Choices,
-): Generator<number, Outcome> {
-  const typed = byHand ? wholeField(1, record.k).safeParse(count) : undefined;
-  if (typed?.error) {
-    return { countError: typed.error.issues[0].message };
-  }
-  const options = { method, rotation, factors: typed?.data };
-  const result = yield* factorizationSteps(content.values, options);
-  if (isUnavailable(result)) {
-    return { problem: unfactorableMessage(result, content) };
-  }
+  settings: FactorSettings | undefined,
+): Pick<FactorizationView, "solution" | "progress" | "problem"> {
+  const { library } = useServices();
+  const decimals = useDecimals();
+  const exportReport = useReportExporter();
+  const { value, progress, problem } = usePaced(
+    useCallback(() => solve(content, settings), [content, settings]),
+    HEAD_START_MS,
+  );
+  const result = value && !isUnavailable(value) ? value : null;
+  const { name, n, remarks, pairedByPosition, folderId, stale } = record;
+  const report = useMemo(
+    () =>
+      result &&
+      settings &&
+      factorizationReport({ name, n, remarks, pairedByPosition, ...content }, settings, result),
+    [result, settings, name, n, remarks, pairedByPosition, content],
+  );
+  const shown = useMemo(() => report && showReport(report, decimals), [report, decimals]);
+  const charts = useReportCharts(report);
   return {
-    solution: {
-      report: factorizationReport({ ...record, ...content }, options, result),
-    },
+    progress,
+    problem: value && isUnavailable(value) ? unfactorableMessage(value, content) : problem,
+    solution:
+      result && report && shown
+        ? {
+            shown,
+            charts,
+            count: result.extractedVariance.length,
+            actions: exportReport(report, stale),
+            save: () => saveResult(library, folderId, { report, sources: [record] }),
+          }
+        : null,
   };
 }
 
-export function useFactorization({ record, content }: StoredMatrix): FactorizationView {
-  const [choices, setChoices] = useState<Choices>({
-    method: "components",
-    rotation: "none",
-    byHand: false,
-    count: "2",
-  });
-  const start = useCallback(() => solve({ record, content }, choices), [record, content, choices]);
-  const { value, ...rest } = usePaced(start, HEAD_START_MS);
-  const { library } = useServices();
+export function useFactorization(matrix: StoredMatrix): FactorizationView {
+  const { record, content } = matrix;
+  const { id, k, stale, sourceSampleIds } = record;
   const stack = useStack();
-  const decimals = useDecimals();
-  const exportReport = useReportExporter();
-  const solution = value?.solution;
-  const charts = useReportCharts(solution?.report);
-  const shown = useMemo(
-    () => solution && showReport(solution.report, decimals),
-    [solution, decimals],
+  const { contents } = useActiveFolder();
+  const choosing = useChoices(record);
+  const { settings, countError } = useMemo(
+    () => readChoices(choosing.choices, k),
+    [choosing.choices, k],
   );
+  const hasSamples =
+    sourceSampleIds.length > 0 &&
+    sourceSampleIds.every((source) => contents?.samples.some((sample) => sample.id === source));
   return {
-    ...rest,
-    ...value,
-    solution: solution &&
-      shown && {
-        shown,
-        charts,
-        actions: exportReport(solution.report, record.stale),
-        save: () =>
-          saveResult(library, record.folderId, { report: solution.report, sources: [record] }),
-      },
-    choices,
-    choose: (change) => setChoices({ ...choices, ...change }),
-    saved: savedRows(useActiveFolder().contents, record.id),
+    ...choosing,
+    ...useSolution(matrix, settings),
+    countError,
+    matrixActions: useReportExporter()(matrixReport(record, content), stale),
+    rebuild:
+      stale && hasSamples
+        ? () => stack.navigate("Correlation", { sampleIds: sourceSampleIds, matrixId: id })
+        : null,
+    saved: savedRows(contents, id),
     openSaved: useOpenSaved(),
-    edit: () => stack.navigate("MatrixEditor", { matrixId: record.id }),
+    edit: () => stack.navigate("MatrixEditor", { matrixId: id }),
   };
 }

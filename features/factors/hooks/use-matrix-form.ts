@@ -63,14 +63,20 @@ function useDraftedForm({ original, restored }: MatrixFormSource): DraftedForm {
     resolver: zodResolver(matrixFormRule(nameRule(matrices, original?.record.id))),
   });
   const [edited, setEdited] = useState<string | null>(null);
-  const { subscribe } = form;
+  const { subscribe, trigger } = form;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => setEdited(JSON.stringify(values)),
+        callback: ({ values, errors }) => {
+          setEdited(JSON.stringify(values));
+          // A name that is in use may be mended in the other field that has it.
+          if (errors?.names) {
+            void trigger("names");
+          }
+        },
       }),
-    [subscribe],
+    [subscribe, trigger],
   );
   const [savedJson, firstJson] = useMemo(
     () => [saved, restored.content ?? saved].map((fields) => JSON.stringify(fields)),

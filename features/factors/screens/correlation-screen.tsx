@@ -10,7 +10,7 @@ import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
 
 export function CorrelationScreen({ route: { params } }: ScreenProps<"Correlation">): ReactElement {
-  const { progress, problem, consent, agree, leave } = useCorrelation(params.sampleIds);
+  const { progress, problem, consent, agree, leave } = useCorrelation(params);
   return (
     <Page title="Correlation" subtitle={counted(params.sampleIds.length, "sample")}>
       <Card>
@@ -20,7 +20,7 @@ export function CorrelationScreen({ route: { params } }: ScreenProps<"Correlatio
         {!problem && !consent && <ProgressBar label="Correlating" share={progress} />}
         <PillButton
           variant="outlined"
-          label={problem ? "Change the selection" : "Cancel"}
+          label={problem && !params.matrixId ? "Change the selection" : "Cancel"}
           onPress={leave}
         />
       </Card>

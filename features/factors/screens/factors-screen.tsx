@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
+import type { MatrixRecord } from "@/domain/records/index-records";
 import { matrixFacts } from "@/domain/reports/matrix-table";
 import { useMatrixList } from "@/features/factors/hooks/use-matrix-list";
 import { Banner } from "@/shared/components/banner";
@@ -9,10 +10,18 @@ import { ButtonRow } from "@/shared/components/button-row";
 import { EmptyState } from "@/shared/components/empty-state";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
+import type { RowProps } from "@/shared/components/list-row";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { SearchableList } from "@/shared/components/searchable-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
+
+function badgeOf({ stale, isFactorizable }: MatrixRecord): RowProps["badge"] {
+  if (stale) {
+    return { text: "Stale", tone: "caution" };
+  }
+  return !isFactorizable && { text: "Cannot be factorized", tone: "bad" };
+}
 
 export function FactorsScreen(): ReactElement {
   const list = useMatrixList();
@@ -52,7 +61,7 @@ export function FactorsScreen(): ReactElement {
               title={matrix.name}
               detail={`${matrixFacts(matrix)}\n${showTime(matrix.updatedAt)}`}
               rail="secondAccent"
-              badge={matrix.stale && { text: "Stale", tone: "caution" }}
+              badge={badgeOf(matrix)}
               onPress={() => list.open(matrix.id)}
               onManage={(step) => list.manage(matrix, step)}
             />

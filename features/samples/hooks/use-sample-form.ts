@@ -2,27 +2,20 @@ import { useMemo, useState } from "react";
 import { type Control, useWatch } from "react-hook-form";
 
 import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/use-draft";
-import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
-import type { SampleRecord } from "@/domain/records/index-records";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
-import {
-  allOrigins,
-  allValues,
-  inputOf,
-  type SampleInput,
-} from "@/domain/sample-input/sample-input";
+import { inputOf, type SampleInput } from "@/domain/sample-input/sample-input";
 import { tallyRows } from "@/domain/sample-input/tally";
 import { useNameForm } from "@/shared/forms/use-name-form";
-import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import { type RowFocus, useRowFocus } from "./use-row-focus";
 import { type InputActions, useSampleInput } from "./use-sample-input";
+import { type SampleSaving, type SavedSample, useSampleSaving } from "./use-sample-saving";
 
-export interface SampleForm {
+export interface SampleForm extends Omit<SampleSaving, "submit"> {
   readonly control: Control<{ name: string }>;
   readonly input: SampleInput;
   readonly status: InputStatus;
@@ -35,15 +28,8 @@ export interface SampleForm {
   readonly note: string | null;
   readonly draft: KeptDraft;
   readonly unsaved: boolean;
-  readonly busy: boolean;
-  readonly problem: string | null;
   readonly importColumns: () => void;
   readonly save: () => void;
-}
-
-export interface SavedSample {
-  readonly record: SampleRecord;
-  readonly content: readonly number[];
 }
 
 export interface SampleFormSource {
@@ -69,9 +55,8 @@ function useSampleName({ original, restored }: SampleFormSource): {
 
 export function useSampleForm(source: SampleFormSource): SampleForm {
   const { original, restored } = source;
-  const { library, session } = useServices();
+  const { session } = useServices();
   const stack = useStack();
-  const { folder } = useActiveFolder();
   const { form, changedName } = useSampleName(source);
   const [first] = useState(() => restored.content?.input ?? inputOf(original?.content ?? []));
   const { input, progress, actions } = useSampleInput(first);
@@ -86,18 +71,7 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
       [unsaved, changedName, input],
     ),
   );
-  const { runAction, busy, problem } = useAsyncAction();
-
-  const store = async (name: string): Promise<void> => {
-    const sample = { name, values: allValues(input), origins: allOrigins(input) };
-    const sampleId = await draft.save(() =>
-      original
-        ? editSample(library, original.record, sample).then(() => original.record.id)
-        : addSample(library, folder.id, sample),
-    );
-    // This replaces the editor if the analysis is not already beneath it.
-    stack.popTo("Analysis", { sampleId });
-  };
+  const { submit, ...saving } = useSampleSaving(original, input, draft);
   const onImported = (): void => {
     actions.discardOpenText();
     if (!original && input.rows.length === 0) {
@@ -117,17 +91,12 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
     note: draft.problem ?? (input === first ? restored.note : null),
     draft,
     unsaved,
-    busy,
-    problem,
+    ...saving,
     importColumns: () => {
       const bytes = new TextEncoder().encode(input.open.text);
       session.setState({ pickedFile: { name: "Pasted columns", bytes, onImported } });
       stack.navigate("CsvPreview", { target: "samples" });
     },
-    save: () =>
-      form.handleSubmit(
-        ({ name }) => (draft.isClosed() ? undefined : runAction(() => store(name))),
-        focus.showName,
-      )(),
+    save: () => form.handleSubmit(({ name }) => submit(name), focus.showName)(),
   };
 }

@@ -18,7 +18,7 @@ export interface SettingsForm {
 
 export function useSettings(): SettingsForm {
   const { library, session, files } = useServices();
-  const { runAction, problem } = useAsyncAction();
+  const { follow, problem } = useAsyncAction();
   return {
     settings: useCatalog(({ settings }) => settings),
     problem,
@@ -30,18 +30,15 @@ export function useSettings(): SettingsForm {
     },
     setAside: useCatalog(({ setAside }) => setAside).map(({ label }) => label),
     deleteSetAside: () => deleteSetAside(library),
-    change: (changed) => {
-      // Not started inside runAction, which would drop a key typed while the last is being saved.
-      const saved = changeSettings(library, changed);
-      saved.catch(() => undefined);
-      void runAction(async () => {
-        await saved;
-        // A new default applies at once, over what was picked on an analysis screen.
-        session.setState({
-          ...(changed.defaultConfidence && { confidence: null }),
-          ...(changed.defaultAlpha && { alpha: null }),
-        });
-      });
-    },
+    change: (changed) =>
+      follow(
+        changeSettings(library, changed).then(() => {
+          // A new default applies at once, over what was picked on an analysis screen.
+          session.setState({
+            ...(changed.defaultConfidence && { confidence: null }),
+            ...(changed.defaultAlpha && { alpha: null }),
+          });
+        }),
+      ),
   };
 }
