@@ -65,11 +65,19 @@ test("the database cap is at least 256 MB", () => {
   ).toBeGreaterThanOrEqual(256);
 });
 
-test("the iOS app asks for no permission, and keeps its storage out of backups", () => {
+function iosFile(name) {
   const app = readdirSync(join(project, "ios"))
-    .find((name) => name.endsWith(".xcodeproj"))
+    .find((entry) => entry.endsWith(".xcodeproj"))
     .replace(".xcodeproj", "");
-  expect(generated(`ios/${app}/Info.plist`)).not.toMatch(
-    /UsageDescription|RCTAsyncStorageExcludeFromBackup/,
-  );
+  return generated(`ios/${app}/${name}`);
+}
+
+test("the iOS app has the scene life cycle, without which iOS 27 stops it at launch", () => {
+  expect(iosFile("Info.plist")).toMatch(/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+  expect(iosFile("AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider");
+  expect(iosFile("AppDelegate.swift")).not.toContain("UIWindow(frame:");
+});
+
+test("the iOS app asks for no permission, and keeps its storage out of backups", () => {
+  expect(iosFile("Info.plist")).not.toMatch(/UsageDescription|RCTAsyncStorageExcludeFromBackup/);
 });

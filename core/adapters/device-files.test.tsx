@@ -18,8 +18,13 @@ jest.mock("expo-mail-composer", () => ({ composeAsync: jest.fn(), isAvailableAsy
 jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
+const ANDROID = Platform.OS === "android";
+const copies = new Directory(Paths.cache, "DocumentPicker");
+const ourCopies = () => (copies.exists ? copies.list() : []);
+
+/** Android hands over the user's original, which must outlive every test. iOS hands over a copy. */
 function offer(bytes) {
-  const copy = new File(Paths.cache, "picked.csv");
+  const copy = new File(ANDROID ? Paths.document : Paths.cache, "picked.csv");
   copy.write(bytes);
   getDocumentAsync.mockResolvedValue({
     canceled: false,
@@ -49,19 +54,70 @@ afterEach(() => jest.restoreAllMocks());
 test("picking offers the types that Android gives CSV files, reads bytes and deletes the copy", async () => {
   const copy = offer(Uint8Array.of(0x80, 0x31));
   const { name, bytes } = await deviceFiles.pick();
-  expect([name, runToEnd(csvText(bytes, {})).text, copy.exists]).toEqual(["lab.csv", "€1", false]);
+  expect([name, runToEnd(csvText(bytes, {})).text, copy.exists]).toEqual([
+    "lab.csv",
+    "€1",
+    ANDROID,
+  ]);
+  expect(ourCopies()).toEqual([]);
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(!ANDROID);
   expect(getDocumentAsync.mock.lastCall[0].type).toEqual(
     expect.arrayContaining(["text/*", "application/vnd.ms-excel", "application/octet-stream"]),
   );
 });
 
-test("a file over 5 MB is refused unread, though the picker gave no size", async () => {
+test("a file over 5 MB is refused unread and uncopied, though the picker gave no size", async () => {
   const copy = offer(new Uint8Array(5 * 1024 * 1024 + 1));
   const read = jest.spyOn(File.prototype, "bytes");
+  const copying = jest.spyOn(File.prototype, "copy");
   await expect(deviceFiles.pick()).rejects.toThrow("5 MB");
+  expect(copying).not.toHaveBeenCalled();
   expect(read).not.toHaveBeenCalled();
-  expect(copy.exists).toBe(false);
+  expect(copy.exists).toBe(ANDROID);
 });
+
+test("a picker that fails, or a file that cannot be read, is refused", async () => {
+  getDocumentAsync.mockImplementationOnce(diskFull);
+  await expect(deviceFiles.pick()).rejects.toThrow("could not be opened");
+  const picked = offer(Uint8Array.of(1));
+  jest.spyOn(File.prototype, "bytes").mockImplementation(diskFull);
+  await expect(deviceFiles.pick()).rejects.toThrow("could not be opened");
+  expect([picked.exists, ourCopies()]).toEqual([ANDROID, []]);
+});
+
+if (ANDROID) {
+  describe("the user's original", () => {
+    test("is not copied for its start to be read", async () => {
+      const original = offer(Uint8Array.of(1, 2, 3));
+      const file = await deviceFiles.pickLarge();
+      expect([[...(await file.read(0, 2))], ourCopies()]).toEqual([[1, 2], []]);
+      file.close();
+      expect(original.exists).toBe(true);
+    });
+
+    test("is copied when it is a pipe", async () => {
+      offer(Uint8Array.of(1, 2, 3));
+      jest.spyOn(File.prototype, "open").mockImplementationOnce(() => {
+        throw new Error("ESPIPE");
+      });
+      const file = await deviceFiles.pickLarge();
+      expect([...(await file.read(0, 2))]).toEqual([1, 2]);
+      file.close();
+      expect(ourCopies()).toEqual([]);
+    });
+
+    test("stays when the disk fills up during the copy, and the part that was copied goes", async () => {
+      const original = offer(Uint8Array.of(1, 2, 3));
+      jest.spyOn(File.prototype, "copy").mockImplementation(async (target) => {
+        target.write("1");
+        diskFull();
+      });
+      await expect(deviceFiles.pick()).rejects.toThrow(Refusal);
+      await expect((await deviceFiles.pickLarge()).read(1, 1)).rejects.toThrow(Refusal);
+      expect([original.exists, ourCopies()]).toEqual([true, []]);
+    });
+  });
+}
 
 test("cancelling the picker gives no file and no error", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -90,7 +146,7 @@ describe("a large file", () => {
     const file = await deviceFiles.pickLarge();
     expect(getDocumentAsync).toHaveBeenLastCalledWith({
       type: ["*/*"],
-      copyToCacheDirectory: true,
+      copyToCacheDirectory: !ANDROID,
     });
     expect([file.name, file.size]).toEqual(["lab.csv", 6_000_000]);
     expect([...(await file.read(5_999_998, 10))]).toEqual([248, 249]);
@@ -99,7 +155,7 @@ describe("a large file", () => {
     expect(whole).not.toHaveBeenCalled();
     file.close();
     file.close();
-    expect(copy.exists).toBe(false);
+    expect([copy.exists, ourCopies()]).toEqual([ANDROID, []]);
     await expect(file.read(0, 1)).rejects.toThrow(Refusal);
   });
 
@@ -213,12 +269,18 @@ test("mail carries the file, and reports no status", async () => {
   expect(composeAsync).toHaveBeenCalledWith({ subject: "A", attachments: ["file:///a.csv"] });
 });
 
+test("cancelling a mail is no error, but a failed one is", async () => {
+  composeAsync.mockResolvedValueOnce({ status: "cancelled" }).mockImplementationOnce(diskFull);
+  await expect(deviceFiles.mail("file:///a.csv", "A")).resolves.toBeUndefined();
+  await expect(deviceFiles.mail("file:///a.csv", "A")).rejects.toThrow("share the file instead");
+});
+
 test("cancelling a print is no error, but a failed one is", async () => {
   printAsync
     .mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" })
     .mockRejectedValueOnce(new Error("jammed"));
   await expect(deviceFiles.print("<p>")).resolves.toBeUndefined();
-  await expect(deviceFiles.print("<p>")).rejects.toThrow("jammed");
+  await expect(deviceFiles.print("<p>")).rejects.toThrow("Printing failed");
 });
 
 describe("PDFs and images", () => {
@@ -286,7 +348,9 @@ describe("PDFs and images", () => {
 
   test("an image that cannot be shared or written is an error", async () => {
     shareAsync.mockRejectedValueOnce(new Error("busy"));
-    await expect(deviceFiles.shareImage("Bars.png", "iVBORw==")).rejects.toThrow("busy");
+    await expect(deviceFiles.shareImage("Bars.png", "iVBORw==")).rejects.toThrow(
+      "share sheet could not",
+    );
     jest.spyOn(File.prototype, "write").mockImplementation(diskFull);
     await expect(deviceFiles.shareImage("Bars.png", "iVBORw==")).rejects.toThrow(Refusal);
   });

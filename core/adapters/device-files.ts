@@ -1,31 +1,17 @@
-import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
 import { type FilePrintOptions, printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import {
-  checkFileSize,
-  type FileGateway,
-  fileType,
-  type OpenFile,
-  type PickedFile,
-} from "@/core/files/file-gateway";
+import { type FileGateway, fileType } from "@/core/files/file-gateway";
 import { freshId } from "@/core/storage/bulk";
 import { Refusal } from "@/domain/refusal";
 
-// With text/csv alone, Android greys out CSV files that were labelled otherwise.
-const CSV_TYPES = [
-  "text/csv",
-  "text/*",
-  "application/csv",
-  "application/vnd.ms-excel",
-  "application/octet-stream",
-];
+import { pick, PICKER_COPIES, pickLarge } from "./device-picker";
+import { discard, readRange, refusing } from "./file-access";
+
 const EXPORTS = "exports";
-/** Where expo-document-picker puts its copies. */
-const PICKER_COPIES = "DocumentPicker";
 /** Where expo-print puts its PDFs. */
 const PRINT_OUTPUT = "Print";
 const SAVE_CHUNK_BYTES = 4 * 1024 * 1024;
@@ -36,84 +22,16 @@ const LETTER_REGIONS = /[-_](BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)(?![A-Za-
 const MARGIN_POINTS = (16 / 25.4) * 72;
 const CSS_PAGE_MARGIN = /(<style[^<]*?@page\s*\{[^}]*?)margin:[^;}]*;?/;
 
-const NOT_OPENED =
-  "The file could not be opened. Check that it is on this device and that some storage is free, then try again.";
 const NOT_WRITTEN =
   "The file could not be written. Free some storage on this device, then try again.";
 const NO_PDF = "The PDF could not be made. Check that some storage is free, then try again.";
 const NOT_SAVED =
   "The file could not be saved there. Choose another folder, or free some storage and try again.";
+const NOT_SHARED = "The share sheet could not be opened. Close any other sheet, then try again.";
+const NOT_MAILED = "The mail could not be sent. Check your mail app, or share the file instead.";
+const NOT_PRINTED = "Printing failed. Check the printer and try again, or share a PDF instead.";
 
 const codeOf = (error: unknown): string | undefined => (error as { code?: string }).code;
-
-function discard(entry: File | Directory): void {
-  try {
-    if (entry.exists) {
-      entry.delete();
-    }
-  } catch {
-    // This must not hide the caller's own result. The cache is cleared again at the next launch.
-  }
-}
-
-function readRange(file: File, offset: number, length: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
-  }
-}
-
-async function pickCopy(type: string[]): Promise<{ name: string; copy: File } | null> {
-  try {
-    // Without the copy, Android gives the user's original, which must never be deleted.
-    const { assets } = await getDocumentAsync({ type, copyToCacheDirectory: true });
-    return assets ? { name: assets[0].name, copy: new File(assets[0].uri) } : null;
-  } catch (cause) {
-    throw new Refusal(NOT_OPENED, { cause });
-  }
-}
-
-async function pick(): Promise<PickedFile | null> {
-  const picked = await pickCopy(CSV_TYPES);
-  if (!picked) {
-    return null;
-  }
-  const { name, copy } = picked;
-  try {
-    // The picker's own `size` can be missing.
-    checkFileSize(copy.size);
-    return { name, bytes: await copy.bytes() };
-  } finally {
-    discard(copy);
-  }
-}
-
-async function pickLarge(): Promise<OpenFile | null> {
-  const picked = await pickCopy(["*/*"]);
-  if (!picked) {
-    return null;
-  }
-  const { name, copy } = picked;
-  // A copy that we may not read has no size, and would pass for an empty file.
-  if (!copy.exists) {
-    throw new Refusal(NOT_OPENED);
-  }
-  return {
-    name,
-    size: copy.size,
-    read: async (offset, length) => {
-      try {
-        return readRange(copy, offset, length);
-      } catch (cause) {
-        throw new Refusal(NOT_OPENED, { cause });
-      }
-    },
-    close: () => discard(copy),
-  };
-}
 
 async function exportFile(name: string, fill: (file: File) => void): Promise<string> {
   // A folder of its own: the app that got an earlier file of this name may not have read it yet.
@@ -203,7 +121,12 @@ async function save(uri: string): Promise<boolean> {
 }
 
 function share(uri: string): Promise<void> {
-  return shareAsync(uri, fileType(uri));
+  return refusing(NOT_SHARED, () => shareAsync(uri, fileType(uri)));
+}
+
+/** Android reports "sent" whatever happened, so the status is dropped. */
+async function mail(uri: string, subject: string): Promise<void> {
+  await refusing(NOT_MAILED, () => composeAsync({ subject, attachments: [uri] }));
 }
 
 function pageOptions(html: string): FilePrintOptions {
@@ -225,26 +148,18 @@ function pageOptions(html: string): FilePrintOptions {
   };
 }
 
-async function renderPdf(html: string): Promise<File> {
-  try {
-    return new File((await printToFileAsync(pageOptions(html))).uri);
-  } catch (cause) {
-    throw new Refusal(NO_PDF, { cause });
-  }
-}
-
 async function sharePdf(name: string, html: string): Promise<void> {
-  const pdf = await renderPdf(html);
+  const pdf = new File((await refusing(NO_PDF, () => printToFileAsync(pageOptions(html)))).uri);
   await share(await exportFile(name, (file) => pdf.moveSync(file)));
 }
 
 async function print(html: string): Promise<void> {
   try {
     await printAsync(pageOptions(html));
-  } catch (error) {
+  } catch (cause) {
     // This is how iOS reports that the user closed the dialog.
-    if (codeOf(error) !== "ERR_PRINT_INCOMPLETE") {
-      throw error;
+    if (codeOf(cause) !== "ERR_PRINT_INCOMPLETE") {
+      throw new Refusal(NOT_PRINTED, { cause });
     }
   }
 }
@@ -268,6 +183,5 @@ export const deviceFiles: FileGateway = {
   sharePdf,
   shareImage: async (name, pngBase64) => share(await write(name, pngBase64, "base64")),
   canMail: () => isAvailableAsync().catch(() => false),
-  // Android reports "sent" whatever happened, so the status is dropped.
-  mail: async (uri, subject) => void (await composeAsync({ subject, attachments: [uri] })),
+  mail,
 };

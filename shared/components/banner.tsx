@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { textColorOn, type Tone, useColors } from "@/shared/theme/colors";
 import { CORNER_RADIUS, layout } from "@/shared/theme/sizes";
 
 import { Icon, type IconName } from "./icon";
 import { ThemedText } from "./themed-text";
+import { useSpokenError } from "./use-spoken-error";
 
 const ICONS: Record<Tone, IconName> = {
   accent: "information-outline",
@@ -22,14 +23,17 @@ interface BannerProps {
 
 export function Banner({ tone, text }: BannerProps): ReactElement | null {
   const colors = useColors();
+  const isError = tone === "bad";
+  useSpokenError(isError ? text : null);
   if (!text) {
     return null;
   }
   return (
     <View
       accessible
-      role={tone === "bad" ? "alert" : "status"}
-      aria-live="polite"
+      role={isError ? "alert" : "status"}
+      // As a live region too, an error would be spoken twice on Android.
+      aria-live={isError && Platform.OS !== "web" ? undefined : "polite"}
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={ICONS[tone]} color={textColorOn(tone)} size={18} />

@@ -1,5 +1,13 @@
-import type { PropsWithChildren, ReactElement } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/shared/theme/colors";
@@ -8,6 +16,7 @@ import { GUTTER, layout } from "@/shared/theme/sizes";
 import { IconButton } from "./icon-button";
 import { ShieldedWindow } from "./tap-shield";
 import { ThemedText } from "./themed-text";
+import { WindowReadyContext } from "./use-auto-focus";
 
 interface BottomSheetProps extends PropsWithChildren {
   readonly title: string;
@@ -18,6 +27,7 @@ interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  const [ready, setReady] = useState(Platform.OS !== "android");
   return (
     <Modal
       transparent
@@ -25,6 +35,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={() => setReady(true)}
       onRequestClose={onClose}
     >
       <ShieldedWindow scene={title}>
@@ -52,7 +63,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
                 { paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER },
               ]}
             >
-              {children}
+              <WindowReadyContext value={ready}>{children}</WindowReadyContext>
             </ScrollView>
           </View>
         </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
 import { COLUMN_WIDTH, CORNER_RADIUS, GUTTER, layout } from "@/shared/theme/sizes";
@@ -27,10 +27,12 @@ export function Card({ title, lead, compact, children }: CardProps): ReactElemen
   const colors = useColors();
   const padding = paddingAt(useWindowDimensions().width, compact);
   const paint = { backgroundColor: colors.card, borderColor: colors.border, padding };
+  // TalkBack would read a container's label in place of the text inside it.
+  const region = Platform.OS === "web" ? title : undefined;
   return (
     <View
-      role={title ? "region" : undefined}
-      aria-label={title}
+      role={region ? "region" : undefined}
+      aria-label={region}
       style={[layout.stack, styles.card, paint]}
     >
       {lead && <View style={[styles.dash, { backgroundColor: colors.accent }]} />}

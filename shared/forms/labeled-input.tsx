@@ -1,7 +1,9 @@
-import type { ReactElement, Ref } from "react";
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { ThemedText } from "@/shared/components/themed-text";
+import { useAutoFocus } from "@/shared/components/use-auto-focus";
+import { useSpokenError } from "@/shared/components/use-spoken-error";
 import { useColors } from "@/shared/theme/colors";
 import { CONTROL_HEIGHT, CORNER_RADIUS, FONT_FAMILIES, layout } from "@/shared/theme/sizes";
 
@@ -9,6 +11,8 @@ import { CONTROL_HEIGHT, CORNER_RADIUS, FONT_FAMILIES, layout } from "@/shared/t
 const FOR_NUMBERS: TextInputProps = {
   keyboardType: Platform.OS === "ios" ? "numbers-and-punctuation" : "default",
   autoCapitalize: "none",
+  // iOS would put spaces around a paste, which splits a number in two.
+  smartInsertDelete: false,
 };
 
 export interface LabeledInputProps extends TextInputProps {
@@ -19,11 +23,13 @@ export interface LabeledInputProps extends TextInputProps {
   readonly help?: string;
   /** The label is spoken but not drawn. */
   readonly hideLabel?: boolean;
-  /** The error colours the field and is spoken, but the screen shows its text elsewhere. */
+  /** The error colours the field and is its hint, but the screen shows and announces it elsewhere. */
   readonly errorShownElsewhere?: boolean;
 }
 
 export function LabeledInput({
+  ref,
+  autoFocus,
   label,
   numeric,
   error,
@@ -34,6 +40,10 @@ export function LabeledInput({
   ...input
 }: LabeledInputProps): ReactElement {
   const colors = useColors();
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput, []);
+  const focusesAtOnce = useAutoFocus(field, autoFocus);
+  useSpokenError(error && !errorShownElsewhere ? `${label}: ${error}` : null, label);
   const paint = error
     ? { color: colors.bad, backgroundColor: colors.badTint, borderColor: colors.bad }
     : { color: colors.text, backgroundColor: colors.inset, borderColor: colors.border };
@@ -42,6 +52,8 @@ export function LabeledInput({
     <View style={layout.tight}>
       {!hideLabel && <ThemedText variant="tag">{label}</ThemedText>}
       <TextInput
+        ref={field}
+        autoFocus={focusesAtOnce}
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={note}

@@ -7,15 +7,15 @@ import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
+import { useSpokenError } from "@/shared/components/use-spoken-error";
 import { layout } from "@/shared/theme/sizes";
 
 interface InputStatusLineProps {
   readonly form: SampleForm;
 }
 
-function errorText({ status, focus: { focusedRow } }: SampleForm): string | null {
+function errorText({ status }: SampleForm, row: number | undefined): string | null {
   const { errorRows } = status;
-  const row = errorRows.find((index) => index === focusedRow) ?? errorRows[0];
   if (row === undefined) {
     return null;
   }
@@ -38,7 +38,10 @@ function remarkText({ note, input: { open }, status: { tally } }: SampleForm): s
 /** The running n and mean, and what needs the user's attention. Its height stays the same. */
 export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
   const { input, status, focus, actions, progress } = form;
-  const error = errorText(form);
+  const errorRow =
+    status.errorRows.find((index) => index === focus.focusedRow) ?? status.errorRows[0];
+  const error = errorText(form, errorRow);
+  useSpokenError(error, errorRow);
   const listed = status.errorRows.filter((index) => index < status.rowCount);
   const nextError = listed.find((index) => index > (focus.focusedRow ?? -1)) ?? listed[0];
   if (progress) {
