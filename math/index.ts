@@ -43,6 +43,7 @@ export {
   fittedDistributions,
   type FitTests,
   fitTests,
+  kolmogorovTests,
   prepareFitTests,
 } from "./inference/fit-tests";
 export {

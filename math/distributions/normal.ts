@@ -1,17 +1,14 @@
-import { gammaTails } from "../special/incomplete-gamma";
 import { SQRT_2PI } from "../special/stirling";
 import { type DistributionFunctions, WHOLE_LINE } from "./distribution-functions";
+import { standardCdf } from "./normal-cdf";
 import { standardQuantile } from "./normal-quantile";
-
-function standardCdf(z: number): number {
-  const beyond = gammaTails(0.5, (z * z) / 2).upper / 2;
-  return z < 0 ? beyond : 1 - beyond;
-}
 
 export function normalFunctions(mean: number, sd: number): DistributionFunctions {
   // Halving keeps a term finite where only the result lies inside the doubles.
-  const score = (x: number): number =>
-    Number.isFinite(x - mean) ? (x - mean) / sd : 2 * ((x / 2 - mean / 2) / sd);
+  const score = (x: number): number => {
+    const gap = x - mean;
+    return gap > -Infinity && gap < Infinity ? gap / sd : 2 * ((x / 2 - mean / 2) / sd);
+  };
   const valueAt = (z: number): number =>
     Number.isFinite(sd * z) ? mean + sd * z : 2 * (mean / 2 + (sd / 2) * z);
   return {

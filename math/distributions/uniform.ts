@@ -4,8 +4,10 @@ export function uniformFunctions(min: number, max: number): DistributionFunction
   // Halving keeps max − min finite for the widest bounds.
   const scale = Number.isFinite(max - min) ? 1 : 0.5;
   const width = max * scale - min * scale;
-  const share = (from: number, to: number): number =>
-    Math.min(1, Math.max(0, (to * scale - from * scale) / width));
+  const share = (from: number, to: number): number => {
+    const part = (to * scale - from * scale) / width;
+    return part <= 0 ? 0 : part > 1 ? 1 : part;
+  };
   return {
     support: [min, max],
     density: (x) => (x < min || x > max ? 0 : scale / width),

@@ -74,22 +74,55 @@ function pearsonTests(bins: Outcome<Histogram>, summary: Summary): FitTests["pea
     return { normal: bins, uniform: bins };
   }
   const { counts } = bins;
-  const { mean, min, max } = summary;
-  // Far from zero the histogram's own edges are rounded, so they are laid out again as deviations.
+  const { n, mean, min, max } = summary;
   const width = (max - min) / counts.length;
-  const innerEdges = counts.slice(1).map((_, i) => min - mean + width * (i + 1));
+  const cdf = deviationCdf(summary);
+  // Far from zero the histogram's own edges are rounded, so they are laid out again as deviations.
   // The outer two bins are open-ended.
-  const below = [0, ...innerEdges.map(deviationCdf(summary)), 1];
+  const below = [0];
+  for (let edge = 1; edge <= counts.length; edge++) {
+    below[edge] = edge === counts.length ? 1 : cdf(min - mean + width * edge);
+  }
   return {
-    normal: pearsonTest(
-      counts,
-      counts.map((_, i) => below[i + 1] - below[i]),
-    ),
-    uniform: pearsonTest(
-      counts,
-      counts.map(() => 1 / counts.length),
-    ),
+    normal: pearsonTest(counts, (bin) => n * (below[bin + 1] - below[bin])),
+    uniform: pearsonTest(counts, () => n / counts.length),
   };
+}
+
+/** The three KS tests, before any correction. */
+export function kolmogorovTests(
+  sorted: OrderStatistics,
+  summary: Summary,
+): Outcome<Record<keyof FittedDistributions, Outcome<Test>>> {
+  const distributions = fittedDistributions(summary);
+  if (isUnavailable(distributions)) {
+    return distributions;
+  }
+  const { uniform, exponential } = distributions;
+  return {
+    normal: kolmogorovTest(sorted, normalCdf(summary)),
+    uniform: kolmogorovTest(sorted, functionsOf(uniform).cdf),
+    exponential: isUnavailable(exponential)
+      ? exponential
+      : kolmogorovTest(sorted, functionsOf(exponential).cdf),
+  };
+}
+
+function corrected(
+  kind: "normal" | "exponential",
+  test: Outcome<Test>,
+  { n, alpha }: { readonly n: number; readonly alpha: number },
+): Outcome<Test & Correction> {
+  if (isUnavailable(test)) {
+    return test;
+  }
+  const { statistic, p } = test;
+  const { modified, limit, correctedRejected } = stephensCorrection(
+    kind,
+    { distance: statistic, n },
+    alpha,
+  );
+  return { statistic, p, modified, limit, correctedRejected };
 }
 
 /** Does the work of `fitTests` that depends on neither the bins nor α, and returns the rest. */
@@ -97,38 +130,19 @@ export function prepareFitTests(
   sorted: OrderStatistics,
   summary: Summary,
 ): (bins: Outcome<Histogram>, alpha: number) => FitTests {
-  const distributions = fittedDistributions(summary);
-  if (isUnavailable(distributions)) {
-    return () => noFit(distributions);
+  const tests = kolmogorovTests(sorted, summary);
+  if (isUnavailable(tests)) {
+    return () => noFit(tests);
   }
-
-  const normal = kolmogorovTest(sorted, normalCdf(summary));
-  const [uniform, exponential] = [distributions.uniform, distributions.exponential].map(
-    (distribution) =>
-      isUnavailable(distribution)
-        ? distribution
-        : kolmogorovTest(sorted, functionsOf(distribution).cdf),
-  );
-  return (bins, alpha) => {
-    const corrected = (
-      kind: "normal" | "exponential",
-      test: Outcome<Test>,
-    ): Outcome<Test & Correction> =>
-      isUnavailable(test)
-        ? test
-        : {
-            ...test,
-            ...stephensCorrection(kind, { distance: test.statistic, n: summary.n }, alpha),
-          };
-    return {
-      pearson: pearsonTests(bins, summary),
-      kolmogorov: {
-        normal: corrected("normal", normal),
-        uniform,
-        exponential: corrected("exponential", exponential),
-      },
-    };
-  };
+  const { n } = summary;
+  return (bins, alpha) => ({
+    pearson: pearsonTests(bins, summary),
+    kolmogorov: {
+      normal: corrected("normal", tests.normal, { n, alpha }),
+      uniform: tests.uniform,
+      exponential: corrected("exponential", tests.exponential, { n, alpha }),
+    },
+  });
 }
 
 export function fitTests(values: ArrayLike<number>, alpha: number, binCount?: number): FitTests {

@@ -3,17 +3,18 @@ import { SQRT_2PI } from "../special/stirling";
 import type { Outcome } from "../unavailable";
 import { requireP, type Test } from "./hypothesis-tests";
 
-/** P(K > x) for Kolmogorov's distribution. Each series is used where 5 terms are exact. */
+/** P(K > x) for Kolmogorov's distribution. Each series is used where these terms are exact. */
 function kolmogorovTail(x: number): number {
-  let sum = 0;
-  for (let k = 1; k <= 5; k++) {
-    if (x < 1) {
-      sum += Math.exp(-(((2 * k - 1) * Math.PI) ** 2) / (8 * x * x));
-    } else {
-      sum += (k % 2 === 1 ? 2 : -2) * Math.exp(-2 * k * k * x * x);
-    }
+  if (x < 1) {
+    // q + q⁹ + q²⁵
+    const q = Math.exp((-Math.PI * Math.PI) / (8 * x * x));
+    const q8 = q ** 8;
+    return 1 - (SQRT_2PI / x) * q * (1 + q8 * (1 + q8 * q8));
   }
-  return x < 1 ? 1 - (SQRT_2PI / x) * sum : sum;
+  // q − q⁴ + q⁹ − q¹⁶
+  const q = Math.exp(-2 * x * x);
+  const q3 = q * q * q;
+  return 2 * q * (1 - q3 * (1 - q3 * q * q * (1 - q3 * q3 * q)));
 }
 
 /**
@@ -33,20 +34,25 @@ function largestDistance({ n, at: valueAt }: OrderStatistics, cdf: (x: number) =
     }
     return expected;
   };
-  // Breadth first, so that a good bound is known before any run is searched in detail.
-  const runs = [0, n - 1, visit(0), visit(n - 1)];
-  for (let at = 0; at < runs.length; at += 4) {
-    const low = runs[at];
-    const high = runs[at + 1];
-    const atLow = runs[at + 2];
-    const atHigh = runs[at + 3];
+  // eslint-disable-next-line max-params -- An object for each run costs more on Hermes than F does.
+  const search = (low: number, high: number, atLow: number, atHigh: number): void => {
     if (high - low < 2 || (high - atLow <= largest && atHigh - low - 1 <= largest)) {
-      continue;
+      return;
     }
     const middle = (low + high) >> 1;
     const atMiddle = visit(middle);
-    runs.push(low, middle, atLow, atMiddle, middle, high, atMiddle, atHigh);
-  }
+    // The half that promises more goes first, since what it finds may rule out the other.
+    const lowGap = atLow - low + (atMiddle - middle);
+    const highGap = atHigh - high + (atMiddle - middle);
+    if (lowGap * lowGap > highGap * highGap) {
+      search(low, middle, atLow, atMiddle);
+      search(middle, high, atMiddle, atHigh);
+    } else {
+      search(middle, high, atMiddle, atHigh);
+      search(low, middle, atLow, atMiddle);
+    }
+  };
+  search(0, n - 1, visit(0), visit(n - 1));
   return largest / n;
 }
 

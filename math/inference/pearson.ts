@@ -1,4 +1,4 @@
-import { chiSquareFunctions } from "../distributions/chi-square";
+import { gammaTails } from "../special/incomplete-gamma";
 import type { Outcome } from "../unavailable";
 import { requireP, type Test } from "./hypothesis-tests";
 
@@ -10,35 +10,35 @@ export interface PearsonTest extends Test {
 const LEAST_EXPECTED = 5 - 1e-9;
 const FITTED_PARAMETERS = 2;
 
+function misfit(observed: number, expected: number): number {
+  return ((observed - expected) * (observed - expected)) / expected;
+}
+
 /**
- * Pearson's χ², given each bin's probability. Bins are merged from the left until a group expects
+ * Pearson's χ², given what each bin expects. Bins are merged from the left until a group expects
  * 5 values, and what is left over joins the last group.
  */
 export function pearsonTest(
   counts: readonly number[],
-  probabilities: readonly number[],
+  expectedIn: (bin: number) => number,
 ): Outcome<PearsonTest> {
-  const n = counts.reduce((sum, count) => sum + count, 0);
-  const groups: { observed: number; expected: number }[] = [];
+  let last = { observed: 0, expected: 0 };
   let open = { observed: 0, expected: 0 };
-  counts.forEach((count, i) => {
-    open.observed += count;
-    open.expected += n * probabilities[i];
-    if (open.expected < LEAST_EXPECTED) {
-      return;
+  let groups = 0;
+  let statistic = 0;
+  for (let bin = 0; bin < counts.length; bin++) {
+    open.observed += counts[bin];
+    open.expected += expectedIn(bin);
+    if (open.expected >= LEAST_EXPECTED) {
+      statistic += groups++ === 0 ? 0 : misfit(last.observed, last.expected);
+      last = open;
+      open = { observed: 0, expected: 0 };
     }
-    groups.push(open);
-    open = { observed: 0, expected: 0 };
-  });
-  const df = groups.length - 1 - FITTED_PARAMETERS;
+  }
+  const df = groups - 1 - FITTED_PARAMETERS;
   if (df < 1) {
     return { unavailable: "not enough data" };
   }
-  groups[groups.length - 1].observed += open.observed;
-  groups[groups.length - 1].expected += open.expected;
-  const statistic = groups.reduce(
-    (sum, { observed, expected }) => sum + (observed - expected) ** 2 / expected,
-    0,
-  );
-  return requireP({ statistic, df, p: chiSquareFunctions(df).upperTail(statistic) });
+  statistic += misfit(last.observed + open.observed, last.expected + open.expected);
+  return requireP({ statistic, df, p: gammaTails(df / 2, statistic / 2).upper });
 }

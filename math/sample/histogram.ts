@@ -1,5 +1,5 @@
-import { isUnavailable, type Outcome, ZERO_VARIANCE } from "../unavailable";
-import { summarize, type Summary } from "./summary";
+import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
+import type { Summary } from "./summary";
 
 export interface Histogram {
   readonly edges: number[];
@@ -18,13 +18,29 @@ function isBinCount(bins: number): boolean {
   return Number.isInteger(bins) && bins >= MIN_BINS && bins <= MAX_BINS;
 }
 
+/** The maximum lands in one bin more. */
+function tallyBins(
+  values: ArrayLike<number>,
+  grid: Readonly<Record<"min" | "range" | "bins" | "nudge", number>>,
+): number[] {
+  const min = +grid.min;
+  const range = +grid.range;
+  const bins = +grid.bins;
+  const nudge = +grid.nudge;
+  const tally = new Array<number>(bins + 1).fill(0);
+  for (let i = 0, n = +values.length; i < n; i++) {
+    tally[(((values[i] - min) / range) * bins + nudge) | 0]++;
+  }
+  return tally;
+}
+
 /** Equal bins [low, high) from min to max; the last is closed. */
 export function binValues(
   values: ArrayLike<number>,
-  summary: Summary,
-  bins: number = automaticBins(summary.n),
+  summary: Pick<Summary, "min" | "max">,
+  bins: number = automaticBins(values.length),
 ): Outcome<Histogram> {
-  const { n, min, max } = summary;
+  const { min, max } = summary;
   if (min === max) {
     return ZERO_VARIANCE;
   }
@@ -39,16 +55,36 @@ export function binValues(
   // rounding can account for sends such values to the right.
   const rounding = Number.EPSILON * (Math.max(-min, max) / range + 2);
   const nudge = Math.min(rounding * bins, 0.25);
-  const tally = new Int32Array(bins + 1);
-  for (let i = 0; i < n; i++) {
-    tally[(((values[i] - min) / range) * bins + nudge) | 0]++;
-  }
+  const tally = tallyBins(values, { min, range, bins, nudge });
   tally[bins - 1] += tally[bins];
-  const counts = Array.from(tally.subarray(0, bins));
-  return { edges: [...counts.map((_, i) => min + (range / bins) * i), max], counts };
+  const counts = [];
+  const edges = [];
+  for (let i = 0; i < bins; i++) {
+    counts[i] = tally[i];
+    edges[i] = min + (range / bins) * i;
+  }
+  edges[bins] = max;
+  return { edges, counts };
+}
+
+/** A third of the work of a summary. */
+function finiteRange(values: ArrayLike<number>): Outcome<Pick<Summary, "min" | "max">> {
+  let min = +values[0];
+  let max = min;
+  for (let i = 1, n = +values.length; i < n; i++) {
+    const x = +values[i];
+    if (x < min) {
+      min = x;
+    } else if (x > max) {
+      max = x;
+    } else if (!(x <= max)) {
+      return NOT_FINITE;
+    }
+  }
+  return min > -Infinity && max < Infinity ? { min, max } : NOT_FINITE;
 }
 
 export function histogram(values: ArrayLike<number>, binCount?: number): Outcome<Histogram> {
-  const summary = summarize(values);
-  return isUnavailable(summary) ? summary : binValues(values, summary, binCount);
+  const range = values.length < 2 ? TOO_FEW : finiteRange(values);
+  return isUnavailable(range) ? range : binValues(values, range, binCount);
 }
