@@ -1,4 +1,4 @@
-import { betaTails } from "../special/incomplete-beta";
+import { betaTails, continuedFraction } from "../special/incomplete-beta";
 import { invertTails } from "../special/root-search";
 import { SQRT_2PI, stirlingError } from "../special/stirling";
 import type { Tails } from "../special/tails";
@@ -31,6 +31,44 @@ function logKernel(df: number, t: number): number {
   return size > POWER_LAW_FROM ? 2 * Math.log(size) - Math.log(df) : Math.log1p((t * t) / df);
 }
 
+/**
+ * One step from a close guess towards the t with `outside` beyond ±t, along the quantile's Taylor
+ * series as in Hill (1981). Convergence is of the fifth order.
+ */
+function taylorStep(degrees: number, guess: number, outside: number): number {
+  const df = +degrees;
+  const t = +guess;
+  const spread = df + t * t;
+  const y = df / spread;
+  const density = peakDensity(df) * Math.exp(-0.5 * (df + 1) * Math.log1p((t * t) / df));
+  const fraction = continuedFraction(df / 2, 0.5, { x: y, gap: 0.5 * y * (t * t - 1) });
+  const step = 0.5 * (t * fraction - outside / density);
+  // −(ln f)′ and its next two derivatives, each times its power of the step.
+  const rate = ((df + 1) / spread) * step;
+  const a = rate * t;
+  const b = rate * step * (2 * y - 1);
+  const c = (2 * a * step * step * (1 - 4 * y)) / spread;
+  return step * (1 + a / 2 + (2 * a * a + b) / 6 + (a * (6 * a * a + 7 * b) + c) / 24);
+}
+
+/** Where the series is not exact. At the usual levels it is close enough for a step or two. */
+function searchedT(df: number, areas: Pick<Tails, "lower" | "upper">, z: number): number {
+  const outside = areas.upper;
+  const start =
+    z * z < 3 * df
+      ? studentSeries(df, z)
+      : Math.sqrt(df) * ((2 * peakDensity(df)) / (Math.sqrt(df) * outside)) ** (1 / df);
+  const steps = df >= 3 && outside < 0.2 && outside > 1e-3 ? 2 : 0;
+  for (let count = 0, t = start; count < steps; count++) {
+    const step = taylorStep(df, t, outside);
+    t += step;
+    if (Math.abs(step) * (df + 1) < 6e-4 * t) {
+      return t;
+    }
+  }
+  return invertTails((t) => foldedTails(df, t), areas, start);
+}
+
 /** The t > 0 with P(|T| ≤ t) = `inside` and P(|T| > t) = `outside`. */
 export function criticalT(df: number, inside: number, outside: number): number {
   if (df === 2 && outside > 1e-300) {
@@ -41,14 +79,9 @@ export function criticalT(df: number, inside: number, outside: number): number {
     return inside < outside ? Math.tan(angle) : 1 / Math.tan(angle);
   }
   const z = -standardQuantile(outside / 2);
-  if (seriesIsExact(df, z)) {
-    return studentSeries(df, z);
-  }
-  const start =
-    z * z < 3 * df
-      ? studentSeries(df, z)
-      : Math.sqrt(df) * ((2 * peakDensity(df)) / (Math.sqrt(df) * outside)) ** (1 / df);
-  return invertTails((t) => foldedTails(df, t), { lower: inside, upper: outside }, start);
+  return seriesIsExact(df, z)
+    ? studentSeries(df, z)
+    : searchedT(df, { lower: inside, upper: outside }, z);
 }
 
 export function studentQuantile(df: number, p: number): number {

@@ -22,37 +22,33 @@ function kolmogorovTail(x: number): number {
  * the distance inside it, and most runs are dropped without evaluating F.
  */
 function largestDistance({ n, at: valueAt }: OrderStatistics, cdf: (x: number) => number): number {
-  // Distances are counted in values, n·|Fn − F|.
+  // Distances are counted in values, n·|Fn − F|. A run lies strictly between its two ends.
   let largest = 0;
-  const visit = (i: number): number => {
-    const expected = n * cdf(valueAt(i));
-    if (expected - i > largest) {
-      largest = expected - i;
-    }
-    if (i + 1 - expected > largest) {
-      largest = i + 1 - expected;
-    }
-    return expected;
-  };
   // eslint-disable-next-line max-params -- An object for each run costs more on Hermes than F does.
   const search = (low: number, high: number, atLow: number, atHigh: number): void => {
-    if (high - low < 2 || (high - atLow <= largest && atHigh - low - 1 <= largest)) {
-      return;
-    }
-    const middle = (low + high) >> 1;
-    const atMiddle = visit(middle);
-    // The half that promises more goes first, since what it finds may rule out the other.
-    const lowGap = atLow - low + (atMiddle - middle);
-    const highGap = atHigh - high + (atMiddle - middle);
-    if (lowGap * lowGap > highGap * highGap) {
-      search(low, middle, atLow, atMiddle);
-      search(middle, high, atMiddle, atHigh);
-    } else {
-      search(middle, high, atMiddle, atHigh);
-      search(low, middle, atLow, atMiddle);
+    while (high - low > 1 && (high - atLow > largest || atHigh - low - 1 > largest)) {
+      const middle = (low + high) >> 1;
+      const atMiddle = n * cdf(valueAt(middle));
+      const gap = atMiddle - middle;
+      const distance = gap > 0.5 ? gap : 1 - gap;
+      if (distance > largest) {
+        largest = distance;
+      }
+      // The half that promises more goes first, since what it finds may rule out the other.
+      const lowGap = atLow - low + gap;
+      const highGap = atHigh - high + gap;
+      if (lowGap * lowGap > highGap * highGap) {
+        search(low, middle, atLow, atMiddle);
+        low = middle;
+        atLow = atMiddle;
+      } else {
+        search(middle, high, atMiddle, atHigh);
+        high = middle;
+        atHigh = atMiddle;
+      }
     }
   };
-  search(0, n - 1, visit(0), visit(n - 1));
+  search(-1, n, 0, n);
   return largest / n;
 }
 

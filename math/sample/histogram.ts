@@ -18,19 +18,20 @@ function isBinCount(bins: number): boolean {
   return Number.isInteger(bins) && bins >= MIN_BINS && bins <= MAX_BINS;
 }
 
-/** The maximum lands in one bin more. */
+/** The maximum lands one past the last bin, and is moved back. */
 function tallyBins(
   values: ArrayLike<number>,
   grid: Readonly<Record<"min" | "range" | "bins" | "nudge", number>>,
-): number[] {
+): Int32Array {
   const min = +grid.min;
   const range = +grid.range;
   const bins = +grid.bins;
   const nudge = +grid.nudge;
-  const tally = new Array<number>(bins + 1).fill(0);
+  const tally = new Int32Array(bins + 1);
   for (let i = 0, n = +values.length; i < n; i++) {
     tally[(((values[i] - min) / range) * bins + nudge) | 0]++;
   }
+  tally[bins - 1] += tally[bins];
   return tally;
 }
 
@@ -56,7 +57,6 @@ export function binValues(
   const rounding = Number.EPSILON * (Math.max(-min, max) / range + 2);
   const nudge = Math.min(rounding * bins, 0.25);
   const tally = tallyBins(values, { min, range, bins, nudge });
-  tally[bins - 1] += tally[bins];
   const counts = [];
   const edges = [];
   for (let i = 0; i < bins; i++) {

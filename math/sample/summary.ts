@@ -27,7 +27,7 @@ const BLOCK = 128;
 
 /** The range, and the mean from Knuth's error-free sum, so values that cancel lose nothing. */
 export function extentOf(values: ArrayLike<number>): Extent {
-  const n = values.length;
+  const n = +values.length;
   let min = Infinity;
   let max = -Infinity;
   let sum = 0;
@@ -70,7 +70,7 @@ interface PowerSums {
 }
 
 function blockPowerSums(values: ArrayLike<number>, from: number, mean: number): PowerSums {
-  const to = Math.min(from + BLOCK, values.length);
+  const to = +Math.min(from + BLOCK, values.length);
   const centre = +mean;
   let deviations = 0;
   let squares = 0;
@@ -120,7 +120,7 @@ function moments(values: ArrayLike<number>, { mean, min, max }: Extent): Require
   const m3 = raw3 - shift * (3 * raw2 - 2 * shift * shift);
   const m4 = raw4 - shift * (4 * raw3 - shift * (6 * raw2 - 3 * shift * shift));
   const variance = (m2 * n) / (n - 1);
-  const skewness = n < 4 ? null : ((m3 / m2 ** 1.5) * Math.sqrt(n * (n - 1))) / (n - 2);
+  const skewness = n < 4 ? null : ((m3 / (m2 * Math.sqrt(m2))) * Math.sqrt(n * (n - 1))) / (n - 2);
   const kurtosis =
     n < 4 ? null : (((n + 1) * (m4 / (m2 * m2) - 3) + 6) * (n - 1)) / ((n - 2) * (n - 3));
   const sd = Math.sqrt(variance);
@@ -146,6 +146,9 @@ export function summarize(values: ArrayLike<number>): Outcome<Summary> {
   }
   if (min === max) {
     return { n, mean: min, variance: 0, sd: 0, min, max, skewness: null, kurtosis: null };
+  }
+  if (scale === 1) {
+    return moments(values, extent);
   }
   const { mean, meanRemainder, variance, sd, skewness, kurtosis } = moments(scaled, scaledExtent);
   return {

@@ -14,7 +14,7 @@ import {
  * The continued fraction of DiDonato and Morris (1992), summed by Steed's method. Written in
  * gap = a(1 − x) − bx, it does not cancel when a is huge and x is next to 1.
  */
-function continuedFraction(
+export function continuedFraction(
   shapeA: number,
   shapeB: number,
   point: { x: number; gap: number },
