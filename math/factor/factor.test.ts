@@ -4,7 +4,7 @@ import { draw, seededRandom } from "@/testing/random";
 import { assertProperty } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/factorizations.json";
 
-import { correlate, factorize } from "..";
+import { correlate, factorizationSteps, factorize } from "..";
 
 const CHOICES = ["components", "principalFactors"].flatMap((method) =>
   ["none", "varimax"].map((rotation) => ({ method, rotation })),
@@ -107,6 +107,18 @@ test("all k components reproduce the matrix, rotated or not", () => {
     100,
   );
 });
+
+test.each(CHOICES)(
+  "26 factors of 30 by $method with rotation $rotation come in steps",
+  (choice) => {
+    const { normal } = seededRandom(1);
+    const { matrix } = correlate(draw(30, () => draw(100, normal)));
+    const shares = [...factorizationSteps(matrix, { ...choice, factors: 26 })];
+    expect(shares.length).toBeGreaterThan(choice.rotation === "varimax" ? 20 : 1);
+    expect(shares).toEqual([...shares].sort((a, b) => a - b));
+    expect(shares.every((share) => share >= 0 && share <= 1)).toBe(true);
+  },
+);
 
 test("r matches exact integer arithmetic, however far from zero", () => {
   assertProperty(

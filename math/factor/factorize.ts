@@ -3,6 +3,7 @@ import type { Unavailable } from "../unavailable";
 import { decompose, dot, eigenvaluesOf, type Matrix } from "./jacobi";
 import { sortAndOrient, communalitiesOf, leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
 import { type Extraction, principalFactors } from "./principal-factors";
+import { asStage } from "./progress";
 import { type Rotation, ROTATIONS } from "./rotations";
 
 const METHODS = ["components", "principalFactors"] as const;
@@ -30,6 +31,7 @@ export interface Unfactorable extends Unavailable {
   readonly smallestEigenvalue?: number;
 }
 
+const EXTRACTION_SHARE = 0.8;
 const SEMIDEFINITE_FROM = -1e-8;
 /** An eigenvalue or a communality exceeds 1 only if it does so by more than rounding. */
 const ABOVE_ONE = 1 + 1e-9;
@@ -59,7 +61,7 @@ export function factorize(matrix: Matrix, options: FactorOptions): Factorization
   return runToEnd(factorizationSteps(matrix, options));
 }
 
-/** Yields after each iteration, with the share of the cap on iterations that has been used. */
+/** Yields after each iteration and each sweep of the rotation, with the share of their caps used. */
 export function* factorizationSteps(
   matrix: Matrix,
   { method, rotation, factors: wanted }: FactorOptions,
@@ -70,6 +72,7 @@ export function* factorizationSteps(
   }
   const k = matrix.length;
   const system = decompose(matrix);
+  yield 0;
   const smallestEigenvalue = system.a[k - 1][k - 1];
   if (smallestEigenvalue < SEMIDEFINITE_FROM) {
     return { unavailable: "not positive semidefinite", smallestEigenvalue };
@@ -81,7 +84,7 @@ export function* factorizationSteps(
   }
   const { factors, ...extraction }: Extraction =
     method === "principalFactors"
-      ? yield* principalFactors(matrix, system, count)
+      ? yield* asStage(principalFactors(matrix, system, count), 0, EXTRACTION_SHARE)
       : {
           factors: leadingFactors(system, count),
           initialCommunalities: matrix.map(() => 1),
@@ -89,7 +92,7 @@ export function* factorizationSteps(
           converged: true,
           singular: false,
         };
-  const final = sortAndOrient(ROTATIONS[rotation](factors));
+  const final = sortAndOrient(yield* asStage(ROTATIONS[rotation](factors), EXTRACTION_SHARE, 1));
   const communalities = communalitiesOf(factors);
   return {
     ...extraction,

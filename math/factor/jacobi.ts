@@ -1,3 +1,5 @@
+import { rowProducts } from "./products";
+
 export type Matrix = readonly (readonly number[])[];
 
 /** A symmetric matrix M as Vᵀ·A·V. Once A is diagonal, V's rows are M's eigenvectors. */
@@ -6,7 +8,21 @@ export interface Eigensystem {
   vectors: number[][];
 }
 
-const SWEEP_CAP = 60;
+/** What may stay off A's diagonal: an entry up to `floor` + share · scales[p] · scales[q]. */
+export interface Slack {
+  readonly floor: number;
+  readonly scales: readonly number[];
+  /** The share is `across` between the first `kept` rows and the others, and else `within`. */
+  readonly kept: number;
+  readonly across: number;
+  readonly within: number;
+}
+
+const ROUND_CAP = 30;
+const SWEEP_CAP = 300;
+/** A sweep passes over entries below this share of the largest, which later rotations would refill. */
+const THRESHOLD_SHARE = 0.1;
+const ROUNDING = 1e-16;
 
 export function dot(x: readonly number[], y: readonly number[]): number {
   let sum = 0;
@@ -14,21 +30,6 @@ export function dot(x: readonly number[], y: readonly number[]): number {
     sum += x[i] * y[i];
   }
   return sum;
-}
-
-export function rotateRows(
-  x: number[],
-  y: number[],
-  { cos, sin }: { readonly cos: number; readonly sin: number },
-): void {
-  const c = +cos;
-  const s = +sin;
-  for (let i = 0, n = x.length; i < n; i++) {
-    const xi = +x[i];
-    const yi = +y[i];
-    x[i] = c * xi - s * yi;
-    y[i] = s * xi + c * yi;
-  }
 }
 
 /** The smaller root of tan² + 2θ·tan − 1 = 0. */
@@ -39,24 +40,32 @@ function smallerTangent(theta: number): number {
 
 /** The rotation that makes a[p][q] zero, by the smaller angle (Rutishauser, 1966). */
 function zeroOffDiagonal({ a, vectors }: Eigensystem, p: number, q: number): void {
-  const rowP = a[p];
-  const rowQ = a[q];
+  // prettier-ignore
+  const rowP = a[p], rowQ = a[q], vectorP = vectors[p], vectorQ = vectors[q];
   const offDiagonal = rowP[q];
-  const theta = (rowQ[q] - rowP[p]) / (2 * offDiagonal);
-  const tan = smallerTangent(theta);
+  const tan = smallerTangent((rowQ[q] - rowP[p]) / (2 * offDiagonal));
   const cos = 1 / Math.sqrt(tan * tan + 1);
+  const sin = tan * cos;
   const newP = rowP[p] - tan * offDiagonal;
   const newQ = rowQ[q] + tan * offDiagonal;
-  const angle = { cos, sin: tan * cos };
-  rotateRows(rowP, rowQ, angle);
-  rotateRows(vectors[p], vectors[q], angle);
+  for (let i = 0, n = +a.length; i < n; i++) {
+    // prettier-ignore
+    const x = +rowP[i], y = +rowQ[i], u = +vectorP[i], v = +vectorQ[i];
+    rowP[i] = cos * x - sin * y;
+    rowQ[i] = a[i][q] = sin * x + cos * y;
+    vectorP[i] = cos * u - sin * v;
+    vectorQ[i] = sin * u + cos * v;
+  }
   rowP[p] = newP;
   rowQ[q] = newQ;
   rowP[q] = rowQ[p] = 0;
+}
+
+/** Rotations with row p leave its column behind, until this is called. */
+function mirrorRow(a: number[][], p: number): void {
+  const row = a[p];
   for (let i = 0, n = a.length; i < n; i++) {
-    const row = a[i];
-    row[p] = rowP[i];
-    row[q] = rowQ[i];
+    a[i][p] = row[i];
   }
 }
 
@@ -70,32 +79,47 @@ function sortByEigenvalue(system: Eigensystem): void {
   system.vectors = order.map((i) => vectors[i]);
 }
 
-function sweep(system: Eigensystem, leading: number, tolerance: number): boolean {
-  const { a } = system;
-  const k = a.length;
-  let rotated = false;
-  for (let p = 0; p < k - 1; p++) {
-    const row = a[p];
-    // By Gershgorin's theorem, entries under this hide no eigenvalue among the leading ones.
-    const slack = p < leading ? 0 : (a[leading - 1][leading - 1] - row[p]) / k;
-    const limit = Math.max(tolerance, slack);
+/** Zeroes the entries beyond both the slack and `threshold`. Gives the largest beyond the slack. */
+function sweep(
+  system: Eigensystem,
+  { floor, scales, kept, across, within }: Slack,
+  threshold: number,
+): number {
+  let largest = 0;
+  for (let p = 0, k = +scales.length; p < k - 1; p++) {
+    const row = system.a[p];
+    const near = within * scales[p];
+    const far = p < kept ? across * scales[p] : near;
+    let isTurned = false;
     for (let q = p + 1; q < k; q++) {
-      if (row[q] <= limit && row[q] >= -limit) {
+      const entry = +row[q];
+      const size = entry < 0 ? -entry : entry;
+      if (size <= floor + (q < kept ? near : far) * scales[q]) {
         continue;
       }
-      zeroOffDiagonal(system, p, q);
-      rotated = true;
+      largest = size > largest ? size : largest;
+      if (size > threshold) {
+        zeroOffDiagonal(system, p, q);
+        isTurned = true;
+      }
+    }
+    if (isTurned) {
+      mirrorRow(system.a, p);
     }
   }
-  return rotated;
+  return largest;
 }
 
-/** Cyclic Jacobi sweeps until the `leading` largest eigenpairs stand first, in order. */
-export function diagonalize(system: Eigensystem, leading: number, tolerance: number): void {
-  let count = 0;
-  do {
+/** Threshold Jacobi sweeps, until A is sorted and within the slack that its diagonal allows. */
+export function diagonalize(system: Eigensystem, slackOf: (diagonal: number[]) => Slack): void {
+  for (let round = 0, sweeps = 1; sweeps > 0 && round < ROUND_CAP; round++) {
     sortByEigenvalue(system);
-  } while (count++ < SWEEP_CAP && sweep(system, leading, tolerance));
+    const slack = slackOf(eigenvaluesOf(system));
+    let largest = sweep(system, slack, Infinity);
+    for (sweeps = 0; largest > 0 && sweeps < SWEEP_CAP; sweeps++) {
+      largest = sweep(system, slack, THRESHOLD_SHARE * largest);
+    }
+  }
 }
 
 export function decompose(matrix: Matrix): Eigensystem {
@@ -103,7 +127,7 @@ export function decompose(matrix: Matrix): Eigensystem {
     a: matrix.map((row) => row.slice()),
     vectors: matrix.map((row, i) => row.map((_, j) => (i === j ? 1 : 0))),
   };
-  diagonalize(system, matrix.length, 1e-17);
+  diagonalize(system, (scales) => ({ floor: ROUNDING, scales, kept: 0, across: 0, within: 0 }));
   return system;
 }
 
@@ -113,11 +137,18 @@ export function eigenvaluesOf({ a }: Eigensystem): number[] {
 
 /** Adds `change` to M's diagonal. V stays, so a small change leaves A nearly diagonal. */
 export function shiftDiagonal({ a, vectors }: Eigensystem, change: readonly number[]): void {
-  vectors.forEach((vector, p) => {
-    const weighted = vector.map((x, i) => x * change[i]);
-    const row = a[p];
-    for (let q = p; q < vectors.length; q++) {
-      a[q][p] = row[q] += dot(weighted, vectors[q]);
+  const k = a.length;
+  const weighted = vectors.map((vector) => {
+    const product = vector.slice();
+    for (let i = 0; i < k; i++) {
+      product[i] *= change[i];
+    }
+    return product;
+  });
+  const shift = rowProducts(weighted, vectors, true);
+  a.forEach((row, p) => {
+    for (let q = p, added = shift[p]; q < k; q++) {
+      a[q][p] = row[q] += added[q];
     }
   });
 }

@@ -12,7 +12,13 @@ export function leadingFactors({ a, vectors }: Eigensystem, count: number): numb
 }
 
 export function transpose(matrix: Matrix): number[][] {
-  return matrix[0].map((_, j) => matrix.map((row) => row[j]));
+  return matrix[0].map((_, j) => {
+    const column = new Array<number>(matrix.length);
+    for (let i = 0, n = matrix.length; i < n; i++) {
+      column[i] = matrix[i][j];
+    }
+    return column;
+  });
 }
 
 export function communalitiesOf(factors: Matrix): number[] {

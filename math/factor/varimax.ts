@@ -1,12 +1,16 @@
-import { type Matrix, rotateRows } from "./jacobi";
+import type { Matrix } from "./jacobi";
 import { communalitiesOf, NEGLIGIBLE } from "./loadings";
 
 const SWEEP_CAP = 1000;
 const SETTLED_ANGLE = 1e-11;
+/** Sweeps that creep, with no angle above this, have chosen their maximum and may overshoot. */
+const CREEPING_ANGLE = 3e-3;
+const PLAIN_SWEEPS = 15;
+const OVERSHOOT = 1.7;
 
 /** The angle that maximizes the criterion for one pair of factors (Kaiser, 1958). */
 function bestAngle(x: readonly number[], y: readonly number[]): number {
-  const k = x.length;
+  const k = +x.length;
   let sumU = 0;
   let sumV = 0;
   let squares = 0;
@@ -24,34 +28,47 @@ function bestAngle(x: readonly number[], y: readonly number[]): number {
   const sine = 2 * (products - (sumU * sumV) / k);
   const cosine = squares - (sumU * sumU - sumV * sumV) / k;
   // Where the criterion is flat, any angle would be rounding noise.
-  return Math.hypot(sine, cosine) < NEGLIGIBLE ? 0 : Math.atan2(sine, cosine) / 4;
+  return sine * sine + cosine * cosine < NEGLIGIBLE * NEGLIGIBLE ? 0 : Math.atan2(sine, cosine) / 4;
 }
 
-function sweep(factors: number[][]): boolean {
-  let rotated = false;
+function rotatePair(x: number[], y: number[], angle: number): void {
+  const cos = +Math.cos(angle);
+  const sin = +Math.sin(angle);
+  for (let i = 0, k = +x.length; i < k; i++) {
+    const xi = +x[i];
+    const yi = +y[i];
+    x[i] = cos * xi + sin * yi;
+    y[i] = cos * yi - sin * xi;
+  }
+}
+
+/** Turns each pair by `stride` times its best angle. Gives the largest such angle. */
+function sweep(factors: number[][], stride: number): number {
+  let largest = 0;
   for (let p = 0; p < factors.length; p++) {
     for (let q = p + 1; q < factors.length; q++) {
       const angle = bestAngle(factors[p], factors[q]);
-      if (Math.abs(angle) < SETTLED_ANGLE) {
-        continue;
+      const size = Math.abs(angle);
+      if (size >= SETTLED_ANGLE) {
+        rotatePair(factors[p], factors[q], stride * angle);
+        largest = size > largest ? size : largest;
       }
-      rotateRows(factors[p], factors[q], { cos: Math.cos(angle), sin: -Math.sin(angle) });
-      rotated = true;
     }
   }
-  return rotated;
+  return largest;
 }
 
-/** Varimax with Kaiser normalization. Both matrices have a row for each factor. */
-export function varimax(factors: Matrix): number[][] {
+/** Varimax with Kaiser normalization. Both matrices have a row for each factor. Yields each sweep. */
+export function* varimax(factors: Matrix): Generator<number, Matrix> {
   // A variable that the factors do not reach has no direction to normalize.
   const lengths = communalitiesOf(factors).map((h) => (h > NEGLIGIBLE ? Math.sqrt(h) : 1));
   const normalized = factors.map((factor) => factor.map((x, i) => x / lengths[i]));
   // An empty factor stays empty: rotating into it would split a real one in two.
   const nonEmpty = normalized.filter((factor) => factor.some((x) => x !== 0));
-  let count = 0;
-  while (count < SWEEP_CAP && sweep(nonEmpty)) {
-    count++;
+  for (let count = 0, largest = 1; largest > 0 && count < SWEEP_CAP; count++) {
+    yield count / SWEEP_CAP;
+    const isCreeping = count >= PLAIN_SWEEPS && largest < CREEPING_ANGLE;
+    largest = sweep(nonEmpty, isCreeping ? OVERSHOOT : 1);
   }
   return normalized.map((factor) => factor.map((x, i) => x * lengths[i]));
 }
