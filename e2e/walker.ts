@@ -17,10 +17,20 @@ const LISTS = [
 ];
 const BROKEN =
   /This screen stopped working|Something went wrong|\b(NaN|Infinity|undefined)\b|\[object |(?<![\w.])[-−]0(\.0+)?(?![\w.,])|damaged|could not be read|set aside/;
+const TO_SETTINGS = ["tab .*Folders", "button Settings"];
 /** Ways from launch to screens that chance seldom finds. Each reload is followed by the next. */
 const ERRANDS = [
   ["button Select", "unchecked .*", "unchecked .*", "button Compare", "unchecked (Indep|Paired).*"],
-  ["tab .*Folders", "button Settings", "button Back up", "button Restore", "button Restore backup"],
+  [
+    ...TO_SETTINGS,
+    "button Back up",
+    "button Back",
+    "tab .*Samples",
+    ...["button Actions for .*", "button Delete", "button Delete"],
+    ...TO_SETTINGS,
+    "button Restore",
+    "button Restore backup",
+  ],
   ["button Import CSV", "button Import (\\d|sample).*"],
   ["button Select", "unchecked .*", "unchecked .*", "button Build correlation matrix"],
   ["button .*, .*mean.*", "tab Descriptives", "button Show values", "button Exclude value .*"],
