@@ -1,6 +1,5 @@
 import { isUnavailable, type Outcome } from "../unavailable";
 import { type Quartiles, quartiles } from "./quartiles";
-import { valuesAtRanks } from "./ranks";
 
 export interface BoxPlot extends Quartiles {
   /** The farthest values within 1.5 IQR of the box. With few values, one may lie inside the box. */
@@ -18,10 +17,8 @@ const MAX_OUTLIERS = 200;
 function thinned(outliers: Float64Array): number[] {
   const length = Math.min(outliers.length, MAX_OUTLIERS);
   const step = length > 1 ? (outliers.length - 1) / (length - 1) : 0;
-  return valuesAtRanks(
-    outliers,
-    Array.from({ length }, (_, i) => Math.round(i * step)),
-  );
+  const sorted = outliers.sort();
+  return Array.from({ length }, (_, i) => sorted[Math.round(i * step)]);
 }
 
 /** Tukey's (1977) box plot, on the interpolated quartiles. */

@@ -6,7 +6,7 @@ export interface OrderStatistics {
   readonly at: (rank: number) => number;
 }
 
-const VALUES_PER_BUCKET = 8;
+const VALUES_PER_BUCKET = 3;
 /** Below this, one sort costs less than the buckets. */
 const BUCKETS_FROM = 1000;
 

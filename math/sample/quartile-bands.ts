@@ -1,5 +1,6 @@
 // Floyd and Rivest (1975), for three targets at once: a subsample brackets each quartile, and one
-// pass keeps the values inside the brackets and only counts the rest.
+// pass keeps the values inside the brackets and only counts the rest. It only compares, so ties and
+// wild scales, which defeat equal buckets, cost it nothing.
 import { probe, valuesAtRanks } from "./ranks";
 
 /** A run of the sorted sample, itself in no order. */

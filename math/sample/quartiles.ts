@@ -1,6 +1,6 @@
 import { NOT_FINITE, type Outcome, TOO_FEW } from "../unavailable";
 import { valuesNearQuartiles } from "./quartile-bands";
-import { isAscending, SORT_UP_TO, valuesAtRanks } from "./ranks";
+import { allFinite, isAscending, SORT_UP_TO, spreadsOut, valuesAtRanks } from "./ranks";
 
 export interface Quartiles {
   readonly q1: number;
@@ -32,14 +32,6 @@ function ofSorted(sorted: ArrayLike<number>): Outcome<Quartiles> {
   };
 }
 
-function allFinite(values: ArrayLike<number>): boolean {
-  let zero = 0;
-  for (let i = 0, n = +values.length; i < n; i++) {
-    zero *= values[i];
-  }
-  return zero === 0;
-}
-
 /** Sorted from the largest down, and all finite. */
 function isDescending(values: ArrayLike<number>): boolean {
   let previous = Number.MAX_VALUE;
@@ -55,13 +47,15 @@ function isDescending(values: ArrayLike<number>): boolean {
 
 function bySelection(values: ArrayLike<number>): Outcome<Quartiles> {
   const last = values.length - 1;
-  const [a, b, c] = [last >> 2, last >> 1, (3 * last) >> 2];
+  const a = last >> 2;
+  const b = last >> 1;
+  const c = (3 * last) >> 2;
   const ranks = [a, a + 1, b, b + 1, c, c + 1];
   const found =
     (isDescending(values) ? ranks.map((rank) => values[last - rank]) : null) ??
-    (last >= BANDS_FROM ? valuesNearQuartiles(values, ranks) : null) ??
-    (allFinite(values) ? valuesAtRanks(values, ranks) : null);
-  if (found === null) {
+    (last >= BANDS_FROM && !spreadsOut(values) ? valuesNearQuartiles(values, ranks) : null) ??
+    valuesAtRanks(values, ranks);
+  if (found.length === 0) {
     return NOT_FINITE;
   }
   return {
