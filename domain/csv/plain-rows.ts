@@ -44,15 +44,19 @@ function addPlainRow(scan: Scan, source: Source, start: number): number {
     }
     const first = at;
     let value = 0;
-    for (; code > 47 && code < 58; code = codes[++at]) {
-      value = value * 10 + (code - 48);
+    // A code ^ 48 is under 10 for a digit alone, which spares a second test of each character.
+    let digit = code ^ 48;
+    for (; digit < 10; digit = codes[++at] ^ 48) {
+      value = value * 10 + digit;
     }
+    code = digit ^ 48;
     let form = BARE;
     if (code !== delimiter && code === column.markCode) {
       const mark = at;
-      for (code = codes[++at]; code > 47 && code < 58; code = codes[++at]) {
-        value = value * 10 + (code - 48);
+      for (digit = codes[++at] ^ 48; digit < 10; digit = codes[++at] ^ 48) {
+        value = value * 10 + digit;
       }
+      code = digit ^ 48;
       const decimals = at - mark - 1;
       value /= POWERS[decimals];
       form = decimals === 3 ? markedForm(value, decimals) : decimals && OWN_MARK;

@@ -64,7 +64,8 @@ export function blockOf(series: Series, [first, last]: Span): Block {
     countBefore(series, last),
   );
   const scatter = Math.max(0, squares - (sum * sum) / n);
-  const [total, variance] = [sum + n * origin, scatter / (n - 1)];
+  const total = sum + n * origin;
+  const variance = scatter / (n - 1);
   const sd = Math.sqrt(variance);
   const figures = [
     total,
@@ -197,9 +198,17 @@ function sumMatch(cells: readonly Cell[]): Match {
   };
 }
 
-function evenMatch(name: string, cells: readonly Cell[], found: readonly number[]): Match {
-  const misses = found.filter((bits) => bits < 0).length;
-  return 2 * misses > found.length ? NO_MATCH : tally(name, cells, { found, penalty: 4 * misses });
+/** Gives up once most cells have missed, as they do in a row of data. */
+function evenMatch(name: string, cells: readonly Cell[], bitsOf: (cell: Cell) => number): Match {
+  const found: number[] = [];
+  let misses = 0;
+  for (let i = 0; i < cells.length; i++) {
+    found[i] = bitsOf(cells[i]);
+    if (found[i] < 0 && 2 * ++misses > cells.length) {
+      return NO_MATCH;
+    }
+  }
+  return tally(name, cells, { found, penalty: 4 * misses });
 }
 
 /** The median if it lies by the cell's value, found with no sorting; else NaN. */
@@ -243,20 +252,10 @@ export function bestMatch(blocks: readonly Block[], place: number, texts: Row = 
   const matches = STATISTICS.map((name, s) =>
     s === SUM
       ? sumMatch(cells)
-      : evenMatch(
-          name,
-          cells,
-          cells.map((cell) => cellBits(cell, cell.block.figures[s], s)),
-        ),
+      : evenMatch(name, cells, (cell) => cellBits(cell, cell.block.figures[s], s)),
   );
   if (cells.every(mayBeMedian)) {
-    matches.push(
-      evenMatch(
-        "median",
-        cells,
-        cells.map((cell) => cellBits(cell, medianNear(cell), MEAN)),
-      ),
-    );
+    matches.push(evenMatch("median", cells, (cell) => cellBits(cell, medianNear(cell), MEAN)));
   }
   return matches.reduce((best, match) => (match.bits > best.bits ? match : best), NO_MATCH);
 }
