@@ -3,7 +3,12 @@ const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
 const SCRIPTS = "\\.[jt]sx?$";
 
 const common = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // Metro bundles its source, in which every gesture callback becomes a worklet.
+    "handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts",
+  },
   // These two are published as ES modules only.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", "(?!(ensure-string|@exodus|"),

@@ -1,4 +1,6 @@
 const WORK_BETWEEN_FRAMES_MS = 25;
+/** A report draws its screen again, which costs as much as the work between two frames. */
+const WORK_BETWEEN_REPORTS_MS = 200;
 
 export type Pace = (share: number) => Promise<void>;
 
@@ -8,9 +10,13 @@ export type Pace = (share: number) => Promise<void>;
  */
 export function pacer(onProgress?: (share: number) => void, signal?: AbortSignal): Pace {
   let resumed = Date.now();
+  let reported = 0;
   return async (share) => {
     if (Date.now() - resumed >= WORK_BETWEEN_FRAMES_MS) {
-      onProgress?.(share);
+      if (Date.now() - reported >= WORK_BETWEEN_REPORTS_MS) {
+        onProgress?.(share);
+        reported = Date.now();
+      }
       await new Promise((resolve) => setTimeout(resolve));
       resumed = Date.now();
     }

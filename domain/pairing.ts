@@ -1,10 +1,11 @@
 import { counted, showCount } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { type Gaps, sameValues } from "@/domain/records/sample";
+import type { Gaps } from "@/domain/records/sample";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "./limits";
 import { Refusal } from "./refusal";
+import { sameValues } from "./same-values";
 
 const LEAST_ROWS = { correlation: 3, comparison: 2 };
 
@@ -99,7 +100,7 @@ function consentFor(
   return n === rows
     ? null
     : {
-        question: `${cause} ${showCount(n)} of the ${counted(rows, "row")} have a value in all of them.`,
+        question: `${cause} ${showCount(n)} of the ${counted(rows, "row")} have a value in ${samples.length === 2 ? "both" : "all of them"}.`,
         answer: `Use the ${counted(n, "complete row")}`,
       };
 }

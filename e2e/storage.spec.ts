@@ -6,12 +6,7 @@ test("a format 1 store opens, is backed up, and is restored on a fresh install",
   user,
   page,
 }) => {
-  await expect(user.text("No samples yet")).toBeVisible();
-  await page.evaluate((entries) => {
-    localStorage.clear();
-    Object.assign(localStorage, entries);
-  }, webStore);
-  await page.reload();
+  await user.startWithStore(webStore);
   await user.tab("Folders");
   await user.tap("Settings");
   const backup = await user.fileFrom(user.button("Back up"));

@@ -73,6 +73,15 @@ export class User {
     }
   }
 
+  async startWithStore(store: Record<string, string>) {
+    await expect(this.text("No samples yet")).toBeVisible();
+    await this.page.evaluate((entries) => {
+      localStorage.clear();
+      Object.assign(localStorage, entries);
+    }, store);
+    await this.page.reload();
+  }
+
   async slowCpu(rate) {
     const tools = await this.page.context().newCDPSession(this.page);
     await tools.send("Emulation.setCPUThrottlingRate", { rate });

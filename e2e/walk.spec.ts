@@ -8,13 +8,8 @@ const STEPS = Number(process.env.WALK_STEPS ?? 150);
 
 test("a random walk on a slow CPU breaks no screen and loses no sample", async ({ user, page }) => {
   test.setTimeout(120_000 + STEPS * 1000);
-  await expect(user.text("No samples yet")).toBeVisible();
   await page.addInitScript(() => (window.print = () => {}));
-  await page.evaluate((entries) => {
-    localStorage.clear();
-    Object.assign(localStorage, entries);
-  }, webStore);
-  await page.reload();
+  await user.startWithStore(webStore);
   await user.tab("Folders");
   await user.row("Default", "radio").or(user.row("Default")).click();
   await user.tab("Samples");

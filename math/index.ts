@@ -59,4 +59,4 @@ export { runToEnd } from "./steps";
 export { bonettFor, bonettInterval } from "./inference/bonett";
 export { shapiroWilk } from "./inference/shapiro-wilk";
 export { type BoxPlot, boxPlot } from "./sample/box-plot";
-export { type Quartiles, quartiles } from "./sample/quartiles";
+export { quartiles } from "./sample/quartiles";

@@ -43,7 +43,7 @@ export type BackupLine = z.infer<typeof lineSchema>;
 export type ItemLine = Extract<BackupLine, { type: Collection }>;
 
 /** Sources come before what derives from them. */
-export const BACKUP_ORDER = [...COLLECTIONS].reverse();
+const BACKUP_ORDER = [...COLLECTIONS].reverse();
 
 export function itemLines(contents: FolderContents): ItemLine[] {
   return BACKUP_ORDER.flatMap((type) =>

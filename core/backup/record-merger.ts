@@ -11,7 +11,7 @@ import {
 } from "@/domain/records/folder-contents";
 import type { BulkRef } from "@/domain/records/index-records";
 import { claimName } from "@/domain/records/names";
-import { sameValues } from "@/domain/records/sample";
+import { sameValues } from "@/domain/same-values";
 
 import { type ItemLine, itemLines } from "./backup-format";
 import { type ByteRange, readRange } from "./file-lines";

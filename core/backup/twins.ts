@@ -3,7 +3,7 @@ import type { BulkReader } from "@/core/library/library";
 import { freshId, numbersIn } from "@/core/storage/bulk";
 import type { ItemRecord } from "@/domain/records/folder-contents";
 import type { BulkRef, Folder } from "@/domain/records/index-records";
-import { sameValues } from "@/domain/records/sample";
+import { sameValues } from "@/domain/same-values";
 
 import { type ItemLine, parseContent } from "./backup-format";
 

@@ -5,7 +5,7 @@ import { showCount } from "@/domain/numbers/display";
 import { withoutSources, withStaleDependants } from "@/domain/records/folder-contents";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
-import { type Gaps, listFigures, sameValues, type SampleData } from "@/domain/records/sample";
+import { type Gaps, listFigures, type SampleData } from "@/domain/records/sample";
 import {
   ADDED,
   exclusionsAfterEdit,
@@ -14,6 +14,7 @@ import {
   type SampleEdit,
 } from "@/domain/records/sample-edit";
 import { Refusal } from "@/domain/refusal";
+import { sameValues } from "@/domain/same-values";
 
 import { checkedName, findById, type Library, updateById } from "./library";
 import { newItem, sampleRecord } from "./new-records";
@@ -56,18 +57,21 @@ export async function addSample(
 }
 
 /** Stores all of a file's columns or none. A name that is in use gets a number. */
-export function importSamples(
+export async function importSamples(
   library: Library,
   folderId: string,
   { columns, onProgress }: { columns: readonly SampleData[]; onProgress?: Pace },
 ): Promise<void> {
   const fileId = freshId();
+  const added: ReturnType<typeof newSample>[] = [];
+  for (const data of columns) {
+    added.push(newSample(folderId, data, fileId));
+    await onProgress?.(0);
+  }
   return library.changeContents(folderId, (contents) => {
     const taken = namesOf(contents.samples);
-    const added = columns.map((data) =>
-      newSample(folderId, { ...data, name: claimName(data.name, taken) }, fileId),
-    );
-    const samples = [...added.map(({ record }) => record), ...contents.samples];
+    const named = added.map(({ record }) => ({ ...record, name: claimName(record.name, taken) }));
+    const samples = [...named, ...contents.samples];
     return {
       contents: { ...contents, samples },
       bulk: added.flatMap(({ bulk }) => bulk),

@@ -1,4 +1,5 @@
 import { type DecimalMark, parseToken } from "@/domain/numbers/token";
+
 import { isMissing } from "./cells";
 import { unitKey, writtenNumber, type WrittenNumber } from "./written-number";
 
@@ -9,7 +10,7 @@ const MOST_UNITS = 16;
 
 /** The forms of a number. The first of each in a column is read slowly, and noted as evidence. */
 export const BARE = 1;
-export const EITHER_MARK = 2;
+const EITHER_MARK = 2;
 export const OWN_MARK = 4;
 
 const LIST = /^([1-9]\d?),([1-9]\d?)$/;

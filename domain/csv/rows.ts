@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 
 import { Refusal } from "@/domain/refusal";
+
 import type { Separator } from "./options";
 import { withLineFeeds } from "./text";
 
@@ -88,14 +89,6 @@ export function headOf(text: string): string {
   return withLineFeeds(text.slice(0, end));
 }
 
-export interface Slice {
-  readonly rows: Row[];
-  /** The index of its first row in the file. */
-  readonly first: number;
-  /** How much of the text has been read; 1 for the last slice. */
-  readonly share: number;
-}
-
 export interface SliceStart {
   readonly from: number;
   /** The index of its first row in the file. */
@@ -170,20 +163,6 @@ export function* parseSlice(
     if (kept.length > 3 * LONGEST_ROW) {
       throw sliceRefusal({ ...parsed, errors: [] }, first);
     }
-  }
-}
-
-/** All rows, a slice at a time. Within a very long cell, slices are empty. */
-export function* rowSlices(text: string, separator: Separator): Generator<Slice> {
-  for (let from = 0, first = 0; from < text.length;) {
-    const steps = parseSlice(text, { from, first }, separator);
-    let step = steps.next();
-    for (; !step.done; step = steps.next()) {
-      yield { rows: [], first, share: from / text.length };
-    }
-    from = nextLineStart(text, step.value.to);
-    yield { rows: step.value.rows, first, share: Math.min(1, from / text.length) };
-    first += step.value.rows.length;
   }
 }
 

@@ -30,11 +30,11 @@ export const EDGE_ROWS = 12;
 const SAMPLE_SIZE = 24;
 const MOST_COMPARED = 500;
 
-export function noMoments(origin: number): Moments {
+function noMoments(origin: number): Moments {
   return { n: 0, origin, sum: 0, squares: 0, min: Infinity, max: -Infinity };
 }
 
-export function addMoments(
+function addMoments(
   start: Moments,
   values: readonly number[],
   [from, to]: readonly [number, number],

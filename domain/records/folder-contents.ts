@@ -1,4 +1,5 @@
 import { counted } from "@/domain/numbers/display";
+import { sameValues } from "@/domain/same-values";
 
 import type {
   BulkRef,
@@ -7,7 +8,6 @@ import type {
   ResultRecord,
   SampleRecord,
 } from "./index-records";
-import { sameValues } from "./sample";
 
 /** Everything in one folder. */
 export interface FolderContents {
@@ -60,7 +60,7 @@ export function withStaleDependants(contents: FolderContents, sourceId: string):
 
 function renamed<T>(items: readonly T[], rename: (item: T) => T): readonly T[] {
   const next = items.map(rename);
-  return next.every((item, i) => item === items[i]) ? items : next;
+  return sameValues(next, items) ? items : next;
 }
 
 /** A source that is gone keeps the stored name. Untouched lists keep their identity. */

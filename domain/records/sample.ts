@@ -39,7 +39,3 @@ export function includedValues(
   const left = new Set(excluded);
   return left.size === 0 ? values : values.filter((_, place) => !left.has(place));
 }
-
-export function sameValues(a: readonly number[], b: readonly number[]): boolean {
-  return a.length === b.length && a.every((value, i) => Object.is(value, b[i]));
-}

@@ -4,6 +4,7 @@ import { MAX_VALUES } from "@/domain/limits";
 import { exactText } from "@/domain/numbers/token";
 import { numberStyleSchema } from "@/domain/paste/number-style";
 import { ADDED } from "@/domain/records/sample-edit";
+import { sameValues } from "@/domain/same-values";
 
 import type { ValueRow } from "./rows";
 import { inputOf, readText, type SampleInput, withOpenText } from "./sample-input";
@@ -42,8 +43,18 @@ function rowJson(row: ValueRow): string {
   return `[${JSON.stringify(row.text)},${Number.isNaN(row.value) ? null : exactText(row.value)}]`;
 }
 
-/** A key in the box leaves the rows as they were, and must not cost a pass over them. */
-const rowPieces = new WeakMap<readonly ValueRow[], string[]>();
+/** Each piece as it was last made. A key or a new last value must not cost the text of every row. */
+const rowPieces: { readonly rows: readonly ValueRow[]; readonly json: string }[] = [];
+
+function rowPiece(rows: readonly ValueRow[], index: number): string {
+  const pieceOf = (all: readonly ValueRow[]): ValueRow[] =>
+    all.slice(index * ROWS_PER_PIECE, (index + 1) * ROWS_PER_PIECE);
+  const last = rowPieces.at(index);
+  const isSame = last && (last.rows === rows || sameValues(pieceOf(last.rows), pieceOf(rows)));
+  const json = isSame ? last.json : (index > 0 ? "," : "") + pieceOf(rows).map(rowJson).join();
+  rowPieces[index] = { rows, json };
+  return json;
+}
 
 const originPieces = new WeakMap<readonly number[], string>();
 
@@ -68,18 +79,9 @@ function originsJson(origins: readonly number[]): string {
 export function* sampleDraftPieces({ name, input }: UnsavedSample): Generator<string> {
   const { rows, styles, open } = input;
   const { answer, place, isPasted } = open;
-  const pieces = rowPieces.get(rows) ?? [];
-  rowPieces.set(rows, pieces);
   yield '{"rows":[';
   for (let i = 0; i * ROWS_PER_PIECE < rows.length; i++) {
-    const from = i * ROWS_PER_PIECE;
-    pieces[i] ??=
-      (i > 0 ? "," : "") +
-      rows
-        .slice(from, from + ROWS_PER_PIECE)
-        .map(rowJson)
-        .join();
-    yield pieces[i];
+    yield rowPiece(rows, i);
   }
   yield `],"origins":${originsJson(input.origins)},`;
   yield `"text":${JSON.stringify(open.text)},`;

@@ -132,3 +132,18 @@ test("a draft gives back the rows, their marks and the text that waits for an an
     40,
   );
 });
+
+test("each draft of a long list follows the edit before it, wherever that falls", () => {
+  const step = fc.tuple(fc.nat(4100), fc.constantFrom("7", "-0", "x", "remove"));
+  assertProperty(
+    fc.property(fc.array(step, { minLength: 2, maxLength: 6 }), (steps) => {
+      let input = inputOf(Array.from({ length: 6100 }, (_, i) => i));
+      for (const [at, text] of steps) {
+        input = text === "remove" ? removeRows(input, at, 300) : editRow(input, at, text);
+        const json = JSON.parse([...sampleDraftPieces({ name: null, input })].join(""));
+        expect(runToEnd(readSampleDraft(json)).input.rows).toEqual(input.rows);
+      }
+    }),
+    10,
+  );
+});

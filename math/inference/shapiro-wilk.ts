@@ -5,7 +5,7 @@ import { safeScale, summarize } from "../sample/summary";
 import { isUnavailable, type Outcome, TOO_FEW } from "../unavailable";
 import { requireP, requireSpread, type Test } from "./hypothesis-tests";
 
-export const SHAPIRO_WILK_MAX_SIZE = 5000;
+const SHAPIRO_WILK_MAX_SIZE = 5000;
 
 /** Polynomials in 1/√n that correct the outermost weight and the next. */
 const END_CORRECTIONS = [

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
 import { COLUMN_WIDTH, CORNER_RADIUS, GUTTER, layout } from "@/shared/theme/sizes";
 
+import { region } from "./region";
 import { ThemedText } from "./themed-text";
 
 interface CardProps extends PropsWithChildren {
@@ -27,14 +28,8 @@ export function Card({ title, lead, compact, children }: CardProps): ReactElemen
   const colors = useColors();
   const padding = paddingAt(useWindowDimensions().width, compact);
   const paint = { backgroundColor: colors.card, borderColor: colors.border, padding };
-  // TalkBack would read a container's label in place of the text inside it.
-  const region = Platform.OS === "web" ? title : undefined;
   return (
-    <View
-      role={region ? "region" : undefined}
-      aria-label={region}
-      style={[layout.stack, styles.card, paint]}
-    >
+    <View {...region(title)} style={[layout.stack, styles.card, paint]}>
       {lead && <View style={[styles.dash, { backgroundColor: colors.accent }]} />}
       {title && <ThemedText variant="heading">{title}</ThemedText>}
       {children}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { Animated, Platform, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
@@ -13,6 +13,8 @@ import { textVariants, ThemedText } from "./themed-text";
 
 /** A table of up to this many columns is stacked, not scrolled, when it is too wide. */
 const STACKED_UP_TO = 5;
+/** A table with new columns draws this many rows at once, and the others a moment later. */
+const FIRST_ROWS = 12;
 
 interface RowProps {
   readonly columns: readonly string[];
@@ -76,19 +78,11 @@ function Row({
   );
 }
 
-const sameList = <T,>(a: readonly T[], b: readonly T[]): boolean =>
-  a.length === b.length && a.every((item, i) => item === b[i]);
+const rowContent = ({ cells, kinds, columns, widths }: RowProps): string =>
+  JSON.stringify([cells, kinds, columns, widths]);
 
 // A change of setting rebuilds a whole report, though most of its rows stay as they were.
-const StableRow = memo(
-  Row,
-  (a, b) =>
-    sameList(a.cells, b.cells) &&
-    sameList(a.kinds ?? [], b.kinds ?? []) &&
-    sameList(a.columns, b.columns) &&
-    sameList(a.widths, b.widths) &&
-    a.scroll === b.scroll,
-);
+const StableRow = memo(Row, (a, b) => rowContent(a) === rowContent(b) && a.scroll === b.scroll);
 
 interface DataGridProps extends GridContent {
   /** It is in a compact card. */
@@ -110,6 +104,7 @@ export function DataGrid({ caption, columns, rows, kinds, compact }: DataGridPro
       }),
     [scroll],
   );
+  const isSettled = useDeferredValue(columns.length, 0) === columns.length;
   const heading = caption !== "" && <ThemedText variant="strong">{caption}</ThemedText>;
   if (scrolls && columns.length <= STACKED_UP_TO && rows.length <= 12) {
     return (
@@ -137,7 +132,7 @@ export function DataGrid({ caption, columns, rows, kinds, compact }: DataGridPro
       >
         <View role="table" aria-label={caption || undefined} style={styles.grow}>
           <StableRow isHead cells={columns} {...shape} />
-          {rows.map((cells, i) => (
+          {rows.slice(0, isSettled ? undefined : FIRST_ROWS).map((cells, i) => (
             <StableRow key={i} cells={cells} kinds={kinds[i]} {...shape} />
           ))}
         </View>

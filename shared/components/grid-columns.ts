@@ -7,7 +7,7 @@ const LETTER = 7;
 const WIDE_EXTRA = 3;
 const WIDEST_LABEL = 104;
 
-export function isFigure(text: string): boolean {
+function isFigure(text: string): boolean {
   return /^(< )?-?\d[\d.,e-]*$/.test(text);
 }
 

@@ -5,6 +5,7 @@ import { layout } from "@/shared/theme/sizes";
 
 import { ListRow, type RowProps } from "./list-row";
 import { PillButton } from "./pill-button";
+import { region } from "./region";
 import { ThemedText } from "./themed-text";
 
 const ROWS_AT_ONCE = 20;
@@ -48,7 +49,7 @@ export function SavedList<Row extends Listed>({
     return null;
   }
   return (
-    <View role="region" aria-label="Saved results" style={layout.stack}>
+    <View {...region("Saved results")} style={layout.stack}>
       <ThemedText variant="heading">Saved results</ThemedText>
       {rows.slice(0, count).map((row) => (
         <SavedListRow key={row.id} row={row} onOpen={onOpen} />

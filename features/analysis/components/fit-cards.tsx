@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useDecimals } from "@/core/state/services";
 import { type FitResult, LENIENT_KS_NOTE } from "@/domain/reports/fit";
 import { showTable } from "@/domain/reports/report";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
 import { ThemedText } from "@/shared/components/themed-text";
@@ -39,14 +40,16 @@ export const FitCards = memo(function FitCards({
         ))}
         {children}
       </Card>
-      <Card title="Fit tests">
-        {report.tables.map((table) => (
-          <DataGrid key={table.caption} {...showTable(table, decimals)} />
-        ))}
-        <ThemedText variant="small" color="secondary">
-          {LENIENT_KS_NOTE}
-        </ThemedText>
-      </Card>
+      <BelowTheFold>
+        <Card title="Fit tests">
+          {report.tables.map((table) => (
+            <DataGrid key={table.caption} {...showTable(table, decimals)} />
+          ))}
+          <ThemedText variant="small" color="secondary">
+            {LENIENT_KS_NOTE}
+          </ThemedText>
+        </Card>
+      </BelowTheFold>
     </>
   );
 });

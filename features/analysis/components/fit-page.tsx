@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { useFitView } from "@/features/analysis/hooks/use-fit-view";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { Page } from "@/shared/components/page";
 import { Chip } from "@/shared/forms/choice-chips";
@@ -57,12 +58,12 @@ export function FitPage({ sample }: FitPageProps): ReactElement {
         )}
       </Card>
       {drawn && (
-        <>
+        <BelowTheFold>
           <Card title="Empirical and fitted CDF">
             <ReportCharts report={drawn.cumulative} />
           </Card>
           <FitCards fit={fit} />
-        </>
+        </BelowTheFold>
       )}
     </Page>
   );

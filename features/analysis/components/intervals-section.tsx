@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import type { SampleIntervals } from "@/features/analysis/hooks/use-sample-intervals";
 import { Banner } from "@/shared/components/banner";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Fold } from "@/shared/components/fold";
 import { TextButton } from "@/shared/components/text-button";
 import { LabeledInput } from "@/shared/forms/labeled-input";
@@ -61,7 +62,7 @@ export function IntervalsSection({ sample, view }: IntervalsSectionProps): React
           <SampleSizeForm size={view.size} confidence={interval.confidence} />
         </Fold>
       </IntervalCard>
-      {view.spread && <SpreadCard report={view.spread} />}
+      <BelowTheFold>{view.spread && <SpreadCard report={view.spread} />}</BelowTheFold>
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { RowRole } from "@/domain/csv/options";
 import type { PreviewRow } from "@/domain/csv/sheet";
 import { counted, showCount } from "@/domain/numbers/display";
 import { shorten } from "@/domain/shorten";
+import { region } from "@/shared/components/region";
 import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { type ColorName, useColors } from "@/shared/theme/colors";
@@ -94,7 +95,7 @@ export function RowTable({ rows, onChangeRole }: RowTableProps): ReactElement {
     ),
   );
   return (
-    <View role="group" aria-label="Rows of the file">
+    <View {...region("Rows of the file")}>
       <ThemedText variant="small" color="secondary" style={styles.hint}>
         Tap a row to change its role.
       </ThemedText>

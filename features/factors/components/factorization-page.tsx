@@ -7,6 +7,7 @@ import { useFactorization } from "@/features/factors/hooks/use-factorization";
 import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
 import { ActionBar } from "@/shared/components/action-bar";
 import { Banner } from "@/shared/components/banner";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { IconButton } from "@/shared/components/icon-button";
 import { Page } from "@/shared/components/page";
@@ -85,9 +86,11 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
       {solution && (
         <SolutionCards shown={solution.shown} charts={solution.charts} count={solution.count} />
       )}
-      <MatrixCard matrix={content}>
-        <ActionBar actions={view.matrixActions} />
-      </MatrixCard>
+      <BelowTheFold>
+        <MatrixCard matrix={content}>
+          <ActionBar actions={view.matrixActions} />
+        </MatrixCard>
+      </BelowTheFold>
       <SavedList rows={view.saved} onOpen={view.openSaved} />
     </Page>
   );

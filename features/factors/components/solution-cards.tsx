@@ -1,9 +1,10 @@
-import { memo, type ReactElement, useDeferredValue, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 
 import { LARGE_LOADING } from "@/domain/reports/factorization";
 import type { Solution } from "@/features/factors/hooks/use-factorization";
 import { ChartView } from "@/shared/charts/chart-view";
 import { Banner } from "@/shared/components/banner";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
 import { Fold } from "@/shared/components/fold";
@@ -21,8 +22,6 @@ export const SolutionCards = memo(function SolutionCards({
   count,
 }: SolutionCardsProps): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
-  // The loadings are drawn first, and what lies below them a moment later.
-  const isComplete = useDeferredValue(true, false);
   const [loadings, eigenvalues, ...others] = shown.tables;
   const few = showsAll ? Infinity : Math.max(LEAST_EIGENVALUES, count + 1);
   return (
@@ -39,7 +38,7 @@ export const SolutionCards = memo(function SolutionCards({
           {`Loadings of ±${LARGE_LOADING} or beyond stand out. h² is the communality.`}
         </ThemedText>
       </Card>
-      {isComplete && (
+      <BelowTheFold>
         <Card title="Variance">
           <DataGrid {...eigenvalues} rows={eigenvalues.rows.slice(0, few)} />
           {eigenvalues.rows.length > few && (
@@ -57,7 +56,7 @@ export const SolutionCards = memo(function SolutionCards({
             </Fold>
           ))}
         </Card>
-      )}
+      </BelowTheFold>
     </>
   );
 });
