@@ -24,6 +24,7 @@ const ERRANDS = [
   [
     ...TO_SETTINGS,
     "button Back up",
+    "button Done",
     "button Back",
     "tab .*Samples",
     ...["button Actions for .*", "button Delete", "button Delete"],
