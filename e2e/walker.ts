@@ -72,12 +72,12 @@ export class Walker {
   }
 
   async step() {
-    await this.answerPicker();
     const dice = this.random.uniform();
     const planned = this.errand.shift();
     if (planned) {
       await this.page.waitForTimeout(250);
     }
+    await this.answerPicker();
     const look = await this.page.evaluate(lookAndChoose, {
       uses: this.uses,
       luck: this.random.uniform(),
@@ -174,5 +174,8 @@ export class Walker {
         : { name: input, buffer: readFileSync(`${INPUTS}/${input}`) };
     this.steps.push(`pick ${file.name}`);
     await chooser.setFiles({ ...file, mimeType: "text/csv" });
+    if (file.buffer === backup) {
+      await this.page.waitForTimeout(1000);
+    }
   }
 }
