@@ -18,7 +18,11 @@ async function restoredOnFreshInstall() {
 
 const oldFolders = JSON.parse(stored.folders);
 const oldRecords = (type) => oldFolders.flatMap(({ id }) => JSON.parse(stored[`${type}:${id}`]));
-const oldBulk = ({ bulk }) => JSON.parse(stored[`bulk:${bulk.id}:0`]);
+// A box chart was written with a count that no release reads.
+const oldBulk = ({ bulk }) =>
+  JSON.parse(stored[`bulk:${bulk.id}:0`], (key, value) =>
+    key === "outlierCount" ? undefined : value,
+  );
 
 describe.each([
   ["a format 2 store", () => Library.open(MemoryStore.holding(stored))],
