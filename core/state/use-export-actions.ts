@@ -62,7 +62,7 @@ export function useReportExporter(): (report: Report, stale?: boolean) => Export
     const outgoing = stale ? markedStale(report) : report;
     return {
       ...csvActions(files, [...report.sources.map(({ name }) => name), outgoing.title], () =>
-        reportCsv(outgoing),
+        reportCsv(outgoing, decimals),
       ),
       Print: () => files.print(printPage(showReport(outgoing, decimals))),
     };
@@ -74,7 +74,7 @@ export function useReportExport(report: Report, stale: boolean = false): ReportE
   const decimals = useDecimals();
   return {
     shown: useMemo(() => showReport(report, decimals), [report, decimals]),
-    charts: useReportCharts(report),
+    charts: useReportCharts(report, stale),
     actions: useReportExporter()(report, stale),
   };
 }

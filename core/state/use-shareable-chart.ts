@@ -3,10 +3,11 @@ import { useCallback, useMemo } from "react";
 import { CHART_TITLES, chartOf } from "@/domain/charts/chart-spec";
 import { chartImage } from "@/domain/charts/print-theme";
 import type { Chart } from "@/domain/charts/svg-canvas";
+import { chartCaption, type Charted } from "@/domain/reports/chart-caption";
 import { exportFileName } from "@/domain/reports/csv-export";
-import type { Report } from "@/domain/reports/report";
+import { staleTitle } from "@/domain/reports/staleness";
 
-import { useServices } from "./services";
+import { useDecimals, useServices } from "./services";
 
 export interface ShareableChart extends Chart {
   readonly image: {
@@ -15,14 +16,20 @@ export interface ShareableChart extends Chart {
   };
 }
 
+type ChartSharing = (
+  chart: Chart,
+  names: readonly string[],
+  caption?: readonly string[],
+) => ShareableChart;
+
 /** Gives a chart its picture for sharing. The names, of its sources and itself, are the title. */
-export function useChartSharing(): (chart: Chart, names: readonly string[]) => ShareableChart {
+export function useChartSharing(): ChartSharing {
   const { files } = useServices();
   return useCallback(
-    (chart, names) => ({
+    (chart, names, caption) => ({
       ...chart,
       image: {
-        svg: () => chartImage(chart, names.filter(Boolean).join(": ")),
+        svg: () => chartImage(chart, names.filter(Boolean).join(": "), caption),
         share: (png) => files.shareImage(exportFileName(names, "png"), png),
       },
     }),
@@ -32,13 +39,23 @@ export function useChartSharing(): (chart: Chart, names: readonly string[]) => S
 
 /** A report's charts, ready to draw and to share. */
 export function useReportCharts(
-  report: Pick<Report, "charts" | "sources"> | null | undefined,
+  report: Charted | null | undefined,
+  stale: boolean = false,
 ): ShareableChart[] {
   const shareable = useChartSharing();
-  const { charts, sources } = report ?? {};
+  const decimals = useDecimals();
+  const { charts, sources, kind, params, notes } = report ?? {};
   const names = sources?.map(({ name }) => name).join(" − ") ?? "";
   return useMemo(
-    () => charts?.map((spec) => shareable(chartOf(spec), [names, CHART_TITLES[spec.kind]])) ?? [],
-    [shareable, charts, names],
+    () =>
+      (charts ?? []).map((spec) => {
+        const title = CHART_TITLES[spec.kind];
+        return shareable(
+          chartOf(spec),
+          [names, stale ? staleTitle(title) : title],
+          chartCaption(spec, { kind, params, notes }, { decimals, stale }),
+        );
+      }),
+    [shareable, charts, names, kind, params, notes, decimals, stale],
   );
 }

@@ -15,3 +15,15 @@ test("a Q-Q plot has R's normal scores, and of a long sample keeps both ends", (
   const ranks = qqPoints(sorted(100_000)).map(([, value]) => value);
   expect([ranks[0], ranks.at(-1), ranks.length <= 120]).toEqual([0, 99_999, true]);
 });
+
+test("a long caption wraps inside the image, and loses nothing", () => {
+  const caption = [
+    `Excluded: ${"value 6 (28.9), ".repeat(9)}of ${"x".repeat(80)}`,
+    "测".repeat(40),
+  ];
+  const svg = chartImage(chartOf({ kind: "scree", eigenvalues: [1.6, 0.4] }), "M", caption);
+  const lines = [...svg.split("</g>")[1].matchAll(/ y="(\d+)"[^>]*>([^<]*)/g)];
+  expect(lines.map(([, , text]) => text).join("")).toBe(caption.join(""));
+  expect(Math.max(...lines.map(([, , text]) => text.replace(/测/g, "xx").length))).toBe(60);
+  expect(Number(lines.at(-1)[1])).toBeLessThan(Number(/height="(\d+)"/.exec(svg)[1]));
+});

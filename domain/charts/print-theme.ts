@@ -1,11 +1,12 @@
 import { shorten } from "@/domain/shorten";
 
-import { type Chart, type ChartTheme, SvgCanvas } from "./svg-canvas";
+import { type Chart, type ChartTheme, labelWidth, SvgCanvas } from "./svg-canvas";
 
 const IMAGE_WIDTH = 400;
 const IMAGE_MARGIN = 16;
 const TITLE_HEIGHT = 28;
 const LONGEST_TITLE = 60;
+const CAPTION_LINE = 16;
 
 /** Dark on white, in fonts that every viewer has. It reads in black and white too. */
 export const PRINT_THEME: ChartTheme = {
@@ -24,14 +25,40 @@ export const PRINT_THEME: ChartTheme = {
   fonts: { mono: "monospace", regular: "sans-serif", bold: "sans-serif" },
 };
 
-/** The chart as a picture of its own, with a title and a white ground. */
-export function chartImage(chart: Chart, title: string): string {
+/** Past the alphabets, as in Chinese, a character is about twice as wide. */
+function captionWidth(text: string): number {
+  return labelWidth(text.replace(/[\u2e80-\ud7ff\uf900-\uffef]/g, "$&$&"));
+}
+
+/** Breaks at spaces, and inside a word only if it is wider than a line. Nothing is cut off. */
+function wrapped(text: string): string[] {
+  const words = text.match(/[^ ]+ ?/g) ?? [];
+  const pieces = words.flatMap((word) => (captionWidth(word) > IMAGE_WIDTH ? [...word] : word));
+  const lines: string[] = [];
+  for (const piece of pieces) {
+    const last = lines.length - 1;
+    if (last >= 0 && captionWidth(lines[last] + piece) <= IMAGE_WIDTH) {
+      lines[last] += piece;
+    } else {
+      lines.push(piece);
+    }
+  }
+  return lines;
+}
+
+/** The chart as a picture of its own, with a title, a caption's paragraphs and a white ground. */
+export function chartImage(chart: Chart, title: string, caption: readonly string[] = []): string {
   const [, height, shapes] =
     /height="([\d.]+)"[^>]*>([^]*)<\/svg>$/.exec(chart.draw(IMAGE_WIDTH, PRINT_THEME)) ?? [];
   const canvas = new SvgCanvas(IMAGE_WIDTH + 2 * IMAGE_MARGIN, PRINT_THEME);
-  const total = Number(height) + TITLE_HEIGHT + 2 * IMAGE_MARGIN;
+  const lines = caption.flatMap(wrapped);
+  const chartEnd = IMAGE_MARGIN + TITLE_HEIGHT + Number(height);
+  const total = chartEnd + lines.length * CAPTION_LINE + IMAGE_MARGIN;
   canvas.path(`M0 0H${canvas.width}V${total}H0z`, { fill: "card" });
   canvas.label([IMAGE_MARGIN, IMAGE_MARGIN + 10], shorten(title, LONGEST_TITLE), { color: "text" });
   canvas.place([IMAGE_MARGIN, IMAGE_MARGIN + TITLE_HEIGHT], shapes);
+  lines.forEach((line, i) =>
+    canvas.label([IMAGE_MARGIN, chartEnd + (i + 1) * CAPTION_LINE], line, { color: "text" }),
+  );
   return canvas.toSvg(total);
 }

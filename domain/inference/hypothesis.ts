@@ -1,4 +1,5 @@
 import type { ResultSettings } from "@/domain/records/result-settings";
+import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
 import {
   type Cell,
   decisionCells,
@@ -185,23 +186,17 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
   const claim = `${symbol} ${ALTERNATIVE_SIGNS[alternative]} ${nullValue}`;
   const { rows, figures, notes } = findingOf(study, hypothesis, { method, claim });
   const usesSigma = about === "mean" && sigma !== null;
-  return {
-    line: reportLine(study, [`${method.title}, ${claim}: `, ...figures]),
-    report: {
-      kind: "hypothesis",
-      title: method.title,
-      sources: study.sources,
-      settings: { about, nullValue, alternative, alpha, ...(usesSigma && { sigma }) },
-      params: [
-        ...study.facts,
-        ...(usesSigma ? [["Known σ", exactCell(sigma)] satisfies [string, Cell]] : []),
-        ["Alternative", claim],
-        ["α", exactCell(alpha)],
-      ],
-      headline: [`${claim} · α ${alpha} · `, ...figures],
-      tables: [tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows)],
-      charts: [],
-      notes,
-    },
+  const known = sigmaFact(usesSigma ? sigma : null);
+  const report: Report = {
+    kind: "hypothesis",
+    title: method.title,
+    sources: study.sources,
+    settings: { about, nullValue, alternative, alpha, ...(usesSigma && { sigma }) },
+    params: [...study.facts, ...known, ["Alternative", claim], ["α", exactCell(alpha)]],
+    headline: [`${claim} · α ${alpha} · `, ...figures, ...sigmaPhrase(known)],
+    tables: [tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows)],
+    charts: [],
+    notes,
   };
+  return { report, line: reportLine(study, report, [`${method.title}, ${claim}: `, ...figures]) };
 }

@@ -129,3 +129,18 @@ test("any study, level and side gives a report that can be stored, and a chart w
     ),
   );
 });
+
+test("the lines of a paired comparison state how its rows were chosen, as its page does", () => {
+  const samples = [
+    { ...sample("A", [1, 2, 4, 8, 9]), fileId: "f", gaps: [2, 1], excluded: [0] },
+    { ...sample("B", [3, 1, 5, 2, 7]), fileId: "f", gaps: [5, 1] },
+  ];
+  const study = comparisonStudy(samples, pairingOf(samples, "comparison"));
+  for (const { line, report } of [intervalOf(study), testOf(study, "difference", 0)]) {
+    expect(show(line)).toMatch(/, n = 3 pairs, 3 of 6 rows dropped, value 1 \(1\) of A excluded$/);
+    expect(showReport(report, 3).subtitle).toContain("Rows dropped:\u00a03 of 6");
+  }
+  expect(show(intervalOf(compared([1, 2, 4], [3, 1, 5], true)).line)).toMatch(
+    /, n = 3 pairs, paired by position$/,
+  );
+});

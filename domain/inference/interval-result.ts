@@ -1,13 +1,13 @@
 import { type IntervalPlot, spreadOf } from "@/domain/charts/interval-layout";
 import { showLevel } from "@/domain/numbers/display";
-import { CONFIDENCE_LEVELS, DEFAULT_SETTINGS } from "@/domain/records/settings";
+import { CONFIDENCE_LEVELS } from "@/domain/records/settings";
 import { meanCell } from "@/domain/reports/descriptives";
+import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
 import {
   type Cell,
   countCell,
   exactCell,
   type Report,
-  showLine,
   storable,
   tableOf,
 } from "@/domain/reports/report";
@@ -174,7 +174,7 @@ function reportOf(
 ): Report {
   const { confidence, side, sigma } = choices;
   const isComparison = study.kind === "paired" || study.kind === "independent";
-  const statesSigma = sigma !== null && study.sources.length > 0;
+  const known = sigmaFact(sigma);
   return {
     kind: isComparison ? "comparison" : "intervals",
     title: isComparison ? "Comparison" : "Intervals",
@@ -191,9 +191,9 @@ function reportOf(
         "Confidence",
         showLevel(confidence) + (side === "twoSided" ? "" : `, ${SIDE_NAMES[side].toLowerCase()}`),
       ],
-      ...(statesSigma ? [["Known σ", exactCell(sigma)] satisfies [string, Cell]] : []),
+      ...known,
     ],
-    headline,
+    headline: [...headline, ...sigmaPhrase(known)],
     tables: [
       tableOf("", ["Parameter", "Estimate", "Lower", "Upper"], rows),
       tableOf(
@@ -203,7 +203,8 @@ function reportOf(
       ),
     ],
     charts: [plot],
-    notes: caution ? [showLine(caution.text, DEFAULT_SETTINGS.decimals)] : [],
+    ...(caution && { caution: [...caution.text] }),
+    notes: [],
   };
 }
 
@@ -245,16 +246,13 @@ export function intervalResult(
   const limits = limitsLine(cells, side, symbol);
   const others = otherLimits(study, choices, { ...main, ...signs });
   const kindOfLimits = side === "twoSided" ? "CI" : SIDE_NAMES[side].toLowerCase();
-  const headline = [
-    `${level} ${kindOfLimits} `,
-    ...limits,
-    sigma === null ? "" : ` (σ = ${sigma})`,
-  ];
+  const headline = [`${level} ${kindOfLimits} `, ...limits];
   const shared = {
     caution: intervalCaution(study, choices, signs),
     plot: plotOf(study, choices, { estimate: main.estimate, data }),
   };
   const rows = [{ label, cells }, ...others].map((row) => [row.label, estimate, ...row.cells]);
+  const report = reportOf(study, choices, { ...shared, main, rows, headline });
   return {
     ...shared,
     title: `Interval for the ${noun}`,
@@ -272,7 +270,7 @@ export function intervalResult(
     method: main.method,
     meaning: meaningOf(study, level),
     working: main.working,
-    line: reportLine(study, [`${noun} `, estimate, ", ", ...headline]),
-    report: reportOf(study, choices, { ...shared, main, rows, headline }),
+    line: reportLine(study, report, [`${noun} `, estimate, ", ", ...headline]),
+    report,
   };
 }

@@ -3,6 +3,13 @@ import { exactText } from "@/domain/numbers/token";
 import type { Pairable, Pairing } from "@/domain/pairing";
 import { includedValues } from "@/domain/records/sample";
 import { Refusal } from "@/domain/refusal";
+import {
+  byPositionFact,
+  droppedRowsFact,
+  excludedFact,
+  selectionPhrases,
+  sigmaPhrase,
+} from "@/domain/reports/qualifiers";
 import { type Cell, countCell, exactCell, type Report } from "@/domain/reports/report";
 import {
   type Estimate,
@@ -54,13 +61,16 @@ export function exclusionText(values: readonly number[], excluded: readonly numb
         .join(", ");
 }
 
-function excludedFact(excluded: string): Report["params"] {
-  return excluded === "" ? [] : [["Excluded", excluded]];
+export function sampleSources(name: string): Report["sources"] {
+  return [{ label: "Sample", name }];
+}
+
+export function sampleFacts(n: number, excluded: string = ""): Report["params"] {
+  return [["n", countCell(n)], ...excludedFact(excluded)];
 }
 
 export function sampleProvenance(name: string, n: number, excluded: string = ""): Provenance {
-  const facts: Report["params"] = [["n", countCell(n)], ...excludedFact(excluded)];
-  return { name, sources: [{ label: "Sample", name }], facts, excluded };
+  return { name, sources: sampleSources(name), facts: sampleFacts(n, excluded), excluded };
 }
 
 export function sampleStudy(provenance: Provenance, observed: Observed): Study {
@@ -74,11 +84,12 @@ export function binaryProportion({ values, summary }: Observed): Proportion | nu
   return isBinary ? { successes: Math.round(n * mean), n } : null;
 }
 
+/** A known σ is stated by the interval or the test that uses it. */
 export function summaryStudy(estimate: Estimate, sigmaKnown: boolean): Study {
   const facts: Report["params"] = [
     ["n", countCell(estimate.n)],
     ["Mean", exactCell(estimate.mean)],
-    [sigmaKnown ? "Known σ" : "s", exactCell(estimate.sd)],
+    ...(sigmaKnown ? [] : [["s", exactCell(estimate.sd)] satisfies [string, Cell]]),
   ];
   return { name: "", sources: [], facts, excluded: "", kind: "mean", estimate };
 }
@@ -126,6 +137,13 @@ function differencesOf(a: readonly number[], b: readonly number[]): Observed {
   return { values: equal, summary: summaryOf(equal) };
 }
 
+/** Complete or not. The rows that an import skipped count only where the samples share its file. */
+function rowCount(samples: readonly Pairable[], { isByPosition }: Pairing): number {
+  const skipped = ({ gaps }: Pairable): number =>
+    isByPosition ? 0 : gaps.reduce((rows, length, i) => rows + (i % 2) * length, 0);
+  return Math.max(...samples.map((sample) => sample.n + skipped(sample)));
+}
+
 /** The first sample less the second: on the rows of `pairing`, or as independent without one. */
 export function comparisonStudy(samples: readonly Compared[], pairing: Pairing | null): Study {
   const [a, b] = samples;
@@ -144,10 +162,11 @@ export function comparisonStudy(samples: readonly Compared[], pairing: Pairing |
   });
   if (pairing) {
     const observed = differencesOf(pairing.column(0, a.values), pairing.column(1, b.values));
-    const design = pairing.isByPosition ? "Paired by position" : "Paired";
     const facts: Report["params"] = [
-      ["Design", design],
+      ["Design", "Paired"],
       ["Pairs", countCell(pairing.n)],
+      ...byPositionFact(pairing.isByPosition),
+      ...droppedRowsFact({ kept: pairing.n, rows: rowCount(samples, pairing) }),
     ];
     return { ...about(facts), kind: "paired", estimate: observed.summary, observed };
   }
@@ -162,8 +181,8 @@ export function comparisonStudy(samples: readonly Compared[], pairing: Pairing |
   return { ...about(facts), kind: "independent", pair: [first, second] };
 }
 
-/** A report line: the study's name, the finding, n, and what was excluded. */
-export function reportLine(study: Study, finding: readonly Cell[]): Cell[] {
+/** A report line: the study's name, the finding, n, and the report's facts that qualify them. */
+export function reportLine(study: Study, { params }: Report, finding: readonly Cell[]): Cell[] {
   const sizes =
     study.kind === "independent"
       ? study.pair
@@ -171,8 +190,9 @@ export function reportLine(study: Study, finding: readonly Cell[]): Cell[] {
   return [
     study.name && `${study.name}: `,
     ...finding,
+    ...sigmaPhrase(params),
     `, n = ${sizes.map(({ n }) => showCount(n)).join(" and ")}`,
     study.kind === "paired" ? " pairs" : "",
-    study.excluded && `, ${study.excluded} excluded`,
+    ...selectionPhrases(params),
   ];
 }

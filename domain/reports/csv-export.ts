@@ -2,8 +2,9 @@ import Papa from "papaparse";
 
 import { guardedHeading, guardInnerFormulas } from "@/domain/csv/cells";
 import { exactText } from "@/domain/numbers/token";
+import { DEFAULT_SETTINGS } from "@/domain/records/settings";
 
-import { cellValue, type Report, reportFacts } from "./report";
+import { cellValue, type Report, reportFacts, showNotes } from "./report";
 
 const BOM = "\ufeff";
 const LINE_END = "\r\n";
@@ -21,9 +22,12 @@ function toCsv(rows: (string | number)[][]): string {
   });
 }
 
-/** The first line is the first table's header. The source, settings and notes follow the tables. */
-export function reportCsv(report: Report): string {
-  const { title, tables, notes } = report;
+/**
+ * The first line is the first table's header. The source, settings and notes follow the tables.
+ * Only the figures inside a note's sentence are rounded.
+ */
+export function reportCsv(report: Report, decimals: number = DEFAULT_SETTINGS.decimals): string {
+  const { title, tables } = report;
   const body = tables.flatMap(({ caption, columns, rows }, i) => [
     ...(i > 0 && caption ? [[caption]] : []),
     columns,
@@ -36,7 +40,7 @@ export function reportCsv(report: Report): string {
     ["Result", title],
     ...first,
     ...reportFacts(report).map((fact) => fact.map(cellValue)),
-    ...notes.map((note) => ["Note", note]),
+    ...showNotes(report, decimals).map((note) => ["Note", note]),
   ];
   return BOM + toCsv(rows) + LINE_END;
 }

@@ -1,5 +1,5 @@
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
-import { sampleProvenance } from "@/domain/inference/study";
+import { sampleFacts, sampleSources } from "@/domain/inference/study";
 import {
   binWidth,
   FIT_PARAMETERS,
@@ -10,9 +10,12 @@ import {
 import { cellAboveNoise } from "./descriptives";
 import { type Cell, countCell, type Report, tableOf } from "./report";
 
+export function histogramFacts(histogram: SavedHistogram): Report["params"] {
+  return sampleFacts(totalCount(histogram), histogram.excluded);
+}
+
 export function histogramReport(name: string, histogram: SavedHistogram): Report {
   const { edges, counts, fittedDensities } = histogram;
-  const { sources, facts } = sampleProvenance(name, totalCount(histogram), histogram.excluded);
   const width = binWidth(histogram);
   const onAxis = (value: number): Cell => cellAboveNoise(value, width * 1e-13, width);
   const bins = counts.map((count, i) => [
@@ -30,9 +33,9 @@ export function histogramReport(name: string, histogram: SavedHistogram): Report
   return {
     kind: "fit",
     title: "Histogram",
-    sources,
+    sources: sampleSources(name),
     settings: { bins: counts.length },
-    params: [...facts, ["Bins", countCell(counts.length)]],
+    params: [...histogramFacts(histogram), ["Bins", countCell(counts.length)]],
     headline: [`${counts.length} bins`],
     tables: [
       tableOf("", ["Bin", "From", "To", "Count"], bins),

@@ -2,6 +2,7 @@ import { showCount } from "@/domain/numbers/display";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 
+import { byPositionFact } from "./qualifiers";
 import {
   countCell,
   fixedCell,
@@ -29,7 +30,7 @@ export function showMatrix(matrix: Correlations, decimals: number): ShownTable {
 /** How many rows were correlated, and how they were paired. */
 export function rowFacts({ n, pairedByPosition }: MatrixFacts): Report["params"] {
   const facts: Report["params"] = n === null ? [] : [["n", countCell(n)]];
-  return pairedByPosition ? [...facts, ["Rows", "paired by position"]] : facts;
+  return [...facts, ...byPositionFact(pairedByPosition)];
 }
 
 /** The matrix itself. As a CSV it imports back unchanged. */

@@ -10,7 +10,11 @@ import {
   SMALLEST_P,
 } from "@/domain/numbers/display";
 import { exactText } from "@/domain/numbers/token";
-import { resultKindSchema, resultSettingsSchema } from "@/domain/records/result-settings";
+import {
+  type ResultKind,
+  resultKindSchema,
+  resultSettingsSchema,
+} from "@/domain/records/result-settings";
 import { isUnavailable, type Outcome, type Test } from "@/math";
 
 /** How a number is shown. A number here is the resolution that `showFigure` takes. */
@@ -50,6 +54,8 @@ export const reportSchema = z.object({
   headline: z.array(cellSchema),
   tables: z.array(tableSchema),
   charts: z.array(chartSpecSchema),
+  /** The first note, piece by piece, so that its figures are rounded only when it is shown. */
+  caution: z.array(cellSchema).optional(),
   notes: z.array(z.string()),
 });
 
@@ -143,15 +149,26 @@ export function reportFacts({ sources, params }: Report): Report["params"] {
   return [...sources.map(({ label, name }): [string, Cell] => [label, name]), ...params];
 }
 
+export function showFacts(facts: Report["params"], decimals: number): string {
+  return facts.map(([label, cell]) => `${label}:\u00a0${showCell(cell, decimals)}`).join(" · ");
+}
+
+export function showNotes({ caution, notes }: Report, decimals: number): string[] {
+  return caution ? [showLine(caution, decimals), ...notes] : notes;
+}
+
+/** A factorization's notes qualify its solution. Those of other results explain them. */
+export function notesAreWarnings(kind: ResultKind): boolean {
+  return kind === "factorization";
+}
+
 /** The report rounded for reading. */
 export function showReport(report: Report, decimals: number): ShownReport {
   return {
     title: report.title,
-    subtitle: reportFacts(report)
-      .map(([label, cell]) => `${label}:\u00a0${showCell(cell, decimals)}`)
-      .join(" · "),
+    subtitle: showFacts(reportFacts(report), decimals),
     charts: report.charts,
-    notes: report.notes,
+    notes: showNotes(report, decimals),
     tables: report.tables.map((table) => showTable(table, decimals)),
   };
 }

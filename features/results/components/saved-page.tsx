@@ -3,7 +3,7 @@ import { type ReactElement, useDeferredValue } from "react";
 import { useReportExport } from "@/core/state/use-export-actions";
 import { showTime } from "@/domain/numbers/display";
 import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
-import type { Report } from "@/domain/reports/report";
+import { notesAreWarnings, type Report } from "@/domain/reports/report";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { ChartView } from "@/shared/charts/chart-view";
 import { ActionBar } from "@/shared/components/action-bar";
@@ -24,7 +24,7 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
   const { shown, charts, actions } = useReportExport(report, record.stale);
   // Of a long report, the tables that are screens away are drawn a moment later.
   const tables = useDeferredValue(true, false) ? shown.tables : shown.tables.slice(0, 2);
-  const isWarning = report.kind === "factorization";
+  const isWarning = notesAreWarnings(report.kind);
   return (
     <Page
       title={report.title}
