@@ -1,4 +1,5 @@
 import { isUnavailable, type Outcome } from "../unavailable";
+import { decimalFences } from "./decimal-fences";
 import { type Quartiles, quartiles } from "./quartiles";
 
 export interface BoxPlot extends Quartiles {
@@ -21,23 +22,22 @@ function thinned(outliers: Float64Array): number[] {
   return Array.from({ length }, (_, i) => sorted[Math.round(i * step)]);
 }
 
-/** Tukey's (1977) box plot, on the interpolated quartiles. */
-export function boxPlot(values: ArrayLike<number>): Outcome<BoxPlot> {
-  const box = quartiles(values);
-  if (isUnavailable(box)) {
-    return box;
-  }
+function withWhiskers(values: ArrayLike<number>, box: Quartiles): BoxPlot {
   const q1 = +box.q1;
   const q3 = +box.q3;
   const reach = WHISKER_REACH * (q3 - q1);
+  // This close to a fence, rounding to binary may have put a value on the wrong side.
+  const doubt = 64 * Number.EPSILON * Math.max(-q1, q3);
+  const near = +Math.max(0, reach - doubt);
+  const far = +(reach + doubt);
+  const isBeyond = decimalFences(values);
   const beyond = new Float64Array(values.length);
   let outlierCount = 0;
   let low = Infinity;
   let high = -Infinity;
   for (let i = 0, n = +values.length; i < n; i++) {
     const x = +values[i];
-    // Far from zero a distance is exact, where a fence would be rounded.
-    if (q1 - x > reach || x - q3 > reach) {
+    if ((q1 - x > near || x - q3 > near) && (q1 - x > far || x - q3 > far || isBeyond(x))) {
       beyond[outlierCount++] = x;
     } else {
       low = x < low ? x : low;
@@ -45,4 +45,10 @@ export function boxPlot(values: ArrayLike<number>): Outcome<BoxPlot> {
     }
   }
   return { ...box, low, high, outliers: thinned(beyond.subarray(0, outlierCount)), outlierCount };
+}
+
+/** Tukey's (1977) box plot, on the interpolated quartiles. A value on a fence, in decimal, is inside. */
+export function boxPlot(values: ArrayLike<number>): Outcome<BoxPlot> {
+  const box = quartiles(values);
+  return isUnavailable(box) ? box : withWhiskers(values, box);
 }
