@@ -1,3 +1,5 @@
+import { exactText } from "@/domain/numbers/token";
+
 export type Span = readonly [from: number, to: number];
 export type Scale = (value: number) => number;
 
@@ -10,6 +12,9 @@ interface TickSpacing {
   readonly room: (label: string) => number;
   readonly smallestStep?: number;
 }
+
+/** A small phone's axis has no room for three labels that are longer. */
+const LONGEST_LABEL = 7;
 
 /** A span of no length maps to the middle. */
 export function linearScale([from, to]: Span, [start, end]: Span): Scale {
@@ -41,6 +46,24 @@ function multiples([from, to]: Span, multiple: number, exponent: number): Tick[]
   });
 }
 
+/** The round number from which ticks are counted: 0, unless labels would be long and begin alike. */
+export function originOf(span: Span): number {
+  const [from, range] = [span[0], span[1] - span[0]];
+  if (!(range > 1e-300 && Math.abs(from) > 100 * range)) {
+    return 0;
+  }
+  const ticks = multiples(span, 1, Math.floor(Math.log10(range / 2)));
+  const exponent = Math.ceil(Math.log10(range)) + 1;
+  return ticks.some(({ label }) => label.length > LONGEST_LABEL)
+    ? Number(`${Math.round(from / 10 ** exponent)}e${exponent}`)
+    : 0;
+}
+
+/** The title of an axis whose ticks are counted from `origin`. */
+export function titleFrom(title: string, origin: number): string {
+  return origin === 0 ? title : `${title} ${origin > 0 ? "−" : "+"} ${exactText(Math.abs(origin))}`;
+}
+
 /**
  * The finest round ticks (steps of 1, 2 or 5 times a power of ten) that fit in `length` pixels,
  * when a label needs `room(label)` of them.
@@ -55,20 +78,38 @@ export function roundTicks(
     return [{ value: span[0], label: String(span[0]) }];
   }
   const start = Math.floor(Math.log10(Math.max(range / 10, smallestStep)));
-  let ticks: Tick[] = [];
+  const fit = (some: readonly Tick[], step: number): boolean =>
+    some.every(({ label }) => room(label) <= (step / range) * length);
+  let fallback: Tick[] = [];
   for (let i = 0; i < 9; i++) {
     const multiple = [1, 2, 5][i % 3];
     const exponent = start + Math.floor(i / 3);
-    const coarser = multiples(span, multiple, exponent);
-    // Where no step fits, one tick is better than none.
-    if (coarser.length === 0) {
-      return ticks.slice(0, 1);
+    const ticks = multiples(span, multiple, exponent);
+    if (ticks.length > 1 && fit(ticks, multiple * 10 ** exponent)) {
+      return ticks;
     }
-    ticks = coarser;
-    const apart = ((multiple * 10 ** exponent) / range) * length;
-    if (ticks.every(({ label }) => room(label) <= apart)) {
-      break;
+    // Where no step fits, its two outer ticks still show the scale, and one is better than none.
+    const ends = [ticks[0], ticks[ticks.length - 1]];
+    if (ticks.length > 1 && fit(ends, ends[1].value - ends[0].value)) {
+      fallback = ends;
+    } else if (ticks.length > 0 && fallback.length < 2) {
+      fallback = [ticks[0]];
     }
   }
-  return ticks;
+  return fallback;
+}
+
+/** Round ticks at their pixels. Counted from an origin, they carry a sign, so as not to pass for values. */
+export function placedTicks(
+  { span, pixels, origin }: { readonly span: Span; readonly pixels: Span; readonly origin: number },
+  { room, smallestStep }: TickSpacing,
+): { label: string; pixel: number }[] {
+  const offsets: Span = [span[0] - origin, span[1] - origin];
+  const scale = linearScale(offsets, pixels);
+  const signed = (label: string): string =>
+    origin !== 0 && Number(label) > 0 ? `+${label}` : label;
+  return roundTicks(offsets, Math.abs(pixels[1] - pixels[0]), {
+    room: (label) => room(signed(label)),
+    smallestStep,
+  }).map(({ value, label }) => ({ label: signed(label), pixel: scale(value) }));
 }

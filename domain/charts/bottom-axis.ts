@@ -1,4 +1,4 @@
-import { linearScale, roundTicks, type Span } from "./axis";
+import { originOf, placedTicks, type Span, titleFrom } from "./axis";
 import { labelWidth, type SvgCanvas } from "./svg-canvas";
 
 export const AXIS_HEIGHT = 36;
@@ -8,6 +8,9 @@ interface BottomAxis {
   readonly pixels: Span;
   readonly y: number;
   readonly title: string;
+  /** Follows the title. */
+  readonly remark?: string;
+  readonly origin?: number;
   readonly smallestStep?: number;
 }
 
@@ -20,23 +23,26 @@ interface PlacedTick {
 
 export function horizontalTicks(
   canvas: SvgCanvas,
-  { span, pixels, smallestStep }: Omit<BottomAxis, "y" | "title">,
+  { span, pixels, origin = originOf(span), smallestStep }: Omit<BottomAxis, "y" | "title">,
 ): PlacedTick[] {
-  const scale = linearScale(span, pixels);
   const room = (label: string): number => 1.25 * labelWidth(label) + 10;
-  return roundTicks(span, pixels[1] - pixels[0], { room, smallestStep }).map(({ value, label }) => {
-    const [x, half] = [scale(value), labelWidth(label) / 2];
-    return { label, x, labelX: Math.min(Math.max(x, half), canvas.width - half) };
-  });
+  return placedTicks({ span, pixels, origin }, { room, smallestStep }).map(
+    ({ label, pixel: x }) => {
+      const half = labelWidth(label) / 2;
+      return { label, x, labelX: Math.min(Math.max(x, half), canvas.width - half) };
+    },
+  );
 }
 
 /** Takes AXIS_HEIGHT pixels below `y`. */
 export function drawBottomAxis(canvas: SvgCanvas, axis: BottomAxis): void {
-  const { pixels, y, title } = axis;
+  const { span, pixels, y, title, remark = "", origin = originOf(span) } = axis;
   canvas.line([pixels[0], y], [pixels[1], y], { stroke: "secondary" });
   for (const { label, x, labelX } of horizontalTicks(canvas, axis)) {
     canvas.line([x, y], [x, y + 4], { stroke: "secondary" });
     canvas.label([labelX, y + 16], label, { anchor: "middle", font: "mono" });
   }
-  canvas.label([(pixels[0] + pixels[1]) / 2, y + 32], title, { anchor: "middle" });
+  canvas.label([(pixels[0] + pixels[1]) / 2, y + 32], titleFrom(title, origin) + remark, {
+    anchor: "middle",
+  });
 }

@@ -1,6 +1,6 @@
 import { showBrief, showLevel } from "@/domain/numbers/display";
 
-import { linearScale, type Scale, type Span } from "./axis";
+import { linearScale, originOf, type Scale, type Span } from "./axis";
 import { AXIS_HEIGHT, drawBottomAxis, horizontalTicks } from "./bottom-axis";
 import { dotLifts, type IntervalPlot, intervalSpans, type Spread } from "./interval-layout";
 import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
@@ -101,7 +101,10 @@ function drawIntervals(canvas: SvgCanvas, plot: IntervalPlot): string {
     span: spans.intervals,
     pixels,
     y: axis,
-    title: spans.zoomed ? `${plot.title}, close up` : plot.title,
+    title: plot.title,
+    remark: spans.zoomed ? ", close up" : "",
+    // The data's scale has no title of its own, so where it needs an origin, this one names it.
+    origin: originOf(spans.data) || originOf(spans.intervals),
   });
   return canvas.toSvg(axis + AXIS_HEIGHT);
 }

@@ -1,4 +1,4 @@
-import { linearScale, roundTicks, type Span } from "./axis";
+import { linearScale, originOf, placedTicks, type Span, titleFrom } from "./axis";
 import { AXIS_HEIGHT, drawBottomAxis } from "./bottom-axis";
 import { areaUpTo, barOutlines, polyline, type Projection, sampled } from "./paths";
 import type { PlotData, Series } from "./plot-data";
@@ -53,15 +53,19 @@ function drawLegend(canvas: SvgCanvas, series: readonly Series[], top: number): 
 function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
   const { span, bottom = 0, top, whole = "", bars, series } = plot;
   const smallestStep = whole.includes("y") ? 1 : 0;
-  const ticks = roundTicks([bottom, top], FLOOR - CEILING, { room: () => 24, smallestStep });
+  const origin = originOf([bottom, top]);
+  const ticks = placedTicks(
+    { span: [bottom, top], pixels: [FLOOR, CEILING], origin },
+    { room: () => 24, smallestStep },
+  );
   const left = Math.max(...ticks.map(({ label }) => labelWidth(label))) + 6;
   const pixels: Span = [left, canvas.width - 4];
   const toY = linearScale([bottom, top], [FLOOR, CEILING]);
   const frame = { span, top, toX: linearScale(span, pixels), toY };
-  canvas.label([0, 10], plot.yTitle);
-  for (const { value, label } of ticks) {
-    canvas.line([left, toY(value)], [pixels[1], toY(value)], { stroke: "border" });
-    canvas.label([left - 5, toY(value) + 4], label, { anchor: "end", font: "mono" });
+  canvas.label([0, 10], titleFrom(plot.yTitle, origin));
+  for (const { label, pixel } of ticks) {
+    canvas.line([left, pixel], [pixels[1], pixel], { stroke: "border" });
+    canvas.label([left - 5, pixel + 4], label, { anchor: "end", font: "mono" });
   }
   if (bars) {
     const outlines = barOutlines(bars.edges, bars.counts).map((bar) => polyline(bar, frame));
