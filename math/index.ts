@@ -60,3 +60,5 @@ export { bonettFor, bonettInterval } from "./inference/bonett";
 export { shapiroWilk } from "./inference/shapiro-wilk";
 export { type BoxPlot, boxPlot } from "./sample/box-plot";
 export { quartiles } from "./sample/quartiles";
+export { type RoundedFitTests, roundedFitTests } from "./inference/rounded-fit-tests";
+export { findTies, type Ties } from "./sample/ties";

@@ -40,9 +40,9 @@ function fitSection(
     return { heading, lead: [noSpreadNote(sample) ?? ""] };
   }
   const { verdicts, report } = fitResult(sample, { alpha, binCount });
-  const rows = verdicts.map(({ name, test, figure, finding }) => [
+  const rows = verdicts.map(({ name, test, figure, finding, sentence }) => [
     name,
-    test,
+    test || sentence,
     showLine(figure, decimals),
     finding,
   ]);

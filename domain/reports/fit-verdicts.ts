@@ -1,8 +1,19 @@
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
+import { showBrief } from "@/domain/numbers/display";
 import { type FitName, FITS } from "@/domain/records/saved-histogram";
-import { type FitTests, isUnavailable, type Outcome, type Test } from "@/math";
+import {
+  findTies,
+  type FitTests,
+  isUnavailable,
+  type Outcome,
+  type RoundedFitTests,
+  roundedFitTests,
+  type Test,
+  type Ties,
+} from "@/math";
 
-import { type Cell, pCell } from "./report";
+import { type Cell, countCell, pCell, type Table, tableOf } from "./report";
 
 const LEAST_VALUES = 3;
 
@@ -14,48 +25,121 @@ export interface Verdict {
   readonly sentence: string;
   readonly test: string;
   readonly figure: readonly Cell[];
+  /** The test that allows for rounding, where the verdict follows one. */
+  readonly table?: Table;
 }
 
-type Tests = FitTests["kolmogorov"] & { readonly shapiro: Outcome<Test> };
-type Decision = Pick<Verdict, "test" | "figure" | "isRejected">;
+type Tests = Pick<RoundedFitTests, "shapiro" | "kolmogorov">;
 
-function byP(test: string, outcome: Outcome<Test>, alpha: number): Decision | null {
-  return isUnavailable(outcome)
-    ? null
-    : { test, figure: ["p ", pCell(outcome.p)], isRejected: outcome.p < alpha };
+interface Decision extends Pick<Verdict, "test" | "figure" | "isRejected"> {
+  /** Each figure of the test, under its heading. */
+  readonly figures: Readonly<Record<string, Cell>>;
 }
 
-function byCorrectedKs(outcome: Tests["normal"]): Decision | null {
+function byP(
+  [test, symbol]: readonly string[],
+  outcome: Outcome<Test & { readonly df?: number }>,
+  alpha: number,
+): Decision | null {
+  if (isUnavailable(outcome)) {
+    return null;
+  }
+  const p = pCell(outcome.p);
+  const figures = {
+    [symbol]: outcome.statistic,
+    ...(outcome.df && { df: countCell(outcome.df) }),
+    p,
+  };
+  return { test, figure: ["p ", p], figures, isRejected: outcome.p < alpha };
+}
+
+function byCorrectedKs(outcome: Tests["kolmogorov"]["normal"]): Decision | null {
   return isUnavailable(outcome)
     ? null
     : {
         test: "Corrected KS",
         figure: ["D* ", outcome.modified],
+        figures: { "D*": outcome.modified, Limit: outcome.limit ?? "" },
         isRejected: outcome.correctedRejected === true,
       };
 }
 
-export function fitVerdicts(tests: Tests, n: number, alpha: number): Verdict[] {
-  const decisions: Record<FitName, Decision | null> = {
-    normal: byP("Shapiro–Wilk", tests.shapiro, alpha) ?? byCorrectedKs(tests.normal),
-    uniform: byP("KS", tests.uniform, alpha),
-    exponential: byCorrectedKs(tests.exponential),
+function decide({ shapiro, kolmogorov }: Tests, alpha: number): Record<FitName, Decision | null> {
+  return {
+    normal: byP(["Shapiro–Wilk", "W"], shapiro, alpha) ?? byCorrectedKs(kolmogorov.normal),
+    uniform: byP(["KS", "D"], kolmogorov.uniform, alpha),
+    exponential: byCorrectedKs(kolmogorov.exponential),
   };
-  return FITS.map((fit): Verdict => {
-    const decision = decisions[fit];
-    const none = { name: DISTRIBUTION_NAMES[fit], isRejected: false, test: "", figure: [] };
+}
+
+function decideRounded(tests: RoundedFitTests, alpha: number): Record<FitName, Decision | null> {
+  const decisions = decide(tests, alpha);
+  const byCounts = byP(["Pearson χ²", "χ²"], tests.equalCounts, alpha);
+  return { ...decisions, uniform: byCounts ?? decisions.uniform };
+}
+
+const knownTies = new WeakMap<LoadedSample, Ties | null>();
+
+/** Found once for a sample, and not again at each change of α or of the bins. */
+function tiesOf(sample: LoadedSample): Ties | null {
+  if (!knownTies.has(sample)) {
+    knownTies.set(sample, findTies(sample.sorted()));
+  }
+  return knownTies.get(sample) ?? null;
+}
+
+function undecided(name: string, finding: Verdict["finding"], sentence: string): Verdict {
+  return { name, finding, sentence, isRejected: false, test: "", figure: [] };
+}
+
+function decided(name: string, { test, figure, isRejected }: Decision): Verdict {
+  const finding = isRejected ? "rejected" : "not rejected";
+  const sentence = `${test} finds ${isRejected ? "" : "too little "}evidence against it.`;
+  return { name, finding, sentence, isRejected, test, figure };
+}
+
+function retested(fit: FitName, retest: Decision, step: number): Verdict {
+  const { test, figures, isRejected } = retest;
+  const name = DISTRIBUTION_NAMES[fit];
+  const ends = fit === "uniform" ? ", which can make the end values rarer" : "";
+  const rounding = `rounding to steps of ${showBrief(step, 0)}`;
+  return {
+    ...decided(name, retest),
+    test: `${test}, allowing for ${rounding}`,
+    sentence: isRejected
+      ? `${test} finds evidence against it, even allowing for ${rounding}.`
+      : `${test} finds too little evidence against it, allowing for ${rounding}${ends}. Tests that ignore the ties can reject it.`,
+    table: tableOf(
+      `${name}, allowing for rounding`,
+      ["Test", ...Object.keys(figures), "Decision"],
+      [[test, ...Object.values(figures), { rejected: isRejected }]],
+    ),
+  };
+}
+
+/** The usual tests take ties for a misfit, so where values tie, a rejection is tested again. */
+export function fitVerdicts(
+  sample: LoadedSample,
+  { kolmogorov }: FitTests,
+  alpha: number,
+): Verdict[] {
+  const { summary } = sample;
+  const ties = tiesOf(sample);
+  const decisions = decide({ kolmogorov, shapiro: sample.shapiroWilk() }, alpha);
+  const retests = ties && decideRounded(roundedFitTests(ties, summary, alpha), alpha);
+  return FITS.map((fit) => {
+    const [name, decision, retest] = [DISTRIBUTION_NAMES[fit], decisions[fit], retests?.[fit]];
     if (!decision) {
-      return { ...none, finding: "not applicable", sentence: "It needs values of 0 or more." };
+      return undecided(name, "not applicable", "It needs values of 0 or more.");
     }
-    if (n < LEAST_VALUES) {
-      return { ...none, finding: "no verdict", sentence: "There are too few values to tell." };
+    if (summary.n < LEAST_VALUES) {
+      return undecided(name, "no verdict", "There are too few values to tell.");
     }
-    const evidence = decision.isRejected ? "finds evidence" : "finds too little evidence";
-    return {
-      ...none,
-      ...decision,
-      finding: decision.isRejected ? "rejected" : "not rejected",
-      sentence: `${decision.test} ${evidence} against it.`,
-    };
+    if (ties && ties.places.length < LEAST_VALUES) {
+      return undecided(name, "no verdict", "Two different values are too few to show a shape.");
+    }
+    return ties && retest && decision.isRejected
+      ? retested(fit, retest, ties.step)
+      : decided(name, decision);
   });
 }

@@ -86,7 +86,7 @@ export function fitResult(
   const { provenance, summary } = sample;
   const tests = sample.fitTests(binCount, alpha);
   const shapiro = sample.shapiroWilk();
-  const verdicts = fitVerdicts({ ...tests.kolmogorov, shapiro }, summary.n, alpha);
+  const verdicts = fitVerdicts(sample, tests, alpha);
   const shapiroRow = rowOf("Normal", shapiro, (test) => [
     test.statistic,
     ...decisionCells(test, alpha),
@@ -104,6 +104,7 @@ export function fitResult(
       tables: [
         tableOf("Shapiro–Wilk", ["Fit", "W", "p", "Decision"], [shapiroRow]),
         ...fitTables(tests, summary.n, alpha),
+        ...verdicts.flatMap(({ table }) => table ?? []),
         shapeTable(summary, alpha),
       ],
       charts: [{ kind: "qq", mean, sd, points: qqPoints(sample.sorted()) }],

@@ -24,6 +24,8 @@ export interface FitTests {
   };
 }
 
+export const NOT_APPLICABLE: Unavailable = { unavailable: "not applicable" };
+
 /** An exponential distribution has no negative values, so it is fitted only to a sample with none. */
 export function exponentialApplies({ min }: Pick<Summary, "min">): boolean {
   return min >= 0;
@@ -44,7 +46,7 @@ export function fittedDistributions(summary: Outcome<Summary>): Outcome<FittedDi
     uniform: { kind: "uniform", min, max },
     exponential: exponentialApplies(sample)
       ? { kind: "exponential", rate: 1 / mean }
-      : { unavailable: "not applicable" },
+      : NOT_APPLICABLE,
   };
 }
 
@@ -125,6 +127,17 @@ function corrected(
   return { statistic, p, modified, limit, correctedRejected };
 }
 
+export function withCorrections(
+  tests: Record<keyof FittedDistributions, Outcome<Test>>,
+  level: { readonly n: number; readonly alpha: number },
+): FitTests["kolmogorov"] {
+  return {
+    normal: corrected("normal", tests.normal, level),
+    uniform: tests.uniform,
+    exponential: corrected("exponential", tests.exponential, level),
+  };
+}
+
 /** Does the work of `fitTests` that depends on neither the bins nor α, and returns the rest. */
 export function prepareFitTests(
   sorted: OrderStatistics,
@@ -137,11 +150,7 @@ export function prepareFitTests(
   const { n } = summary;
   return (bins, alpha) => ({
     pearson: pearsonTests(bins, summary),
-    kolmogorov: {
-      normal: corrected("normal", tests.normal, { n, alpha }),
-      uniform: tests.uniform,
-      exponential: corrected("exponential", tests.exponential, { n, alpha }),
-    },
+    kolmogorov: withCorrections(tests, { n, alpha }),
   });
 }
 

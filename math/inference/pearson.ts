@@ -1,5 +1,5 @@
 import { gammaTails } from "../special/incomplete-gamma";
-import type { Outcome } from "../unavailable";
+import type { Outcome, Unavailable } from "../unavailable";
 import { requireP, type Test } from "./hypothesis-tests";
 
 export interface PearsonTest extends Test {
@@ -9,6 +9,7 @@ export interface PearsonTest extends Test {
 /** 5, less a margin for rounding. */
 const LEAST_EXPECTED = 5 - 1e-9;
 const FITTED_PARAMETERS = 2;
+const NOT_ENOUGH: Unavailable = { unavailable: "not enough data" };
 
 function misfit(observed: number, expected: number): number {
   return ((observed - expected) * (observed - expected)) / expected;
@@ -37,8 +38,19 @@ export function pearsonTest(
   }
   const df = groups - 1 - FITTED_PARAMETERS;
   if (df < 1) {
-    return { unavailable: "not enough data" };
+    return NOT_ENOUGH;
   }
   statistic += misfit(last.observed + open.observed, last.expected + open.expected);
+  return requireP({ statistic, df, p: gammaTails(df / 2, statistic / 2).upper });
+}
+
+/** Pearson's χ² for counts that are all equally likely, and each expect 5 values or more. */
+export function equalCountsTest(counts: readonly number[]): Outcome<PearsonTest> {
+  const expected = counts.reduce((sum, count) => sum + count, 0) / counts.length;
+  const df = counts.length - 1;
+  if (df < 1 || expected < LEAST_EXPECTED) {
+    return NOT_ENOUGH;
+  }
+  const statistic = counts.reduce((sum, count) => sum + misfit(count, expected), 0);
   return requireP({ statistic, df, p: gammaTails(df / 2, statistic / 2).upper });
 }

@@ -2,10 +2,11 @@
 import { normalFunctions } from "../distributions/normal";
 import { standardQuantile } from "../distributions/normal-quantile";
 import { safeScale, summarize } from "../sample/summary";
-import { isUnavailable, type Outcome, TOO_FEW } from "../unavailable";
+import { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "../unavailable";
 import { requireP, requireSpread, type Test } from "./hypothesis-tests";
 
-const SHAPIRO_WILK_MAX_SIZE = 5000;
+export const SHAPIRO_WILK_MAX_SIZE = 5000;
+export const TOO_MANY_FOR_SHAPIRO_WILK: Unavailable = { unavailable: "n above 5,000" };
 
 /** Polynomials in 1/√n that correct the outermost weight and the next. */
 const END_CORRECTIONS = [
@@ -67,7 +68,7 @@ function approximateP(w: number, n: number): number {
 export function shapiroWilk(values: ArrayLike<number>): Outcome<Test> {
   const n = values.length;
   if (n > SHAPIRO_WILK_MAX_SIZE) {
-    return { unavailable: "n above 5,000" };
+    return TOO_MANY_FOR_SHAPIRO_WILK;
   }
   const sample = n < 3 ? TOO_FEW : requireSpread(summarize(values));
   if (isUnavailable(sample)) {
