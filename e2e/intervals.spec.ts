@@ -65,6 +65,20 @@ test("a summary gives intervals and tests, and impossible input names its field"
   await expect(user.cells(page, "Proportion")).toHaveText(["0.000", "0", "0.161"]);
 });
 
+test("0s and 1s lead with Wilson's interval, until a σ is given", async ({ user, page }) => {
+  await user.createSample("B", `${"0 ".repeat(19)}1`);
+  await expect(user.card("Interval for the proportion")).toContainText(
+    /\[0.00888, 0.236\].*Student’s t\[-0.0547, 0.155\]/,
+  );
+  await user.tap("Options");
+  await user.field("Known σ").fill("0.1");
+  await expect(user.card("Interval for the mean")).toContainText("[0.00617, 0.0938]");
+  await user.field("Known σ").fill("");
+  await user.tap("Copy report line", "Save result");
+  expect(await copied(page)).toBe("B: proportion 0.0500, 95% CI [0.00888, 0.236] (Wilson), n = 20");
+  await expect(user.row("Intervals")).toContainText("95% CI [0.00888, 0.236] (Wilson)");
+});
+
 test("the outlier is named, excluded, stated in exports, kept through an edit and taken back", async ({
   user,
   page,

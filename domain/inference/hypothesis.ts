@@ -2,7 +2,6 @@ import type { ResultSettings } from "@/domain/records/result-settings";
 import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
 import {
   type Cell,
-  decisionCells,
   exactCell,
   pCell,
   type Report,
@@ -62,15 +61,13 @@ interface Method {
 }
 
 const STANDARD_NORMAL: Distribution = { kind: "normal", mean: 0, sd: 1 };
-/** With fewer successes or failures expected, the z test's p is too rough to decide by. */
-const LEAST_EXPECTED = 5;
 
 function methodOf(study: StudyData, { about, nullValue, alternative, sigma }: Hypothesis): Method {
   const z = { statistic: "z", distribution: STANDARD_NORMAL };
   if (study.kind === "proportion") {
     return {
       ...z,
-      title: "z test of the proportion",
+      title: "Exact binomial test",
       test: proportionTest(study.proportion, nullValue, alternative),
     };
   }
@@ -134,48 +131,45 @@ interface Finding {
   readonly notes: string[];
 }
 
-function findingOf(
-  study: StudyData,
-  hypothesis: Hypothesis,
-  { method, claim }: { method: Method; claim: string },
-): Finding {
+/** Said only where the z test, which the table shows too, would have decided otherwise. */
+function disagreement(zRejects: boolean, rejected: boolean): string[] {
+  return zRejects === rejected
+    ? []
+    : [
+        `The z test would ${zRejects ? "reject" : "not reject"}, but it is an approximation. The exact p decides.`,
+      ];
+}
+
+function findingOf(method: Method, hypothesis: Hypothesis, claim: string): Finding {
   const { test, statistic, distribution } = method;
   if (isUnavailable(test)) {
     return { rows: [["No test", test.unavailable]], figures: [test.unavailable], notes: [] };
   }
-  const { alpha, nullValue } = hypothesis;
-  const expected =
-    study.kind === "proportion"
-      ? study.proportion.n * Math.min(nullValue, 1 - nullValue)
-      : Infinity;
-  const exactP = expected < LEAST_EXPECTED ? test.exactP : undefined;
-  const [p, decision] = decisionCells({ ...test, p: exactP ?? test.p }, alpha);
+  const { alpha } = hypothesis;
+  const rejected = (test.exactP ?? test.p) < alpha;
+  const p = pCell(test.exactP ?? test.p);
+  const stated = [typeof p === "number" ? "p = " : "p ", p];
+  const decision = ["Decision", { rejected }];
   const df = "df" in distribution ? [dfCell(distribution.df)] : [];
-  const evidence = (exactP ?? test.p) < alpha ? "give evidence" : "do not give enough evidence";
+  const working = [
+    [statistic, test.statistic],
+    ...df.map((cell) => ["df", cell]),
+    ...criticalRows(method, hypothesis),
+  ];
+  const evidence = rejected ? "give evidence" : "do not give enough evidence";
+  const conclusion = `At α = ${alpha}, the data ${evidence} that ${claim}.`;
+  if (test.exactP !== undefined) {
+    return {
+      rows: [["Exact binomial p", p], decision, ...working, ["z test’s p", pCell(test.p)]],
+      figures: ["exact ", ...stated],
+      notes: [conclusion, ...disagreement(test.p < alpha, rejected)],
+    };
+  }
+  const named = [statistic, ...df.flatMap((cell) => ["(", cell, ")"])];
   return {
-    rows: [
-      [statistic, test.statistic],
-      ...df.map((cell) => ["df", cell]),
-      ...criticalRows(method, hypothesis),
-      ["p", pCell(test.p)],
-      ...(test.exactP === undefined ? [] : [["Exact binomial p", pCell(test.exactP)]]),
-      ["Decision", decision],
-    ],
-    figures: [
-      statistic,
-      ...df.flatMap((cell) => ["(", cell, ")"]),
-      " = ",
-      storable(test.statistic),
-      exactP === undefined ? ", p " : ", exact p ",
-      typeof p === "number" ? "= " : "",
-      p,
-    ],
-    notes: [
-      `At α = ${alpha}, the data ${evidence} that ${claim}.`,
-      ...(exactP === undefined
-        ? []
-        : ["Few successes or failures are expected, so the decision follows the exact p."]),
-    ],
+    rows: [...working, ["p", p], decision],
+    figures: [...named, " = ", storable(test.statistic), ", ", ...stated],
+    notes: [conclusion],
   };
 }
 
@@ -184,7 +178,7 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
   const method = methodOf(study, hypothesis);
   const symbol = TESTED_SYMBOLS[about];
   const claim = `${symbol} ${ALTERNATIVE_SIGNS[alternative]} ${nullValue}`;
-  const { rows, figures, notes } = findingOf(study, hypothesis, { method, claim });
+  const { rows, figures, notes } = findingOf(method, hypothesis, claim);
   const usesSigma = about === "mean" && sigma !== null;
   const known = sigmaFact(usesSigma ? sigma : null);
   const report: Report = {

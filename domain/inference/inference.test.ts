@@ -12,7 +12,13 @@ import { LEVEL_RULE } from "./input-rules";
 import { intervalContext, intervalResult } from "./interval-result";
 import { limitCells, limitsLine } from "./limits";
 import { spreadReport } from "./spread-intervals";
-import { comparisonStudy, proportionStudy, sampleProvenance, sampleStudy } from "./study";
+import {
+  comparisonStudy,
+  proportionStudy,
+  sampleProvenance,
+  sampleStudy,
+  summaryStudy,
+} from "./study";
 
 const choices = { confidence: 0.95, side: "twoSided", sigma: null };
 const sample = (name, values) => ({
@@ -40,12 +46,37 @@ function compared(a, b, paired) {
   return comparisonStudy(samples, paired ? pairingOf(samples, "comparison") : null);
 }
 
-test("a sample of 0s and 1s also gets Wilson's interval", () => {
-  const { others } = intervalOf(ofValues([...Array(42).fill(1), ...Array(108).fill(0)]));
-  expect([others[0].label, show(others[0].limits)]).toEqual([
-    "As a proportion (Wilson)",
-    "[0.214, 0.357]",
-  ]);
+describe("a sample of 0s and 1s", () => {
+  const study = ofValues([...Array(19).fill(0), 1]);
+  const under = ({ others: [first] }) => [first.label, show(first.limits)];
+
+  test("leads with Wilson's interval everywhere, and has Student's under it", () => {
+    // R's prop.test(1, 20, correct = FALSE), and t.test.
+    const wilson = "[0.00888, 0.236]";
+    const result = intervalOf(study);
+    const { limits, line, plot, working, report } = result;
+    expect(show(limits)).toBe(wilson);
+    expect(under(result)).toEqual(["Student’s t", "[-0.0547, 0.155]"]);
+    expect(show(line)).toBe(`S: proportion 0.0500, 95% CI ${wilson} (Wilson), n = 20`);
+    expect(show(report.headline)).toBe(`95% CI ${wilson} (Wilson)`);
+    expect(plot.levels[1].lower).toBeCloseTo(0.008881449, 9);
+    expect(working.map(({ label }) => label)).toEqual(["Critical z", "Centre", "Half-width"]);
+    expect(showReport(report, 3).tables[0].rows.slice(0, 2)).toEqual([
+      ["Proportion", "0.0500", "0.00888", "0.236"],
+      ["Student’s t", "0.0500", "-0.0547", "0.155"],
+    ]);
+    expect(show(intervalOf(study, { side: "less" }).limits)).toBe("p ≤ 0.196");
+  });
+
+  test("obeys a known σ, and keeps zero width at zero variance", () => {
+    // 0.05 ± 1.96 × 0.1 / √20
+    const known = intervalOf(study, { sigma: 0.1 });
+    const flat = intervalOf(ofValues(Array(20).fill(0)));
+    expect([known, flat].map((result) => [show(result.limits), ...under(result)])).toEqual([
+      ["[0.00617, 0.0938]", "As a proportion (Wilson)", "[0.00888, 0.236]"],
+      ["[0.000, 0.000]", "As a proportion (Wilson)", "[0, 0.161]"],
+    ]);
+  });
 });
 
 test("the skew caution points to the line that allows for skew", () => {
@@ -68,11 +99,19 @@ test("zero variance in a comparison gives a sound answer or a reason", () => {
   expect(show(intervalOf(shifted).caution.text)).toMatch("differences are equal");
 });
 
-test("with few successes expected, the exact p decides", () => {
-  // P(X ≥ 2) for 10 trials at 0.03 is 0.0345, and twice that is above α. The z test's p is 0.0016.
-  const { line, report } = testOf(proportionStudy({ successes: 2, n: 10 }), "proportion", 0.03);
-  expect(show(line)).toMatch("exact p = 0.0690");
-  expect(report.tables[0].rows.at(-1)).toEqual(["Decision", { rejected: false }]);
+// R's binom.test. The z test's p is 0.0253, 0.0455 and 0.0519.
+test.each([
+  [5, 20, 0.1, "0.0432", "Reject", []],
+  [4, 16, 0.5, "0.0768", "Accept", [/z test would reject.*exact p decides/]],
+  [0, 34, 0.1, "0.0447", "Reject", [/z test would not reject.*exact p decides/]],
+])("for %p of %p against %p the exact p decides", (successes, n, p0, p, decision, remarks) => {
+  const { line, report } = testOf(proportionStudy({ successes, n }), "proportion", p0);
+  expect(show(line)).toBe(`Exact binomial test, p ≠ ${p0}: exact p = ${p}, n = ${n}`);
+  expect(showReport(report, 3).tables[0].rows.slice(0, 2)).toEqual([
+    ["Exact binomial p", p],
+    ["Decision", decision],
+  ]);
+  expect(report.notes.slice(1)).toEqual(remarks.map((remark) => expect.stringMatching(remark)));
 });
 
 test("both limits are in one notation", () => {

@@ -119,7 +119,7 @@ export function intervalCaution(
   }
   const asProportion = binary && {
     text: [
-      "These are 0s and 1s, so the mean is a proportion. Wilson’s interval holds its level better.",
+      "These are 0s and 1s, so the mean is a proportion. Wilson’s interval holds its level best.",
     ],
   };
   return flatCaution(study, choices.sigma) ?? asProportion;

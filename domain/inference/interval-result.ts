@@ -11,15 +11,7 @@ import {
   storable,
   tableOf,
 } from "@/domain/reports/report";
-import {
-  type Alternative,
-  type Interval,
-  isUnavailable,
-  type Outcome,
-  proportionInterval,
-  skewInterval,
-  waldInterval,
-} from "@/math";
+import { type Alternative, isUnavailable, type Outcome } from "@/math";
 
 import {
   type Caution,
@@ -34,7 +26,8 @@ import {
   type MethodResult,
   type WorkingStep,
 } from "./interval-method";
-import { limitCells, type Limits, limitsLine } from "./limits";
+import { limitCells, limitsLine, proportionCells } from "./limits";
+import { otherIntervals } from "./other-intervals";
 import { PARAMETERS, reportLine, type Study } from "./study";
 
 export const SIDE_NAMES: Record<Alternative, string> = {
@@ -42,11 +35,6 @@ export const SIDE_NAMES: Record<Alternative, string> = {
   greater: "Lower bound",
   less: "Upper bound",
 };
-
-interface NamedLimits {
-  readonly label: string;
-  readonly cells: readonly [Cell, Cell];
-}
 
 /** All that the card, the chart and the report say of an interval. */
 export interface IntervalResult {
@@ -66,48 +54,6 @@ export interface IntervalResult {
   readonly line: readonly Cell[];
   readonly plot: IntervalPlot;
   readonly report: Report;
-}
-
-/** A proportion's limit of exactly 0 or 1 needs no decimals. */
-function proportionCells(limits: Limits): [Cell, Cell] {
-  const [lower, upper] = limitCells(limits);
-  return [limits.lower === 0 ? exactCell(0) : lower, limits.upper === 1 ? exactCell(1) : upper];
-}
-
-function otherLimits(
-  study: Study,
-  choices: IntervalChoices,
-  { resolution, binary }: Pick<Limits, "resolution"> & Pick<Signs, "binary">,
-): NamedLimits[] {
-  const { confidence, side, sigma } = choices;
-  const named = (
-    label: string,
-    interval: Outcome<Interval>,
-    cellsOf = limitCells,
-  ): NamedLimits[] =>
-    isUnavailable(interval) ? [] : [{ label, cells: cellsOf({ ...interval, resolution }) }];
-  if (study.kind === "proportion") {
-    return named(
-      "Textbook p̂ ± z·SE",
-      waldInterval(study.proportion, confidence, { side }),
-      proportionCells,
-    );
-  }
-  const observed = study.kind === "independent" ? undefined : study.observed;
-  if (binary) {
-    return [
-      ...named(
-        "As a proportion (Wilson)",
-        proportionInterval(binary, confidence, { side }),
-        proportionCells,
-      ),
-      ...named("Textbook p̂ ± z·SE", waldInterval(binary, confidence, { side }), proportionCells),
-    ];
-  }
-  const allowsForSkew = observed && sigma === null && observed.summary.sd > 0;
-  return allowsForSkew
-    ? named("Allowing for skew", skewInterval(observed.summary, confidence, { side }))
-    : [];
 }
 
 function basisOf(study: Study, sigma: number | null): Cell[] {
@@ -229,11 +175,21 @@ function estimateCell(study: Study, { estimate, resolution }: MethodResult): Cel
   return meanCell({ ...extent, mean: estimate }, resolution);
 }
 
+/**
+ * The mean of 0s and 1s is a proportion. It stays a mean where the user gave σ, and where the
+ * values are all equal, since zero variance is specified to give zero width.
+ */
+function leadingStudy(study: Study, { sigma }: IntervalChoices, { binary }: Signs): Study {
+  const hasBoth = binary && binary.successes > 0 && binary.successes < binary.n;
+  return hasBoth && sigma === null ? { ...study, kind: "proportion", proportion: binary } : study;
+}
+
 export function intervalResult(
-  study: Study,
+  given: Study,
   choices: IntervalChoices,
   { data, signs }: IntervalContext,
 ): Outcome<IntervalResult> {
+  const study = leadingStudy(given, choices, signs);
   const main = computeInterval(study, choices);
   if (isUnavailable(main)) {
     return main;
@@ -244,9 +200,9 @@ export function intervalResult(
   const estimate = estimateCell(study, main);
   const cells = study.kind === "proportion" ? proportionCells(main) : limitCells(main);
   const limits = limitsLine(cells, side, symbol);
-  const others = otherLimits(study, choices, { ...main, ...signs });
+  const others = otherIntervals(study, choices, { ...main, ...signs, given });
   const kindOfLimits = side === "twoSided" ? "CI" : SIDE_NAMES[side].toLowerCase();
-  const headline = [`${level} ${kindOfLimits} `, ...limits];
+  const headline = [`${level} ${kindOfLimits} `, ...limits, study === given ? "" : " (Wilson)"];
   const shared = {
     caution: intervalCaution(study, choices, signs),
     plot: plotOf(study, choices, { estimate: main.estimate, data }),

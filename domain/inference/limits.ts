@@ -1,4 +1,4 @@
-import type { Cell } from "@/domain/reports/report";
+import { type Cell, exactCell } from "@/domain/reports/report";
 import type { Alternative, Interval } from "@/math";
 
 const OPEN_END = "none";
@@ -15,6 +15,12 @@ export function limitCells({ lower, upper, resolution }: Limits): [Cell, Cell] {
   const cell = (value: number): Cell =>
     Number.isFinite(value) ? { value, format: resolution, size } : OPEN_END;
   return [cell(lower), cell(upper)];
+}
+
+/** A proportion's limit of exactly 0 or 1 needs no decimals. */
+export function proportionCells(limits: Limits): [Cell, Cell] {
+  const [lower, upper] = limitCells(limits);
+  return [limits.lower === 0 ? exactCell(0) : lower, limits.upper === 1 ? exactCell(1) : upper];
 }
 
 /** "[a, b]", or for one side "μ ≥ a". */

@@ -1,5 +1,4 @@
 import { normalFunctions } from "../distributions/normal";
-import { betaTails } from "../special/incomplete-beta";
 import {
   isUnavailable,
   OUT_OF_RANGE,
@@ -7,8 +6,9 @@ import {
   TOO_FEW,
   type Unavailable,
 } from "../unavailable";
+import { exactBinomialP } from "./binomial-test";
 import { confidenceFault, criticalMultiple } from "./confidence";
-import { type Alternative, pValue, type Test, testAgainst } from "./hypothesis-tests";
+import { type Alternative, type Test, testAgainst } from "./hypothesis-tests";
 import {
   type Interval,
   intervalAround,
@@ -26,7 +26,7 @@ export interface ProportionInterval extends Interval {
 }
 
 export interface ProportionTest extends Test {
-  /** The binomial tail, doubled if two-sided. */
+  /** As R's binom.test gives it. */
   readonly exactP: number;
 }
 
@@ -94,11 +94,7 @@ export function proportionTest(
   // Counting the rarer outcome keeps the digits where p0 is next to 1.
   const excess = p0 > 0.5 ? n * (1 - p0) - (n - x) : x - n * p0;
   const z = excess / Math.sqrt(n * p0 * (1 - p0));
-  // P(X ≥ x) = I_p(x, n − x + 1).
-  const odds = p0 / (1 - p0);
-  const atMost = x === n ? 1 : betaTails(x + 1, n - x, odds).upper;
-  const atLeast = x === 0 ? 1 : betaTails(x, n - x + 1, odds).lower;
   const test = testAgainst(normalFunctions(0, 1), z, alternative);
-  const exactP = pValue(atMost, atLeast, alternative);
+  const exactP = exactBinomialP({ n, p: p0 }, x, alternative);
   return isUnavailable(test) || Number.isNaN(exactP) ? OUT_OF_RANGE : { ...test, exactP };
 }
