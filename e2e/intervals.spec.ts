@@ -79,6 +79,19 @@ test("0s and 1s lead with Wilson's interval, until a σ is given", async ({ user
   await expect(user.row("Intervals")).toContainText("95% CI [0.00888, 0.236] (Wilson)");
 });
 
+test("a result whose variance is out of range saves and opens", async ({ user, page }) => {
+  await user.tap("From a summary");
+  await user.fill({ "Sample size n": "2", Mean: "0", "SD s": "1e149" });
+  await user.choose("Other");
+  await user.field("Level in %").fill("99.999");
+  await user.tap("Save result", "Back");
+  await user.tab("Folders");
+  await user.tap("Saved results");
+  await user.row("Intervals").click();
+  await expect(user.cells(page, "Variance")).toHaveText("out of range");
+  await expect(user.cells(page, "SD")).toHaveText(["1.00e149", "2.19e148", "1.60e154"]);
+});
+
 test("the outlier is named, excluded, stated in exports, kept through an edit and taken back", async ({
   user,
   page,

@@ -4,6 +4,7 @@ import type { ResultKind, ResultSettings } from "@/domain/records/result-setting
 import { type Cell, type Report, reportSchema, type Table } from "@/domain/reports/report";
 
 import { FORMAT_1 } from "./format-1";
+import { mendLostNumbers } from "./lost-numbers";
 
 type OldReport = z.infer<typeof FORMAT_1.report>;
 type OldParams = Partial<Record<string, string | number>>;
@@ -107,5 +108,5 @@ function upgradeReport({ title, params, tables, notes }: OldReport): Report {
 /** A report's bulk is never rewritten, so that migrating needs almost no free space. */
 export function parseStoredReport(json: unknown): Report {
   const old = FORMAT_1.report.safeParse(json);
-  return old.success ? upgradeReport(old.data) : reportSchema.parse(json);
+  return old.success ? upgradeReport(old.data) : reportSchema.parse(mendLostNumbers(json));
 }

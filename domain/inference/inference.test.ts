@@ -114,6 +114,16 @@ test.each([
   expect(report.notes.slice(1)).toEqual(remarks.map((remark) => expect.stringMatching(remark)));
 });
 
+test("a variance limit that overflows is out of range, not an open end", () => {
+  const study = summaryStudy({ n: 2, mean: 0, sd: 1e149 }, false);
+  const stored = reportSchema.parse(JSON.parse(JSON.stringify(spreadReport(study, 0.99999))));
+  // 1e149 / sqrt(qchisq(c(1 - 5e-6, 5e-6), 1))
+  expect(showReport(stored, 3).tables[0].rows).toEqual([
+    ["Variance", "out of range"],
+    ["SD", "1.00e149", "2.19e148", "1.60e154"],
+  ]);
+});
+
 test("both limits are in one notation", () => {
   const shown = (lower, upper) =>
     show(limitsLine(limitCells({ lower, upper, resolution: (upper - lower) / 2 })));

@@ -110,10 +110,9 @@ export function sdInterval(estimate: Outcome<Estimate>, confidence: number): Out
   const df = sample.n - 1;
   const { quantile, upperQuantile } = chiSquareFunctions(df);
   const tail = (1 - confidence) / 2;
-  return {
-    lower: sample.sd * Math.sqrt(df / upperQuantile(tail)),
-    upper: sample.sd * Math.sqrt(df / quantile(tail)),
-  };
+  const lower = sample.sd * Math.sqrt(df / upperQuantile(tail));
+  const upper = sample.sd * Math.sqrt(df / quantile(tail));
+  return upper < Infinity ? { lower, upper } : OUT_OF_RANGE;
 }
 
 /** The same for σ². */
@@ -122,5 +121,9 @@ export function varianceInterval(
   confidence: number,
 ): Outcome<Interval> {
   const ofSd = sdInterval(estimate, confidence);
-  return isUnavailable(ofSd) ? ofSd : { lower: ofSd.lower ** 2, upper: ofSd.upper ** 2 };
+  if (isUnavailable(ofSd)) {
+    return ofSd;
+  }
+  const upper = ofSd.upper ** 2;
+  return upper < Infinity ? { lower: ofSd.lower ** 2, upper } : OUT_OF_RANGE;
 }
