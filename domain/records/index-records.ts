@@ -8,6 +8,8 @@ const id = z.string().regex(/^[\w-]{1,40}$/);
 const bulkRef = z.object({ id, parts: z.int().min(1).max(1000) });
 const time = z.iso.datetime();
 const item = { id, folderId: id, bulk: bulkRef, createdAt: time };
+/** Of a saved item's content, so that it is not saved twice. Items of release 1.1.0 and before have none. */
+const digest = z.string().optional();
 
 export const folderSchema = z.object({
   id,
@@ -62,6 +64,7 @@ export const resultSchema = z.object({
   settings: resultSettingsSchema,
   /** Its settings and main figure, for its row in a list. */
   line: z.string(),
+  digest,
   stale: z.boolean(),
 });
 
@@ -71,6 +74,7 @@ export const histogramSchema = z.object({
   sampleId: z.string().nullable(),
   sourceName: z.string(),
   binCount: z.int(),
+  digest,
   stale: z.boolean(),
 });
 

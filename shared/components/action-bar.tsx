@@ -25,30 +25,24 @@ export interface ActionBarProps {
   readonly actions: Readonly<Record<string, Job>>;
   readonly save?: () => Promise<void>;
   readonly saveLabel?: string;
-  /** What the actions apply to. While it stays the same, it is saved only once. */
-  readonly content?: unknown;
+  readonly isSaved?: boolean;
 }
 
 export function ActionBar({
   actions,
   save,
   saveLabel = "Save result",
-  content,
+  isSaved,
 }: ActionBarProps): ReactElement {
   const { runAction, busy, problem } = useAsyncAction();
-  const [saved, setSaved] = useState<{ content: unknown } | null>(null);
   const [choices, setChoices] = useState<Readonly<Record<string, Job>> | null>(null);
   const start = (job: Job) => () =>
     runAction(async () => {
       const further = await job();
       setChoices(choices || !further ? null : further);
     });
-  const isSaved = saved !== null && saved.content === content;
   const jobs: ActionBarProps["actions"] = {
-    ...(save &&
-      (isSaved
-        ? { Saved: async () => undefined }
-        : { [saveLabel]: () => save().then(() => setSaved({ content })) })),
+    ...(save && (isSaved ? { Saved: async () => undefined } : { [saveLabel]: save })),
     ...actions,
   };
   return (

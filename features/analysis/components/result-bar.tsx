@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { saveHistogram, saveResult } from "@/core/library/saved";
+import { isSaved, saveHistogram, saveResult } from "@/core/library/saved";
 import { useActiveFolder, useServices } from "@/core/state/services";
 import { useReportExporter } from "@/core/state/use-export-actions";
 import type { SampleRecord } from "@/domain/records/index-records";
@@ -19,18 +19,11 @@ interface ResultBarProps {
 /** Save, Export, Share and Print for one report. */
 export function ResultBar({ report, sources, histogram }: ResultBarProps): ReactElement {
   const { library } = useServices();
-  const { folder } = useActiveFolder();
-  const { title, params, settings } = report;
+  const { folder, contents } = useActiveFolder();
   return (
     <ActionBar
       actions={useReportExporter()(report)}
-      content={JSON.stringify([
-        title,
-        params,
-        settings,
-        histogram,
-        sources.map(({ id, updatedAt }) => id + updatedAt),
-      ])}
+      isSaved={isSaved(contents, histogram ?? report, sources)}
       saveLabel={histogram ? "Save histogram" : undefined}
       save={() =>
         histogram

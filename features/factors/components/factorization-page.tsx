@@ -39,7 +39,7 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
       problem={view.settingsProblem}
       footer={
         solution && (
-          <ActionBar actions={solution.actions} save={solution.save} content={solution.shown} />
+          <ActionBar actions={solution.actions} save={solution.save} isSaved={solution.isSaved} />
         )
       }
     >

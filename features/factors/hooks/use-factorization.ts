@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
 
 import { setFactorSettings } from "@/core/library/matrices";
-import { saveResult } from "@/core/library/saved";
+import { isSaved, saveResult } from "@/core/library/saved";
 import { useOpenSaved, useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
 import {
@@ -34,6 +34,7 @@ export interface FactorChoices extends Omit<FactorSettings, "factors"> {
 
 export interface Solution extends ReportExport {
   readonly count: number;
+  readonly isSaved: boolean;
   readonly save: () => Promise<void>;
 }
 
@@ -100,6 +101,7 @@ function useSolution(
   settings: FactorSettings | undefined,
 ): Pick<FactorizationView, "solution" | "progress" | "problem"> {
   const { library } = useServices();
+  const { contents } = useActiveFolder();
   const decimals = useDecimals();
   const exportReport = useReportExporter();
   const { value, progress, problem } = usePaced(
@@ -127,6 +129,7 @@ function useSolution(
             charts,
             count: result.extractedVariance.length,
             actions: exportReport(report, stale),
+            isSaved: isSaved(contents, report, [record]),
             save: () => saveResult(library, folderId, { report, sources: [record] }),
           }
         : null,
