@@ -1,9 +1,10 @@
 import { z } from "zod";
 
 import { MAX_MAGNITUDE } from "@/domain/limits";
-import { showCount } from "@/domain/numbers/display";
-import { type NumberField, numberField } from "@/domain/numbers/number-field";
-import { confidenceSchema } from "@/domain/records/settings";
+import { showCount, showLevel } from "@/domain/numbers/display";
+import { type NumberField, numberField, orPercent } from "@/domain/numbers/number-field";
+import { parseField, parseMarked, quoted } from "@/domain/numbers/token";
+import { CONFIDENCE_LEVELS, confidenceSchema } from "@/domain/records/settings";
 
 const MAX_COUNT = 1e15;
 
@@ -26,8 +27,22 @@ export const SD_RULE = numberField((s) =>
 export const SIGMA_RULE = positiveRule("σ");
 export const MARGIN_RULE = positiveRule("The margin");
 
-export function shareRule(name: string): NumberField {
-  return numberField((p) => (p <= 0 || p >= 1) && `${name} must lie between 0 and 1.`);
+export function shareRule(name: string, below: number = 1): NumberField {
+  const complaint = `${name} must lie between 0 and ${below}. A percentage needs its sign: 5% is 0.05.`;
+  return orPercent(numberField((p) => (p <= 0 || p >= below) && complaint));
+}
+
+/** ± 0.5 already spans every proportion. */
+export const SHARE_MARGIN_RULE = shareRule("The margin", 0.5);
+
+/** `10.000` is a whole number whether its point marks decimals or thousands. */
+function readsTwoWays(count: number, text: string): string | false {
+  const grouped = parseMarked(text, "comma");
+  return (
+    Number.isInteger(count) &&
+    grouped > count &&
+    `${quoted(text.trim())} reads two ways. Write ${grouped} or ${count}.`
+  );
 }
 
 /** A count has no decimals, so `1,200` can only be thousands. */
@@ -37,27 +52,33 @@ export function countRule(name: string, least: number, most: number = MAX_COUNT)
     .string()
     .transform((text) => text.replace(/(\d),(?=\d{3}(?:,|\s*$))/g, "$1"))
     .pipe(
-      numberField((count) =>
+      numberField((count, text) =>
         count > MAX_COUNT
           ? `${name} must be at most 1e15.`
-          : !(Number.isInteger(count) && count >= least && count <= most) &&
-            `${name} must be a whole number, ${range}.`,
+          : readsTwoWays(count, text) ||
+            (!(Number.isInteger(count) && count >= least && count <= most) &&
+              `${name} must be a whole number, ${range}.`),
       ),
     );
 }
 
-const asShare = (level: number): number =>
-  level < 1 ? level : Number((level / 100).toPrecision(14));
+export const LEVEL_LABEL = "Level in %";
 
 /** Takes 96, 96% or 0.96. */
 export const LEVEL_RULE: NumberField = z
   .string()
-  .transform((text) => text.replace(/\s*%\s*$/, "").replace(",", "."))
+  .transform((text) => text.replace(",", "."))
+  .transform((text) => (parseField(text) >= 1 ? `${text}%` : text))
   .pipe(
-    numberField(
-      (level) =>
-        !confidenceSchema.safeParse(asShare(level)).success &&
-        "The level must be from 50 to 99.999.",
+    orPercent(
+      numberField(
+        (level) =>
+          !confidenceSchema.safeParse(level).success && "The level must be from 50 to 99.999.",
+      ),
     ),
-  )
-  .transform(asShare);
+  );
+
+/** What the field under Other holds for this level; null if the level has a chip. */
+export function otherLevelText(level: number): string | null {
+  return CONFIDENCE_LEVELS.some((usual) => usual === level) ? null : showLevel(level);
+}

@@ -103,6 +103,17 @@ export function parseField(text: string): number {
   return Number.isNaN(comma) || comma === point ? point : NaN;
 }
 
+/** `5%` becomes `0.05`. Any other text stays as it is. */
+export function percentAsShare(text: string): string {
+  const percent = /[%％]\s*$/.test(text) ? parseField(text.trimEnd().slice(0, -1)) : NaN;
+  if (Number.isNaN(percent)) {
+    return text;
+  }
+  // Dividing would round a second time: 1.1 / 100 is not 0.011.
+  const [digits, exponent] = percent.toExponential().split("e");
+  return String(Number(`${digits}e${Number(exponent) - 2}`));
+}
+
 export function quoted(text: string): string {
   return `“${text.length > 24 ? `${text.slice(0, 24)}…` : text}”`;
 }

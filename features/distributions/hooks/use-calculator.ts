@@ -13,6 +13,7 @@ import {
 } from "@/domain/calculator";
 import { densityPlot } from "@/domain/charts/density-plot";
 import { plotChart } from "@/domain/charts/plot-chart";
+import { percentAsShare } from "@/domain/numbers/token";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 
 interface Input extends Record<FieldName, string> {
@@ -39,7 +40,10 @@ export function useCalculator(): Calculator {
   const [input, setInput] = useState(START);
   const [result, setResult] = useState<Calculator["result"]>(null);
   const shareable = useChartSharing();
-  const { query, errors } = readQuery(input.kind, input.mode, input);
+  const { query, errors } = readQuery(input.kind, input.mode, {
+    ...input,
+    p: percentAsShare(input.p),
+  });
   const change: Calculator["change"] = (changed) => {
     setInput((last) => ({ ...last, ...changed }));
     setResult(null);
