@@ -68,3 +68,24 @@ test("settings last, and change what the analysis shows", async ({ user, page })
   await user.createSample("A", SAMPLE_A);
   await expect(user.card("Interval for the mean")).toContainText("[2.35464, 7.64536]");
 });
+
+test("a field keeps its place and its focus while its text passes through refused values", async ({
+  user,
+  page,
+}) => {
+  await user.createSample("A", SAMPLE_A);
+  await user.tap("Options");
+  await user.field("Known σ").click();
+  const { y } = await user.field("Known σ").boundingBox();
+  await page.keyboard.type("0");
+  await expect(user.text("Nothing to save until “Known σ” is corrected.")).toBeInViewport();
+  expect((await user.field("Known σ").boundingBox()).y).toBeCloseTo(y, -1);
+  await page.keyboard.type(".5");
+  // 5 ± 1.95996 × 0.5 / √8
+  await expect(user.text("[4.654, 5.346]")).toBeVisible();
+  await user.tap("Back", "From a summary");
+  await user.fill({ "Sample size n": "40", Mean: "72.5", "SD s": "8.4" });
+  await user.choose("Other");
+  await page.keyboard.type("96");
+  await expect(user.text("[69.678, 75.322]")).toBeVisible();
+});

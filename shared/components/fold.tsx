@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useColors } from "@/shared/theme/colors";
 import { CONTROL_HEIGHT, layout, touchFeedback } from "@/shared/theme/sizes";
 
+import { Banner } from "./banner";
 import { Icon } from "./icon";
 import { ThemedText } from "./themed-text";
 
@@ -11,10 +12,12 @@ interface FoldProps extends PropsWithChildren {
   readonly title: string;
   /** What is chosen inside it, shown while it is closed too. */
   readonly detail?: string;
+  /** What is wrong inside it, shown while it is closed. */
+  readonly problem?: string;
 }
 
 /** Options and detail that stay out of the way until they are asked for. */
-export function Fold({ title, detail, children }: FoldProps): ReactElement {
+export function Fold({ title, detail, problem, children }: FoldProps): ReactElement {
   const { border } = useColors();
   const [open, setOpen] = useState(false);
   return (
@@ -37,6 +40,11 @@ export function Fold({ title, detail, children }: FoldProps): ReactElement {
         <Icon name={open ? "chevron-up" : "chevron-down"} color="secondary" />
       </Pressable>
       {open && <View style={[layout.stack, styles.body]}>{children}</View>}
+      {!open && problem && (
+        <View style={styles.body}>
+          <Banner tone="bad" text={problem} />
+        </View>
+      )}
     </View>
   );
 }

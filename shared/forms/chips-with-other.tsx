@@ -1,52 +1,33 @@
 import { type ReactElement, useState } from "react";
-import type { ZodType } from "zod";
 
 import { ChoiceChips, type ChoiceChipsProps } from "./choice-chips";
-import { LabeledInput } from "./labeled-input";
+import { LabeledInput, type LabeledInputProps } from "./labeled-input";
 
 const OTHER = -1;
 
 interface ChipsWithOtherProps extends ChoiceChipsProps<number> {
-  readonly otherLabel: string;
-  readonly rule: ZodType<number, string>;
+  /** Null while one of the options is chosen. */
+  readonly other: LabeledInputProps | null;
+  readonly onOther: () => void;
 }
 
 /** The usual values as chips, and a field for any other. */
-export function ChipsWithOther({ otherLabel, rule, ...chips }: ChipsWithOtherProps): ReactElement {
+export function ChipsWithOther({ other, onOther, ...chips }: ChipsWithOtherProps): ReactElement {
   const { options, value, nameOf, onChange } = chips;
-  const [typed, setTyped] = useState<string | null>(null);
-  const isOther = typed !== null || !options.includes(value);
-  const text = typed ?? nameOf(value);
+  const [wasAskedFor, setAskedFor] = useState(false);
   return (
     <>
       <ChoiceChips
         {...chips}
         options={[...options, OTHER]}
         nameOf={(option) => (option === OTHER ? "Other" : nameOf(option))}
-        value={isOther ? OTHER : value}
+        value={other ? OTHER : value}
         onChange={(option) => {
-          setTyped(option === OTHER ? (isOther ? text : "") : null);
-          if (option !== OTHER) {
-            onChange(option);
-          }
+          setAskedFor(option === OTHER);
+          return option === OTHER ? onOther() : onChange(option);
         }}
       />
-      {isOther && (
-        <LabeledInput
-          numeric
-          autoFocus={typed === ""}
-          label={otherLabel}
-          value={text}
-          error={text === "" ? undefined : rule.safeParse(text).error?.issues[0].message}
-          onChangeText={(changed) => {
-            setTyped(changed);
-            const { data } = rule.safeParse(changed);
-            if (data !== undefined) {
-              onChange(data);
-            }
-          }}
-        />
-      )}
+      {other && <LabeledInput autoFocus={wasAskedFor} placeholder={nameOf(value)} {...other} />}
     </>
   );
 }

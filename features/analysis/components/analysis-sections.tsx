@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useDecimals } from "@/core/state/services";
 import { useValuesExport } from "@/core/state/use-export-actions";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { reportIn } from "@/domain/reports/join-reports";
 import { showTable } from "@/domain/reports/report";
 import type { AnalysisView } from "@/features/analysis/hooks/use-analysis";
 import { ActionBar } from "@/shared/components/action-bar";
@@ -14,6 +15,7 @@ import { DataGrid } from "@/shared/components/data-grid";
 import { Fold } from "@/shared/components/fold";
 import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
+import { untilCorrected } from "@/shared/forms/number-input";
 
 import { BarChips } from "./bar-chips";
 import { FitCards } from "./fit-cards";
@@ -62,16 +64,25 @@ function HypothesesSection({
         <PillButton grow variant="outlined" label="Test the mean" onPress={() => open("mean")} />
         <PillButton grow variant="outlined" label="Test the SD" onPress={() => open("sd")} />
       </ButtonRow>
+      {!isOpen && <Banner tone="caution" text={untilCorrected("No test", test.refused)} />}
       {!isOpen && test.result && <TestOutcome result={test.result} />}
       {isOpen && (
         <BottomSheet title={about === "mean" ? "Test the mean" : "Test the SD"} onClose={close}>
           <TestForm test={test} />
           {about === "mean" && (
-            <Fold title="Options" detail={intervals.sigma.value === undefined ? "" : "σ known"}>
+            <Fold
+              title="Options"
+              detail={intervals.sigma.value === undefined ? "" : "σ known"}
+              problem={intervals.sigma.refused?.reason}
+            >
               <SigmaInput sigma={intervals.sigma} />
             </Fold>
           )}
-          {test.result && <ResultBar report={test.result.report} sources={[sample.record]} />}
+          <ResultBar
+            report={reportIn(test.result)}
+            refused={test.refused}
+            sources={[sample.record]}
+          />
         </BottomSheet>
       )}
     </Card>

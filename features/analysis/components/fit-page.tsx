@@ -24,7 +24,7 @@ interface FitPageProps {
 
 export function FitPage({ sample }: FitPageProps): ReactElement {
   const view = useFitView(sample);
-  const { drawn, fit } = view;
+  const { drawn, fit, refused } = view;
   const sources = [sample.record];
   const whole = drawn && {
     ...fit.report,
@@ -34,7 +34,9 @@ export function FitPage({ sample }: FitPageProps): ReactElement {
     <Page
       title={FIT_TITLE}
       subtitle={sample.record.name}
-      footer={whole && <ResultBar report={whole} sources={sources} />}
+      footer={
+        (whole ?? refused) && <ResultBar report={whole} refused={refused} sources={sources} />
+      }
     >
       <Card lead title="Histogram">
         <LabeledInput keyboardType="number-pad" {...view.bins} />

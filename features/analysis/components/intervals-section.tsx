@@ -7,7 +7,7 @@ import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Fold } from "@/shared/components/fold";
 import { TextButton } from "@/shared/components/text-button";
 import { LabeledInput } from "@/shared/forms/labeled-input";
-import type { NumberInput } from "@/shared/forms/use-number-input";
+import type { NumberInput } from "@/shared/forms/number-input";
 import { useDoubleTapGuard } from "@/shared/hooks/use-double-tap-guard";
 
 import { IntervalCard } from "./interval-card";
@@ -19,9 +19,7 @@ interface SigmaInputProps {
 }
 
 export function SigmaInput({ sigma }: SigmaInputProps): ReactElement {
-  return (
-    <LabeledInput label="Known σ" help="Leave it empty to use the sample’s s." {...sigma.props} />
-  );
+  return <LabeledInput help="Leave it empty to use the sample’s s." {...sigma.props} />;
 }
 
 interface IntervalsSectionProps {
@@ -54,12 +52,13 @@ export function IntervalsSection({ sample, view }: IntervalsSectionProps): React
   const options = {
     fields: <SigmaInput sigma={sigma} />,
     detail: sigma.value === undefined ? "" : "σ known",
+    problem: sigma.refused?.reason,
   };
   return (
     <>
       <IntervalCard interval={interval} remedies={remedies} options={options}>
-        <Fold title="How many values do I need?">
-          <SampleSizeForm size={view.size} confidence={interval.confidence} />
+        <Fold title="How many values do I need?" problem={view.size.refused?.reason}>
+          <SampleSizeForm size={view.size} />
         </Fold>
       </IntervalCard>
       <BelowTheFold>{view.spread && <SpreadCard report={view.spread} />}</BelowTheFold>

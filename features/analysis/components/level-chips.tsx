@@ -1,23 +1,22 @@
 import type { ReactElement } from "react";
 
-import { useConfidence } from "@/core/state/use-levels";
-import { LEVEL_RULE } from "@/domain/inference/input-rules";
 import { showLevel } from "@/domain/numbers/display";
 import { CONFIDENCE_LEVELS } from "@/domain/records/settings";
+import { useLevel } from "@/features/analysis/hooks/use-level";
 import { ChipsWithOther } from "@/shared/forms/chips-with-other";
 
 export function LevelChips(): ReactElement {
-  const [confidence, setConfidence] = useConfidence();
+  const { picked, pick, other, type } = useLevel();
   return (
     <ChipsWithOther
       hideLabel
       label="Confidence level"
-      otherLabel="Level in %"
-      rule={LEVEL_RULE}
       options={CONFIDENCE_LEVELS}
       nameOf={showLevel}
-      value={confidence}
-      onChange={setConfidence}
+      value={picked}
+      onChange={pick}
+      other={other}
+      onOther={() => type("")}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { isSaved, saveHistogram, saveResult } from "@/core/library/saved";
 import { useActiveFolder, useServices } from "@/core/state/services";
@@ -7,9 +8,14 @@ import type { SampleRecord } from "@/domain/records/index-records";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
 import type { Report } from "@/domain/reports/report";
 import { ActionBar } from "@/shared/components/action-bar";
+import { ThemedText } from "@/shared/components/themed-text";
+import { type RefusedField, untilCorrected } from "@/shared/forms/number-input";
+import { CONTROL_HEIGHT, layout } from "@/shared/theme/sizes";
 
 interface ResultBarProps {
-  readonly report: Report;
+  readonly report: Report | null;
+  /** With it, the report lacks what that field should give, so none of it may leave the screen. */
+  readonly refused?: RefusedField | null;
   /** In the order of the report's own. */
   readonly sources: readonly SampleRecord[];
   /** With it, Save keeps this histogram of the first source, in place of the report. */
@@ -17,19 +23,36 @@ interface ResultBarProps {
 }
 
 /** Save, Export, Share and Print for one report. */
-export function ResultBar({ report, sources, histogram }: ResultBarProps): ReactElement {
+export function ResultBar({
+  report,
+  refused,
+  sources,
+  histogram,
+}: ResultBarProps): ReactElement | null {
   const { library } = useServices();
   const { folder, contents } = useActiveFolder();
+  const exportReport = useReportExporter();
+  if (refused) {
+    return (
+      <View style={[layout.centred, { minHeight: CONTROL_HEIGHT }]}>
+        <ThemedText variant="small" color="secondary">
+          {untilCorrected("Nothing to save", refused)}
+        </ThemedText>
+      </View>
+    );
+  }
   return (
-    <ActionBar
-      actions={useReportExporter()(report)}
-      isSaved={isSaved(contents, histogram ?? report, sources)}
-      saveLabel={histogram ? "Save histogram" : undefined}
-      save={() =>
-        histogram
-          ? saveHistogram(library, sources[0], histogram)
-          : saveResult(library, folder.id, { report, sources })
-      }
-    />
+    report && (
+      <ActionBar
+        actions={exportReport(report)}
+        isSaved={isSaved(contents, histogram ?? report, sources)}
+        saveLabel={histogram ? "Save histogram" : undefined}
+        save={() =>
+          histogram
+            ? saveHistogram(library, sources[0], histogram)
+            : saveResult(library, folder.id, { report, sources })
+        }
+      />
+    )
   );
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
-import { showCount, showLevel } from "@/domain/numbers/display";
+import { showCount } from "@/domain/numbers/display";
 import type { SampleSizeView } from "@/features/analysis/hooks/use-sample-size";
 import { isUnavailable } from "@/math";
 import { Banner } from "@/shared/components/banner";
@@ -11,21 +11,15 @@ import { CopyLine } from "./copy-line";
 
 interface SampleSizeFormProps extends PropsWithChildren {
   readonly size: SampleSizeView;
-  readonly confidence: number;
 }
 
 export function SampleSizeForm({
   size: { margin, result },
-  confidence,
   children,
 }: SampleSizeFormProps): ReactElement {
   return (
     <>
-      <LabeledInput
-        label="Margin"
-        help={`The ± that you want, at ${showLevel(confidence)}.`}
-        {...margin.props}
-      />
+      <LabeledInput {...margin} />
       {children}
       {result && isUnavailable(result) && (
         <Banner tone="caution" text={`No sample size: ${result.unavailable}.`} />

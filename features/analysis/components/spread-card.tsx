@@ -7,7 +7,8 @@ import { DataGrid } from "@/shared/components/data-grid";
 import { ThemedText } from "@/shared/components/themed-text";
 
 interface SpreadCardProps extends PropsWithChildren {
-  readonly report: Report;
+  /** Null while the level is refused. */
+  readonly report: Report | null;
 }
 
 export function SpreadCard({ report, children }: SpreadCardProps): ReactElement {
@@ -15,10 +16,14 @@ export function SpreadCard({ report, children }: SpreadCardProps): ReactElement 
   return (
     <Card title="Variance and SD">
       {children}
-      <DataGrid {...showTable(report.tables[0], decimals)} />
-      <ThemedText variant="small" color="secondary">
-        {report.notes[0]}
-      </ThemedText>
+      {report && (
+        <>
+          <DataGrid {...showTable(report.tables[0], decimals)} />
+          <ThemedText variant="small" color="secondary">
+            {report.notes[0]}
+          </ThemedText>
+        </>
+      )}
     </Card>
   );
 }

@@ -42,11 +42,7 @@ export function TestForm({ test, children }: TestFormProps): ReactElement {
   const against = nullName === "difference" ? (nullValue.value ?? "it") : nullName;
   return (
     <>
-      <LabeledInput
-        label={`Hypothesized ${nullName}`}
-        help="The result appears as you type."
-        {...nullValue.props}
-      />
+      <LabeledInput help="The result appears as you type." {...nullValue.props} />
       <ChoiceChips
         label="Alternative"
         options={ALTERNATIVES}

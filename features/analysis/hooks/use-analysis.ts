@@ -2,10 +2,12 @@ import { useMemo, useState } from "react";
 
 import { useOpenSaved, useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
+import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
 import { histogramOf, type LoadedSample, noSpreadNote } from "@/domain/analysis/sample-analysis";
 import { type PageChoices, samplePage } from "@/domain/analysis/sample-page";
 import { SIGMA_RULE } from "@/domain/inference/input-rules";
+import { binaryProportion } from "@/domain/inference/study";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
 import { exportFileName } from "@/domain/reports/csv-export";
 import { descriptivesReport } from "@/domain/reports/descriptives";
@@ -14,7 +16,12 @@ import { histogramReport } from "@/domain/reports/histogram";
 import type { Report } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
 import { automaticBins, isUnavailable } from "@/math";
-import { useNumberInput } from "@/shared/forms/use-number-input";
+import {
+  type NumberInput,
+  numberInput,
+  type RefusedField,
+  untilCorrected,
+} from "@/shared/forms/number-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
@@ -48,6 +55,8 @@ export interface AnalysisView {
   readonly note: string | null;
   /** What the open section shows, and its bar acts on. */
   readonly report: Report | null;
+  /** A field behind that report, if one is. */
+  readonly refused: RefusedField | null;
   readonly intervals: SampleIntervals;
   readonly fit: FitResult | null;
   readonly hypotheses: Hypotheses;
@@ -61,10 +70,17 @@ export interface AnalysisView {
   readonly problem: string | null;
 }
 
-function useHypotheses({ study }: LoadedSample, sigma: number | null): Hypotheses {
-  const [about, setAbout] = useState<Hypotheses["about"]>("mean");
+function useHypotheses(
+  { record: { id }, study }: LoadedSample,
+  sigma: NumberInput,
+  isBinary: boolean,
+): Hypotheses {
+  const [about, setAbout] = useChoice<Hypotheses["about"]>(id, "tested", "mean");
   const [isOpen, setOpen] = useState(false);
-  const tests = { mean: useTest(study, "mean", sigma), sd: useTest(study, "sd", null) };
+  const tests = {
+    mean: useTest(id, study, { about: "mean", sigma, isBinary }),
+    sd: useTest(id, study, { about: "sd" }),
+  };
   return {
     about,
     test: tests[about],
@@ -77,7 +93,7 @@ function useHypotheses({ study }: LoadedSample, sigma: number | null): Hypothese
   };
 }
 
-type SectionContent = Partial<Pick<AnalysisView, "report" | "fit" | "histogram">>;
+type SectionContent = Partial<Pick<AnalysisView, "report" | "refused" | "fit" | "histogram">>;
 
 /** Only the open section makes its passes over the values. */
 function sectionContent(
@@ -103,43 +119,53 @@ function sectionContent(
 function usePageSharing(
   sample: LoadedSample,
   choices: Pick<PageChoices, "alpha" | "isCentred">,
-  { result }: IntervalView,
+  { result, refused }: IntervalView,
 ): Pick<AnalysisView, "sharePage" | "problem"> {
   const { files } = useServices();
   const decimals = useDecimals();
   const { runAction, problem } = useAsyncAction();
+  const [wasAsked, setAsked] = useState(false);
+  if (wasAsked && !refused) {
+    setAsked(false);
+  }
   const share = async (): Promise<void> => {
     if (result && !isUnavailable(result)) {
       const html = samplePage(sample, { ...choices, decimals, interval: result });
       await files.sharePdf(exportFileName([sample.record.name, "Report"], "pdf"), html);
     }
   };
-  return { sharePage: () => runAction(share), problem };
+  return {
+    sharePage: () => (refused ? setAsked(true) : runAction(share)),
+    problem: wasAsked ? untilCorrected("No report", refused) : problem,
+  };
 }
 
 export function useAnalysis(sample: LoadedSample): AnalysisView {
   const stack = useStack();
-  const [section, setSection] = useState<Section>("Intervals");
-  const [isCentred, setCentred] = useState(false);
+  const sampleId = sample.record.id;
+  const [section, setSection] = useChoice<Section>(sampleId, "section", "Intervals");
+  const [isCentred, setCentred] = useChoice(sampleId, "centred bars", false);
   const alpha = useHeldWhileHidden(useAlpha()[0]);
-  const sigma = useNumberInput(SIGMA_RULE);
-  const intervals = useSampleIntervals(sample, sigma);
-  const hypotheses = useHypotheses(sample, sigma.value ?? null);
+  const sigma = numberInput("Known σ", SIGMA_RULE, useChoice(sampleId, "sigma", ""));
+  const isBinary = useMemo(() => binaryProportion(sample) !== null, [sample]);
+  const intervals = useSampleIntervals(sample, sigma, isBinary);
+  const hypotheses = useHypotheses(sample, sigma, isBinary);
   const note = section === "Descriptives" || section === "Intervals" ? null : noSpreadNote(sample);
   const content = useMemo(
     () => (note ? {} : sectionContent(sample, section, { alpha, isCentred })),
     [sample, section, alpha, isCentred, note],
   );
-  const own: Partial<Record<Section, Report | null>> = {
-    Intervals: intervals.report,
-    Hypotheses: hypotheses.test.result?.report,
+  const own: Partial<Record<Section, SectionContent>> = {
+    Intervals: intervals,
+    Hypotheses: { report: hypotheses.test.result?.report, refused: hypotheses.test.refused },
   };
-  const sampleId = sample.record.id;
+  const { report = null, refused = null } = (!note && own[section]) || content;
   return {
     section,
     setSection,
     note,
-    report: note ? null : (own[section] ?? content.report ?? null),
+    report,
+    refused,
     intervals,
     fit: content.fit ?? null,
     hypotheses,

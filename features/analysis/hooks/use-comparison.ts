@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from "react";
 
 import { readGaps, readValues } from "@/core/library/samples";
 import { useActiveFolder, useServices } from "@/core/state/services";
+import { useChoice } from "@/core/state/use-choice";
 import { usePacedJob } from "@/core/state/use-paced";
 import { type Compared, comparisonStudy, type Study } from "@/domain/inference/study";
 import { oldestFirst, type Pairing, pairingOf } from "@/domain/pairing";
@@ -9,6 +10,7 @@ import type { SampleRecord } from "@/domain/records/index-records";
 import { messageForUser } from "@/domain/refusal";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
+import { firstRefused, type RefusedField } from "@/shared/forms/number-input";
 
 import { type IntervalView, useInterval } from "./use-interval";
 import { type TestView, useTest } from "./use-test";
@@ -32,12 +34,13 @@ export interface ComparisonView extends Comparison {
   readonly interval: IntervalView;
   readonly test: TestView;
   readonly report: Report | null;
+  readonly refused: RefusedField | null;
 }
 
-function compare(samples: readonly Compared[], design: Design, agreed: boolean): Comparison {
+function compare(samples: readonly Compared[], design: Design, agreedTo: string): Comparison {
   try {
     const pairing = design === "paired" ? pairingOf(samples, "comparison") : null;
-    return pairing?.consent && !agreed
+    return pairing?.consent && pairing.consent.question !== agreedTo
       ? { consent: pairing.consent }
       : { study: comparisonStudy(samples, pairing) };
   } catch (error) {
@@ -51,9 +54,11 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
   const [chosen] = useState(() =>
     oldestFirst(contents?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []),
   );
-  const [design, setDesign] = useState<Design | null>(null);
-  const [swapped, setSwapped] = useState(false);
-  const [agreed, setAgreed] = useState(false);
+  const subject = chosen.map(({ id }) => id).join(" and ");
+  const [design, setDesign] = useChoice<Design | null>(subject, "design", null);
+  const [swapped, setSwapped] = useChoice(subject, "swapped", false);
+  // An edit can change the question, and it is then asked again.
+  const [agreedTo, setAgreedTo] = useChoice(subject, "agreed to", "");
   const read = useCallback(
     () =>
       Promise.all(
@@ -66,13 +71,13 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
     [library, chosen],
   );
   const { value: loaded, problem } = usePacedJob(read);
-  const outcome = useMemo(
+  const outcome = useMemo<Comparison>(
     () =>
-      loaded && design ? compare(swapped ? [...loaded].reverse() : loaded, design, agreed) : {},
-    [loaded, design, swapped, agreed],
+      loaded && design ? compare(swapped ? [...loaded].reverse() : loaded, design, agreedTo) : {},
+    [loaded, design, swapped, agreedTo],
   );
-  const interval = useInterval(outcome.study ?? null, null);
-  const test = useTest(outcome.study ?? null, "difference", null);
+  const interval = useInterval(subject, outcome.study ?? null);
+  const test = useTest(subject, outcome.study ?? null, { about: "difference" });
   return {
     problem,
     ...outcome,
@@ -80,9 +85,10 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
     design,
     setDesign,
     swap: () => setSwapped(!swapped),
-    agree: () => setAgreed(true),
+    agree: () => setAgreedTo(outcome.consent?.question ?? ""),
     interval,
     test,
     report: joinReports([reportIn(interval.result), test.result?.report]),
+    refused: outcome.study ? firstRefused([interval, test]) : null,
   };
 }

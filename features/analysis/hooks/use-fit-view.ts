@@ -1,5 +1,6 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
+import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
 import { histogramOf, type LoadedSample } from "@/domain/analysis/sample-analysis";
 import { cdfSteps } from "@/domain/charts/fit-plots";
@@ -10,7 +11,7 @@ import { histogramReport } from "@/domain/reports/histogram";
 import type { Report } from "@/domain/reports/report";
 import { automaticBins, exponentialApplies, MAX_BINS, MIN_BINS } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
-import { useNumberInput } from "@/shared/forms/use-number-input";
+import { numberInput, type RefusedField } from "@/shared/forms/number-input";
 
 const BIN_RULE = wholeField(MIN_BINS, MAX_BINS);
 
@@ -22,13 +23,14 @@ interface DrawnFit {
 
 export interface FitView {
   readonly bins: LabeledInputProps;
+  readonly refused: RefusedField | null;
   readonly isCentred: boolean;
   readonly setCentred: (centred: boolean) => void;
   readonly applicable: readonly FitName[];
   readonly curves: readonly FitName[];
   readonly toggle: (fit: FitName) => void;
   readonly fit: FitResult;
-  /** Null while the bin count is invalid, and for a sample with no spread. */
+  /** Null while the bin count is refused, and for a sample with no spread. */
   readonly drawn: DrawnFit | null;
 }
 
@@ -47,10 +49,11 @@ function drawFit(sample: LoadedSample, histogram: SavedHistogram | null): DrawnF
 
 export function useFitView(sample: LoadedSample): FitView {
   const { summary } = sample;
+  const { id } = sample.record;
   const [alpha] = useAlpha();
-  const typed = useNumberInput(BIN_RULE);
-  const [isCentred, setCentred] = useState(false);
-  const [curves, setCurves] = useState<readonly FitName[]>(FITS);
+  const typed = numberInput("Bins", BIN_RULE, useChoice(id, "bins", ""));
+  const [isCentred, setCentred] = useChoice(id, "centred bars", false);
+  const [curves, setCurves] = useChoice<readonly FitName[]>(id, "curves", FITS);
   const automatic = automaticBins(summary.n);
   const binCount = typed.value ?? automatic;
   const fit = useMemo(() => fitResult(sample, { alpha, binCount }), [sample, alpha, binCount]);
@@ -61,10 +64,10 @@ export function useFitView(sample: LoadedSample): FitView {
   return {
     bins: {
       ...typed.props,
-      label: "Bins",
       placeholder: "Automatic",
       help: `${MIN_BINS} to ${MAX_BINS}, or empty for automatic (${automatic}).${isCentred ? " The Pearson test uses these." : ""}`,
     },
+    refused: typed.refused,
     isCentred,
     setCentred,
     applicable: FITS.filter((name) => name !== "exponential" || exponentialApplies(summary)),
@@ -74,6 +77,6 @@ export function useFitView(sample: LoadedSample): FitView {
         curves.includes(name) ? curves.filter((other) => other !== name) : [...curves, name],
       ),
     fit,
-    drawn: typed.props.error ? null : drawn,
+    drawn: typed.refused ? null : drawn,
   };
 }

@@ -1,6 +1,6 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
-import { useConfidence } from "@/core/state/use-levels";
+import { useChoice } from "@/core/state/use-choice";
 import type { Numbering } from "@/domain/inference/interval-caution";
 import {
   intervalContext,
@@ -9,29 +9,46 @@ import {
 } from "@/domain/inference/interval-result";
 import type { Study } from "@/domain/inference/study";
 import type { Alternative, Outcome } from "@/math";
+import { firstRefused, type NumberInput, type RefusedField } from "@/shared/forms/number-input";
+
+import { useLevel } from "./use-level";
 
 const SAME_PLACE: Numbering = (index) => index;
 
 export interface IntervalView {
-  readonly confidence: number;
-  readonly setConfidence: (confidence: number) => void;
+  readonly study: Study | null;
+  /** Null while the level is refused. */
+  readonly confidence: number | null;
   readonly side: Alternative;
   readonly setSide: (side: Alternative) => void;
-  /** Null while there is no study. */
+  /** The level or σ, if either is. */
+  readonly refused: RefusedField | null;
+  /** Null while there is no study, or a field is refused. */
   readonly result: Outcome<IntervalResult> | null;
 }
 
+interface IntervalOptions {
+  readonly sigma?: NumberInput | null;
+  readonly placeOf?: Numbering;
+}
+
 export function useInterval(
+  subject: string,
   study: Study | null,
-  sigma: number | null,
-  placeOf: Numbering = SAME_PLACE,
+  { sigma: typedSigma = null, placeOf = SAME_PLACE }: IntervalOptions = {},
 ): IntervalView {
-  const [confidence, setConfidence] = useConfidence();
-  const [side, setSide] = useState<Alternative>("twoSided");
+  const level = useLevel();
+  const { confidence } = level;
+  const [side, setSide] = useChoice<Alternative>(subject, "side", "twoSided");
+  const sigma = typedSigma?.value ?? null;
+  const refused = firstRefused([level, typedSigma]);
   const context = useMemo(() => study && intervalContext(study, placeOf), [study, placeOf]);
   const result = useMemo(
-    () => study && context && intervalResult(study, { confidence, side, sigma }, context),
-    [study, context, confidence, side, sigma],
+    () =>
+      study && context && confidence !== null && !refused
+        ? intervalResult(study, { confidence, side, sigma }, context)
+        : null,
+    [study, context, confidence, side, sigma, refused],
   );
-  return { confidence, setConfidence, side, setSide, result };
+  return { study, confidence, side, setSide, refused, result };
 }

@@ -7,7 +7,7 @@ import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
 import { isUnavailable } from "@/math";
-import type { NumberInput } from "@/shared/forms/use-number-input";
+import { firstRefused, type NumberInput, type RefusedField } from "@/shared/forms/number-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import { type IntervalView, useInterval } from "./use-interval";
@@ -19,6 +19,7 @@ export interface SampleIntervals {
   readonly size: SampleSizeView;
   readonly spread: Report | null;
   readonly report: Report | null;
+  readonly refused: RefusedField | null;
   /** The place among all values of the one that the caution names. */
   readonly outlier: number | null;
   readonly exclude: (place: number) => void;
@@ -26,17 +27,22 @@ export interface SampleIntervals {
   readonly problem: string | null;
 }
 
-export function useSampleIntervals(sample: LoadedSample, sigma: NumberInput): SampleIntervals {
+export function useSampleIntervals(
+  sample: LoadedSample,
+  sigma: NumberInput,
+  isBinary: boolean,
+): SampleIntervals {
   const { library } = useServices();
   const { record, allValues: values, study, summary, placeOf } = sample;
   const { runAction, problem } = useAsyncAction();
-  const interval = useInterval(study, sigma.value ?? null, placeOf);
+  const interval = useInterval(record.id, study, { sigma, placeOf });
   const { confidence, result } = interval;
-  const size = useSampleSize(
-    { sd: sigma.value ?? summary.sd, sigmaKnown: sigma.value !== undefined },
-    confidence,
+  const basis = { sd: sigma.value ?? summary.sd, sigmaKnown: sigma.value !== undefined };
+  const size = useSampleSize(record.id, sigma.refused ? null : basis, isBinary);
+  const spread = useMemo(
+    () => (confidence === null ? null : sampleSpreadReport(sample, confidence)),
+    [sample, confidence],
   );
-  const spread = useMemo(() => sampleSpreadReport(sample, confidence), [sample, confidence]);
   const outlier = result && !isUnavailable(result) ? result.caution?.outlier : undefined;
   return {
     interval,
@@ -44,6 +50,7 @@ export function useSampleIntervals(sample: LoadedSample, sigma: NumberInput): Sa
     size,
     spread,
     report: joinReports([reportIn(result), spread, size.report]),
+    refused: firstRefused([interval, size]),
     outlier: outlier ?? null,
     exclude: (place) =>
       runAction(() => setExcluded(library, record, { values, places: [place], excluded: true })),

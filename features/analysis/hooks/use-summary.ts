@@ -1,5 +1,4 @@
-import { useState } from "react";
-
+import { useChoice } from "@/core/state/use-choice";
 import {
   countRule,
   SD_RULE,
@@ -14,7 +13,12 @@ import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
 import type { Estimate } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
-import { type NumberInput, useNumberInput } from "@/shared/forms/use-number-input";
+import {
+  firstRefused,
+  type NumberInput,
+  numberInput,
+  type RefusedField,
+} from "@/shared/forms/number-input";
 
 import { type IntervalView, useInterval } from "./use-interval";
 import { type SampleSizeView, useSampleSize } from "./use-sample-size";
@@ -27,6 +31,7 @@ export const SUMMARY_KINDS = {
 } as const;
 export type SummaryKind = keyof typeof SUMMARY_KINDS;
 
+const SUBJECT = "typed summary";
 const MEAN_RULE = valueRule("The mean");
 const EXPECTED_RULE = shareRule("The expected proportion");
 const UNKNOWN_PROPORTION = 0.5;
@@ -36,6 +41,8 @@ export interface SummaryView {
   readonly setKind: (kind: SummaryKind) => void;
   readonly fields: readonly LabeledInputProps[];
   readonly interval: IntervalView;
+  /** Whether s and n are there. `spread` needs the level too. */
+  readonly hasSpread: boolean;
   readonly spread: Report | null;
   readonly testsSd: boolean;
   readonly setTestsSd: (testsSd: boolean) => void;
@@ -45,14 +52,15 @@ export interface SummaryView {
   /** The proportion that a sample size is planned for; null for a mean. */
   readonly expected: LabeledInputProps | null;
   readonly report: Report | null;
+  readonly refused: RefusedField | null;
 }
 
 interface Typed {
-  readonly fields: readonly LabeledInputProps[];
+  readonly fields: readonly NumberInput[];
   readonly study: Study | null;
   /** From s and n alone, the SD has an interval and a test. */
   readonly spreadStudy: Study | null;
-  readonly sd: number | undefined;
+  readonly sd: NumberInput;
 }
 
 function spreadOfFields(n: NumberInput, sd: NumberInput): Omit<Estimate, "mean"> | null {
@@ -60,53 +68,69 @@ function spreadOfFields(n: NumberInput, sd: NumberInput): Omit<Estimate, "mean">
 }
 
 function useTypedSummary(kind: SummaryKind): Typed {
-  const n = useNumberInput(countRule("n", kind === "s" ? 2 : 1));
-  const mean = useNumberInput(MEAN_RULE);
-  const sd = useNumberInput(kind === "s" ? SD_RULE : SIGMA_RULE);
-  const successes = useNumberInput(countRule("Successes", 0, n.value));
-  const size = { label: "Sample size n", ...n.props };
+  const n = numberInput(
+    "Sample size n",
+    countRule("n", kind === "s" ? 2 : 1),
+    useChoice(SUBJECT, "n", ""),
+  );
+  const mean = numberInput("Mean", MEAN_RULE, useChoice(SUBJECT, "mean", ""));
+  const sdText = useChoice(SUBJECT, "sd", "");
+  const sd =
+    kind === "s"
+      ? numberInput("SD s", SD_RULE, sdText)
+      : numberInput("Known σ", SIGMA_RULE, sdText);
+  const successes = numberInput(
+    "Successes",
+    countRule("Successes", 0, n.value),
+    useChoice(SUBJECT, "successes", ""),
+  );
   if (kind === "proportion") {
     const isWhole = successes.value !== undefined && n.value !== undefined;
     return {
-      fields: [{ label: "Successes", ...successes.props }, size],
+      fields: [successes, n],
       study: isWhole ? proportionStudy({ successes: successes.value, n: n.value }) : null,
       spreadStudy: null,
-      sd: undefined,
+      sd,
     };
   }
   const spread = spreadOfFields(n, sd);
   return {
-    fields: [
-      size,
-      { label: "Mean", ...mean.props },
-      { label: kind === "s" ? "SD s" : "Known σ", ...sd.props },
-    ],
+    fields: [n, mean, sd],
     study:
       spread && mean.value !== undefined
         ? summaryStudy({ ...spread, mean: mean.value }, kind === "sigma")
         : null,
     spreadStudy: spread && kind === "s" ? sdStudy(spread) : null,
-    sd: sd.value,
+    sd,
   };
+}
+
+/** What a sample size is planned for while no proportion is typed. */
+function plannedProportion(study: Study | null): number {
+  const observed =
+    study?.kind === "proportion" ? study.proportion.successes / study.proportion.n : 0;
+  return observed > 0 && observed < 1 ? observed : UNKNOWN_PROPORTION;
 }
 
 function useSummarySize(
   kind: SummaryKind,
-  { study, sd }: Typed,
-  confidence: number,
-): Pick<SummaryView, "size" | "expected"> {
-  const expected = useNumberInput(EXPECTED_RULE);
-  const observed =
-    study?.kind === "proportion" ? study.proportion.successes / study.proportion.n : 0;
-  const fallback = observed > 0 && observed < 1 ? observed : UNKNOWN_PROPORTION;
+  { study, sd, fields }: Typed,
+): Pick<SummaryView, "size" | "expected" | "refused"> {
+  const expected = numberInput(
+    "Expected proportion",
+    EXPECTED_RULE,
+    useChoice(SUBJECT, "expected", ""),
+  );
   const isProportion = kind === "proportion";
-  const forShare = expected.props.error ? null : { proportion: expected.value ?? fallback };
-  const forMean = sd === undefined ? null : { sd, sigmaKnown: kind === "sigma" };
+  const fallback = plannedProportion(study);
+  const proportion = expected.value ?? (firstRefused([expected, ...fields]) ? null : fallback);
+  const forShare = proportion === null ? null : { proportion };
+  const forMean = sd.value === undefined ? null : { sd: sd.value, sigmaKnown: kind === "sigma" };
+  const size = useSampleSize(SUBJECT, isProportion ? forShare : forMean, isProportion);
   return {
-    size: useSampleSize(isProportion ? forShare : forMean, confidence),
-    expected: isProportion
-      ? { label: "Expected proportion", placeholder: showBrief(fallback, 0), ...expected.props }
-      : null,
+    size,
+    expected: isProportion ? { placeholder: showBrief(fallback, 0), ...expected.props } : null,
+    refused: firstRefused([size, isProportion ? expected : null]),
   };
 }
 
@@ -114,12 +138,12 @@ function useSummaryTest(
   kind: SummaryKind,
   typed: Typed,
 ): Pick<SummaryView, "test" | "testsSd" | "setTestsSd"> {
-  const [wantsSd, setTestsSd] = useState(false);
+  const [wantsSd, setTestsSd] = useChoice(SUBJECT, "tests the SD", false);
   const { study, spreadStudy } = typed;
   const tests = {
-    mean: useTest(study, "mean", kind === "sigma" ? (typed.sd ?? null) : null),
-    sd: useTest(spreadStudy, "sd", null),
-    proportion: useTest(study, "proportion", null),
+    mean: useTest(SUBJECT, study, { about: "mean", sigma: kind === "sigma" ? typed.sd : null }),
+    sd: useTest(SUBJECT, spreadStudy, { about: "sd" }),
+    proportion: useTest(SUBJECT, study, { about: "proportion" }),
   };
   const testsSd = spreadStudy !== null && (wantsSd || study === null);
   const ownTest = study && tests[kind === "proportion" ? "proportion" : "mean"];
@@ -127,20 +151,24 @@ function useSummaryTest(
 }
 
 export function useSummary(): SummaryView {
-  const [kind, setKind] = useState<SummaryKind>("s");
+  const [kind, setKind] = useChoice<SummaryKind>(SUBJECT, "kind", "s");
   const typed = useTypedSummary(kind);
-  const interval = useInterval(typed.study, kind === "sigma" ? (typed.sd ?? null) : null);
+  const interval = useInterval(SUBJECT, typed.study, { sigma: kind === "sigma" ? typed.sd : null });
   const testing = useSummaryTest(kind, typed);
-  const sizing = useSummarySize(kind, typed, interval.confidence);
-  const spread = typed.spreadStudy && spreadReport(typed.spreadStudy, interval.confidence);
+  const sizing = useSummarySize(kind, typed);
+  const { confidence } = interval;
+  const spread =
+    typed.spreadStudy && confidence !== null ? spreadReport(typed.spreadStudy, confidence) : null;
   return {
     kind,
     setKind,
-    fields: typed.fields,
+    fields: typed.fields.map(({ props }) => props),
     interval,
+    hasSpread: typed.spreadStudy !== null,
     spread,
     ...testing,
     ...sizing,
+    refused: firstRefused([...typed.fields, interval, testing.test, sizing]),
     report: joinReports([
       reportIn(interval.result),
       spread,

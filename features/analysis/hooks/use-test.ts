@@ -1,5 +1,6 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
+import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
 import {
   type Tested,
@@ -9,8 +10,14 @@ import {
 } from "@/domain/inference/hypothesis";
 import { positiveRule, shareRule, valueRule } from "@/domain/inference/input-rules";
 import type { Study } from "@/domain/inference/study";
+import { orPercent } from "@/domain/numbers/number-field";
 import type { Alternative } from "@/math";
-import { type NumberInput, useNumberInput } from "@/shared/forms/use-number-input";
+import {
+  firstRefused,
+  type NumberInput,
+  numberInput,
+  type RefusedField,
+} from "@/shared/forms/number-input";
 
 const NULL_RULES = {
   mean: valueRule("μ0"),
@@ -18,6 +25,7 @@ const NULL_RULES = {
   proportion: shareRule("p0"),
   difference: valueRule("The difference"),
 };
+const BINARY_MEAN_RULE = orPercent(NULL_RULES.mean);
 
 export interface TestView {
   readonly symbol: string;
@@ -25,23 +33,46 @@ export interface TestView {
   readonly nullValue: NumberInput;
   readonly alternative: Alternative;
   readonly setAlternative: (alternative: Alternative) => void;
-  /** Null until there is a study and a hypothesized value. */
+  /** The hypothesized value or σ, if either is. */
+  readonly refused: RefusedField | null;
+  /** Null until there is a study and a hypothesized value, and while a field is refused. */
   readonly result: TestResult | null;
 }
 
 const NULL_NAMES = { mean: "μ0", sd: "σ0", proportion: "p0", difference: "difference" };
 
-export function useTest(study: Study | null, about: Tested, sigma: number | null): TestView {
+interface TestOptions {
+  readonly about: Tested;
+  readonly sigma?: NumberInput | null;
+  /** The values are 0s and 1s, so their mean is a proportion. */
+  readonly isBinary?: boolean;
+}
+
+export function useTest(
+  subject: string,
+  study: Study | null,
+  { about, sigma: typedSigma = null, isBinary }: TestOptions,
+): TestView {
   const [alpha] = useAlpha();
-  const nullValue = useNumberInput(NULL_RULES[about], about === "difference" ? "0" : "");
-  const [alternative, setAlternative] = useState<Alternative>("twoSided");
+  const nullValue = numberInput(
+    `Hypothesized ${NULL_NAMES[about]}`,
+    isBinary ? BINARY_MEAN_RULE : NULL_RULES[about],
+    useChoice(subject, `hypothesized ${about}`, about === "difference" ? "0" : ""),
+  );
+  const [alternative, setAlternative] = useChoice<Alternative>(
+    subject,
+    `alternative ${about}`,
+    "twoSided",
+  );
+  const sigma = typedSigma?.value ?? null;
+  const refused = firstRefused([nullValue, typedSigma]);
   const { value } = nullValue;
   const result = useMemo(
     () =>
-      study && value !== undefined
+      study && value !== undefined && !refused
         ? testResult(study, { about, nullValue: value, alternative, alpha, sigma })
         : null,
-    [study, about, value, alternative, alpha, sigma],
+    [study, about, value, alternative, alpha, sigma, refused],
   );
   return {
     symbol: TESTED_SYMBOLS[about],
@@ -49,6 +80,7 @@ export function useTest(study: Study | null, about: Tested, sigma: number | null
     nullValue,
     alternative,
     setAlternative,
+    refused,
     result,
   };
 }

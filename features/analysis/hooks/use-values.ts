@@ -1,7 +1,8 @@
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 
 import { setExcluded } from "@/core/library/samples";
 import { useServices } from "@/core/state/services";
+import { useChoice } from "@/core/state/use-choice";
 import { usePaced } from "@/core/state/use-paced";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
@@ -42,7 +43,7 @@ function* sortedPlaces(values: readonly number[]): Generator<number, Uint32Array
 
 export function useValues({ record, allValues }: LoadedSample): ValuesView {
   const { library } = useServices();
-  const [isSorted, setSorted] = useState(false);
+  const [isSorted, setSorted] = useChoice(record.id, "sorted", false);
   const { runAction, problem } = useAsyncAction();
   const sort = useCallback(() => sortedPlaces(isSorted ? allValues : []), [isSorted, allValues]);
   const { value: places } = usePaced(sort, 30);

@@ -21,7 +21,7 @@ interface AnalysisPageProps {
 function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
   const view = useAnalysis(sample);
   const { record } = sample;
-  const { section, report, histogram } = view;
+  const { section, report, refused, histogram } = view;
   const actions = (
     <>
       <TextButton label="Report" onPress={view.sharePage} />
@@ -42,9 +42,9 @@ function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
       toolbar={<SectionTabs names={SECTIONS} value={section} onChange={view.setSection} />}
       scrollKey={section}
       footer={
-        report &&
+        (report ?? refused) &&
         !view.hypotheses.isOpen && (
-          <ResultBar report={report} sources={[record]} histogram={histogram} />
+          <ResultBar report={report} refused={refused} sources={[record]} histogram={histogram} />
         )
       }
     >

@@ -19,10 +19,15 @@ const DESIGN_NAMES = { paired: "Paired", independent: "Independent" };
 
 export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison">): ReactElement {
   const view = useComparison(params.sampleIds);
-  const { samples, design, consent, study, report } = view;
+  const { samples, design, consent, study, report, refused } = view;
   const [first, second] = samples.map(({ name }) => name);
   return (
-    <Page title="Compare" footer={report && <ResultBar report={report} sources={samples} />}>
+    <Page
+      title="Compare"
+      footer={
+        (report ?? refused) && <ResultBar report={report} refused={refused} sources={samples} />
+      }
+    >
       <Card>
         <View style={layout.row}>
           <View style={layout.fill}>

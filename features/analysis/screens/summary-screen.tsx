@@ -19,9 +19,12 @@ const KINDS = Object.keys(SUMMARY_KINDS) as SummaryKind[];
 
 export function SummaryScreen(): ReactElement {
   const view = useSummary();
-  const { interval, spread, test, report } = view;
+  const { interval, hasSpread, spread, test, report, refused } = view;
   return (
-    <Page title="From a summary" footer={report && <ResultBar report={report} sources={[]} />}>
+    <Page
+      title="From a summary"
+      footer={(report ?? refused) && <ResultBar report={report} refused={refused} sources={[]} />}
+    >
       <Card>
         <ChoiceChips
           label="What you have"
@@ -39,12 +42,10 @@ export function SummaryScreen(): ReactElement {
         </View>
       </Card>
       <IntervalCard interval={interval} />
-      {spread && (
-        <SpreadCard report={spread}>{interval.result === null && <LevelChips />}</SpreadCard>
-      )}
+      {hasSpread && <SpreadCard report={spread}>{!interval.study && <LevelChips />}</SpreadCard>}
       {test && (
         <Card title="Test">
-          {spread && interval.result && (
+          {hasSpread && interval.study && (
             <ChoiceChips
               hideLabel
               label="What to test"
@@ -58,8 +59,8 @@ export function SummaryScreen(): ReactElement {
         </Card>
       )}
       <Card title="How many values do I need?">
-        {interval.result === null && spread === null && <LevelChips />}
-        <SampleSizeForm size={view.size} confidence={interval.confidence}>
+        {!interval.study && !hasSpread && <LevelChips />}
+        <SampleSizeForm size={view.size}>
           {view.expected ? (
             <LabeledInput {...view.expected} />
           ) : (

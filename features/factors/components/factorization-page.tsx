@@ -71,6 +71,7 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
               value={choices.count}
               error={countError}
               onChangeText={(count) => choose({ count })}
+              onBlur={view.leaveCount}
             />
           )}
           <ChoiceChips

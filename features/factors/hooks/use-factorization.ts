@@ -20,6 +20,7 @@ import { matrixReport } from "@/domain/reports/matrix-table";
 import { showReport } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
 import { type Factorization, factorizationSteps, isUnavailable, type Unfactorable } from "@/math";
+import { useValueBeforeTyping } from "@/shared/forms/use-value-before-typing";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import type { StoredMatrix } from "./use-matrix";
@@ -41,6 +42,7 @@ export interface Solution extends ReportExport {
 export interface FactorizationView {
   readonly choices: FactorChoices;
   readonly choose: (change: Partial<FactorChoices>) => void;
+  readonly leaveCount: () => void;
   readonly countError: string | undefined;
   readonly progress: number | undefined;
   /** Why the matrix has no solution. */
@@ -79,21 +81,25 @@ function* solve(
 
 function useChoices(
   record: MatrixRecord,
-): Pick<FactorizationView, "choices" | "choose" | "settingsProblem"> {
+): Pick<FactorizationView, "choices" | "choose" | "leaveCount" | "settingsProblem"> {
   const { library } = useServices();
   const { follow, problem } = useAsyncAction();
   const [choices, setChoices] = useState<FactorChoices>(() => {
     const { factors, ...rest } = record.factorSettings;
     return { ...rest, byHand: factors !== null, count: String(factors ?? 2) };
   });
+  const { typedOrBefore, endTyping } = useValueBeforeTyping(record.factorSettings);
   const choose: FactorizationView["choose"] = (change) => {
-    setChoices({ ...choices, ...change });
-    const { settings } = readChoices({ ...choices, ...change }, record.k);
-    if (settings) {
-      follow(setFactorSettings(library, record, settings));
+    const next = { ...choices, ...change };
+    setChoices(next);
+    const { factors } = typedOrBefore(readChoices(next, record.k).settings);
+    if (change.count === undefined) {
+      endTyping();
     }
+    const { method, rotation } = next;
+    follow(setFactorSettings(library, record, { method, rotation, factors }));
   };
-  return { choices, choose, settingsProblem: problem };
+  return { choices, choose, leaveCount: endTyping, settingsProblem: problem };
 }
 
 function useSolution(

@@ -5,10 +5,12 @@ import type { Settings } from "@/domain/records/settings";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import type { BackupSource } from "./use-backup";
+import { type DefaultLevel, useDefaultLevel } from "./use-default-level";
 
 export interface SettingsForm {
   readonly settings: Settings;
   readonly change: (changed: Partial<Settings>) => void;
+  readonly level: DefaultLevel;
   readonly backup: BackupSource;
   /** The names of the damaged data that is kept. */
   readonly setAside: readonly string[];
@@ -19,26 +21,32 @@ export interface SettingsForm {
 export function useSettings(): SettingsForm {
   const { library, session, files } = useServices();
   const { follow, problem } = useAsyncAction();
+  const settings = useCatalog((catalog) => catalog.settings);
+  const change: SettingsForm["change"] = (changed) =>
+    follow(
+      changeSettings(library, changed).then(() => {
+        // A new default applies at once, over what was picked on an analysis screen.
+        session.setState({
+          ...(changed.defaultConfidence && { confidence: null, typedLevel: null }),
+          ...(changed.defaultAlpha && { alpha: null }),
+        });
+      }),
+    );
   return {
-    settings: useCatalog(({ settings }) => settings),
+    settings,
     problem,
     backup: {
       files,
       openLibrary: async () => library,
-      lastBackupAt: useCatalog(({ settings }) => settings.lastBackupAt),
-      onRestored: () => session.setState({ confidence: null, alpha: null, selection: null }),
+      lastBackupAt: settings.lastBackupAt,
+      onRestored: () =>
+        session.setState({ confidence: null, typedLevel: null, alpha: null, selection: null }),
     },
     setAside: useCatalog(({ setAside }) => setAside).map(({ label }) => label),
     deleteSetAside: () => deleteSetAside(library),
-    change: (changed) =>
-      follow(
-        changeSettings(library, changed).then(() => {
-          // A new default applies at once, over what was picked on an analysis screen.
-          session.setState({
-            ...(changed.defaultConfidence && { confidence: null }),
-            ...(changed.defaultAlpha && { alpha: null }),
-          });
-        }),
-      ),
+    change,
+    level: useDefaultLevel(settings.defaultConfidence, (defaultConfidence) =>
+      change({ defaultConfidence }),
+    ),
   };
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { LEVEL_RULE } from "@/domain/inference/input-rules";
 import { showAlpha, showLevel } from "@/domain/numbers/display";
 import { ALPHAS, CONFIDENCE_LEVELS, DECIMALS } from "@/domain/records/settings";
 import { BackupCard } from "@/features/settings/components/backup-card";
@@ -13,18 +12,15 @@ import { ChipsWithOther } from "@/shared/forms/chips-with-other";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 
 export function SettingsScreen(): ReactElement {
-  const { settings, change, problem, backup, setAside, deleteSetAside } = useSettings();
+  const { settings, change, level, problem, backup, setAside, deleteSetAside } = useSettings();
   return (
     <Page title="Settings" problem={problem}>
       <Card>
         <ChipsWithOther
-          otherLabel="Level in %"
-          rule={LEVEL_RULE}
           label="Default confidence"
           options={CONFIDENCE_LEVELS}
           nameOf={showLevel}
-          value={settings.defaultConfidence}
-          onChange={(defaultConfidence) => change({ defaultConfidence })}
+          {...level}
         />
         <ChoiceChips
           label="Default α"
