@@ -220,3 +220,33 @@ test("the loadings lead, with their communalities, and a name's error goes with 
   await user.openCsv("bad.csv", "a,b,c\n1,.9,.9\n.9,1,-.9\n.9,-.9,1");
   await expect(user.text("not positive semidefinite")).toBeVisible();
 });
+
+test("a key replaces a tapped size, however often it is tapped", async ({ user }) => {
+  await user.tab("Factors");
+  await user.tap("New matrix");
+  for (const size of ["2", "22", "4"]) {
+    await user.field("Size k").click();
+    await user.keys(size);
+    await expect(user.field("Size k")).toHaveValue(size);
+  }
+  await user.field("Variable 1").fill("Age");
+  await user.keys(".5");
+  await expect(user.field("Size k")).toHaveValue("4");
+  await expect(user.field("Age × V2")).toHaveValue(".5");
+});
+
+test("minus changes a tapped cell's sign, Next selects a cell, and no key lands unseen", async ({
+  user,
+}) => {
+  await user.createMatrix("M", 3, [-0.464, -0.2, 0.1]);
+  await user.tap("Edit matrix");
+  await user.keys("5");
+  await expect(user.field("V1 × V2")).toHaveValue("-0.464");
+  await user.field("V1 × V2").click();
+  await user.keys("- -.3 25e2-");
+  await expect(user.field("V1 × V2")).toHaveValue("0.464");
+  await user.tap("Save");
+  const matrix = user.card("Correlation matrix");
+  await expect(user.cells(matrix, "V1")).toHaveText(["1.000", "0.464", "-0.300"]);
+  await expect(user.cells(matrix, "V2")).toHaveText(["0.464", "1.000", "0.250"]);
+});

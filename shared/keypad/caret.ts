@@ -7,6 +7,9 @@ export interface Caret {
   readonly split: (text: string) => AroundCaret;
   /** Puts the caret at this index of the text that the field is about to show. */
   readonly moveTo: (index: number, text: string) => void;
+  readonly selectAll: () => void;
+  /** With these, a tap selects the whole text rather than place a caret. */
+  readonly selectOnTapProps: TextInputProps;
   readonly inputProps: TextInputProps;
 }
 

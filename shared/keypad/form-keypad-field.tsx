@@ -17,7 +17,17 @@ interface FormKeypadFieldProps<Fields extends FieldValues, Output> extends Omit<
 export function FormKeypadField<Fields extends FieldValues, Output>({
   control,
   name,
+  isFallback,
   ...field
 }: FormKeypadFieldProps<Fields, Output>): ReactElement {
-  return <KeypadField {...useFieldBinding(control, name)} {...field} />;
+  const binding = useFieldBinding(control, name);
+  // With no caret in sight, a key may start a number but must not change one.
+  return (
+    <KeypadField
+      isFormField
+      isFallback={isFallback && binding.value === ""}
+      {...binding}
+      {...field}
+    />
+  );
 }

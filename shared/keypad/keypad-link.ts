@@ -26,14 +26,16 @@ export class KeypadLink {
     this.finished = false;
   }
 
-  /** It takes the keys while no other field has had the focus. */
-  fallBackTo(target: KeypadTarget): void {
+  /** It takes the keys while no other field has had the focus, until the result is called. */
+  fallBackTo(target: KeypadTarget): () => void {
     this.fallback = target;
+    return () => {
+      this.fallback = this.fallback === target ? null : this.fallback;
+    };
   }
 
   release(target: KeypadTarget): void {
     this.focused = this.focused === target ? null : this.focused;
-    this.fallback = this.fallback === target ? null : this.fallback;
   }
 }
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type SyntheticEvent, useContext } from "react";
+import { memo, type ReactElement, type SyntheticEvent, useRef } from "react";
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/shared/components/icon";
@@ -6,17 +6,12 @@ import { ThemedText } from "@/shared/components/themed-text";
 import { useColors } from "@/shared/theme/colors";
 import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
+import { COLUMNS, KEY_ROWS, NEXT } from "./key-grid";
 import { BACKSPACE } from "./keypad-keys";
-import { KeypadContext } from "./keypad-link";
+import { useKeyTouches } from "./use-key-touches";
 import { useSystemKeyboard } from "./use-system-keyboard";
+import { useTyping } from "./use-typing";
 
-const NEXT = "Next";
-const KEY_ROWS = [
-  ["7", "8", "9", BACKSPACE],
-  ["4", "5", "6", "-"],
-  ["1", "2", "3", "e"],
-  ["0", ".", NEXT],
-];
 const SPOKEN: Partial<Record<string, string>> = {
   [BACKSPACE]: "Backspace",
   "-": "Minus",
@@ -35,7 +30,10 @@ const KEEP_FOCUS = Platform.select({
 
 interface KeyProps {
   readonly symbol: string;
-  readonly height: number;
+  readonly columns: number;
+  readonly held: boolean;
+  /** For a mouse, a keyboard and a screen reader. Touches go to the keypad as a whole. */
+  readonly onActivate: (symbol: string) => void;
 }
 
 function KeyFace({ symbol }: Pick<KeyProps, "symbol">): ReactElement {
@@ -55,16 +53,15 @@ function KeyFace({ symbol }: Pick<KeyProps, "symbol">): ReactElement {
   );
 }
 
-function Key({ symbol, height }: KeyProps): ReactElement {
+const Key = memo(function Key({ symbol, columns, held, onActivate }: KeyProps): ReactElement {
   const colors = useColors();
-  const link = useContext(KeypadContext);
   const isNext = symbol === NEXT;
   return (
     <Pressable
       role="button"
       aria-label={SPOKEN[symbol] ?? symbol}
-      onPress={() => (isNext ? link.target?.next() : link.target?.press(symbol))}
-      style={[styles.target, { height, width: isNext ? "50%" : "25%" }]}
+      onPress={() => onActivate(symbol)}
+      style={[styles.target, { width: `${(100 * columns) / COLUMNS}%` }]}
       {...KEEP_FOCUS}
     >
       {({ pressed }) => (
@@ -74,8 +71,8 @@ function Key({ symbol, height }: KeyProps): ReactElement {
             layout.centred,
             styles.face,
             {
-              backgroundColor: isNext || pressed ? colors.accentTint : colors.inset,
-              borderColor: pressed ? colors.accent : colors.border,
+              backgroundColor: isNext || pressed || held ? colors.accentTint : colors.inset,
+              borderColor: pressed || held ? colors.accent : colors.border,
             },
           ]}
         >
@@ -84,6 +81,30 @@ function Key({ symbol, height }: KeyProps): ReactElement {
       )}
     </Pressable>
   );
+});
+
+function Keys(): ReactElement {
+  const keypad = useRef<View>(null);
+  const type = useTyping();
+  const { heldKey, touchProps } = useKeyTouches(keypad, type);
+  const height = useWindowDimensions().height < TALL_SCREEN ? TOUCH_TARGET + KEY_INSET : TALL_KEY;
+  return (
+    <View ref={keypad} role="group" aria-label="Keypad" style={styles.keys} {...touchProps}>
+      {KEY_ROWS.map((row) => (
+        <View key={row[0]} style={[styles.row, { height }]}>
+          {row.map((symbol, column) => (
+            <Key
+              key={symbol}
+              symbol={symbol}
+              columns={column === row.length - 1 ? COLUMNS - column : 1}
+              held={symbol === heldKey}
+              onActivate={type}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 /**
@@ -91,22 +112,13 @@ function Key({ symbol, height }: KeyProps): ReactElement {
  * minus. It gives way to the system keyboard while a name is being typed.
  */
 export const Keypad = memo(function Keypad(): ReactElement | null {
-  const { height } = useWindowDimensions();
-  if (useSystemKeyboard()) {
-    return null;
-  }
-  const keyHeight = height < TALL_SCREEN ? TOUCH_TARGET + KEY_INSET : TALL_KEY;
-  return (
-    <View role="group" aria-label="Keypad" style={styles.keys}>
-      {KEY_ROWS.flat().map((symbol) => (
-        <Key key={symbol} symbol={symbol} height={keyHeight} />
-      ))}
-    </View>
-  );
+  return useSystemKeyboard() ? null : <Keys />;
 });
 
 const styles = StyleSheet.create({
-  keys: { flexDirection: "row", flexWrap: "wrap", margin: -KEY_INSET },
+  // Keys are found by position, so a right-to-left phone must not mirror them.
+  keys: { margin: -KEY_INSET, ...Platform.select({ native: { direction: "ltr" as const } }) },
+  row: { flexDirection: "row" },
   target: { padding: KEY_INSET },
   face: { borderRadius: 12, borderWidth: 1 },
 });

@@ -1,55 +1,31 @@
-import { type RefObject, useLayoutEffect, useMemo, useRef } from "react";
+import { type RefObject, useLayoutEffect, useMemo, useState } from "react";
 import type { TextInput } from "react-native";
 
 import type { Caret } from "./caret";
-import { splitAtSelection } from "./keypad-keys";
+import { PhoneCaret } from "./phone-caret";
 
-interface Selection {
-  readonly start: number;
-  readonly end: number;
-}
-
-/**
- * A phone reports its selection late: after quick keys, a report can describe text that has since
- * grown. So reports count only from a touch or a hardware key until the keypad's next key.
- */
 export function useCaret(input: RefObject<TextInput | null>, value: string): Caret {
-  /** Null at the end of the text. */
-  const selection = useRef<Selection | null>(null);
-  const placedByUs = useRef(true);
+  const [caret] = useState(
+    () => new PhoneCaret(value, ({ start, end }) => input.current?.setSelection(start, end)),
+  );
+  useLayoutEffect(() => caret.drawn(value), [caret, value]);
 
-  useLayoutEffect(() => {
-    if (value === "") {
-      selection.current = null;
-    } else if (placedByUs.current) {
-      const index = selection.current?.start ?? value.length;
-      input.current?.setSelection(index, index);
-    }
-  }, [input, value]);
-
-  return useMemo(() => {
-    const trustReports = (): void => {
-      placedByUs.current = false;
-    };
-    return {
-      split: (text) => {
-        const { start, end } = selection.current ?? { start: text.length, end: text.length };
-        return splitAtSelection(text, start, end);
-      },
-      moveTo: (index, text) => {
-        placedByUs.current = true;
-        selection.current = index < text.length ? { start: index, end: index } : null;
-      },
+  return useMemo(
+    () => ({
+      split: (text) => caret.split(text),
+      moveTo: (index, text) => caret.moveTo(index, text),
+      selectAll: () => caret.selectAll(),
+      selectOnTapProps: { onPress: () => caret.selectAll() },
       inputProps: {
         showSoftInputOnFocus: false,
-        onPressIn: trustReports,
-        onChange: trustReports,
-        onSelectionChange: ({ nativeEvent }) => {
-          if (!placedByUs.current) {
-            selection.current = nativeEvent.selection;
-          }
-        },
+        // iOS recycles fields, and raises its keyboard in one that comes back with another
+        // `multiline` but the same `showSoftInputOnFocus`. So all keypad fields agree on both.
+        multiline: true,
+        onPressIn: () => caret.yieldToUser(),
+        onChange: () => caret.yieldToUser(),
+        onSelectionChange: ({ nativeEvent }) => caret.reported(nativeEvent),
       },
-    };
-  }, []);
+    }),
+    [caret],
+  );
 }

@@ -1,5 +1,5 @@
 import { type RefObject, useLayoutEffect, useMemo, useRef } from "react";
-import type { TextInput } from "react-native";
+import type { TextInput, TextInputProps } from "react-native";
 
 import type { Caret } from "./caret";
 import { splitAtSelection } from "./keypad-keys";
@@ -34,6 +34,8 @@ export function useCaret(input: RefObject<TextInput | null>, value: string): Car
           wanted.current = index;
         }
       },
+      selectAll: () => field.current?.select(),
+      selectOnTapProps: { onClick: () => field.current?.select() } as TextInputProps,
       inputProps: { inputMode: "none", blurOnSubmit: false },
     }),
     [field],

@@ -8,7 +8,7 @@ const CUT_SLACK = 32;
 
 /**
  * A phone's field reports a paste only as a change of text, once it has laid that text out. So the
- * field is capped, and a paste that reaches the cap is reported as cut short. It is multi-line,
+ * field is capped, and a paste that reaches the cap is reported as cut short. It must be multi-line,
  * since a single line would turn a pasted column's line ends into spaces.
  */
 export function usePaste(
@@ -16,7 +16,7 @@ export function usePaste(
   { value, caret, onChangeText, onPaste }: PasteOptions,
 ): TextInputProps {
   if (!onPaste) {
-    return { onChangeText };
+    return { maxLength: FIELD_CAPACITY, onChangeText };
   }
   const onChange = (changed: string): void => {
     const split = caret.split(value);
@@ -32,5 +32,5 @@ export function usePaste(
       onChangeText(changed);
     }
   };
-  return { multiline: true, maxLength: FIELD_CAPACITY, onChangeText: onChange };
+  return { maxLength: FIELD_CAPACITY, onChangeText: onChange };
 }

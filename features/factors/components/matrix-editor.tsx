@@ -122,6 +122,7 @@ export function MatrixEditor(source: MatrixFormSource): ReactElement {
             control={control}
             name="size"
             label="Size k"
+            selectTextOnFocus
             help={VARIABLE_RANGE}
             error={form.sizeError}
             onNext={() => cursor.next(null)}
