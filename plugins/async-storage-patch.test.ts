@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 
 const PACKAGE = "node_modules/@react-native-async-storage/async-storage";
@@ -31,6 +32,16 @@ test("iOS keeps a key whose file failed to read", () => {
   expect(installed("ios/RNCAsyncStorage.mm")).toMatch(
     /else if \(errorOut == NULL \|\| \*errorOut == nil\) \{[^}]*removeObjectForKey:key/,
   );
+});
+
+test("CocoaPods is told to compile the patched source, not to link Expo's precompiled copy", () => {
+  const resolved = execFileSync(
+    process.execPath,
+    ["node_modules/expo/bin/autolinking", "resolve", "--platform", "apple", "--json"],
+    { encoding: "utf8" },
+  );
+  const { name } = JSON.parse(installed("package.json"));
+  expect(JSON.parse(resolved).configuration).toEqual({ buildFromSource: [name] });
 });
 
 test("the patch is applied by every install, with or without development packages", () => {

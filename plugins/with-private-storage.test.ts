@@ -78,6 +78,12 @@ test("the iOS app has the scene life cycle, without which iOS 27 stops it at lau
   expect(iosFile("AppDelegate.swift")).not.toContain("UIWindow(frame:");
 });
 
-test("the iOS app asks for no permission, and keeps its storage out of backups", () => {
-  expect(iosFile("Info.plist")).not.toMatch(/UsageDescription|RCTAsyncStorageExcludeFromBackup/);
+test("the iOS app has the usage text that Save Image needs, and no other", () => {
+  const plist = iosFile("Info.plist");
+  expect(plist.match(/\w+UsageDescription/g)).toEqual(["NSPhotoLibraryAddUsageDescription"]);
+  expect(plist).toMatch(/UsageDescription<\/key>\s*<string>[^<]*Save Image/);
+});
+
+test("the iOS app keeps its storage out of backups", () => {
+  expect(iosFile("Info.plist")).not.toContain("RCTAsyncStorageExcludeFromBackup");
 });
