@@ -6,6 +6,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 import { csvText } from "@/domain/csv/text";
+import { exportFileName } from "@/domain/reports/csv-export";
 import { runToEnd } from "@/math";
 import { Refusal } from "@/domain/refusal";
 
@@ -47,7 +48,14 @@ function diskFull() {
   throw new Error("ENOSPC");
 }
 
-const OVER_ONE_CHUNK = "0123456789é".repeat(400_000);
+const SOME_MEGABYTES = "0123456789é".repeat(400_000);
+
+/** Makes files state other sizes than they have. */
+function stateSizes(sizeOf) {
+  jest.spyOn(File.prototype, "size", "get").mockImplementation(function () {
+    return sizeOf(this.uri);
+  });
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -210,15 +218,48 @@ describe("saving to a folder", () => {
     expect(deviceFiles.canSave).toBe(Platform.OS === "android");
   });
 
-  test("copies the file in pieces, under its name and type", async () => {
+  test("works in a cloud folder, which refuses to append and states the size late", async () => {
     const folder = offerFolder();
-    const uri = await deviceFiles.write("Run 1.csv", OVER_ONE_CHUNK);
+    const uri = await deviceFiles.write("Run 1.csv", SOME_MEGABYTES);
+    const { size, write } = new File(uri);
     const create = jest.spyOn(folder, "createFile");
-    const write = jest.spyOn(File.prototype, "write");
+    stateSizes((asked) => (asked === uri ? size : 0));
+    jest.spyOn(File.prototype, "write").mockImplementation(function (content, options) {
+      if (options?.append) {
+        throw new Error("Unsupported mode: wa");
+      }
+      write.call(this, content, options);
+    });
     expect(await deviceFiles.save(uri)).toBe(true);
     expect(create).toHaveBeenCalledWith("Run 1.csv", "text/csv");
-    expect(write).toHaveBeenCalledTimes(2);
-    expect((await create.mock.results[0].value.text()) === OVER_ONE_CHUNK).toBe(true);
+    expect((await create.mock.results[0].value.text()) === SOME_MEGABYTES).toBe(true);
+  });
+
+  describe("a file too large for memory", () => {
+    beforeEach(() => stateSizes(() => 200e6));
+
+    test("is streamed to a folder of its own, which a later save leaves alone", async () => {
+      const folder = offerFolder();
+      const read = jest.spyOn(File.prototype, "bytesSync");
+      expect(await deviceFiles.save(await deviceFiles.write("All.jsonl", "first"))).toBe(true);
+      expect(read).not.toHaveBeenCalled();
+      jest.spyOn(folder, "createDirectory").mockReturnValue(new Directory(folder, "All"));
+      const later = await deviceFiles.write("All.jsonl", "later");
+      await expect(deviceFiles.save(later)).rejects.toThrow(Refusal);
+      expect(await new File(folder, "All", "All.jsonl").text()).toBe("first");
+    });
+
+    test("leaves only what was there when the folder fills up", async () => {
+      const folder = offerFolder();
+      new File(folder, "Notes.txt").write("mine");
+      jest.spyOn(File.prototype, "copy").mockImplementation(async (target) => {
+        new File(target, "All.jsonl").write("ha");
+        diskFull();
+      });
+      const uri = await deviceFiles.write("All.jsonl", "half");
+      await expect(deviceFiles.save(uri)).rejects.toThrow(Refusal);
+      expect(folder.list().map(({ name }) => name)).toEqual(["Notes.txt"]);
+    });
   });
 
   test("is false when cancelled", async () => {
@@ -237,17 +278,10 @@ describe("saving to a folder", () => {
     expect(await earlier.text()).toBe("earlier");
   });
 
-  test.each([
-    ["fills up", diskFull],
-    ["drops a piece", () => undefined],
-  ])("leaves no partial file in a folder that %s", async (_, secondWrite) => {
+  test("leaves no partial file in a folder that fills up", async () => {
     const folder = offerFolder();
-    const uri = await deviceFiles.write("All.jsonl", OVER_ONE_CHUNK);
-    const { write } = File.prototype;
-    jest
-      .spyOn(File.prototype, "write")
-      .mockImplementationOnce(write)
-      .mockImplementationOnce(secondWrite);
+    const uri = await deviceFiles.write("All.jsonl", "a");
+    jest.spyOn(File.prototype, "write").mockImplementation(diskFull);
     await expect(deviceFiles.save(uri)).rejects.toThrow(Refusal);
     expect([folder.list(), new File(uri).exists]).toEqual([[], true]);
   });
@@ -316,18 +350,23 @@ describe("PDFs and images", () => {
     ["en-GB", 595, 842],
     ["ca-ES-u-ca-gregory", 595, 842],
     ["de", 595, 842],
-  ])("%s gets pages of %d by %d, with the margins set once", async (locale, width, height) => {
-    jest.spyOn(Intl.DateTimeFormat.prototype, "resolvedOptions").mockReturnValue({ locale });
-    offerPdf();
-    await deviceFiles.sharePdf("Run.pdf", HTML);
-    await deviceFiles.print(HTML);
-    const side = expect.closeTo(45.35);
-    const margins = { top: side, right: side, bottom: side, left: side };
-    const content =
-      Platform.OS === "ios" ? { html: HTML.replace("margin: 16mm ", ""), margins } : { html: HTML };
-    expect(printToFileAsync).toHaveBeenLastCalledWith({ width, height, ...content });
-    expect(printAsync).toHaveBeenLastCalledWith({ width, height, ...content });
-  });
+  ])(
+    "%s gets pages of %d by %d, with the margins set once and a fixed text size",
+    async (locale, width, height) => {
+      jest.spyOn(Intl.DateTimeFormat.prototype, "resolvedOptions").mockReturnValue({ locale });
+      offerPdf();
+      await deviceFiles.sharePdf("Run.pdf", HTML);
+      await deviceFiles.print(HTML);
+      const side = expect.closeTo(45.35);
+      const margins = { top: side, right: side, bottom: side, left: side };
+      const content =
+        Platform.OS === "ios"
+          ? { html: HTML.replace("margin: 16mm ", ""), margins }
+          : { html: HTML, textZoom: 100 };
+      expect(printToFileAsync).toHaveBeenLastCalledWith({ width, height, ...content });
+      expect(printAsync).toHaveBeenLastCalledWith({ width, height, ...content });
+    },
+  );
 
   test("a PDF that cannot be made or moved is refused, and nothing stays", async () => {
     const made = offerPdf();
@@ -338,6 +377,26 @@ describe("PDFs and images", () => {
     clearTemporaryFiles();
     expect([shareAsync.mock.calls, made.exists]).toEqual([[], false]);
   });
+
+  test.each(["a", "я", "測", "한", "😀"])(
+    "a long name of “%s” fits in 255 bytes",
+    async (letter) => {
+      const parts = [...Array(30).fill(letter.repeat(80)), "Correlations"];
+      offerPdf();
+      await deviceFiles.share(await deviceFiles.write(exportFileName(parts, "csv"), "1"));
+      await deviceFiles.sharePdf(exportFileName(parts, "pdf"), HTML);
+      await deviceFiles.shareImage(exportFileName(parts, "png"), "iVBORw==");
+      const names = shareAsync.mock.calls.map(([uri]) => new File(uri).name);
+      expect(names.map((name) => name.split(" ").at(-1))).toEqual(
+        ["csv", "pdf", "png"].map((extension) => `Correlations.${extension}`),
+      );
+      for (const name of names) {
+        expect(name.startsWith(letter.repeat(10))).toBe(true);
+        expect(Buffer.from(name).toString()).toBe(name);
+        expect(Buffer.byteLength(`${name} (32)`.normalize("NFD"))).toBeLessThanOrEqual(255);
+      }
+    },
+  );
 
   test("an image is shared as its bytes", async () => {
     await deviceFiles.shareImage("Bars.png", "iVBORw==");

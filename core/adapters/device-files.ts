@@ -5,16 +5,17 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 import { type FileGateway, fileType } from "@/core/files/file-gateway";
+import { fitFileName } from "@/core/files/file-name";
 import { freshId } from "@/core/storage/bulk";
 import { Refusal } from "@/domain/refusal";
 
+import { saveToFolder } from "./device-folder";
 import { pick, PICKER_COPIES, pickLarge } from "./device-picker";
-import { discard, readRange, refusing } from "./file-access";
+import { codeOf, discard, refusing } from "./file-access";
 
 const EXPORTS = "exports";
 /** Where expo-print puts its PDFs. */
 const PRINT_OUTPUT = "Print";
-const SAVE_CHUNK_BYTES = 4 * 1024 * 1024;
 
 const A4_POINTS = { width: 595, height: 842 };
 const LETTER_POINTS = { width: 612, height: 792 };
@@ -25,18 +26,14 @@ const CSS_PAGE_MARGIN = /(<style[^<]*?@page\s*\{[^}]*?)margin:[^;}]*;?/;
 const NOT_WRITTEN =
   "The file could not be written. Free some storage on this device, then try again.";
 const NO_PDF = "The PDF could not be made. Check that some storage is free, then try again.";
-const NOT_SAVED =
-  "The file could not be saved there. Choose another folder, or free some storage and try again.";
 const NOT_SHARED = "The share sheet could not be opened. Close any other sheet, then try again.";
 const NOT_MAILED = "The mail could not be sent. Check your mail app, or share the file instead.";
 const NOT_PRINTED = "Printing failed. Check the printer and try again, or share a PDF instead.";
 
-const codeOf = (error: unknown): string | undefined => (error as { code?: string }).code;
-
 async function exportFile(name: string, fill: (file: File) => void): Promise<string> {
   // A folder of its own: the app that got an earlier file of this name may not have read it yet.
   const folder = new Directory(Paths.cache, EXPORTS, freshId());
-  const file = new File(folder, name);
+  const file = new File(folder, fitFileName(name));
   try {
     folder.create({ intermediates: true });
     fill(file);
@@ -79,47 +76,9 @@ async function append(uri: string, text: string): Promise<void> {
 }
 
 /**
- * `copy` does not say which file it made, and deletes a target that it is given. A handle on a
- * content URI lets go of its descriptor, which can then be closed in mid-write.
+ * It resolves alike whether the file was sent or not. On iOS, React Native's `Share` can tell, but
+ * never settles if the user picks an app and cancels there.
  */
-function copyInto(folder: Directory, source: File): void {
-  // The folder's provider numbers a name that is taken.
-  const target = folder.createFile(source.name, fileType(source.name).mimeType);
-  if (target.size > 0) {
-    throw new Error("The folder gave an existing file");
-  }
-  try {
-    const { size } = source;
-    // No pauses: Android stops timers in the background, which would leave half a file.
-    for (let offset = 0; offset < size; offset += SAVE_CHUNK_BYTES) {
-      target.write(readRange(source, offset, SAVE_CHUNK_BYTES), { append: offset > 0 });
-    }
-    if (target.size !== size) {
-      throw new Error("The saved file is incomplete");
-    }
-  } catch (error) {
-    discard(target);
-    throw error;
-  }
-}
-
-async function save(uri: string): Promise<boolean> {
-  try {
-    const folder = await Directory.pickDirectoryAsync();
-    const source = new File(uri);
-    if (!source.exists) {
-      throw new Error("The system has cleared the cache");
-    }
-    copyInto(folder, source);
-    return true;
-  } catch (cause) {
-    if (codeOf(cause) === "ERR_PICKER_CANCELLED") {
-      return false;
-    }
-    throw new Refusal(NOT_SAVED, { cause });
-  }
-}
-
 function share(uri: string): Promise<void> {
   return refusing(NOT_SHARED, () => shareAsync(uri, fileType(uri)));
 }
@@ -133,7 +92,8 @@ function pageOptions(html: string): FilePrintOptions {
   const { locale } = new Intl.DateTimeFormat().resolvedOptions();
   const paper = LETTER_REGIONS.test(locale) ? LETTER_POINTS : A4_POINTS;
   if (Platform.OS !== "ios") {
-    return { ...paper, html };
+    // Left unset, the zoom follows the system's font size.
+    return { ...paper, html, textZoom: 100 };
   }
   // iOS needs `margins`. A WebKit that also obeys the CSS would double them, so that rule goes.
   return {
@@ -176,7 +136,7 @@ export const deviceFiles: FileGateway = {
   pickLarge,
   write,
   append,
-  save,
+  save: saveToFolder,
   canSave: Platform.OS === "android",
   print,
   share,

@@ -7,6 +7,7 @@ import {
   type OpenFile,
   type PickedFile,
 } from "@/core/files/file-gateway";
+import { fitFileName } from "@/core/files/file-name";
 import { freshId } from "@/core/storage/bulk";
 import { Refusal } from "@/domain/refusal";
 
@@ -84,7 +85,7 @@ function fileAt(uri: string): WrittenFile {
 async function write(name: string, content: BlobPart): Promise<string> {
   clearTemporaryFiles();
   const uri = freshId();
-  written.set(uri, { name, parts: [new Blob([content])] });
+  written.set(uri, { name: fitFileName(name), parts: [new Blob([content])] });
   return uri;
 }
 

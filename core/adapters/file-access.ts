@@ -2,6 +2,10 @@ import { type Directory, type File, FileMode } from "expo-file-system";
 
 import { Refusal } from "@/domain/refusal";
 
+export function codeOf(error: unknown): string | undefined {
+  return (error as { code?: string }).code;
+}
+
 export function discard(entry: File | Directory): void {
   try {
     if (entry.exists) {

@@ -26,6 +26,7 @@ export interface FileGateway {
   write(name: string, text: string): Promise<string>;
   /** Adds to a file made by `write`. */
   append(uri: string, text: string): Promise<void>;
+  /** Cannot tell whether the file was sent or the user cancelled. */
   share(uri: string): Promise<void>;
   readonly canSave: boolean;
   /** Asks for a folder and copies a written file there, overwriting none. False when cancelled. */
