@@ -87,6 +87,23 @@ test("a search ignores case and accents, and its matches can be deleted", async 
   await expect(user.row("Café")).toBeHidden();
 });
 
+test("deleting 500 samples names them all, and keeps its buttons in view", async ({ user }) => {
+  const names = Array.from({ length: 500 }, (_, i) => `Batch ${i + 1}x`);
+  await user.page.setViewportSize({ width: 320, height: 568 });
+  await user.openCsv("wide.csv", [names, ...[1, 2, 4].map((x) => names.map(() => x))].join("\n"));
+  await user.tap("Import 500 samples", "Select", "Select all");
+  await user.fill({ "Search samples": "500x" });
+  await user.tap("Delete selected");
+  await expect(user.text("The search hides 499 of them.")).toBeVisible();
+  const listed = await user.card("To be deleted").innerText();
+  expect(listed.match(/Batch \d+x/g).sort()).toEqual([...names].sort());
+  for (const name of ["Delete", "Cancel"]) {
+    await expect(user.button(name, await user.front())).toBeInViewport({ ratio: 1 });
+  }
+  await user.tap("Delete");
+  await expect(user.text("No samples yet")).toBeVisible();
+});
+
 test("selection, search and errors end when the folder changes", async ({ user }) => {
   await user.tab("Factors");
   await user.tap("From samples");

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
 import { deleteSamples } from "@/core/library/samples";
-import { counted } from "@/domain/numbers/display";
+import { counted, showCount } from "@/domain/numbers/display";
 import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices, useSession } from "@/core/state/services";
@@ -11,6 +11,8 @@ import type { SampleRecord } from "@/domain/records/index-records";
 
 interface Deletion {
   readonly title: string;
+  /** Those that the search hides come first. */
+  readonly names: readonly string[];
   readonly consequence: string;
   readonly remove: () => Promise<void>;
 }
@@ -43,6 +45,26 @@ function consequenceOf({ histograms, results }: FolderContents, ids: readonly st
       ? ` ${counted(kept, "saved result stays", "saved results stay")}, marked as stale.`
       : "")
   );
+}
+
+function describeDeletion(
+  contents: FolderContents,
+  ids: readonly string[],
+  shown: readonly SampleRecord[],
+): Omit<Deletion, "remove"> {
+  const ticked = new Set(ids);
+  const inView = new Set(shown.map(({ id }) => id));
+  const hidden = contents.samples.filter(({ id }) => ticked.has(id) && !inView.has(id));
+  const ofThem = ids.length === 1 ? "it" : `${showCount(hidden.length)} of them`;
+  return {
+    title: `Delete ${counted(ids.length, "sample")}?`,
+    names: [
+      ...hidden.map(({ name }) => `${name} (hidden)`),
+      ...shown.filter(({ id }) => ticked.has(id)).map(({ name }) => name),
+    ],
+    consequence:
+      (hidden.length > 0 ? `The search hides ${ofThem}. ` : "") + consequenceOf(contents, ids),
+  };
 }
 
 export function useSelection(shown: readonly SampleRecord[]): Selection {
@@ -84,8 +106,7 @@ export function useSelection(shown: readonly SampleRecord[]): Selection {
     deletion,
     askToDelete: () =>
       setDeletion({
-        title: `Delete ${counted(chosen.length, "sample")}?`,
-        consequence: consequenceOf(contents, chosen),
+        ...describeDeletion(contents, chosen, shown),
         remove: () => deleteSamples(library, folder.id, chosen).then(cancel),
       }),
     stopAsking: () => setDeletion(null),
