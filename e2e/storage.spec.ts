@@ -28,6 +28,18 @@ test("a format 1 store opens, is backed up, and is restored on a fresh install",
   await expect(user.cells(page, "Mean")).toHaveText(["5.0000", "3.2125", "6.7875"]);
 });
 
+test("a download counts as a backup only once the user says that it was kept", async ({ user }) => {
+  await user.tab("Folders");
+  await user.tap("Settings");
+  await user.fileFrom(user.button("Back up"));
+  await user.tap("No");
+  await expect(user.text("Last backup: never")).toBeVisible();
+  const first = await user.fileFrom(user.button("Back up"));
+  expect(await user.fileFrom(user.button("Try again"))).toBe(first);
+  await user.tap("Yes, I did");
+  await expect(user.text(/Last backup: .*\d/)).toBeVisible();
+});
+
 test("a lost index is rebuilt", async ({ user, page }) => {
   await user.createSample("A", SAMPLE_A);
   await page.evaluate(() =>

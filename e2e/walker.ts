@@ -24,7 +24,7 @@ const ERRANDS = [
   [
     ...TO_SETTINGS,
     "button Back up",
-    "button Done",
+    "button Yes, I did",
     "button Back",
     "tab .*Samples",
     ...["button Actions for .*", "button Delete", "button Delete"],

@@ -4,6 +4,7 @@ import { showTime } from "@/domain/numbers/display";
 import {
   type BackupSource,
   type BackupStep,
+  type BackupWays,
   useBackup,
 } from "@/features/settings/hooks/use-backup";
 import { Banner } from "@/shared/components/banner";
@@ -14,6 +15,20 @@ import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { ThemedText } from "@/shared/components/themed-text";
 
+const CLOSE_LABELS: Record<BackupStep["step"], string> = {
+  working: "Cancel",
+  deliver: "Cancel",
+  askIfKept: "No",
+  confirm: "Cancel",
+  done: "Done",
+};
+
+function wayButtons(ways: BackupWays): ReactElement[] {
+  return Object.entries(ways).map(([label, send]) => (
+    <PillButton key={label} variant="outlined" label={label} onPress={send} />
+  ));
+}
+
 interface StepViewProps {
   readonly sheet: BackupStep;
 }
@@ -23,11 +38,14 @@ function StepView({ sheet }: StepViewProps): ReactElement {
     case "working":
       return <ProgressBar label={sheet.label} share={sheet.share} />;
     case "deliver":
+      return <>{wayButtons(sheet.ways)}</>;
+    case "askIfKept":
       return (
         <>
-          {Object.entries(sheet.ways).map(([label, send]) => (
-            <PillButton key={label} variant="outlined" label={label} onPress={send} />
-          ))}
+          <Banner {...sheet.made} />
+          <ThemedText variant="strong">Did you save or send the file?</ThemedText>
+          <PillButton label="Yes, I did" onPress={sheet.kept} />
+          {wayButtons(sheet.ways)}
         </>
       );
     case "confirm":
@@ -46,9 +64,8 @@ function StepView({ sheet }: StepViewProps): ReactElement {
 
 /** Also on the error screens, where it works on what can still be read. */
 export function BackupCard(source: BackupSource): ReactElement {
-  const { sheet, problem, backUp, pickBackup, close } = useBackup(source);
+  const { sheet, problem, backUp, pickBackup, onShown, close } = useBackup(source);
   const { lastBackupAt } = source;
-  const isOver = sheet === null || sheet.step === "done";
   return (
     <Card title="Backup">
       <ThemedText color="secondary">
@@ -64,10 +81,14 @@ export function BackupCard(source: BackupSource): ReactElement {
         <PillButton grow variant="outlined" label="Restore" onPress={pickBackup} />
       </ButtonRow>
       {(sheet !== null || problem !== null) && (
-        <BottomSheet title="Back up and restore" onClose={close}>
+        <BottomSheet title="Back up and restore" onShown={onShown} onClose={close}>
           <Banner tone="bad" text={problem} />
           {sheet && <StepView sheet={sheet} />}
-          <PillButton variant="outlined" label={isOver ? "Done" : "Cancel"} onPress={close} />
+          <PillButton
+            variant="outlined"
+            label={CLOSE_LABELS[sheet?.step ?? "done"]}
+            onPress={close}
+          />
         </BottomSheet>
       )}
     </Card>

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from "react";
+import { Platform } from "react-native";
 
 import { type Backup, readBackup } from "@/core/backup/read-backup";
 import { isBlank, restoreBackup } from "@/core/backup/restore-backup";
@@ -26,18 +27,33 @@ export interface BackupSource {
   readonly onRestored?: () => void;
 }
 
+/** By the labels of their buttons. */
+export type BackupWays = Readonly<Record<string, () => void>>;
+
+interface Message {
+  readonly tone: Tone;
+  readonly text: string;
+}
+
 /** What the sheet shows. */
 export type BackupStep =
   | { readonly step: "working"; readonly label: string; readonly share: number }
-  | { readonly step: "deliver"; readonly ways: Readonly<Record<string, () => void>> }
+  | { readonly step: "deliver"; readonly ways: BackupWays }
+  | {
+      readonly step: "askIfKept";
+      readonly made: Message;
+      readonly kept: () => void;
+      readonly ways: BackupWays;
+    }
   | { readonly step: "confirm"; readonly facts: readonly string[]; readonly restore: () => void }
-  | { readonly step: "done"; readonly tone: Tone; readonly text: string };
+  | ({ readonly step: "done" } & Message);
 
 export interface BackupFlow {
   readonly sheet: BackupStep | null;
   readonly problem: string | null;
   readonly backUp: () => void;
   readonly pickBackup: () => void;
+  readonly onShown: () => void;
   readonly close: () => void;
 }
 
@@ -46,50 +62,59 @@ interface Flow extends BackupSource {
   /** Runs a stage of the flow, whose `pace` shows its progress and lets it be cancelled. */
   readonly run: (job: (pace: (label: string) => Pace) => Promise<void>) => void;
   readonly hold: (file: OpenFile) => void;
+  /** Resolves once the sheet is on screen, or has been closed. */
+  readonly appeared: () => Promise<void>;
+  readonly close: () => void;
 }
 
-function madeText({ unread, itemCount }: WrittenBackup): BackupStep & { step: "done" } {
+function madeText({ unread, itemCount }: WrittenBackup, tone: Tone): Message {
   const made = `The backup holds ${counted(itemCount, "item")}`;
   if (unread.length === 0) {
-    return {
-      step: "done",
-      tone: "good",
-      text: `${made}. Keep the file somewhere other than this device.`,
-    };
+    return { tone, text: `${made}. Keep the file somewhere other than this device.` };
   }
   const names = unread.slice(0, UNREAD_NAMED).map(quoted).join(", ");
   const more = unread.length > UNREAD_NAMED ? " and more" : "";
-  return {
-    step: "done",
-    tone: "caution",
-    text: `${made}. It lacks what could not be read of ${names}${more}.`,
-  };
+  return { tone: "caution", text: `${made}. It lacks what could not be read of ${names}${more}.` };
 }
 
 async function backUp(flow: Flow, pace: Pace): Promise<void> {
-  const { files, show } = flow;
+  const { files, show, run } = flow;
   const library = await flow.openLibrary();
   const written = await writeBackup(library, files, pace);
-  const deliver = async (send: () => Promise<boolean | void>): Promise<void> => {
-    if ((await send()) === false) {
-      return;
-    }
+  const done = { step: "done", ...madeText(written, "good") } as const;
+  const record = async (onRecorded: () => void): Promise<void> => {
     // A store that is too full to note the date is the one that most needs its backup.
     const isNoted =
       flow.lastBackupAt === undefined ||
       (await succeeds(changeSettings(library, { lastBackupAt: written.createdAt })));
-    const made = madeText(written);
-    show({ ...made, text: made.text + (isNoted ? "" : " Storage is too full to note its date.") });
+    return isNoted
+      ? onRecorded()
+      : show({ ...done, text: `${done.text} Storage is too full to note its date.` });
   };
-  const share = (): Promise<void> => deliver(() => files.share(written.uri));
-  if (!files.canSave) {
-    return share();
+  const save = async (): Promise<void> => {
+    if (await files.save(written.uri)) {
+      await record(() => show(done));
+    }
+  };
+  const toFolder: BackupWays = files.canSave ? { "Save to a folder": () => run(save) } : {};
+  const share = async (): Promise<void> => {
+    await files.share(written.uri);
+    show({
+      step: "askIfKept",
+      made: madeText(written, "accent"),
+      kept: () => run(() => record(flow.close)),
+      ways: { "Try again": () => run(share), ...toFolder },
+    });
+  };
+  // A small backup is ready before iOS has presented our sheet, which must come first.
+  if (Platform.OS === "ios") {
+    await flow.appeared();
   }
-  const save = (): Promise<void> => deliver(() => files.save(written.uri));
-  show({
-    step: "deliver",
-    ways: { "Save to a folder": () => flow.run(save), Share: () => flow.run(share) },
-  });
+  // This rejects if the user has closed the sheet meanwhile.
+  await pace(1);
+  return files.canSave
+    ? show({ step: "deliver", ways: { ...toFolder, Share: () => run(share) } })
+    : share();
 }
 
 function backupFacts({ createdAt, folders, items }: Backup, blank: boolean): string[] {
@@ -140,11 +165,22 @@ async function previewBackup(flow: Flow, pace: (label: string) => Pace): Promise
   flow.show({ step: "confirm", facts: backupFacts(backup, blank), restore });
 }
 
+interface Latch {
+  readonly opened: Promise<void>;
+  readonly open: () => void;
+}
+
+function latch(): Latch {
+  let resolve: () => void;
+  return { opened: new Promise((done) => (resolve = done)), open: () => resolve() };
+}
+
 export function useBackup(source: BackupSource): BackupFlow {
   const [sheet, show] = useState<BackupStep | null>(null);
   const { runAction, problem, clearProblem } = useAsyncAction();
   const running = useRef<AbortController | null>(null);
   const held = useRef<OpenFile | null>(null);
+  const appearing = useRef(latch());
   const release = (): void => {
     running.current?.abort();
     held.current?.close();
@@ -160,22 +196,33 @@ export function useBackup(source: BackupSource): BackupFlow {
       };
       await job(pace).catch((error: unknown) => {
         if (!signal.aborted) {
-          show((last) => (last?.step === "deliver" ? last : null));
+          show((last) => (last && "ways" in last ? last : null));
           throw error;
         }
       });
     });
-  const flow = (): Flow => ({ ...source, show, run, hold: (file) => (held.current = file) });
+  const close = (): void => {
+    release();
+    appearing.current.open();
+    appearing.current = latch();
+    clearProblem();
+    show(null);
+  };
+  const flow = (): Flow => ({
+    ...source,
+    show,
+    run,
+    close,
+    hold: (file) => (held.current = file),
+    appeared: () => appearing.current.opened,
+  });
 
   return {
     sheet,
     problem,
     backUp: () => run((pace) => backUp(flow(), pace("Backing up"))),
     pickBackup: () => run((pace) => previewBackup(flow(), pace)),
-    close: () => {
-      release();
-      clearProblem();
-      show(null);
-    },
+    onShown: () => appearing.current.open(),
+    close,
   };
 }

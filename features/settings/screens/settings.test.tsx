@@ -1,10 +1,17 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createSample, launch, press } from "@/testing/phone";
+import { createSample, launch, press, settle } from "@/testing/phone";
 
 async function openSettings() {
   await press("Folders", "tab");
   await press("Settings");
+}
+
+/** Jest's Modal never reports that it is shown. */
+async function backUp() {
+  await press("Back up");
+  fireEvent(screen.getByText("Back up and restore"), "show");
+  await settle();
 }
 
 test("a backup is saved to a folder where that is possible, and restored on another phone", async () => {
@@ -13,7 +20,7 @@ test("a backup is saved to a folder where that is possible, and restored on anot
   await press("Back");
   await openSettings();
   first.files.canSave = true;
-  await press("Back up");
+  await backUp();
   expect(screen.getByText("Last backup: never")).toBeOnTheScreen();
   await press("Save to a folder");
   expect(screen.getByText(/The backup holds 1 item/)).toBeOnTheScreen();
@@ -45,7 +52,7 @@ test("the error screen backs up what can be read", async () => {
   screen.unmount();
   store.unreadable.add("folders").add("copy:folders");
   const { files } = await launch(store);
-  await press("Back up");
+  await backUp();
   expect(files.written.get(files.shared[0])).toContain("[1,2,3]");
 });
 
