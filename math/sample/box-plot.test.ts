@@ -20,7 +20,7 @@ function fencesInEighths(sorted) {
   return [2 * q1 - 3 * (q3 - q1), 2 * q3 + 3 * (q3 - q1)];
 }
 
-test("at any scale and offset, up to 15 digits, the outliers are those of integer arithmetic", () => {
+test("at any scale and offset, the outliers are those of integer arithmetic", () => {
   let onFence = 0;
   const cases = fc.record({
     inner: fc.array(fc.nat(40), { minLength: 3, maxLength: 30 }),

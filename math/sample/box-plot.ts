@@ -22,6 +22,15 @@ function thinned(outliers: Float64Array): number[] {
   return Array.from({ length }, (_, i) => sorted[Math.round(i * step)]);
 }
 
+/** The exact fences cost two more passes, so they wait until a value needs them. */
+function exactTest(values: ArrayLike<number>): (x: number) => boolean {
+  let fences: ReturnType<typeof decimalFences> | undefined;
+  return (x) => {
+    fences ??= decimalFences(values);
+    return x < fences.lower || x > fences.upper;
+  };
+}
+
 function withWhiskers(values: ArrayLike<number>, box: Quartiles): BoxPlot {
   const q1 = +box.q1;
   const q3 = +box.q3;
@@ -30,7 +39,7 @@ function withWhiskers(values: ArrayLike<number>, box: Quartiles): BoxPlot {
   const doubt = 64 * Number.EPSILON * Math.max(-q1, q3);
   const near = +Math.max(0, reach - doubt);
   const far = +(reach + doubt);
-  const isBeyond = decimalFences(values);
+  const isBeyond = exactTest(values);
   const beyond = new Float64Array(values.length);
   let outlierCount = 0;
   let low = Infinity;
