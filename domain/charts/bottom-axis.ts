@@ -8,8 +8,6 @@ interface BottomAxis {
   readonly pixels: Span;
   readonly y: number;
   readonly title: string;
-  /** Follows the title. */
-  readonly remark?: string;
   readonly origin?: number;
   readonly smallestStep?: number;
 }
@@ -36,13 +34,13 @@ export function horizontalTicks(
 
 /** Takes AXIS_HEIGHT pixels below `y`. */
 export function drawBottomAxis(canvas: SvgCanvas, axis: BottomAxis): void {
-  const { span, pixels, y, title, remark = "", origin = originOf(span) } = axis;
+  const { span, pixels, y, title, origin = originOf(span) } = axis;
   canvas.line([pixels[0], y], [pixels[1], y], { stroke: "secondary" });
   for (const { label, x, labelX } of horizontalTicks(canvas, axis)) {
     canvas.line([x, y], [x, y + 4], { stroke: "secondary" });
     canvas.label([labelX, y + 16], label, { anchor: "middle", font: "mono" });
   }
-  canvas.label([(pixels[0] + pixels[1]) / 2, y + 32], titleFrom(title, origin) + remark, {
+  canvas.label([(pixels[0] + pixels[1]) / 2, y + 32], titleFrom(title, origin), {
     anchor: "middle",
   });
 }

@@ -11,6 +11,7 @@ const ROW = 20;
 const FUNNEL = 22;
 
 function drawSpread(canvas: SvgCanvas, spread: Spread, scale: Scale): void {
+  canvas.label([0, DATA_BASE - 2], "Data");
   if ("dots" in spread) {
     const positions = spread.dots.map(scale);
     const lifts = dotLifts(positions, 6.5, DATA_BASE - DATA_TOP - 7);
@@ -87,7 +88,6 @@ function drawIntervals(canvas: SvgCanvas, plot: IntervalPlot): string {
     });
   }
   if (data) {
-    canvas.label([0, DATA_BASE - 2], "Data");
     canvas.line([pixels[0], DATA_BASE], [pixels[1], DATA_BASE], {
       stroke: spans.zoomed ? "secondary" : "border",
     });
@@ -97,14 +97,14 @@ function drawIntervals(canvas: SvgCanvas, plot: IntervalPlot): string {
   levels.forEach((level, i) =>
     drawLevel(canvas, plot, { level, scale, pixels, y: top + (i + 0.5) * ROW }),
   );
+  // The data's scale has no title of its own, so where it needs an origin, this axis names it.
+  const origin = originOf(spans.data) || originOf(spans.intervals);
   drawBottomAxis(canvas, {
     span: spans.intervals,
     pixels,
     y: axis,
-    title: plot.title,
-    remark: spans.zoomed ? ", close up" : "",
-    // The data's scale has no title of its own, so where it needs an origin, this one names it.
-    origin: originOf(spans.data) || originOf(spans.intervals),
+    title: spans.zoomed && origin === 0 ? `${plot.title}, close up` : plot.title,
+    origin,
   });
   return canvas.toSvg(axis + AXIS_HEIGHT);
 }

@@ -74,7 +74,7 @@ function decide({ shapiro, kolmogorov }: Tests, alpha: number): Record<FitName, 
 
 function decideRounded(tests: RoundedFitTests, alpha: number): Record<FitName, Decision | null> {
   const decisions = decide(tests, alpha);
-  const byCounts = byP(["Pearson χ²", "χ²"], tests.equalCounts, alpha);
+  const byCounts = byP(["Per-value χ²", "χ²"], tests.equalCounts, alpha);
   return { ...decisions, uniform: byCounts ?? decisions.uniform };
 }
 
@@ -108,7 +108,7 @@ function retested(fit: FitName, retest: Decision, step: number): Verdict {
     test: `${test}, allowing for ${rounding}`,
     sentence: isRejected
       ? `${test} finds evidence against it, even allowing for ${rounding}.`
-      : `${test} finds too little evidence against it, allowing for ${rounding}${ends}. Tests that ignore the ties can reject it.`,
+      : `${test} finds too little evidence against it, allowing for ${rounding}${ends}. The tests that reject it ignore the ties.`,
     table: tableOf(
       `${name}, allowing for rounding`,
       ["Test", ...Object.keys(figures), "Decision"],
