@@ -148,7 +148,7 @@ describe("at the ends of what the app takes, a result opens again and shows no N
         expectToOpen(spreadReport(study, chosen.confidence), chosen);
         expectSound(sizeResult({ sd, sigmaKnown }, chosen.positive, chosen.confidence), chosen);
       }),
-      RUNS,
+      5 * RUNS,
     );
   });
 

@@ -30,10 +30,17 @@ function captionWidth(text: string): number {
   return labelWidth(text.replace(/[\u2e80-\ud7ff\uf900-\uffef]/g, "$&$&"));
 }
 
-/** Breaks at spaces, and inside a word only if it is wider than a line. Nothing is cut off. */
+const splitIfWide =
+  (parts: RegExp) =>
+  (text: string): string[] =>
+    (captionWidth(text) > IMAGE_WIDTH && text.match(parts)) || [text];
+
+/** Breaks between facts, else between words, else between letters. Nothing is cut off. */
 function wrapped(text: string): string[] {
-  const words = text.match(/[^ ]+ ?/g) ?? [];
-  const pieces = words.flatMap((word) => (captionWidth(word) > IMAGE_WIDTH ? [...word] : word));
+  const pieces = [text]
+    .flatMap(splitIfWide(/[^]+?(?: · |$)/g))
+    .flatMap(splitIfWide(/[^ ]+ ?/g))
+    .flatMap(splitIfWide(/[^]/gu));
   const lines: string[] = [];
   for (const piece of pieces) {
     const last = lines.length - 1;

@@ -1,3 +1,4 @@
+import { counted } from "@/domain/numbers/display";
 import type { ResultSettings } from "@/domain/records/result-settings";
 import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
 import {
@@ -192,5 +193,12 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
     charts: [],
     notes,
   };
-  return { report, line: reportLine(study, report, [`${method.title}, ${claim}: `, ...figures]) };
+  const seen =
+    study.kind === "proportion"
+      ? `${counted(study.proportion.successes, "success", "successes")}, `
+      : "";
+  return {
+    report,
+    line: reportLine(study, report, [`${method.title}, ${claim}: ${seen}`, ...figures]),
+  };
 }

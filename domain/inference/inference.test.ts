@@ -106,7 +106,9 @@ test.each([
   [0, 34, 0.1, "0.0447", "Reject", [/z test would not reject.*exact p decides/]],
 ])("for %p of %p against %p the exact p decides", (successes, n, p0, p, decision, remarks) => {
   const { line, report } = testOf(proportionStudy({ successes, n }), "proportion", p0);
-  expect(show(line)).toBe(`Exact binomial test, p ≠ ${p0}: exact p = ${p}, n = ${n}`);
+  expect(show(line)).toBe(
+    `Exact binomial test, p ≠ ${p0}: ${successes} successes, exact p = ${p}, n = ${n}`,
+  );
   expect(showReport(report, 3).tables[0].rows.slice(0, 2)).toEqual([
     ["Exact binomial p", p],
     ["Decision", decision],
