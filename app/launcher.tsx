@@ -1,7 +1,7 @@
 import { type ReactElement, useContext, useEffect, useState } from "react";
 
 import { DraftStore } from "@/core/drafts/draft-store";
-import { mayHoldItem } from "@/core/library/catalog";
+import { activeFolder, mayHoldItem } from "@/core/library/catalog";
 import { Library } from "@/core/library/library";
 import { type Services, ServicesContext } from "@/core/state/services";
 import { startSession } from "@/core/state/session";
@@ -24,7 +24,13 @@ export interface LauncherProps extends Pick<Services, "files" | "clipboard"> {
 
 async function openStores(store: KeyValueStore): Promise<Pick<Services, "library" | "drafts">> {
   const library = await Library.open(store);
-  const drafts = await DraftStore.open(store, (id) => mayHoldItem(library.catalog.getState(), id));
+  const { getState, subscribe } = library.catalog;
+  const drafts = await DraftStore.open(
+    store,
+    (id) => id in getState().contentsByFolder || mayHoldItem(getState(), id),
+  );
+  await drafts.moveSharedTo(activeFolder(getState()).id);
+  subscribe(() => void drafts.removeOrphans());
   return { library, drafts };
 }
 

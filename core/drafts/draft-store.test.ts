@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { assertProperty } from "@/testing/assertions";
+import released from "@/testing/fixtures/drafts-1.1.0.json";
 import { MemoryStore } from "@/testing/memory-store";
 
 import { DraftStore, NEW_SAMPLE } from "./draft-store";
@@ -42,6 +43,23 @@ test("a piece that has not changed is not written again", async () => {
   await drafts.write("kept", piecesOf(["x".repeat(5000), "12"]));
   expect(writes.mock.calls.map(([key]) => key)).toEqual(["draft:kept"]);
 });
+
+test.each([0, 1, 2, 3])(
+  "a shared draft opens whole if its move stops at write %i",
+  async (after) => {
+    const store = MemoryStore.holding(released);
+    const drafts = await open(store);
+    const whole = { rows: Array(600).fill(1.5), text: "7", name: "Lab" };
+    store.fault = { after, lasting: true };
+    await drafts.moveSharedTo("kept");
+    expect(await drafts.read(drafts.ownerIn("kept", NEW_SAMPLE))).toMatchObject(whole);
+    store.fault = null;
+    const reopened = await open(store);
+    await reopened.moveSharedTo("kept");
+    expect(await reopened.read(reopened.ownerIn("kept", NEW_SAMPLE))).toMatchObject(whole);
+    expect(reopened.has(reopened.ownerIn("other", NEW_SAMPLE))).toBe(false);
+  },
+);
 
 test("the draft of a deleted item goes at the next launch", async () => {
   const store = new MemoryStore();

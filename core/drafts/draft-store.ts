@@ -1,10 +1,12 @@
 import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { pacer } from "@/core/pacing";
 import { freshId } from "@/core/storage/bulk";
 import { jobQueue } from "@/core/storage/job-queue";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
-import { padForIos } from "@/core/storage/transactional-store";
+import { padForIos, succeeds } from "@/core/storage/transactional-store";
+import { sameValues } from "@/domain/same-values";
 
 const PREFIX = "draft:";
 const LONGEST_INLINE = 2000;
@@ -20,9 +22,13 @@ export type DraftPieces = () => Iterable<string>;
 
 export const NEW_SAMPLE = "new-sample";
 export const NEW_MATRIX = "new-matrix";
+const NEW_ITEMS = [NEW_SAMPLE, NEW_MATRIX];
 
 const headKey = (owner: string): string => PREFIX + owner;
 const ownerOf = (key: string): string => key.split(":")[1];
+const inFolder = (kind: string, folderId: string): string => `${kind}@${folderId}`;
+/** The id of the folder or item without which the draft has no use. */
+const holderOf = (owner: string): string => owner.slice(owner.indexOf("@") + 1);
 
 function* cutToSize(pieces: Iterable<string>): Generator<string> {
   for (const piece of pieces) {
@@ -32,8 +38,10 @@ function* cutToSize(pieces: Iterable<string>): Generator<string> {
   }
 }
 
-/** What an editor holds but has not saved. Its owner is the edited item's id, or one of NEW_…. */
+/** What editors hold but have not saved: a draft for each item, and for each folder's new ones. */
 export class DraftStore {
+  /** The owners that have a draft. */
+  readonly owners: StoreApi<readonly string[]> = createStore<readonly string[]>(() => []);
   private readonly enqueue = jobQueue();
   /** The newest state of each draft that is still to be written; null for a removal. */
   private readonly waiting = new Map<string, DraftPieces | null>();
@@ -44,18 +52,48 @@ export class DraftStore {
     private readonly store: KeyValueStore,
     /** Every draft key that is in the store, or may be. */
     private readonly keys: Set<string>,
-  ) {}
+    private readonly exists: (id: string) => boolean,
+  ) {
+    this.publishOwners();
+  }
 
-  /** Drafts of items that no longer exist are removed. */
+  /** `exists` tells whether a folder or an item has this id. */
   static async open(store: KeyValueStore, exists: (id: string) => boolean): Promise<DraftStore> {
     const keys = (await store.keys()).filter((key) => key.startsWith(PREFIX));
-    const drafts = new DraftStore(store, new Set(keys));
-    for (const owner of new Set(keys.map(ownerOf))) {
-      if (owner !== NEW_SAMPLE && owner !== NEW_MATRIX && !exists(owner)) {
-        await drafts.write(owner, null).catch(() => undefined);
+    const drafts = new DraftStore(store, new Set(keys), exists);
+    await drafts.removeOrphans();
+    return drafts;
+  }
+
+  /** Removes the drafts of folders and items that no longer exist. */
+  async removeOrphans(): Promise<void> {
+    for (const owner of new Set([...this.keys].map(ownerOf))) {
+      if (!NEW_ITEMS.includes(owner) && !this.exists(holderOf(owner))) {
+        await succeeds(this.write(owner, null));
       }
     }
-    return drafts;
+  }
+
+  /** Version 1.1 kept one new sample and one new matrix for all folders. They go to this one. */
+  async moveSharedTo(folderId: string): Promise<void> {
+    for (const shared of NEW_ITEMS) {
+      const owner = inFolder(shared, folderId);
+      const pieces = this.has(shared) && (await this.readPieces(shared).catch(() => null));
+      if (pieces) {
+        const unwanted = (await succeeds(this.write(owner, () => pieces))) ? shared : owner;
+        await succeeds(this.write(unwanted, null));
+      }
+    }
+  }
+
+  /**
+   * `subject` is an item's id, or one of NEW_…. Until a shared draft has moved, every folder opens
+   * it, so none has a draft of its own for the move to overwrite.
+   */
+  ownerIn(folderId: string, subject: string): string {
+    return NEW_ITEMS.includes(subject) && !this.has(subject)
+      ? inFolder(subject, folderId)
+      : subject;
   }
 
   has(owner: string): boolean {
@@ -68,7 +106,12 @@ export class DraftStore {
   }
 
   /** Resolves to the draft's JSON, parsed, or to null if there is none. */
-  read(owner: string): Promise<unknown> {
+  async read(owner: string): Promise<unknown> {
+    const pieces = await this.readPieces(owner);
+    return pieces && JSON.parse(pieces.join(""));
+  }
+
+  private readPieces(owner: string): Promise<string[] | null> {
     return this.enqueue(async () => {
       const head = await this.store.get(headKey(owner));
       if (head === null) {
@@ -81,7 +124,7 @@ export class DraftStore {
             ? piece
             : z.string().parse(JSON.parse((await this.store.get(piece.key)) ?? "")),
         );
-      return JSON.parse((await Promise.all(pieces)).join(""));
+      return Promise.all(pieces);
     });
   }
 
@@ -93,6 +136,7 @@ export class DraftStore {
       this.waiting.delete(owner);
       if (newest !== undefined) {
         await (newest ? this.replace(owner, newest) : this.removeAllBut(owner, []));
+        this.publishOwners();
       }
     });
   }
@@ -132,6 +176,13 @@ export class DraftStore {
   private set(key: string, text: string): Promise<void> {
     this.keys.add(key);
     return this.store.set(key, text);
+  }
+
+  private publishOwners(): void {
+    const owners = [...new Set([...this.keys].map(ownerOf))].filter((owner) => this.has(owner));
+    if (!sameValues(owners.sort(), this.owners.getState())) {
+      this.owners.setState(owners, true);
+    }
   }
 
   private keysOf(owner: string): string[] {

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useStore } from "zustand";
 
 import { pacer, runPaced } from "@/core/pacing";
-import { useServices } from "@/core/state/services";
+import { useActiveFolder, useServices } from "@/core/state/services";
 
 import type { DraftPieces } from "./draft-store";
 
@@ -16,12 +17,26 @@ export interface RestoredDraft<T> {
   readonly note: string | null;
 }
 
-/** What an editor held when it was last open. Null while that is being read. */
+/** Tells whether an item, by its id, or the active folder's NEW_… has a draft. */
+export function useHasDraft(): (subject: string) => boolean {
+  const { drafts } = useServices();
+  const { folder } = useActiveFolder();
+  const owners = useStore(drafts.owners);
+  return (subject) => owners.includes(drafts.ownerIn(folder.id, subject));
+}
+
+/**
+ * What the editor of an item, or of the active folder's NEW_…, held when it was last open. Null
+ * while that is being read. `parse` gives null for a draft that is of no more use.
+ */
 export function useRestoredDraft<T>(
-  owner: string,
-  parse: (json: unknown) => Generator<number, T>,
+  subject: string,
+  parse: (json: unknown) => Generator<number, T | null>,
 ): RestoredDraft<T> | null {
   const { drafts } = useServices();
+  const { folder } = useActiveFolder();
+  const [owner] = useState(() => drafts.ownerIn(folder.id, subject));
+  const parsePaced = useEffectEvent((json: unknown) => runPaced(parse(json), pacer()));
   const [draft, setDraft] = useState<RestoredDraft<T> | null>(() =>
     drafts.has(owner) ? null : { owner, content: null, note: null },
   );
@@ -33,12 +48,12 @@ export function useRestoredDraft<T>(
     }
     drafts
       .read(owner)
-      .then((json) => (json === null ? null : runPaced(parse(json), pacer())))
+      .then((json) => (json === null ? null : parsePaced(json)))
       .then(
         (content) => setDraft({ owner, content, note: content && RESTORED }),
         () => setDraft({ owner, content: null, note: UNREADABLE }),
       );
-  }, [drafts, owner, parse, isRead]);
+  }, [drafts, owner, isRead]);
 
   return draft;
 }
@@ -54,16 +69,19 @@ export interface KeptDraft {
 }
 
 /** Keeps an editor's state in the store. `pieces` is null while there is nothing unsaved. */
-export function useKeptDraft(owner: string, pieces: DraftPieces | null): KeptDraft {
+export function useKeptDraft(
+  { owner, note }: RestoredDraft<unknown>,
+  pieces: DraftPieces | null,
+): KeptDraft {
   const { drafts } = useServices();
   const [problem, setProblem] = useState<string | null>(null);
   const closed = useRef(false);
-  const touched = useRef(false);
+  const mayWrite = useRef(note !== UNREADABLE);
 
   useEffect(() => {
     // A draft that could not be read is left alone until there is a new one.
-    touched.current ||= pieces !== null;
-    if (touched.current && !closed.current) {
+    mayWrite.current ||= pieces !== null;
+    if (mayWrite.current && !closed.current) {
       drafts.write(owner, pieces).then(
         () => setProblem(null),
         () => setProblem(pieces && NOT_KEPT),

@@ -7,7 +7,7 @@ import type { SampleRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import { type Gaps, listFigures, type SampleData } from "@/domain/records/sample";
 import {
-  ADDED,
+  addsValues,
   exclusionsAfterEdit,
   gapsAfterEdit,
   gapsWithoutFile,
@@ -114,18 +114,16 @@ export function renameSample(library: Library, sample: SampleRecord, name: strin
 export async function editSample(
   library: Library,
   sample: SampleRecord,
-  { name, values, origins }: SampleEdit,
+  { name, values, ids }: SampleEdit,
 ): Promise<void> {
   const old = await readValues(library, sample);
-  if (sameValues(old, values)) {
+  const excluded = exclusionsAfterEdit({ values: old, excluded: sample.excluded }, { values, ids });
+  const rows = await rowsAfterEdit(library, sample, ids);
+  const keepsFile = rows.fields.fileId === sample.fileId;
+  if (keepsFile && sameValues(old, values) && sameValues(sample.excluded, excluded)) {
     return renameSample(library, sample, name);
   }
-  const excluded = exclusionsAfterEdit(
-    { values: old, excluded: sample.excluded },
-    { values, origins },
-  );
   const bulk = numberBulk(values);
-  const rows = await rowsAfterEdit(library, sample, origins);
   const fields = {
     name,
     ...listFigures(values, excluded),
@@ -144,14 +142,14 @@ export async function editSample(
 async function rowsAfterEdit(
   library: Library,
   sample: SampleRecord,
-  origins: SampleEdit["origins"],
+  ids: SampleEdit["ids"],
 ): Promise<{ fields: Partial<SampleRecord>; bulk: Bulk[] }> {
   if (sample.fileId === null) {
-    return { fields: {}, bulk: [] };
+    return { fields: { fileId: null }, bulk: [] };
   }
   const old = { n: sample.n, gaps: await readGaps(library, sample) };
-  const staysInFile = origins !== undefined && !origins.includes(ADDED);
-  const gaps = staysInFile ? gapsAfterEdit(old, origins) : gapsWithoutFile(old, origins ?? []);
+  const staysInFile = ids !== undefined && !addsValues(old, ids);
+  const gaps = staysInFile ? gapsAfterEdit(old, ids) : gapsWithoutFile(old, ids ?? []);
   const bulk = gaps.length > 0 ? [numberBulk(gaps)] : [];
   return {
     fields: { fileId: staysInFile ? sample.fileId : null, gaps: bulk[0]?.ref ?? null },

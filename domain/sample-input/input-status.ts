@@ -5,7 +5,7 @@ import { meanCell } from "@/domain/reports/descriptives";
 import { showCell } from "@/domain/reports/report";
 
 import { rowText, type ValueRow } from "./rows";
-import { boxRows, chosenReading, editStyle, type SampleInput } from "./sample-input";
+import { boxRows, boxText, chosenReading, editStyle, type SampleInput } from "./sample-input";
 import { joinTallies, type Tally, tallyRows } from "./tally";
 
 /** What the editor shows of its input. */
@@ -14,32 +14,48 @@ export interface InputStatus {
   /** The rows in the list. A lone value in the box is not repeated there. */
   readonly rowCount: number;
   readonly rowAt: (index: number) => ValueRow;
+  readonly idAt: (index: number) => number;
+  /** Where the row with this id is in the list, or −1. */
+  readonly indexOf: (id: number | null) => number;
+  /** −1 while the box has the focus. */
+  readonly focusedRow: number;
   /** The marked rows, less one that is still being typed. */
   readonly errorRows: readonly number[];
   readonly errorAt: (index: number) => string | undefined;
   readonly canSave: boolean;
 }
 
-/** `listed` is the tally of `input.rows`, and `focusedRow` is null while the box has the focus. */
+/** `listed` is the tally of `input.rows`, and `focusedId` is null while the box has the focus. */
 export function inputStatus(
   input: SampleInput,
   listed: Tally,
-  focusedRow: number | null,
+  focusedId: number | null,
 ): InputStatus {
-  const { rows, open } = input;
+  const { rows, ids, nextId, open } = input;
   const inBox = boxRows(open);
-  const tally = joinTallies(listed, tallyRows(inBox, rows.length));
+  const tally = joinTallies(listed, tallyRows(inBox, { offset: rows.length }));
   const rowAt = (index: number): ValueRow => rows[index] ?? inBox[index - rows.length];
-  const endsInValue = inBox.length > 0 && /[^\s,;]/.test(open.text.slice(-1));
-  const typing = focusedRow ?? (endsInValue ? rows.length + inBox.length - 1 : -1);
+  const endsInValue = inBox.length > 0 && /[^\s,;]/.test(boxText(open).slice(-1));
+  const rowCount = rows.length + (inBox.length === 1 && endsInValue ? 0 : inBox.length);
+  const indexOf = (id: number | null): number => {
+    if (id === null) {
+      return -1;
+    }
+    const index = id < nextId ? ids.indexOf(id) : rows.length + id - nextId;
+    return index < rowCount ? index : -1;
+  };
+  const focusedRow = indexOf(focusedId);
+  const typing = focusedRow < 0 && endsInValue ? rows.length + inBox.length - 1 : focusedRow;
   const errorRows = tally.markedRows.filter(
     (index) => index !== typing || !isUnfinishedNumber(rowText(rowAt(index))),
   );
-  const isLone = inBox.length === 1 && endsInValue;
   return {
     tally,
-    rowCount: rows.length + (isLone ? 0 : inBox.length),
+    rowCount,
     rowAt,
+    idAt: (index) => ids[index] ?? nextId + index - rows.length,
+    indexOf,
+    focusedRow,
     errorRows,
     errorAt: (index) =>
       errorRows.includes(index) ? valueProblem(rowText(rowAt(index)), editStyle(input)) : undefined,

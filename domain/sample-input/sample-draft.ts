@@ -3,16 +3,27 @@ import { z } from "zod";
 import { MAX_VALUES } from "@/domain/limits";
 import { exactText } from "@/domain/numbers/token";
 import { numberStyleSchema } from "@/domain/paste/number-style";
-import { ADDED } from "@/domain/records/sample-edit";
+import type { SampleRecord } from "@/domain/records/index-records";
 import { sameValues } from "@/domain/same-values";
 
 import type { ValueRow } from "./rows";
-import { inputOf, readText, type SampleInput, withOpenText } from "./sample-input";
+import {
+  idsFrom,
+  inputOf,
+  type Place,
+  readText,
+  type SampleInput,
+  withOpenText,
+} from "./sample-input";
 
 /** The sample editor as it was left. The name is null if it had not been changed. */
 export interface UnsavedSample {
   readonly name: string | null;
   readonly input: SampleInput;
+  /** Null for the box. */
+  readonly focusedId: number | null;
+  /** The stored values that the rows' ids refer to; null for a new sample. */
+  readonly bulkId: string | null;
 }
 
 const ROWS_PER_PIECE = 2000;
@@ -27,14 +38,49 @@ function isStoredRow(row: unknown): boolean {
 const storedSchema = z.object({
   // A schema for each of 100,000 rows would hold the thread.
   rows: z.custom<StoredRow[]>((rows) => Array.isArray(rows) && rows.every(isStoredRow)),
-  origins: z.array(z.tuple([z.int(), z.int().min(1).max(MAX_VALUES)])),
   text: z.string(),
   name: z.string().nullable(),
   styles: z.array(numberStyleSchema),
   isPasted: z.boolean().optional(),
   answer: z.string().nullable(),
-  place: z.object({ at: z.int(), replaces: z.int() }).nullable(),
+  focusedId: z.int().nullable().default(null),
+  bulkId: z.string().nullable().optional(),
 });
+
+/** Each is a first id and a count. */
+const runsSchema = z.array(z.tuple([z.int(), z.int().min(1).max(MAX_VALUES)]));
+
+const identitySchema = z.union([
+  z.object({
+    ids: runsSchema,
+    nextId: z.int(),
+    place: z.object({ id: z.int().nullable(), replaces: z.boolean() }).nullable(),
+  }),
+  // Version 1.1 gave every added row the origin −1, and placed a paste by position.
+  z.object({
+    origins: runsSchema,
+    place: z.object({ at: z.int(), replaces: z.int() }).nullable(),
+  }),
+]);
+
+function readIdentities(
+  json: unknown,
+  storedCount: number,
+): Pick<SampleInput, "ids" | "nextId"> & { place: Place | null } {
+  const stored = identitySchema.parse(json);
+  if ("ids" in stored) {
+    return { ...stored, ids: stored.ids.flatMap(([first, count]) => idsFrom(first, count)) };
+  }
+  let nextId = storedCount;
+  const ids = stored.origins.flatMap(([first, count]) =>
+    idsFrom(first, count).map((id) => (first < 0 ? nextId++ : id)),
+  );
+  const place = stored.place && {
+    id: ids[stored.place.at + stored.place.replaces - 1] ?? null,
+    replaces: stored.place.replaces > 0,
+  };
+  return { ids, nextId, place };
+}
 
 function rowJson(row: ValueRow): string {
   if (typeof row === "number") {
@@ -56,50 +102,62 @@ function rowPiece(rows: readonly ValueRow[], index: number): string {
   return json;
 }
 
-const originPieces = new WeakMap<readonly number[], string>();
+const idPieces = new WeakMap<readonly number[], string>();
 
-/** As runs of a first origin and a count. */
-function originsJson(origins: readonly number[]): string {
+function idRuns(ids: readonly number[]): z.infer<typeof runsSchema> {
   const runs: [number, number][] = [];
-  const count = originPieces.has(origins) ? 0 : origins.length;
-  for (let i = 0; i < count; i++) {
-    const last = origins[i - 1];
-    if (i > 0 && origins[i] === (last === ADDED ? ADDED : last + 1)) {
+  for (let i = 0; i < ids.length; i++) {
+    if (i > 0 && ids[i] === ids[i - 1] + 1) {
       runs[runs.length - 1][1]++;
     } else {
-      runs.push([origins[i], 1]);
+      runs.push([ids[i], 1]);
     }
   }
-  const json = originPieces.get(origins) ?? JSON.stringify(runs);
-  originPieces.set(origins, json);
+  return runs;
+}
+
+function idsJson(ids: readonly number[]): string {
+  const json = idPieces.get(ids) ?? JSON.stringify(idRuns(ids));
+  idPieces.set(ids, json);
   return json;
 }
 
 /** The draft's JSON, in pieces that are made one at a time. */
-export function* sampleDraftPieces({ name, input }: UnsavedSample): Generator<string> {
-  const { rows, styles, open } = input;
+export function* sampleDraftPieces({ input, ...rest }: UnsavedSample): Generator<string> {
+  const { rows, nextId, styles, open } = input;
   const { answer, place, isPasted } = open;
   yield '{"rows":[';
   for (let i = 0; i * ROWS_PER_PIECE < rows.length; i++) {
     yield rowPiece(rows, i);
   }
-  yield `],"origins":${originsJson(input.origins)},`;
+  yield `],"ids":${idsJson(input.ids)},`;
   yield `"text":${JSON.stringify(open.text)},`;
-  yield JSON.stringify({ name, styles, answer, place, isPasted }).slice(1);
+  yield JSON.stringify({ ...rest, nextId, styles, answer, place, isPasted }).slice(1);
 }
 
-export function* readSampleDraft(json: unknown): Generator<number, UnsavedSample> {
-  const { rows, origins: runs, name, styles, ...open } = storedSchema.parse(json);
-  const listed = rows.map((row) =>
-    typeof row === "number" ? row : { text: row[0], value: row[1] ?? NaN },
-  );
-  const input = {
-    ...inputOf(listed),
+/**
+ * `edited` is the stored sample that the draft belongs to. Null if its values have been saved
+ * since: the draft has then outlived its own save, and its ids would name other values.
+ */
+export function* readSampleDraft(
+  json: unknown,
+  edited?: Pick<SampleRecord, "n" | "bulk">,
+): Generator<number, UnsavedSample | null> {
+  const current = edited?.bulk.id ?? null;
+  const { rows, name, styles, focusedId, bulkId = current, ...open } = storedSchema.parse(json);
+  if (bulkId !== current) {
+    return null;
+  }
+  const { place, ...identities } = readIdentities(json, edited?.n ?? 0);
+  const listed = {
+    ...inputOf([]),
+    ...identities,
     styles,
-    origins: runs.flatMap(([first, count]) =>
-      Array.from({ length: count }, (_, i) => (first === ADDED ? ADDED : first + i)),
+    rows: rows.map((row) =>
+      typeof row === "number" ? row : { text: row[0], value: row[1] ?? NaN },
     ),
   };
-  const read = yield* readText(input, open.text);
-  return { name, input: open.text === "" ? input : withOpenText(input, { ...open, read }) };
+  const read = yield* readText(listed, open.text);
+  const input = open.text === "" ? listed : withOpenText(listed, { ...open, place, read });
+  return { name, input, focusedId, bulkId };
 }

@@ -2,15 +2,14 @@ import { MAX_VALUES } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
 import { type NumberStyle, parseValue } from "@/domain/paste/number-style";
 import { readValueText, type TextReading, type ValueText } from "@/domain/paste/read-values";
-import { ADDED } from "@/domain/records/sample-edit";
 import { runToEnd } from "@/math";
 
 import { rowsOf, rowValue, type ValueRow } from "./rows";
 
-/** The rows that a paste takes the place of. */
+/** Where a paste goes: after the row with this id or over it, and with null at the end. */
 export interface Place {
-  readonly at: number;
-  readonly replaces: number;
+  readonly id: number | null;
+  readonly replaces: boolean;
 }
 
 /** Text that has been read but is not yet in the list. */
@@ -25,17 +24,24 @@ export interface OpenText {
   readonly isPasted?: boolean;
 }
 
-interface Removal {
-  readonly at: number;
+interface Rows {
   readonly rows: readonly ValueRow[];
-  readonly origins: readonly number[];
+  /**
+   * Each row's identity, which it keeps through every edit. A stored value's id is its place in the
+   * stored sample, and added rows get ids past those.
+   */
+  readonly ids: readonly number[];
 }
 
-/** What the sample editor holds: a list of rows, followed by those of the text in the box. */
-export interface SampleInput {
-  readonly rows: readonly ValueRow[];
-  /** Each listed row's place in the stored sample, or ADDED. */
-  readonly origins: readonly number[];
+interface Removal extends Rows {
+  /** The id of the row above them. Later removals are undone first, so it is there for Undo. */
+  readonly after: number | null;
+}
+
+/** What the sample editor holds: a list of rows, followed by those of the open text. */
+export interface SampleInput extends Rows {
+  /** The first id that no listed row has had. The rows of the open text count on from it. */
+  readonly nextId: number;
   readonly open: OpenText;
   /** Each number style in which listed rows were read. */
   readonly styles: readonly NumberStyle[];
@@ -56,10 +62,19 @@ const EMPTY_BOX: OpenText = {
   place: null,
 };
 
+export function idsFrom(first: number, count: number): number[] {
+  const ids = new Array<number>(count);
+  for (let i = 0; i < count; i++) {
+    ids[i] = first + i;
+  }
+  return ids;
+}
+
 export function inputOf(rows: readonly ValueRow[]): SampleInput {
   return {
     rows,
-    origins: rows.map((_, place) => place),
+    ids: idsFrom(0, rows.length),
+    nextId: rows.length,
     open: EMPTY_BOX,
     styles: [],
     removals: [],
@@ -83,8 +98,16 @@ export function allValues({ rows, open }: SampleInput): number[] {
   return rows.concat(boxRows(open)).map(rowValue);
 }
 
-export function allOrigins({ origins, open }: SampleInput): number[] {
-  return origins.concat(boxRows(open).map(() => ADDED));
+export function allIds({ ids, nextId, open }: SampleInput): number[] {
+  return ids.concat(idsFrom(nextId, boxRows(open).length));
+}
+
+/**
+ * A paste that has been read shows as rows alone. Left in the box, most of it would be out of
+ * sight, and a tap there would put the caret inside one of its values.
+ */
+export function boxText(open: OpenText): string {
+  return open.isPasted && chosenReading(open) ? "" : open.text;
 }
 
 function withStyle(
@@ -112,45 +135,42 @@ export function readText(input: SampleInput, text: string): Generator<number, Va
   return readValueText(text, { continues, style });
 }
 
-/** Unless `origins` says otherwise, a row that takes the place of one other inherits its origin. */
-function splice(
-  input: SampleInput,
-  { at, replaces, origins }: Place & Partial<Pick<Removal, "origins">>,
-  added: readonly ValueRow[],
-): SampleInput {
-  const { rows, open } = input;
-  const inherits = replaces === 1 && added.length === 1;
-  const fresh = origins ?? new Array<number>(added.length).fill(ADDED);
-  const { place } = open;
-  const moved = place && place.at > at && { ...place, at: place.at + added.length - replaces };
+function splice(input: SampleInput, [from, to]: [number, number], added: Rows): SampleInput {
+  const { rows, ids } = input;
   return {
     ...input,
-    rows: rows.slice(0, at).concat(added, rows.slice(at + replaces)),
-    origins: inherits
-      ? input.origins
-      : input.origins.slice(0, at).concat(fresh, input.origins.slice(at + replaces)),
-    open: moved ? { ...open, place: moved } : open,
+    rows: rows.slice(0, from).concat(added.rows, rows.slice(to)),
+    ids: ids.slice(0, from).concat(added.ids, ids.slice(to)),
     refusal: null,
   };
 }
 
-/** Moves the open text into the list, unless it waits for an answer. */
-export function settle(input: SampleInput): SampleInput {
-  const { rows, open, styles } = input;
+/**
+ * Moves the open text into the list, unless it waits for an answer. The first value that is pasted
+ * over a row corrects that row, and so takes its id.
+ */
+function settle(input: SampleInput): SampleInput {
+  const { open, nextId } = input;
   const reading = chosenReading(open);
   if (!reading || open === EMPTY_BOX) {
     return input;
   }
+  const rows = rowsOf(reading);
+  const at = open.place ? input.ids.indexOf(open.place.id ?? -1) : -1;
+  const to = at < 0 ? input.ids.length : at + 1;
+  const kept = at >= 0 && open.place?.replaces && rows.length > 0 ? [input.ids[at]] : [];
+  const fresh = idsFrom(nextId, rows.length - kept.length);
+  const styles = withStyle(input.rows.length > 0 ? input.styles : [], reading.style);
   return splice(
-    { ...input, open: EMPTY_BOX, styles: withStyle(rows.length > 0 ? styles : [], reading.style) },
-    open.place ?? { at: rows.length, replaces: 0 },
-    rowsOf(reading),
+    { ...input, open: EMPTY_BOX, styles, nextId: nextId + fresh.length },
+    [to - kept.length, to],
+    { rows, ids: kept.concat(fresh) },
   );
 }
 
 /** Refuses text that would pass the limit. A paste outside the box is listed once it is answered. */
 export function withOpenText(input: SampleInput, open: OpenText): SampleInput {
-  const room = MAX_VALUES - input.rows.length + (open.place?.replaces ?? 0);
+  const room = MAX_VALUES - input.rows.length + (open.place?.replaces ? 1 : 0);
   const reading = chosenReading(open);
   const candidates = reading ? [reading] : open.read.readings;
   const fits = candidates.some(({ tooMany, values }) => !tooMany && values.length <= room);
@@ -165,18 +185,9 @@ export function discardOpenText(input: SampleInput): SampleInput {
   return { ...input, open: EMPTY_BOX, refusal: null };
 }
 
-export function typeInBox(input: SampleInput, text: string): SampleInput {
-  if (input.open.place) {
-    return { ...input, refusal: ANSWER_FIRST };
-  }
+function withBoxText(input: SampleInput, text: string): SampleInput {
   if (text === "") {
     return discardOpenText(input);
-  }
-  const { text: last, isPasted } = input.open;
-  const key = text.slice(last.length);
-  if (isPasted && /^[\d.+-]$/.test(key) && text === last + key) {
-    const finished = finishBox(input);
-    return typeInBox(finished, finished.open.text + key);
   }
   const read = runToEnd(readText(input, text));
   const next = withOpenText(input, { text, read, answer: input.open.answer, place: null });
@@ -187,7 +198,22 @@ export function typeInBox(input: SampleInput, text: string): SampleInput {
 /** The keypad's Next. The line end tells the reader that a lone `36,7` is complete. */
 export function finishBox(input: SampleInput): SampleInput {
   const { text, place } = input.open;
-  return place ? input : settle(typeInBox(input, text.trim() && `${text.trimEnd()}\n`));
+  return place ? input : settle(withBoxText(input, text.trim() && `${text.trimEnd()}\n`));
+}
+
+/** `text` is what the box shows now. What is typed after a paste starts a new value. */
+export function typeInBox(input: SampleInput, text: string): SampleInput {
+  if (input.open.place) {
+    return { ...input, refusal: ANSWER_FIRST };
+  }
+  const shown = boxText(input.open);
+  const key = text.slice(shown.length);
+  const startsValue = shown === "" || (text === shown + key && /^[\d.+-]$/.test(key));
+  if (input.open.isPasted && startsValue) {
+    const finished = finishBox(input);
+    return withBoxText(finished, finished.open.text + key);
+  }
+  return withBoxText(input, text);
 }
 
 export function answerQuestion(input: SampleInput, answer: string | null): SampleInput {
@@ -200,34 +226,51 @@ export function readyForPaste(input: SampleInput): SampleInput {
   return chosenReading(settled.open) ? settled : { ...settled, refusal: ANSWER_FIRST };
 }
 
-/** A short paste with no place of its own goes into the box, where it can be edited as text. */
+/** A short paste with no place of its own stays open, so that its reading can be changed. */
 export function addPaste(input: SampleInput, paste: Omit<OpenText, "answer">): SampleInput {
   const ready = readyForPaste(input);
   if (!chosenReading(ready.open)) {
     return ready;
   }
-  const end = paste.text.length > BOX_CAPACITY ? { at: ready.rows.length, replaces: 0 } : null;
+  const end = paste.text.length > BOX_CAPACITY ? { id: null, replaces: false } : null;
   return withOpenText(ready, { ...paste, place: paste.place ?? end, answer: null, isPasted: true });
 }
 
-export function editRow(input: SampleInput, at: number, text: string): SampleInput {
+export function editRow(input: SampleInput, id: number, text: string): SampleInput {
   const settled = settle(input);
-  const value = parseValue(text, editStyle(settled));
-  return splice(settled, { at, replaces: 1 }, [{ text, value }]);
+  const at = settled.ids.indexOf(id);
+  if (at < 0) {
+    return input;
+  }
+  const rows = settled.rows.slice();
+  rows[at] = { text, value: parseValue(text, editStyle(settled)) };
+  return { ...settled, rows, refusal: null };
 }
 
-/** Undo brings them back. */
-export function removeRows(input: SampleInput, at: number, count: number): SampleInput {
-  const settled = settle(input);
-  const rows = settled.rows.slice(at, at + count);
-  if (rows.length === 0) {
-    return settled;
+function removeRange(input: SampleInput, from: number, to: number): SampleInput {
+  const { rows, ids, open } = input;
+  if (open.place) {
+    return { ...input, refusal: ANSWER_FIRST };
   }
-  const removals = [
-    ...settled.removals,
-    { at, rows, origins: settled.origins.slice(at, at + count) },
-  ];
-  return splice({ ...settled, removals }, { at, replaces: rows.length }, []);
+  const removal = {
+    after: from > 0 ? ids[from - 1] : null,
+    rows: rows.slice(from, to),
+    ids: ids.slice(from, to),
+  };
+  const removals = [...input.removals, removal];
+  return splice({ ...input, removals }, [from, to], { rows: [], ids: [] });
+}
+
+/** Undo brings it back. */
+export function removeRow(input: SampleInput, id: number): SampleInput {
+  const settled = settle(input);
+  const at = settled.ids.indexOf(id);
+  return at < 0 ? input : removeRange(settled, at, at + 1);
+}
+
+export function removeAllRows(input: SampleInput): SampleInput {
+  const settled = settle(input);
+  return settled.rows.length === 0 ? settled : removeRange(settled, 0, settled.rows.length);
 }
 
 /** Puts the last removed rows back, and keeps whatever was entered since. */
@@ -240,5 +283,6 @@ export function undoRemoval(input: SampleInput): SampleInput {
     return { ...input, refusal: `Undo would pass the limit of ${showCount(MAX_VALUES)} values.` };
   }
   const removals = input.removals.slice(0, -1);
-  return splice({ ...input, removals }, { ...removal, replaces: 0 }, removal.rows);
+  const at = removal.after === null ? 0 : input.ids.indexOf(removal.after) + 1;
+  return splice({ ...input, removals }, [at, at], removal);
 }

@@ -7,24 +7,38 @@ export interface Tally {
   readonly min: number;
   readonly max: number;
   readonly markedRows: readonly number[];
+  /** They count in none of the figures. */
+  readonly excludedRows: readonly number[];
 }
 
-/** `offset` is the index of the first row. */
-export function tallyRows(rows: readonly ValueRow[], offset: number = 0): Tally {
+interface TallyOptions {
+  /** The index of the first row. */
+  readonly offset?: number;
+  readonly isExcluded?: (index: number, value: number) => boolean;
+}
+
+export function tallyRows(
+  rows: readonly ValueRow[],
+  { offset = 0, isExcluded }: TallyOptions = {},
+): Tally {
   const markedRows: number[] = [];
+  const excludedRows: number[] = [];
   let [sum, min, max] = [0, Infinity, -Infinity];
   for (let i = 0; i < rows.length; i++) {
     const row = rows[i];
     const value = typeof row === "number" ? row : row.value;
-    if (value === value) {
+    if (value !== value) {
+      markedRows.push(offset + i);
+    } else if (isExcluded?.(i, value)) {
+      excludedRows.push(offset + i);
+    } else {
       sum += value;
       min = value < min ? value : min;
       max = value > max ? value : max;
-    } else {
-      markedRows.push(offset + i);
     }
   }
-  return { n: rows.length - markedRows.length, sum, min, max, markedRows };
+  const n = rows.length - markedRows.length - excludedRows.length;
+  return { n, sum, min, max, markedRows, excludedRows };
 }
 
 export function joinTallies(first: Tally, second: Tally): Tally {
@@ -34,5 +48,6 @@ export function joinTallies(first: Tally, second: Tally): Tally {
     min: Math.min(first.min, second.min),
     max: Math.max(first.max, second.max),
     markedRows: first.markedRows.concat(second.markedRows),
+    excludedRows: first.excludedRows.concat(second.excludedRows),
   };
 }

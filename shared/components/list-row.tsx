@@ -22,7 +22,11 @@ export interface RowProps {
   readonly onPress: () => void;
   readonly onLongPress?: () => void;
   readonly onMore?: () => void;
+  /** Set while the item has unsaved changes, which it reopens. */
+  readonly onResume?: (() => void) | false;
 }
+
+const UNSAVED = "Unsaved changes";
 
 function TickMark({ ticked, disabled }: Pick<RowProps, "ticked" | "disabled">): ReactElement {
   if (disabled) {
@@ -35,19 +39,41 @@ function TickMark({ ticked, disabled }: Pick<RowProps, "ticked" | "disabled">): 
   );
 }
 
-export function ListRow({
-  title,
-  figures,
-  summary,
-  detail,
-  rail = "accent",
-  badge,
-  ticked,
-  disabled,
-  onPress,
-  onLongPress,
-  onMore,
-}: RowProps): ReactElement {
+function RowText({ title, badge, figures, summary, detail, onResume }: RowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[layout.fill, { gap: 2 }]}>
+      <View style={layout.row}>
+        <ThemedText variant="strong" style={{ flexShrink: 1 }}>
+          {title}
+        </ThemedText>
+        {badge && (
+          <View style={[styles.badge, { backgroundColor: colors[`${badge.tone}Tint`] }]}>
+            <ThemedText variant="tag" color={textColorOn(badge.tone)}>
+              {badge.text}
+            </ThemedText>
+          </View>
+        )}
+      </View>
+      {figures && <ThemedText variant="cell">{figures}</ThemedText>}
+      {summary && <ThemedText>{summary}</ThemedText>}
+      {detail !== "" && (
+        <ThemedText variant="small" color="secondary">
+          {detail}
+        </ThemedText>
+      )}
+      {onResume && (
+        <ThemedText variant="small" color="accentText">
+          {UNSAVED}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+export function ListRow(row: RowProps): ReactElement {
+  const { title, figures, summary, detail, rail = "accent", badge, ticked, disabled } = row;
+  const { onPress, onLongPress, onMore, onResume } = row;
   const colors = useColors();
   const isTickBox = ticked !== undefined;
   return (
@@ -61,7 +87,7 @@ export function ListRow({
         role={isTickBox ? "checkbox" : "button"}
         aria-checked={ticked}
         disabled={disabled}
-        aria-label={[title, badge && badge.text, figures, summary, detail]
+        aria-label={[title, badge && badge.text, figures, summary, detail, onResume && UNSAVED]
           .filter(Boolean)
           .join(", ")}
         onPress={onPress}
@@ -73,28 +99,16 @@ export function ListRow({
         ) : (
           <View style={[styles.rail, { backgroundColor: colors[rail] }]} />
         )}
-        <View style={[layout.fill, { gap: 2 }]}>
-          <View style={layout.row}>
-            <ThemedText variant="strong" style={{ flexShrink: 1 }}>
-              {title}
-            </ThemedText>
-            {badge && (
-              <View style={[styles.badge, { backgroundColor: colors[`${badge.tone}Tint`] }]}>
-                <ThemedText variant="tag" color={textColorOn(badge.tone)}>
-                  {badge.text}
-                </ThemedText>
-              </View>
-            )}
-          </View>
-          {figures && <ThemedText variant="cell">{figures}</ThemedText>}
-          {summary && <ThemedText>{summary}</ThemedText>}
-          {detail !== "" && (
-            <ThemedText variant="small" color="secondary">
-              {detail}
-            </ThemedText>
-          )}
-        </View>
+        <RowText {...row} />
       </Pressable>
+      {onResume && !isTickBox && (
+        <IconButton
+          label={`Resume editing ${title}`}
+          icon="playlist-edit"
+          color="accentText"
+          onPress={onResume}
+        />
+      )}
       {onMore && (
         <IconButton label={`Actions for ${title}`} icon="dots-vertical" onPress={onMore} />
       )}

@@ -13,7 +13,7 @@ interface SearchableListProps<T> {
   readonly label: string;
   readonly search: Search<T>;
   readonly row: (item: T) => ReactElement;
-  readonly header?: ReactElement;
+  readonly header?: ReactElement | false;
   /** For a list with no items at all. */
   readonly empty?: ReactElement;
 }
@@ -53,7 +53,7 @@ export function SearchableList<T extends { readonly id: string }>({
       items={matches}
       row={row}
       header={
-        Boolean(header ?? field) && (
+        Boolean(header || field) && (
           <>
             {header}
             {field}

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import {
   type Control,
   type FieldErrors,
@@ -13,6 +13,7 @@ import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/
 import { addMatrix, editMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
+import { parseField } from "@/domain/numbers/token";
 import {
   type MatrixData,
   type MatrixFields,
@@ -88,13 +89,26 @@ function useDraftedForm({ original, restored }: MatrixFormSource): DraftedForm {
     (): DraftPieces | null => (unsaved ? () => [json] : null),
     [unsaved, json],
   );
-  const draft = useKeptDraft(restored.owner, pieces);
+  const draft = useKeptDraft(restored, pieces);
   return {
     form,
     unsaved,
     draft,
     note: draft.problem ?? (json === firstJson ? restored.note : null),
   };
+}
+
+/** Where the work on a draft stopped: its first unfinished cell, or else its last changed one. */
+function cellToResume({ original, restored }: MatrixFormSource, pairs: Pair[]): Pair | undefined {
+  const cells = restored.content?.cells;
+  if (!cells) {
+    return undefined;
+  }
+  const valueOf = ([i, j]: Pair): number => parseField(cells[i][j]);
+  const changed = pairs.filter(
+    (pair) => valueOf(pair) !== original?.content.values[pair[0]]?.[pair[1]],
+  );
+  return changed.find((pair) => !(Math.abs(valueOf(pair)) <= 1)) ?? changed.at(-1);
 }
 
 export function useMatrixForm(source: MatrixFormSource): MatrixForm {
@@ -107,6 +121,8 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
   const size = SIZE_RULE.safeParse(useWatch({ control, name: "size" }));
   const cursor = usePairCursor(size.data ?? 0);
   const { runAction, busy, problem } = useAsyncAction();
+  const resume = useEffectEvent(() => cursor.goTo(cellToResume(source, cursor.pages.flat())));
+  useEffect(() => void resume(), []);
 
   const firstBadCell = ({ cells }: FieldErrors<MatrixFields>): Pair | undefined =>
     cursor.pages.flat().find(([i, j]) => cells?.[i]?.[j]);

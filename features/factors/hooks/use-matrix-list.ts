@@ -1,3 +1,4 @@
+import { useHasDraft } from "@/core/drafts/use-draft";
 import { deleteMatrix, renameMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useServices } from "@/core/state/services";
@@ -12,7 +13,9 @@ import { type Search, useSearch } from "@/shared/hooks/use-search";
 export interface MatrixList extends FolderTab, ManagedList<MatrixRecord> {
   readonly search: Search<MatrixRecord>;
   readonly open: (matrixId: string) => void;
+  readonly edit: (matrixId: string) => void;
   readonly create: () => void;
+  readonly hasDraft: (subject: string) => boolean;
   readonly importCsv: () => void;
   readonly pickSamples: () => void;
 }
@@ -21,13 +24,11 @@ export function useMatrixList(): MatrixList {
   const { library, session } = useServices();
   const stack = useStack();
   const tab = useFolderTab("matrix");
+  const edit = (matrixId: string): void => stack.navigate("MatrixEditor", { matrixId });
   const list = useManagedList((matrix: MatrixRecord) => ({
     nameRule: nameRule(tab.contents?.matrices ?? [], matrix.id),
     consequence: "Its saved results stay, marked as stale.",
-    extra: {
-      label: "Edit matrix",
-      run: () => stack.navigate("MatrixEditor", { matrixId: matrix.id }),
-    },
+    extra: { label: "Edit matrix", run: () => edit(matrix.id) },
     rename: (name) => renameMatrix(library, matrix, name),
     remove: () => deleteMatrix(library, matrix),
   }));
@@ -36,6 +37,8 @@ export function useMatrixList(): MatrixList {
     ...list,
     search: useSearch(tab.contents?.matrices ?? [], ({ name }) => name),
     open: (matrixId) => stack.navigate("Factorization", { matrixId }),
+    edit,
+    hasDraft: useHasDraft(),
     create: () => stack.navigate("MatrixEditor", {}),
     importCsv: () => list.runAction(tab.pickCsv),
     pickSamples: () =>

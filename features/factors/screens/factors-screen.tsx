@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { NEW_MATRIX } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
 import type { MatrixRecord } from "@/domain/records/index-records";
@@ -7,6 +8,7 @@ import { matrixFacts } from "@/domain/reports/matrix-table";
 import { useMatrixList } from "@/features/factors/hooks/use-matrix-list";
 import { Banner } from "@/shared/components/banner";
 import { ButtonRow } from "@/shared/components/button-row";
+import { DraftRow } from "@/shared/components/draft-row";
 import { EmptyState } from "@/shared/components/empty-state";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
@@ -34,6 +36,9 @@ export function FactorsScreen(): ReactElement {
       <PillButton grow variant="outlined" label="From samples" onPress={list.pickSamples} />
     </>
   );
+  const draft = list.hasDraft(NEW_MATRIX) && (
+    <DraftRow title="Unsaved matrix" onPress={list.create} />
+  );
   return (
     <Page
       title="Factors"
@@ -42,6 +47,7 @@ export function FactorsScreen(): ReactElement {
       action={<FolderPicker name={list.folder.name} onPress={list.openFolders} />}
     >
       {matrices === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
+      {matrices?.length === 0 && draft}
       {matrices?.length === 0 && (
         <EmptyState
           icon="view-grid-outline"
@@ -55,7 +61,12 @@ export function FactorsScreen(): ReactElement {
         <SearchableList
           label="Search matrices"
           search={list.search}
-          header={<ButtonRow>{actions}</ButtonRow>}
+          header={
+            <>
+              <ButtonRow>{actions}</ButtonRow>
+              {draft}
+            </>
+          }
           row={(matrix) => (
             <SwipeRow
               title={matrix.name}
@@ -63,6 +74,7 @@ export function FactorsScreen(): ReactElement {
               rail="secondAccent"
               badge={badgeOf(matrix)}
               onPress={() => list.open(matrix.id)}
+              onResume={list.hasDraft(matrix.id) && (() => list.edit(matrix.id))}
               onManage={(step) => list.manage(matrix, step)}
             />
           )}

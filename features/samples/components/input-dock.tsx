@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { chosenReading } from "@/domain/sample-input/sample-input";
+import { boxText, chosenReading } from "@/domain/sample-input/sample-input";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { Banner } from "@/shared/components/banner";
 import { PillButton } from "@/shared/components/pill-button";
@@ -21,6 +21,7 @@ function ValuesBox({ form }: InputDockProps): ReactElement {
   const { input, status, actions, focus } = form;
   const { resting, guarded } = useDoubleTapGuard();
   const height = CONTROL_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const text = boxText(input.open);
   const label = input.rows.length > 0 ? "Add values" : "Values";
   return (
     <View style={layout.row}>
@@ -28,27 +29,21 @@ function ValuesBox({ form }: InputDockProps): ReactElement {
         <KeypadField
           hideLabel
           multiline
-          autoFocus
+          autoFocus={focus.focusedId === null}
           isFallback
           errorShownElsewhere
-          focusRequest={focus.target?.to === "box" && focus.target}
+          focusRequest={focus.focusedId === null && focus.request}
           label={label}
           placeholder={label}
           help="One a line, or split by spaces, commas or semicolons."
           error={status.errorAt(status.rowCount)}
-          value={input.open.text}
-          onChangeText={(text) => {
-            actions.type(text);
-            focus.showEnd();
-          }}
-          onNext={() => {
-            actions.next();
-            focus.showEnd();
-          }}
+          value={text}
+          onChangeText={actions.type}
+          onNext={actions.next}
           onPaste={actions.pasteInBox}
-          onFocus={() => focus.setFocusedRow(null)}
+          onFocus={() => focus.moves.focused(null)}
           beforeKey={actions.textForKey}
-          style={[styles.box, /\n|.{16}/.test(input.open.text) && styles.twoLines, { height }]}
+          style={[styles.box, /\n|.{16}/.test(text) && styles.twoLines, { height }]}
         />
       </View>
       <PillButton

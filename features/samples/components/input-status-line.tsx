@@ -30,20 +30,22 @@ function remarkText({ note, input: { open }, status: { tally } }: SampleForm): s
   if (open.read.question !== null) {
     return `Read as: ${open.answer}`;
   }
-  return tally.n < MIN_VALUES
-    ? `Enter ${MIN_VALUES} or more values, with Next after each.`
-    : showExtremes(tally);
+  if (tally.n < MIN_VALUES) {
+    return `Enter ${MIN_VALUES} or more values, with Next after each.`;
+  }
+  const excluded = tally.excludedRows.length;
+  return showExtremes(tally) + (excluded > 0 ? ` · ${showCount(excluded)}\u00a0excluded` : "");
 }
 
 /** The running n and mean, and what needs the user's attention. Its height stays the same. */
 export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
   const { input, status, focus, actions, progress } = form;
   const errorRow =
-    status.errorRows.find((index) => index === focus.focusedRow) ?? status.errorRows[0];
+    status.errorRows.find((index) => index === status.focusedRow) ?? status.errorRows[0];
   const error = errorText(form, errorRow);
   useSpokenError(error, errorRow);
   const listed = status.errorRows.filter((index) => index < status.rowCount);
-  const nextError = listed.find((index) => index > (focus.focusedRow ?? -1)) ?? listed[0];
+  const nextError = listed.find((index) => index > status.focusedRow) ?? listed[0];
   if (progress) {
     return (
       <View style={[styles.line, { justifyContent: "center" }]}>
@@ -66,7 +68,7 @@ export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
         </ThemedText>
       </View>
       {nextError !== undefined && (
-        <TextButton label="Show" onPress={() => focus.goToRow(nextError)} />
+        <TextButton label="Show" onPress={() => focus.moves.goToRow(status.idAt(nextError))} />
       )}
       {input.open.read.question !== null && (
         <TextButton label="Change" onPress={() => actions.answer(null)} />

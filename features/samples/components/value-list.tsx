@@ -1,15 +1,8 @@
-import {
-  type ReactElement,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View, VirtualizedList } from "react-native";
 
 import { rowText } from "@/domain/sample-input/rows";
+import { useListTarget } from "@/features/samples/hooks/use-list-target";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { PillButton } from "@/shared/components/pill-button";
 import { FormInput } from "@/shared/forms/form-input";
@@ -28,22 +21,24 @@ interface ValueListProps {
 
 function useRowHandlers({ actions, focus, status }: SampleForm): [RowHandlers, boolean] {
   const { resting, guarded } = useDoubleTapGuard();
-  const { setFocusedRow, goToRow, goToBox } = focus;
-  const marked = useRef(status.tally.markedRows);
+  const { moves } = focus;
+  const latest = useRef(status);
   useLayoutEffect(() => {
-    marked.current = status.tally.markedRows;
+    latest.current = status;
   });
   const handlers = useMemo(
     (): RowHandlers => ({
       ...actions,
-      remove: (row) => guarded(() => actions.remove(row)),
-      focused: setFocusedRow,
-      next: (row) => {
-        const other = marked.current.find((index) => index > row);
-        return other === undefined ? goToBox() : goToRow(other);
+      remove: (id) => guarded(() => actions.remove(id)),
+      focused: moves.focused,
+      next: (id) => {
+        const { tally, rowCount, indexOf, idAt } = latest.current;
+        const from = indexOf(id);
+        const marked = tally.markedRows.find((index) => index > from && index < rowCount);
+        return marked === undefined ? moves.goToBox() : moves.goToRow(idAt(marked));
       },
     }),
-    [actions, guarded, setFocusedRow, goToRow, goToBox],
+    [actions, guarded, moves],
   );
   return [handlers, resting];
 }
@@ -51,27 +46,11 @@ function useRowHandlers({ actions, focus, status }: SampleForm): [RowHandlers, b
 /** Not a FlashList, which lays out every row whenever one is added. These have one height. */
 export function ValueList({ form }: ValueListProps): ReactElement {
   const { status, focus, actions } = form;
-  const { target } = focus;
-  const list = useRef<VirtualizedList<number>>(null);
   const [headHeight, setHeadHeight] = useState(0);
   const height =
     ROW_PADDING + Math.ceil(LINE_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
   const [handlers, resting] = useRowHandlers(form);
-  const offsetOf = (index: number): number => headHeight + index * height;
-  const scrollTo = (offset: number): void =>
-    list.current?.scrollToOffset({ offset, animated: false });
-  const followEnd = (): void =>
-    target?.to === "end" && status.rowCount > 0 ? scrollTo(offsetOf(status.rowCount)) : undefined;
-  const showTarget = useEffectEvent(() => {
-    if (target?.to === "name") {
-      scrollTo(0);
-    } else if (target?.to === "row") {
-      scrollTo(offsetOf(target.index - 1));
-    } else {
-      followEnd();
-    }
-  });
-  useEffect(() => showTarget(), [target]);
+  const following = useListTarget(form, { headHeight, height });
 
   const head = (
     <View
@@ -85,14 +64,15 @@ export function ValueList({ form }: ValueListProps): ReactElement {
           label="Name"
           selectTextOnFocus
           returnKeyType="next"
-          onSubmitEditing={focus.goToBox}
+          onFocus={focus.moves.showName}
+          onSubmitEditing={() => focus.moves.goToBox()}
         />
       </View>
       <View style={styles.besideField}>
         <PillButton
           variant="outlined"
           label="Clear all"
-          disabled={status.tally.n + status.tally.markedRows.length === 0}
+          disabled={status.rowCount + status.tally.n + status.tally.markedRows.length === 0}
           onPress={actions.clear}
         />
       </View>
@@ -100,19 +80,21 @@ export function ValueList({ form }: ValueListProps): ReactElement {
   );
   return (
     <VirtualizedList<number>
-      ref={list}
+      {...following}
       data={status}
       getItemCount={() => status.rowCount}
-      getItem={(_, index) => index}
+      getItem={(_, index) => status.idAt(index)}
       keyExtractor={String}
-      getItemLayout={(_, index) => ({ index, length: height, offset: offsetOf(index) })}
-      renderItem={({ index }) => (
+      getItemLayout={(_, index) => ({ index, length: height, offset: headHeight + index * height })}
+      renderItem={({ item: id, index }) => (
         <ValueRow
+          id={id}
           index={index}
           text={rowText(status.rowAt(index))}
           error={status.errorAt(index)}
+          isExcluded={status.tally.excludedRows.includes(index)}
           height={height}
-          focusRequest={target?.to === "row" && target.index === index && target}
+          focusRequest={id === focus.focusedId && focus.request}
           resting={resting}
           handlers={handlers}
         />
@@ -121,8 +103,6 @@ export function ValueList({ form }: ValueListProps): ReactElement {
       windowSize={3}
       updateCellsBatchingPeriod={0}
       removeClippedSubviews={false}
-      onContentSizeChange={followEnd}
-      onLayout={followEnd}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.content}
     />

@@ -11,16 +11,18 @@ import { layout } from "@/shared/theme/sizes";
 const LONGEST_SHOWN = 400;
 
 export interface RowHandlers extends Pick<InputActions, "edit" | "remove" | "pasteInRow"> {
-  readonly focused: (row: number) => void;
-  readonly next: (row: number) => void;
+  readonly focused: (id: number) => void;
+  readonly next: (id: number) => void;
 }
 
 interface ValueRowProps {
+  readonly id: number;
   readonly index: number;
   readonly text: string;
   readonly error: string | undefined;
+  readonly isExcluded: boolean;
   readonly height: number;
-  readonly focusRequest: object | false;
+  readonly focusRequest: object | false | null;
   /** A value has just been removed, and this row may have slid under the finger. */
   readonly resting: boolean;
   readonly handlers: RowHandlers;
@@ -28,9 +30,11 @@ interface ValueRowProps {
 
 /** Its height is fixed, so that no row moves when another is marked or mended. */
 export const ValueRow = memo(function ValueRow({
+  id,
   index,
   text,
   error,
+  isExcluded,
   height,
   focusRequest,
   resting,
@@ -49,18 +53,26 @@ export const ValueRow = memo(function ValueRow({
           label={`Value ${index + 1}`}
           value={text.slice(0, LONGEST_SHOWN)}
           error={error}
-          onChangeText={(typed) => handlers.edit(index, typed)}
-          onPaste={(paste) => handlers.pasteInRow(index, paste)}
-          onFocus={() => handlers.focused(index)}
-          onNext={() => handlers.next(index)}
-          style={[styles.field, { height: height - 2 }]}
+          help={isExcluded ? "Excluded from the analysis." : undefined}
+          onChangeText={(typed) => handlers.edit(id, typed)}
+          onPaste={(paste) =>
+            handlers.pasteInRow({ id, replaces: text.trim() === paste.selected.trim() }, paste)
+          }
+          onFocus={() => handlers.focused(id)}
+          onNext={() => handlers.next(id)}
+          style={[styles.field, isExcluded && styles.struck, { height: height - 2 }]}
         />
       </View>
+      {isExcluded && (
+        <ThemedText variant="small" color="secondary" style={styles.tag}>
+          Excluded
+        </ThemedText>
+      )}
       <IconButton
         label={`Remove value ${index + 1}`}
         icon="close"
         resting={resting}
-        onPress={() => handlers.remove(index)}
+        onPress={() => handlers.remove(id)}
       />
     </View>
   );
@@ -70,4 +82,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   number: { minWidth: 32, paddingRight: 8, textAlign: "right" },
   field: { minHeight: 0 },
+  struck: { textDecorationLine: "line-through" },
+  tag: { paddingLeft: 8 },
 });

@@ -1,34 +1,58 @@
 import { useMemo, useState } from "react";
 
-/** Where the list is asked to go. Each request is a new object, so that it can be repeated. */
+/** What the list keeps in view. Each request is a new object, so that it can be repeated. */
 export type ListTarget =
-  { readonly to: "name" | "end" | "box" } | { readonly to: "row"; readonly index: number };
+  { readonly to: "name" | "end" } | { readonly to: "row"; readonly id: number };
 
-export interface RowFocus {
-  /** Null while the box has the focus. */
-  readonly focusedRow: number | null;
+interface FocusState {
+  /** The id of the row that takes the keys. Null for the box, here and in every move. */
+  readonly focusedId: number | null;
+  /** Set until that field has taken the focus. */
+  readonly request: object | null;
   readonly target: ListTarget | null;
-  readonly setFocusedRow: (index: number | null) => void;
-  readonly showName: () => void;
-  readonly showEnd: () => void;
-  readonly goToRow: (index: number) => void;
-  readonly goToBox: () => void;
 }
 
-export function useRowFocus(): RowFocus {
-  const [{ focusedRow, target }, setState] = useState<Pick<RowFocus, "focusedRow" | "target">>({
-    focusedRow: null,
-    target: null,
-  });
-  const moves = useMemo((): Omit<RowFocus, "focusedRow" | "target"> => {
-    const ask = (next: ListTarget): void => setState((last) => ({ ...last, target: next }));
+export interface FocusMoves {
+  /** A field reports that it has the focus. */
+  readonly focused: (id: number | null) => void;
+  /** Brings what a key has changed into view. */
+  readonly typedIn: (id: number | null) => void;
+  readonly goToRow: (id: number) => void;
+  /** The list stays where it is, unless it is given a row to show. */
+  readonly goToBox: (shownId?: number) => void;
+  readonly showName: () => void;
+  readonly stopFollowing: () => void;
+}
+
+export interface RowFocus extends FocusState {
+  readonly moves: FocusMoves;
+}
+
+const IN_BOX: FocusState = { focusedId: null, request: null, target: null };
+
+function movedTo(id: number | null): FocusState {
+  return { focusedId: id, request: {}, target: id === null ? { to: "end" } : { to: "row", id } };
+}
+
+/** `resumedId` is where a restored draft had the focus. */
+export function useRowFocus(resumedId: number | null | undefined): RowFocus {
+  const [state, setState] = useState(() => (resumedId === undefined ? IN_BOX : movedTo(resumedId)));
+  const moves = useMemo((): FocusMoves => {
+    const show = (target: ListTarget | null): void => setState((last) => ({ ...last, target }));
     return {
-      setFocusedRow: (index) => setState({ focusedRow: index, target: null }),
-      showName: () => ask({ to: "name" }),
-      showEnd: () => setState({ focusedRow: null, target: { to: "end" } }),
-      goToRow: (index) => ask({ to: "row", index }),
-      goToBox: () => ask({ to: "box" }),
+      focused: (id) =>
+        setState(({ focusedId, target }) => ({
+          focusedId: id,
+          request: null,
+          target: id === focusedId ? target : null,
+        })),
+      typedIn: (id) => setState({ ...movedTo(id), request: null }),
+      goToRow: (id) => setState(movedTo(id)),
+      goToBox: (id) =>
+        setState({ ...movedTo(null), target: id === undefined ? null : { to: "row", id } }),
+      showName: () => show({ to: "name" }),
+      stopFollowing: () => show(null),
     };
   }, []);
-  return { focusedRow, target, ...moves };
+  return { ...state, moves };
 }

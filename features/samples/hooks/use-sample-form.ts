@@ -5,10 +5,11 @@ import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
+import { exclusionRule } from "@/domain/records/sample-edit";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
 import { inputOf, type SampleInput } from "@/domain/sample-input/sample-input";
-import { tallyRows } from "@/domain/sample-input/tally";
+import { type Tally, tallyRows } from "@/domain/sample-input/tally";
 import { useNameForm } from "@/shared/forms/use-name-form";
 
 import { type RowFocus, useRowFocus } from "./use-row-focus";
@@ -53,24 +54,43 @@ function useSampleName({ original, restored }: SampleFormSource): {
   return { form, changedName: name === first ? null : name };
 }
 
+function useListedTally({ rows, ids }: SampleInput, original: SavedSample | null): Tally {
+  return useMemo(() => {
+    if (!original?.record.excluded.length) {
+      return tallyRows(rows);
+    }
+    const rule = exclusionRule({ values: original.content, excluded: original.record.excluded });
+    return tallyRows(rows, { isExcluded: (index, value) => rule(ids[index], value) });
+  }, [rows, ids, original]);
+}
+
+function useSampleDraft(
+  { original, restored }: SampleFormSource,
+  { name, input, focusedId }: Omit<UnsavedSample, "bulkId">,
+  unsaved: boolean,
+): KeptDraft {
+  const bulkId = original?.record.bulk.id ?? null;
+  return useKeptDraft(
+    restored,
+    useMemo(
+      () => (unsaved ? () => sampleDraftPieces({ name, input, focusedId, bulkId }) : null),
+      [unsaved, name, input, focusedId, bulkId],
+    ),
+  );
+}
+
 export function useSampleForm(source: SampleFormSource): SampleForm {
   const { original, restored } = source;
   const { session } = useServices();
   const stack = useStack();
   const { form, changedName } = useSampleName(source);
   const [first] = useState(() => restored.content?.input ?? inputOf(original?.content ?? []));
-  const { input, progress, actions } = useSampleInput(first);
-  const focus = useRowFocus();
-  const listed = useMemo(() => tallyRows(input.rows), [input.rows]);
-  const status = inputStatus(input, listed, focus.focusedRow);
+  const focus = useRowFocus(restored.content?.focusedId);
+  const { focusedId } = focus;
+  const { input, progress, actions } = useSampleInput(first, focus.moves);
+  const status = inputStatus(input, useListedTally(input, original), focusedId);
   const unsaved = changedName !== null || hasChanged(input, original);
-  const draft = useKeptDraft(
-    restored.owner,
-    useMemo(
-      () => (unsaved ? () => sampleDraftPieces({ name: changedName, input }) : null),
-      [unsaved, changedName, input],
-    ),
-  );
+  const draft = useSampleDraft(source, { name: changedName, input, focusedId }, unsaved);
   const { submit, ...saving } = useSampleSaving(original, input, draft);
   const onImported = (): void => {
     actions.discardOpenText();
@@ -97,6 +117,6 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
       session.setState({ pickedFile: { name: "Pasted columns", bytes, onImported } });
       stack.navigate("CsvPreview", { target: "samples" });
     },
-    save: () => form.handleSubmit(({ name }) => submit(name), focus.showName)(),
+    save: () => form.handleSubmit(({ name }) => submit(name), focus.moves.showName)(),
   };
 }

@@ -5,29 +5,32 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { pacer, runPaced } from "@/core/pacing";
 import { type TextClipboard, useServices } from "@/core/state/services";
 import { messageForUser, Refusal } from "@/domain/refusal";
-import { rowText } from "@/domain/sample-input/rows";
 import {
   addPaste,
   answerQuestion,
   BOX_CAPACITY,
   boxRows,
+  boxText,
   discardOpenText,
   editRow,
   finishBox,
   type Place,
   readText,
   readyForPaste,
-  removeRows,
+  removeAllRows,
+  removeRow,
   type SampleInput,
-  settle,
   typeInBox,
   undoRemoval,
 } from "@/domain/sample-input/sample-input";
 import type { Paste } from "@/shared/keypad/caret";
 import { type AroundCaret, BACKSPACE } from "@/shared/keypad/keypad-keys";
 
+import type { FocusMoves } from "./use-row-focus";
+
 const CUT_SHORT = "That text is too long for the field, so none of it was added. Tap Paste.";
 
+/** Rows are named by id. After whatever adds or removes rows, the keys go to the box. */
 export interface InputActions {
   readonly type: (text: string) => void;
   /** The text that a keypad key works on. After a list of values, a digit starts a new one. */
@@ -35,13 +38,13 @@ export interface InputActions {
   readonly next: () => void;
   readonly answer: (label: string | null) => void;
   readonly discardOpenText: () => void;
-  readonly edit: (row: number, text: string) => void;
-  readonly remove: (row: number) => void;
+  readonly edit: (id: number, text: string) => void;
+  readonly remove: (id: number) => void;
   readonly clear: () => void;
   readonly undo: () => void;
   readonly pasteClipboard: () => void;
   readonly pasteInBox: (paste: Paste) => void;
-  readonly pasteInRow: (row: number, paste: Paste) => void;
+  readonly pasteInRow: (place: Place, paste: Paste) => void;
 }
 
 interface InputState {
@@ -86,17 +89,18 @@ interface PasteJob {
 }
 
 /** Reads the text between frames. If it is refused, the input stays as it was. */
-async function readPaste(store: InputStore, job: PasteJob): Promise<void> {
+async function readPaste(store: InputStore, moves: FocusMoves, job: PasteJob): Promise<void> {
   const { source, place = null, makeRoom = (input) => input } = job;
   if (store.getState().progress !== null) {
     return;
   }
   store.setState({ progress: 0 });
+  moves.goToBox();
   try {
     const text = await source();
-    const steps = readText(readyForPaste(makeRoom(store.getState().input)), text);
+    const ready = readyForPaste(makeRoom(store.getState().input));
     const read = await runPaced(
-      steps,
+      readText(ready, text),
       pacer((progress) => store.setState({ progress })),
     );
     apply(store, (input) => {
@@ -105,6 +109,7 @@ async function readPaste(store: InputStore, job: PasteJob): Promise<void> {
         ? added
         : { ...input, refusal: added.refusal };
     });
+    moves.goToBox(ready.nextId);
   } catch (error) {
     apply(store, (input) => ({ ...input, refusal: messageForUser(error) }));
   }
@@ -114,9 +119,10 @@ async function readPaste(store: InputStore, job: PasteJob): Promise<void> {
 function pasteActions(
   store: InputStore,
   clipboard: TextClipboard,
+  moves: FocusMoves,
 ): Pick<InputActions, "pasteClipboard" | "pasteInBox" | "pasteInRow"> {
   return {
-    pasteClipboard: () => void readPaste(store, { source: () => clipboardText(clipboard) }),
+    pasteClipboard: () => void readPaste(store, moves, { source: () => clipboardText(clipboard) }),
     pasteInBox: (paste) => {
       const { before, selected, after, text } = paste;
       const atEnd = after.trim() === "";
@@ -124,52 +130,66 @@ function pasteActions(
         apply(store, (input) => typeInBox(input, before + text + after));
         return;
       }
-      void readPaste(store, {
+      void readPaste(store, moves, {
         source: () => wholeText(paste, clipboard),
         makeRoom: atEnd && selected !== "" ? (input) => typeInBox(input, before) : undefined,
       });
     },
-    pasteInRow: (row, paste) => {
-      const target = settle(store.getState().input).rows[row];
-      const replaces = rowText(target).trim() === paste.selected.trim() ? 1 : 0;
-      void readPaste(store, {
-        source: () => wholeText(paste, clipboard),
-        place: { at: row + 1 - replaces, replaces },
-      });
-    },
+    pasteInRow: (place, paste) =>
+      void readPaste(store, moves, { source: () => wholeText(paste, clipboard), place }),
   };
 }
 
-function inputActions(store: InputStore, clipboard: TextClipboard): InputActions {
-  // A paste that is being read has its place among the rows, so those must not move.
-  const moveRows = (change: Change): void =>
-    store.getState().progress === null ? apply(store, change) : undefined;
+function inputActions(
+  store: InputStore,
+  clipboard: TextClipboard,
+  moves: FocusMoves,
+): InputActions {
+  const moveRows = (change: Change, shownId?: number): void => {
+    // A paste that is being read has its place among the rows, so those must stay.
+    if (store.getState().progress === null) {
+      apply(store, change);
+      moves.goToBox(shownId);
+    }
+  };
   return {
-    ...pasteActions(store, clipboard),
-    type: (text) => apply(store, (input) => typeInBox(input, text)),
+    ...pasteActions(store, clipboard, moves),
+    type: (text) => {
+      apply(store, (input) => typeInBox(input, text));
+      moves.typedIn(null);
+    },
     textForKey: (split, key) => {
       const { open } = store.getState().input;
       const atEnd = split.selected + split.after === "";
       if (atEnd && key !== BACKSPACE && boxRows(open).length > 1) {
         apply(store, finishBox);
       }
-      const { text } = store.getState().input.open;
-      return atEnd ? { ...split, before: text } : split;
+      return atEnd ? { ...split, before: boxText(store.getState().input.open) } : split;
     },
-    next: () => apply(store, finishBox),
-    answer: (label) => apply(store, (input) => answerQuestion(input, label)),
-    discardOpenText: () => apply(store, discardOpenText),
-    edit: (row, text) => apply(store, (input) => editRow(input, row, text)),
-    remove: (row) => moveRows((input) => removeRows(input, row, 1)),
-    clear: () => moveRows((input) => removeRows(input, 0, Infinity)),
-    undo: () => moveRows(undoRemoval),
+    next: () => {
+      apply(store, finishBox);
+      moves.typedIn(null);
+    },
+    answer: (label) =>
+      moveRows((input) => answerQuestion(input, label), store.getState().input.nextId),
+    discardOpenText: () => moveRows(discardOpenText),
+    edit: (id, text) => {
+      apply(store, (input) => editRow(input, id, text));
+      moves.typedIn(id);
+    },
+    remove: (id) => moveRows((input) => removeRow(input, id)),
+    clear: () => moveRows(removeAllRows),
+    undo: () => moveRows(undoRemoval, store.getState().input.removals.at(-1)?.ids[0]),
   };
 }
 
 /** In a store, so that each action works on what the last one left, drawn or not. */
-export function useSampleInput(first: SampleInput): InputState & { actions: InputActions } {
+export function useSampleInput(
+  first: SampleInput,
+  moves: FocusMoves,
+): InputState & { actions: InputActions } {
   const { clipboard } = useServices();
   const [store] = useState(() => createStore<InputState>(() => ({ input: first, progress: null })));
-  const actions = useMemo(() => inputActions(store, clipboard), [store, clipboard]);
+  const actions = useMemo(() => inputActions(store, clipboard, moves), [store, clipboard, moves]);
   return { ...useStore(store), actions };
 }

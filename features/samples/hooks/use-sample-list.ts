@@ -1,3 +1,4 @@
+import { useHasDraft } from "@/core/drafts/use-draft";
 import { addSample, deleteSample, renameSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useDecimals, useServices } from "@/core/state/services";
@@ -15,7 +16,9 @@ import { type Selection, useSelection } from "./use-selection";
 export interface SampleList extends FolderTab, ManagedList<SampleRecord> {
   readonly figuresOf: (sample: SampleRecord) => string;
   readonly open: (sampleId: string) => void;
+  readonly edit: (sampleId: string) => void;
   readonly create: () => void;
+  readonly hasDraft: (subject: string) => boolean;
   readonly openSummary: () => void;
   readonly importCsv: () => void;
   readonly search: Search<SampleRecord>;
@@ -29,14 +32,12 @@ export function useSampleList(): SampleList {
   const decimals = useDecimals();
   const tab = useFolderTab("samples");
   const samples = tab.contents?.samples ?? [];
+  const edit = (sampleId: string): void => stack.navigate("SampleEditor", { sampleId });
   const list = useManagedList((sample: SampleRecord) => ({
     nameRule: nameRule(samples, sample.id),
     consequence:
       "Its values and saved histograms are deleted. Its saved results stay, marked as stale.",
-    extra: {
-      label: "Edit values",
-      run: () => stack.navigate("SampleEditor", { sampleId: sample.id }),
-    },
+    extra: { label: "Edit values", run: () => edit(sample.id) },
     rename: (name) => renameSample(library, sample, name),
     remove: () => deleteSample(library, sample),
   }));
@@ -54,6 +55,8 @@ export function useSampleList(): SampleList {
       );
     },
     open,
+    edit,
+    hasDraft: useHasDraft(),
     create: () => stack.navigate("SampleEditor", {}),
     openSummary: () => stack.navigate("Summary"),
     importCsv: () => list.runAction(tab.pickCsv),

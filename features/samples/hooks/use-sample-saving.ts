@@ -5,8 +5,8 @@ import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { ADDED } from "@/domain/records/sample-edit";
-import { allOrigins, allValues, type SampleInput } from "@/domain/sample-input/sample-input";
+import { addsValues } from "@/domain/records/sample-edit";
+import { allIds, allValues, type SampleInput } from "@/domain/sample-input/sample-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 export interface SavedSample {
@@ -20,10 +20,10 @@ function leavesItsFile(
   input: SampleInput,
   samples: readonly SampleRecord[],
 ): boolean {
-  const { id, fileId = null } = original?.record ?? {};
+  const { id, n = 0, fileId = null } = original?.record ?? {};
   return (
     fileId !== null &&
-    allOrigins(input).includes(ADDED) &&
+    addsValues({ n }, allIds(input)) &&
     samples.some((other) => other.fileId === fileId && other.id !== id)
   );
 }
@@ -48,7 +48,7 @@ export function useSampleSaving(
   const [waitingName, setWaitingName] = useState<string | null>(null);
   const store = async (name: string): Promise<void> => {
     setWaitingName(null);
-    const sample = { name, values: allValues(input), origins: allOrigins(input) };
+    const sample = { name, values: allValues(input), ids: allIds(input) };
     const sampleId = await draft.save(() =>
       original
         ? editSample(library, original.record, sample).then(() => original.record.id)

@@ -7,18 +7,27 @@ import { useSample } from "@/core/state/use-sample";
 import { useFirstReading } from "@/core/state/use-stored";
 import { readSampleDraft } from "@/domain/sample-input/sample-draft";
 import { SampleEditor } from "@/features/samples/components/sample-editor";
+import type { SampleFormSource } from "@/features/samples/hooks/use-sample-form";
 import { LoadingPage } from "@/shared/components/loading-page";
+
+function RestoredEditor({ original }: Pick<SampleFormSource, "original">): ReactElement {
+  const record = original?.record;
+  const restored = useRestoredDraft(record?.id ?? NEW_SAMPLE, (json) =>
+    readSampleDraft(json, record),
+  );
+  return restored ? (
+    <SampleEditor original={original} restored={restored} />
+  ) : (
+    <LoadingPage title={original ? "Edit sample" : "New sample"} problem={null} />
+  );
+}
 
 export function SampleEditorScreen({
   route: { params },
 }: ScreenProps<"SampleEditor">): ReactElement {
   const sample = useFirstReading(useSample(params.sampleId));
-  const restored = useRestoredDraft(params.sampleId ?? NEW_SAMPLE, readSampleDraft);
   if (params.sampleId !== undefined && !sample.ready) {
     return <LoadingPage title="Edit sample" problem={sample.problem} />;
   }
-  if (!restored) {
-    return <LoadingPage title={sample.ready ? "Edit sample" : "New sample"} problem={null} />;
-  }
-  return <SampleEditor original={sample.ready ? sample : null} restored={restored} />;
+  return <RestoredEditor original={sample.ready ? sample : null} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { NEW_SAMPLE } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { showTime } from "@/domain/numbers/display";
 import { EXAMPLE_CREDIT } from "@/domain/records/example";
@@ -13,6 +14,7 @@ import { ConfirmDelete } from "@/shared/components/confirm-delete";
 import { TextButton } from "@/shared/components/text-button";
 import { layout } from "@/shared/theme/sizes";
 import { ButtonRow } from "@/shared/components/button-row";
+import { DraftRow } from "@/shared/components/draft-row";
 import { EmptyState } from "@/shared/components/empty-state";
 import { FolderPicker } from "@/shared/components/folder-picker";
 import { ItemSheet } from "@/shared/components/item-sheet";
@@ -59,6 +61,10 @@ function NoSamples({ list }: ListProps): ReactElement {
   );
 }
 
+function draftRow({ hasDraft, create }: SampleList): ReactElement | false {
+  return hasDraft(NEW_SAMPLE) && <DraftRow title="Unsaved sample" onPress={create} />;
+}
+
 export function SamplesScreen(): ReactElement {
   const list = useSampleList();
   const { selection } = list;
@@ -72,9 +78,11 @@ export function SamplesScreen(): ReactElement {
       ticked={selection.ids?.includes(sample.id)}
       onPress={() => (selection.ids ? selection.toggle(sample.id) : list.open(sample.id))}
       onLongPress={() => selection.toggle(sample.id)}
+      onResume={list.hasDraft(sample.id) && (() => list.edit(sample.id))}
       onManage={(step) => list.manage(sample, step)}
     />
   );
+  const draft = draftRow(list);
   const toolbar =
     hasList &&
     (selection.ids ? <SelectionBar selection={selection} /> : <ListActions list={list} />);
@@ -87,8 +95,15 @@ export function SamplesScreen(): ReactElement {
       action={<FolderPicker name={list.folder.name} onPress={list.openFolders} />}
     >
       {samples === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
-      {samples?.length === 0 && <NoSamples list={list} />}
-      {hasList && <SearchableList label="Search samples" search={list.search} row={row} />}
+      {samples?.length === 0 && (
+        <>
+          {draft}
+          <NoSamples list={list} />
+        </>
+      )}
+      {hasList && (
+        <SearchableList label="Search samples" search={list.search} header={draft} row={row} />
+      )}
       {list.managed && <ItemSheet item={list.managed} onClose={list.stopManaging} />}
       {selection.deletion && (
         <BottomSheet title={selection.deletion.title} onClose={selection.stopAsking}>

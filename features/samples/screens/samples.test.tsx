@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Library } from "@/core/library/library";
 import { MemoryStore } from "@/testing/memory-store";
 import { createSample, fill, launch, layOut, press } from "@/testing/phone";
+import { rowTexts } from "@/testing/sample-editor";
 
 test("a sample goes from the editor to its interval and the clipboard", async () => {
   const { clipboard } = await launch();
@@ -61,12 +62,7 @@ test("a column pasted after a row's value becomes new rows", async () => {
   await press("New sample");
   await fill("Values", "5 7");
   await fill("Value 1", "5900\n930");
-  expect(screen.getAllByLabelText(/^Value \d/).map(({ props }) => props.value)).toEqual([
-    "5",
-    "900",
-    "930",
-    "7",
-  ]);
+  expect(rowTexts()).toEqual(["5", "900", "930", "7"]);
 });
 
 test("an unsaved sample comes back after a kill, until it is discarded", async () => {
@@ -98,7 +94,7 @@ test("a failed save shows an error and keeps the form", async () => {
   store.fault = { after: 0, lasting: true };
   await createSample("A", "1 2 3");
   expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Values")).toHaveDisplayValue("1 2 3");
+  expect(rowTexts()).toEqual(["1", "2", "3"]);
   store.fault = null;
   await press("Save");
   expect(screen.getByText("Interval for the mean")).toBeOnTheScreen();
@@ -123,7 +119,7 @@ test("leaving with unsaved changes asks first", async () => {
   await fill("Values", "1 2");
   await press("Back");
   await press("Keep editing");
-  expect(screen.getByLabelText("Values")).toHaveDisplayValue("1 2");
+  expect(rowTexts()).toEqual(["1", "2"]);
   await press("Back");
   await press("Discard");
   expect(screen.getByText("No samples yet")).toBeOnTheScreen();
