@@ -3,10 +3,11 @@ import { useMemo } from "react";
 import { setExcluded } from "@/core/library/samples";
 import { useServices } from "@/core/state/services";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import type { SizeBasis } from "@/domain/inference/sample-size";
 import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
-import { isUnavailable } from "@/math";
+import { isUnavailable, type Summary } from "@/math";
 import { firstRefused, type NumberInput, type RefusedField } from "@/shared/forms/number-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
@@ -27,6 +28,16 @@ export interface SampleIntervals {
   readonly problem: string | null;
 }
 
+function sizeBasis({ mean, sd }: Summary, sigma: NumberInput, isBinary: boolean): SizeBasis | null {
+  if (sigma.refused) {
+    return null;
+  }
+  if (sigma.value !== undefined) {
+    return { sd: sigma.value, sigmaKnown: true };
+  }
+  return isBinary && sd > 0 ? { proportion: mean } : { sd, sigmaKnown: false };
+}
+
 export function useSampleIntervals(
   sample: LoadedSample,
   sigma: NumberInput,
@@ -37,8 +48,7 @@ export function useSampleIntervals(
   const { runAction, problem } = useAsyncAction();
   const interval = useInterval(record.id, study, { sigma, placeOf });
   const { confidence, result } = interval;
-  const basis = { sd: sigma.value ?? summary.sd, sigmaKnown: sigma.value !== undefined };
-  const size = useSampleSize(record.id, sigma.refused ? null : basis, isBinary);
+  const size = useSampleSize(record.id, sizeBasis(summary, sigma, isBinary), isBinary);
   const spread = useMemo(
     () => (confidence === null ? null : sampleSpreadReport(sample, confidence)),
     [sample, confidence],

@@ -111,6 +111,9 @@ test("a sample of 0s and 1s and the calculator take percentages too", async () =
   await fill("Margin", "5");
   await press("How many values do I need?");
   expectText(/A percentage needs its sign/);
+  await press("How many values do I need?");
+  await fill("Margin", "5%");
+  expectText("n = 385");
   await press("Hypotheses", "tab");
   await press("Test the mean");
   await fill("Hypothesized μ0", "40%");
