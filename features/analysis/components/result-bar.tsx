@@ -35,7 +35,7 @@ export function ResultBar({
   if (refused) {
     return (
       <View style={[layout.centred, { minHeight: CONTROL_HEIGHT }]}>
-        <ThemedText variant="small" color="secondary">
+        <ThemedText variant="small" color="secondary" style={{ textAlign: "center" }}>
           {untilCorrected("Nothing to save", refused)}
         </ThemedText>
       </View>
