@@ -59,3 +59,25 @@ test("with no request: a questionnaire file becomes shared loadings", async ({ u
     [1, 0, 1, 0, 1, 0],
   ]).toContainEqual(strong);
 });
+
+test("with no request: a stale matrix's scree chart leaves marked as stale", async ({
+  user,
+  page,
+}) => {
+  await user.openCsv("x.csv", "a,b\n1,2\n3,7\n4,4\n8,9");
+  await user.tap("Import 2 samples", "Select", "Select all", "Build correlation matrix");
+  await expect(user.button("Save result")).toBeVisible();
+  const name = await page.getByRole("heading").first().textContent();
+  await user.tap("Back");
+  await user.tab("Samples");
+  await user.tap("Actions for a", "Edit values");
+  await user.field("Value 1").fill("2");
+  await user.tap("Save");
+  await expect(user.card("Interval for the mean")).toBeVisible();
+  await user.tap("Back");
+  await user.tab("Factors");
+  await user.text(name).click();
+  const download = page.waitForEvent("download");
+  await user.tap("Share chart as image");
+  expect((await download).suggestedFilename()).toContain("(stale)");
+});

@@ -124,7 +124,7 @@ function useSolution(
     [result, settings, name, n, remarks, pairedByPosition, content],
   );
   const shown = useMemo(() => report && showReport(report, decimals), [report, decimals]);
-  const charts = useReportCharts(report);
+  const charts = useReportCharts(report, stale);
   return {
     progress,
     problem: value && isUnavailable(value) ? unfactorableMessage(value, content) : problem,
