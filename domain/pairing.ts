@@ -26,6 +26,8 @@ export interface Pairable {
 /** Which value of each sample goes with which of the others. */
 export interface Pairing {
   readonly n: number;
+  /** Complete or not. */
+  readonly rows: number;
   /** They share no file whose rows could be matched. */
   readonly isByPosition: boolean;
   /** They are paired by position, though an import skipped rows. */
@@ -51,9 +53,7 @@ export function forEachRow(
 }
 
 /** The rows in which every sample has a value that is not excluded. */
-function completeRows(
-  samples: readonly Pairable[],
-): Pick<Pairing, "n" | "column"> & { rows: number } {
+function completeRows(samples: readonly Pairable[]): Pick<Pairing, "n" | "rows" | "column"> {
   const [first] = samples;
   if (
     samples.every(
@@ -139,6 +139,7 @@ export function pairingOf(
   const unmatched = oneFile ? [] : samples.filter(({ gaps }) => gaps.length > 0);
   return {
     n: complete.n,
+    rows: complete.rows,
     isByPosition: !oneFile,
     isUnmatched: unmatched.length > 0,
     consent: consentFor(samples, unmatched, complete),
@@ -160,11 +161,12 @@ export function oldestFirst(samples: SampleRecord[]): SampleRecord[] {
 /** What every report of a matrix must say of how its rows were chosen. */
 export function pairingRemarks(
   samples: readonly Pick<Pairable, "excluded">[],
-  { isUnmatched }: Pairing,
+  { isUnmatched, n, rows }: Pairing,
 ): string[] {
   const count = samples.reduce((sum, { excluded }) => sum + excluded.length, 0);
   return [
     ...(isUnmatched ? [UNMATCHED_REMARK] : []),
+    ...(n < rows ? [`${showCount(n)} of the ${counted(rows, "row")} are complete.`] : []),
     ...(count > 0
       ? [`Rows with an excluded value are left out (${counted(count, "value")}).`]
       : []),

@@ -137,13 +137,6 @@ function differencesOf(a: readonly number[], b: readonly number[]): Observed {
   return { values: equal, summary: summaryOf(equal) };
 }
 
-/** Complete or not. The rows that an import skipped count only where the samples share its file. */
-function rowCount(samples: readonly Pairable[], { isByPosition }: Pairing): number {
-  const skipped = ({ gaps }: Pairable): number =>
-    isByPosition ? 0 : gaps.reduce((rows, length, i) => rows + (i % 2) * length, 0);
-  return Math.max(...samples.map((sample) => sample.n + skipped(sample)));
-}
-
 /** The first sample less the second: on the rows of `pairing`, or as independent without one. */
 export function comparisonStudy(samples: readonly Compared[], pairing: Pairing | null): Study {
   const [a, b] = samples;
@@ -166,7 +159,7 @@ export function comparisonStudy(samples: readonly Compared[], pairing: Pairing |
       ["Design", "Paired"],
       ["Pairs", countCell(pairing.n)],
       ...byPositionFact(pairing.isByPosition),
-      ...droppedRowsFact({ kept: pairing.n, rows: rowCount(samples, pairing) }),
+      ...droppedRowsFact({ kept: pairing.n, rows: pairing.rows }),
     ];
     return { ...about(facts), kind: "paired", estimate: observed.summary, observed };
   }

@@ -35,6 +35,11 @@ test("each image and copied line of a sample states its exclusions, and σ where
   await fill("Known σ", "0.2");
   const excluded = "n: 7 · Excluded: value 6 (28.9)";
   expect(await sharedWords()).toContain(`${excluded} · Confidence: 95% · Known σ: 0.2`);
+  await press(/How many values do I need/);
+  await fill(/margin/i, "0.1");
+  await press("Copy sample size");
+  // ⌈(1.96 × 0.2 / 0.1)²⌉
+  expect(clipboard.text).toMatch(/n = 16.*, value 6 \(28.9\) excluded$/);
   await press("Hypotheses", "tab");
   await press("Test the mean");
   await fill("Hypothesized μ0", "3");

@@ -58,7 +58,7 @@ export function IntervalsSection({ sample, view }: IntervalsSectionProps): React
     <>
       <IntervalCard interval={interval} remedies={remedies} options={options}>
         <Fold title="How many values do I need?" problem={view.size.refused?.reason}>
-          <SampleSizeForm size={view.size} />
+          <SampleSizeForm size={view.size} facts={sample.provenance.facts} />
         </Fold>
       </IntervalCard>
       <BelowTheFold>{view.spread && <SpreadCard report={view.spread} />}</BelowTheFold>

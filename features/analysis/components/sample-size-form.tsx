@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
 import { showCount } from "@/domain/numbers/display";
+import { selectionPhrases } from "@/domain/reports/qualifiers";
+import type { Report } from "@/domain/reports/report";
 import type { SampleSizeView } from "@/features/analysis/hooks/use-sample-size";
 import { isUnavailable } from "@/math";
 import { Banner } from "@/shared/components/banner";
@@ -11,10 +13,13 @@ import { CopyLine } from "./copy-line";
 
 interface SampleSizeFormProps extends PropsWithChildren {
   readonly size: SampleSizeView;
+  /** Of the sample whose spread the plan rests on. */
+  readonly facts?: Report["params"];
 }
 
 export function SampleSizeForm({
   size: { margin, result },
+  facts = [],
   children,
 }: SampleSizeFormProps): ReactElement {
   return (
@@ -27,7 +32,7 @@ export function SampleSizeForm({
       {result && !isUnavailable(result) && (
         <>
           <StatTile label="Values needed" value={`n = ${showCount(result.n)}`} />
-          <CopyLine line={result.line} label="Copy sample size" />
+          <CopyLine line={[...result.line, ...selectionPhrases(facts)]} label="Copy sample size" />
         </>
       )}
     </>
