@@ -76,6 +76,7 @@ test("gaps are aligned once the user agrees, and editing a sample makes the fact
   );
   await expect(user.cells(user.card("Correlation matrix"), "x")).toHaveText(["1.000", "1.000"]);
   await expect(user.card("Solution")).toContainText("n: 4");
+  await expect(user.text("4 of the 6 rows are complete.")).toBeVisible();
   await user.saveResult();
   await user.tap("Back");
   await expect(user.row("x, y")).toBeVisible();
