@@ -18,7 +18,7 @@ function verdictOn(fit, values) {
 function rejectedShare(fit, next, { n, runs }) {
   const random = seededRandom(19);
   const samples = draw(runs, () => draw(n, () => next(random)));
-  return samples.filter((values) => verdictOn(fit, values).isRejected).length / runs;
+  return samples.filter((values) => verdictOn(fit, values).finding === "rejected").length / runs;
 }
 
 const ROUNDED = [
@@ -101,4 +101,14 @@ test.each([60, 4000, 20_000])("rounding does not excuse a wild value among %p", 
 test("two different values get no verdict", () => {
   const { verdicts } = resultOf(faces([30, 30]));
   expect(verdicts.map(({ finding }) => finding)).toEqual(draw(3, () => "no verdict"));
+});
+
+// R's chisq.test of the counts.
+test.each([
+  [[40, 40, 40, 40, 40, 2], "1.07e-6"],
+  [[10, 40, 40, 40, 40, 10], "1.49e-7"],
+  [[5, 90, 5], "4.19e-32"],
+])("the counts %j do not pass for a fair die’s", (counts, p) => {
+  const { finding, table } = verdictOn("Uniform", faces(counts));
+  expect([finding, showTable(table, 3).rows[0][3]]).toEqual(["rejected unless rounded", p]);
 });

@@ -16,11 +16,13 @@ import {
 import { type Cell, countCell, pCell, type Table, tableOf } from "./report";
 
 const LEAST_VALUES = 3;
+const PER_VALUE = ["Per-value χ²", "χ²"];
 
 /** The one answer for a distribution, from the most trustworthy of its tests. */
 export interface Verdict {
   readonly name: string;
-  readonly finding: "rejected" | "not rejected" | "not applicable" | "no verdict";
+  readonly finding:
+    "rejected" | "rejected unless rounded" | "not rejected" | "not applicable" | "no verdict";
   readonly isRejected: boolean;
   readonly sentence: string;
   readonly test: string;
@@ -74,7 +76,7 @@ function decide({ shapiro, kolmogorov }: Tests, alpha: number): Record<FitName, 
 
 function decideRounded(tests: RoundedFitTests, alpha: number): Record<FitName, Decision | null> {
   const decisions = decide(tests, alpha);
-  const byCounts = byP(["Per-value χ²", "χ²"], tests.equalCounts, alpha);
+  const byCounts = byP(PER_VALUE, tests.wholeSteps, alpha);
   return { ...decisions, uniform: byCounts ?? decisions.uniform };
 }
 
@@ -98,8 +100,16 @@ function decided(name: string, { test, figure, isRejected }: Decision): Verdict 
   return { name, finding, sentence, isRejected, test, figure };
 }
 
+function decisionTable(caption: string, { test, figures, isRejected }: Decision): Table {
+  return tableOf(
+    caption,
+    ["Test", ...Object.keys(figures), "Decision"],
+    [[test, ...Object.values(figures), { rejected: isRejected }]],
+  );
+}
+
 function retested(fit: FitName, retest: Decision, step: number): Verdict {
-  const { test, figures, isRejected } = retest;
+  const { test, isRejected } = retest;
   const name = DISTRIBUTION_NAMES[fit];
   const ends = fit === "uniform" ? ", which can make the end values rarer" : "";
   const rounding = `rounding to steps of ${showBrief(step, 0)}`;
@@ -109,11 +119,18 @@ function retested(fit: FitName, retest: Decision, step: number): Verdict {
     sentence: isRejected
       ? `${test} finds evidence against it, even allowing for ${rounding}.`
       : `${test} finds too little evidence against it, allowing for ${rounding}${ends}. The tests that reject it ignore the ties.`,
-    table: tableOf(
-      `${name}, allowing for rounding`,
-      ["Test", ...Object.keys(figures), "Decision"],
-      [[test, ...Object.values(figures), { rejected: isRejected }]],
-    ),
+    table: decisionTable(`${name}, allowing for rounding`, retest),
+  };
+}
+
+/** Only the user knows whether the values are a die's faces or rounded measurements. */
+function withRareEnds(counts: Decision): Verdict {
+  const name = DISTRIBUTION_NAMES.uniform;
+  return {
+    ...decided(name, counts),
+    finding: "rejected unless rounded",
+    sentence: `${counts.test} finds evidence that the values are not equally likely, as a fair die’s would be: the lowest or highest is too rare. In rounded measurements, rounding alone can cause that.`,
+    table: decisionTable(`${name}, as equally likely values`, counts),
   };
 }
 
@@ -126,7 +143,13 @@ export function fitVerdicts(
   const { summary } = sample;
   const ties = tiesOf(sample);
   const decisions = decide({ kolmogorov, shapiro: sample.shapiroWilk() }, alpha);
-  const retests = ties && decideRounded(roundedFitTests(ties, summary, alpha), alpha);
+  const rounded = ties && roundedFitTests(ties, summary, alpha);
+  const retests = rounded && decideRounded(rounded, alpha);
+  const counts = rounded && byP(PER_VALUE, rounded.equalCounts, alpha);
+  const ofRetest = (fit: FitName, retest: Decision, step: number): Verdict =>
+    fit === "uniform" && counts?.isRejected && !retest.isRejected
+      ? withRareEnds(counts)
+      : retested(fit, retest, step);
   return FITS.map((fit) => {
     const [name, decision, retest] = [DISTRIBUTION_NAMES[fit], decisions[fit], retests?.[fit]];
     if (!decision) {
@@ -139,7 +162,7 @@ export function fitVerdicts(
       return undecided(name, "no verdict", "Two different values are too few to show a shape.");
     }
     return ties && retest && decision.isRejected
-      ? retested(fit, retest, ties.step)
+      ? ofRetest(fit, retest, ties.step)
       : decided(name, decision);
   });
 }

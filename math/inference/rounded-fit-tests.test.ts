@@ -45,8 +45,8 @@ describe.each([1, 0.1, 5])("in steps of %p", (step) => {
 });
 
 test("a die meets R's chisq.test, without an end that is rarer than the rest", () => {
-  const whole = testsOf([22, 15, 35, 14, 12, 22]).equalCounts;
-  const part = testsOf([8, 15, 35, 14, 12, 22]).equalCounts;
+  const whole = testsOf([22, 15, 35, 14, 12, 22]).wholeSteps;
+  const part = testsOf([8, 15, 35, 14, 12, 22]).wholeSteps;
   expect([whole.df, part.df]).toEqual([5, 4]);
   expectClose(whole.p, 0.00307437897355, 1e-6);
   expectClose(part.p, 0.00122281573413, 1e-6);

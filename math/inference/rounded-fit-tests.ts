@@ -19,6 +19,8 @@ export interface RoundedFitTests {
   readonly kolmogorov: FitTests["kolmogorov"];
   /** Whether a few steps are equally frequent. KS would miss a die that is loaded on its 3. */
   readonly equalCounts: Outcome<PearsonTest>;
+  /** The same without the ends that are rarer, which may be parts of a step. */
+  readonly wholeSteps: Outcome<PearsonTest>;
 }
 
 type Cdf = (place: number) => number;
@@ -55,11 +57,11 @@ function uniformCdf(ties: Ties, n: number): Cdf {
   return (place) => Math.min(1, Math.max(0, ((place - 0.5 + ends[0]) * perStep) / n));
 }
 
-function wholeStepsTest(ties: Ties): Outcome<PearsonTest> {
+function countTests(ties: Ties): Pick<RoundedFitTests, "equalCounts" | "wholeSteps"> {
   const { places, starts } = ties;
   const steps = Math.round(places[places.length - 1]) + 1;
   if (steps > MAX_BINS) {
-    return NOT_APPLICABLE;
+    return { equalCounts: NOT_APPLICABLE, wholeSteps: NOT_APPLICABLE };
   }
   // Gap by gap, since thirds that were written as 0.33 drift from any one grid.
   const counts = places.flatMap((place, i) => [
@@ -67,7 +69,10 @@ function wholeStepsTest(ties: Ties): Outcome<PearsonTest> {
     starts[i + 1] - starts[i],
   ]);
   const [first, last] = uniformBeforeRounding(ties).ends.map((end) => (end < 1 - 1e-9 ? 1 : 0));
-  return equalCountsTest(counts.slice(first, counts.length - last));
+  return {
+    equalCounts: equalCountsTest(counts),
+    wholeSteps: equalCountsTest(counts.slice(first, counts.length - last)),
+  };
 }
 
 /**
@@ -99,6 +104,6 @@ export function roundedFitTests(ties: Ties, summary: Summary, alpha: number): Ro
         ? TOO_MANY_FOR_SHAPIRO_WILK
         : shapiroWilk(spreadScores(ties, normal)),
     kolmogorov: withCorrections(distances, { n, alpha }),
-    equalCounts: wholeStepsTest(ties),
+    ...countTests(ties),
   };
 }
