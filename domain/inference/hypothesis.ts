@@ -24,7 +24,7 @@ import {
 } from "@/math";
 
 import { dfCell } from "./interval-method";
-import { reportLine, type Study, type StudyData } from "./study";
+import { binaryProportion, reportLine, type Study, type StudyData } from "./study";
 
 export const ALTERNATIVE_SIGNS: Record<Alternative, string> = {
   twoSided: "≠",
@@ -63,7 +63,21 @@ interface Method {
 
 const STANDARD_NORMAL: Distribution = { kind: "normal", mean: 0, sd: 1 };
 
-function methodOf(study: StudyData, { about, nullValue, alternative, sigma }: Hypothesis): Method {
+/** The mean of 0s and 1s is a proportion, and the t test only approximates its exact test. */
+function tTest(
+  { kind, estimate, observed }: Extract<StudyData, { kind: "mean" | "paired" }>,
+  { nullValue, alternative }: Hypothesis,
+): Pick<Method, "title" | "test"> {
+  const test = meanTest(estimate, nullValue, alternative);
+  const binary = kind === "mean" && observed && binaryProportion(observed);
+  const exact = binary && proportionTest(binary, nullValue, alternative);
+  return exact && !isUnavailable(exact)
+    ? { title: "Exact binomial test", test: { ...test, exactP: exact.exactP } }
+    : { title: kind === "paired" ? "Paired t test" : "t test of the mean", test };
+}
+
+function methodOf(study: StudyData, hypothesis: Hypothesis): Method {
+  const { about, nullValue, alternative, sigma } = hypothesis;
   const z = { statistic: "z", distribution: STANDARD_NORMAL };
   if (study.kind === "proportion") {
     return {
@@ -98,13 +112,7 @@ function methodOf(study: StudyData, { about, nullValue, alternative, sigma }: Hy
       test: zTest({ ...estimate, sd: sigma }, nullValue, alternative),
     };
   }
-  const title = kind === "paired" ? "Paired t test" : "t test of the mean";
-  return {
-    title,
-    statistic: "t",
-    distribution: { kind: "t", df },
-    test: meanTest(estimate, nullValue, alternative),
-  };
+  return { statistic: "t", distribution: { kind: "t", df }, ...tTest(study, hypothesis) };
 }
 
 function criticalRows(
@@ -132,12 +140,12 @@ interface Finding {
   readonly notes: string[];
 }
 
-/** Said only where the z test, which the table shows too, would have decided otherwise. */
-function disagreement(zRejects: boolean, rejected: boolean): string[] {
-  return zRejects === rejected
+/** Said only where the z or t test, which the table shows too, would have decided otherwise. */
+function disagreement(statistic: string, itRejects: boolean, rejected: boolean): string[] {
+  return itRejects === rejected
     ? []
     : [
-        `The z test would ${zRejects ? "reject" : "not reject"}, but it is an approximation. The exact p decides.`,
+        `The ${statistic} test would ${itRejects ? "reject" : "not reject"}, but it is an approximation. The exact p decides.`,
       ];
 }
 
@@ -161,9 +169,14 @@ function findingOf(method: Method, hypothesis: Hypothesis, claim: string): Findi
   const conclusion = `At α = ${alpha}, the data ${evidence} that ${claim}.`;
   if (test.exactP !== undefined) {
     return {
-      rows: [["Exact binomial p", p], decision, ...working, ["z test’s p", pCell(test.p)]],
+      rows: [
+        ["Exact binomial p", p],
+        decision,
+        ...working,
+        [`${statistic} test’s p`, pCell(test.p)],
+      ],
       figures: ["exact ", ...stated],
-      notes: [conclusion, ...disagreement(test.p < alpha, rejected)],
+      notes: [conclusion, ...disagreement(statistic, test.p < alpha, rejected)],
     };
   }
   const named = [statistic, ...df.flatMap((cell) => ["(", cell, ")"])];

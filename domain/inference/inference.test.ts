@@ -195,3 +195,15 @@ test("the lines of a paired comparison state how its rows were chosen, as its pa
     /, n = 3 pairs, paired by position$/,
   );
 });
+
+test("the exact binomial p decides a test of the mean of 0s and 1s, as it does from a summary", () => {
+  const { report } = testOf(ofValues([...new Array(12).fill(0), 1, 1, 1, 1]), "mean", 0.5);
+  const { tables, notes } = showReport(report, 3);
+  // R's binom.test(4, 16), and its t.test of the values.
+  expect(Object.fromEntries(tables[0].rows)).toMatchObject({
+    "Exact binomial p": "0.0768",
+    Decision: "Accept",
+    "t test’s p": "0.0410",
+  });
+  expect(notes[1]).toMatch(/^The t test would reject/);
+});
