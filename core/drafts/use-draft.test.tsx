@@ -119,7 +119,7 @@ describe("as version 1.1.0 left it", () => {
     await press(/Factors/, "tab");
     await press(/^Unsaved matrix/);
     expect(screen.getByLabelText("V1 × V3")).toHaveDisplayValue("-");
-    await tap("Minus", "Decimal point", "3");
+    await tap("Decimal point", "3");
     expect(screen.getByLabelText("V1 × V2")).toHaveDisplayValue(".5");
     expect(screen.getByLabelText("V1 × V3")).toHaveDisplayValue("-.3");
   });

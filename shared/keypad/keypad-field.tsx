@@ -30,7 +30,10 @@ export interface KeypadFieldProps extends LabeledInputProps {
   readonly isFallback?: boolean;
   /** Each new object moves the focus here. */
   readonly focusRequest?: object | false | null;
-  /** As in a form: a focus request selects its text, and it gives up the keys with the focus. */
+  /**
+   * As in a form: a focus request selects its text, unless the request `resumes` the typing, and it
+   * gives up the keys with the focus.
+   */
   readonly isFormField?: boolean;
 }
 
@@ -104,7 +107,7 @@ export function KeypadField({
       // A phone reports the focus late, and a quick key must not go to the field that had it.
       link.focus(target);
       input.current?.focus();
-      if (isFormField) {
+      if (isFormField && !("resumes" in focusRequest)) {
         caret.selectAll();
       }
     }

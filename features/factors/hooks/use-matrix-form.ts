@@ -121,7 +121,9 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
   const size = SIZE_RULE.safeParse(useWatch({ control, name: "size" }));
   const cursor = usePairCursor(size.data ?? 0);
   const { runAction, busy, problem } = useAsyncAction();
-  const resume = useEffectEvent(() => cursor.goTo(cellToResume(source, cursor.pages.flat())));
+  const resume = useEffectEvent(() =>
+    cursor.goTo(cellToResume(source, cursor.pages.flat()), { resumes: true }),
+  );
   useEffect(() => void resume(), []);
 
   const firstBadCell = ({ cells }: FieldErrors<MatrixFields>): Pair | undefined =>

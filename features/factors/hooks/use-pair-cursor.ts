@@ -7,7 +7,7 @@ export interface PairCursor {
   readonly page: number;
   /** A new object for each move of the focus. */
   readonly focused: { readonly cell: Pair } | null;
-  readonly goTo: (cell: Pair | undefined) => void;
+  readonly goTo: (cell: Pair | undefined, how?: { readonly resumes: true }) => void;
   /** Moves on from this cell, or with null from the size to the first cell. */
   readonly next: (cell: Pair | null) => void;
 }
@@ -19,7 +19,7 @@ export function usePairCursor(k: number): PairCursor {
   return useMemo(() => {
     // A cell of another size is in no page, so a new size leaves the focus where it is.
     const page = pages.findIndex((pairs) => last && pairs.includes(last.cell));
-    const goTo: PairCursor["goTo"] = (cell) => cell && setLast({ cell });
+    const goTo: PairCursor["goTo"] = (cell, how) => cell && setLast({ cell, ...how });
     return {
       pages,
       page: Math.max(0, page),
