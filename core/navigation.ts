@@ -18,6 +18,7 @@ export type StackParams = {
   SampleEditor: { sampleId?: string };
   Analysis: { sampleId: string };
   Values: { sampleId: string };
+  Table: { tableId: string };
   Summary: undefined;
   Comparison: { sampleIds: readonly string[] };
   Fit: { sampleId: string };

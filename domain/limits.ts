@@ -4,6 +4,9 @@ export const MAX_VALUES = 100_000;
 export const MAX_MAGNITUDE = 1e150;
 export const MIN_VARIABLES = 2;
 export const MAX_VARIABLES = 30;
+/** Of the labels in a group column. */
+export const MIN_GROUPS = 2;
+export const MAX_GROUPS = 30;
 export const MAX_FOLDER_NAME = 60;
 export const MAX_NAME = 80;
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;

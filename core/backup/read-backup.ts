@@ -2,12 +2,23 @@ import { z } from "zod";
 
 import type { OpenFile } from "@/core/files/file-gateway";
 import type { Library } from "@/core/library/library";
+import { finishUpgrade, upgradeRecord } from "@/core/migration/upgrade-record";
 import type { Pace } from "@/core/pacing";
-import { numbersIn } from "@/core/storage/bulk";
 import { checksum } from "@/core/storage/checksum";
+import { checkedContent, parseAny, parseValues } from "@/core/storage/content";
 import { parseJson } from "@/core/storage/parse-json";
 import { MAX_FILE_BYTES } from "@/domain/limits";
-import type { BulkRef, Folder, SampleRecord } from "@/domain/records/index-records";
+import {
+  allItems,
+  bulkRefsOf,
+  type Collection,
+  type ContentRecord,
+  contentRecordsOf,
+  type ContentsByFolder,
+  type FolderContents,
+  type ItemRecord,
+} from "@/domain/records/folder-contents";
+import type { BulkRef, Folder } from "@/domain/records/index-records";
 import { listFigures } from "@/domain/records/sample";
 import { messageForUser, Refusal } from "@/domain/refusal";
 
@@ -18,10 +29,9 @@ import {
   headerSchema,
   type ItemLine,
   lineSchema,
-  parseContent,
 } from "./backup-format";
 import { type ByteRange, FileLines } from "./file-lines";
-import { type FindTwin, type Twin, twinFinder } from "./twins";
+import { findMends } from "./mends";
 
 const FOREIGN = "This file is not a backup of this app. Nothing was changed.";
 const NEWER = "This backup was made by a newer version of this app. Update the app to restore it.";
@@ -29,18 +39,18 @@ const TRUNCATED =
   "This backup is incomplete: its end is missing. Copy the file again. Nothing was changed.";
 const DAMAGED = "This backup is damaged, so nothing was restored.";
 
-export interface BackupItem {
-  readonly item: ItemLine;
-  readonly parts: readonly ByteRange[];
-  readonly gapParts: readonly ByteRange[];
-  readonly twin: Twin | null;
+interface BackupBody {
+  readonly folders: readonly Folder[];
+  readonly contentsByFolder: ContentsByFolder;
+  /** Where the parts of each bulk lie in the file, by its id. */
+  readonly ranges: ReadonlyMap<string, readonly ByteRange[]>;
 }
 
-/** A backup that has been checked from end to end. Its bulk stays in the file. */
-export interface Backup extends BackupHeader {
+/** A backup that has been checked from end to end, in today's format. Its bulk stays in the file. */
+export interface Backup extends BackupHeader, BackupBody {
   readonly file: OpenFile;
-  readonly folders: readonly Folder[];
-  readonly items: readonly BackupItem[];
+  /** The backup's record that holds the content of a damaged one on this device, by that one's id. */
+  readonly mends: ReadonlyMap<string, ContentRecord>;
 }
 
 /** `sum` is the checksum of all the lines before this one. */
@@ -54,71 +64,80 @@ function checkHeader(json: unknown): BackupHeader {
   return headerSchema.parse(json);
 }
 
-async function readParts(
-  next: NextLine,
-  ref: BulkRef | null,
-): Promise<{ ranges: ByteRange[]; parts: unknown[] }> {
-  const ranges: ByteRange[] = [];
-  const parts: unknown[] = [];
-  while (parts.length < (ref?.parts ?? 0)) {
-    const { json, offset, length } = await next();
-    ranges.push({ offset, length });
-    parts.push(json);
+/** Throws unless the app could have stored this. */
+function checkContent(record: ContentRecord, parts: unknown[]): void {
+  if (!("excluded" in record)) {
+    return void checkedContent(parts, record, parseAny);
   }
-  return { ranges, parts };
-}
-
-/** Throws unless the app could have stored this sample. */
-function checkSample({ excluded, n }: SampleRecord, values: number[], gaps: unknown[]): void {
+  const { excluded, n } = record;
+  const { values, gaps } = checkedContent(parts, record, parseValues);
   listFigures(values, excluded);
   const inOrder = excluded.every((place, i) => place < n && place > (excluded[i - 1] ?? -1));
-  if (
-    !inOrder ||
-    !numbersIn(gaps).every((x) => Number.isInteger(x) && x >= 0 && x <= MAX_FILE_BYTES)
-  ) {
+  if (!inOrder || !gaps.every((x) => Number.isInteger(x) && x >= 0 && x <= MAX_FILE_BYTES)) {
     throw new RangeError("Not a sample's exclusions or gaps.");
   }
 }
 
-async function readItem(next: NextLine, item: ItemLine, findTwin: FindTwin): Promise<BackupItem> {
-  const own = await readParts(next, item.record.bulk);
-  const gaps = await readParts(next, item.type === "samples" ? item.record.gaps : null);
-  const content = parseContent(item, own.parts);
-  if (item.type === "samples") {
-    checkSample(item.record, content as number[], gaps.parts);
+async function readItem(
+  next: NextLine,
+  { type, record }: ItemLine,
+  ranges: Map<string, ByteRange[]>,
+): Promise<ItemRecord> {
+  const parts = new Map<string, unknown[]>();
+  const refs = [record.bulk, record.gaps, ...(record.groups ?? []).map(({ bulk }) => bulk)];
+  for (const ref of refs.filter((one) => !!one)) {
+    const lines: Awaited<ReturnType<NextLine>>[] = [];
+    while (lines.length < ref.parts) {
+      lines.push(await next());
+    }
+    parts.set(
+      ref.id,
+      lines.map(({ json }) => json),
+    );
+    ranges.set(
+      ref.id,
+      lines.map(({ offset, length }) => ({ offset, length })),
+    );
   }
-  return { item, parts: own.ranges, gapParts: gaps.ranges, twin: await findTwin(item, content) };
+  const partsOf = (wanted: readonly BulkRef[]): unknown[] =>
+    wanted.flatMap(({ id }) => parts.get(id));
+  const item = await upgradeRecord(type, record, async (wanted) => partsOf(wanted));
+  contentRecordsOf(item).forEach((one) => checkContent(one, partsOf(bulkRefsOf(one))));
+  return item;
 }
 
-async function readBody(
-  next: NextLine,
-  finderFor: (folders: readonly Folder[]) => FindTwin,
-): Promise<Pick<Backup, "folders" | "items">> {
+async function readBody(next: NextLine): Promise<BackupBody> {
   const folders: Folder[] = [];
-  const items: BackupItem[] = [];
-  const findTwin = finderFor(folders);
+  const lists: Record<string, Record<Collection, ItemRecord[]>> = {};
+  const ranges = new Map<string, ByteRange[]>();
   let read = await next();
   let line = lineSchema.parse(read.json);
   while (line.type !== "end") {
     if (line.type === "folder") {
       folders.push(line.record);
+      lists[line.record.id] = {
+        tables: [],
+        samples: [],
+        matrices: [],
+        results: [],
+        histograms: [],
+      };
     } else {
-      items.push(await readItem(next, line, findTwin));
+      const item = await readItem(next, line, ranges);
+      lists[item.folderId][line.type].push(item);
     }
     read = await next();
     line = lineSchema.parse(read.json);
   }
-  const folderIds = new Set(folders.map(({ id }) => id));
-  const ids = new Set([...folderIds, ...items.map(({ item }) => item.record.id)]);
-  const isWhole =
-    line.checksum === read.sum && ids.size === folders.length + items.length && folders.length > 0;
-  if (!isWhole || items.some(({ item }) => !folderIds.has(item.record.folderId))) {
+  const contentsByFolder = finishUpgrade(lists as Record<string, FolderContents>);
+  const ids = [...folders, ...allItems(contentsByFolder)].map(({ id }) => id);
+  if (line.checksum !== read.sum || new Set(ids).size < ids.length || folders.length === 0) {
     throw new RangeError("Lines are changed, missing or repeated.");
   }
-  return { folders, items };
+  return { folders, contentsByFolder, ranges };
 }
 
-/** Checks the whole file, and finds which of its items this device already has. Changes nothing. */
+/** Checks the whole file, and finds what it can mend on this device. Changes nothing. */
 export function readBackup(library: Library, file: OpenFile, pace: Pace): Promise<Backup> {
   const lines = new FileLines(file);
   let running = checksum("");
@@ -133,7 +152,7 @@ export function readBackup(library: Library, file: OpenFile, pace: Pace): Promis
     running = checksum(line.text.trim(), sum);
     return { ...line, json, sum };
   };
-  return library.inspect(async (catalog, storage) => {
+  return library.inspect(async (snapshot) => {
     const first = (await lines.next())?.text ?? "";
     running = checksum(first.trim());
     if (first.includes(BACKUP_KIND) && parseJson(first) === undefined) {
@@ -141,11 +160,12 @@ export function readBackup(library: Library, file: OpenFile, pace: Pace): Promis
     }
     try {
       const header = checkHeader(parseJson(first));
-      const body = await readBody(next, (folders) => twinFinder(catalog, storage, folders));
+      const body = await readBody(next);
       if (((await lines.next())?.text.trim() ?? "") !== "") {
         throw new RangeError("There is more after the end.");
       }
-      return { ...header, file, ...body };
+      const mends = await findMends(snapshot, body.contentsByFolder, pace);
+      return { ...header, file, ...body, mends };
     } catch (cause) {
       const isVerdict = [FOREIGN, NEWER, TRUNCATED].includes(messageForUser(cause));
       throw isVerdict ? cause : new Refusal(DAMAGED, { cause });

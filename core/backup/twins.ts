@@ -1,78 +1,155 @@
-import type { Catalog } from "@/core/library/catalog";
-import type { BulkReader } from "@/core/library/library";
-import { freshId, numbersIn } from "@/core/storage/bulk";
-import type { ItemRecord } from "@/domain/records/folder-contents";
-import type { BulkRef, Folder } from "@/domain/records/index-records";
+// A backup's item has a twin on this device if one there holds the same, and has either the same
+// origin, in any folder, or the same name in the folder that the backup's would join.
+import { freshId } from "@/core/storage/bulk";
+import {
+  allItems,
+  type ContentRecord,
+  contentRecordsOf,
+  type ContentsByFolder,
+  type ItemRecord,
+} from "@/domain/records/folder-contents";
+import { lineageOf, type TableRecord } from "@/domain/records/index-records";
+import { sourceIdsOf } from "@/domain/records/sources";
 import { sameValues } from "@/domain/same-values";
 
-import { type ItemLine, parseContent } from "./backup-format";
-
-/** The item on this device that is the same as a backup's. */
-export interface Twin {
-  readonly id: string;
-  /** Its own data can no longer be read. */
-  readonly isDamaged: boolean;
+interface Placed {
+  readonly record: ContentRecord;
+  /** On this device. */
+  readonly folderId: string;
+  readonly tableId: string | null;
 }
 
-export type FindTwin = (item: ItemLine, content: object) => Promise<Twin | null>;
-
-/** Restored bulk keeps its first id before a hyphen, so that a second restore knows it. */
-function lineage({ id }: BulkRef): string {
-  return id.split("-")[0];
+export interface Twins {
+  /** The id that each of the backup's items and group columns has, or gets, on this device. */
+  readonly idOf: (id: string) => string;
+  /** The backup's ids of those that are already here. */
+  readonly present: ReadonlySet<string>;
 }
 
-export function restoredRef(ref: BulkRef): BulkRef {
-  return { id: `${lineage(ref)}-${freshId()}`, parts: ref.parts };
+function placedIn(all: ContentsByFolder, homeOf: (folderId: string) => string): Placed[] {
+  return allItems(all).flatMap((item) => {
+    const tableId = "groups" in item ? item.id : "tableId" in item ? item.tableId : null;
+    return contentRecordsOf(item).map((record) => ({
+      record,
+      folderId: homeOf(item.folderId),
+      tableId,
+    }));
+  });
 }
 
-/** The folder on this device that a backup's folder joins: the same one, or one of its name. */
-export function homeOf(folder: Folder, here: readonly Folder[]): Folder | undefined {
-  return here.find(({ id }) => id === folder.id) ?? here.find(({ name }) => name === folder.name);
+function grouped(all: readonly Placed[], keysOf: (one: Placed) => string[]): Map<string, Placed[]> {
+  const byKey = new Map<string, Placed[]>();
+  for (const one of all) {
+    for (const key of keysOf(one)) {
+      byKey
+        .set(key, byKey.get(key) ?? [])
+        .get(key)
+        ?.push(one);
+    }
+  }
+  return byKey;
 }
 
-function sameContent(a: object, b: object): boolean {
-  return Array.isArray(a) && Array.isArray(b)
-    ? sameValues(a, b)
-    : JSON.stringify(a) === JSON.stringify(b);
+/** A saved item has no name, and goes by its content. */
+function searchKeys({ record, folderId }: Placed): string[] {
+  const name = "name" in record ? record.name : record.fingerprint;
+  return [record.id, lineageOf(record.bulk), `${folderId} ${name}`];
 }
 
-/** An item's twin has the same content, and either the same origin or the same name. */
-export function twinFinder(
-  catalog: Catalog,
-  storage: BulkReader,
-  backupFolders: readonly Folder[],
-): FindTwin {
-  const claimed = new Set<string>();
-  return async (item, content) => {
-    const { type, record } = item;
-    const folder = backupFolders.find(({ id }) => id === record.folderId);
-    const home = folder && homeOf(folder, catalog.folders);
-    const sameOrigin = (other: ItemRecord): boolean => lineage(other.bulk) === lineage(record.bulk);
-    const sameName = (other: ItemRecord): boolean =>
-      "name" in other && "name" in record && other.name === record.name;
-    const siblings: readonly ItemRecord[] = catalog.contentsByFolder[home?.id ?? ""]?.[type] ?? [];
-    const candidates = [
-      ...siblings.filter(sameOrigin),
-      ...siblings.filter((other) => sameName(other) && !sameOrigin(other)),
-    ];
-    for (const other of candidates.filter(({ id }) => !claimed.has(id))) {
-      const stored = await readWhole(storage, { type, record: other } as ItemLine);
-      if (stored ? sameContent(stored, content) : sameOrigin(other)) {
-        claimed.add(other.id);
-        return { id: other.id, isDamaged: stored === null };
+/** Saved items never change, though a backup may hold one in a later form. */
+function holdsSame(a: ContentRecord, b: ContentRecord): boolean {
+  const byLineage = a.fingerprint === null || b.fingerprint === null || !("name" in a);
+  const besides = (record: ContentRecord): string =>
+    JSON.stringify(["excluded" in record && record.excluded, "k" in record && record.n]);
+  return (
+    besides(a) === besides(b) &&
+    ((a.fingerprint !== null && a.fingerprint === b.fingerprint) ||
+      (byLineage && lineageOf(a.bulk) === lineageOf(b.bulk)))
+  );
+}
+
+class TwinFinder implements Twins {
+  readonly present = new Set<string>();
+  private readonly ids = new Map<string, string>();
+  private readonly claimed = new Set<Placed>();
+  private readonly byKey: Map<string, Placed[]>;
+  private readonly taken: Set<string>;
+
+  constructor(here: ContentsByFolder) {
+    const placed = placedIn(here, (id) => id);
+    this.byKey = grouped(placed, searchKeys);
+    this.taken = new Set(
+      [...allItems(here), ...placed.map(({ record }) => record)].map(({ id }) => id),
+    );
+  }
+
+  /** A source that the backup lacks keeps its id: its fingerprint will tell if it is the same. */
+  readonly idOf = (id: string): string => this.ids.get(id) ?? id;
+
+  /** A table is here only if one table holds the twins of all its columns. */
+  matchTable({ id }: TableRecord, columns: readonly Placed[]): void {
+    const tableIds = this.candidates(columns[0]).flatMap(({ tableId }) => tableId ?? []);
+    for (const tableId of new Set(tableIds)) {
+      const twins = new Set<Placed | undefined>();
+      for (const column of columns) {
+        twins.add(
+          this.candidates(column).find((one) => one.tableId === tableId && !twins.has(one)),
+        );
+      }
+      if (!twins.has(undefined)) {
+        this.ids.set(id, tableId);
+        this.present.add(id);
+        return [...twins].forEach((twin, i) => this.settle(columns[i], twin));
       }
     }
-    return null;
-  };
+    // What the device has of the old table must not depend on a column of the copy.
+    const ids = [id, ...columns.map(({ record }) => record.id)];
+    if (ids.some((one) => this.taken.has(one))) {
+      ids.forEach((one) => this.ids.set(one, freshId()));
+    }
+  }
+
+  /** Its sources must have been matched before it. */
+  matchItem(item: Placed): void {
+    const sourceIds = (one: Placed): readonly string[] => sourceIdsOf(one.record);
+    const wanted = sourceIds(item).map(this.idOf);
+    const twin = this.candidates(item).find(
+      (one) =>
+        one.tableId === null && ("excluded" in one.record || sameValues(sourceIds(one), wanted)),
+    );
+    this.settle(item, twin);
+  }
+
+  private candidates(item: Placed): Placed[] {
+    return searchKeys(item)
+      .flatMap((key) => this.byKey.get(key) ?? [])
+      .filter((one) => !this.claimed.has(one) && holdsSame(one.record, item.record));
+  }
+
+  private settle({ record: { id } }: Placed, twin: Placed | undefined): void {
+    this.ids.set(id, twin?.record.id ?? (this.taken.has(id) ? freshId() : id));
+    if (twin) {
+      this.claimed.add(twin);
+      this.present.add(id);
+    }
+  }
 }
 
-async function readWhole(storage: BulkReader, item: ItemLine): Promise<object | null> {
-  try {
-    if (item.type === "samples" && item.record.gaps) {
-      await storage.readBulk(item.record.gaps, numbersIn);
-    }
-    return await storage.readBulk(item.record.bulk, (parts) => parseContent(item, parts));
-  } catch {
-    return null;
+const isTable = (item: ItemRecord): item is TableRecord => "groups" in item;
+const stageOf = ({ record }: Placed): number => ("excluded" in record ? 0 : "k" in record ? 1 : 2);
+
+export function findTwins(
+  here: ContentsByFolder,
+  backedUp: ContentsByFolder,
+  homeOf: (folderId: string) => string,
+): Twins {
+  const finder = new TwinFinder(here);
+  const byTable = grouped(placedIn(backedUp, homeOf), ({ tableId }) => [tableId ?? ""]);
+  for (const table of allItems(backedUp).filter(isTable)) {
+    finder.matchTable(table, byTable.get(table.id) ?? []);
   }
+  for (const item of (byTable.get("") ?? []).sort((a, b) => stageOf(a) - stageOf(b))) {
+    finder.matchItem(item);
+  }
+  return finder;
 }

@@ -15,18 +15,28 @@ const hintSchema = z.object({
   bulk: z.object({ id: z.string() }).optional().catch(undefined),
 });
 
+interface ReadingMode {
+  /** Null for an empty store. */
+  readonly format: number | null;
+  /** A change was cut off, so the copies may hold a part of it. */
+  readonly isUnfinished: boolean;
+  /** A failed read is taken for a missing key. */
+  readonly salvage: boolean;
+}
+
 interface ListSpec<T> {
   /** Such as: the list of samples in “Default”. */
   readonly label: string;
   readonly parse: (record: unknown) => Promise<T>;
+  /** The first format in which it exists even while it is empty. */
+  readonly since?: number;
 }
 
 /** Reads indexes at launch, each from its copy or from itself, and notes what is damaged. */
 export class IndexReader {
   /** Set once an index had to be read without an intact copy, and so may be outdated. */
   isInDoubt = false;
-  /** Indexes that agree with their copies, and those that could not be read at all. */
-  readonly intact = new Set<string>();
+  /** Indexes that could not be read at all. */
   readonly failed = new Set<string>();
   readonly notes: string[] = [];
   /** The text of what could not be understood, which is to be kept. */
@@ -36,23 +46,26 @@ export class IndexReader {
 
   constructor(
     private readonly storage: TransactionalStore,
-    /** `hasCopies` is false before format 2. `salvage` takes a failed read for a missing key. */
-    private readonly mode: { readonly hasCopies: boolean; readonly salvage: boolean },
+    private readonly mode: ReadingMode,
   ) {}
 
   /** Null if it is missing. Rejects if a read failed and the other key cannot stand in. */
   async text(key: string): Promise<string | null> {
     const [copied, own] = await Promise.all([
-      this.mode.hasCopies ? this.read(COPY_PREFIX + key) : null,
+      this.isFrom(2) ? this.read(COPY_PREFIX + key) : null,
       this.read(key),
     ]);
-    const copy = copied ? openCopy(copied) : null;
-    if (copy) {
-      if (copy.json === own?.trimEnd()) {
-        this.intact.add(key);
-      }
-      return copy.json;
+    const copy = openCopy(copied ?? "");
+    if (this.mode.isUnfinished && own && parseJson(own) !== undefined) {
+      return own;
     }
+    return copy ? copy.json : this.withoutCopy(key, { copied, own });
+  }
+
+  private withoutCopy(
+    key: string,
+    { copied, own }: Record<"copied" | "own", string | null | undefined>,
+  ): string | null {
     if (own === undefined || (copied === undefined && parseJson(own) === undefined)) {
       this.failed.add(key);
       throw new Refusal(UNREADABLE);
@@ -61,15 +74,22 @@ export class IndexReader {
     return own ?? copied ?? null;
   }
 
+  private isFrom(format: number): boolean {
+    return (this.mode.format ?? 0) >= format;
+  }
+
   /** The records that can be understood. The others are set aside. */
-  async list<T>(key: string, { label, parse }: ListSpec<T>): Promise<T[]> {
+  async list<T>(key: string, { label, parse, since = 2 }: ListSpec<T>): Promise<T[]> {
+    const wasInDoubt = this.isInDoubt;
     const text = await this.text(key);
     const json = parseJson(text);
     if (!Array.isArray(json)) {
       if (text !== null) {
         this.setAside(`The ${label}`, text);
-      } else if (this.mode.hasCopies) {
+      } else if (this.isFrom(since)) {
         this.notes.push(`The ${label} was missing.`);
+      } else {
+        this.isInDoubt = wasInDoubt;
       }
       return [];
     }

@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { type Catalog, folderIndexes, folderOfKey, keysInUse } from "@/core/library/catalog";
+import {
+  type Catalog,
+  folderOfKey,
+  indexesOf,
+  keysInUse,
+  withoutIds,
+} from "@/core/library/catalog";
 import { bulkKeys, freshId, isBulkKey } from "@/core/storage/bulk";
 import { COPY_PREFIX, FORMAT_VERSION, openCopy } from "@/core/storage/index-copy";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
@@ -11,15 +17,12 @@ import {
   TransactionalStore,
   type Write,
 } from "@/core/storage/transactional-store";
-import { withoutLostSources } from "@/domain/records/folder-contents";
+import { FORMAT_KEY, RECOVERY_MARK, UNFINISHED } from "@/core/storage/write-order";
 import { Refusal } from "@/domain/refusal";
 
 import { IndexReader, NEWER_FORMAT } from "./index-reader";
 import { readCatalog, type Reading } from "./read-catalog";
 import { recoverOrphans } from "./recover-orphans";
-
-/** While this key is there, bulk that no index points at is recovered, never swept. */
-const RECOVERY_MARK = "recovery";
 
 export interface OpenStore {
   readonly storage: TransactionalStore;
@@ -30,67 +33,53 @@ export interface OpenStore {
   readonly refusal: string | null;
 }
 
-/** The copy of the folder list says it too, in case the key is lost. Null for an empty store. */
+/**
+ * The copies have a checksum and the format key has none, so they come first: that of the folder
+ * list, which a migration writes last, unless another is newer than this app. Null for an empty store.
+ */
 async function storedFormat(
   storage: TransactionalStore,
   keys: readonly string[],
 ): Promise<number | null> {
   const read = (key: string): Promise<string | null> => storage.readIndex(key).catch(() => null);
+  const formatOf = async (key: string): Promise<number | undefined> =>
+    openCopy((await read(key)) ?? "")?.format;
+  const copies = await Promise.all(
+    [`${COPY_PREFIX}folders`, `${COPY_PREFIX}settings`].map(formatOf),
+  );
   const stated = z
     .int()
     .min(1)
-    .safeParse(parseJson(await read("format"))).data;
-  const copied = openCopy((await read(`${COPY_PREFIX}folders`)) ?? "")?.format;
-  if (stated !== undefined && stated >= (copied ?? 0)) {
-    return stated;
-  }
+    .safeParse(parseJson(await read(FORMAT_KEY))).data;
   const isOurs = (key: string): boolean =>
     key === "folders" || isBulkKey(key) || !!folderOfKey(key);
-  return copied ?? (keys.some(isOurs) ? 1 : null);
+  return copies.find(isNewer) ?? copies[0] ?? stated ?? copies[1] ?? (keys.some(isOurs) ? 1 : null);
 }
 
-/** The writes that make the store hold this catalog. The old keys change only after the format. */
-async function repairs(
-  storage: TransactionalStore,
-  { folders, contentsByFolder, settings, setAside }: Catalog,
-  isLeftAlone: (key: string) => boolean,
-): Promise<Write[]> {
-  const indexes: [string, unknown][] = [
-    ...folders.flatMap(({ id }) => {
-      const contents = contentsByFolder[id];
-      return contents ? folderIndexes(id, contents) : [];
-    }),
-    ["settings", settings],
-    ["set-aside", setAside],
-    ["folders", folders],
-  ];
-  const pairs = indexes.flatMap(([key, content]) =>
-    isLeftAlone(key) ? [] : [indexWrites(key, content)],
-  );
+function isNewer(format: number | null | undefined): boolean {
+  return (format ?? 0) > FORMAT_VERSION;
+}
+
+/** The writes that make the store hold this catalog. What could not be read is left alone. */
+async function repairs({ storage, reader }: Reading, catalog: Catalog): Promise<Write[]> {
   const wanted: Write[] = [
-    ...pairs.map(([copy]) => copy),
-    ["format", String(FORMAT_VERSION)],
-    ...pairs.map(([, index]) => index),
+    ...indexesOf(catalog).flatMap((index) =>
+      reader.failed.has(index[0]) ? [] : indexWrites(index),
+    ),
+    [FORMAT_KEY, String(FORMAT_VERSION)],
   ];
   const found = await Promise.all(wanted.map(([key]) => storage.readIndex(key).catch(() => null)));
   return wanted.filter(([, text], i) => found[i]?.trimEnd() !== text);
 }
 
-/** Keeps the damaged texts under keys of their own, and makes what lost its source stale. */
+/** Keeps the damaged texts under keys of their own. */
 function withDamageKept({ storage, reader }: Reading, catalog: Catalog): Catalog {
   const setAside = reader.damaged.map(({ label, text }) => {
     const [key] = bulkKeys({ id: freshId(), parts: 1 });
     storage.owe([[key, text]]);
     return { label, keys: [key] };
   });
-  const folders = Object.entries(catalog.contentsByFolder).map(
-    ([id, contents]) => [id, contents && withoutLostSources(contents)] as const,
-  );
-  return {
-    ...catalog,
-    contentsByFolder: Object.fromEntries(folders),
-    setAside: [...catalog.setAside, ...setAside],
-  };
+  return { ...catalog, setAside: [...catalog.setAside, ...setAside] };
 }
 
 function orphansOf(catalog: Catalog, keys: readonly string[]): string[] {
@@ -98,34 +87,29 @@ function orphansOf(catalog: Catalog, keys: readonly string[]): string[] {
   return keys.filter((key) => (isBulkKey(key) || folderOfKey(key)) && !inUse.has(key));
 }
 
-interface Opening {
-  readonly reader: IndexReader;
-  readonly keys: readonly string[];
+interface Opening extends Reading {
   readonly catalog: Catalog;
+  readonly deleted: readonly string[];
   /** An index may have lost records, so an orphan may be the user's data. */
   readonly inDoubt: boolean;
-  readonly isMarked: boolean;
   readonly format: number | null;
 }
 
 async function readStore(storage: TransactionalStore, salvage: boolean): Promise<Opening> {
-  const tolerate = <T>(job: Promise<T>, instead: T): Promise<T> =>
-    salvage ? job.catch(() => instead) : job;
-  await tolerate(storage.resume(), undefined);
-  const keys = await tolerate(storage.keys(), []);
+  const tolerate = <T>(job: Promise<readonly T[]>): Promise<readonly T[]> =>
+    salvage ? job.catch(() => []) : job;
+  const keys = await tolerate(storage.keys());
+  const deleted = await tolerate(storage.resume(keys));
   const format = await storedFormat(storage, keys);
   if (isNewer(format) && !salvage) {
     throw new Refusal(NEWER_FORMAT);
   }
-  const reader = new IndexReader(storage, { hasCopies: format !== null && format > 1, salvage });
+  const isUnfinished = keys.includes(UNFINISHED);
+  const reader = new IndexReader(storage, { format, isUnfinished, salvage });
   const isMarked = salvage || keys.includes(RECOVERY_MARK);
   const catalog = await readCatalog({ storage, reader, keys }, isMarked);
   const inDoubt = isMarked || (format !== null && reader.isInDoubt);
-  return { reader, keys, catalog, inDoubt, isMarked, format };
-}
-
-function isNewer(format: number | null): boolean {
-  return format !== null && format > FORMAT_VERSION;
+  return { storage, reader, keys, catalog, deleted, inDoubt, format };
 }
 
 function isWhole({ contentsByFolder }: Catalog): boolean {
@@ -133,23 +117,12 @@ function isWhole({ contentsByFolder }: Catalog): boolean {
 }
 
 /** Orphans can be told only once every folder has been read. Until then the mark stays. */
-async function recover(reading: Reading, found: Catalog): Promise<Catalog> {
-  reading.storage.owe([[RECOVERY_MARK, "true"]]);
-  const catalog = withDamageKept(reading, found);
+async function recover(opening: Opening): Promise<Catalog> {
+  opening.storage.owe([[RECOVERY_MARK, "true"]]);
+  const catalog = withDamageKept(opening, opening.catalog);
   return isWhole(catalog)
-    ? recoverOrphans(reading, catalog, orphansOf(catalog, reading.keys).filter(isBulkKey))
+    ? recoverOrphans(opening, catalog, orphansOf(catalog, opening.keys).filter(isBulkKey))
     : catalog;
-}
-
-/** Format 1 with nothing to recover needs no repair, so a full store can stay in it for now. */
-function isSoundFormat1({ format, isMarked, reader, catalog, keys }: Opening): boolean {
-  return (
-    format === 1 &&
-    !isMarked &&
-    reader.notes.length === 0 &&
-    isWhole(catalog) &&
-    !orphansOf(catalog, keys).some(isBulkKey)
-  );
 }
 
 /**
@@ -157,21 +130,11 @@ function isSoundFormat1({ format, isMarked, reader, catalog, keys }: Opening): b
  * writes are owed. To `salvage` is to read what can be read and write nothing yet.
  */
 export async function openStore(store: KeyValueStore, salvage: boolean): Promise<OpenStore> {
-  const storage = new TransactionalStore(store);
-  const opening = await readStore(storage, salvage);
-  const { reader, keys, catalog: found, inDoubt, format } = opening;
-  if (isSoundFormat1(opening)) {
-    await storage.migrate(await repairs(storage, found, (key) => reader.failed.has(key)));
-    return { storage, catalog: found, notes: [], refusal: null };
-  }
-  const catalog = inDoubt ? await recover({ storage, reader, keys }, found) : found;
-  storage.owe(
-    await repairs(
-      storage,
-      catalog,
-      (key) => reader.failed.has(key) || (!inDoubt && reader.intact.has(key)),
-    ),
-  );
+  const opening = await readStore(new TransactionalStore(store), salvage);
+  const { storage, reader, keys, deleted, inDoubt, format } = opening;
+  const found = inDoubt ? await recover(opening) : opening.catalog;
+  const catalog = deleted.length > 0 ? withoutIds(found, deleted) : found;
+  storage.owe(await repairs(opening, catalog));
   if (!salvage && (await succeeds(storage.settle())) && isWhole(catalog)) {
     await storage.discard([...orphansOf(catalog, keys), ...(inDoubt ? [RECOVERY_MARK] : [])]);
   }

@@ -1,5 +1,3 @@
-import type { z } from "zod";
-
 import {
   type Catalog,
   folderOfKey,
@@ -8,7 +6,7 @@ import {
   setAsideSchema,
   withActiveFolder,
 } from "@/core/library/catalog";
-import { upgradeFolder, upgradeRecord, upgradeSettings } from "@/core/migration/upgrade-record";
+import { finishUpgrade, upgradeRecord, upgradeSettings } from "@/core/migration/upgrade-record";
 import { parseJson } from "@/core/storage/parse-json";
 import type { TransactionalStore } from "@/core/storage/transactional-store";
 import { quoted } from "@/domain/numbers/token";
@@ -18,15 +16,7 @@ import {
   EMPTY_FOLDER,
   type FolderContents,
 } from "@/domain/records/folder-contents";
-import {
-  type BulkRef,
-  type Folder,
-  folderSchema,
-  histogramSchema,
-  matrixSchema,
-  resultSchema,
-  sampleSchema,
-} from "@/domain/records/index-records";
+import { type Folder, folderSchema } from "@/domain/records/index-records";
 import { claimName, namesOf } from "@/domain/records/names";
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "@/domain/records/settings";
 
@@ -42,22 +32,25 @@ async function readFolderContents(
   { storage, reader }: Reading,
   { id, name }: Folder,
 ): Promise<FolderContents> {
-  const readBulk = <T>(ref: BulkRef, check: (parts: unknown[]) => T): Promise<T | undefined> =>
-    storage.readBulk(ref, check).catch(() => undefined);
-  const read = <T>(collection: Collection, schema: z.ZodType<T>): Promise<T[]> =>
+  const read = <Name extends Collection>(
+    collection: Name,
+  ): Promise<FolderContents[Name][number][]> =>
     reader.list(indexKey(collection, id), {
       label: `list of ${collection} in ${quoted(name)}`,
-      parse: async (record) => ({
-        ...(schema.safeParse(record).data ??
-          schema.parse(await upgradeRecord(collection, record, readBulk))),
+      since: collection === "tables" ? 3 : 2,
+      parse: async (json) => ({
+        ...(await upgradeRecord(collection, json, (refs) =>
+          storage.readBulk(refs, (parts) => parts),
+        )),
         folderId: id,
       }),
     });
   return {
-    samples: await read("samples", sampleSchema),
-    matrices: await read("matrices", matrixSchema),
-    results: await read("results", resultSchema),
-    histograms: await read("histograms", histogramSchema),
+    tables: await read("tables"),
+    samples: await read("samples"),
+    matrices: await read("matrices"),
+    results: await read("results"),
+    histograms: await read("histograms"),
   };
 }
 
@@ -84,7 +77,7 @@ export async function readCatalog(reading: Reading, distrust: boolean): Promise<
   const { reader, keys } = reading;
   const listed = await reader.list("folders", {
     label: "list of folders",
-    parse: async (record) => folderSchema.safeParse(record).data ?? upgradeFolder(record),
+    parse: async (record) => folderSchema.parse(record),
   });
   const folders: Folder[] = [];
   const contentsByFolder: Record<string, FolderContents | null> = {};
@@ -101,7 +94,8 @@ export async function readCatalog(reading: Reading, distrust: boolean): Promise<
   const all = withActiveFolder(folders);
   return {
     folders: all,
-    contentsByFolder: folders.length > 0 ? contentsByFolder : { [all[0].id]: EMPTY_FOLDER },
+    contentsByFolder:
+      folders.length > 0 ? finishUpgrade(contentsByFolder) : { [all[0].id]: EMPTY_FOLDER },
     settings: await readSettings(reading),
     setAside: await reader.list("set-aside", {
       label: "list of damaged data",

@@ -5,6 +5,7 @@ import { numbersIn } from "@/core/storage/bulk";
 import { MAX_ITEMS } from "@/domain/limits";
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
+import { fingerprint } from "@/domain/records/fingerprint";
 import { bulkOf, EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
 import type { BulkRef } from "@/domain/records/index-records";
 import { correlationsSchema } from "@/domain/records/matrix";
@@ -30,7 +31,7 @@ function groupByBulk(keys: readonly string[]): Orphan[] {
   return [...byId].map(([id, own]) => ({ ref: { id, parts: own.length }, keys: own }));
 }
 
-/** The rows that an import skipped are stored as a list of numbers too. */
+/** A sample's blank rows are stored as a list of numbers too. */
 function couldBeGaps(numbers: readonly number[]): boolean {
   const least = (i: number): number =>
     i % 2 === 1 ? 1 : i === 0 ? 0 : numbers[i - 2] + numbers[i - 1] + 1;
@@ -47,24 +48,26 @@ function withRecovered(
   const named = (kind: string, siblings: FolderContents["samples" | "matrices"]): string =>
     claimName(name ?? `${RECOVERED} ${kind}`, namesOf(siblings));
   if (Array.isArray(parts[0])) {
+    const values = numbersIn(parts);
     const sample = sampleRecord(item, {
-      name: named(couldBeGaps(numbersIn(parts)) ? "sample or row numbers" : "sample", samples),
-      values: numbersIn(parts),
+      name: named(couldBeGaps(values) ? "sample or row numbers" : "sample", samples),
+      values,
     });
     return { ...contents, samples: [...samples, sample] };
   }
+  const stored = { fingerprint: fingerprint(parts[0]), sourceFingerprint: null };
   const matrix = correlationsSchema.safeParse(parts[0]).data;
   if (matrix) {
     const record = matrixRecord(item, { ...matrix, name: named("matrix", matrices) });
-    return { ...contents, matrices: [...matrices, record] };
+    return { ...contents, matrices: [...matrices, { ...record, fingerprint: stored.fingerprint }] };
   }
   const binCount = savedHistogramSchema.safeParse(parts[0]).data?.counts.length;
   if (binCount !== undefined) {
-    const record = { ...item, sampleId: null, sourceName: RECOVERED, binCount, stale: true };
+    const record = { ...item, ...stored, sampleId: null, sourceName: RECOVERED, binCount };
     return { ...contents, histograms: [...histograms, record] };
   }
   const result = resultRecord(item, parseStoredReport(parts[0]), DEFAULT_SETTINGS.decimals);
-  return { ...contents, results: [...results, { ...result, stale: true }] };
+  return { ...contents, results: [...results, { ...result, ...stored }] };
 }
 
 async function recoverIntoFolder(
@@ -78,7 +81,7 @@ async function recoverIntoFolder(
   for (const { ref, keys: own } of orphans) {
     const found = { item: newItem(folder.id, ref), name: reader.names.get(ref.id) };
     contents = await storage
-      .readBulk(ref, (parts) => withRecovered(contents, parts, found))
+      .readBulk([ref], (parts) => withRecovered(contents, parts, found))
       .catch(() => (unread.push(...own), contents));
   }
   const count = bulkOf(contents).length;

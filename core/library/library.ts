@@ -1,28 +1,38 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type OpenStore, openStore } from "@/core/launch/open-store";
-import { bulkKeys } from "@/core/storage/bulk";
+import { type BulkReader, type Parser, readContent } from "@/core/storage/content";
 import { jobQueue } from "@/core/storage/job-queue";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
 import type { Change, TransactionalStore } from "@/core/storage/transactional-store";
 import { MAX_ITEMS } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
-import { bulkOf, COLLECTIONS, type FolderContents } from "@/domain/records/folder-contents";
-import type { BulkRef } from "@/domain/records/index-records";
+import {
+  COLLECTIONS,
+  type ContentRecord,
+  type FolderContents,
+} from "@/domain/records/folder-contents";
 import type { NameRule } from "@/domain/records/names";
+import { withTables } from "@/domain/records/tables";
 import { Refusal } from "@/domain/refusal";
 
-import { type Catalog, indexKey, UNREADABLE_FOLDER } from "./catalog";
+import { type Catalog, differences, UNREADABLE_FOLDER, withoutIds } from "./catalog";
 
-export interface CatalogChange extends Change {
-  readonly next: Partial<Catalog>;
+/** The library at one moment. Nothing changes it while a job holds this. */
+export interface Snapshot {
+  readonly catalog: Catalog;
+  readonly storage: BulkReader;
 }
 
-export interface ContentsChange extends Pick<Change, "bulk" | "onProgress" | "isDeletion"> {
+type NewBulk = Pick<Change, "bulk" | "onProgress">;
+
+export interface CatalogChange extends NewBulk {
+  readonly next: Catalog;
+}
+
+export interface ContentsChange extends NewBulk {
   readonly contents: FolderContents;
 }
-
-export type BulkReader = Pick<TransactionalStore, "readBulk" | "text">;
 
 /** The user's saved data. Changes run one at a time, and show in `catalog` once they are stored. */
 export class Library {
@@ -51,62 +61,87 @@ export class Library {
     return new Library(await openStore(store, true));
   }
 
-  /** A long read, during which nothing changes. */
-  inspect<T>(job: (catalog: Catalog, storage: BulkReader) => Promise<T>): Promise<T> {
-    return this.enqueue(() => job(this.catalog.getState(), this.storage));
-  }
-
   /** Reads queue too, so that no change removes the bulk from under them. */
-  read<T>(ref: BulkRef, check: (parts: unknown[]) => T): Promise<T> {
-    return this.enqueue(() => this.storage.readBulk(ref, check));
+  inspect<T>(job: (snapshot: Snapshot) => Promise<T>): Promise<T> {
+    return this.enqueue(() => job({ catalog: this.catalog.getState(), storage: this.storage }));
   }
 
-  change(plan: (catalog: Catalog) => CatalogChange): Promise<void> {
-    return this.enqueue(async () => {
-      if (this.refusal) {
-        throw new Refusal(this.refusal);
-      }
-      const change = plan(this.catalog.getState());
-      await this.storage.commit(change);
-      this.catalog.setState(change.next);
-    });
+  read<Content, Record extends ContentRecord>(
+    record: Record,
+    parse: Parser<Content, Record>,
+  ): Promise<Content> {
+    return this.inspect(({ storage }) => readContent(storage, record, parse));
   }
 
   /** Writes the lists that `plan` replaced, and removes the bulk that they no longer point at. */
-  changeContents(
-    folderId: string,
-    plan: (contents: FolderContents) => ContentsChange,
-  ): Promise<void> {
-    return this.change(({ contentsByFolder }) => {
-      const before = contentsByFolder[folderId];
-      if (!before) {
-        throw new Refusal(before === null ? UNREADABLE_FOLDER : "That folder has been deleted.");
-      }
-      const { contents, ...rest } = plan(before);
-      const changed = COLLECTIONS.filter(
-        (collection) => contents[collection] !== before[collection],
-      );
-      for (const collection of changed) {
-        checkRoom(
-          contents[collection].length,
-          before[collection].length,
-          `${collection} in a folder`,
-        );
-      }
-      const live = new Set(bulkOf(contents).map(({ id }) => id));
-      return {
-        ...rest,
-        indexes: changed.map((collection) => [
-          indexKey(collection, folderId),
-          contents[collection],
-        ]),
-        obsolete: bulkOf(before)
-          .filter(({ id }) => !live.has(id))
-          .flatMap(bulkKeys),
-        next: { contentsByFolder: { ...contentsByFolder, [folderId]: contents } },
-      };
+  change(plan: (snapshot: Snapshot) => CatalogChange | Promise<CatalogChange>): Promise<void> {
+    return this.advance(async (snapshot) => {
+      const { next, ...rest } = await plan(snapshot);
+      await this.storage.commit({ ...rest, ...differences(snapshot.catalog, next) });
+      return next;
     });
   }
+
+  changeContents(
+    folderId: string,
+    plan: (
+      contents: FolderContents,
+      snapshot: Snapshot,
+    ) => ContentsChange | Promise<ContentsChange>,
+  ): Promise<void> {
+    return this.change(async (snapshot) => {
+      const { contents, ...rest } = await plan(contentsOf(snapshot.catalog, folderId), snapshot);
+      return { ...rest, next: withContents(snapshot.catalog, folderId, contents) };
+    });
+  }
+
+  /** Deletes folders, items or group columns. It works in a store that is full. */
+  delete(ids: readonly string[]): Promise<void> {
+    return this.changeWithoutRoom(ids, (catalog) => withoutIds(catalog, ids));
+  }
+
+  /** For a choice that the user needs in order to make room. A full store keeps it in memory. */
+  changeWithoutRoom(
+    deleted: readonly string[],
+    plan: (catalog: Catalog) => Catalog,
+  ): Promise<void> {
+    return this.advance(async ({ catalog }) => {
+      const next = plan(catalog);
+      await this.storage.commitDeletion(deleted, differences(catalog, next));
+      return next;
+    });
+  }
+
+  private advance(job: (snapshot: Snapshot) => Promise<Catalog>): Promise<void> {
+    return this.inspect(async (snapshot) => {
+      if (this.refusal) {
+        throw new Refusal(this.refusal);
+      }
+      this.catalog.setState(await job(snapshot));
+    });
+  }
+}
+
+export function contentsOf({ contentsByFolder }: Catalog, folderId: string): FolderContents {
+  const contents = contentsByFolder[folderId];
+  if (!contents) {
+    throw new Refusal(contents === null ? UNREADABLE_FOLDER : "That folder has been deleted.");
+  }
+  return contents;
+}
+
+/** Throws a Refusal if the folder has no room for them. */
+export function withContents(
+  catalog: Catalog,
+  folderId: string,
+  contents: FolderContents,
+): Catalog {
+  const before = contentsOf(catalog, folderId);
+  for (const name of COLLECTIONS) {
+    checkRoom(contents[name].length, before[name].length, `${name} in a folder`);
+  }
+  const contentsByFolder = { ...catalog.contentsByFolder, [folderId]: withTables(contents) };
+  return { ...catalog, contentsByFolder };
 }
 
 export function checkRoom(count: number, before: number, what: string): void {
@@ -139,8 +174,4 @@ export function updateById<T extends { id: string }>(
 ): T[] {
   const found = findById(items, id);
   return items.map((item) => (item === found ? update(item) : item));
-}
-
-export function removeById<T extends { id: string }>(items: readonly T[], id: string): T[] {
-  return items.filter((item) => item.id !== id);
 }

@@ -1,18 +1,14 @@
 import { type Bulk, recordBulk } from "@/core/storage/bulk";
-import {
-  type FolderContents,
-  isCurrent,
-  withoutSources,
-  withStaleDependants,
-} from "@/domain/records/folder-contents";
+import { parseMatrix } from "@/core/storage/content";
 import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import type { FactorSettings } from "@/domain/records/result-settings";
+import { fingerprintOfSources } from "@/domain/records/sources";
 
 import { checkedName, type Library, updateById } from "./library";
-import { matrixRecord, matrixShape, newItem } from "./new-records";
+import { matrixFigures, matrixRecord, newItem } from "./new-records";
 
 export type MatrixSource =
   | { readonly origin: "entered" | "imported"; readonly n?: number | null }
@@ -28,11 +24,11 @@ function matrixBulk(matrix: Correlations): Bulk {
   return recordBulk(correlationsSchema.parse(matrix));
 }
 
-export function readCorrelations(library: Library, { bulk }: MatrixRecord): Promise<Correlations> {
-  return library.read(bulk, ([content]) => correlationsSchema.parse(content));
+export function readCorrelations(library: Library, record: MatrixRecord): Promise<Correlations> {
+  return library.read(record, parseMatrix);
 }
 
-function sourceFields(source: MatrixSource, contents: FolderContents): Partial<MatrixRecord> {
+function sourceFields(source: MatrixSource): Partial<MatrixRecord> {
   const {
     samples = [],
     remarks = [],
@@ -44,7 +40,7 @@ function sourceFields(source: MatrixSource, contents: FolderContents): Partial<M
     n: source.n ?? null,
     remarks: [...remarks],
     pairedByPosition,
-    stale: !samples.every((sample) => isCurrent(contents, sample)),
+    sourceFingerprint: fingerprintOfSources(samples),
   };
 }
 
@@ -59,34 +55,26 @@ export async function addMatrix(
   await library.changeContents(folderId, (contents) => {
     const record: MatrixRecord = {
       ...matrixRecord(item, { ...data, name: claimName(data.name, namesOf(contents.matrices)) }),
-      ...sourceFields(source, contents),
+      ...sourceFields(source),
     };
     return { contents: { ...contents, matrices: [record, ...contents.matrices] }, bulk: [bulk] };
   });
   return item.id;
 }
 
-interface MatrixUpdate {
-  readonly fields: (contents: FolderContents) => Partial<MatrixRecord>;
-  readonly matrix?: Correlations;
-  /** Its saved results become stale. */
-  readonly outdates?: boolean;
-}
-
 function updateMatrix(
   library: Library,
   { id, folderId }: MatrixRecord,
-  { fields, matrix, outdates }: MatrixUpdate,
+  { matrix, ...fields }: Partial<MatrixRecord> & { readonly matrix?: Correlations },
 ): Promise<void> {
-  return library.changeContents(folderId, (before) => {
-    const contents = outdates ? withStaleDependants(before, id) : before;
+  return library.changeContents(folderId, (contents) => {
     const bulk = matrix && matrixBulk(matrix);
     const matrices = updateById(contents.matrices, id, (record): MatrixRecord => {
       const changed = {
         ...record,
         updatedAt: new Date().toISOString(),
-        ...(bulk && { bulk: bulk.ref, ...matrixShape(matrix) }),
-        ...fields(contents),
+        ...(bulk && { bulk: bulk.ref, ...matrixFigures(matrix) }),
+        ...fields,
       };
       return { ...changed, name: checkedName(nameRule(contents.matrices, id), changed.name) };
     });
@@ -95,7 +83,7 @@ function updateMatrix(
 }
 
 export function renameMatrix(library: Library, record: MatrixRecord, name: string): Promise<void> {
-  return updateMatrix(library, record, { fields: () => ({ name }) });
+  return updateMatrix(library, record, { name });
 }
 
 export function setFactorSettings(
@@ -103,9 +91,7 @@ export function setFactorSettings(
   record: MatrixRecord,
   factorSettings: FactorSettings,
 ): Promise<void> {
-  return updateMatrix(library, record, {
-    fields: () => ({ factorSettings, updatedAt: record.updatedAt }),
-  });
+  return updateMatrix(library, record, { factorSettings, updatedAt: record.updatedAt });
 }
 
 /** Its correlations, computed again from its samples. */
@@ -114,11 +100,7 @@ export function rebuildMatrix(
   record: MatrixRecord,
   { source, ...matrix }: Correlations & { source: MatrixSource },
 ): Promise<void> {
-  return updateMatrix(library, record, {
-    matrix,
-    outdates: true,
-    fields: (contents) => sourceFields(source, contents),
-  });
+  return updateMatrix(library, record, { matrix, ...sourceFields(source) });
 }
 
 /**
@@ -131,21 +113,14 @@ export async function editMatrix(
   { name, ...matrix }: MatrixData,
 ): Promise<void> {
   const { values } = await readCorrelations(library, record);
-  const outdates = String(values) !== String(matrix.values);
+  const isChanged = String(values) !== String(matrix.values);
   const keepsAny = matrix.values.some((row, i) =>
     row.some((r, j) => j > i && r === values[i]?.[j]),
   );
-  const fields = (contents: FolderContents): Partial<MatrixRecord> => ({
+  await updateMatrix(library, record, {
+    matrix,
     name,
-    ...(outdates && { origin: "entered", n: null }),
-    ...(outdates && !keepsAny && sourceFields({ origin: "entered" }, contents)),
+    ...(isChanged && { origin: "entered", n: null }),
+    ...(isChanged && !keepsAny && sourceFields({ origin: "entered" })),
   });
-  await updateMatrix(library, record, { matrix, outdates, fields });
-}
-
-export function deleteMatrix(library: Library, { id, folderId }: MatrixRecord): Promise<void> {
-  return library.changeContents(folderId, (contents) => ({
-    contents: withoutSources(contents, [id]),
-    isDeletion: true,
-  }));
 }

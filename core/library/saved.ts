@@ -1,31 +1,33 @@
-import { parseStoredReport } from "@/core/migration/upgrade-report";
 import { type Bulk, recordBulk } from "@/core/storage/bulk";
-import { checksum } from "@/core/storage/checksum";
-import { type FolderContents, isCurrent } from "@/domain/records/folder-contents";
-import type {
-  HistogramRecord,
-  MatrixRecord,
-  ResultRecord,
-  SampleRecord,
-} from "@/domain/records/index-records";
-import { savedCopy, type SavedRecord } from "@/domain/records/saved-copy";
-import { type SavedHistogram, savedHistogramSchema } from "@/domain/records/saved-histogram";
+import { parseHistogram, parseResult } from "@/core/storage/content";
+import { fingerprint } from "@/domain/records/fingerprint";
+import type { FolderContents } from "@/domain/records/folder-contents";
+import type { HistogramRecord, ResultRecord, SampleRecord } from "@/domain/records/index-records";
+import type { SavedHistogram } from "@/domain/records/saved-histogram";
+import { fingerprintOfSources, type Source, sourceIdsOf } from "@/domain/records/sources";
 import type { Report } from "@/domain/reports/report";
+import { sameValues } from "@/domain/same-values";
 
-import { type Library, removeById, updateById } from "./library";
+import { type Library, updateById } from "./library";
 import { newItem, resultRecord } from "./new-records";
 
+type SavedRecord = ResultRecord | HistogramRecord;
+
 /** As the screen read them, in the order of the report's own. */
-type Sources = readonly (SampleRecord | MatrixRecord)[];
+type Sources = readonly Source[];
 
 /** It leaves out the sources' names: renaming a sample makes no new result. */
 function digestOf(content: Report | SavedHistogram): string {
-  const text = JSON.stringify({ ...content, sources: undefined });
-  return `${checksum(text).toString(36)}-${text.length.toString(36)}`;
+  return fingerprint({ ...content, sources: undefined });
 }
 
-function areCurrent(contents: FolderContents, sources: Sources): boolean {
-  return sources.every((source) => isCurrent(contents, source));
+/** The stored item that has this content and these sources, whether it is stale or not. */
+function savedCopy<Saved extends SavedRecord>(
+  saved: readonly Saved[],
+  digest: string | undefined,
+  sourceIds: readonly string[],
+): Saved | undefined {
+  return saved.find((one) => one.digest === digest && sameValues(sourceIdsOf(one), sourceIds));
 }
 
 /** Whether saving this would change nothing. */
@@ -34,23 +36,23 @@ export function isSaved(
   content: Report | SavedHistogram,
   sources: Sources,
 ): boolean {
-  if (!contents) {
-    return false;
-  }
-  const saved: readonly SavedRecord[] = "kind" in content ? contents.results : contents.histograms;
-  const copy = savedCopy(saved, digestOf(content), sources);
-  return copy !== undefined && !(copy.stale && areCurrent(contents, sources));
+  const saved: readonly SavedRecord[] =
+    contents?.["kind" in content ? "results" : "histograms"] ?? [];
+  const ids = sources.map(({ id }) => id);
+  const copy = saved.length > 0 ? savedCopy(saved, digestOf(content), ids) : undefined;
+  return copy?.sourceFingerprint === fingerprintOfSources(sources);
 }
 
 /** Adds the record unless it has a copy. A stale copy that today's data give again becomes fresh. */
 function addedOnce<Saved extends SavedRecord>(
   saved: readonly Saved[],
-  record: Saved & { digest: string },
-  { bulk, sources }: { bulk: Bulk; sources: Sources },
+  record: Saved,
+  bulk: Bulk,
 ): [Saved[], Bulk[]] {
-  const copy = savedCopy(saved, record.digest, sources);
+  const copy = savedCopy(saved, record.digest, sourceIdsOf(record));
+  const { sourceFingerprint } = record;
   return copy
-    ? [updateById(saved, copy.id, () => ({ ...copy, stale: copy.stale && record.stale })), []]
+    ? [updateById(saved, copy.id, () => ({ ...copy, sourceFingerprint })), []]
     : [[record, ...saved], [bulk]];
 }
 
@@ -59,20 +61,15 @@ export function saveResult(
   folderId: string,
   { report, sources }: { report: Report; sources: Sources },
 ): Promise<void> {
-  return library.changeContents(folderId, (contents) => {
+  return library.changeContents(folderId, (contents, { catalog }) => {
     const bulk = recordBulk(report);
-    const { decimals } = library.catalog.getState().settings;
     const record = {
-      ...resultRecord(newItem(folderId, bulk.ref), report, decimals),
-      sources: sources.map((source) => ({
-        type: "k" in source ? "matrix" : "sample",
-        id: source.id,
-        name: source.name,
-      })),
+      ...resultRecord(newItem(folderId, bulk.ref), report, catalog.settings.decimals),
+      sources: sources.map(({ id, name }) => ({ id, name })),
+      sourceFingerprint: fingerprintOfSources(sources),
       digest: digestOf(report),
-      stale: !areCurrent(contents, sources),
-    } satisfies ResultRecord;
-    const [results, added] = addedOnce(contents.results, record, { bulk, sources });
+    };
+    const [results, added] = addedOnce(contents.results, record, bulk);
     return { contents: { ...contents, results }, bulk: added };
   });
 }
@@ -86,38 +83,22 @@ export function saveHistogram(
     const bulk = recordBulk(histogram);
     const record = {
       ...newItem(sample.folderId, bulk.ref),
+      fingerprint: fingerprint(histogram),
       sampleId: sample.id,
       sourceName: sample.name,
+      sourceFingerprint: fingerprintOfSources([sample]),
       binCount: histogram.counts.length,
       digest: digestOf(histogram),
-      stale: !isCurrent(contents, sample),
     };
-    const [histograms, added] = addedOnce(contents.histograms, record, { bulk, sources: [sample] });
+    const [histograms, added] = addedOnce(contents.histograms, record, bulk);
     return { contents: { ...contents, histograms }, bulk: added };
   });
 }
 
-export function readResult(library: Library, { bulk }: ResultRecord): Promise<Report> {
-  return library.read(bulk, ([content]) => parseStoredReport(content));
+export function readResult(library: Library, record: ResultRecord): Promise<Report> {
+  return library.read(record, parseResult);
 }
 
-export function readHistogram(
-  library: Library,
-  { bulk }: HistogramRecord,
-): Promise<SavedHistogram> {
-  return library.read(bulk, ([content]) => savedHistogramSchema.parse(content));
-}
-
-export function deleteSaved(
-  library: Library,
-  record: ResultRecord | HistogramRecord,
-): Promise<void> {
-  const collection = "kind" in record ? "results" : "histograms";
-  return library.changeContents(record.folderId, (contents) => ({
-    contents: {
-      ...contents,
-      [collection]: removeById<{ id: string }>(contents[collection], record.id),
-    },
-    isDeletion: true,
-  }));
+export function readHistogram(library: Library, record: HistogramRecord): Promise<SavedHistogram> {
+  return library.read(record, parseHistogram);
 }

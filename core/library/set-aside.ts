@@ -2,10 +2,5 @@ import type { Library } from "./library";
 
 /** Deletes the damaged data that was kept. */
 export function deleteSetAside(library: Library): Promise<void> {
-  return library.change(({ setAside }) => ({
-    indexes: [["set-aside", []]],
-    obsolete: setAside.flatMap(({ keys }) => keys),
-    isDeletion: true,
-    next: { setAside: [] },
-  }));
+  return library.delete(library.catalog.getState().setAside.map(({ keys }) => keys[0]));
 }

@@ -5,8 +5,13 @@ import type { DraftStore } from "@/core/drafts/draft-store";
 import type { FileGateway } from "@/core/files/file-gateway";
 import { activeFolder, type Catalog } from "@/core/library/catalog";
 import type { Library } from "@/core/library/library";
-import type { FolderContents } from "@/domain/records/folder-contents";
+import type {
+  ContentsByFolder,
+  FolderContents,
+  ItemRecord,
+} from "@/domain/records/folder-contents";
 import type { Folder } from "@/domain/records/index-records";
+import { isStale } from "@/domain/records/sources";
 
 import type { Session } from "./session";
 
@@ -29,7 +34,7 @@ export const ServicesContext = createContext<Services | null>(null);
 export function useServices(): Services {
   const services = useContext(ServicesContext);
   if (!services) {
-    throw new Error("This screen is outside the WorkbenchContext.");
+    throw new Error("This screen is outside the ServicesContext.");
   }
   return services;
 }
@@ -46,8 +51,16 @@ export function useDecimals(): number {
   return useCatalog(({ settings }) => settings.decimals);
 }
 
-/** The shelf is null when the folder could not be read. */
+/** The contents are null when the folder could not be read. */
 export function useActiveFolder(): { folder: Folder; contents: FolderContents | null } {
   const folder = useCatalog(activeFolder);
   return { folder, contents: useCatalog(({ contentsByFolder }) => contentsByFolder[folder.id]) };
+}
+
+export function useContentsByFolder(): ContentsByFolder {
+  return useCatalog(({ contentsByFolder }) => contentsByFolder);
+}
+
+export function useIsStale(record: ItemRecord): boolean {
+  return useCatalog(({ contentsByFolder }) => isStale(contentsByFolder, record));
 }

@@ -1,5 +1,6 @@
 import { exactText } from "@/domain/numbers/token";
 import type { BulkRef } from "@/domain/records/index-records";
+import type { Groups } from "@/domain/tables/groups";
 
 /** At most 26 characters a number, so a part stays under 650 kB. */
 const NUMBERS_PER_PART = 25_000;
@@ -24,12 +25,9 @@ export function isBulkKey(key: string): boolean {
   return key.startsWith(BULK_PREFIX);
 }
 
-export function textBulk(text: string): Bulk {
-  return { ref: { id: freshId(), parts: 1 }, part: () => text };
-}
-
 export function recordBulk(record: object): Bulk {
-  return textBulk(JSON.stringify(record));
+  const text = JSON.stringify(record);
+  return { ref: { id: freshId(), parts: 1 }, part: () => text };
 }
 
 /** Throws unless the parts are lists of numbers, `count` of them in all if that is given. */
@@ -50,5 +48,14 @@ export function numberBulk(numbers: readonly number[]): Bulk {
       const hasMinusZero = part.includes(0) && part.some((x) => x === 0 && 1 / x < 0);
       return hasMinusZero ? `[${part.map(exactText).join(",")}]` : JSON.stringify(part);
     },
+  };
+}
+
+/** The labels, and then the codes. */
+export function groupsBulk({ labels, codes }: Groups): Bulk {
+  const { ref, part } = numberBulk(codes);
+  return {
+    ref: { id: ref.id, parts: ref.parts + 1 },
+    part: (index) => (index === 0 ? JSON.stringify({ labels }) : part(index - 1)),
   };
 }

@@ -4,23 +4,25 @@ import type { Pace } from "@/core/pacing";
 import type { BulkRef } from "@/domain/records/index-records";
 import { Refusal } from "@/domain/refusal";
 
-import { type Bulk, bulkKeys, isBulkKey, textBulk } from "./bulk";
+import { type Bulk, bulkKeys, isBulkKey } from "./bulk";
 import { COPY_PREFIX, copyText } from "./index-copy";
 import type { KeyValueStore } from "./key-value-store";
 import { parseJson } from "./parse-json";
+import { DELETED, inWriteOrder, JOURNAL, UNFINISHED } from "./write-order";
 
 /** Some Android phones write a larger value but cannot read it back. */
 const MAX_VALUE_BYTES = 1_000_000;
 /** iOS moves a value of this length or less into its manifest, and can lose it on the way. */
 const IOS_MANIFEST_LENGTH = 1024;
-const JOURNAL = "journal";
 const journalSchema = z.array(z.tuple([z.string(), z.string()]));
 
 export const UNREADABLE = "Some stored data could not be read. It has been left as it is.";
 const NOT_WRITTEN =
   "Could not save: the device’s storage may be full. Nothing was changed. Free some space and try again.";
+const UNSURE =
+  "The device’s storage failed at the last step, so this may or may not have been saved. Try again.";
 const HALF_DELETED =
-  "Could not finish: its data is deleted, but storage is too full to update the list. Delete it again once you have freed some space.";
+  "Could not finish deleting: the device’s storage may be full. Free some space and delete it again.";
 
 export function padForIos(json: string): string {
   return json.padEnd(IOS_MANIFEST_LENGTH + 1);
@@ -28,22 +30,17 @@ export function padForIos(json: string): string {
 
 /** A key and its text; null removes the key. */
 export type Write = readonly [key: string, text: string | null];
+export type Index = readonly [key: string, content: unknown];
 
 export interface Change {
   readonly bulk?: readonly Bulk[];
-  /** Written in this order, each with its copy. */
-  readonly indexes: readonly (readonly [key: string, content: unknown])[];
+  readonly indexes: readonly Index[];
   /** Keys that nothing points at once the change is made. */
-  readonly obsolete?: readonly string[];
-  /** If it fails for lack of room, the obsolete bulk goes first and it is tried again. */
-  readonly isDeletion?: boolean;
-  /** Even a kill leaves all its indexes or none. That takes room for a third copy of them. */
-  readonly isAtomic?: boolean;
+  readonly obsolete: readonly string[];
   readonly onProgress?: Pace;
 }
 
-/** The copy comes first: it is the one that the next launch believes. */
-export function indexWrites(key: string, content: unknown): [copy: Write, index: Write] {
+export function indexWrites([key, content]: Index): [copy: Write, index: Write] {
   const json = JSON.stringify(content);
   return [
     [COPY_PREFIX + key, copyText(json)],
@@ -55,10 +52,12 @@ export function indexWrites(key: string, content: unknown): [copy: Write, index:
 export class TransactionalStore {
   /** Each index as it was last read or committed. */
   private readonly known = new Map<string, string | null>();
-  /** What must be written, in this order, before the store holds what the app shows. */
-  private owed: Write[] = [];
-  /** False while the store is too full to leave format 1, which has no copies. */
-  private keepsCopies = true;
+  /** What must be written before the store holds what the app shows. */
+  private readonly owed = new Map<string, string | null>();
+  /** What the key DELETED holds. */
+  private deleted: readonly string[] = [];
+  /** The removal of UNFINISHED failed, but may have happened. */
+  private isUnsure = false;
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -66,16 +65,17 @@ export class TransactionalStore {
     return reading(() => this.store.keys());
   }
 
-  /** Takes up an atomic change that was cut off after its point of no return. */
-  async resume(): Promise<void> {
-    const journal = await reading(() => this.store.get(JOURNAL));
-    if (journal === null) {
-      return;
-    }
-    const { data: staged = [] } = journalSchema.safeParse(parseJson(journal));
+  /** Takes up what was cut off. Resolves to the deleted ids that an index may still list. */
+  async resume(keys: readonly string[]): Promise<readonly string[]> {
+    const read = async (key: string): Promise<unknown> =>
+      keys.includes(key) ? parseJson(await this.text(key)) : undefined;
+    const { data: staged = [] } = journalSchema.safeParse(await read(JOURNAL));
     const writes = staged.map(async ([key, from]): Promise<Write> => [key, await this.text(from)]);
-    const found = (await Promise.all(writes)).filter(([, text]) => text !== null);
-    this.owe([...found, [JOURNAL, null]]);
+    this.owe((await Promise.all(writes)).filter(([, text]) => text !== null));
+    this.deleted = z.array(z.string()).safeParse(await read(DELETED)).data ?? [];
+    const marks = [JOURNAL, UNFINISHED, DELETED].filter((key) => keys.includes(key));
+    this.owe(marks.map((key) => [key, null]));
+    return this.deleted;
   }
 
   /** An index or its copy, as it will be once all that is owed has been written. */
@@ -86,9 +86,10 @@ export class TransactionalStore {
     return this.known.get(key) ?? null;
   }
 
-  readBulk<T>(ref: BulkRef, check: (parts: unknown[]) => T): Promise<T> {
+  /** `check` gets the parts of all the refs, in order. */
+  readBulk<T>(refs: readonly BulkRef[], check: (parts: unknown[]) => T): Promise<T> {
     return reading(async () => {
-      const texts = await Promise.all(bulkKeys(ref).map((key) => this.store.get(key)));
+      const texts = await Promise.all(refs.flatMap(bulkKeys).map((key) => this.store.get(key)));
       return check(texts.map((text) => JSON.parse(text ?? "null")));
     });
   }
@@ -100,94 +101,98 @@ export class TransactionalStore {
   /** Makes these writes a debt, which `settle` or the next change pays. */
   owe(writes: readonly Write[]): void {
     for (const [key, text] of writes.map((write) => this.padded(write))) {
-      this.owed.push([key, text]);
+      this.owed.set(key, text);
       this.known.set(key, text);
     }
   }
 
-  /** Makes these writes. If they do not fit, it takes them back and goes on without copies. */
-  async migrate(writes: readonly Write[]): Promise<void> {
-    const undo: Write[] = [];
-    const padded = writes.map((write) => this.padded(write));
-    this.keepsCopies = await succeeds(this.writeAll(padded, undo));
-    if (this.keepsCopies) {
-      padded.forEach(([key, text]) => this.known.set(key, text));
-    } else {
-      await this.rollBack(undo, []);
-    }
-  }
-
   async settle(): Promise<void> {
-    while (this.owed.length > 0) {
-      const [key, text] = this.owed[0];
-      await (text === null ? this.store.remove([key]) : this.store.set(key, text));
-      this.owed.shift();
+    if (this.isUnsure) {
+      await this.store.set(UNFINISHED, "1");
+      this.isUnsure = false;
     }
+    for (const key of inWriteOrder(this.owed.keys())) {
+      const text = this.owed.get(key) ?? null;
+      await (text === null ? this.store.remove([key]) : this.store.set(key, text));
+      this.owed.delete(key);
+    }
+    this.deleted = [];
   }
 
   /** Whatever cannot be removed now is an orphan, and is swept at the next launch. */
   async discard(keys: readonly string[]): Promise<boolean> {
-    keys.forEach((key) => this.known.delete(key));
+    for (const key of keys) {
+      this.known.delete(key);
+      this.owed.delete(key);
+    }
     return keys.length > 0 && succeeds(this.store.remove(keys));
   }
 
-  /** Writes the bulk, then the indexes, then removes what is obsolete. A failure is undone. */
+  /** Stores all of a change or none, however many indexes it spans, and even through a kill. */
   async commit(change: Change): Promise<void> {
-    const { obsolete = [], isDeletion } = change;
-    try {
-      await this.write(change);
-    } catch (error) {
-      if (!isDeletion || !(await this.discard(obsolete.filter(isBulkKey)))) {
-        throw error;
-      }
-      await this.write(change).catch((cause: unknown) => {
-        throw new Refusal(HALF_DELETED, { cause });
-      });
-    }
-    // Until all indexes are written, one of them may point at the obsolete bulk.
-    if (this.owed.length === 0) {
-      await this.discard(obsolete);
-    }
-  }
-
-  private async write({ bulk = [], indexes, isAtomic, onProgress }: Change): Promise<void> {
-    const writes = indexes
-      .flatMap(([key, content]) => indexWrites(key, content).slice(this.keepsCopies ? 0 : 1))
-      .map(([key, text]) => this.padded([key, withinSize(text ?? "")]));
-    const staged = isAtomic ? writes.map(([, text]) => textBulk(text ?? "")) : [];
-    const fresh = [...bulk, ...staged];
-    const undo: Write[] = [];
+    const { bulk = [], indexes, obsolete, onProgress } = change;
+    const pairs = indexes.map(indexWrites);
+    const copies = pairs.map(([[key, text]]) => this.padded([key, withinSize(text ?? "")]));
     try {
       await this.settle();
-      await this.writeBulk(fresh, onProgress);
-      const journal = staged.map(({ ref }, i) => [writes[i][0], bulkKeys(ref)[0]]);
-      await this.writeAll(isAtomic ? [[JOURNAL, JSON.stringify(journal)]] : writes, undo);
+      await this.writeBulk(bulk, onProgress);
+      await this.writeCopies(copies);
     } catch (cause) {
-      await this.rollBack(undo, fresh);
-      throw cause instanceof Refusal ? cause : new Refusal(NOT_WRITTEN, { cause });
+      throw await this.takeBack(bulk, cause);
     }
-    writes.forEach(([key, text]) => this.known.set(key, text));
-    if (isAtomic) {
-      const stagedKeys = staged.flatMap(({ ref }) => bulkKeys(ref));
-      this.owe([...writes, ...[JOURNAL, ...stagedKeys].map((key): Write => [key, null])]);
-      await succeeds(this.settle());
-    }
+    await this.finish(
+      pairs.map(([, index]) => index),
+      obsolete,
+    );
   }
 
-  private async writeAll(writes: readonly Write[], undo: Write[]): Promise<void> {
-    for (const [key, text] of writes) {
+  /**
+   * Deletes with no room to spare: the one write that must succeed is the list of ids, which is
+   * shorter than the bulk that goes. With no ids it makes a change that a kill may lose.
+   */
+  async commitDeletion(ids: readonly string[], { indexes, obsolete }: Change): Promise<void> {
+    if (ids.length > 0) {
+      const deleted = [...this.deleted, ...ids];
+      const note = (): Promise<void> => this.store.set(DELETED, JSON.stringify(deleted));
+      this.owe([[DELETED, null]]);
+      await note()
+        .catch(() => this.discard(obsolete.filter(isBulkKey)).then(note))
+        .catch((cause: unknown) => Promise.reject(new Refusal(HALF_DELETED, { cause })));
+      this.deleted = deleted;
+    }
+    await this.finish(indexes.flatMap(indexWrites), obsolete);
+  }
+
+  /** Removing the mark is the point of no return. Until then the old copies are owed. */
+  private async writeCopies(copies: readonly Write[]): Promise<void> {
+    this.owed.set(UNFINISHED, null);
+    await this.store.set(UNFINISHED, "1");
+    for (const [key, text] of copies) {
       // The rejected key is put back too: iOS keeps a rejected value in memory.
-      undo.unshift([key, this.known.get(key) ?? null]);
+      this.owed.set(key, this.known.get(key) ?? null);
       await this.store.set(key, text ?? "");
     }
+    this.isUnsure = true;
+    await this.store.remove([UNFINISHED]);
+    this.isUnsure = false;
+    this.owed.clear();
+    copies.forEach(([key, text]) => this.known.set(key, text));
   }
 
-  private async rollBack(undo: readonly Write[], fresh: readonly Bulk[]): Promise<void> {
-    this.owed.push(...undo);
-    // Until the old indexes are back, one of them may point at the new bulk.
-    if ((await succeeds(this.settle())) || undo.length === 0) {
-      await this.discard(fresh.flatMap(({ ref }) => bulkKeys(ref)));
+  /** Resolves to the error that the user should see. */
+  private async takeBack(bulk: readonly Bulk[], cause: unknown): Promise<Refusal> {
+    await succeeds(this.settle());
+    if (this.isUnsure) {
+      return new Refusal(UNSURE, { cause });
     }
+    await this.discard(bulk.flatMap(({ ref }) => bulkKeys(ref)));
+    return cause instanceof Refusal ? cause : new Refusal(NOT_WRITTEN, { cause });
+  }
+
+  private async finish(writes: readonly Write[], obsolete: readonly string[]): Promise<void> {
+    this.owe(writes);
+    await this.discard(obsolete);
+    await succeeds(this.settle());
   }
 
   private async writeBulk(bulk: readonly Bulk[], onProgress: Change["onProgress"]): Promise<void> {

@@ -7,10 +7,9 @@ import {
   sampleStudy,
   type Study,
 } from "@/domain/inference/study";
-import type { SampleRecord } from "@/domain/records/index-records";
-import { includedValues } from "@/domain/records/sample";
 import { type FitName, type SavedHistogram, withCurves } from "@/domain/records/saved-histogram";
 import { ZERO_VARIANCE_NOTE } from "@/domain/reports/descriptives";
+import { rowOfUsed, type SampleColumn, usedValues } from "@/domain/tables/column";
 import {
   binValues,
   bonettFor,
@@ -42,13 +41,11 @@ function once<T>(compute: () => T): () => T {
  * A sample under analysis. `values` and `summary` leave out what is excluded. Each further pass
  * over the values is made when it is first asked for, and only once.
  */
-export interface LoadedSample extends Observed {
-  readonly record: SampleRecord;
-  readonly allValues: readonly number[];
+export interface LoadedSample extends Observed, SampleColumn {
   readonly provenance: Provenance;
   readonly study: Study;
-  /** The place among all values of one that is in use. */
-  readonly placeOf: Numbering;
+  /** The row of a value that is in use. */
+  readonly rowOf: Numbering;
   readonly sorted: () => OrderStatistics;
   readonly box: () => Outcome<BoxPlot>;
   readonly shapiroWilk: () => Outcome<Test>;
@@ -70,31 +67,25 @@ function countEachValue({ values, summary: { min, max } }: Observed): Histogram 
 }
 
 /** Null if fewer than two values are in use. */
-export function loadSample(
-  record: SampleRecord,
-  allValues: readonly number[],
-): LoadedSample | null {
-  const { name, excluded } = record;
-  const values = includedValues(allValues, excluded);
+export function loadSample(column: SampleColumn): LoadedSample | null {
+  const values = usedValues(column);
   const summary = summarize(values);
   if (isUnavailable(summary)) {
     return null;
   }
-  const provenance = sampleProvenance(name, summary.n, exclusionText(allValues, excluded));
+  const provenance = sampleProvenance(column.record.name, summary.n, exclusionText(column));
   const sorted = once(() => orderStatistics(values, summary));
   const tester = once(() => prepareFitTests(sorted(), summary));
   const binned: Partial<Record<number, Outcome<Histogram>>> = {};
   const bins: LoadedSample["bins"] = (count) =>
     (binned[count] ??= binValues(values, summary, count));
   return {
-    record,
-    allValues,
+    ...column,
     values,
     summary,
     provenance,
     study: sampleStudy(provenance, { values, summary }),
-    placeOf: (index) =>
-      excluded.reduce((place, left) => (left <= place ? place + 1 : place), index),
+    rowOf: (index) => rowOfUsed(column, index),
     sorted,
     box: once(() => boxPlot(values)),
     shapiroWilk: once(() => shapiroWilk(values)),

@@ -66,8 +66,8 @@ export function samplePage(sample: LoadedSample, choices: PageChoices): string {
     report ? showReport(report, decimals) : undefined;
   const main = showReport(interval.report, decimals);
   const spread = shown(sampleSpreadReport(sample, interval.plot.confidence));
-  const excluded = record.excluded
-    .map((place) => exclusionText(sample.allValues, [place]))
+  const excluded = sample.excluded
+    .map((row) => exclusionText({ ...sample, excluded: [row] }))
     .join(", ");
   return pageHtml(
     record.name,

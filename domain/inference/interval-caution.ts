@@ -35,7 +35,7 @@ export interface Signs {
   } | null;
 }
 
-export function signsOf(study: Study, placeOf: Numbering): Signs {
+export function signsOf(study: Study, rowOf: Numbering): Signs {
   const observed = "observed" in study ? study.observed : undefined;
   const binary = observed && study.kind === "mean" ? binaryProportion(observed) : null;
   const warning = observed && !binary ? intervalWarning(observed.summary) : null;
@@ -48,7 +48,7 @@ export function signsOf(study: Study, placeOf: Numbering): Signs {
   return {
     binary,
     isSkewed: false,
-    outlier: { place: placeOf(index), value: values[index], rest },
+    outlier: { place: rowOf(index), value: values[index], rest },
   };
 }
 

@@ -160,11 +160,11 @@ export interface IntervalContext {
   readonly signs: Signs;
 }
 
-export function intervalContext(study: Study, placeOf: Numbering): IntervalContext {
+export function intervalContext(study: Study, rowOf: Numbering): IntervalContext {
   const observed = "observed" in study ? study.observed : undefined;
   return {
     data: observed ? spreadOf(observed.values, observed.summary) : null,
-    signs: signsOf(study, placeOf),
+    signs: signsOf(study, rowOf),
   };
 }
 

@@ -1,7 +1,5 @@
 import { counted, showCount } from "@/domain/numbers/display";
 import { exactText } from "@/domain/numbers/token";
-import type { Pairable, Pairing } from "@/domain/pairing";
-import { includedValues } from "@/domain/records/sample";
 import { Refusal } from "@/domain/refusal";
 import {
   byPositionFact,
@@ -11,6 +9,8 @@ import {
   sigmaPhrase,
 } from "@/domain/reports/qualifiers";
 import { type Cell, countCell, exactCell, type Report } from "@/domain/reports/report";
+import { type Alignment, completeValues } from "@/domain/tables/alignment";
+import { rowNoun, type SampleColumn, usedValues } from "@/domain/tables/column";
 import {
   type Estimate,
   extentOf,
@@ -53,11 +53,11 @@ export const PARAMETERS: Record<Study["kind"], { symbol: string; noun: string; l
 
 const EXCLUSIONS_NAMED = 5;
 
-export function exclusionText(values: readonly number[], excluded: readonly number[]): string {
+export function exclusionText({ record, cells, excluded }: SampleColumn): string {
   return excluded.length > EXCLUSIONS_NAMED
     ? counted(excluded.length, "value")
     : excluded
-        .map((place) => `value ${showCount(place + 1)} (${exactText(values[place])})`)
+        .map((row) => `${rowNoun(record)} ${showCount(row + 1)} (${exactText(cells[row])})`)
         .join(", ");
 }
 
@@ -119,11 +119,6 @@ function summaryOf(values: readonly number[]): Summary {
   return summary;
 }
 
-export interface Compared extends Pairable {
-  /** All of them, the excluded ones too. */
-  readonly values: readonly number[];
-}
-
 /** Differences of decimals that are equal as written can differ in their last bits. */
 function differencesOf(a: readonly number[], b: readonly number[]): Observed {
   const values = a.map((value, i) => value - b[i]);
@@ -137,12 +132,15 @@ function differencesOf(a: readonly number[], b: readonly number[]): Observed {
   return { values: equal, summary: summaryOf(equal) };
 }
 
-/** The first sample less the second: on the rows of `pairing`, or as independent without one. */
-export function comparisonStudy(samples: readonly Compared[], pairing: Pairing | null): Study {
-  const [a, b] = samples;
+/** The first sample less the second: on the rows of `alignment`, or as independent without one. */
+export function comparisonStudy(
+  samples: readonly SampleColumn[],
+  alignment: Alignment | null,
+): Study {
+  const [a, b] = samples.map(({ record }) => record);
   const excluded = samples
     .filter((sample) => sample.excluded.length > 0)
-    .map((sample) => `${exclusionText(sample.values, sample.excluded)} of ${sample.name}`)
+    .map((sample) => `${exclusionText(sample)} of ${sample.record.name}`)
     .join("; ");
   const about = (counts: Report["params"]): Provenance => ({
     name: `${a.name} − ${b.name}`,
@@ -153,19 +151,17 @@ export function comparisonStudy(samples: readonly Compared[], pairing: Pairing |
     facts: [["Difference", "sample 1 − sample 2"], ...counts, ...excludedFact(excluded)],
     excluded,
   });
-  if (pairing) {
-    const observed = differencesOf(pairing.column(0, a.values), pairing.column(1, b.values));
+  if (alignment) {
+    const observed = differencesOf(completeValues(alignment, 0), completeValues(alignment, 1));
     const facts: Report["params"] = [
       ["Design", "Paired"],
-      ["Pairs", countCell(pairing.n)],
-      ...byPositionFact(pairing.isByPosition),
-      ...droppedRowsFact({ kept: pairing.n, rows: pairing.rows }),
+      ["Pairs", countCell(observed.summary.n)],
+      ...byPositionFact(alignment.isByPosition),
+      ...droppedRowsFact({ kept: observed.summary.n, rows: alignment.rowCount }),
     ];
     return { ...about(facts), kind: "paired", estimate: observed.summary, observed };
   }
-  const [first, second] = samples.map((sample) =>
-    summaryOf(includedValues(sample.values, sample.excluded)),
-  );
+  const [first, second] = samples.map((sample) => summaryOf(usedValues(sample)));
   const facts: Report["params"] = [
     ["Design", "Independent (Welch)"],
     ["n1", countCell(first.n)],

@@ -1,13 +1,21 @@
 import { z } from "zod";
 
+import { recipeSchema } from "./recipe";
 import { factorSettingsSchema, resultKindSchema, resultSettingsSchema } from "./result-settings";
 
 /** Ids become parts of keys. */
 const id = z.string().regex(/^[\w-]{1,40}$/);
 /** Points at data too large for an index. New data always gets a new id. */
-const bulkRef = z.object({ id, parts: z.int().min(1).max(1000) });
+export const bulkRefSchema = z.object({ id, parts: z.int().min(1).max(1000) });
 const time = z.iso.datetime();
-const item = { id, folderId: id, bulk: bulkRef, createdAt: time };
+const item = { id, folderId: id, createdAt: time };
+const content = {
+  bulk: bulkRefSchema,
+  /** Of what the bulk holds. Null if that could not be read when the store was migrated. */
+  fingerprint: z.string().nullable(),
+};
+/** Of its sources as they were used. Null if that is not known: it is then stale. */
+const sourceFingerprint = z.string().nullable();
 /** Of a saved item's content, so that it is not saved twice. Items of release 1.1.0 and before have none. */
 const digest = z.string().optional();
 
@@ -18,35 +26,59 @@ export const folderSchema = z.object({
   isActive: z.boolean(),
 });
 
+const groupColumnSchema = z.object({ id, name: z.string(), ...content });
+
+/** Its numeric columns are the samples that name it. */
+export const tableSchema = z.object({
+  ...item,
+  name: z.string(),
+  fileName: z.string().nullable(),
+  rowCount: z.int().min(0),
+  groups: z.array(groupColumnSchema),
+});
+
 export const sampleSchema = z.object({
   ...item,
+  ...content,
   name: z.string(),
   /** Of all its values. */
   n: z.int(),
   /** Of those that are not excluded. */
   mean: z.number(),
   standardError: z.number(),
-  /** The places of the values that no analysis uses, from 0, in order. */
+  /** The places among its values of those that no analysis uses, from 0, in order. */
   excluded: z.array(z.int().min(0)),
-  /** Shared by the samples of one import, until their values are edited. */
-  fileId: z.string().nullable(),
-  /** The file's rows that this sample skipped, as `Gaps`. */
-  gaps: bulkRef.nullable(),
+  tableId: id.nullable(),
+  /** Its blank rows, as `Gaps`. */
+  gaps: bulkRefSchema.nullable(),
+  /** Its values and gaps together. Its table may have more rows. */
+  rowCount: z.int(),
+  derived: z
+    .object({
+      recipe: recipeSchema,
+      sourceFingerprint,
+      /** The values of its sources that it lacks because they were excluded. */
+      excludedCount: z.int(),
+    })
+    .nullable(),
   updatedAt: time,
 });
 
 export const matrixSchema = z.object({
   ...item,
+  ...content,
   name: z.string(),
   k: z.int(),
+  /** Of its correlations without their names: renaming a variable outdates nothing. */
+  valuesFingerprint: z.string(),
   origin: z.enum(["entered", "imported", "computed"]),
   sourceSampleIds: z.array(z.string()),
+  sourceFingerprint,
   /** The number of rows correlated, where it is known. */
   n: z.int().nullable(),
-  stale: z.boolean(),
   factorSettings: factorSettingsSchema,
   isFactorizable: z.boolean(),
-  /** Its samples share no file whose rows could be matched. */
+  /** Its samples were not paired by the rows of one table. */
   pairedByPosition: z.boolean(),
   /** How its rows were chosen, where every report must say so. */
   remarks: z.array(z.string()),
@@ -55,32 +87,39 @@ export const matrixSchema = z.object({
 
 export const resultSchema = z.object({
   ...item,
+  ...content,
   /** A source's name may be an old one: show it through `withCurrentNames`. */
-  sources: z
-    .array(z.object({ type: z.enum(["sample", "matrix"]), id: z.string(), name: z.string() }))
-    .max(2),
+  sources: z.array(z.object({ id: z.string(), name: z.string() })),
+  sourceFingerprint,
   kind: resultKindSchema,
   title: z.string(),
   settings: resultSettingsSchema,
   /** Its settings and main figure, for its row in a list. */
   line: z.string(),
   digest,
-  stale: z.boolean(),
 });
 
 export const histogramSchema = z.object({
   ...item,
+  ...content,
   /** Null if the sample was lost to damage. */
   sampleId: z.string().nullable(),
   sourceName: z.string(),
+  sourceFingerprint,
   binCount: z.int(),
   digest,
-  stale: z.boolean(),
 });
 
-export type BulkRef = z.infer<typeof bulkRef>;
+export type BulkRef = z.infer<typeof bulkRefSchema>;
 export type Folder = z.infer<typeof folderSchema>;
+export type GroupColumnRecord = z.infer<typeof groupColumnSchema>;
+export type TableRecord = z.infer<typeof tableSchema>;
 export type SampleRecord = z.infer<typeof sampleSchema>;
 export type MatrixRecord = z.infer<typeof matrixSchema>;
 export type ResultRecord = z.infer<typeof resultSchema>;
 export type HistogramRecord = z.infer<typeof histogramSchema>;
+
+/** Restored bulk keeps its first id before a hyphen. Bulk of one lineage has one content. */
+export function lineageOf(ref: BulkRef): string {
+  return ref.id.split("-")[0];
+}

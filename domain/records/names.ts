@@ -52,3 +52,16 @@ export function nextNumberedName(kind: string, siblings: readonly Named[]): stri
   }
   return `${kind} ${number}`;
 }
+
+const NAMES_LISTED = 3;
+
+/** "a, b, c and 4 more", or "a to g" for names that are neighbours. */
+export function listName(names: readonly string[], areNeighbours: boolean = true): string {
+  const more = names.length - NAMES_LISTED;
+  if (more > 0 && areNeighbours) {
+    return `${names[0]} to ${names[names.length - 1]}`;
+  }
+  return more > 1
+    ? `${names.slice(0, NAMES_LISTED).join(", ")} and ${more} more`
+    : names.join(", ");
+}

@@ -45,8 +45,8 @@ const tableSchema = z.object({
 export const reportSchema = z.object({
   kind: resultKindSchema,
   title: z.string(),
-  /** The samples or the matrix behind it: none, one or two. */
-  sources: z.array(z.object({ label: z.string(), name: z.string() })).max(2),
+  /** The samples, group columns or matrix behind it. */
+  sources: z.array(z.object({ label: z.string(), name: z.string() })),
   settings: resultSettingsSchema,
   /** n and the settings, as they are shown. */
   params: z.array(z.tuple([z.string(), cellSchema])),

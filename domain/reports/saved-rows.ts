@@ -1,9 +1,8 @@
 import { counted, showTime } from "@/domain/numbers/display";
-import {
-  EMPTY_FOLDER,
-  type FolderContents,
-  withCurrentNames,
-} from "@/domain/records/folder-contents";
+import type { ContentsByFolder } from "@/domain/records/folder-contents";
+import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
+import { listName } from "@/domain/records/names";
+import { isStale, sourceIdsOf, withCurrentNames } from "@/domain/records/sources";
 
 /** How a saved result or histogram is listed. */
 export interface SavedRow {
@@ -16,33 +15,30 @@ export interface SavedRow {
   readonly stale: boolean;
 }
 
-/** A folder's saved results and histograms, newest first; with `sourceId`, those of one source. */
-export function savedRows(contents: FolderContents | null, sourceId?: string): SavedRow[] {
-  const { results, histograms } = withCurrentNames(contents ?? EMPTY_FOLDER);
-  return [
-    ...results.map((record) => ({
-      ...record,
-      sourceIds: record.sources.map(({ id }) => id),
-      sourceName: record.sources.map(({ name }) => name).join(", "),
-      collection: "results" as const,
-    })),
-    ...histograms.map((record) => ({
-      ...record,
-      sourceIds: [record.sampleId],
-      line: "",
-      title: `Histogram of ${counted(record.binCount, "bin")}`,
-      collection: "histograms" as const,
-    })),
-  ]
-    .filter((record) => sourceId === undefined || record.sourceIds.includes(sourceId))
+type SavedRecord = ResultRecord | HistogramRecord;
+
+function savedRow(all: ContentsByFolder, stored: SavedRecord): SavedRow {
+  const record = withCurrentNames(all, stored);
+  const isResult = "sources" in record;
+  const names = isResult ? record.sources.map(({ name }) => name) : [record.sourceName];
+  return {
+    id: record.id,
+    folderId: record.folderId,
+    collection: isResult ? "results" : "histograms",
+    title: isResult ? record.title : `Histogram of ${counted(record.binCount, "bin")}`,
+    figures: (isResult && record.line) || undefined,
+    detail: [listName(names, false), showTime(record.createdAt)].filter(Boolean).join(" · "),
+    stale: isStale(all, record),
+  };
+}
+
+/** The saved results and histograms of a folder, or of a source in any folder, newest first. */
+export function savedRows(all: ContentsByFolder, holderId: string): SavedRow[] {
+  return Object.values(all)
+    .flatMap((contents): SavedRecord[] =>
+      contents ? [...contents.results, ...contents.histograms] : [],
+    )
+    .filter((record) => record.folderId === holderId || sourceIdsOf(record).includes(holderId))
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-    .map(({ id, folderId, collection, title, line, sourceName, createdAt, stale }) => ({
-      id,
-      folderId,
-      collection,
-      title,
-      figures: line || undefined,
-      detail: [sourceName, showTime(createdAt)].filter(Boolean).join(" · "),
-      stale,
-    }));
+    .map((record) => savedRow(all, record));
 }

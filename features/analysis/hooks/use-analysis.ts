@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { useOpenSaved, useStack } from "@/core/navigation";
-import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
+import { useContentsByFolder, useDecimals, useServices } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
 import { histogramOf, type LoadedSample, noSpreadNote } from "@/domain/analysis/sample-analysis";
@@ -172,7 +172,7 @@ export function useAnalysis(sample: LoadedSample): AnalysisView {
     histogram: content.histogram ?? null,
     isCentred,
     setCentred,
-    saved: savedRows(useActiveFolder().contents, sampleId),
+    saved: savedRows(useContentsByFolder(), sampleId),
     openSaved: useOpenSaved(),
     open: (screen) => stack.navigate(screen, { sampleId }),
     ...usePageSharing(sample, { alpha, isCentred }, intervals.interval),

@@ -1,15 +1,16 @@
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
-import { readGaps, readValues } from "@/core/library/samples";
-import { useActiveFolder, useServices } from "@/core/state/services";
+import { useActiveFolder } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
-import { usePacedJob } from "@/core/state/use-paced";
-import { type Compared, comparisonStudy, type Study } from "@/domain/inference/study";
-import { oldestFirst, type Pairing, pairingOf } from "@/domain/pairing";
+import { useColumns } from "@/core/state/use-columns";
+import { comparisonStudy, type Study } from "@/domain/inference/study";
 import type { SampleRecord } from "@/domain/records/index-records";
+import { oldestFirst } from "@/domain/records/sample";
 import { messageForUser } from "@/domain/refusal";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
+import { alignSamples, type Consent } from "@/domain/tables/alignment";
+import type { SampleColumn } from "@/domain/tables/column";
 import { firstRefused, type RefusedField } from "@/shared/forms/number-input";
 
 import { type IntervalView, useInterval } from "./use-interval";
@@ -19,7 +20,7 @@ export type Design = "paired" | "independent";
 
 interface Comparison {
   readonly study?: Study;
-  readonly consent?: Pairing["consent"];
+  readonly consent?: Consent;
   readonly problem?: string;
 }
 
@@ -37,19 +38,18 @@ export interface ComparisonView extends Comparison {
   readonly refused: RefusedField | null;
 }
 
-function compare(samples: readonly Compared[], design: Design, agreedTo: string): Comparison {
+function compare(samples: readonly SampleColumn[], design: Design, agreedTo: string): Comparison {
   try {
-    const pairing = design === "paired" ? pairingOf(samples, "comparison") : null;
-    return pairing?.consent && pairing.consent.question !== agreedTo
-      ? { consent: pairing.consent }
-      : { study: comparisonStudy(samples, pairing) };
+    const alignment = design === "paired" ? alignSamples(samples, "comparison") : null;
+    return alignment?.consent && alignment.consent.question !== agreedTo
+      ? { consent: alignment.consent }
+      : { study: comparisonStudy(samples, alignment) };
   } catch (error) {
     return { problem: messageForUser(error) };
   }
 }
 
 export function useComparison(sampleIds: readonly string[]): ComparisonView {
-  const { library } = useServices();
   const { contents } = useActiveFolder();
   const [chosen] = useState(() =>
     oldestFirst(contents?.samples.filter(({ id }) => sampleIds.includes(id)) ?? []),
@@ -59,18 +59,9 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
   const [swapped, setSwapped] = useChoice(subject, "swapped", false);
   // An edit can change the question, and it is then asked again.
   const [agreedTo, setAgreedTo] = useChoice(subject, "agreed to", "");
-  const read = useCallback(
-    () =>
-      Promise.all(
-        chosen.map(async (sample) => ({
-          ...sample,
-          gaps: await readGaps(library, sample),
-          values: await readValues(library, sample),
-        })),
-      ),
-    [library, chosen],
-  );
-  const { value: loaded, problem } = usePacedJob(read);
+  const { columns, problem } = useColumns(chosen.map(({ id }) => id));
+  const loaded = columns?.samples;
+  const records = loaded?.map(({ record }) => record) ?? chosen;
   const outcome = useMemo<Comparison>(
     () =>
       loaded && design ? compare(swapped ? [...loaded].reverse() : loaded, design, agreedTo) : {},
@@ -81,7 +72,7 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
   return {
     problem,
     ...outcome,
-    samples: swapped ? [...chosen].reverse() : chosen,
+    samples: swapped ? [...records].reverse() : records,
     design,
     setDesign,
     swap: () => setSwapped(!swapped),

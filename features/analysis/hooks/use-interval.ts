@@ -29,20 +29,20 @@ export interface IntervalView {
 
 interface IntervalOptions {
   readonly sigma?: NumberInput | null;
-  readonly placeOf?: Numbering;
+  readonly rowOf?: Numbering;
 }
 
 export function useInterval(
   subject: string,
   study: Study | null,
-  { sigma: typedSigma = null, placeOf = SAME_PLACE }: IntervalOptions = {},
+  { sigma: typedSigma = null, rowOf = SAME_PLACE }: IntervalOptions = {},
 ): IntervalView {
   const level = useLevel();
   const { confidence } = level;
   const [side, setSide] = useChoice<Alternative>(subject, "side", "twoSided");
   const sigma = typedSigma?.value ?? null;
   const refused = firstRefused([level, typedSigma]);
-  const context = useMemo(() => study && intervalContext(study, placeOf), [study, placeOf]);
+  const context = useMemo(() => study && intervalContext(study, rowOf), [study, rowOf]);
   const result = useMemo(
     () =>
       study && context && confidence !== null && !refused

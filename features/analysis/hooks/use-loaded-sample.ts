@@ -1,22 +1,18 @@
 import { useMemo } from "react";
 
-import { readValues } from "@/core/library/samples";
-import { useActiveFolder } from "@/core/state/services";
-import { useStored } from "@/core/state/use-stored";
+import { useSampleCells, useSampleRecord } from "@/core/state/use-sample";
 import { type LoadedSample, loadSample } from "@/domain/analysis/sample-analysis";
 import type { SampleRecord } from "@/domain/records/index-records";
+import { sampleColumn } from "@/domain/tables/column";
 import { TOO_FEW } from "@/math";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
 /** The analysis, its fit view and its values are screens of one sample, and share their passes over it. */
 let latest: LoadedSample | null = null;
 
-function loadedValues({ bulk }: SampleRecord): readonly number[] | null {
-  return latest?.record.bulk.id === bulk.id ? latest.allValues : null;
-}
-
-function loadShared(record: SampleRecord, values: readonly number[]): LoadedSample | null {
-  latest = latest?.record === record ? latest : loadSample(record, values);
+function loadShared(record: SampleRecord, cells: readonly number[]): LoadedSample | null {
+  const isSame = latest?.record === record && latest.cells.length === cells.length;
+  latest = isSame ? latest : loadSample(sampleColumn(record, cells));
   return latest;
 }
 
@@ -25,17 +21,12 @@ export function useLoadedSample(sampleId: string): {
   sample: LoadedSample | null;
   problem: string | null;
 } {
-  const { contents } = useActiveFolder();
-  const record = useHeldWhileHidden(contents?.samples.find(({ id }) => id === sampleId));
-  const loaded = useMemo(() => record && loadedValues(record), [record]);
-  const stored = useStored(loaded ? undefined : record, readValues);
-  const values = loaded ?? (stored.ready ? stored.content : null);
+  const record = useHeldWhileHidden(useSampleRecord(sampleId));
+  const stored = useSampleCells(record);
+  const cells = stored.ready ? stored.content : null;
   const sample = useMemo(
-    () => (record && values ? loadShared(record, values) : null),
-    [record, values],
+    () => (record && cells ? loadShared(record, cells) : null),
+    [record, cells],
   );
-  if (values) {
-    return { sample, problem: sample ? null : TOO_FEW.unavailable };
-  }
-  return { sample, problem: stored.ready ? null : stored.problem };
+  return { sample, problem: stored.ready ? (sample ? null : TOO_FEW.unavailable) : stored.problem };
 }

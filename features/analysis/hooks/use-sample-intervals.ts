@@ -44,9 +44,9 @@ export function useSampleIntervals(
   isBinary: boolean,
 ): SampleIntervals {
   const { library } = useServices();
-  const { record, allValues: values, study, summary, placeOf } = sample;
+  const { record, study, summary, rowOf } = sample;
   const { runAction, problem } = useAsyncAction();
-  const interval = useInterval(record.id, study, { sigma, placeOf });
+  const interval = useInterval(record.id, study, { sigma, rowOf });
   const { confidence, result } = interval;
   const size = useSampleSize(record.id, sizeBasis(summary, sigma, isBinary), isBinary);
   const spread = useMemo(
@@ -62,12 +62,10 @@ export function useSampleIntervals(
     report: joinReports([reportIn(result), spread, size.report]),
     refused: firstRefused([interval, size]),
     outlier: outlier ?? null,
-    exclude: (place) =>
-      runAction(() => setExcluded(library, record, { values, places: [place], excluded: true })),
+    exclude: (row) =>
+      runAction(() => setExcluded(library, record, { rows: [row], excluded: true })),
     includeAll: () =>
-      runAction(() =>
-        setExcluded(library, record, { values, places: record.excluded, excluded: false }),
-      ),
+      runAction(() => setExcluded(library, record, { rows: sample.excluded, excluded: false })),
     problem,
   };
 }

@@ -41,7 +41,7 @@ function* sortedPlaces(values: readonly number[]): Generator<number, Uint32Array
   return places;
 }
 
-export function useValues({ record, allValues }: LoadedSample): ValuesView {
+export function useValues({ record, cells: allValues, excluded }: LoadedSample): ValuesView {
   const { library } = useServices();
   const [isSorted, setSorted] = useChoice(record.id, "sorted", false);
   const { runAction, problem } = useAsyncAction();
@@ -54,9 +54,8 @@ export function useValues({ record, allValues }: LoadedSample): ValuesView {
     toggle: (place) =>
       runAction(() =>
         setExcluded(library, record, {
-          values: allValues,
-          places: [place],
-          excluded: !record.excluded.includes(place),
+          rows: [place],
+          excluded: !excluded.includes(place),
         }),
       ),
     problem,

@@ -26,13 +26,13 @@ interface ValuesPageProps {
 }
 
 function ValuesPage({ sample }: ValuesPageProps): ReactElement {
-  const { record, allValues } = sample;
+  const { record, cells: allValues, excluded } = sample;
   const { isSorted, setSorted, placeAt, toggle, problem } = useValues(sample);
   const { border } = useColors();
   const height = CONTROL_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const paddingBottom = useBottomRoom();
   const row = (place: number): ReactElement => {
-    const isExcluded = record.excluded.includes(place);
+    const isExcluded = excluded.includes(place);
     return (
       <View style={[layout.row, styles.row, { height, borderColor: border }]}>
         <ThemedText variant="cell" color="secondary" style={styles.number}>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { importSamples } from "@/core/library/samples";
+import { importTable } from "@/core/library/tables";
 import { useStack } from "@/core/navigation";
 import { pacer } from "@/core/pacing";
 import { useActiveFolder, useServices } from "@/core/state/services";
@@ -38,7 +38,11 @@ export interface SampleImport {
   readonly run: () => void;
 }
 
-export function useSampleImport({ bytes, onImported }: PreviewedFile): SampleImport {
+export function useSampleImport({
+  name: fileName,
+  bytes,
+  onImported,
+}: PreviewedFile): SampleImport {
   const { library } = useServices();
   const stack = useStack();
   const { folder, contents } = useActiveFolder();
@@ -79,7 +83,12 @@ export function useSampleImport({ bytes, onImported }: PreviewedFile): SampleImp
     problem,
     run: () =>
       runAction(async () => {
-        await importSamples(library, folder.id, { columns: chosen, onProgress: pacer(setStored) });
+        await importTable(library, folder.id, {
+          name: fileName.replace(/(?!^)\.\w{1,4}$/, ""),
+          fileName: onImported ? null : fileName,
+          samples: chosen,
+          onProgress: pacer(setStored),
+        });
         if (stack.isFocused()) {
           stack.goBack();
         }

@@ -43,7 +43,7 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
         )
       }
     >
-      <Banner tone="caution" text={record.stale ? STALE_NOTE : null} />
+      <Banner tone="caution" text={view.isStale ? STALE_NOTE : null} />
       {view.rebuild && <PillButton label="Rebuild from its samples" onPress={view.rebuild} />}
       <Banner tone="bad" text={problem} />
       {!problem && (

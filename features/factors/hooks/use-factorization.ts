@@ -3,7 +3,13 @@ import { useCallback, useMemo, useState } from "react";
 import { setFactorSettings } from "@/core/library/matrices";
 import { isSaved, saveResult } from "@/core/library/saved";
 import { useOpenSaved, useStack } from "@/core/navigation";
-import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
+import {
+  useActiveFolder,
+  useContentsByFolder,
+  useDecimals,
+  useIsStale,
+  useServices,
+} from "@/core/state/services";
 import {
   type ExportActions,
   type ReportExport,
@@ -15,6 +21,7 @@ import { wholeField } from "@/domain/numbers/number-field";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 import type { FactorSettings } from "@/domain/records/result-settings";
+import { currentSources } from "@/domain/records/sources";
 import { factorizationReport, unfactorableMessage } from "@/domain/reports/factorization";
 import { matrixReport } from "@/domain/reports/matrix-table";
 import { showReport } from "@/domain/reports/report";
@@ -50,6 +57,7 @@ export interface FactorizationView {
   readonly settingsProblem: string | null;
   readonly solution: Solution | null;
   readonly matrixActions: ExportActions;
+  readonly isStale: boolean;
   /** Null unless it is stale and all its samples are still there. */
   readonly rebuild: (() => void) | null;
   readonly saved: readonly SavedRow[];
@@ -115,7 +123,8 @@ function useSolution(
     HEAD_START_MS,
   );
   const result = value && !isUnavailable(value) ? value : null;
-  const { name, n, remarks, pairedByPosition, folderId, stale } = record;
+  const { name, n, remarks, pairedByPosition, folderId } = record;
+  const stale = useIsStale(record);
   const report = useMemo(
     () =>
       result &&
@@ -144,27 +153,27 @@ function useSolution(
 
 export function useFactorization(matrix: StoredMatrix): FactorizationView {
   const { record, content } = matrix;
-  const { id, k, stale, sourceSampleIds } = record;
+  const { id, k, sourceSampleIds } = record;
   const stack = useStack();
-  const { contents } = useActiveFolder();
+  const all = useContentsByFolder();
+  const stale = useIsStale(record);
   const choosing = useChoices(record);
   const { settings, countError } = useMemo(
     () => readChoices(choosing.choices, k),
     [choosing.choices, k],
   );
-  const hasSamples =
-    sourceSampleIds.length > 0 &&
-    sourceSampleIds.every((source) => contents?.samples.some((sample) => sample.id === source));
+  const hasSamples = (currentSources(all, record)?.length ?? 0) > 0;
   return {
     ...choosing,
     ...useSolution(matrix, settings),
     countError,
+    isStale: stale,
     matrixActions: useReportExporter()(matrixReport(record, content), stale),
     rebuild:
       stale && hasSamples
         ? () => stack.navigate("Correlation", { sampleIds: sourceSampleIds, matrixId: id })
         : null,
-    saved: savedRows(contents, id),
+    saved: savedRows(all, id),
     openSaved: useOpenSaved(),
     edit: () => stack.navigate("MatrixEditor", { matrixId: id }),
   };

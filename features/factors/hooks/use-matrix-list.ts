@@ -1,5 +1,5 @@
 import { useHasDraft } from "@/core/drafts/use-draft";
-import { deleteMatrix, renameMatrix } from "@/core/library/matrices";
+import { renameMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useServices } from "@/core/state/services";
 import { type FolderTab, useFolderTab } from "@/core/state/use-folder-tab";
@@ -30,7 +30,7 @@ export function useMatrixList(): MatrixList {
     consequence: "Its saved results stay, marked as stale.",
     extra: { label: "Edit matrix", run: () => edit(matrix.id) },
     rename: (name) => renameMatrix(library, matrix, name),
-    remove: () => deleteMatrix(library, matrix),
+    remove: () => library.delete([matrix.id]),
   }));
   return {
     ...tab,

@@ -2,8 +2,11 @@ import type { ReactElement } from "react";
 
 import { NEW_MATRIX } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
+import { useContentsByFolder } from "@/core/state/services";
 import { showTime } from "@/domain/numbers/display";
+import type { ContentsByFolder } from "@/domain/records/folder-contents";
 import type { MatrixRecord } from "@/domain/records/index-records";
+import { isStale } from "@/domain/records/sources";
 import { matrixFacts } from "@/domain/reports/matrix-table";
 import { useMatrixList } from "@/features/factors/hooks/use-matrix-list";
 import { Banner } from "@/shared/components/banner";
@@ -18,15 +21,16 @@ import { PillButton } from "@/shared/components/pill-button";
 import { SearchableList } from "@/shared/components/searchable-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 
-function badgeOf({ stale, isFactorizable }: MatrixRecord): RowProps["badge"] {
-  if (stale) {
+function badgeOf(all: ContentsByFolder, matrix: MatrixRecord): RowProps["badge"] {
+  if (isStale(all, matrix)) {
     return { text: "Stale", tone: "caution" };
   }
-  return !isFactorizable && { text: "Cannot be factorized", tone: "bad" };
+  return !matrix.isFactorizable && { text: "Cannot be factorized", tone: "bad" };
 }
 
 export function FactorsScreen(): ReactElement {
   const list = useMatrixList();
+  const all = useContentsByFolder();
   const matrices = list.contents?.matrices ?? null;
   const hasList = matrices !== null && matrices.length > 0;
   const actions = (
@@ -72,7 +76,7 @@ export function FactorsScreen(): ReactElement {
               title={matrix.name}
               detail={`${matrixFacts(matrix)}\n${showTime(matrix.updatedAt)}`}
               rail="secondAccent"
-              badge={badgeOf(matrix)}
+              badge={badgeOf(all, matrix)}
               onPress={() => list.open(matrix.id)}
               onResume={list.hasDraft(matrix.id) && (() => list.edit(matrix.id))}
               onManage={(step) => list.manage(matrix, step)}

@@ -1,13 +1,7 @@
 import { useState } from "react";
 
 import { activeFolder } from "@/core/library/catalog";
-import {
-  activateFolder,
-  addFolder,
-  deleteFolder,
-  folderNameRule,
-  renameFolder,
-} from "@/core/library/folders";
+import { activateFolder, addFolder, folderNameRule, renameFolder } from "@/core/library/folders";
 import { useStack } from "@/core/navigation";
 import { useCatalog, useServices } from "@/core/state/services";
 import { type FolderContents, showItemCounts } from "@/domain/records/folder-contents";
@@ -28,9 +22,7 @@ export interface FolderList extends ManagedList<Folder> {
 }
 
 function describeContents(contents: FolderContents | null): string {
-  return contents
-    ? showItemCounts((type) => contents[type].length)
-    : "contents that could not be read";
+  return contents ? showItemCounts([contents]) : "contents that could not be read";
 }
 
 export function useFolderList(): FolderList {
@@ -45,7 +37,7 @@ export function useFolderList(): FolderList {
     consequence: `Everything in it is deleted too: ${describeContents(contentsByFolder[id])}.`,
     extra: { label: "Saved results", run: () => openResults(id) },
     rename: (newName) => renameFolder(library, id, newName),
-    remove: () => deleteFolder(library, id),
+    remove: () => library.delete([id]),
   }));
   return {
     folders,

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 
-import { deleteSaved } from "@/core/library/saved";
 import { useStack } from "@/core/navigation";
 import { useServices } from "@/core/state/services";
 import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
@@ -29,7 +28,7 @@ export function DeleteSavedButton({ record }: DeleteSavedButtonProps): ReactElem
         <BottomSheet title="Delete this result?" onClose={close}>
           <ConfirmDelete
             consequence="Its source is not affected."
-            remove={() => deleteSaved(library, record).then(stack.goBack)}
+            remove={() => library.delete([record.id]).then(stack.goBack)}
             onDone={close}
           />
         </BottomSheet>

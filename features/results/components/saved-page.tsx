@@ -1,5 +1,6 @@
 import { type ReactElement, useDeferredValue } from "react";
 
+import { useIsStale } from "@/core/state/services";
 import { useReportExport } from "@/core/state/use-export-actions";
 import { showTime } from "@/domain/numbers/display";
 import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
@@ -21,7 +22,8 @@ interface SavedPageProps {
 }
 
 export function SavedPage({ record, report }: SavedPageProps): ReactElement {
-  const { shown, charts, actions } = useReportExport(report, record.stale);
+  const stale = useIsStale(record);
+  const { shown, charts, actions } = useReportExport(report, stale);
   // Of a long report, the tables that are screens away are drawn a moment later.
   const tables = useDeferredValue(true, false) ? shown.tables : shown.tables.slice(0, 2);
   const isWarning = notesAreWarnings(report.kind);
@@ -32,7 +34,7 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
       action={<DeleteSavedButton record={record} />}
       footer={<ActionBar actions={actions} />}
     >
-      {record.stale && <Banner tone="caution" text={STALE_NOTE} />}
+      {stale && <Banner tone="caution" text={STALE_NOTE} />}
       <Card compact>
         <ThemedText variant="small" color="secondary">
           {shown.subtitle}

@@ -15,7 +15,7 @@ export interface FolderResults {
 export function useFolderResults(folderId: string): FolderResults {
   const { folders, contentsByFolder } = useCatalog((catalog) => catalog);
   const contents = contentsByFolder[folderId];
-  const rows = useMemo(() => savedRows(contents), [contents]);
+  const rows = useMemo(() => savedRows(contentsByFolder, folderId), [contentsByFolder, folderId]);
   return {
     folderName: folders.find(({ id }) => id === folderId)?.name,
     readable: Boolean(contents),

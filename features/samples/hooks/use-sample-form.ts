@@ -10,6 +10,7 @@ import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
 import { inputOf, type SampleInput } from "@/domain/sample-input/sample-input";
 import { type Tally, tallyRows } from "@/domain/sample-input/tally";
+import { sampleColumn } from "@/domain/tables/column";
 import { useNameForm } from "@/shared/forms/use-name-form";
 
 import { type RowFocus, useRowFocus } from "./use-row-focus";
@@ -59,7 +60,7 @@ function useListedTally({ rows, ids }: SampleInput, original: SavedSample | null
     if (!original?.record.excluded.length) {
       return tallyRows(rows);
     }
-    const rule = exclusionRule({ values: original.content, excluded: original.record.excluded });
+    const rule = exclusionRule(sampleColumn(original.record, original.content));
     return tallyRows(rows, { isExcluded: (index, value) => rule(ids[index], value) });
   }, [rows, ids, original]);
 }

@@ -1,5 +1,5 @@
 import { useHasDraft } from "@/core/drafts/use-draft";
-import { addSample, deleteSample, renameSample } from "@/core/library/samples";
+import { addSample, renameSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useDecimals, useServices } from "@/core/state/services";
 import { type FolderTab, useFolderTab } from "@/core/state/use-folder-tab";
@@ -39,7 +39,7 @@ export function useSampleList(): SampleList {
       "Its values and saved histograms are deleted. Its saved results stay, marked as stale.",
     extra: { label: "Edit values", run: () => edit(sample.id) },
     rename: (name) => renameSample(library, sample, name),
-    remove: () => deleteSample(library, sample),
+    remove: () => library.delete([sample.id]),
   }));
   const search = useSearch(samples, ({ name }) => name);
   const open = (sampleId: string): void => stack.navigate("Analysis", { sampleId });

@@ -1,12 +1,11 @@
-import { useState } from "react";
-
 import type { KeptDraft } from "@/core/drafts/use-draft";
 import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { addsValues } from "@/domain/records/sample-edit";
+import { columnAfterEdit } from "@/domain/records/sample-edit";
 import { allIds, allValues, type SampleInput } from "@/domain/sample-input/sample-input";
+import type { Column } from "@/domain/tables/column";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 export interface SavedSample {
@@ -14,25 +13,9 @@ export interface SavedSample {
   readonly content: readonly number[];
 }
 
-/** Whether saving would end the row alignment with other samples of the same file. */
-function leavesItsFile(
-  original: SavedSample | null,
-  input: SampleInput,
-  samples: readonly SampleRecord[],
-): boolean {
-  const { id, n = 0, fileId = null } = original?.record ?? {};
-  return (
-    fileId !== null &&
-    addsValues({ n }, allIds(input)) &&
-    samples.some((other) => other.fileId === fileId && other.id !== id)
-  );
-}
-
 export interface SampleSaving {
   readonly busy: boolean;
   readonly problem: string | null;
-  /** Set while Save waits for the user to accept that the rows will no longer line up. */
-  readonly rowWarning: { readonly accept: () => void; readonly dismiss: () => void } | null;
   readonly submit: (name: string) => void;
 }
 
@@ -43,29 +26,22 @@ export function useSampleSaving(
 ): SampleSaving {
   const { library } = useServices();
   const stack = useStack();
-  const { folder, contents } = useActiveFolder();
+  const { folder } = useActiveFolder();
   const { runAction, busy, problem } = useAsyncAction();
-  const [waitingName, setWaitingName] = useState<string | null>(null);
   const store = async (name: string): Promise<void> => {
-    setWaitingName(null);
-    const sample = { name, values: allValues(input), ids: allIds(input) };
+    const values = allValues(input);
+    const change = (old: Column): Column => columnAfterEdit(old, values, allIds(input));
     const sampleId = await draft.save(() =>
       original
-        ? editSample(library, original.record, sample).then(() => original.record.id)
-        : addSample(library, folder.id, sample),
+        ? editSample(library, original.record, { name, change }).then(() => original.record.id)
+        : addSample(library, folder.id, { name, values }),
     );
     // This replaces the editor if the analysis is not already beneath it.
     stack.popTo("Analysis", { sampleId });
   };
-  const save = (name: string): void => void (draft.isClosed() || runAction(() => store(name)));
   return {
     busy,
     problem,
-    submit: (name) =>
-      leavesItsFile(original, input, contents?.samples ?? []) ? setWaitingName(name) : save(name),
-    rowWarning:
-      waitingName === null
-        ? null
-        : { accept: () => save(waitingName), dismiss: () => setWaitingName(null) },
+    submit: (name) => void (draft.isClosed() || runAction(() => store(name))),
   };
 }

@@ -2,7 +2,6 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
-import { deleteSamples } from "@/core/library/samples";
 import { counted, showCount } from "@/domain/numbers/display";
 import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
 import { useStack } from "@/core/navigation";
@@ -107,7 +106,7 @@ export function useSelection(shown: readonly SampleRecord[]): Selection {
     askToDelete: () =>
       setDeletion({
         ...describeDeletion(contents, chosen, shown),
-        remove: () => deleteSamples(library, folder.id, chosen).then(cancel),
+        remove: () => library.delete(chosen).then(cancel),
       }),
     stopAsking: () => setDeletion(null),
     cancel,

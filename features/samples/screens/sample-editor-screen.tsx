@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { NEW_SAMPLE } from "@/core/drafts/draft-store";
 import { useRestoredDraft } from "@/core/drafts/use-draft";
 import type { ScreenProps } from "@/core/navigation";
-import { useSample } from "@/core/state/use-sample";
+import { useSampleCells, useSampleRecord } from "@/core/state/use-sample";
 import { useFirstReading } from "@/core/state/use-stored";
 import { readSampleDraft } from "@/domain/sample-input/sample-draft";
 import { SampleEditor } from "@/features/samples/components/sample-editor";
@@ -25,7 +25,7 @@ function RestoredEditor({ original }: Pick<SampleFormSource, "original">): React
 export function SampleEditorScreen({
   route: { params },
 }: ScreenProps<"SampleEditor">): ReactElement {
-  const sample = useFirstReading(useSample(params.sampleId));
+  const sample = useFirstReading(useSampleCells(useSampleRecord(params.sampleId)));
   if (params.sampleId !== undefined && !sample.ready) {
     return <LoadingPage title="Edit sample" problem={sample.problem} />;
   }

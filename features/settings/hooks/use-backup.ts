@@ -2,8 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 
 import { type Backup, readBackup } from "@/core/backup/read-backup";
-import { isBlank, restoreBackup } from "@/core/backup/restore-backup";
-import { homeOf } from "@/core/backup/twins";
+import { planRestore, restoreBackup, type RestorePlan } from "@/core/backup/restore-backup";
 import { writeBackup, type WrittenBackup } from "@/core/backup/write-backup";
 import type { FileGateway, OpenFile } from "@/core/files/file-gateway";
 import type { Library } from "@/core/library/library";
@@ -117,12 +116,13 @@ async function backUp(flow: Flow, pace: Pace): Promise<void> {
     : share();
 }
 
-function backupFacts({ createdAt, folders, items }: Backup, blank: boolean): string[] {
-  const present = items.filter(({ twin }) => twin !== null && !twin.isDamaged).length;
-  const mended = items.filter(({ twin }) => twin?.isDamaged).length;
-  const counts = showItemCounts((type) => items.filter(({ item }) => item.type === type).length);
+function backupFacts(
+  { createdAt, folders, contentsByFolder }: Backup,
+  { isBlank, counts: { added, present, mended } }: RestorePlan,
+): string[] {
+  const counts = showItemCounts(Object.values(contentsByFolder));
   const merging = [
-    `${counted(items.length - present - mended, "item")} will be added.`,
+    `${counted(added, "item")} will be added.`,
     present > 0 && `${showCount(present)} already here will be skipped.`,
     mended > 0 && `${showCount(mended)} damaged here will be mended.`,
     "Nothing is overwritten.",
@@ -130,7 +130,7 @@ function backupFacts({ createdAt, folders, items }: Backup, blank: boolean): str
   return [
     `Made ${showTime(createdAt)}`,
     `${counted(folders.length, "folder")}, ${counts}`,
-    blank
+    isBlank
       ? "This device has no data yet, so it also gets the backup’s settings and active folder."
       : merging.filter(Boolean).join(" "),
   ];
@@ -153,16 +153,17 @@ async function previewBackup(flow: Flow, pace: (label: string) => Pace): Promise
       flow.show({ step: "done", tone: "good", text: "The backup is restored." });
       flow.onRestored?.();
     });
-  const blank = isBlank(library.catalog.getState());
+  const catalog = library.catalog.getState();
+  const plan = planRestore(catalog, backup);
   if (
-    !blank &&
-    backup.items.every(({ twin }) => twin && !twin.isDamaged) &&
-    backup.folders.every((folder) => homeOf(folder, library.catalog.getState().folders))
+    !plan.isBlank &&
+    plan.bulk.length === 0 &&
+    plan.next.folders.length === catalog.folders.length
   ) {
     flow.show({ step: "done", tone: "accent", text: "Everything in this backup is already here." });
     return;
   }
-  flow.show({ step: "confirm", facts: backupFacts(backup, blank), restore });
+  flow.show({ step: "confirm", facts: backupFacts(backup, plan), restore });
 }
 
 interface Latch {
