@@ -1,25 +1,34 @@
-import { itemLines, parseContent } from "@/core/backup/backup-format";
 import { readBackup } from "@/core/backup/read-backup";
-import { restoreBackup } from "@/core/backup/restore-backup";
+import { planRestore, restoreBackup } from "@/core/backup/restore-backup";
 import { writeBackup } from "@/core/backup/write-backup";
-import { numbersIn } from "@/core/storage/bulk";
+import { parseAny, readContent } from "@/core/storage/content";
+import { itemsOf } from "@/domain/records/folder-contents";
+import { isStale } from "@/domain/records/sources";
 
 import { RecordingFiles } from "./recording-files";
 
-/** All that the user can see of a library, without the ids of its bulk. */
+/**
+ * All that the user can see of a library, without the ids of its bulk. An item's `content` is
+ * "unreadable" if its bulk is damaged; a sample's is its values. Tables are listed apart.
+ */
 export function everything(library) {
-  return library.inspect(async ({ folders, settings, contentsByFolder }, storage) => {
-    const items = [];
-    for (const item of folders.flatMap(({ id }) => itemLines(contentsByFolder[id]))) {
-      const { bulk, gaps, ...record } = item.record;
-      const read = (ref, check) => storage.readBulk(ref, check).catch(() => "unreadable");
-      items.push({
-        ...record,
-        content: await read(bulk, (parts) => parseContent(item, parts)),
-        gaps: gaps && (await read(gaps, numbersIn)),
-      });
+  return library.inspect(async ({ catalog: { folders, settings, contentsByFolder }, storage }) => {
+    const opened = async (record) => {
+      const { bulk, gaps, ...rest } = record;
+      const content = await readContent(storage, record, parseAny).catch(() => "unreadable");
+      return "excluded" in record && content !== "unreadable"
+        ? { ...rest, content: content.values, gaps: gaps && content.gaps }
+        : { ...rest, content };
+    };
+    const [tables, items] = [[], []];
+    for (const item of folders.flatMap(({ id }) => itemsOf(contentsByFolder[id]))) {
+      if ("groups" in item) {
+        tables.push({ ...item, groups: await Promise.all(item.groups.map(opened)) });
+      } else {
+        items.push({ ...(await opened(item)), stale: isStale(contentsByFolder, item) });
+      }
     }
-    return { folders, settings: { ...settings, lastBackupAt: undefined }, items };
+    return { folders, settings: { ...settings, lastBackupAt: undefined }, tables, items };
   });
 }
 
@@ -29,10 +38,14 @@ export async function backupOf(library) {
   return files.written.get(uri);
 }
 
+/** Resolves to the counts that the user is shown. */
 export async function restore(library, text) {
   const files = Object.assign(new RecordingFiles(), {
     toPick: { name: "b.jsonl", bytes: Buffer.from(text) },
   });
   const pace = async () => undefined;
-  await restoreBackup(library, await readBackup(library, await files.pickLarge(), pace), pace);
+  const backup = await readBackup(library, await files.pickLarge(), pace);
+  const { counts } = planRestore(library.catalog.getState(), backup);
+  await restoreBackup(library, backup, pace);
+  return counts;
 }
