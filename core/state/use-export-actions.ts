@@ -1,11 +1,14 @@
 import { useMemo } from "react";
 
 import type { FileGateway } from "@/core/files/file-gateway";
-import type { SampleRecord } from "@/domain/records/index-records";
-import { exportFileName, reportCsv, valuesCsv } from "@/domain/reports/csv-export";
+import { pacer, runPaced } from "@/core/pacing";
+import type { TableRecord } from "@/domain/records/index-records";
+import { columnsCsv, exportFileName, reportCsv } from "@/domain/reports/csv-export";
 import { printPage } from "@/domain/reports/print-page";
 import { type Report, type ShownReport, showReport } from "@/domain/reports/report";
 import { markedStale } from "@/domain/reports/staleness";
+import type { Columns } from "@/domain/tables/alignment";
+import type { SampleColumn } from "@/domain/tables/column";
 
 import { useDecimals, useServices } from "./services";
 import { type ShareableChart, useReportCharts } from "./use-shareable-chart";
@@ -29,9 +32,9 @@ export interface ReportExport {
 function csvActions(
   files: FileGateway,
   names: readonly string[],
-  csv: () => string,
+  csv: () => string | Promise<string>,
 ): ExportActions {
-  const write = (): Promise<string> => files.write(exportFileName(names, "csv"), csv());
+  const write = async (): Promise<string> => files.write(exportFileName(names, "csv"), await csv());
   const share = async (): Promise<void> => files.share(await write());
   const save = async (): Promise<void> => void (await files.save(await write()));
   const mail = async (): Promise<void> => files.mail(await write(), names.join(": "));
@@ -47,11 +50,16 @@ function csvActions(
   };
 }
 
-export function useValuesExport(
-  { name, excluded }: SampleRecord,
-  values: readonly number[],
-): ExportActions {
-  return csvActions(useServices().files, [name, "Values"], () => valuesCsv(name, values, excluded));
+function useColumnsExport(names: readonly string[], columns: Columns): ExportActions {
+  return csvActions(useServices().files, names, () => runPaced(columnsCsv(columns), pacer()));
+}
+
+export function useValuesExport(sample: SampleColumn): ExportActions {
+  return useColumnsExport([sample.record.name, "Values"], { samples: [sample], groups: [] });
+}
+
+export function useTableExport(table: TableRecord, columns: Columns): ExportActions {
+  return useColumnsExport([table.name, "Table"], columns);
 }
 
 /** What leaves the app says if it is stale. */

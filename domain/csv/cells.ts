@@ -70,3 +70,10 @@ export function headingText(cell: string = ""): string {
   const bare = text[0] === "'" && NEEDS_GUARD.test(text) ? text.slice(1) : text;
   return (bare.includes("'") ? bare.replace(INNER_GUARD, "$1") : bare).normalize();
 }
+
+/** What marks an excluded value, in the column under its sample's `statusHeading`. */
+export const EXCLUDED = "excluded";
+
+export function statusHeading(name: string): string {
+  return `${name} status`;
+}

@@ -8,11 +8,13 @@ import { expectSamples } from "@/testing/expected-inputs";
 import expected from "@/testing/fixtures/inputs/expected.json";
 
 import { Refusal } from "@/domain/refusal";
-import { valuesCsv } from "@/domain/reports/csv-export";
+import { columnsCsv } from "@/domain/reports/csv-export";
 import { isTickedAtFirst, readSamples } from "./read-samples";
 import { columnRemark } from "./remarks";
 
 const sheet = (content, options) => runToEnd(readSamples(Buffer.from(content), options));
+const valuesCsv = (name, cells, excluded = []) =>
+  runToEnd(columnsCsv({ samples: [{ record: { name }, cells, excluded }], groups: [] }));
 function ticked(content, options = {}) {
   const { columns, question } = sheet(content, options);
   expect(question).toBeNull();

@@ -1,8 +1,11 @@
 import Papa from "papaparse";
 
-import { guardedHeading, guardInnerFormulas } from "@/domain/csv/cells";
+import { EXCLUDED, guardedHeading, guardInnerFormulas, statusHeading } from "@/domain/csv/cells";
 import { exactText } from "@/domain/numbers/token";
 import { DEFAULT_SETTINGS } from "@/domain/records/settings";
+import type { Columns } from "@/domain/tables/alignment";
+import type { SampleColumn } from "@/domain/tables/column";
+import type { GroupColumn } from "@/domain/tables/groups";
 
 import { cellValue, type Report, reportFacts, showNotes } from "./report";
 
@@ -45,16 +48,53 @@ export function reportCsv(report: Report, decimals: number = DEFAULT_SETTINGS.de
   return BOM + toCsv(rows) + LINE_END;
 }
 
-/** One column under the sample's name. The reader knows our files by the BOM and the quoted name. */
-export function valuesCsv(
-  name: string,
-  values: readonly number[],
-  excluded: readonly number[] = [],
-): string {
-  const header = Papa.unparse([[guardedHeading(name)]], { quotes: true });
-  const lines = values.map(exactText);
-  excluded.forEach((place) => (lines[place] += ",excluded"));
-  return BOM + [excluded.length > 0 ? `${header},Status` : header].concat(lines, "").join(LINE_END);
+const CELLS_PER_STEP = 2000;
+
+interface WrittenColumn {
+  readonly name: string;
+  readonly cellAt: (row: number) => string;
+}
+
+const quotedText = (text: string): string => `"${guardedHeading(text).replace(/"/g, '""')}"`;
+
+function groupColumn({ record: { name }, labels, codes }: GroupColumn): WrittenColumn {
+  const texts = labels.map(quotedText);
+  return { name, cellAt: (row) => texts[codes[row]] ?? "" };
+}
+
+function sampleColumns({ record: { name }, cells, excluded }: SampleColumn): WrittenColumn[] {
+  const rows = new Set(excluded);
+  const values: WrittenColumn = {
+    name,
+    cellAt: (row) => (Number.isFinite(cells[row]) ? exactText(cells[row]) : ""),
+  };
+  return rows.size === 0
+    ? [values]
+    : [values, { name: statusHeading(name), cellAt: (row) => (rows.has(row) ? EXCLUDED : "") }];
+}
+
+/**
+ * A table or a lone sample, by its rows. The reader knows our files by the BOM and the quoted names.
+ * A row of blanks holds one NA, since readers skip an empty row and would renumber the rest.
+ */
+export function* columnsCsv({ samples, groups }: Columns): Generator<number, string> {
+  const columns = [...groups.map(groupColumn), ...samples.flatMap(sampleColumns)];
+  const rowCount = samples[0]?.cells.length ?? groups[0]?.codes.length ?? 0;
+  const rowsPerStep = Math.ceil(CELLS_PER_STEP / columns.length);
+  const parts = [BOM + columns.map(({ name }) => quotedText(name)).join(",")];
+  for (let row = 0; row < rowCount;) {
+    const lines: string[] = [];
+    for (; row < rowCount && lines.length < rowsPerStep; row++) {
+      const cells = columns.map(({ cellAt }) => cellAt(row));
+      if (samples.length > 0 && !cells.some(Boolean)) {
+        cells[groups.length] = "NA";
+      }
+      lines.push(cells.join(","));
+    }
+    parts.push(lines.join(LINE_END));
+    yield row / rowCount;
+  }
+  return parts.join(LINE_END) + LINE_END;
 }
 
 /** Without the characters that a path, a URI or a shell gives meaning to, and short in UTF-8. */

@@ -30,7 +30,7 @@ interface SectionProps {
 }
 
 function DescriptivesSection({
-  sample: { record, cells },
+  sample: { record },
   view: { report, open },
 }: SectionProps): ReactElement {
   const decimals = useDecimals();
@@ -44,7 +44,7 @@ function DescriptivesSection({
       )}
       <Card title="Values">
         <PillButton variant="outlined" label="Show values" onPress={() => open("Values")} />
-        <ActionBar actions={useValuesExport(record, cells)} />
+        <ActionBar actions={useValuesExport(sample)} />
       </Card>
     </>
   );
