@@ -32,7 +32,7 @@ export function inputStatus(
   focusedId: number | null,
 ): InputStatus {
   const { rows, ids, nextId, open } = input;
-  const inBox = boxRows(open);
+  const inBox = boxRows(input);
   const tally = joinTallies(listed, tallyRows(inBox, { offset: rows.length }));
   const rowAt = (index: number): ValueRow => rows[index] ?? inBox[index - rows.length];
   const endsInValue = inBox.length > 0 && /[^\s,;]/.test(boxText(open).slice(-1));

@@ -10,8 +10,18 @@ export interface WrittenRow {
 /** A row of the sample editor. A bare number gets its text only when it is drawn. */
 export type ValueRow = number | WrittenRow;
 
+/** A table's row that has no value in this column. */
+export const BLANK: ValueRow = NaN;
+
+export function isBlank(row: ValueRow): boolean {
+  return row !== row;
+}
+
 export function rowText(row: ValueRow): string {
-  return typeof row === "number" ? exactText(row) : row.text;
+  if (typeof row !== "number") {
+    return row.text;
+  }
+  return isBlank(row) ? "" : exactText(row);
 }
 
 export function rowValue(row: ValueRow): number {
@@ -27,4 +37,15 @@ export function rowsOf({ values, marked }: TextReading): readonly ValueRow[] {
     rows[index] = { text, value: NaN };
   });
   return rows;
+}
+
+/** Where `text` has one value a line, each empty line before the last value becomes a blank. */
+export function withBlankLines(rows: readonly ValueRow[], text: string): readonly ValueRow[] {
+  const lines = text.trimEnd().split(/\r\n?|\n/);
+  if (lines.length <= rows.length) {
+    return rows;
+  }
+  let next = 0;
+  const byLine = lines.map((line) => (line.trim() === "" ? BLANK : rows[next++]));
+  return next === rows.length && next > 0 ? byLine : rows;
 }

@@ -3,13 +3,17 @@ import { z } from "zod";
 import { MAX_VALUES } from "@/domain/limits";
 import { exactText } from "@/domain/numbers/token";
 import { numberStyleSchema } from "@/domain/paste/number-style";
-import type { SampleRecord } from "@/domain/records/index-records";
+import { lineageOf, type SampleRecord } from "@/domain/records/index-records";
 import { sameValues } from "@/domain/same-values";
 
-import type { ValueRow } from "./rows";
+import { type EditedSample, onSample } from "./draft-rows";
+import { BLANK, isBlank, type ValueRow } from "./rows";
 import {
+  allValues,
+  chosenReading,
   idsFrom,
   inputOf,
+  inputOfSample,
   type Place,
   readText,
   type SampleInput,
@@ -24,15 +28,19 @@ export interface UnsavedSample {
   readonly focusedId: number | null;
   /** The stored values that the rows' ids refer to; null for a new sample. */
   readonly bulkId: string | null;
+  /** The id that a new sample gets when it is saved. */
+  readonly newId?: string;
 }
 
 const ROWS_PER_PIECE = 2000;
 
-/** A written row is its text and its value, which is null where it is marked. */
-type StoredRow = number | [string, number | null];
+/** A written row is its text and its value, which is null where it is marked. A blank is null. */
+type StoredRow = number | null | [string, number | null];
 
 function isStoredRow(row: unknown): boolean {
-  return typeof row === "number" || (Array.isArray(row) && typeof row[0] === "string");
+  return (
+    row === null || typeof row === "number" || (Array.isArray(row) && typeof row[0] === "string")
+  );
 }
 
 const storedSchema = z.object({
@@ -44,7 +52,12 @@ const storedSchema = z.object({
   isPasted: z.boolean().optional(),
   answer: z.string().nullable(),
   focusedId: z.int().nullable().default(null),
+  inTable: z.boolean().default(false),
+});
+
+const basisSchema = z.object({
   bulkId: z.string().nullable().optional(),
+  newId: z.string().optional(),
 });
 
 /** Each is a first id and a count. */
@@ -84,7 +97,7 @@ function readIdentities(
 
 function rowJson(row: ValueRow): string {
   if (typeof row === "number") {
-    return exactText(row);
+    return isBlank(row) ? "null" : exactText(row);
   }
   return `[${JSON.stringify(row.text)},${Number.isNaN(row.value) ? null : exactText(row.value)}]`;
 }
@@ -124,7 +137,7 @@ function idsJson(ids: readonly number[]): string {
 
 /** The draft's JSON, in pieces that are made one at a time. */
 export function* sampleDraftPieces({ input, ...rest }: UnsavedSample): Generator<string> {
-  const { rows, nextId, styles, open } = input;
+  const { rows, nextId, styles, open, inTable } = input;
   const { answer, place, isPasted } = open;
   yield '{"rows":[';
   for (let i = 0; i * ROWS_PER_PIECE < rows.length; i++) {
@@ -132,32 +145,50 @@ export function* sampleDraftPieces({ input, ...rest }: UnsavedSample): Generator
   }
   yield `],"ids":${idsJson(input.ids)},`;
   yield `"text":${JSON.stringify(open.text)},`;
-  yield JSON.stringify({ ...rest, nextId, styles, answer, place, isPasted }).slice(1);
+  yield JSON.stringify({ ...rest, inTable, nextId, styles, answer, place, isPasted }).slice(1);
 }
 
 /**
- * `edited` is the stored sample that the draft belongs to. Null if its values have been saved
- * since: the draft has then outlived its own save, and its ids would name other values.
+ * Whether a draft has outlived its own save, as after a kill. `edited` is the sample that it
+ * belongs to, if any, and `exists` tells whether a sample has this id.
  */
+export function isSavedSince(
+  json: unknown,
+  edited: Pick<SampleRecord, "bulk"> | undefined,
+  exists: (id: string) => boolean = () => false,
+): boolean {
+  const { bulkId, newId } = basisSchema.parse(json);
+  if (!edited) {
+    return newId !== undefined && exists(newId);
+  }
+  return !!bulkId && lineageOf({ ...edited.bulk, id: bulkId }) !== lineageOf(edited.bulk);
+}
+
+function rowOfStored(row: StoredRow): ValueRow {
+  return Array.isArray(row) ? { text: row[0], value: row[1] ?? NaN } : (row ?? BLANK);
+}
+
+/** Null if the sample's values have been saved since: the draft's ids would name other values. */
 export function* readSampleDraft(
   json: unknown,
-  edited?: Pick<SampleRecord, "n" | "bulk">,
+  edited?: EditedSample,
 ): Generator<number, UnsavedSample | null> {
-  const current = edited?.bulk.id ?? null;
-  const { rows, name, styles, focusedId, bulkId = current, ...open } = storedSchema.parse(json);
-  if (bulkId !== current) {
+  if (isSavedSince(json, edited?.record)) {
     return null;
   }
-  const { place, ...identities } = readIdentities(json, edited?.n ?? 0);
-  const listed = {
-    ...inputOf([]),
-    ...identities,
-    styles,
-    rows: rows.map((row) =>
-      typeof row === "number" ? row : { text: row[0], value: row[1] ?? NaN },
-    ),
-  };
+  const { bulkId, newId } = basisSchema.parse(json);
+  const { rows, name, styles, focusedId, inTable, ...open } = storedSchema.parse(json);
+  const { place, ...identities } = readIdentities(json, edited?.record.n ?? 0);
+  const listed = { ...inputOf([]), ...identities, inTable, styles, rows: rows.map(rowOfStored) };
   const read = yield* readText(listed, open.text);
   const input = open.text === "" ? listed : withOpenText(listed, { ...open, place, read });
-  return { name, input, focusedId, bulkId };
+  if (!edited) {
+    return { name, input, focusedId, bulkId: null, newId };
+  }
+  const about = { name, bulkId: edited.record.bulk.id };
+  // Version 1.1 did not name the stored values, so only their content shows that it was saved.
+  const stored = bulkId === undefined && edited.cells.filter((cell) => !isBlank(cell));
+  return stored && chosenReading(input.open) && sameValues(allValues(input), stored)
+    ? { ...about, input: inputOfSample(edited), focusedId: null }
+    : { ...about, ...onSample({ input, focusedId }, edited) };
 }

@@ -2,11 +2,15 @@ import { MAX_VALUES } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
 import { type NumberStyle, parseValue } from "@/domain/paste/number-style";
 import { readValueText, type TextReading, type ValueText } from "@/domain/paste/read-values";
+import type { SampleColumn } from "@/domain/tables/column";
 import { runToEnd } from "@/math";
 
-import { rowsOf, rowValue, type ValueRow } from "./rows";
+import { BLANK, isBlank, rowsOf, rowValue, type ValueRow, withBlankLines } from "./rows";
 
-/** Where a paste goes: after the row with this id or over it, and with null at the end. */
+/**
+ * Where a paste goes: after the row with this id or over it, and with null at the end. In a table
+ * it always goes over that row and those below.
+ */
 export interface Place {
   readonly id: number | null;
   readonly replaces: boolean;
@@ -28,7 +32,7 @@ interface Rows {
   readonly rows: readonly ValueRow[];
   /**
    * Each row's identity, which it keeps through every edit. A stored value's id is its place in the
-   * stored sample, and added rows get ids past those.
+   * stored sample, and added rows get ids past those. In a table, an id is always its row.
    */
   readonly ids: readonly number[];
 }
@@ -36,10 +40,14 @@ interface Rows {
 interface Removal extends Rows {
   /** The id of the row above them. Later removals are undone first, so it is there for Undo. */
   readonly after: number | null;
+  /** For a paste over a table's rows: how many rows there were, and the list that it left. */
+  readonly paste?: { readonly rowCount: number; readonly left: readonly ValueRow[] };
 }
 
 /** What the sample editor holds: a list of rows, followed by those of the open text. */
 export interface SampleInput extends Rows {
+  /** A table's column. Its rows can be blank, and none ever moves. */
+  readonly inTable: boolean;
   /** The first id that no listed row has had. The rows of the open text count on from it. */
   readonly nextId: number;
   readonly open: OpenText;
@@ -72,6 +80,7 @@ export function idsFrom(first: number, count: number): number[] {
 
 export function inputOf(rows: readonly ValueRow[]): SampleInput {
   return {
+    inTable: false,
     rows,
     ids: idsFrom(0, rows.length),
     nextId: rows.length,
@@ -82,6 +91,10 @@ export function inputOf(rows: readonly ValueRow[]): SampleInput {
   };
 }
 
+export function inputOfSample({ record, cells }: Omit<SampleColumn, "excluded">): SampleInput {
+  return { ...inputOf(cells), inTable: record.tableId !== null };
+}
+
 /** Undefined while the text waits for an answer. */
 export function chosenReading({ read, answer }: OpenText): TextReading | undefined {
   return read.question === null
@@ -89,17 +102,19 @@ export function chosenReading({ read, answer }: OpenText): TextReading | undefin
     : read.readings.find(({ label }) => label === answer);
 }
 
-export function boxRows(open: OpenText): readonly ValueRow[] {
+export function boxRows({ open, inTable }: SampleInput): readonly ValueRow[] {
   const reading = chosenReading(open);
-  return reading ? rowsOf(reading) : [];
+  const rows = reading ? rowsOf(reading) : [];
+  return inTable ? withBlankLines(rows, open.text) : rows;
 }
 
-export function allValues({ rows, open }: SampleInput): number[] {
-  return rows.concat(boxRows(open)).map(rowValue);
+/** NaN for a blank. */
+export function allValues(input: SampleInput): number[] {
+  return input.rows.concat(boxRows(input)).map(rowValue);
 }
 
-export function allIds({ ids, nextId, open }: SampleInput): number[] {
-  return ids.concat(idsFrom(nextId, boxRows(open).length));
+export function allIds(input: SampleInput): number[] {
+  return input.ids.concat(idsFrom(input.nextId, boxRows(input).length));
 }
 
 /**
@@ -145,6 +160,32 @@ function splice(input: SampleInput, [from, to]: [number, number], added: Rows): 
   };
 }
 
+/** A table's column with these rows. */
+export function withTableRows(input: SampleInput, rows: readonly ValueRow[]): SampleInput {
+  const ids = rows.length === input.ids.length ? input.ids : idsFrom(0, rows.length);
+  return { ...input, rows, ids, nextId: rows.length, refusal: null };
+}
+
+/** Writes down a table's column from row `at`. Undo takes it back, unless it only added rows. */
+function overwrite(input: SampleInput, at: number, added: readonly ValueRow[]): SampleInput {
+  const { rows, removals } = input;
+  const left = rows.slice(0, at).concat(added, rows.slice(at + added.length));
+  const removal = {
+    after: null,
+    rows: added.map((_, i) => rows[at + i] ?? BLANK),
+    ids: idsFrom(at, added.length),
+    paste: { rowCount: rows.length, left },
+  };
+  const isUndoable = at < rows.length && added.length > 0;
+  return withTableRows(isUndoable ? { ...input, removals: [...removals, removal] } : input, left);
+}
+
+/** How many values a paste has overwritten, if it was the last change. */
+export function overwrittenCount({ rows, removals }: SampleInput): number {
+  const last = removals.at(-1);
+  return last?.paste?.left === rows ? last.rows.filter((row) => !isBlank(row)).length : 0;
+}
+
 /**
  * Moves the open text into the list, unless it waits for an answer. The first value that is pasted
  * over a row corrects that row, and so takes its id.
@@ -155,12 +196,15 @@ function settle(input: SampleInput): SampleInput {
   if (!reading || open === EMPTY_BOX) {
     return input;
   }
-  const rows = rowsOf(reading);
+  const rows = boxRows(input);
+  const styles = withStyle(input.rows.length > 0 ? input.styles : [], reading.style);
+  if (input.inTable) {
+    return overwrite({ ...input, open: EMPTY_BOX, styles }, open.place?.id ?? nextId, rows);
+  }
   const at = open.place ? input.ids.indexOf(open.place.id ?? -1) : -1;
   const to = at < 0 ? input.ids.length : at + 1;
   const kept = at >= 0 && open.place?.replaces && rows.length > 0 ? [input.ids[at]] : [];
   const fresh = idsFrom(nextId, rows.length - kept.length);
-  const styles = withStyle(input.rows.length > 0 ? input.styles : [], reading.style);
   return splice(
     { ...input, open: EMPTY_BOX, styles, nextId: nextId + fresh.length },
     [to - kept.length, to],
@@ -170,14 +214,20 @@ function settle(input: SampleInput): SampleInput {
 
 /** Refuses text that would pass the limit. A paste outside the box is listed once it is answered. */
 export function withOpenText(input: SampleInput, open: OpenText): SampleInput {
-  const room = MAX_VALUES - input.rows.length + (open.place?.replaces ? 1 : 0);
+  const { inTable, rows } = input;
+  const taken = inTable
+    ? (open.place?.id ?? rows.length)
+    : rows.length - (open.place?.replaces ? 1 : 0);
+  const room = MAX_VALUES - taken;
+  const next = { ...input, open, refusal: null };
   const reading = chosenReading(open);
   const candidates = reading ? [reading] : open.read.readings;
-  const fits = candidates.some(({ tooMany, values }) => !tooMany && values.length <= room);
+  const fits =
+    candidates.some(({ tooMany, values }) => !tooMany && values.length <= room) &&
+    (!inTable || boxRows(next).length <= room);
   if (!fits && (reading || !open.read.isTable)) {
     return { ...input, refusal: TOO_MANY };
   }
-  const next = { ...input, open, refusal: null };
   return open.place ? settle(next) : next;
 }
 
@@ -243,14 +293,27 @@ export function editRow(input: SampleInput, id: number, text: string): SampleInp
     return input;
   }
   const rows = settled.rows.slice();
-  rows[at] = { text, value: parseValue(text, editStyle(settled)) };
+  const isEmptied = input.inTable && text.trim() === "";
+  rows[at] = isEmptied ? BLANK : { text, value: parseValue(text, editStyle(settled)) };
   return { ...settled, rows, refusal: null };
+}
+
+function blankRange(input: SampleInput, from: number, to: number): SampleInput {
+  const ids = idsFrom(from, to - from).filter((id) => !isBlank(input.rows[id]));
+  const removal = { after: null, ids, rows: ids.map((id) => input.rows[id]) };
+  const removals = [...input.removals, removal];
+  return ids.length === 0
+    ? input
+    : withTableRows({ ...input, removals }, input.rows.slice().fill(BLANK, from, to));
 }
 
 function removeRange(input: SampleInput, from: number, to: number): SampleInput {
   const { rows, ids, open } = input;
   if (open.place) {
     return { ...input, refusal: ANSWER_FIRST };
+  }
+  if (input.inTable) {
+    return blankRange(input, from, to);
   }
   const removal = {
     after: from > 0 ? ids[from - 1] : null,
@@ -261,7 +324,7 @@ function removeRange(input: SampleInput, from: number, to: number): SampleInput 
   return splice({ ...input, removals }, [from, to], { rows: [], ids: [] });
 }
 
-/** Undo brings it back. */
+/** In a table it leaves a blank. Undo brings it back. */
 export function removeRow(input: SampleInput, id: number): SampleInput {
   const settled = settle(input);
   const at = settled.ids.indexOf(id);
@@ -273,16 +336,29 @@ export function removeAllRows(input: SampleInput): SampleInput {
   return settled.rows.length === 0 ? settled : removeRange(settled, 0, settled.rows.length);
 }
 
-/** Puts the last removed rows back, and keeps whatever was entered since. */
+/** The rows that a paste added go too, unless others have been added below them. */
+function restoreTableRows(input: SampleInput, { ids, rows: old, paste }: Removal): SampleInput {
+  const rows = input.rows.slice();
+  ids.forEach((id, i) => (rows[id] = old[i]));
+  const isLast = paste?.left.length === rows.length;
+  return withTableRows(input, isLast ? rows.slice(0, paste.rowCount) : rows);
+}
+
+/** Puts the last removed or overwritten values back, and keeps what other rows have got since. */
 export function undoRemoval(input: SampleInput): SampleInput {
   const removal = input.removals[input.removals.length - 1];
   if (!removal) {
     return input;
   }
-  if (input.rows.length + boxRows(input.open).length + removal.rows.length > MAX_VALUES) {
+  const removals = input.removals.slice(0, -1);
+  if (input.inTable) {
+    return input.open.place
+      ? { ...input, refusal: ANSWER_FIRST }
+      : restoreTableRows(settle({ ...input, removals }), removal);
+  }
+  if (input.rows.length + boxRows(input).length + removal.rows.length > MAX_VALUES) {
     return { ...input, refusal: `Undo would pass the limit of ${showCount(MAX_VALUES)} values.` };
   }
-  const removals = input.removals.slice(0, -1);
   const at = removal.after === null ? 0 : input.ids.indexOf(removal.after) + 1;
   return splice({ ...input, removals }, [at, at], removal);
 }

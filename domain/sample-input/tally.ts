@@ -1,4 +1,4 @@
-import type { ValueRow } from "./rows";
+import { isBlank, type ValueRow } from "./rows";
 
 /** The running figures of the editor's rows. */
 export interface Tally {
@@ -23,21 +23,23 @@ export function tallyRows(
 ): Tally {
   const markedRows: number[] = [];
   const excludedRows: number[] = [];
-  let [sum, min, max] = [0, Infinity, -Infinity];
+  let [n, sum, min, max] = [0, 0, Infinity, -Infinity];
   for (let i = 0; i < rows.length; i++) {
     const row = rows[i];
     const value = typeof row === "number" ? row : row.value;
     if (value !== value) {
-      markedRows.push(offset + i);
+      if (!isBlank(row)) {
+        markedRows.push(offset + i);
+      }
     } else if (isExcluded?.(i, value)) {
       excludedRows.push(offset + i);
     } else {
+      n++;
       sum += value;
       min = value < min ? value : min;
       max = value > max ? value : max;
     }
   }
-  const n = rows.length - markedRows.length - excludedRows.length;
   return { n, sum, min, max, markedRows, excludedRows };
 }
 

@@ -8,7 +8,7 @@ import { nameRule, nextNumberedName } from "@/domain/records/names";
 import { exclusionRule } from "@/domain/records/sample-edit";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
-import { inputOf, type SampleInput } from "@/domain/sample-input/sample-input";
+import { inputOf, inputOfSample, type SampleInput } from "@/domain/sample-input/sample-input";
 import { type Tally, tallyRows } from "@/domain/sample-input/tally";
 import { sampleColumn } from "@/domain/tables/column";
 import { useNameForm } from "@/shared/forms/use-name-form";
@@ -37,6 +37,12 @@ export interface SampleForm extends Omit<SampleSaving, "submit"> {
 export interface SampleFormSource {
   readonly original: SavedSample | null;
   readonly restored: RestoredDraft<UnsavedSample>;
+}
+
+function storedInput(original: SavedSample | null): SampleInput {
+  return original
+    ? inputOfSample({ record: original.record, cells: original.content })
+    : inputOf([]);
 }
 
 function hasChanged(input: SampleInput, original: SavedSample | null): boolean {
@@ -85,7 +91,7 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
   const { session } = useServices();
   const stack = useStack();
   const { form, changedName } = useSampleName(source);
-  const [first] = useState(() => restored.content?.input ?? inputOf(original?.content ?? []));
+  const [first] = useState(() => restored.content?.input ?? storedInput(original));
   const focus = useRowFocus(restored.content?.focusedId);
   const { focusedId } = focus;
   const { input, progress, actions } = useSampleInput(first, focus.moves);

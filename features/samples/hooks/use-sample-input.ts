@@ -159,9 +159,9 @@ function inputActions(
       moves.typedIn(null);
     },
     textForKey: (split, key) => {
-      const { open } = store.getState().input;
+      const { input } = store.getState();
       const atEnd = split.selected + split.after === "";
-      if (atEnd && key !== BACKSPACE && boxRows(open).length > 1) {
+      if (atEnd && key !== BACKSPACE && boxRows(input).length > 1) {
         apply(store, finishBox);
       }
       return atEnd ? { ...split, before: boxText(store.getState().input.open) } : split;

@@ -13,7 +13,10 @@ import { LoadingPage } from "@/shared/components/loading-page";
 function RestoredEditor({ original }: Pick<SampleFormSource, "original">): ReactElement {
   const record = original?.record;
   const restored = useRestoredDraft(record?.id ?? NEW_SAMPLE, (json) =>
-    readSampleDraft(json, record),
+    readSampleDraft(
+      json,
+      original ? { record: original.record, cells: original.content } : undefined,
+    ),
   );
   return restored ? (
     <SampleEditor original={original} restored={restored} />
