@@ -29,10 +29,7 @@ interface SectionProps {
   readonly view: AnalysisView;
 }
 
-function DescriptivesSection({
-  sample: { record },
-  view: { report, open },
-}: SectionProps): ReactElement {
+function DescriptivesSection({ sample, view: { report, open } }: SectionProps): ReactElement {
   const decimals = useDecimals();
   return (
     <>
