@@ -15,6 +15,8 @@ export class MemoryStore implements KeyValueStore {
   reads: string[] = [];
   unreadable = new Set<string>();
   fault: Fault | null = null;
+  /** In characters of keys and values, as in a browser. */
+  capacity = Infinity;
 
   /** `entries` is an object or a Map, and is copied. */
   static holding(entries) {
@@ -33,7 +35,15 @@ export class MemoryStore implements KeyValueStore {
     return value;
   }
 
+  get size() {
+    return [...this.data].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
+  }
+
   async set(key, value) {
+    const growth = value.length - (this.data.get(key)?.length ?? -key.length);
+    if (this.capacity < Infinity && growth > 0 && this.size + growth > this.capacity) {
+      throw new Error("The quota has been exceeded");
+    }
     this.write(() => this.data.set(key, value));
   }
 

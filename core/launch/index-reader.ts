@@ -6,9 +6,6 @@ import { type TransactionalStore, UNREADABLE } from "@/core/storage/transactiona
 import { quoted } from "@/domain/numbers/token";
 import { Refusal } from "@/domain/refusal";
 
-export const NEWER_FORMAT =
-  "Your data was saved by a newer version of this app. It has been left as it is. Update the app to open it.";
-
 const hintSchema = z.object({
   name: z.string().optional().catch(undefined),
   title: z.string().optional().catch(undefined),
@@ -36,6 +33,8 @@ interface ListSpec<T> {
 export class IndexReader {
   /** Set once an index had to be read without an intact copy, and so may be outdated. */
   isInDoubt = false;
+  /** The highest format of any intact copy. */
+  newestFormat = 0;
   /** Indexes that could not be read at all. */
   readonly failed = new Set<string>();
   readonly notes: string[] = [];
@@ -56,6 +55,7 @@ export class IndexReader {
       this.read(key),
     ]);
     const copy = openCopy(copied ?? "");
+    this.newestFormat = Math.max(this.newestFormat, copy?.format ?? 0);
     if (this.mode.isUnfinished && own && parseJson(own) !== undefined) {
       return own;
     }

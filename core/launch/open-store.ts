@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import {
   type Catalog,
+  differences,
   folderOfKey,
   indexesOf,
   keysInUse,
@@ -20,9 +21,12 @@ import {
 import { FORMAT_KEY, RECOVERY_MARK, UNFINISHED } from "@/core/storage/write-order";
 import { Refusal } from "@/domain/refusal";
 
-import { IndexReader, NEWER_FORMAT } from "./index-reader";
+import { IndexReader } from "./index-reader";
 import { readCatalog, type Reading } from "./read-catalog";
 import { recoverOrphans } from "./recover-orphans";
+
+const NEWER_FORMAT =
+  "Your data was saved by a newer version of this app. It has been left as it is. Update the app to open it.";
 
 export interface OpenStore {
   readonly storage: TransactionalStore;
@@ -33,31 +37,20 @@ export interface OpenStore {
   readonly refusal: string | null;
 }
 
-/**
- * The copies have a checksum and the format key has none, so they come first: that of the folder
- * list, which a migration writes last, unless another is newer than this app. Null for an empty store.
- */
+/** The copy of the folder list has a checksum and the format key has none. Null for an empty store. */
 async function storedFormat(
   storage: TransactionalStore,
   keys: readonly string[],
 ): Promise<number | null> {
   const read = (key: string): Promise<string | null> => storage.readIndex(key).catch(() => null);
-  const formatOf = async (key: string): Promise<number | undefined> =>
-    openCopy((await read(key)) ?? "")?.format;
-  const copies = await Promise.all(
-    [`${COPY_PREFIX}folders`, `${COPY_PREFIX}settings`].map(formatOf),
-  );
+  const copied = openCopy((await read(`${COPY_PREFIX}folders`)) ?? "")?.format;
   const stated = z
     .int()
     .min(1)
     .safeParse(parseJson(await read(FORMAT_KEY))).data;
   const isOurs = (key: string): boolean =>
     key === "folders" || isBulkKey(key) || !!folderOfKey(key);
-  return copies.find(isNewer) ?? copies[0] ?? stated ?? copies[1] ?? (keys.some(isOurs) ? 1 : null);
-}
-
-function isNewer(format: number | null | undefined): boolean {
-  return (format ?? 0) > FORMAT_VERSION;
+  return copied ?? stated ?? (keys.some(isOurs) ? 1 : null);
 }
 
 /** The writes that make the store hold this catalog. What could not be read is left alone. */
@@ -89,10 +82,9 @@ function orphansOf(catalog: Catalog, keys: readonly string[]): string[] {
 
 interface Opening extends Reading {
   readonly catalog: Catalog;
-  readonly deleted: readonly string[];
   /** An index may have lost records, so an orphan may be the user's data. */
   readonly inDoubt: boolean;
-  readonly format: number | null;
+  readonly isNewer: boolean;
 }
 
 async function readStore(storage: TransactionalStore, salvage: boolean): Promise<Opening> {
@@ -101,15 +93,15 @@ async function readStore(storage: TransactionalStore, salvage: boolean): Promise
   const keys = await tolerate(storage.keys());
   const deleted = await tolerate(storage.resume(keys));
   const format = await storedFormat(storage, keys);
-  if (isNewer(format) && !salvage) {
-    throw new Refusal(NEWER_FORMAT);
-  }
   const isUnfinished = keys.includes(UNFINISHED);
   const reader = new IndexReader(storage, { format, isUnfinished, salvage });
-  const isMarked = salvage || keys.includes(RECOVERY_MARK);
-  const catalog = await readCatalog({ storage, reader, keys }, isMarked);
-  const inDoubt = isMarked || (format !== null && reader.isInDoubt);
-  return { storage, reader, keys, catalog, deleted, inDoubt, format };
+  const reading = { storage, reader, keys, deleted };
+  // Format 1 has no copies to vouch for its indexes.
+  const distrust = salvage || format === 1 || keys.includes(RECOVERY_MARK);
+  const catalog = await readCatalog(reading, distrust);
+  const inDoubt = distrust || (format !== null && reader.isInDoubt);
+  const isNewer = Math.max(format ?? 0, reader.newestFormat) > FORMAT_VERSION;
+  return { ...reading, catalog, inDoubt, isNewer };
 }
 
 function isWhole({ contentsByFolder }: Catalog): boolean {
@@ -131,12 +123,19 @@ async function recover(opening: Opening): Promise<Catalog> {
  */
 export async function openStore(store: KeyValueStore, salvage: boolean): Promise<OpenStore> {
   const opening = await readStore(new TransactionalStore(store), salvage);
-  const { storage, reader, keys, deleted, inDoubt, format } = opening;
+  const { storage, reader, keys, deleted, inDoubt, isNewer } = opening;
+  if (isNewer && !salvage) {
+    throw new Refusal(NEWER_FORMAT);
+  }
   const found = inDoubt ? await recover(opening) : opening.catalog;
   const catalog = deleted.length > 0 ? withoutIds(found, deleted) : found;
   storage.owe(await repairs(opening, catalog));
-  if (!salvage && (await succeeds(storage.settle())) && isWhole(catalog)) {
-    await storage.discard([...orphansOf(catalog, keys), ...(inDoubt ? [RECOVERY_MARK] : [])]);
+  if (!salvage) {
+    // A deletion that was cut off frees its room first, as the repairs may need it.
+    await storage.discard(deleted.length > 0 ? differences(found, catalog).obsolete : []);
+    if ((await succeeds(storage.settle())) && isWhole(catalog)) {
+      await storage.discard([...orphansOf(catalog, keys), ...(inDoubt ? [RECOVERY_MARK] : [])]);
+    }
   }
-  return { storage, catalog, notes: reader.notes, refusal: isNewer(format) ? NEWER_FORMAT : null };
+  return { storage, catalog, notes: reader.notes, refusal: isNewer ? NEWER_FORMAT : null };
 }

@@ -26,18 +26,22 @@ export interface Reading {
   readonly storage: TransactionalStore;
   readonly reader: IndexReader;
   readonly keys: readonly string[];
+  /** The ids of what is deleted, though an index may still list it. */
+  readonly deleted: readonly string[];
 }
 
 async function readFolderContents(
-  { storage, reader }: Reading,
+  { storage, reader, deleted }: Reading,
   { id, name }: Folder,
 ): Promise<FolderContents> {
+  // The lists of a deleted folder may be gone already.
+  const listsSince = deleted.includes(id) ? Infinity : 2;
   const read = <Name extends Collection>(
     collection: Name,
   ): Promise<FolderContents[Name][number][]> =>
     reader.list(indexKey(collection, id), {
       label: `list of ${collection} in ${quoted(name)}`,
-      since: collection === "tables" ? 3 : 2,
+      since: Math.max(listsSince, collection === "tables" ? 3 : 2),
       parse: async (json) => ({
         ...(await upgradeRecord(collection, json, (refs) =>
           storage.readBulk(refs, (parts) => parts),

@@ -65,7 +65,8 @@ const sourcesOf = ({ stale }: { stale: boolean }): object => ({
 });
 
 const FROM_FORMAT_1: Upgrades = {
-  samples: async (old) => ({ ...FORMAT_1.sample.parse(old), excluded: [] }),
+  // A later record whose exclusions are damaged keeps them, and so is refused.
+  samples: async (old) => ({ excluded: [], ...FORMAT_1.sample.loose().parse(old) }),
   matrices: async (old, read) => {
     const matrix = FORMAT_1.matrix.parse(old);
     const found = await read(matrix, parseMatrix);

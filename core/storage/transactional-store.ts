@@ -4,7 +4,7 @@ import type { Pace } from "@/core/pacing";
 import type { BulkRef } from "@/domain/records/index-records";
 import { Refusal } from "@/domain/refusal";
 
-import { type Bulk, bulkKeys, isBulkKey } from "./bulk";
+import { type Bulk, bulkKeys } from "./bulk";
 import { COPY_PREFIX, copyText } from "./index-copy";
 import type { KeyValueStore } from "./key-value-store";
 import { parseJson } from "./parse-json";
@@ -148,7 +148,7 @@ export class TransactionalStore {
 
   /**
    * Deletes with no room to spare: the one write that must succeed is the list of ids, which is
-   * shorter than the bulk that goes. With no ids it makes a change that a kill may lose.
+   * shorter than the keys that go. With no ids it makes a change that a kill may lose.
    */
   async commitDeletion(ids: readonly string[], { indexes, obsolete }: Change): Promise<void> {
     if (ids.length > 0) {
@@ -156,7 +156,7 @@ export class TransactionalStore {
       const note = (): Promise<void> => this.store.set(DELETED, JSON.stringify(deleted));
       this.owe([[DELETED, null]]);
       await note()
-        .catch(() => this.discard(obsolete.filter(isBulkKey)).then(note))
+        .catch(() => this.discard(obsolete).then(note))
         .catch((cause: unknown) => Promise.reject(new Refusal(HALF_DELETED, { cause })));
       this.deleted = deleted;
     }

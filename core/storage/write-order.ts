@@ -11,11 +11,19 @@ export const RECOVERY_MARK = "recovery";
 /** A restore that format 2 had not finished. */
 export const JOURNAL = "journal";
 
+const copyOf =
+  (...names: string[]) =>
+  (key: string): boolean =>
+    names.some((name) => key.startsWith(COPY_PREFIX + name));
+
 const STAGES: readonly ((key: string) => boolean)[] = [
   (key) => key === RECOVERY_MARK || isBulkKey(key),
-  (key) => key.startsWith(COPY_PREFIX) && key !== `${COPY_PREFIX}folders`,
+  // An item leaves its list before its owner does, as DELETED may name only the owner.
+  copyOf("histograms", "results", "matrices"),
+  copyOf("samples"),
+  copyOf("tables", "settings", "set-aside"),
   // This copy tells the format, so it follows all the others.
-  (key) => key === `${COPY_PREFIX}folders`,
+  copyOf("folders"),
   (key) => key === UNFINISHED,
   (key) => key === FORMAT_KEY,
   (key) => key !== DELETED && key !== JOURNAL,

@@ -1,4 +1,4 @@
-/** A list of numbers counts by its bits, which is far quicker than by its text. */
+/** A list that starts with a number must hold only numbers. It counts by its bits, which is quick. */
 function wordsOf(piece: unknown): Int32Array | Uint16Array {
   if (Array.isArray(piece) && typeof piece[0] === "number") {
     return new Int32Array(new Float64Array(piece).buffer);
