@@ -13,6 +13,7 @@ import {
   showTable,
   tableOf,
 } from "@/domain/reports/report";
+import { STALE_NOTE, staleTitle } from "@/domain/reports/staleness";
 import { automaticBins } from "@/math";
 
 import { histogramOf, type LoadedSample, noSpreadNote } from "./sample-analysis";
@@ -22,6 +23,7 @@ export interface PageChoices {
   readonly alpha: number;
   readonly decimals: number;
   readonly isCentred: boolean;
+  readonly stale?: boolean;
 }
 
 const METHODS = [
@@ -60,7 +62,7 @@ function fitSection(
 
 /** The page to hand in: the interval, the descriptives, the fit and the methods. */
 export function samplePage(sample: LoadedSample, choices: PageChoices): string {
-  const { interval, decimals } = choices;
+  const { interval, decimals, stale } = choices;
   const { record, provenance } = sample;
   const shown = (report: Report | null): ShownReport | undefined =>
     report ? showReport(report, decimals) : undefined;
@@ -70,12 +72,12 @@ export function samplePage(sample: LoadedSample, choices: PageChoices): string {
     .map((row) => exclusionText({ ...sample, excluded: [row] }))
     .join(", ");
   return pageHtml(
-    record.name,
+    stale ? staleTitle(record.name) : record.name,
     `${showSampleSize(record)} · ${showTime(new Date().toISOString())}`,
     [
       {
         heading: interval.title,
-        lead: [showLine(interval.line, decimals), ...main.notes],
+        lead: [...(stale ? [STALE_NOTE] : []), showLine(interval.line, decimals), ...main.notes],
         tables: [...main.tables, ...(spread?.tables ?? [])],
         charts: main.charts,
       },

@@ -88,6 +88,19 @@ export function currentSources(
   return sources.length === ids.length ? sources : null;
 }
 
+/** Whether its sources, however far back, are all still there. */
+export function hasAllSources(all: ContentsByFolder, record: ItemRecord | Source): boolean {
+  const needed = new Set(sourceIdsOf(record));
+  for (const id of needed) {
+    const source = sourcesById(all).get(id);
+    if (!source) {
+      return false;
+    }
+    sourceIdsOf(source).forEach((earlier) => needed.add(earlier));
+  }
+  return true;
+}
+
 /** Whether a source, however far back, is gone or differs from what was used. */
 export function isStale(
   all: ContentsByFolder,

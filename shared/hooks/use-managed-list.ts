@@ -13,13 +13,14 @@ export interface ManagedList<Item> extends Omit<AsyncAction, "busy"> {
 }
 
 export function useManagedList<Item extends { readonly name: string }>(
-  describe: (item: Item) => Omit<ManagedItem, "name" | "step">,
+  describe: (item: Item, action: AsyncAction) => Omit<ManagedItem, "name" | "step">,
 ): ManagedList<Item> {
   const [managed, setManaged] = useState<ManagedItem | null>(null);
+  const action = useAsyncAction();
   return {
-    ...useAsyncAction(),
+    ...action,
     managed,
-    manage: (item, step) => setManaged({ name: item.name, step, ...describe(item) }),
+    manage: (item, step) => setManaged({ name: item.name, step, ...describe(item, action) }),
     stopManaging: () => setManaged(null),
   };
 }

@@ -1,7 +1,9 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useContext, useState } from "react";
 
 import { useDecimals, useServices } from "@/core/state/services";
 import { type Cell, showLine } from "@/domain/reports/report";
+import { STALE_NOTE } from "@/domain/reports/staleness";
+import { StaleContext } from "@/features/analysis/hooks/use-staleness";
 import { Banner } from "@/shared/components/banner";
 import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
@@ -14,7 +16,10 @@ interface CopyLineProps {
 
 export function CopyLine({ line, label = "Copy report line" }: CopyLineProps): ReactElement {
   const { clipboard } = useServices();
-  const text = showLine(line, useDecimals());
+  const text = showLine(
+    useContext(StaleContext) ? [...line, ". ", STALE_NOTE] : line,
+    useDecimals(),
+  );
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const { runAction, problem } = useAsyncAction();
   const copied = copiedText === text;

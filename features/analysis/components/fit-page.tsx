@@ -6,12 +6,12 @@ import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { useFitView } from "@/features/analysis/hooks/use-fit-view";
 import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
-import { Page } from "@/shared/components/page";
 import { Chip } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 import { layout } from "@/shared/theme/sizes";
 
 import { BarChips } from "./bar-chips";
+import { FiguresPage } from "./figures-page";
 import { FitCards } from "./fit-cards";
 import { ReportCharts } from "./report-charts";
 import { ResultBar } from "./result-bar";
@@ -31,7 +31,8 @@ export function FitPage({ sample }: FitPageProps): ReactElement {
     charts: [...drawn.bars.charts, ...drawn.cumulative.charts],
   };
   return (
-    <Page
+    <FiguresPage
+      samples={sources}
       title={FIT_TITLE}
       subtitle={sample.record.name}
       footer={
@@ -67,6 +68,6 @@ export function FitPage({ sample }: FitPageProps): ReactElement {
           <FitCards fit={fit} />
         </BelowTheFold>
       )}
-    </Page>
+    </FiguresPage>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { showCount } from "@/domain/numbers/display";
+import { rowNoun } from "@/domain/tables/column";
 import type { SampleIntervals } from "@/features/analysis/hooks/use-sample-intervals";
 import { Banner } from "@/shared/components/banner";
 import { BelowTheFold } from "@/shared/components/below-the-fold";
@@ -36,7 +38,7 @@ export function IntervalsSection({ sample, view }: IntervalsSectionProps): React
     <>
       {outlier !== null && (
         <TextButton
-          label={`Exclude value ${outlier + 1}`}
+          label={`Exclude ${rowNoun(sample.record)} ${showCount(outlier + 1)}`}
           onPress={() => guarded(() => view.exclude(outlier))}
         />
       )}

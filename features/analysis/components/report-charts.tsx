@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 
 import { useReportCharts } from "@/core/state/use-shareable-chart";
 import type { Report } from "@/domain/reports/report";
+import { StaleContext } from "@/features/analysis/hooks/use-staleness";
 import { ChartView } from "@/shared/charts/chart-view";
 
 interface ReportChartsProps {
@@ -11,7 +12,7 @@ interface ReportChartsProps {
 export function ReportCharts({ report }: ReportChartsProps): ReactElement {
   return (
     <>
-      {useReportCharts(report).map((chart, i) => (
+      {useReportCharts(report, useContext(StaleContext)).map((chart, i) => (
         <ChartView key={i} {...chart} />
       ))}
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import { View } from "react-native";
 
 import { isSaved, saveHistogram, saveResult } from "@/core/library/saved";
@@ -7,6 +7,7 @@ import { useReportExporter } from "@/core/state/use-export-actions";
 import type { SampleRecord } from "@/domain/records/index-records";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
 import type { Report } from "@/domain/reports/report";
+import { StaleContext } from "@/features/analysis/hooks/use-staleness";
 import { ActionBar } from "@/shared/components/action-bar";
 import { ThemedText } from "@/shared/components/themed-text";
 import { type RefusedField, untilCorrected } from "@/shared/forms/number-input";
@@ -32,6 +33,7 @@ export function ResultBar({
   const { library } = useServices();
   const { folder, contents } = useActiveFolder();
   const exportReport = useReportExporter();
+  const stale = useContext(StaleContext);
   if (refused) {
     return (
       <View style={[layout.centred, { minHeight: CONTROL_HEIGHT }]}>
@@ -44,7 +46,7 @@ export function ResultBar({
   return (
     report && (
       <ActionBar
-        actions={exportReport(report)}
+        actions={exportReport(report, stale)}
         isSaved={isSaved(contents, histogram ?? report, sources)}
         saveLabel={histogram ? "Save histogram" : undefined}
         save={() =>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { useOpenSaved, useStack } from "@/core/navigation";
-import { useContentsByFolder, useDecimals, useServices } from "@/core/state/services";
+import { useContentsByFolder, useDecimals, useIsStale, useServices } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
 import { histogramOf, type LoadedSample, noSpreadNote } from "@/domain/analysis/sample-analysis";
@@ -15,6 +15,7 @@ import { type FitResult, fitResult } from "@/domain/reports/fit";
 import { histogramReport } from "@/domain/reports/histogram";
 import type { Report } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
+import { staleTitle } from "@/domain/reports/staleness";
 import { automaticBins, isUnavailable } from "@/math";
 import {
   type NumberInput,
@@ -124,14 +125,16 @@ function usePageSharing(
   const { files } = useServices();
   const decimals = useDecimals();
   const { runAction, problem } = useAsyncAction();
+  const stale = useIsStale(sample.record);
   const [wasAsked, setAsked] = useState(false);
   if (wasAsked && !refused) {
     setAsked(false);
   }
   const share = async (): Promise<void> => {
     if (result && !isUnavailable(result)) {
-      const html = samplePage(sample, { ...choices, decimals, interval: result });
-      await files.sharePdf(exportFileName([sample.record.name, "Report"], "pdf"), html);
+      const html = samplePage(sample, { ...choices, decimals, stale, interval: result });
+      const title = stale ? staleTitle("Report") : "Report";
+      await files.sharePdf(exportFileName([sample.record.name, title], "pdf"), html);
     }
   };
   return {

@@ -4,12 +4,12 @@ import type { ScreenProps } from "@/core/navigation";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { showSampleSize } from "@/domain/numbers/display";
 import { OpenSection } from "@/features/analysis/components/analysis-sections";
+import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { ResultBar } from "@/features/analysis/components/result-bar";
 import { SECTIONS, useAnalysis } from "@/features/analysis/hooks/use-analysis";
 import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { IconButton } from "@/shared/components/icon-button";
 import { LoadingPage } from "@/shared/components/loading-page";
-import { Page } from "@/shared/components/page";
 import { SavedList } from "@/shared/components/saved-list";
 import { SectionTabs } from "@/shared/components/section-tabs";
 import { TextButton } from "@/shared/components/text-button";
@@ -25,16 +25,19 @@ function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
   const actions = (
     <>
       <TextButton label="Report" onPress={view.sharePage} />
-      <IconButton
-        label="Edit sample"
-        icon="pencil-outline"
-        color="text"
-        onPress={() => view.open("SampleEditor")}
-      />
+      {!record.derived && (
+        <IconButton
+          label="Edit sample"
+          icon="pencil-outline"
+          color="text"
+          onPress={() => view.open("SampleEditor")}
+        />
+      )}
     </>
   );
   return (
-    <Page
+    <FiguresPage
+      samples={[record]}
       title={record.name}
       subtitle={showSampleSize(record)}
       problem={view.problem}
@@ -50,7 +53,7 @@ function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
     >
       <OpenSection sample={sample} view={view} />
       <SavedList rows={view.saved} onOpen={view.openSaved} />
-    </Page>
+    </FiguresPage>
   );
 }
 

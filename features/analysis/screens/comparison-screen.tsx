@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ScreenProps } from "@/core/navigation";
+import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { IntervalCard } from "@/features/analysis/components/interval-card";
 import { ResultBar } from "@/features/analysis/components/result-bar";
 import { TestForm } from "@/features/analysis/components/test-form";
 import { type Design, useComparison } from "@/features/analysis/hooks/use-comparison";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
-import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
@@ -22,7 +22,8 @@ export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison"
   const { samples, design, consent, study, report, refused } = view;
   const [first, second] = samples.map(({ name }) => name);
   return (
-    <Page
+    <FiguresPage
+      samples={samples}
       title="Compare"
       footer={
         (report ?? refused) && <ResultBar report={report} refused={refused} sources={samples} />
@@ -62,6 +63,6 @@ export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison"
           <TestForm test={view.test} />
         </Card>
       )}
-    </Page>
+    </FiguresPage>
   );
 }

@@ -3,6 +3,7 @@ import { renameMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useServices } from "@/core/state/services";
 import { type FolderTab, useFolderTab } from "@/core/state/use-folder-tab";
+import { useMoveOffer } from "@/core/state/use-move-offer";
 import { MIN_VARIABLES } from "@/domain/limits";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import { nameRule } from "@/domain/records/names";
@@ -25,10 +26,12 @@ export function useMatrixList(): MatrixList {
   const stack = useStack();
   const tab = useFolderTab("matrix");
   const edit = (matrixId: string): void => stack.navigate("MatrixEditor", { matrixId });
+  const moveOffer = useMoveOffer();
   const list = useManagedList((matrix: MatrixRecord) => ({
     nameRule: nameRule(tab.contents?.matrices ?? [], matrix.id),
     consequence: "Its saved results stay, marked as stale.",
     extra: { label: "Edit matrix", run: () => edit(matrix.id) },
+    move: moveOffer(matrix),
     rename: (name) => renameMatrix(library, matrix, name),
     remove: () => library.delete([matrix.id]),
   }));

@@ -1,19 +1,23 @@
+import { useState } from "react";
+
 import { useHasDraft } from "@/core/drafts/use-draft";
-import { addSample, renameSample } from "@/core/library/samples";
+import { addSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useDecimals, useServices } from "@/core/state/services";
 import { type FolderTab, useFolderTab } from "@/core/state/use-folder-tab";
 import { showCount, showFigure } from "@/domain/numbers/display";
 import { EXAMPLE_SAMPLE } from "@/domain/records/example";
-import type { SampleRecord } from "@/domain/records/index-records";
+import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
+import type { SampleRecord, TableRecord } from "@/domain/records/index-records";
 import { listedMean } from "@/domain/records/listed-mean";
-import { nameRule } from "@/domain/records/names";
+import { type SampleListEntry, samplesFound, underHeadings } from "@/domain/records/sample-list";
 import { type Search, useSearch } from "@/shared/hooks/use-search";
-import { type ManagedList, useManagedList } from "@/shared/hooks/use-managed-list";
+import type { ManagedList } from "@/shared/hooks/use-managed-list";
 
+import { useSampleSheets } from "./use-sample-sheets";
 import { type Selection, useSelection } from "./use-selection";
 
-export interface SampleList extends FolderTab, ManagedList<SampleRecord> {
+export interface SampleList extends FolderTab, ManagedList<SampleRecord | TableRecord> {
   readonly figuresOf: (sample: SampleRecord) => string;
   readonly open: (sampleId: string) => void;
   readonly edit: (sampleId: string) => void;
@@ -21,9 +25,27 @@ export interface SampleList extends FolderTab, ManagedList<SampleRecord> {
   readonly hasDraft: (subject: string) => boolean;
   readonly openSummary: () => void;
   readonly importCsv: () => void;
-  readonly search: Search<SampleRecord>;
+  readonly search: Search<SampleListEntry>;
+  readonly toggleFold: (tableId: string) => void;
+  readonly openTable: (tableId: string) => void;
   readonly selection: Selection;
   readonly loadExample: () => void;
+}
+
+function useEntries(
+  contents: FolderContents,
+): Pick<SampleList, "search" | "toggleFold" | "selection"> {
+  const search = useSearch([...contents.tables, ...contents.samples], ({ name }) => name);
+  const found = samplesFound(contents, search.matches);
+  // A fold holds for one query, so that a new search shows all that it finds.
+  const [folds, setFolds] = useState<Readonly<Record<string, boolean>>>({});
+  const foldKey = (tableId: string): string => `${tableId} ${search.query.trim()}`;
+  const isOpen = (tableId: string): boolean => !folds[foldKey(tableId)];
+  return {
+    search: { ...search, matches: underHeadings(found, contents.tables, isOpen) },
+    toggleFold: (tableId) => setFolds({ ...folds, [foldKey(tableId)]: isOpen(tableId) }),
+    selection: useSelection(found),
+  };
 }
 
 export function useSampleList(): SampleList {
@@ -31,17 +53,9 @@ export function useSampleList(): SampleList {
   const stack = useStack();
   const decimals = useDecimals();
   const tab = useFolderTab("samples");
-  const samples = tab.contents?.samples ?? [];
+  const contents = tab.contents ?? EMPTY_FOLDER;
   const edit = (sampleId: string): void => stack.navigate("SampleEditor", { sampleId });
-  const list = useManagedList((sample: SampleRecord) => ({
-    nameRule: nameRule(samples, sample.id),
-    consequence:
-      "Its values and saved histograms are deleted. Its saved results stay, marked as stale.",
-    extra: { label: "Edit values", run: () => edit(sample.id) },
-    rename: (name) => renameSample(library, sample, name),
-    remove: () => library.delete([sample.id]),
-  }));
-  const search = useSearch(samples, ({ name }) => name);
+  const list = useSampleSheets(contents, edit);
   const open = (sampleId: string): void => stack.navigate("Analysis", { sampleId });
   return {
     ...tab,
@@ -60,8 +74,8 @@ export function useSampleList(): SampleList {
     create: () => stack.navigate("SampleEditor", {}),
     openSummary: () => stack.navigate("Summary"),
     importCsv: () => list.runAction(tab.pickCsv),
-    search,
-    selection: useSelection(search.matches),
+    ...useEntries(contents),
+    openTable: (tableId) => stack.navigate("Table", { tableId }),
     loadExample: () =>
       list.runAction(() => addSample(library, tab.folder.id, EXAMPLE_SAMPLE).then(open)),
   };

@@ -3,7 +3,12 @@ import { useCallback, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
 import { counted, showCount } from "@/domain/numbers/display";
-import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
+import { deletionConsequence } from "@/domain/records/consequences";
+import {
+  type ContentsByFolder,
+  EMPTY_FOLDER,
+  type FolderContents,
+} from "@/domain/records/folder-contents";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices, useSession } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
@@ -20,7 +25,9 @@ export interface Selection {
   /** In the list's order; null when not selecting. */
   readonly ids: readonly string[] | null;
   readonly start: (ids: readonly string[]) => void;
-  readonly toggle: (id: string) => void;
+  readonly tickOf: (ids: readonly string[]) => boolean | "mixed";
+  /** Ticks them all, or unticks them if they all are. */
+  readonly toggle: (ids: readonly string[]) => void;
   /** Every sample that the search shows is selected. */
   readonly hasAll: boolean;
   readonly toggleAll: () => void;
@@ -33,21 +40,8 @@ export interface Selection {
   readonly build: () => void;
 }
 
-function consequenceOf({ histograms, results }: FolderContents, ids: readonly string[]): string {
-  const gone = new Set<string | null>(ids);
-  const deleted = histograms.filter(({ sampleId }) => gone.has(sampleId)).length;
-  const kept = results.filter(({ sources }) => sources.some(({ id }) => gone.has(id))).length;
-  return (
-    `This deletes ${counted(ids.length, "sample")}` +
-    (deleted > 0 ? ` and ${counted(deleted, "saved histogram")}.` : ".") +
-    (kept > 0
-      ? ` ${counted(kept, "saved result stays", "saved results stay")}, marked as stale.`
-      : "")
-  );
-}
-
 function describeDeletion(
-  contents: FolderContents,
+  { all, contents }: { all: ContentsByFolder; contents: FolderContents },
   ids: readonly string[],
   shown: readonly SampleRecord[],
 ): Omit<Deletion, "remove"> {
@@ -62,7 +56,7 @@ function describeDeletion(
       ...shown.filter(({ id }) => ticked.has(id)).map(({ name }) => name),
     ],
     consequence:
-      (hidden.length > 0 ? `The search hides ${ofThem}. ` : "") + consequenceOf(contents, ids),
+      (hidden.length > 0 ? `The search hides ${ofThem}. ` : "") + deletionConsequence(all, ids),
   };
 }
 
@@ -73,12 +67,15 @@ export function useSelection(shown: readonly SampleRecord[]): Selection {
   const [deletion, setDeletion] = useState<Deletion | null>(null);
   const stack = useStack();
   const picked = useSession(({ selection }) => selection);
-  const ids = picked && contents.samples.map(({ id }) => id).filter((id) => picked.includes(id));
+  const ticked = new Set(picked);
+  const ids = picked && contents.samples.map(({ id }) => id).filter((id) => ticked.has(id));
   const start = (selection: readonly string[]): void => session.setState({ selection });
   const cancel = useCallback(() => session.setState({ selection: null }), [session]);
   const selecting = picked !== null;
   const chosen = ids ?? [];
-  const hasAll = chosen.length > 0 && shown.every(({ id }) => chosen.includes(id));
+  const hasAll = chosen.length > 0 && shown.every(({ id }) => ticked.has(id));
+  const tickOf: Selection["tickOf"] = (some) =>
+    some.every((id) => ticked.has(id)) || (some.some((id) => ticked.has(id)) && "mixed");
 
   useEffect(() => cancel, [cancel, folder.id]);
 
@@ -98,14 +95,21 @@ export function useSelection(shown: readonly SampleRecord[]): Selection {
   return {
     ids,
     start,
-    toggle: (id) =>
-      start(ids?.includes(id) ? ids.filter((other) => other !== id) : [...chosen, id]),
+    tickOf,
+    toggle: (some) =>
+      start(
+        tickOf(some) === true ? chosen.filter((id) => !some.includes(id)) : [...chosen, ...some],
+      ),
     hasAll,
     toggleAll: () => start(hasAll ? [] : [...chosen, ...shown.map(({ id }) => id)]),
     deletion,
     askToDelete: () =>
       setDeletion({
-        ...describeDeletion(contents, chosen, shown),
+        ...describeDeletion(
+          { all: library.catalog.getState().contentsByFolder, contents },
+          chosen,
+          shown,
+        ),
         remove: () => library.delete(chosen).then(cancel),
       }),
     stopAsking: () => setDeletion(null),

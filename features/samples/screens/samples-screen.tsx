@@ -3,10 +3,11 @@ import { View } from "react-native";
 
 import { NEW_SAMPLE } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
-import { showTime } from "@/domain/numbers/display";
 import { EXAMPLE_CREDIT } from "@/domain/records/example";
-import type { SampleRecord } from "@/domain/records/index-records";
+import type { SampleListEntry } from "@/domain/records/sample-list";
+import { SampleRow } from "@/features/samples/components/sample-row";
 import { SelectionBar } from "@/features/samples/components/selection-bar";
+import { TableHeadingRow } from "@/features/samples/components/table-heading-row";
 import { type SampleList, useSampleList } from "@/features/samples/hooks/use-sample-list";
 import { Banner } from "@/shared/components/banner";
 import { BottomSheet } from "@/shared/components/bottom-sheet";
@@ -21,7 +22,6 @@ import { ItemSheet } from "@/shared/components/item-sheet";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { SearchableList } from "@/shared/components/searchable-list";
-import { SwipeRow } from "@/shared/components/swipe-row";
 import { ThemedText } from "@/shared/components/themed-text";
 
 interface ListProps {
@@ -70,18 +70,12 @@ export function SamplesScreen(): ReactElement {
   const { selection } = list;
   const samples = list.contents?.samples ?? null;
   const hasList = samples !== null && samples.length > 0;
-  const row = (sample: SampleRecord): ReactElement => (
-    <SwipeRow
-      title={sample.name}
-      figures={list.figuresOf(sample)}
-      detail={showTime(sample.updatedAt)}
-      ticked={selection.ids?.includes(sample.id)}
-      onPress={() => (selection.ids ? selection.toggle(sample.id) : list.open(sample.id))}
-      onLongPress={() => selection.toggle(sample.id)}
-      onResume={list.hasDraft(sample.id) && (() => list.edit(sample.id))}
-      onManage={(step) => list.manage(sample, step)}
-    />
-  );
+  const row = (entry: SampleListEntry): ReactElement =>
+    "table" in entry ? (
+      <TableHeadingRow heading={entry} list={list} />
+    ) : (
+      <SampleRow sample={entry} list={list} />
+    );
   const draft = draftRow(list);
   const toolbar =
     hasList &&
