@@ -1,9 +1,9 @@
 import * as fc from "fast-check";
 
 import { intervalChart } from "@/domain/charts/interval-chart";
-import { pairingOf } from "@/domain/pairing";
 import { joinReports } from "@/domain/reports/join-reports";
 import { reportSchema, showLine, showReport } from "@/domain/reports/report";
+import { alignSamples } from "@/domain/tables/alignment";
 import { summarize } from "@/math";
 import { assertProperty } from "@/testing/assertions";
 
@@ -21,12 +21,9 @@ import {
 } from "./study";
 
 const choices = { confidence: 0.95, side: "twoSided", sigma: null };
-const sample = (name, values) => ({
-  name,
-  values,
-  n: values.length,
-  fileId: null,
-  gaps: [],
+const sample = (name, cells, tableId = null) => ({
+  record: { name, n: cells.filter(Number.isFinite).length, tableId, derived: null },
+  cells,
   excluded: [],
 });
 const intervalOf = (study, more) =>
@@ -43,7 +40,7 @@ const show = (line) => showLine(line, 3);
 
 function compared(a, b, paired) {
   const samples = [sample("A", a), sample("B", b)];
-  return comparisonStudy(samples, paired ? pairingOf(samples, "comparison") : null);
+  return comparisonStudy(samples, paired ? alignSamples(samples, "comparison") : null);
 }
 
 describe("a sample of 0s and 1s", () => {
@@ -183,12 +180,12 @@ test("any study, level and side gives a report that can be stored, and a chart w
 
 test("the lines of a paired comparison state how its rows were chosen, as its page does", () => {
   const samples = [
-    { ...sample("A", [1, 2, 4, 8, 9]), fileId: "f", gaps: [2, 1], excluded: [0] },
-    { ...sample("B", [3, 1, 5, 2, 7]), fileId: "f", gaps: [5, 1] },
+    { ...sample("A", [1, 2, NaN, 4, 8, 9], "t"), excluded: [0] },
+    sample("B", [3, 1, 5, 2, 7, NaN], "t"),
   ];
-  const study = comparisonStudy(samples, pairingOf(samples, "comparison"));
+  const study = comparisonStudy(samples, alignSamples(samples, "comparison"));
   for (const { line, report } of [intervalOf(study), testOf(study, "difference", 0)]) {
-    expect(show(line)).toMatch(/, n = 3 pairs, 3 of 6 rows dropped, value 1 \(1\) of A excluded$/);
+    expect(show(line)).toMatch(/, n = 3 pairs, 3 of 6 rows dropped, row 1 \(1\) of A excluded$/);
     expect(showReport(report, 3).subtitle).toContain("Rows dropped:\u00a03 of 6");
   }
   expect(show(intervalOf(compared([1, 2, 4], [3, 1, 5], true)).line)).toMatch(

@@ -17,7 +17,8 @@ import { printPage } from "./print-page";
 import { cellValue, decisionCells, reportSchema, showReport } from "./report";
 import { markedStale } from "./staleness";
 
-const loaded = (name, values) => loadSample({ name, excluded: [] }, values);
+const loaded = (name, values) =>
+  loadSample({ record: { name, n: values.length }, cells: values, excluded: [] });
 const describing = (name, values) => descriptivesReport(loaded(name, values));
 const reportsOf = (values) => {
   const sample = loaded("S", values);

@@ -6,7 +6,8 @@ import { fitVerdicts } from "./fit-verdicts";
 import { reportSchema, showTable } from "./report";
 
 const { round, floor, ceil } = Math;
-const loaded = (values) => loadSample({ name: "S", excluded: [] }, values);
+const loaded = (values) =>
+  loadSample({ record: { name: "S", n: values.length }, cells: values, excluded: [] });
 const resultOf = (values) => fitResult(loaded(values), { alpha: 0.05, binCount: 8 });
 const faces = (counts) => counts.flatMap((count, i) => draw(count, () => i + 1));
 
