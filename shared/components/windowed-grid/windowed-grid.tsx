@@ -1,0 +1,155 @@
+import { memo, type ReactElement, useMemo, useState } from "react";
+import {
+  Animated,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+
+import { region } from "@/shared/components/region";
+import { useColors } from "@/shared/theme/colors";
+import { layout } from "@/shared/theme/sizes";
+
+import { CellView } from "./grid-cell";
+import { type GridSource, type GridWindow, useGridWindow } from "./use-grid-window";
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+
+interface WindowedGridProps extends GridSource {
+  readonly label: string;
+  readonly onPressHeading?: (column: number) => void;
+  readonly onPressRow?: (row: number) => void;
+  readonly onPressCell?: (row: number, column: number) => void;
+}
+
+interface PlacedCellProps extends Pick<WindowedGridProps, "cellAt" | "onPressCell"> {
+  readonly row: number;
+  readonly column: number;
+  readonly left: number;
+  readonly width: number;
+  readonly height: number;
+  readonly cut?: "left" | "right";
+}
+
+const PlacedCell = memo(function PlacedCell(props: PlacedCellProps): ReactElement {
+  const { row, column, left, width, height, cut, cellAt, onPressCell } = props;
+  return (
+    <CellView
+      cell={cellAt(row, column)}
+      frame={{ top: row * height, left, width, height }}
+      cut={cut}
+      onPress={onPressCell && (() => onPressCell(row, column))}
+    />
+  );
+});
+
+function bodyCells({ cellAt, onPressCell }: WindowedGridProps, view: GridWindow): ReactElement[] {
+  const { rows, columns, whole, edges, rowHeight } = view;
+  return rows.flatMap((row) =>
+    columns.map((c) => (
+      <PlacedCell
+        key={`${row} ${c}`}
+        row={row}
+        column={c}
+        left={edges[c]}
+        width={edges[c + 1] - edges[c]}
+        height={rowHeight}
+        cut={c < whole.first ? "left" : c >= whole.end ? "right" : undefined}
+        cellAt={cellAt}
+        onPressCell={onPressCell}
+      />
+    )),
+  );
+}
+
+/**
+ * A table of any size, of which only the cells in view are drawn. Its headings and row headings
+ * stay in view. It fills its parent, which must have a height.
+ */
+export function WindowedGrid(props: WindowedGridProps): ReactElement {
+  const { label, headings, rowCount, rowHeading, onPressHeading, onPressRow, onPressCell } = props;
+  const colors = useColors();
+  const view = useGridWindow(props);
+  const { rows, columns, edges, rowHeight, headHeight, sideWidth, scrolledAcross } = view;
+  const [across] = useState(() => new Animated.Value(0));
+  const [headShift] = useState(() => Animated.multiply(across, -1));
+  const onScrollAcross = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: across } } }], {
+        useNativeDriver: Platform.OS !== "web",
+        listener: ({ nativeEvent }: ScrollEvent) => scrolledAcross(nativeEvent.contentOffset.x),
+      }),
+    [across, scrolledAcross],
+  );
+  const [width, height] = [edges[headings.length], rowCount * rowHeight];
+  const frame = { backgroundColor: colors.inset, borderColor: colors.border };
+  return (
+    <View {...region(label)} style={[layout.fill, styles.grid, frame]}>
+      <View style={styles.across}>
+        <View style={[styles.corner, frame, { width: sideWidth }]} />
+        <View style={[layout.fill, styles.clipped]}>
+          <Animated.View
+            style={{ width, height: headHeight, transform: [{ translateX: headShift }] }}
+          >
+            {columns.map((c) => (
+              <CellView
+                key={c}
+                cell={headings[c]}
+                frame={{ left: edges[c], width: edges[c + 1] - edges[c], height: headHeight }}
+                onPress={onPressHeading && (() => onPressHeading(c))}
+              />
+            ))}
+          </Animated.View>
+        </View>
+      </View>
+      <ScrollView
+        nestedScrollEnabled
+        style={layout.fill}
+        scrollEventThrottle={16}
+        onLayout={view.onLayout}
+        onScroll={({ nativeEvent }) => view.scrolledDown(nativeEvent.contentOffset.y)}
+        contentContainerStyle={[styles.across, { height }]}
+      >
+        <View style={{ width: sideWidth }}>
+          {rows.map((row) => (
+            <PlacedCell
+              key={row}
+              row={row}
+              column={0}
+              left={0}
+              width={sideWidth}
+              height={rowHeight}
+              cellAt={rowHeading}
+              onPressCell={onPressRow}
+            />
+          ))}
+        </View>
+        <Animated.ScrollView
+          horizontal
+          tabIndex={onPressCell ? undefined : 0}
+          bounces={false}
+          style={layout.fill}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={onScrollAcross}
+        >
+          <View style={{ width, height, backgroundColor: colors.card }}>
+            {bodyCells(props, view)}
+          </View>
+        </Animated.ScrollView>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Columns are placed by position, so a right-to-left phone must not mirror them.
+  grid: { borderTopWidth: 1, ...Platform.select({ native: { direction: "ltr" as const } }) },
+  across: { flexDirection: "row" },
+  corner: { borderRightWidth: 1, borderBottomWidth: 1 },
+  // A browser scrolls a hidden overflow to a focused heading, away from that heading's column.
+  clipped: { overflow: Platform.select({ web: "clip" as "hidden", default: "hidden" }) },
+});
