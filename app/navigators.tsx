@@ -25,6 +25,7 @@ import { SavedResultScreen } from "@/features/results/screens/saved-result-scree
 import { SampleEditorScreen } from "@/features/samples/screens/sample-editor-screen";
 import { SamplesScreen } from "@/features/samples/screens/samples-screen";
 import { SettingsScreen } from "@/features/settings/screens/settings-screen";
+import { TableScreen } from "@/features/tables/screens/table-screen";
 import { useColors } from "@/shared/theme/colors";
 
 import { FloatingTabs } from "./floating-tabs";
@@ -73,6 +74,7 @@ export function Navigators(): ReactElement {
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />
         <Stack.Screen name="Values" component={ValuesScreen} />
+        <Stack.Screen name="Table" component={TableScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="Fit" component={FitScreen} />

@@ -1,10 +1,13 @@
 import { useEffect, useRef, useState } from "react";
 
 import { loadColumns } from "@/core/library/columns";
+import type { Library } from "@/core/library/library";
 import { pacer } from "@/core/pacing";
 import { messageForUser } from "@/domain/refusal";
 import { sameValues } from "@/domain/same-values";
 import type { Columns } from "@/domain/tables/alignment";
+import type { SampleColumn } from "@/domain/tables/column";
+import type { GroupColumn } from "@/domain/tables/groups";
 
 import { useContentsByFolder, useServices } from "./services";
 
@@ -45,4 +48,57 @@ export function useColumns(ids: readonly string[]): LoadedColumns {
   }, [library, key, all]);
 
   return reading?.key === key ? reading : {};
+}
+
+/** More than a phone shows at once. */
+const FIRST_COLUMNS = 10;
+
+/** By id. Null is a column that could not be read; one that is absent is still being read. */
+export type EachColumn = ReadonlyMap<string, SampleColumn | GroupColumn | null>;
+
+async function loadAlone(
+  library: Library,
+  id: string,
+  old: SampleColumn | GroupColumn | null | undefined,
+): Promise<SampleColumn | GroupColumn | null> {
+  const earlier = {
+    samples: old && "cells" in old ? [old] : [],
+    groups: old && "codes" in old ? [old] : [],
+  };
+  const found = await loadColumns(library, [id], { earlier }).catch(() => null);
+  return found && (found.samples[0] ?? found.groups[0]);
+}
+
+/** For showing columns, not for analysing them: the first come early, and one that fails stops no other. */
+export function useEachColumn(ids: readonly string[]): EachColumn {
+  const { library } = useServices();
+  const all = useContentsByFolder();
+  const key = ids.join(" ");
+  const [columns, setColumns] = useState<EachColumn>(new Map());
+  const last = useRef(columns);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const pace = pacer();
+    const found = new Map(last.current);
+    const readAll = async (wanted: readonly string[]): Promise<void> => {
+      for (const [place, id] of wanted.entries()) {
+        await pace(0);
+        found.set(id, await loadAlone(library, id, found.get(id)));
+        if (!isCurrent) {
+          return;
+        }
+        if (place + 1 === FIRST_COLUMNS || place + 1 === wanted.length) {
+          setColumns((last.current = new Map(found)));
+          await new Promise((resolve) => setTimeout(resolve));
+        }
+      }
+    };
+    void readAll(key.split(" ").filter(Boolean));
+    return () => {
+      isCurrent = false;
+    };
+  }, [library, key, all]);
+
+  return columns;
 }

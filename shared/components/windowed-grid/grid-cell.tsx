@@ -64,7 +64,16 @@ export function CellView({ cell, frame, cut, onPress }: CellViewProps): ReactEle
         pressed && onPress && { backgroundColor: colors.accentTint },
       ]}
     >
-{kind === "figure" && cut ? <CutMark cut={cut} /> : <Text numberOfLines={1} style={[VARIANTS[kind ?? "words"], { color: colors[color] }, isStruck && styles.struck]}>{text}</Text>}
+      {kind === "figure" && cut ? (
+        <CutMark cut={cut} />
+      ) : (
+        <Text
+          numberOfLines={1}
+          style={[VARIANTS[kind ?? "words"], { color: colors[color] }, isStruck && styles.struck]}
+        >
+          {text}
+        </Text>
+      )}
       {note !== undefined && (
         <Text numberOfLines={1} style={[textVariants.small, { color: colors.secondary }]}>
           {note}

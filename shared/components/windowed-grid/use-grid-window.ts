@@ -5,7 +5,14 @@ import { textVariants } from "@/shared/components/themed-text";
 import { COLUMN_WIDTH, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 import { cellWidth, type GridCell } from "./grid-cell";
-import { columnEdges, columnsInView, indexesOf, rowsInView, type Span, widened } from "./grid-window";
+import {
+  columnEdges,
+  columnsInView,
+  indexesOf,
+  rowsInView,
+  type Span,
+  widened,
+} from "./grid-window";
 
 const SPARE_ROWS = 10;
 const SPARE_COLUMNS = 2;
@@ -48,7 +55,9 @@ export function useGridWindow({ headings, rowCount, rowHeading, cellAt }: GridSo
 
   const line = textVariants.cell.lineHeight * fontScale;
   const rowHeight = Math.max(TOUCH_TARGET, Math.ceil(line) + 8);
-  const rows = indexesOf(widened(rowsInView(top, size.height / rowHeight, rowCount), spare * SPARE_ROWS, rowCount));
+  const rows = indexesOf(
+    widened(rowsInView(top, size.height / rowHeight, rowCount), spare * SPARE_ROWS, rowCount),
+  );
   const sideWidth = [...rows, ...(rowCount > 0 ? [rowCount - 1] : [])].reduce(
     (widest, row) => Math.max(widest, cellWidth(rowHeading(row), fontScale)),
     TOUCH_TARGET,
