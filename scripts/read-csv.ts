@@ -3,7 +3,7 @@ import { readFileSync, statSync } from "node:fs";
 import "@/core/adapters/text-decoder";
 import { checkFileSize } from "@/core/files/file-gateway";
 import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
-import { columnRemark } from "@/domain/csv/remarks";
+import { columnRemark, groupsRemark } from "@/domain/csv/remarks";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
 import type { Sheet } from "@/domain/csv/sheet";
 import { runToEnd } from "@/math";
@@ -34,6 +34,7 @@ function samplesIn(bytes: Uint8Array): object {
   for (const column of sheet.columns.filter((each) => columnRemark(each))) {
     console.error(`${column.name}: ${columnRemark(column)}`);
   }
+  sheet.groups.forEach((column) => console.error(`${column.name}: ${groupsRemark(column)}`));
   const ticked = sheet.columns.filter(isTickedAtFirst);
   if (ticked.length === 0) {
     throw new Error("There is no column to import.");

@@ -3,10 +3,13 @@ import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import { claimName } from "@/domain/records/names";
 import { type SampleData, VALUE_RANGE } from "@/domain/records/sample";
+import { packColumn, rowCountOf, unpackCells } from "@/domain/tables/column";
+import type { Groups } from "@/domain/tables/groups";
 import { headingText, isNumber } from "./cells";
 import { type Range, rangeOf } from "./missing-codes";
 import { numberCount, type RawColumn, SKIPS_LISTED } from "./raw-column";
-import { columnId, type Table } from "./table";
+import { columnId, type Job, type Table } from "./table";
+import { readTextColumns } from "./text-columns";
 import { unitProfile, type UnitProfile } from "./units";
 
 export interface CsvColumn extends SampleData {
@@ -23,6 +26,8 @@ export interface CsvColumn extends SampleData {
   /** The first of the skipped cells. */
   readonly skipped: readonly { readonly row: number; readonly text: string }[];
 }
+
+export interface CsvGroupColumn extends Groups, Pick<CsvColumn, "id" | "name" | "doubt"> {}
 
 export interface DescribedColumn {
   readonly raw: RawColumn;
@@ -104,11 +109,12 @@ function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
   const { values, gaps, overflow } = columns[c];
   const units = unitProfile(columns[c]);
   const range = values.length > 0 ? (columns[c].range ?? rangeOf(values)) : { min: NaN, max: NaN };
+  const end = rowCountOf({ values, gaps });
   return {
     id: columnId(table.frame, c),
     name: claimName(columnName(table, c, units.unit), taken),
     values,
-    gaps,
+    gaps: end < rowNumbers.length ? gaps.concat(end, rowNumbers.length - end) : gaps,
     ...range,
     problem: problemOf(columns[c], units, range),
     doubt: doubtOf(table, c, units),
@@ -117,16 +123,40 @@ function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
   };
 }
 
-export function* describeColumns(tables: readonly Table[]): Generator<number, DescribedColumn[]> {
-  const taken = new Set<string>();
+function withExcludedRows(column: CsvColumn, excluded: readonly number[] | undefined): CsvColumn {
+  const cells = excluded && unpackCells({ gaps: [], ...column }, 0);
+  return cells ? { ...column, excluded: packColumn({ cells, excluded }).excluded } : column;
+}
+
+function groupsDoubt({ labels, codes }: Groups): string | null {
+  return codes.filter((code) => code >= 0).length > labels.length ? null : "repeats no label";
+}
+
+export function* describeColumns(
+  job: Job,
+  tables: readonly Table[],
+): Generator<number, { described: DescribedColumn[]; groups: CsvGroupColumn[] }> {
+  const [taken, takenByGroups] = [new Set<string>(), new Set<string>()];
   const described: DescribedColumn[] = [];
+  const groups: CsvGroupColumn[] = [];
+  const sure = job.isOwnExport && { doubt: null };
   for (const table of tables) {
+    const texts = yield* readTextColumns(job, table);
     for (const [c, raw] of table.scan.columns.entries()) {
-      if (!isEmpty(raw)) {
-        described.push({ raw, column: describe(table, c, taken) });
-        yield 0;
+      // The labels of one table would be taken for those of another's rows.
+      const labelled = tables.length === 1 && texts.groups.get(c);
+      if (labelled) {
+        const [id, name] = [
+          columnId(table.frame, c),
+          claimName(columnName(table, c), takenByGroups),
+        ];
+        groups.push({ id, name, ...labelled, doubt: groupsDoubt(labelled), ...sure });
+      } else if (!isEmpty(raw) && !texts.statuses.has(c)) {
+        const column = withExcludedRows(describe(table, c, taken), texts.excluded.get(c));
+        described.push({ raw, column: { ...column, ...sure } });
       }
+      yield 0;
     }
   }
-  return described;
+  return { described, groups };
 }

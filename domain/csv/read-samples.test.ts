@@ -198,7 +198,7 @@ test("a huge quoted cell is passed over", () => {
 test("skipped cells are reported by the file's row, and remembered as gaps", () => {
   const [x] = sheet("Title\n\nx,y\n1,1\n,2\n\nabc,3\n4,4\n,5").columns;
   expect(columnRemark(x)).toBe("3 cells skipped: rows 5, 9 (empty); row 7 (“abc”).");
-  expect(x.gaps).toEqual([1, 2]);
+  expect(x.gaps).toEqual([1, 2, 4, 1]);
 });
 
 test("a decimal mark that shows only far down applies to the rows above", () => {

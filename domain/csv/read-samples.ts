@@ -1,5 +1,10 @@
 import { quoted } from "@/domain/numbers/token";
-import { columnName, type CsvColumn, describeColumns } from "./describe-columns";
+import {
+  columnName,
+  type CsvColumn,
+  type CsvGroupColumn,
+  describeColumns,
+} from "./describe-columns";
 import { headLines } from "./head-lines";
 import { findLayout, type Layout } from "./layout";
 import type { CsvOptions, RowRole } from "./options";
@@ -14,17 +19,19 @@ import type { Job, Table } from "./table";
 import { readTables } from "./tables";
 import { codedText } from "./text";
 
-export type { CsvColumn };
+export type { CsvColumn, CsvGroupColumn };
 
 export interface SampleSheet extends Sheet {
   readonly columns: readonly CsvColumn[];
+  readonly groups: readonly CsvGroupColumn[];
   /** The values that were read as missing. */
   readonly missingCodes: readonly number[];
 }
 
-/** After a BOM, as `valuesCsv` writes it: a quoted name, then one bare number a line, and perhaps its status. */
+/** As `columnsCsv` writes it after a BOM: quoted names, then a row whose numbers are bare. */
 const OWN_EXPORT =
-  /^"(?:[^"\r\n]|"")*"(?:\r\n-?\d[\d.e+-]*|(,Status)\r\n-?\d[\d.e+-]*(?:,excluded)?)\r\n/;
+  /^"(?:[^"\r\n]|""|",")+"(?:,Status)?\r\n(?:,*"(?:[^"\r\n]|"")+",)*(?:,|NA|excluded|-?\d[\d.e+-]*(?=[,\r]))*\r\n/;
+const LONGEST_OWN_START = 100_000;
 
 const NAME_ROW: Record<number, RowRole> = { 1: "header" };
 
@@ -76,7 +83,7 @@ function* readSheet(
 ): Generator<number, SampleSheet> {
   const { job, tables, doubt: aboutTables } = yield* readTables(start, layout);
   const { options } = job;
-  const described = yield* describeColumns(tables);
+  const { described, groups } = yield* describeColumns(job, tables);
   const aboutForm = earlier ?? aboutTables ?? tables.map(markDoubt).find(Boolean);
   const aboutCodes =
     aboutForm || options.missingCodes || job.isOwnExport
@@ -95,6 +102,7 @@ function* readSheet(
   const hasCommas = described.some(({ raw }) => raw.reading.mark === "comma");
   return {
     columns,
+    groups,
     rows,
     separator: job.source.separator,
     decimal: options.decimal ?? (hasCommas ? "comma" : "point"),
@@ -107,10 +115,8 @@ function* readSheet(
 function* readFile(bytes: Uint8Array, options: CsvOptions): Generator<number, SampleSheet> {
   const coded = yield* codedText(bytes, options);
   const head = headOf(coded.text);
-  const own = bytes[0] === 0xef ? OWN_EXPORT.exec(coded.text.slice(0, 400)) : null;
-  const isOwnExport = own !== null;
-  const ownSeparator = own?.[1] ? "comma" : "none";
-  const stated = coded.separator ?? (isOwnExport ? ownSeparator : undefined);
+  const isOwnExport = bytes[0] === 0xef && OWN_EXPORT.test(coded.text.slice(0, LONGEST_OWN_START));
+  const stated = coded.separator ?? (isOwnExport ? "comma" : undefined);
   yield 0;
   const { separator, doubt }: SeparatorGuess = stated
     ? { separator: stated }
@@ -118,10 +124,11 @@ function* readFile(bytes: Uint8Array, options: CsvOptions): Generator<number, Sa
   yield 0;
   const lines = yield* headLines(looseRows(head, separator));
   yield 0;
-  const layout = findLayout(lines, separator, {
+  const found = findLayout(lines, separator, {
     ...(isOwnExport ? NAME_ROW : {}),
     ...options.rowRoles,
   });
+  const layout: Layout = isOwnExport ? { ...found, leftOut: new Map() } : found;
   yield 0;
   const job = {
     source: openSource(coded, separator),

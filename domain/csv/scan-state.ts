@@ -25,6 +25,8 @@ export interface ScanPlan {
   readonly width: number;
   /** The rows whose role is known. The others are data unless they show otherwise. */
   readonly roles: ReadonlyMap<number, RowRole>;
+  /** No other row is a note, a break or a header. */
+  readonly isAllData: boolean;
   readonly readingOf: (column: number) => Reading;
 }
 
@@ -143,7 +145,12 @@ function isData(scan: Scan, cells: Row): boolean {
     scan.lastBreak = scan.row;
     return false;
   }
-  return cells.some(isNumber) || cells.some(writtenNumber) || keepTextRow(scan, cells);
+  return (
+    scan.plan.isAllData ||
+    cells.some(isNumber) ||
+    cells.some(writtenNumber) ||
+    keepTextRow(scan, cells)
+  );
 }
 
 /** Reads the next row from its cells. */

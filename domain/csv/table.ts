@@ -42,7 +42,7 @@ export function columnId({ index }: Frame, column: number): string {
 }
 
 export function* scanFrame(
-  { source, options, roles }: Job,
+  { source, options, roles, isOwnExport }: Job,
   frame: Frame,
   findings: readonly Finding[] = [],
 ): Generator<number, SettledScan> {
@@ -50,8 +50,12 @@ export function* scanFrame(
   for (const { row } of findings) {
     known.set(row, "leftOut");
   }
-  const plan = { ...frame, separator: source.separator, roles: known };
-  const scan = yield* scanTable(source, plan, options.decimal);
+  const plan = { ...frame, separator: source.separator, roles: known, isAllData: isOwnExport };
+  const scan = yield* scanTable(
+    source,
+    plan,
+    options.decimal ?? (isOwnExport ? "point" : undefined),
+  );
   for (const [c, column] of options.missingCodes?.length ? scan.columns.entries() : []) {
     const real = options.realValues?.[columnId(frame, c)] ?? [];
     dropCodes(column, options.missingCodes?.filter((code) => !real.includes(code)) ?? []);

@@ -7,11 +7,12 @@ import { useActiveFolder, useServices } from "@/core/state/services";
 import type { PreviewedFile } from "@/core/state/session";
 import {
   type CsvColumn,
+  type CsvGroupColumn,
   isTickedAtFirst,
   readSamples,
   type SampleSheet,
 } from "@/domain/csv/read-samples";
-import { columnRemark } from "@/domain/csv/remarks";
+import { columnRemark, groupsRemark } from "@/domain/csv/remarks";
 import { showRange } from "@/domain/numbers/display";
 import { namesOf } from "@/domain/records/names";
 import type { RowProps } from "@/shared/components/list-row";
@@ -56,6 +57,16 @@ export function useSampleImport({
   const isTicked = (column: CsvColumn): boolean =>
     !column.problem && (ticks[column.id] ?? isTickedAtFirst(column));
   const chosen = columns.filter(isTicked);
+  const groups = csvImport.sheet?.groups ?? [];
+  const isKept = ({ id, doubt }: CsvGroupColumn): boolean => ticks[id] ?? doubt === null;
+  const rowOfGroups = (column: CsvGroupColumn): ColumnRow => ({
+    id: column.id,
+    title: column.name,
+    detail: groupsRemark(column),
+    ticked: isKept(column),
+    onPress: () => setTicks({ ...ticks, [column.id]: !isKept(column) }),
+    showSkipped: null,
+  });
   const rowOfColumn = (column: CsvColumn): ColumnRow => {
     const { id, name, values, min, max } = column;
     const isExpanded = expanded.includes(id);
@@ -76,9 +87,10 @@ export function useSampleImport({
   };
   return {
     csvImport,
-    rows: columns.map(rowOfColumn),
+    rows: [...columns.map(rowOfColumn), ...groups.map(rowOfGroups)],
     chosenCount: chosen.length,
-    tickAll: (ticked) => setTicks(Object.fromEntries(columns.map(({ id }) => [id, ticked]))),
+    tickAll: (ticked) =>
+      setTicks(Object.fromEntries([...columns, ...groups].map(({ id }) => [id, ticked]))),
     stored: busy ? stored : null,
     problem,
     run: () =>
@@ -87,6 +99,7 @@ export function useSampleImport({
           name: fileName.replace(/(?!^)\.\w{1,4}$/, ""),
           fileName: onImported ? null : fileName,
           samples: chosen,
+          groups: groups.filter(isKept),
           onProgress: pacer(setStored),
         });
         if (stack.isFocused()) {
