@@ -26,5 +26,4 @@ test("the preview lists a group column, ticked, with its labels", async ({ user,
   );
   await expect(page.getByRole("checkbox", { name: /^arm/ })).toBeChecked();
   await expect(page.getByText("2 groups: “Drug”, “Placebo”.")).toBeVisible();
-  await page.screenshot({ path: "/tmp/csv-preview.png" });
 });
