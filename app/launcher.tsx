@@ -1,6 +1,7 @@
 import { type ReactElement, useContext, useEffect, useState } from "react";
 
 import { DraftStore } from "@/core/drafts/draft-store";
+import { removeSavedDrafts } from "@/core/drafts/saved-drafts";
 import { activeFolder, mayHoldItem } from "@/core/library/catalog";
 import { Library } from "@/core/library/library";
 import { type Services, ServicesContext } from "@/core/state/services";
@@ -30,6 +31,7 @@ async function openStores(store: KeyValueStore): Promise<Pick<Services, "library
     (id) => id in getState().contentsByFolder || mayHoldItem(getState(), id),
   );
   await drafts.moveSharedTo(activeFolder(getState()).id);
+  await removeSavedDrafts(drafts, library);
   subscribe(() => void drafts.removeOrphans());
   return { library, drafts };
 }

@@ -182,3 +182,19 @@ test("an unsaved sample and matrix come back after a reload", async ({ user, pag
   ]);
   expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain("draft");
 });
+
+test("a table's column keeps its rows through ✕, a filled blank and a paste", async ({ user }) => {
+  await user.openCsv("study.csv", "x,y\n10,11\n,22\n35,36\n40,42\n57,58\n60,62");
+  await user.tap("Import 2 samples", "Actions for x", "Edit values", "Clear row 1");
+  await expect(user.field("Row 1")).toBeFocused();
+  await user.keys(" 20");
+  await user.paste("Row 6", "61\n70");
+  await expect(user.text("The paste replaced 1 value.")).toBeVisible();
+  await expect(user.field("Row 7")).toHaveValue("70");
+  await user.tap("Undo", "Save");
+  await expect(user.card("Interval for the mean")).toContainText("42.400");
+  await user.tab("Descriptives");
+  await user.tap("Show values");
+  await expect(user.button("Exclude row 2")).toBeVisible();
+  await expect(user.button("Exclude row 1")).toHaveCount(0);
+});

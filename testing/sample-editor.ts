@@ -2,8 +2,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { VirtualizedList } from "react-native";
 
 import { activeFolder } from "@/core/library/catalog";
+import { readSampleColumn } from "@/core/library/columns";
 import { Library } from "@/core/library/library";
-import { importSamples, readGaps, readValues, setExcluded } from "@/core/library/samples";
+import { addSample } from "@/core/library/samples";
+import { importTable } from "@/core/library/tables";
+import { packColumn } from "@/domain/tables/column";
 import { DOUBLE_TAP_MS } from "@/shared/hooks/use-double-tap-guard";
 
 import { MemoryStore } from "./memory-store";
@@ -35,7 +38,7 @@ export async function tapField(label, index = Infinity) {
 }
 
 export const rowTexts = () =>
-  screen.queryAllByLabelText(/^Value \d/).map(({ props }) => props.value);
+  screen.queryAllByLabelText(/^(Value|Row) \d+$/).map(({ props }) => props.value);
 
 export const valueList = () => screen.UNSAFE_getAllByType(VirtualizedList).at(-1);
 
@@ -58,23 +61,33 @@ function samplesIn(library) {
   return catalog.contentsByFolder[activeFolder(catalog).id].samples;
 }
 
-/** A store with one imported sample, x. */
-export async function storeWithSample({ values, gaps = [], excluded = [] }) {
+async function storeAfter(add) {
   const store = new MemoryStore();
   const library = await Library.open(store);
-  const { id } = activeFolder(library.catalog.getState());
-  await importSamples(library, id, { columns: [{ name: "x", values, gaps }] });
-  await setExcluded(library, samplesIn(library)[0], { values, places: excluded, excluded: true });
+  await add(library, activeFolder(library.catalog.getState()).id);
   return store;
 }
 
-/** The newest sample of the active folder, as the next launch would find it. */
-export async function savedSample(store) {
+/** A store with one lone sample, x. */
+export const storeWithSample = (data) =>
+  storeAfter((library, folderId) => addSample(library, folderId, { name: "x", ...data }));
+
+/** A store with one table. Each column, by its name, is its cells, with NaN for a blank. */
+export function storeWithTable(columns, excludedRows = {}) {
+  const samples = Object.entries(columns).map(([name, cells]) => ({
+    name,
+    ...packColumn({ cells, excluded: excludedRows[name] ?? [] }),
+  }));
+  return storeAfter((library, folderId) =>
+    importTable(library, folderId, { name: "Study", fileName: "study.csv", samples }),
+  );
+}
+
+/** The named or else the newest sample of the active folder, as the next launch would find it. */
+export async function savedSample(store, name) {
   const library = await Library.open(MemoryStore.holding(store.data));
-  const [record] = samplesIn(library);
-  return {
-    ...record,
-    values: await readValues(library, record),
-    gaps: await readGaps(library, record),
-  };
+  const record = samplesIn(library).find((sample) => sample.name === (name ?? sample.name));
+  const { cells, excluded } = await library.inspect((now) => readSampleColumn(now, record));
+  const values = cells.filter((cell) => !Number.isNaN(cell));
+  return { ...record, values, cells, excludedRows: excluded };
 }

@@ -69,3 +69,19 @@ test("the draft of a deleted item goes at the next launch", async () => {
   await open(store);
   expect([...store.data.keys()]).toEqual(["draft:kept"]);
 });
+
+test("one changed character is harmless or reported", async () => {
+  const store = new MemoryStore();
+  const texts = ["12.5", "7".repeat(2100), "3"];
+  await (await open(store)).write("kept", piecesOf(texts));
+  for (const [key, text] of store.data) {
+    for (let at = 0; at < 170; at++) {
+      for (const character of '8x",]} \\') {
+        const changed = MemoryStore.holding(store.data);
+        changed.data.set(key, text.slice(0, at) + character + text.slice(at + 1));
+        const found = await (await open(changed)).read("kept").catch(() => "reported");
+        expect([texts, "reported"]).toContainEqual(found);
+      }
+    }
+  }
+});

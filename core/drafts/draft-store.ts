@@ -6,6 +6,7 @@ import { freshId } from "@/core/storage/bulk";
 import { jobQueue } from "@/core/storage/job-queue";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
 import { padForIos, succeeds } from "@/core/storage/transactional-store";
+import { fingerprint } from "@/domain/records/fingerprint";
 import { sameValues } from "@/domain/same-values";
 
 const PREFIX = "draft:";
@@ -13,9 +14,20 @@ const LONGEST_INLINE = 2000;
 /** At three bytes a character, a part stays under Android's limit for a value. */
 const LONGEST_PART = 200_000;
 
-/** The draft's text in order: short pieces as they are, and long ones by their key. */
-const headSchema = z.array(z.union([z.string(), z.object({ key: z.string() })]));
-type Head = z.infer<typeof headSchema>;
+const partSchema = z.object({ key: z.string(), fingerprint: z.string().optional() });
+type Part = z.infer<typeof partSchema>;
+
+/**
+ * The draft's text in order: short pieces as they are, and long ones by their key. Last comes the
+ * checksum of those entries. Drafts from before format 3 have no checksum and no fingerprints.
+ */
+const headSchema = z.array(z.union([z.string(), partSchema, z.object({ checksum: z.string() })]));
+
+function checkUnchanged(content: unknown, expected: string | undefined): void {
+  if (expected !== undefined && fingerprint(content) !== expected) {
+    throw new RangeError("The draft has changed since it was stored.");
+  }
+}
 
 /** Gives a draft's JSON in pieces. A piece that has not changed is not written again. */
 export type DraftPieces = () => Iterable<string>;
@@ -45,8 +57,8 @@ export class DraftStore {
   private readonly enqueue = jobQueue();
   /** The newest state of each draft that is still to be written; null for a removal. */
   private readonly waiting = new Map<string, DraftPieces | null>();
-  /** The parts of the draft that was written last, as keys by their text. */
-  private parts = new Map<string, string>();
+  /** The parts of the draft that was written last, by their text. */
+  private parts = new Map<string, Part>();
 
   private constructor(
     private readonly store: KeyValueStore,
@@ -105,7 +117,7 @@ export class DraftStore {
     return this.keysOf(owner).length > 1;
   }
 
-  /** Resolves to the draft's JSON, parsed, or to null if there is none. */
+  /** Resolves to the draft's JSON, parsed, or to null if there is none. Rejects if it is damaged. */
   async read(owner: string): Promise<unknown> {
     const pieces = await this.readPieces(owner);
     return pieces && JSON.parse(pieces.join(""));
@@ -117,15 +129,27 @@ export class DraftStore {
       if (head === null) {
         return null;
       }
-      const pieces = headSchema
-        .parse(JSON.parse(head))
-        .map(async (piece) =>
-          typeof piece === "string"
-            ? piece
-            : z.string().parse(JSON.parse((await this.store.get(piece.key)) ?? "")),
-        );
-      return Promise.all(pieces);
+      const entries = headSchema.parse(JSON.parse(head));
+      const pace = pacer();
+      const pieces: string[] = [];
+      for (const entry of entries) {
+        if (typeof entry === "string") {
+          pieces.push(entry);
+        } else if ("key" in entry) {
+          pieces.push(await this.readPart(entry));
+        } else {
+          checkUnchanged(entries.slice(0, -1), entry.checksum);
+        }
+        await pace(0);
+      }
+      return pieces;
     });
+  }
+
+  private async readPart(part: Part): Promise<string> {
+    const piece = z.string().parse(JSON.parse((await this.store.get(part.key)) ?? ""));
+    checkUnchanged(piece, part.fingerprint);
+    return piece;
   }
 
   /** Null removes the draft. Of the states that come while a write is running, the last is kept. */
@@ -144,33 +168,34 @@ export class DraftStore {
   /** New parts go under fresh keys and the head goes last, so a kill leaves the older draft whole. */
   private async replace(owner: string, pieces: DraftPieces): Promise<void> {
     const pace = pacer();
-    const head: Head = [];
-    const parts = new Map<string, string>();
+    const head: (string | Part)[] = [];
+    const parts = new Map<string, Part>();
     for (const piece of cutToSize(pieces())) {
       if (this.waiting.get(owner) === null) {
         return;
       }
-      const key = piece.length > LONGEST_INLINE && (await this.partKey(owner, piece));
-      head.push(key ? { key } : piece);
-      if (key) {
-        parts.set(piece, key);
+      const part = piece.length > LONGEST_INLINE && (await this.storedPart(owner, piece));
+      head.push(part || piece);
+      if (part) {
+        parts.set(piece, part);
       }
       await pace(0);
     }
-    await this.set(headKey(owner), padForIos(JSON.stringify(head)));
+    const checked = [...head, { checksum: fingerprint(head) }];
+    await this.set(headKey(owner), padForIos(JSON.stringify(checked)));
     this.parts = parts;
-    await this.removeAllBut(owner, [headKey(owner), ...parts.values()]);
+    await this.removeAllBut(owner, [headKey(owner), ...[...parts.values()].map(({ key }) => key)]);
   }
 
-  private async partKey(owner: string, piece: string): Promise<string> {
+  private async storedPart(owner: string, piece: string): Promise<Part> {
     const known = this.parts.get(piece);
-    if (known && ownerOf(known) === owner && this.keys.has(known)) {
+    if (known && ownerOf(known.key) === owner && this.keys.has(known.key)) {
       return known;
     }
-    const key = `${headKey(owner)}:${freshId()}`;
-    await this.set(key, JSON.stringify(piece));
-    this.parts.set(piece, key);
-    return key;
+    const part = { key: `${headKey(owner)}:${freshId()}`, fingerprint: fingerprint(piece) };
+    await this.set(part.key, JSON.stringify(piece));
+    this.parts.set(piece, part);
+    return part;
   }
 
   private set(key: string, text: string): Promise<void> {

@@ -83,8 +83,26 @@ test("a draft that outlived its own save is dropped", async () => {
   await press("Save");
   left.forEach(([key, text]) => store.data.set(key, text));
   await restart(store);
-  await press("Resume editing x");
+  expect(draftsIn(store)).toEqual([]);
+  await press("Actions for x");
+  await press("Edit values");
   expect(screen.getByHintText(/^Excluded/)).toHaveDisplayValue("90");
+});
+
+test.each([
+  ["a new sample", ["New sample"], () => keys("1 2")],
+  ["a new name", ["Actions for x", "Edit values"], () => fill("Name", "Mass")],
+])("the draft of %s goes at launch if it was saved", async (_, buttons, change) => {
+  const { store } = await launch(await storeWithSample({ values: [1, 2, 3] }));
+  for (const name of buttons) {
+    await press(name);
+  }
+  await change();
+  const left = draftsIn(store);
+  expect(left).toHaveLength(1);
+  await press("Save");
+  left.forEach(([key, text]) => store.data.set(key, text));
+  await restart(store);
   expect(draftsIn(store)).toEqual([]);
 });
 

@@ -39,18 +39,22 @@ export function rewritten(old: SampleRecord, column: Column): SampleWrite {
   return { record: { ...record, id, createdAt, derived }, bulk };
 }
 
-/** Resolves to the new sample's id. */
+/** Resolves to the new sample's id. An editor chooses it, so that its draft can tell of the save. */
 export async function addSample(
   library: Library,
   folderId: string,
-  data: SampleData,
+  data: SampleData & { readonly id?: string },
 ): Promise<string> {
   const { record, bulk } = newSample(folderId, data, null);
+  const { id = record.id } = data;
   await library.changeContents(folderId, (contents) => {
     const name = checkedName(nameRule(contents.samples), data.name);
-    return { contents: { ...contents, samples: [{ ...record, name }, ...contents.samples] }, bulk };
+    return {
+      contents: { ...contents, samples: [{ ...record, id, name }, ...contents.samples] },
+      bulk,
+    };
   });
-  return record.id;
+  return id;
 }
 
 /** `plan` gets the sample as it is stored when its turn comes, not as the screen read it. */

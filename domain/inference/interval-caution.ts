@@ -1,6 +1,7 @@
 import { showCount, showLevel } from "@/domain/numbers/display";
 import { ZERO_VARIANCE_NOTE } from "@/domain/reports/descriptives";
 import { type Cell, exactCell } from "@/domain/reports/report";
+import type { rowNoun } from "@/domain/tables/column";
 import {
   farthestValue,
   intervalWarning,
@@ -17,25 +18,28 @@ import { binaryProportion, PARAMETERS, type Study } from "./study";
 
 export interface Caution {
   readonly text: readonly Cell[];
-  /** The place among all values of the one that the caution names. */
+  /** The row of the value that the caution names. */
   readonly outlier?: number;
 }
 
-/** A sample's values are numbered as in its editor, where the excluded ones count too. */
+/** A value's row, as in the editor, where blanks and excluded values count too. */
 export type Numbering = (index: number) => number;
+
+export type RowNoun = ReturnType<typeof rowNoun>;
 
 /** What the values show, whatever the level. Finding it takes passes over them. */
 export interface Signs {
   readonly binary: Proportion | null;
   readonly isSkewed: boolean;
   readonly outlier: {
-    readonly place: number;
+    readonly row: number;
+    readonly noun: RowNoun;
     readonly value: number;
     readonly rest: Outcome<Summary>;
   } | null;
 }
 
-export function signsOf(study: Study, rowOf: Numbering): Signs {
+export function signsOf(study: Study, rowOf: Numbering, noun: RowNoun): Signs {
   const observed = "observed" in study ? study.observed : undefined;
   const binary = observed && study.kind === "mean" ? binaryProportion(observed) : null;
   const warning = observed && !binary ? intervalWarning(observed.summary) : null;
@@ -48,14 +52,14 @@ export function signsOf(study: Study, rowOf: Numbering): Signs {
   return {
     binary,
     isSkewed: false,
-    outlier: { place: rowOf(index), value: values[index], rest },
+    outlier: { row: rowOf(index), noun, value: values[index], rest },
   };
 }
 
 function outlierCaution(
   study: Study,
   choices: IntervalChoices,
-  { place, value, rest }: NonNullable<Signs["outlier"]>,
+  { row, noun, value, rest }: NonNullable<Signs["outlier"]>,
 ): Caution {
   const without = isUnavailable(rest)
     ? rest
@@ -63,7 +67,7 @@ function outlierCaution(
   const isPaired = study.kind === "paired";
   const named: Cell[] = isPaired
     ? ["One difference, ", value]
-    : [`Value ${showCount(place + 1)}, `, exactCell(value)];
+    : [`${noun === "row" ? "Row" : "Value"} ${showCount(row + 1)}, `, exactCell(value)];
   const instead = isUnavailable(without)
     ? []
     : [
@@ -73,7 +77,7 @@ function outlierCaution(
       ];
   return {
     text: [...named, ", lies far from the rest.", ...instead],
-    outlier: isPaired ? undefined : place,
+    outlier: isPaired ? undefined : row,
   };
 }
 

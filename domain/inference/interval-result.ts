@@ -17,6 +17,7 @@ import {
   type Caution,
   intervalCaution,
   type Numbering,
+  type RowNoun,
   type Signs,
   signsOf,
 } from "./interval-caution";
@@ -160,11 +161,15 @@ export interface IntervalContext {
   readonly signs: Signs;
 }
 
-export function intervalContext(study: Study, rowOf: Numbering): IntervalContext {
+export function intervalContext(
+  study: Study,
+  rowOf: Numbering,
+  noun: RowNoun = "value",
+): IntervalContext {
   const observed = "observed" in study ? study.observed : undefined;
   return {
     data: observed ? spreadOf(observed.values, observed.summary) : null,
-    signs: signsOf(study, rowOf),
+    signs: signsOf(study, rowOf, noun),
   };
 }
 

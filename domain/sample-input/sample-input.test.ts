@@ -13,6 +13,7 @@ import {
   editRow,
   finishBox,
   inputOf,
+  inputOfSample,
   readText,
   removeAllRows,
   removeRow,
@@ -172,4 +173,12 @@ test("each draft of a long list follows the edit before it, wherever that falls"
     }),
     10,
   );
+});
+
+test("a draft stays when a restore mends its sample, and goes when that is saved", () => {
+  const column = (id) => ({ record: { tableId: "t", n: 2, bulk: { id } }, cells: [1, NaN, 3] });
+  const input = editRow(inputOfSample(column("first")), 0, "5");
+  const json = JSON.parse([...sampleDraftPieces({ name: null, input, bulkId: "first" })].join(""));
+  expect(allValues(runToEnd(readSampleDraft(json, column("first-2"))).input)).toEqual([5, NaN, 3]);
+  expect(runToEnd(readSampleDraft(json, column("second")))).toBeNull();
 });

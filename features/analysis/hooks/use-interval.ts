@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useChoice } from "@/core/state/use-choice";
-import type { Numbering } from "@/domain/inference/interval-caution";
+import type { Numbering, RowNoun } from "@/domain/inference/interval-caution";
 import {
   intervalContext,
   type IntervalResult,
@@ -30,19 +30,20 @@ export interface IntervalView {
 interface IntervalOptions {
   readonly sigma?: NumberInput | null;
   readonly rowOf?: Numbering;
+  readonly noun?: RowNoun;
 }
 
 export function useInterval(
   subject: string,
   study: Study | null,
-  { sigma: typedSigma = null, rowOf = SAME_PLACE }: IntervalOptions = {},
+  { sigma: typedSigma = null, rowOf = SAME_PLACE, noun }: IntervalOptions = {},
 ): IntervalView {
   const level = useLevel();
   const { confidence } = level;
   const [side, setSide] = useChoice<Alternative>(subject, "side", "twoSided");
   const sigma = typedSigma?.value ?? null;
   const refused = firstRefused([level, typedSigma]);
-  const context = useMemo(() => study && intervalContext(study, rowOf), [study, rowOf]);
+  const context = useMemo(() => study && intervalContext(study, rowOf, noun), [study, rowOf, noun]);
   const result = useMemo(
     () =>
       study && context && confidence !== null && !refused

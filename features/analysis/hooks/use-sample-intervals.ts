@@ -7,6 +7,7 @@ import type { SizeBasis } from "@/domain/inference/sample-size";
 import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
+import { rowNoun } from "@/domain/tables/column";
 import { isUnavailable, type Summary } from "@/math";
 import { firstRefused, type NumberInput, type RefusedField } from "@/shared/forms/number-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
@@ -21,9 +22,9 @@ export interface SampleIntervals {
   readonly spread: Report | null;
   readonly report: Report | null;
   readonly refused: RefusedField | null;
-  /** The place among all values of the one that the caution names. */
+  /** The row of the value that the caution names. */
   readonly outlier: number | null;
-  readonly exclude: (place: number) => void;
+  readonly exclude: (row: number) => void;
   readonly includeAll: () => void;
   readonly problem: string | null;
 }
@@ -46,7 +47,7 @@ export function useSampleIntervals(
   const { library } = useServices();
   const { record, study, summary, rowOf } = sample;
   const { runAction, problem } = useAsyncAction();
-  const interval = useInterval(record.id, study, { sigma, rowOf });
+  const interval = useInterval(record.id, study, { sigma, rowOf, noun: rowNoun(record) });
   const { confidence, result } = interval;
   const size = useSampleSize(record.id, sizeBasis(summary, sigma, isBinary), isBinary);
   const spread = useMemo(

@@ -7,56 +7,59 @@ import { usePaced } from "@/core/state/use-paced";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
-const PLACES_A_STEP = 10_000;
+const ROWS_A_STEP = 10_000;
 
 export interface ValuesView {
   readonly isSorted: boolean;
   readonly setSorted: (sorted: boolean) => void;
-  /** The place among all values of the list's row. Null while they are being sorted. */
-  readonly placeAt: ((row: number) => number) | null;
-  readonly toggle: (place: number) => void;
+  /** The sorted list has no blanks. */
+  readonly count: number;
+  /** The sample's row at this index of the list. Null while the values are being sorted. */
+  readonly rowAt: ((index: number) => number) | null;
+  readonly toggle: (row: number) => void;
   readonly problem: string | null;
 }
 
-/** The places of the values from least to greatest. A sort with a comparator would hold the thread. */
-function* sortedPlaces(values: readonly number[]): Generator<number, Uint32Array> {
-  const sorted = Float64Array.from(values).sort();
-  const [places, ties] = [new Uint32Array(values.length), new Uint32Array(values.length)];
-  for (let place = 0; place < values.length; place++) {
-    if (place % PLACES_A_STEP === 0) {
-      yield place / values.length;
+/** The rows of the values from least to greatest. A sort with a comparator would hold the thread. */
+function* sortedRows(cells: readonly number[]): Generator<number, Uint32Array> {
+  const sorted = Float64Array.from(cells.filter((cell) => cell === cell)).sort();
+  const [rows, ties] = [new Uint32Array(sorted.length), new Uint32Array(sorted.length)];
+  for (let row = 0; row < cells.length; row++) {
+    if (row % ROWS_A_STEP === 0) {
+      yield row / cells.length;
+    }
+    if (cells[row] !== cells[row]) {
+      continue;
     }
     let low = 0;
-    let high = values.length;
+    let high = sorted.length;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (sorted[middle] < values[place]) {
+      if (sorted[middle] < cells[row]) {
         low = middle + 1;
       } else {
         high = middle;
       }
     }
-    places[low + ties[low]++] = place;
+    rows[low + ties[low]++] = row;
   }
-  return places;
+  return rows;
 }
 
-export function useValues({ record, cells: allValues, excluded }: LoadedSample): ValuesView {
+export function useValues({ record, cells, excluded }: LoadedSample): ValuesView {
   const { library } = useServices();
   const [isSorted, setSorted] = useChoice(record.id, "sorted", false);
   const { runAction, problem } = useAsyncAction();
-  const sort = useCallback(() => sortedPlaces(isSorted ? allValues : []), [isSorted, allValues]);
-  const { value: places } = usePaced(sort, 30);
+  const sort = useCallback(() => sortedRows(isSorted ? cells : []), [isSorted, cells]);
+  const { value: rows } = usePaced(sort, 30);
   return {
     isSorted,
     setSorted,
-    placeAt: isSorted ? (places ? (row) => places[row] : null) : (row) => row,
-    toggle: (place) =>
+    count: isSorted ? (rows?.length ?? 0) : cells.length,
+    rowAt: isSorted ? (rows ? (index) => rows[index] : null) : (index) => index,
+    toggle: (row) =>
       runAction(() =>
-        setExcluded(library, record, {
-          rows: [place],
-          excluded: !excluded.includes(place),
-        }),
+        setExcluded(library, record, { rows: [row], excluded: !excluded.includes(row) }),
       ),
     problem,
   };

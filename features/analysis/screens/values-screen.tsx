@@ -11,6 +11,7 @@ import type { ScreenProps } from "@/core/navigation";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { showCount, showSampleSize } from "@/domain/numbers/display";
 import { exactText } from "@/domain/numbers/token";
+import { rowNoun } from "@/domain/tables/column";
 import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { useValues } from "@/features/analysis/hooks/use-values";
 import { LoadingPage } from "@/shared/components/loading-page";
@@ -26,30 +27,33 @@ interface ValuesPageProps {
 }
 
 function ValuesPage({ sample }: ValuesPageProps): ReactElement {
-  const { record, cells: allValues, excluded } = sample;
-  const { isSorted, setSorted, placeAt, toggle, problem } = useValues(sample);
+  const { record, cells, excluded } = sample;
+  const { isSorted, setSorted, count, rowAt, toggle, problem } = useValues(sample);
   const { border } = useColors();
   const height = CONTROL_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const paddingBottom = useBottomRoom();
-  const row = (place: number): ReactElement => {
-    const isExcluded = excluded.includes(place);
+  const line = (row: number): ReactElement => {
+    const isExcluded = excluded.includes(row);
+    const isBlank = Number.isNaN(cells[row]);
     return (
       <View style={[layout.row, styles.row, { height, borderColor: border }]}>
         <ThemedText variant="cell" color="secondary" style={styles.number}>
-          {showCount(place + 1)}
+          {showCount(row + 1)}
         </ThemedText>
         <ThemedText
-          variant="number"
-          color={isExcluded ? "secondary" : "text"}
+          variant={isBlank ? "small" : "number"}
+          color={isExcluded || isBlank ? "secondary" : "text"}
           style={[layout.fill, isExcluded && styles.struck]}
         >
-          {exactText(allValues[place])}
+          {isBlank ? "Blank" : exactText(cells[row])}
         </ThemedText>
-        <TextButton
-          label={isExcluded ? "Include" : "Exclude"}
-          spoken={`${isExcluded ? "Include" : "Exclude"} value ${place + 1}`}
-          onPress={() => toggle(place)}
-        />
+        {!isBlank && (
+          <TextButton
+            label={isExcluded ? "Include" : "Exclude"}
+            spoken={`${isExcluded ? "Include" : "Exclude"} ${rowNoun(record)} ${row + 1}`}
+            onPress={() => toggle(row)}
+          />
+        )}
       </View>
     );
   };
@@ -71,15 +75,15 @@ function ValuesPage({ sample }: ValuesPageProps): ReactElement {
       problem={problem}
       toolbar={order}
     >
-      {placeAt ? (
+      {rowAt ? (
         <VirtualizedList<number>
           key={String(isSorted)}
           data={record}
-          getItemCount={() => allValues.length}
-          getItem={(_, index) => placeAt(index)}
+          getItemCount={() => count}
+          getItem={(_, index) => rowAt(index)}
           keyExtractor={String}
           getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
-          renderItem={({ item }) => row(item)}
+          renderItem={({ item }) => line(item)}
           initialNumToRender={16}
           windowSize={3}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { showCount } from "@/domain/numbers/display";
 import { boxText, chosenReading } from "@/domain/sample-input/sample-input";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { Banner } from "@/shared/components/banner";
@@ -34,7 +35,7 @@ function ValuesBox({ form }: InputDockProps): ReactElement {
           errorShownElsewhere
           focusRequest={focus.focusedId === null && focus.request}
           label={label}
-          placeholder={label}
+          placeholder={input.inTable ? `Add row ${showCount(input.rows.length + 1)}` : label}
           help="One a line, or split by spaces, commas or semicolons."
           error={status.errorAt(status.rowCount)}
           value={text}
@@ -50,7 +51,7 @@ function ValuesBox({ form }: InputDockProps): ReactElement {
         variant="outlined"
         label="Paste"
         disabled={resting}
-        onPress={() => guarded(actions.pasteClipboard)}
+        onPress={() => guarded(() => actions.pasteClipboard(focus.focusedId))}
       />
     </View>
   );

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MIN_VALUES } from "@/domain/limits";
-import { showCount, showExtremes } from "@/domain/numbers/display";
+import { counted, showCount, showExtremes } from "@/domain/numbers/display";
+import { overwrittenCount } from "@/domain/sample-input/sample-input";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { TextButton } from "@/shared/components/text-button";
@@ -23,7 +24,12 @@ function errorText({ status }: SampleForm, row: number | undefined): string | nu
   return `Row ${showCount(row + 1)}${count}: ${status.errorAt(row)}`;
 }
 
-function remarkText({ note, input: { open }, status: { tally } }: SampleForm): string {
+function remarkText({ note, input, status: { tally } }: SampleForm): string {
+  const { open } = input;
+  const overwritten = overwrittenCount(input);
+  if (overwritten > 0) {
+    return `The paste replaced ${counted(overwritten, "value")}.`;
+  }
   if (note) {
     return note;
   }
@@ -44,6 +50,7 @@ export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
     status.errorRows.find((index) => index === status.focusedRow) ?? status.errorRows[0];
   const error = errorText(form, errorRow);
   useSpokenError(error, errorRow);
+  const isAlert = error !== null || overwrittenCount(input) > 0;
   const listed = status.errorRows.filter((index) => index < status.rowCount);
   const nextError = listed.find((index) => index > status.focusedRow) ?? listed[0];
   if (progress) {
@@ -61,8 +68,8 @@ export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
         </ThemedText>
         <ThemedText
           variant="small"
-          color={error ? "bad" : "secondary"}
-          role={error ? "alert" : undefined}
+          color={isAlert ? "bad" : "secondary"}
+          role={isAlert ? "alert" : undefined}
         >
           {error ?? remarkText(form)}
         </ThemedText>

@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View, VirtualizedList } from "react-native";
 
-import { rowText } from "@/domain/sample-input/rows";
+import { isBlank, rowText } from "@/domain/sample-input/rows";
 import { useListTarget } from "@/features/samples/hooks/use-list-target";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { PillButton } from "@/shared/components/pill-button";
@@ -32,8 +32,11 @@ function useRowHandlers({ actions, focus, status }: SampleForm): [RowHandlers, b
       remove: (id) => guarded(() => actions.remove(id)),
       focused: moves.focused,
       next: (id) => {
-        const { tally, rowCount, indexOf, idAt } = latest.current;
+        const { tally, rowCount, indexOf, idAt, rowAt } = latest.current;
         const from = indexOf(id);
+        if (from + 1 < rowCount && isBlank(rowAt(from + 1))) {
+          return moves.goToRow(idAt(from + 1));
+        }
         const marked = tally.markedRows.find((index) => index > from && index < rowCount);
         return marked === undefined ? moves.goToBox() : moves.goToRow(idAt(marked));
       },
@@ -90,6 +93,7 @@ export function ValueList({ form }: ValueListProps): ReactElement {
         <ValueRow
           id={id}
           index={index}
+          inTable={form.input.inTable}
           text={rowText(status.rowAt(index))}
           error={status.errorAt(index)}
           isExcluded={status.tally.excludedRows.includes(index)}

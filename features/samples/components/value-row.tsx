@@ -6,7 +6,7 @@ import type { InputActions } from "@/features/samples/hooks/use-sample-input";
 import { IconButton } from "@/shared/components/icon-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { KeypadField } from "@/shared/keypad/keypad-field";
-import { layout } from "@/shared/theme/sizes";
+import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 const LONGEST_SHOWN = 400;
 
@@ -18,6 +18,7 @@ export interface RowHandlers extends Pick<InputActions, "edit" | "remove" | "pas
 interface ValueRowProps {
   readonly id: number;
   readonly index: number;
+  readonly inTable: boolean;
   readonly text: string;
   readonly error: string | undefined;
   readonly isExcluded: boolean;
@@ -32,6 +33,7 @@ interface ValueRowProps {
 export const ValueRow = memo(function ValueRow({
   id,
   index,
+  inTable,
   text,
   error,
   isExcluded,
@@ -50,7 +52,8 @@ export const ValueRow = memo(function ValueRow({
           hideLabel
           errorShownElsewhere
           focusRequest={focusRequest}
-          label={`Value ${index + 1}`}
+          label={`${inTable ? "Row" : "Value"} ${index + 1}`}
+          placeholder={inTable ? "Blank" : undefined}
           value={text.slice(0, LONGEST_SHOWN)}
           error={error}
           help={isExcluded ? "Excluded from the analysis." : undefined}
@@ -68,12 +71,16 @@ export const ValueRow = memo(function ValueRow({
           Excluded
         </ThemedText>
       )}
-      <IconButton
-        label={`Remove value ${index + 1}`}
-        icon="close"
-        resting={resting}
-        onPress={() => handlers.remove(id)}
-      />
+      {inTable && text === "" ? (
+        <View style={{ width: TOUCH_TARGET }} />
+      ) : (
+        <IconButton
+          label={`${inTable ? "Clear row" : "Remove value"} ${index + 1}`}
+          icon="close"
+          resting={resting}
+          onPress={() => handlers.remove(id)}
+        />
+      )}
     </View>
   );
 });

@@ -4,18 +4,19 @@ import { type Control, useWatch } from "react-hook-form";
 import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/use-draft";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
+import { freshId } from "@/core/storage/bulk";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
 import { exclusionRule } from "@/domain/records/sample-edit";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
 import { inputOf, inputOfSample, type SampleInput } from "@/domain/sample-input/sample-input";
 import { type Tally, tallyRows } from "@/domain/sample-input/tally";
-import { sampleColumn } from "@/domain/tables/column";
+import type { SampleColumn } from "@/domain/tables/column";
 import { useNameForm } from "@/shared/forms/use-name-form";
 
 import { type RowFocus, useRowFocus } from "./use-row-focus";
 import { type InputActions, useSampleInput } from "./use-sample-input";
-import { type SampleSaving, type SavedSample, useSampleSaving } from "./use-sample-saving";
+import { type SampleSaving, useSampleSaving } from "./use-sample-saving";
 
 export interface SampleForm extends Omit<SampleSaving, "submit"> {
   readonly control: Control<{ name: string }>;
@@ -35,18 +36,12 @@ export interface SampleForm extends Omit<SampleSaving, "submit"> {
 }
 
 export interface SampleFormSource {
-  readonly original: SavedSample | null;
+  readonly original: SampleColumn | null;
   readonly restored: RestoredDraft<UnsavedSample>;
 }
 
-function storedInput(original: SavedSample | null): SampleInput {
-  return original
-    ? inputOfSample({ record: original.record, cells: original.content })
-    : inputOf([]);
-}
-
-function hasChanged(input: SampleInput, original: SavedSample | null): boolean {
-  const rowsChanged = original ? input.rows !== original.content : input.rows.length > 0;
+function hasChanged(input: SampleInput, original: SampleColumn | null): boolean {
+  const rowsChanged = original ? input.rows !== original.cells : input.rows.length > 0;
   return rowsChanged || input.open.text !== "";
 }
 
@@ -61,27 +56,27 @@ function useSampleName({ original, restored }: SampleFormSource): {
   return { form, changedName: name === first ? null : name };
 }
 
-function useListedTally({ rows, ids }: SampleInput, original: SavedSample | null): Tally {
+function useListedTally({ rows, ids }: SampleInput, original: SampleColumn | null): Tally {
   return useMemo(() => {
     if (!original?.record.excluded.length) {
       return tallyRows(rows);
     }
-    const rule = exclusionRule(sampleColumn(original.record, original.content));
+    const rule = exclusionRule(original);
     return tallyRows(rows, { isExcluded: (index, value) => rule(ids[index], value) });
   }, [rows, ids, original]);
 }
 
 function useSampleDraft(
   { original, restored }: SampleFormSource,
-  { name, input, focusedId }: Omit<UnsavedSample, "bulkId">,
+  { name, input, focusedId, newId }: Omit<UnsavedSample, "bulkId">,
   unsaved: boolean,
 ): KeptDraft {
   const bulkId = original?.record.bulk.id ?? null;
   return useKeptDraft(
     restored,
     useMemo(
-      () => (unsaved ? () => sampleDraftPieces({ name, input, focusedId, bulkId }) : null),
-      [unsaved, name, input, focusedId, bulkId],
+      () => (unsaved ? () => sampleDraftPieces({ name, input, focusedId, bulkId, newId }) : null),
+      [unsaved, name, input, focusedId, bulkId, newId],
     ),
   );
 }
@@ -91,14 +86,17 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
   const { session } = useServices();
   const stack = useStack();
   const { form, changedName } = useSampleName(source);
-  const [first] = useState(() => restored.content?.input ?? storedInput(original));
+  const [first] = useState(
+    () => restored.content?.input ?? (original ? inputOfSample(original) : inputOf([])),
+  );
+  const [newId] = useState(() => (original ? undefined : (restored.content?.newId ?? freshId())));
   const focus = useRowFocus(restored.content?.focusedId);
   const { focusedId } = focus;
   const { input, progress, actions } = useSampleInput(first, focus.moves);
   const status = inputStatus(input, useListedTally(input, original), focusedId);
   const unsaved = changedName !== null || hasChanged(input, original);
-  const draft = useSampleDraft(source, { name: changedName, input, focusedId }, unsaved);
-  const { submit, ...saving } = useSampleSaving(original, input, draft);
+  const draft = useSampleDraft(source, { name: changedName, input, focusedId, newId }, unsaved);
+  const { submit, ...saving } = useSampleSaving({ original, newId }, input, draft);
   const onImported = (): void => {
     actions.discardOpenText();
     if (!original && input.rows.length === 0) {

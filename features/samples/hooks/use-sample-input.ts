@@ -30,7 +30,7 @@ import type { FocusMoves } from "./use-row-focus";
 
 const CUT_SHORT = "That text is too long for the field, so none of it was added. Tap Paste.";
 
-/** Rows are named by id. After whatever adds or removes rows, the keys go to the box. */
+/** Rows are named by id. After whatever adds or removes rows, the keys go to the box, or in a table to the row that was emptied. */
 export interface InputActions {
   readonly type: (text: string) => void;
   /** The text that a keypad key works on. After a list of values, a digit starts a new one. */
@@ -42,7 +42,8 @@ export interface InputActions {
   readonly remove: (id: number) => void;
   readonly clear: () => void;
   readonly undo: () => void;
-  readonly pasteClipboard: () => void;
+  /** In a table it goes over the row that has the focus, if one has. */
+  readonly pasteClipboard: (focusedId: number | null) => void;
   readonly pasteInBox: (paste: Paste) => void;
   readonly pasteInRow: (place: Place, paste: Paste) => void;
 }
@@ -88,6 +89,10 @@ interface PasteJob {
   readonly makeRoom?: Change;
 }
 
+function firstPastedId({ inTable, nextId }: SampleInput, place: Place | null): number {
+  return (inTable ? place?.id : null) ?? nextId;
+}
+
 /** Reads the text between frames. If it is refused, the input stays as it was. */
 async function readPaste(store: InputStore, moves: FocusMoves, job: PasteJob): Promise<void> {
   const { source, place = null, makeRoom = (input) => input } = job;
@@ -109,7 +114,7 @@ async function readPaste(store: InputStore, moves: FocusMoves, job: PasteJob): P
         ? added
         : { ...input, refusal: added.refusal };
     });
-    moves.goToBox(ready.nextId);
+    moves.goToBox(firstPastedId(ready, place));
   } catch (error) {
     apply(store, (input) => ({ ...input, refusal: messageForUser(error) }));
   }
@@ -122,7 +127,11 @@ function pasteActions(
   moves: FocusMoves,
 ): Pick<InputActions, "pasteClipboard" | "pasteInBox" | "pasteInRow"> {
   return {
-    pasteClipboard: () => void readPaste(store, moves, { source: () => clipboardText(clipboard) }),
+    pasteClipboard: (id) => {
+      const atRow = id !== null && store.getState().input.inTable;
+      const place = atRow ? { id, replaces: true } : undefined;
+      void readPaste(store, moves, { source: () => clipboardText(clipboard), place });
+    },
     pasteInBox: (paste) => {
       const { before, selected, after, text } = paste;
       const atEnd = after.trim() === "";
@@ -152,6 +161,13 @@ function inputActions(
       moves.goToBox(shownId);
     }
   };
+  const empty = (change: Change, firstId: number): void => {
+    moveRows(change);
+    const { input, progress } = store.getState();
+    if (input.inTable && progress === null && input.refusal === null) {
+      moves.goToRow(firstId);
+    }
+  };
   return {
     ...pasteActions(store, clipboard, moves),
     type: (text) => {
@@ -170,15 +186,17 @@ function inputActions(
       apply(store, finishBox);
       moves.typedIn(null);
     },
-    answer: (label) =>
-      moveRows((input) => answerQuestion(input, label), store.getState().input.nextId),
+    answer: (label) => {
+      const { input } = store.getState();
+      moveRows((last) => answerQuestion(last, label), firstPastedId(input, input.open.place));
+    },
     discardOpenText: () => moveRows(discardOpenText),
     edit: (id, text) => {
       apply(store, (input) => editRow(input, id, text));
       moves.typedIn(id);
     },
-    remove: (id) => moveRows((input) => removeRow(input, id)),
-    clear: () => moveRows(removeAllRows),
+    remove: (id) => empty((input) => removeRow(input, id), id),
+    clear: () => empty(removeAllRows, 0),
     undo: () => moveRows(undoRemoval, store.getState().input.removals.at(-1)?.ids[0]),
   };
 }

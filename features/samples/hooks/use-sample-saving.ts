@@ -2,16 +2,10 @@ import type { KeptDraft } from "@/core/drafts/use-draft";
 import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
-import type { SampleRecord } from "@/domain/records/index-records";
 import { columnAfterEdit } from "@/domain/records/sample-edit";
 import { allIds, allValues, type SampleInput } from "@/domain/sample-input/sample-input";
-import type { Column } from "@/domain/tables/column";
+import type { Column, SampleColumn } from "@/domain/tables/column";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
-
-export interface SavedSample {
-  readonly record: SampleRecord;
-  readonly content: readonly number[];
-}
 
 export interface SampleSaving {
   readonly busy: boolean;
@@ -20,7 +14,7 @@ export interface SampleSaving {
 }
 
 export function useSampleSaving(
-  original: SavedSample | null,
+  { original, newId }: { readonly original: SampleColumn | null; readonly newId?: string },
   input: SampleInput,
   draft: KeptDraft,
 ): SampleSaving {
@@ -34,7 +28,7 @@ export function useSampleSaving(
     const sampleId = await draft.save(() =>
       original
         ? editSample(library, original.record, { name, change }).then(() => original.record.id)
-        : addSample(library, folder.id, { name, values }),
+        : addSample(library, folder.id, { id: newId, name, values }),
     );
     // This replaces the editor if the analysis is not already beneath it.
     stack.popTo("Analysis", { sampleId });

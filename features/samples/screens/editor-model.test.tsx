@@ -1,6 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { forEachRow } from "@/domain/pairing";
 import { launch } from "@/testing/phone";
 import { draw, seededRandom } from "@/testing/random";
 import {
@@ -11,6 +10,7 @@ import {
   rowTexts,
   savedSample,
   storeWithSample,
+  storeWithTable,
   tap,
   tapField,
 } from "@/testing/sample-editor";
@@ -21,8 +21,8 @@ const RUNS = Number(process.env.EDITOR_RUNS ?? 12);
 const STEPS = 24;
 const BOX = /^(Add values|Values)$/;
 /** Equal neighbours, so that only a row's identity can tell which one is excluded. */
-const STORED = { values: [10, 20, 20, 40, 50], gaps: [1, 2], excluded: [2] };
-const FILE_ROWS = [0, 3, 4, 5, 6];
+const STORED = { values: [10, 20, 20, 40, 50], excluded: [2] };
+const COLUMN = [10, 20, 20, NaN, 50, NaN];
 
 const isNumber = (text) => text !== "" && !Number.isNaN(Number(text));
 
@@ -38,6 +38,10 @@ class Paper {
 
   get rows() {
     return this.all.filter(({ isCrossed }) => !isCrossed);
+  }
+
+  isMarked({ text }) {
+    return !isNumber(text);
   }
 
   enterBox() {
@@ -58,7 +62,7 @@ class Paper {
   next() {
     if (this.pen) {
       const below = this.rows.slice(this.rows.indexOf(this.pen) + 1);
-      this.pen = below.find(({ text }) => !isNumber(text)) ?? null;
+      this.pen = below.find((row) => this.isMarked(row)) ?? null;
     } else {
       this.enterBox();
     }
@@ -89,13 +93,60 @@ class Paper {
   }
 }
 
+/** A table's column on paper: the lines are ruled, and only what stands on them is rubbed out. */
+class RuledPaper extends Paper {
+  constructor(cells) {
+    super(cells.map((cell) => (Number.isNaN(cell) ? "" : cell)));
+  }
+
+  isMarked(row) {
+    return row.text !== "" && super.isMarked(row);
+  }
+
+  next() {
+    const below = this.pen && this.all[this.all.indexOf(this.pen) + 1];
+    return below?.text === "" ? (this.pen = below) : super.next();
+  }
+
+  cross(pick) {
+    this.enterBox();
+    const picked = this.all.filter(pick);
+    const rows = picked.filter(({ text }) => text !== "");
+    this.crossings.push(...(rows.length > 0 ? [{ old: rows.map((row) => [row, row.text]) }] : []));
+    rows.forEach((row) => (row.text = ""));
+    this.pen = picked[0];
+  }
+
+  undo() {
+    this.enterBox();
+    const { old, before, after } = this.crossings.pop();
+    old.forEach(([row, text]) => (row.text = text));
+    this.all.length = this.all.length === after ? before : this.all.length;
+    this.pen = null;
+  }
+
+  paste(texts) {
+    this.enterBox();
+    const before = this.all.length;
+    const at = this.pen ? this.all.indexOf(this.pen) : before;
+    const rows = texts.map((_, i) => (this.all[at + i] ??= { text: "" }));
+    if (this.pen) {
+      const old = rows.map((row) => [row, row.text]);
+      this.crossings.push({ old, before, after: this.all.length });
+    }
+    rows.forEach((row, i) => (row.text = texts[i]));
+    this.pen = null;
+  }
+}
+
 /** Does each step on the screen and on paper. */
 class Session {
-  constructor(seed) {
+  constructor(seed, inTable) {
     const { uniform } = seededRandom(seed);
     this.pick = (choices) => choices[Math.floor(uniform() * choices.length)];
-    this.isNew = seed % 3 === 0;
-    this.paper = new Paper(this.isNew ? [] : STORED.values);
+    this.inTable = inTable;
+    this.isNew = !inTable && seed % 3 === 0;
+    this.paper = inTable ? new RuledPaper(COLUMN) : new Paper(this.isNew ? [] : STORED.values);
   }
 
   async button(text) {
@@ -128,7 +179,7 @@ class Session {
   }
 
   labelOf(row) {
-    return row ? `Value ${this.paper.rows.indexOf(row) + 1}` : BOX;
+    return row ? `${this.inTable ? "Row" : "Value"} ${this.paper.rows.indexOf(row) + 1}` : BOX;
   }
 
   async tapRow(row = this.pick(this.paper.rows)) {
@@ -141,8 +192,8 @@ class Session {
   }
 
   async remove(row = this.pick([this.paper.pen, null]) ?? this.pick(this.paper.rows)) {
-    if (row) {
-      await tap(`Remove ${this.labelOf(row).toLowerCase()}`);
+    if (row && (row.text !== "" || !this.inTable)) {
+      await tap(`${this.inTable ? "Clear" : "Remove"} ${this.labelOf(row).toLowerCase()}`);
       this.paper.cross((other) => other === row);
     }
   }
@@ -180,15 +231,15 @@ class Session {
     );
   }
 
-  /** Removes what is not wanted or cannot be saved, and gives the rows that were saved. */
-  async save(isWanted) {
+  /** Removes what cannot be saved, and gives the rows that were saved. */
+  async save() {
     const { paper } = this;
     await this.tapBox();
     await this.type(" ");
-    for (const row of paper.rows.filter((each) => !isNumber(each.text) || !isWanted(each))) {
+    for (const row of paper.rows.filter((each) => paper.isMarked(each))) {
       await this.remove(row);
     }
-    while (paper.rows.filter((row) => !isExcluded(row)).length < 2) {
+    while (paper.rows.filter((row) => isNumber(row.text) && !isExcluded(row)).length < 2) {
       await this.type("9 ");
     }
     await this.button("Save");
@@ -212,11 +263,16 @@ const WEIGHTS = {
 };
 const MOVES = Object.entries(WEIGHTS).flatMap(([move, weight]) => draw(2 * weight, () => move));
 
-test.each(draw(RUNS, (seed) => seed))(
-  "the editor saves what was entered: seed %i",
-  async (seed) => {
-    const session = new Session(seed);
-    await session.open(await launch(await storeWithSample(STORED)));
+const SEEDS = draw(RUNS, (seed) => seed);
+
+test.each([false, true].flatMap((inTable) => SEEDS.map((seed) => [inTable, seed])))(
+  "the editor saves what was entered: in a table %p, seed %i",
+  async (inTable, seed) => {
+    const session = new Session(seed, inTable);
+    const store = inTable
+      ? storeWithTable({ x: COLUMN, y: [1, 2, 3, 4, 5, 6] }, { x: STORED.excluded })
+      : storeWithSample(STORED);
+    await session.open(await launch(await store));
     const moves = [];
     for (let step = 0; step < STEPS; step++) {
       moves.push(session.pick(MOVES));
@@ -228,13 +284,13 @@ test.each(draw(RUNS, (seed) => seed))(
         box,
       });
     }
-    const rows = await session.save(({ place }) => seed % 3 !== 1 || place !== undefined);
-    const saved = await savedSample(session.phone.store);
-    expect(saved.values).toEqual(rows.map(({ text }) => Number(text)));
-    expect(saved.excluded).toEqual(rows.flatMap((row, place) => (isExcluded(row) ? place : [])));
-    const fileRows = [];
-    forEachRow(saved, (_, row) => fileRows.push(row));
-    const expected = rows.map(({ place }) => FILE_ROWS[place]);
-    expect(saved.fileId && fileRows).toEqual(expected.includes(undefined) ? null : expected);
+    const rows = await session.save();
+    const { cells, excludedRows } = await savedSample(session.phone.store);
+    // Blanks below both the table's last row and the last value make no rows.
+    const kept = rows.filter(
+      (row, at) => "place" in row || rows.slice(at).some(({ text }) => text),
+    );
+    expect(cells).toEqual(kept.map(({ text }) => (text === "" ? NaN : Number(text))));
+    expect(excludedRows).toEqual(rows.flatMap((row, at) => (isExcluded(row) ? at : [])));
   },
 );

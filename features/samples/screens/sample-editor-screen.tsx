@@ -1,23 +1,29 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 
 import { NEW_SAMPLE } from "@/core/drafts/draft-store";
 import { useRestoredDraft } from "@/core/drafts/use-draft";
 import type { ScreenProps } from "@/core/navigation";
+import { useServices } from "@/core/state/services";
 import { useSampleCells, useSampleRecord } from "@/core/state/use-sample";
 import { useFirstReading } from "@/core/state/use-stored";
-import { readSampleDraft } from "@/domain/sample-input/sample-draft";
+import { sourcesById } from "@/domain/records/sources";
+import { isSavedSince, readSampleDraft } from "@/domain/sample-input/sample-draft";
+import { sampleColumn } from "@/domain/tables/column";
 import { SampleEditor } from "@/features/samples/components/sample-editor";
 import type { SampleFormSource } from "@/features/samples/hooks/use-sample-form";
 import { LoadingPage } from "@/shared/components/loading-page";
 
+const DERIVED = "This sample is computed from others, so it cannot be edited.";
+
 function RestoredEditor({ original }: Pick<SampleFormSource, "original">): ReactElement {
-  const record = original?.record;
-  const restored = useRestoredDraft(record?.id ?? NEW_SAMPLE, (json) =>
-    readSampleDraft(
-      json,
-      original ? { record: original.record, cells: original.content } : undefined,
-    ),
-  );
+  const { library } = useServices();
+  const exists = (id: string): boolean =>
+    sourcesById(library.catalog.getState().contentsByFolder).has(id);
+  const restored = useRestoredDraft(original?.record.id ?? NEW_SAMPLE, function* (json) {
+    return isSavedSince(json, original?.record, exists)
+      ? null
+      : yield* readSampleDraft(json, original ?? undefined);
+  });
   return restored ? (
     <SampleEditor original={original} restored={restored} />
   ) : (
@@ -29,8 +35,16 @@ export function SampleEditorScreen({
   route: { params },
 }: ScreenProps<"SampleEditor">): ReactElement {
   const sample = useFirstReading(useSampleCells(useSampleRecord(params.sampleId)));
+  const [record, cells] = sample.ready ? [sample.record, sample.content] : [];
+  const original = useMemo(
+    () => (record && cells ? sampleColumn(record, cells) : null),
+    [record, cells],
+  );
+  if (record?.derived) {
+    return <LoadingPage title="Edit sample" problem={DERIVED} />;
+  }
   if (params.sampleId !== undefined && !sample.ready) {
     return <LoadingPage title="Edit sample" problem={sample.problem} />;
   }
-  return <RestoredEditor original={sample.ready ? sample : null} />;
+  return <RestoredEditor original={original} />;
 }
