@@ -12,6 +12,7 @@ import { bulkKeys, freshId, isBulkKey } from "@/core/storage/bulk";
 import { COPY_PREFIX, FORMAT_VERSION, openCopy } from "@/core/storage/index-copy";
 import type { KeyValueStore } from "@/core/storage/key-value-store";
 import { parseJson } from "@/core/storage/parse-json";
+import { isSameJson } from "@/core/storage/same-json";
 import {
   indexWrites,
   succeeds,
@@ -37,17 +38,20 @@ export interface OpenStore {
   readonly refusal: string | null;
 }
 
+function textOf(storage: TransactionalStore, key: string): Promise<string | null> {
+  return storage.readIndex(key).catch(() => null);
+}
+
 /** The copy of the folder list has a checksum and the format key has none. Null for an empty store. */
 async function storedFormat(
   storage: TransactionalStore,
   keys: readonly string[],
 ): Promise<number | null> {
-  const read = (key: string): Promise<string | null> => storage.readIndex(key).catch(() => null);
-  const copied = openCopy((await read(`${COPY_PREFIX}folders`)) ?? "")?.format;
+  const copied = openCopy((await textOf(storage, `${COPY_PREFIX}folders`)) ?? "")?.format;
   const stated = z
     .int()
     .min(1)
-    .safeParse(parseJson(await read(FORMAT_KEY))).data;
+    .safeParse(parseJson(await textOf(storage, FORMAT_KEY))).data;
   const isOurs = (key: string): boolean =>
     key === "folders" || isBulkKey(key) || !!folderOfKey(key);
   return copied ?? stated ?? (keys.some(isOurs) ? 1 : null);
@@ -55,13 +59,13 @@ async function storedFormat(
 
 /** The writes that make the store hold this catalog. What could not be read is left alone. */
 async function repairs({ storage, reader }: Reading, catalog: Catalog): Promise<Write[]> {
-  const wanted: Write[] = [
-    ...indexesOf(catalog).flatMap((index) =>
-      reader.failed.has(index[0]) ? [] : indexWrites(index),
-    ),
-    [FORMAT_KEY, String(FORMAT_VERSION)],
-  ];
-  const found = await Promise.all(wanted.map(([key]) => storage.readIndex(key).catch(() => null)));
+  const wanted: Write[] = [[FORMAT_KEY, String(FORMAT_VERSION)]];
+  for (const [key, content] of indexesOf(catalog).filter(([one]) => !reader.failed.has(one))) {
+    // A schema puts fields in its own order, which is no reason to write them again.
+    const stored = parseJson(await textOf(storage, key));
+    wanted.push(...indexWrites([key, isSameJson(stored, content) ? stored : content]));
+  }
+  const found = await Promise.all(wanted.map(([key]) => textOf(storage, key)));
   return wanted.filter(([, text], i) => found[i]?.trimEnd() !== text);
 }
 

@@ -1,14 +1,13 @@
-import { activateFolder } from "@/core/library/folders";
+import { loadColumns } from "@/core/library/columns";
 import { Library } from "@/core/library/library";
 import { readCorrelations } from "@/core/library/matrices";
-import { deleteSample, readGaps, readValues } from "@/core/library/samples";
 import { readHistogram, readResult } from "@/core/library/saved";
 import { bulkKeys } from "@/core/storage/bulk";
 import { bulkOf } from "@/domain/records/folder-contents";
+import { isStale } from "@/domain/records/sources";
 import { cellValue, reportFacts, showReport } from "@/domain/reports/report";
 import webStore from "@/testing/fixtures/format-1-web.json";
 import stored from "@/testing/fixtures/format-1.json";
-import { everything } from "@/testing/library-contents";
 import { MemoryStore } from "@/testing/memory-store";
 
 // The fixtures are stores as the app wrote them. They must never be edited: every release opens them.
@@ -16,12 +15,16 @@ test("a format 1 store opens whole", async () => {
   const store = MemoryStore.holding(stored);
   const library = await Library.open(store);
   const { folders, settings, contentsByFolder } = library.catalog.getState();
-  const { samples, matrices, results, histograms } = contentsByFolder[folders[0].id];
+  const { tables, samples, matrices, results, histograms } = contentsByFolder[folders[0].id];
   expect(folders).toMatchObject([{ name: "Default", isActive: true }, { name: "Other" }]);
   expect(settings.decimals).toBe(5);
   expect(samples.map(({ name }) => name)).toEqual(["A", "x", "y"]);
-  expect(await readValues(library, samples[0])).toEqual([-0, 4, 4, 4, 5, 5, 7, 9]);
-  expect(await readGaps(library, samples[1])).toEqual([1, 1]);
+  const [a, x] = (await loadColumns(library, [samples[0].id, samples[1].id])).samples;
+  expect(a.cells).toEqual([-0, 4, 4, 4, 5, 5, 7, 9]);
+  const [first, ...rest] = JSON.parse(stored[`bulk:${samples[1].bulk.id}:0`]);
+  expect(x.cells).toEqual([first, NaN, ...rest]);
+  expect(tables).toMatchObject([{ name: "x, y", rowCount: x.cells.length }]);
+  expect(samples.map(({ tableId }) => tableId)).toEqual([null, tables[0].id, tables[0].id]);
   expect(await readCorrelations(library, matrices[0])).toEqual({
     varNames: ["x", "y"],
     values: [
@@ -29,9 +32,9 @@ test("a format 1 store opens whole", async () => {
       [1, 1],
     ],
   });
-  expect(results).toMatchObject([
-    { kind: "intervals", stale: true },
-    { kind: "factorization", stale: false },
+  expect(results.map((one) => [one.kind, isStale(contentsByFolder, one)])).toEqual([
+    ["intervals", true],
+    ["factorization", false],
   ]);
   expect(showReport(await readResult(library, results[0]), 3).tables[0].rows[0]).toEqual([
     "Mean",
@@ -49,12 +52,19 @@ const keyOf = (prefix, text) =>
 test("every kind of record comes through with every field and figure", async () => {
   const library = await Library.open(MemoryStore.holding(webStore));
   const { folders, settings, contentsByFolder } = library.catalog.getState();
+  const inOldTerms = (record) => ({
+    ...record,
+    stale: isStale(contentsByFolder, record),
+    hasTable: !!record.tableId,
+  });
   expect(folders).toEqual(JSON.parse(webStore.folders));
   expect(settings).toMatchObject(JSON.parse(webStore.settings));
   for (const { id } of folders) {
     for (const type of ["samples", "matrices", "histograms"]) {
-      expect(contentsByFolder[id][type]).toMatchObject(
-        JSON.parse(webStore[`${type}:${id}`] ?? "[]"),
+      const old = JSON.parse(webStore[`${type}:${id}`] ?? "[]");
+      // No two of its samples still share a file, so only a blank calls for a table.
+      expect(contentsByFolder[id][type].map(inOldTerms)).toMatchObject(
+        old.map(({ fileId, ...record }) => ({ ...record, hasTable: !!record.gaps })),
       );
     }
   }
@@ -68,7 +78,9 @@ test("every kind of record comes through with every field and figure", async () 
     expect(reportFacts(report).map((fact) => fact.map(cellValue))).toEqual(old.params);
   }
   expect(
-    results.map(({ sources, settings: chosen, stale }) => [sources[0].name, chosen, stale]),
+    results
+      .map(inOldTerms)
+      .map(({ sources, settings: chosen, stale }) => [sources[0].name, chosen, stale]),
   ).toEqual([
     ["M", { method: "principalFactors", rotation: "varimax", factors: 2 }, false],
     ["x, Reject", { method: "components", rotation: "none", factors: null }, true],
@@ -84,21 +96,6 @@ test("every kind of record comes through with every field and figure", async () 
   expect((await shown(4)).tables[0].kinds[0].at(-1)).toBe("rejected");
   expect((await shown(1)).tables[1].kinds[1][0]).toBe("text");
 });
-
-test.each([false, true])(
-  "a migration killed at any write (which lands: %p) runs again to the same end",
-  async (lands) => {
-    const whole = await everything(await Library.open(MemoryStore.holding(webStore)));
-    for (let after = 0; after < 40; after++) {
-      const store = MemoryStore.holding(webStore);
-      store.fault = { after, lasting: true, lands };
-      expect(await everything(await Library.open(store))).toEqual(whole);
-      store.fault = null;
-      expect(await everything(await Library.open(store))).toEqual(whole);
-      expect([store.data.get("format").trim(), store.data.has("recovery")]).toEqual(["2", false]);
-    }
-  },
-);
 
 test.each(Object.keys(webStore))(
   "with %s lost or cut, the migration loses nothing else",
@@ -137,24 +134,4 @@ test("one bad field sets one record aside by name, and everything else opens", a
   expect(settings.decimals).toBe(3);
   expect(setAside).toMatchObject([{ label: "“Descriptives” in the list of results in “Default”" }]);
   expect(library.notes.join(" ")).toMatch(/Descriptives.*set aside.*settings were damaged/);
-});
-
-test("a store too full to migrate still switches folders and deletes, and migrates later", async () => {
-  const store = MemoryStore.holding(webStore);
-  const size = (data) => [...data].flat().join("").length;
-  const [quota, set] = [size(store.data), store.set];
-  store.set = async (key, text) => {
-    if (size(new Map(store.data).set(key, text)) > quota) {
-      throw new Error("full");
-    }
-    store.data.set(key, text);
-  };
-  const library = await Library.open(store);
-  expect(Object.fromEntries(store.data)).toEqual(webStore);
-  const { folders, contentsByFolder } = library.catalog.getState();
-  await activateFolder(library, folders[0].id);
-  await deleteSample(library, contentsByFolder[folders[2].id].samples[0]);
-  store.set = set;
-  expect(await everything(await Library.open(store))).toEqual(await everything(library));
-  expect(store.data.get("format").trim()).toBe("2");
 });

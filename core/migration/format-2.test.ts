@@ -1,11 +1,13 @@
 import { readFileSync } from "node:fs";
 
+import { loadColumns } from "@/core/library/columns";
 import { Library } from "@/core/library/library";
 import { readCorrelations } from "@/core/library/matrices";
-import { readGaps, readValues } from "@/core/library/samples";
 import { readHistogram, readResult } from "@/core/library/saved";
+import { copyText } from "@/core/storage/index-copy";
+import { isStale } from "@/domain/records/sources";
 import stored from "@/testing/fixtures/format-2.json";
-import { restore } from "@/testing/library-contents";
+import { everything, restore } from "@/testing/library-contents";
 import { MemoryStore } from "@/testing/memory-store";
 
 const backup = readFileSync("testing/fixtures/backup-1.jsonl", "utf8");
@@ -34,8 +36,11 @@ describe.each([
   });
   const records = (type) => {
     const { folders, contentsByFolder } = library.catalog.getState();
-    return folders.flatMap(({ id }) => contentsByFolder[id][type]);
+    return folders
+      .flatMap(({ id }) => contentsByFolder[id][type])
+      .map((record) => ({ ...record, stale: isStale(contentsByFolder, record) }));
   };
+  const column = async (name) => (await loadColumns(library, [sample(name).id])).samples[0];
   const sample = (name) => records("samples").find((record) => record.name === name);
 
   test("its folders and settings, with nothing set aside", () => {
@@ -51,15 +56,29 @@ describe.each([
     expect(records("samples").map(({ name, n, mean }) => [name, n, mean])).toEqual(
       oldRecords("samples").map(({ name, n, mean }) => [name, n, mean]),
     );
-    expect(await readValues(library, sample("Größe, “µm”"))).toEqual([
+    expect((await column("Größe, “µm”")).cells).toEqual([
       -0, 9.8, 10.1, 98.2, 10.4, 9.9, 10.2, 9.7, 10, 10.3,
     ]);
-    expect(await readValues(library, sample("Long"))).toEqual(
-      Array.from({ length: 25_010 }, (__, i) => i % 10),
-    );
-    expect(await readValues(library, sample("y"))).toEqual([11, 36, 42, 580, 62, 70, 83, 94]);
-    expect(await readGaps(library, sample("y"))).toEqual([1, 1]);
-    expect(sample("y").excluded).toEqual([3]);
+    expect((await column("Long")).cells).toEqual(Array.from({ length: 25_010 }, (__, i) => i % 10));
+    expect(await Promise.all([..."xyzpqr"].map(column))).toMatchObject([
+      { cells: [10, 20, NaN, 40, 57, 60, 71, 80, 95], excluded: [] },
+      { cells: [11, NaN, 36, 42, 580, 62, 70, 83, 94], excluded: [4] },
+      { cells: [3, 1, 4, 1, 5, 9, 2, 6, NaN], excluded: [] },
+      { cells: [1, 3, 4, 5, 6] },
+      { cells: [2, NaN, 5, 9, 11, 12] },
+      { cells: [7, 1, 8, 2, 8] },
+    ]);
+    expect((await column("Größe, “µm”")).excluded).toEqual([3]);
+  });
+
+  test("samples that shared a file as a table, and one with a blank as a table of its own", () => {
+    const columns = ({ id }) => records("samples").filter(({ tableId }) => tableId === id);
+    expect(
+      records("tables").map((table) => [table.name, table.rowCount, columns(table).length]),
+    ).toEqual([
+      ["q", 6, 1],
+      ["x, y, z", 9, 3],
+    ]);
   });
 
   test("its matrices, with their settings", async () => {
@@ -88,7 +107,7 @@ describe.each([
         title,
         line,
         settings,
-        sources,
+        sources: sources.map(({ id, name }) => ({ id, name })),
         stale,
       })),
     );
@@ -104,4 +123,29 @@ describe.each([
       expect(await readHistogram(library, histogram)).toEqual(oldBulk(old[i]));
     }
   });
+});
+
+test("a restore that format 2 left unfinished is finished, even through a kill", async () => {
+  const keys = ["samples", "results"].map((type) => `${type}:${oldFolders[0].id}`);
+  const staged = keys.flatMap((key) => [`copy:${key}`, key]).map((key, i) => [key, `bulk:s${i}:0`]);
+  const cutOff = new Map(Object.entries({ ...stored, journal: JSON.stringify(staged) }));
+  for (const [key, from] of staged) {
+    cutOff.set(from, stored[key]).set(key, key.startsWith("copy:") ? copyText("[]", 2) : "[]");
+  }
+  const whole = await everything(await Library.open(MemoryStore.holding(stored)));
+  for (let after = 0, isKilled = true; isKilled; after++) {
+    const store = Object.assign(MemoryStore.holding(cutOff), { fault: { after, lasting: true } });
+    await Library.open(store);
+    isKilled = store.fault.after < 0;
+    store.fault = null;
+    expect(await everything(await Library.open(store))).toEqual(whole);
+    expect([...store.data.keys()].filter((key) => /^(journal|bulk:s\d)/.test(key))).toEqual([]);
+  }
+});
+
+test("a sample whose exclusions are damaged is reported, not opened without them", async () => {
+  const key = `samples:${oldFolders[0].id}`;
+  const damaged = stored[key].replace('"excluded":[3]', '"excluded":[3.5]');
+  const store = MemoryStore.holding({ ...stored, [key]: damaged, [`copy:${key}`]: "" });
+  expect((await Library.open(store)).notes[0]).toMatch(/^“y” in .* set aside/);
 });
