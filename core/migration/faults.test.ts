@@ -31,7 +31,8 @@ describe.each([
   test("that is killed at any write runs again to the same end", async () => {
     const unharmed = MemoryStore.holding(stored);
     const catalog = (await Library.open(unharmed)).catalog.getState();
-    const expectWhole = (library) => expect([library.catalog.getState(), library.notes]).toEqual([catalog, []]);
+    const expectWhole = (library) =>
+      expect([library.catalog.getState(), library.notes]).toEqual([catalog, []]);
     for (let after = 0, isKilled = true; isKilled; after++) {
       const store = MemoryStore.holding(stored);
       store.fault = { after, lasting: true };
@@ -90,9 +91,9 @@ describe.each([
         }
         store.capacity = Infinity;
         library = await Library.open(store);
-expectMigrated(store);
-await activateFolder(library, named(roomy, "Default").id);
-expect(await afterDeleting(library)).toBe(await afterDeleting(roomy));
+        expectMigrated(store);
+        await activateFolder(library, named(roomy, "Default").id);
+        expect(await afterDeleting(library)).toBe(await afterDeleting(roomy));
       },
     );
   });

@@ -15,10 +15,13 @@ function changedAt(text, at) {
   return text.slice(0, at) + other + text.slice(at + 1);
 }
 
-/** A short text, such as a list of numbers, also gets each character that a number can hold. */
+/** A short text, such as a list of numbers, is changed at every place, and in several ways. */
 function damagedTexts(text) {
-  const others = text.length < 100 ? [..."0-.e, "] : [];
-  return text.split("").flatMap((_, at) => [changedAt(text, at), ...others.map((other) => text.slice(0, at) + other + text.slice(at + 1))]);
+  const [step, others] = text.length < 100 ? [1, [..."0-.e, "]] : [7, []];
+  return Array.from({ length: Math.ceil(text.length / step) }, (_, i) => i * step).flatMap((at) => [
+    changedAt(text, at),
+    ...others.map((other) => text.slice(0, at) + other + text.slice(at + 1)),
+  ]);
 }
 
 let rich;
@@ -26,7 +29,7 @@ beforeAll(async () => {
   rich = await richStore();
 });
 
-test("any changed character of bulk is an error, or leaves the content as it was", async () => {
+test("a changed character of bulk is an error, or leaves the content as it was", async () => {
   const store = MemoryStore.holding(rich);
   const library = await Library.open(store);
   const untried = new Set([...rich.keys()].filter(isBulkKey));

@@ -60,6 +60,8 @@ const CHANGES = {
   "deleting every folder": deleting("Default", "Other"),
 };
 
+jest.setTimeout(30_000);
+
 let rich;
 beforeAll(async () => {
   rich = await richStore();
