@@ -4,11 +4,11 @@ import { parseAny, readContent } from "@/core/storage/content";
 import { succeeds } from "@/core/storage/transactional-store";
 import {
   allItems,
+  contentLineage,
   type ContentRecord,
   contentRecordsOf,
   type ContentsByFolder,
 } from "@/domain/records/folder-contents";
-import { lineageOf } from "@/domain/records/index-records";
 
 /**
  * For each record on this device that can no longer be read, the backup's record with the very
@@ -21,10 +21,10 @@ export async function findMends(
 ): Promise<Map<string, ContentRecord>> {
   const offered = allItems(backedUp).flatMap(contentRecordsOf);
   const byFingerprint = new Map(offered.map((record) => [record.fingerprint ?? record.id, record]));
-  const byLineage = new Map(offered.map((record) => [lineageOf(record.bulk), record]));
+  const byLineage = new Map(offered.map((record) => [contentLineage(record), record]));
   const mends = new Map<string, ContentRecord>();
   for (const here of allItems(catalog.contentsByFolder).flatMap(contentRecordsOf)) {
-    const same = byFingerprint.get(here.fingerprint ?? "") ?? byLineage.get(lineageOf(here.bulk));
+    const same = byFingerprint.get(here.fingerprint ?? "") ?? byLineage.get(contentLineage(here));
     if (same && !(await succeeds(readContent(storage, here, parseAny)))) {
       mends.set(here.id, same);
     }

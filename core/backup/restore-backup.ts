@@ -79,7 +79,7 @@ function filler(
     ...("gaps" in from &&
       "gaps" in record && {
         gaps: from.gaps && record.tableId !== null ? copy(from.gaps, from.gaps) : null,
-        rowCount: from.rowCount,
+        rowCount: record.fingerprint === null ? from.rowCount : record.rowCount,
       }),
   });
 }

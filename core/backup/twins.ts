@@ -3,6 +3,7 @@
 import { freshId } from "@/core/storage/bulk";
 import {
   allItems,
+  contentLineage,
   type ContentRecord,
   contentRecordsOf,
   type ContentsByFolder,
@@ -64,7 +65,7 @@ function holdsSame(a: ContentRecord, b: ContentRecord): boolean {
   return (
     besides(a) === besides(b) &&
     ((a.fingerprint !== null && a.fingerprint === b.fingerprint) ||
-      (byLineage && lineageOf(a.bulk) === lineageOf(b.bulk)))
+      (byLineage && contentLineage(a) === contentLineage(b)))
   );
 }
 
@@ -72,6 +73,8 @@ class TwinFinder implements Twins {
   readonly present = new Set<string>();
   private readonly ids = new Map<string, string>();
   private readonly claimed = new Set<Placed>();
+  /** Two tables never become one, which would pair their rows. */
+  private readonly claimedTables = new Set<string>();
   private readonly byKey: Map<string, Placed[]>;
   private readonly taken: Set<string>;
 
@@ -96,7 +99,8 @@ class TwinFinder implements Twins {
           this.candidates(column).find((one) => one.tableId === tableId && !twins.has(one)),
         );
       }
-      if (!twins.has(undefined)) {
+      if (!twins.has(undefined) && !this.claimedTables.has(tableId)) {
+        this.claimedTables.add(tableId);
         this.ids.set(id, tableId);
         this.present.add(id);
         return [...twins].forEach((twin, i) => this.settle(columns[i], twin));

@@ -2,6 +2,7 @@ import { type Pace, runPaced, stageOf } from "@/core/pacing";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import { nameOfSelection, oldestFirst } from "@/domain/records/sample";
 import { sourcesById } from "@/domain/records/sources";
+import { Refusal } from "@/domain/refusal";
 import {
   type Alignment,
   alignmentRemarks,
@@ -57,9 +58,10 @@ async function storeMatrix(
     const name = nameOfSelection(samples, contentsOf(library.catalog.getState(), folderId).samples);
     return addMatrix(library, folderId, { name, varNames, values, source });
   }
-  const own =
-    existing.k === samples.length ? await readCorrelations(library, existing) : { varNames };
-  await rebuildMatrix(library, existing, { varNames: own.varNames, values, source });
+  // Damaged correlations are no obstacle to computing them again.
+  const own = await readCorrelations(library, existing).catch(() => null);
+  const names = own?.varNames.length === samples.length ? own.varNames : varNames;
+  await rebuildMatrix(library, existing, { varNames: names, values, source });
   return existing.id;
 }
 
@@ -71,6 +73,9 @@ export async function buildMatrix(
 ): Promise<CorrelationOutcome> {
   const found = sourcesById(library.catalog.getState().contentsByFolder).get(matrixId ?? "");
   const existing = found && "k" in found ? found : undefined;
+  if (matrixId !== undefined && !existing) {
+    throw new Refusal("That item has been deleted.");
+  }
   await rebuildStaleSamples(library, existing ? sampleIds : []);
   const loaded = await loadColumns(library, sampleIds, { pace: stageOf(pace, 0, READING_SHARE) });
   const samples =

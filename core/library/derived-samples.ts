@@ -9,7 +9,7 @@ import type { Columns } from "@/domain/tables/alignment";
 import { packColumn, withCells } from "@/domain/tables/column";
 import { deriveCells } from "@/domain/tables/derive";
 
-import { columnRecord, readColumns, readSampleColumn } from "./columns";
+import { columnRecord, readColumns, readSampleColumn, tableOfGroups } from "./columns";
 import type { Library, Snapshot } from "./library";
 import { newSample, rewritten, type SampleWrite, updateSample } from "./samples";
 
@@ -26,16 +26,23 @@ interface Derivation {
 
 async function derive(
   snapshot: Snapshot,
-  { name, recipe }: NamedRecipe,
+  { name, recipe, tableId }: NamedRecipe & Pick<SampleRecord, "tableId">,
   earlier?: Columns,
 ): Promise<Derivation> {
   const ids = recipeSourceIds(recipe);
+  const all = snapshot.catalog.contentsByFolder;
+  const records = ids.map((id) => columnRecord(all, id));
+  const tableIds = records.map((one) =>
+    "n" in one ? one.tableId : tableOfGroups(all, one.id)?.id,
+  );
+  if (tableId === null || tableIds.some((id) => id !== tableId)) {
+    throw new Refusal(`${quoted(name)} can be computed only from the columns of its own table.`);
+  }
   const sources = await readColumns(snapshot, ids, { earlier });
   const { cells, excludedCount } = deriveCells(recipe, sources);
   if (cells.filter((value) => value === value).length < MIN_VALUES) {
     throw new Refusal(`${quoted(name)} would have fewer than ${MIN_VALUES} values.`);
   }
-  const records = ids.map((id) => columnRecord(snapshot.catalog.contentsByFolder, id));
   return {
     sources,
     cells,
@@ -54,14 +61,14 @@ export async function addDerivedSamples(
     const taken = namesOf(contents.samples);
     let earlier: Columns | undefined;
     for (const named of recipes) {
-      const { sources, cells, derived } = await derive(snapshot, named, earlier);
+      const { sources, cells, derived } = await derive(snapshot, { ...named, tableId }, earlier);
       const data = { name: claimName(named.name, taken), ...packColumn({ cells, excluded: [] }) };
       const { record, bulk } = newSample(folderId, data, tableId);
       added.push({ record: { ...record, derived }, bulk });
       earlier = sources;
     }
     const samples = [...contents.samples];
-    const at = tableId === null ? 0 : samples.map((one) => one.tableId).lastIndexOf(tableId) + 1;
+    const at = samples.map((one) => one.tableId).lastIndexOf(tableId) + 1;
     samples.splice(at, 0, ...added.map(({ record }) => record));
     return { contents: { ...contents, samples }, bulk: added.flatMap(({ bulk }) => bulk) };
   });
@@ -77,7 +84,7 @@ export async function rebuildStaleSamples(library: Library, ids: readonly string
       const { recipe } = sample.derived;
       await rebuildStaleSamples(library, sourceIdsOf(sample));
       await updateSample(library, sample, async (record, snapshot) => {
-        const { cells, derived } = await derive(snapshot, { name: record.name, recipe });
+        const { cells, derived } = await derive(snapshot, { ...record, recipe });
         // Damaged values are no obstacle to computing them again.
         const old = await readSampleColumn(snapshot, record).catch(() => ({ cells, excluded: [] }));
         return rewritten({ ...record, derived }, withCells(old, cells));

@@ -1,9 +1,11 @@
 import type { Pace } from "@/core/pacing";
 import { type Bulk, freshId, groupsBulk } from "@/core/storage/bulk";
+import { quoted } from "@/domain/numbers/token";
 import type { FolderContents } from "@/domain/records/folder-contents";
 import type { GroupColumnRecord, SampleRecord, TableRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
 import type { SampleData } from "@/domain/records/sample";
+import { Refusal } from "@/domain/refusal";
 import { rowCountOf } from "@/domain/tables/column";
 import {
   fingerprintOfGroups,
@@ -126,6 +128,9 @@ export function setGroupCell(
 ): Promise<void> {
   return changeGroups(library, address, ({ labels, codes }, contents) => {
     const chosen = labels.findIndex((other) => other === label);
+    if (label !== null && chosen < 0) {
+      throw new Refusal(`There is no longer a group ${quoted(label)}.`);
+    }
     return [{ labels, codes: codes.map((code, at) => (at === row ? chosen : code)) }, contents];
   });
 }

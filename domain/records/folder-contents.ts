@@ -1,14 +1,15 @@
 import { counted } from "@/domain/numbers/display";
 import { sameValues } from "@/domain/same-values";
 
-import type {
-  BulkRef,
-  GroupColumnRecord,
-  HistogramRecord,
-  MatrixRecord,
-  ResultRecord,
-  SampleRecord,
-  TableRecord,
+import {
+  type BulkRef,
+  type GroupColumnRecord,
+  type HistogramRecord,
+  lineageOf,
+  type MatrixRecord,
+  type ResultRecord,
+  type SampleRecord,
+  type TableRecord,
 } from "./index-records";
 
 /** Everything in one folder. */
@@ -52,6 +53,11 @@ export function contentRecordsOf(item: ItemRecord): readonly ContentRecord[] {
 
 export function bulkRefsOf({ bulk, gaps }: { bulk: BulkRef; gaps?: BulkRef | null }): BulkRef[] {
   return gaps ? [bulk, gaps] : [bulk];
+}
+
+/** Records that share this were stored with one content: the same values, and the same gaps. */
+export function contentLineage(record: ContentRecord): string {
+  return bulkRefsOf(record).map(lineageOf).join();
 }
 
 export function bulkOf(contents: FolderContents | null): BulkRef[] {

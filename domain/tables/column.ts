@@ -30,11 +30,14 @@ export function rowCountOf({ values, gaps }: PackedValues): number {
   return gaps.reduce((rows, x, i) => rows + (i % 2) * x, values.length);
 }
 
-/** The runs that have a value after them. */
+/** The runs that have a value after them. Runs that touch are joined. */
 export function innerGaps({ values, gaps }: PackedValues): Gaps {
   const inner: number[] = [];
   for (let run = 0, blanks = 0; gaps[run] - blanks < values.length; run += 2) {
-    if (gaps[run + 1] > 0) {
+    const last = inner.length - 1;
+    if (last > 0 && inner[last - 1] + inner[last] === gaps[run]) {
+      inner[last] += gaps[run + 1];
+    } else if (gaps[run + 1] > 0) {
       inner.push(gaps[run], gaps[run + 1]);
     }
     blanks += gaps[run + 1];
