@@ -9,7 +9,6 @@ import { intervalContext, intervalResult } from "@/domain/inference/interval-res
 import { sizeResult } from "@/domain/inference/sample-size";
 import { sampleSpreadReport, spreadReport } from "@/domain/inference/spread-intervals";
 import { comparisonStudy, proportionStudy, summaryStudy } from "@/domain/inference/study";
-import { pairingOf } from "@/domain/pairing";
 import { resultSchema } from "@/domain/records/index-records";
 import { FITS } from "@/domain/records/saved-histogram";
 import { reportCsv } from "@/domain/reports/csv-export";
@@ -19,6 +18,8 @@ import { fitResult } from "@/domain/reports/fit";
 import { histogramReport } from "@/domain/reports/histogram";
 import { printPage } from "@/domain/reports/print-page";
 import { reportSchema, showLine, showReport } from "@/domain/reports/report";
+import { alignSamples } from "@/domain/tables/alignment";
+import { sampleColumn } from "@/domain/tables/column";
 import { correlate, factorize, isUnavailable } from "@/math";
 import { assertProperty } from "@/testing/assertions";
 
@@ -62,6 +63,8 @@ const choices = fc.record({
   isCentred: fc.boolean(),
 });
 
+const columnOf = (cells) =>
+  sampleColumn({ name: "S", n: cells.length, excluded: [], tableId: null, derived: null }, cells);
 const stored = (record) => JSON.parse(JSON.stringify(record));
 
 function expectFigures(...texts) {
@@ -123,7 +126,7 @@ describe("at the ends of what the app takes, a result opens again and shows no N
   test("of a sample", () => {
     assertProperty(
       fc.property(values, choices, (numbers, chosen) => {
-        const sample = loadSample({ name: "S", n: numbers.length, excluded: [] }, numbers);
+        const sample = loadSample(columnOf(numbers));
         const interval = expectStudy(sample.study, chosen, {
           mean: chosen.mean,
           sd: chosen.positive,
@@ -168,15 +171,8 @@ describe("at the ends of what the app takes, a result opens again and shows no N
       fc.property(values, values, fc.boolean(), choices, (a, b, paired, chosen) => {
         const samples = [a, b]
           .map((numbers) => (paired ? numbers.slice(0, Math.min(a.length, b.length)) : numbers))
-          .map((kept) => ({
-            name: "S",
-            values: kept,
-            n: kept.length,
-            fileId: null,
-            gaps: [],
-            excluded: [],
-          }));
-        const study = comparisonStudy(samples, paired ? pairingOf(samples, "comparison") : null);
+          .map(columnOf);
+        const study = comparisonStudy(samples, paired ? alignSamples(samples, "comparison") : null);
         expectStudy(study, { ...chosen, sigma: null }, { difference: chosen.mean });
       }),
       RUNS,

@@ -1,12 +1,13 @@
 import { histogramOf, loadSample } from "@/domain/analysis/sample-analysis";
 import { descriptivesReport } from "@/domain/reports/descriptives";
+import { sampleColumn } from "@/domain/tables/column";
 import { backupOf, restore } from "@/testing/library-contents";
 import { MemoryStore } from "@/testing/memory-store";
 
 import { activeFolder } from "./catalog";
 import { Library } from "./library";
 import { addSample, renameSample, setExcluded } from "./samples";
-import { deleteSaved, isSaved, saveHistogram, saveResult } from "./saved";
+import { isSaved, saveHistogram, saveResult } from "./saved";
 
 const values = [2, 4, 4, 4, 5, 5, 7, 9];
 
@@ -27,7 +28,7 @@ describe.each([
     saveHistogram,
   ],
 ])("saved %s", (collection, contentOf, write) => {
-  const shown = (library) => contentOf(loadSample(newestSample(library), values));
+  const shown = (library) => contentOf(loadSample(sampleColumn(newestSample(library), values)));
   const save = (library) => write(library, newestSample(library), shown(library));
   const saysSaved = (library) =>
     isSaved(contentsOf(library), shown(library), [newestSample(library)]);
@@ -55,7 +56,7 @@ describe.each([
     const other = await Library.open(new MemoryStore());
     await restore(other, await backupOf(library));
     expect(saysSaved(other)).toBe(true);
-    await deleteSaved(other, stored(other)[0]);
+    await other.delete([stored(other)[0].id]);
     expect(saysSaved(other)).toBe(false);
   });
 
@@ -67,12 +68,12 @@ describe.each([
     expect(stored(library)).toHaveLength(2);
   });
 
-  test("after a change is taken back, saving makes the stale copy fresh", async () => {
+  test("after a change is taken back, it counts as saved, and saving adds nothing", async () => {
     await save(library);
     const first = stored(library);
     for (const excluded of [true, false]) {
-      await setExcluded(library, newestSample(library), { values, places: [7], excluded });
-      expect(saysSaved(library)).toBe(false);
+      await setExcluded(library, newestSample(library), { rows: [7], excluded });
+      expect(saysSaved(library)).toBe(!excluded);
     }
     await save(library);
     expect(stored(library)).toEqual(first);

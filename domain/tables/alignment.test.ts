@@ -1,86 +1,73 @@
 import * as fc from "fast-check";
 
-import { gapsAfterEdit } from "@/domain/records/sample-edit";
+import { runToEnd } from "@/math";
 import { assertProperty } from "@/testing/assertions";
 
-import { forEachRow, pairingOf } from "./pairing";
+import { alignSamples, completeValues } from "./alignment";
+import { correlateSamples } from "./correlate";
 
-const sample = (name, n, fileId = null, gaps = []) => ({ name, n, fileId, gaps, excluded: [] });
+const _ = NaN;
+const sample = (name, cells, tableId = null, excluded = []) => ({
+  record: { name, n: cells.filter(Number.isFinite).length, tableId, derived: null },
+  cells,
+  excluded,
+});
+const align = (...samples) => alignSamples(samples, "correlation");
+const FIVE = [1, 2, 3, 4, 5];
+const SIX = [...FIVE, 6];
+const GAPPED = [1, _, 3, 4, 5, 6];
 
 test.each([
-  [[sample("A", 5), sample("B", 6)], "A: n = 5; B: n = 6"],
-  [[sample("A", 5, "f", [1, 1]), sample("B", 6, "g")], "equal lengths"],
-  [[sample("A", 2), sample("B", 2)], "at least 3"],
-  [[sample("A", 3, "f"), sample("B", 3, "f", [0, 2])], "these samples have 1"],
-  [[sample("A", 5)], "2 to 30"],
-])("case %# is refused", (samples, message) => expect(() => pairingOf(samples)).toThrow(message));
+  [[sample("A", FIVE), sample("B", SIX)], "A: n = 5; B: n = 6"],
+  [[sample("A", GAPPED, "f"), sample("B", SIX, "g")], "equal lengths"],
+  [[sample("A", [1, 2]), sample("B", [1, 2])], "at least 3"],
+  [[sample("A", [1, 2, 3, _, _], "f"), sample("B", [_, _, 3, 4, 5], "f")], "these samples have 1"],
+  [[sample("A", FIVE)], "2 to 30"],
+])("case %# is refused", (samples, message) => expect(() => align(...samples)).toThrow(message));
 
-test("consent is asked only where skipped rows could misalign the samples", () => {
-  const answer = (a, b) => pairingOf([a, b]).consent?.answer;
-  expect(answer(sample("A", 5), sample("B", 5, "f"))).toBeUndefined();
-  expect(answer(sample("A", 5, "f", [1, 1]), sample("B", 5, "f", [1, 1]))).toBeUndefined();
-  expect(answer(sample("A", 5, "f", [1, 1]), sample("B", 5, "f"))).toBe("Use the 4 complete rows");
-  expect(answer(sample("A", 5, "f", [1, 1]), sample("B", 5, "g", [1, 1]))).toBe("Pair by position");
-  expect(answer(sample("A", 5, null, [1, 1]), sample("B", 5, null, [1, 1]))).toBe(
-    "Pair by position",
-  );
+test.each([
+  [sample("A", FIVE), sample("B", FIVE, "f"), undefined],
+  [sample("A", GAPPED, "f"), sample("B", GAPPED, "f"), undefined],
+  [sample("A", GAPPED, "f"), sample("B", [...FIVE, _], "f"), "Use the 4 complete rows"],
+  [sample("A", GAPPED, "f"), sample("B", GAPPED, "g"), "Pair by position"],
+  [sample("A", GAPPED, "f"), sample("B", FIVE), "Pair by position"],
+])("consent is asked only where blanks could misalign the samples: case %#", (a, b, answer) => {
+  expect(align(a, b).consent?.answer).toBe(answer);
 });
 
 test("a constant sample is named", () => {
-  expect(() => pairingOf([sample("A", 3), sample("B", 3)]).column(1, [2, 2, 2])).toThrow(
-    "“B” is constant",
-  );
+  const samples = [sample("A", [1, 2, 3]), sample("B", [2, 2, 2])];
+  expect(() => runToEnd(correlateSamples(samples, align(...samples)))).toThrow("“B” is constant");
 });
 
-test("samples of one file keep exactly the rows that all of them have", () => {
-  const table = fc.array(fc.tuple(fc.boolean(), fc.boolean(), fc.boolean()), { maxLength: 30 });
+test("samples of one table keep exactly the rows in which all have a value in use", () => {
+  const fate = fc.constantFrom("used", "used", "blank", "excluded");
+  const table = fc.array(fc.tuple(fate, fate, fate), { maxLength: 30 });
   assertProperty(
     fc.property(table, table, (head, tail) => {
-      const rows = [...head, ...Array(3).fill([true, true, true]), ...tail];
-      const kept = [0, 1, 2].map((c) => rows.flatMap((row, i) => (row[c] ? i : [])));
-      const gapsOf = (list) =>
-        list.flatMap((row, i) =>
-          row - (list[i - 1] ?? -1) > 1
-            ? [(list[i - 1] ?? -1) + 1, row - (list[i - 1] ?? -1) - 1]
-            : [],
-        );
-      const pairing = pairingOf(kept.map((list) => sample("S", list.length, "f", gapsOf(list))));
-      const complete = rows.flatMap((row, i) => (row.every(Boolean) ? i : []));
-      expect(kept.map((list, c) => pairing.column(c, list))).toEqual([
-        complete,
-        complete,
-        complete,
-      ]);
+      const rows = [...head, ...Array(3).fill(["used", "used", "used"]), ...tail];
+      const samples = [0, 1, 2].map((c) =>
+        sample(
+          "S",
+          rows.map((row, i) => (row[c] === "blank" ? _ : i)),
+          "f",
+          rows.flatMap((row, i) => (row[c] === "excluded" ? i : [])),
+        ),
+      );
+      const complete = rows.flatMap((row, i) => (row.every((one) => one === "used") ? i : []));
+      const alignment = align(...samples);
+      samples.forEach((one, c) => expect(completeValues(alignment, c)).toEqual(complete));
     }),
   );
 });
 
-test("an excluded value is a gap", () => {
-  const pairing = pairingOf([
-    { ...sample("A", 5), excluded: [1] },
-    { ...sample("B", 5), excluded: [4] },
+test("paired by position, an excluded value takes its partner with it", () => {
+  const alignment = align(sample("A", GAPPED, "f", [2]), sample("B", FIVE, null, [4]));
+  expect([0, 1].map((c) => completeValues(alignment, c))).toEqual([
+    [1, 4, 5],
+    [1, 3, 4],
   ]);
-  expect(pairing.consent.answer).toBe("Use the 3 complete rows");
-  expect(pairing.column(1, [10, 11, 12, 13, 14])).toEqual([10, 12, 13]);
-});
-
-test("removing any values keeps every other one in its row", () => {
-  assertProperty(
-    fc.property(
-      fc.array(fc.constantFrom("skipped", "removed", "kept"), { maxLength: 30 }),
-      (fates) => {
-        const rowsOf = (...wanted) =>
-          fates.flatMap((fate, row) => (wanted.includes(fate) ? row : []));
-        const before = rowsOf("removed", "kept");
-        const imported = gapsAfterEdit({ n: fates.length, gaps: [] }, before);
-        const origins = rowsOf("kept").map((row) => before.indexOf(row));
-        const found = [];
-        forEachRow(
-          { n: origins.length, gaps: gapsAfterEdit({ n: before.length, gaps: imported }, origins) },
-          (_, row) => found.push(row),
-        );
-        expect(found).toEqual(rowsOf("kept"));
-      },
-    ),
+  expect(align(sample("A", FIVE, null, [1]), sample("B", FIVE, null, [4])).consent.answer).toBe(
+    "Use the 3 complete rows",
   );
 });
