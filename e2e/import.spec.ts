@@ -86,5 +86,5 @@ test("a tap overrules a row's role, a code can be named, and the ticks stay", as
   await user.field("Missing-value codes").pressSequentially("9 25");
   await user.tap("Import 1 sample");
   await user.row("Beds").click();
-  expect(await user.savedValues()).toEqual([4, 7, 5]);
+  expect(await user.savedValues()).toEqual([4, 7, NaN, 5, NaN]);
 });

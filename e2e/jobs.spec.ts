@@ -71,7 +71,7 @@ test("with no request: a stale matrix's scree chart leaves marked as stale", asy
   await user.tap("Back");
   await user.tab("Samples");
   await user.tap("Actions for a", "Edit values");
-  await user.field("Value 1").fill("2");
+  await user.field("Row 1").fill("2");
   await user.tap("Save");
   await expect(user.card("Interval for the mean")).toBeVisible();
   await user.tap("Back");

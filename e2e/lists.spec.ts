@@ -124,6 +124,36 @@ test("selection, search and errors end when the folder changes", async ({ user }
   await expect(user.text("Add at least 2 samples")).toBeHidden();
 });
 
+test("a table's samples fold under its heading, and move and go with it", async ({ user }) => {
+  await user.createSample("Lone", SAMPLE_A);
+  await user.tap("Back");
+  await user.openCsv("lab.csv", "x,y\n1,2\n3,5\n4,9");
+  await user.tap("Import 2 samples");
+  await user.row("Table lab").click();
+  await expect(user.row("x")).toBeHidden();
+  await user.tap("Select");
+  await user.row("Table lab", "checkbox").click();
+  await expect(user.text("2 selected")).toBeVisible();
+  await user.tap("Unfold table lab");
+  await user.row("x", "checkbox").click();
+  await expect(user.row("Table lab", "checkbox")).toHaveAttribute("aria-checked", "mixed");
+  await user.tap("Cancel selection");
+  await user.tab("Folders");
+  await addFolder(user, "Old");
+  await user.tab("Samples");
+  await user.tap("Actions for x", "Move to another folder", "Move to Old");
+  await expect(user.row("y")).toBeHidden();
+  await expect(user.row("Lone")).toBeVisible();
+  await user.page.reload();
+  await user.tab("Folders");
+  await user.row("Old").click();
+  await user.tab("Samples");
+  await user.tap("Actions for table lab", "Delete");
+  await expect(user.text("This deletes the table “lab” and 2 samples.")).toBeVisible();
+  await user.tap("Delete");
+  await expect(user.text("No samples yet")).toBeVisible();
+});
+
 test("a new folder scrolls into view", async ({ user }) => {
   await user.page.setViewportSize({ width: 320, height: 568 });
   await user.tab("Folders");

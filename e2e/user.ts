@@ -90,11 +90,11 @@ export class User {
   /** The texts of the editor's rows that are drawn. */
   rowTexts() {
     return this.page
-      .getByRole("textbox", { name: /^Value \d/ })
+      .getByRole("textbox", { name: /^(Value|Row) \d/ })
       .evaluateAll((fields) => fields.map(({ value }) => value));
   }
 
-  /** The values of the sample whose analysis is open. */
+  /** The values of the sample whose analysis is open. A blank row is NaN. */
   async savedValues() {
     const csv = await this.exported("Values");
     return csv.trim().split("\r\n").slice(1).map(Number);

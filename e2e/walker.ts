@@ -18,9 +18,10 @@ const LISTS = [
 const BROKEN =
   /This screen stopped working|Something went wrong|\b(NaN|Infinity|undefined)\b|\[object |(?<![\w.])[-−]0(\.0+)?(?![\w.,])|damaged|could not be read|set aside/;
 const TO_SETTINGS = ["tab .*Folders", "button Settings"];
+const TICK_SAMPLE = "unchecked (?!Table ).*";
 /** Ways from launch to screens that chance seldom finds. Each reload is followed by the next. */
 const ERRANDS = [
-  ["button Select", "unchecked .*", "unchecked .*", "button Compare", "unchecked (Indep|Paired).*"],
+  ["button Select", TICK_SAMPLE, TICK_SAMPLE, "button Compare", "unchecked (Indep|Paired).*"],
   [
     ...TO_SETTINGS,
     "button Back up",
@@ -33,8 +34,13 @@ const ERRANDS = [
     "button Restore backup",
   ],
   ["button Import CSV", "button Import (\\d|sample).*"],
-  ["button Select", "unchecked .*", "unchecked .*", "button Build correlation matrix"],
-  ["button .*, .*mean.*", "tab Descriptives", "button Show values", "button Exclude value .*"],
+  ["button Select", TICK_SAMPLE, TICK_SAMPLE, "button Build correlation matrix"],
+  [
+    "button .*, .*mean.*",
+    "tab Descriptives",
+    "button Show values",
+    "button Exclude (value|row) .*",
+  ],
   ["button .*, .*mean.*", "tab Histogram", "button Open histogram and fit"],
 ];
 /** A Save or a Delete is stored a little after its tap. */
