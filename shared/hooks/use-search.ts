@@ -20,6 +20,7 @@ function folded(text: string): string {
 export function useSearch<Item>(
   items: readonly Item[],
   textOf: (item: Item) => string,
+  rowCount: number = items.length,
 ): Search<Item> {
   const [query, setQuery] = useState("");
   if (items.length === 0 && query !== "") {
@@ -31,7 +32,7 @@ export function useSearch<Item>(
     return words.every((word) => text.includes(word));
   };
   return {
-    offered: items.length > SHORT_LIST || query !== "",
+    offered: rowCount > SHORT_LIST || query !== "",
     query,
     setQuery,
     matches: words.length === 0 ? items : items.filter(isMatch),

@@ -35,14 +35,15 @@ export interface SampleList extends FolderTab, ManagedList<SampleRecord | TableR
 function useEntries(
   contents: FolderContents,
 ): Pick<SampleList, "search" | "toggleFold" | "selection"> {
-  const search = useSearch([...contents.tables, ...contents.samples], ({ name }) => name);
+  const { tables, samples } = contents;
+  const search = useSearch([...tables, ...samples], ({ name }) => name, samples.length);
   const found = samplesFound(contents, search.matches);
   // A fold holds for one query, so that a new search shows all that it finds.
   const [folds, setFolds] = useState<Readonly<Record<string, boolean>>>({});
   const foldKey = (tableId: string): string => `${tableId} ${search.query.trim()}`;
   const isOpen = (tableId: string): boolean => !folds[foldKey(tableId)];
   return {
-    search: { ...search, matches: underHeadings(found, contents.tables, isOpen) },
+    search: { ...search, matches: underHeadings(found, tables, isOpen) },
     toggleFold: (tableId) => setFolds({ ...folds, [foldKey(tableId)]: isOpen(tableId) }),
     selection: useSelection(found),
   };

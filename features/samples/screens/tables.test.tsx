@@ -13,7 +13,7 @@ const PARTS = ["Table Parts", "Length", "Width", "Of A"];
 
 test("a search finds samples in a folded table, and a table by its own name", async () => {
   const { store, library, folderId } = await operatorsTable();
-  for (const name of ["V", "W", "X", "Y", "Z"]) {
+  for (const name of ["U", "V", "W", "X", "Y", "Z"]) {
     await addSample(library, folderId, { name, values: [1, 2] });
   }
   await launch(store);
