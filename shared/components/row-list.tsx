@@ -55,6 +55,5 @@ export function RowList<T extends { readonly id: string }>({
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
-  // On the web a hidden list measures its rows as empty, and would draw every one of them.
   return <>{useHeldWhileHidden<ReactElement | null>(list, null)}</>;
 }
