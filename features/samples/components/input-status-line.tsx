@@ -24,12 +24,12 @@ function errorText({ status }: SampleForm, row: number | undefined): string | nu
   return `Row ${showCount(row + 1)}${count}: ${status.errorAt(row)}`;
 }
 
-function remarkText({ note, input, status: { tally } }: SampleForm): string {
-  const { open } = input;
-  const overwritten = overwrittenCount(input);
-  if (overwritten > 0) {
-    return `The paste replaced ${counted(overwritten, "value")}.`;
-  }
+function overwrittenText({ input }: SampleForm): string | null {
+  const count = overwrittenCount(input);
+  return count > 0 ? `The paste replaced ${counted(count, "value")}.` : null;
+}
+
+function remarkText({ note, input: { open }, status: { tally } }: SampleForm): string {
   if (note) {
     return note;
   }
@@ -50,7 +50,7 @@ export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
     status.errorRows.find((index) => index === status.focusedRow) ?? status.errorRows[0];
   const error = errorText(form, errorRow);
   useSpokenError(error, errorRow);
-  const isAlert = error !== null || overwrittenCount(input) > 0;
+  const alert = [overwrittenText(form), error].filter(Boolean).join(" ");
   const listed = status.errorRows.filter((index) => index < status.rowCount);
   const nextError = listed.find((index) => index > status.focusedRow) ?? listed[0];
   if (progress) {
@@ -68,10 +68,10 @@ export function InputStatusLine({ form }: InputStatusLineProps): ReactElement {
         </ThemedText>
         <ThemedText
           variant="small"
-          color={isAlert ? "bad" : "secondary"}
-          role={isAlert ? "alert" : undefined}
+          color={alert ? "bad" : "secondary"}
+          role={alert ? "alert" : undefined}
         >
-          {error ?? remarkText(form)}
+          {alert || remarkText(form)}
         </ThemedText>
       </View>
       {nextError !== undefined && (
