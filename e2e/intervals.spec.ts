@@ -137,7 +137,7 @@ test("two samples are compared, paired or independent, and the result goes stale
   await user.tap("Swap");
   await expect(user.text("[-0.205, 3.365]")).toBeVisible();
   await user.tap("Save result", "Back", "Cancel selection", "Actions for Drug 1", "Edit values");
-  await user.field("Value 1").fill("0.8");
+  await user.field("Row 1").fill("0.8");
   await user.tap("Save");
   await expect(user.row("Comparison, Stale")).toBeVisible();
 });
