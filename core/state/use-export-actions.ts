@@ -6,11 +6,11 @@ import type { TableRecord } from "@/domain/records/index-records";
 import { columnsCsv, exportFileName, reportCsv } from "@/domain/reports/csv-export";
 import { printPage } from "@/domain/reports/print-page";
 import { type Report, type ShownReport, showReport } from "@/domain/reports/report";
-import { markedStale } from "@/domain/reports/staleness";
+import { markedStale, staleTitle } from "@/domain/reports/staleness";
 import type { Columns } from "@/domain/tables/alignment";
 import type { SampleColumn } from "@/domain/tables/column";
 
-import { useDecimals, useServices } from "./services";
+import { useDecimals, useIsStale, useServices } from "./services";
 import { type ShareableChart, useReportCharts } from "./use-shareable-chart";
 
 type Job = () => Promise<void>;
@@ -55,7 +55,8 @@ function useColumnsExport(names: readonly string[], columns: Columns): ExportAct
 }
 
 export function useValuesExport(sample: SampleColumn): ExportActions {
-  return useColumnsExport([sample.record.name, "Values"], { samples: [sample], groups: [] });
+  const title = useIsStale(sample.record) ? staleTitle("Values") : "Values";
+  return useColumnsExport([sample.record.name, title], { samples: [sample], groups: [] });
 }
 
 export function useTableExport(table: TableRecord, columns: Columns): ExportActions {
