@@ -115,7 +115,10 @@ test.each([false, true])(
       const store = MemoryStore.holding(start.data);
       const library = await Library.open(store);
       store.fault = { after, lasting: true, lands };
-      const failed = await restore(library, text).catch(() => true);
+      const failed = await restore(library, text).then(
+        () => false,
+        () => true,
+      );
       expect((await everything(library)).items).toHaveLength(failed ? 1 : 17);
       store.fault = null;
       const found = await everything(await Library.open(store));

@@ -7,9 +7,8 @@ import {
   type ContentRecord,
   contentRecordsOf,
   type ContentsByFolder,
-  type ItemRecord,
 } from "@/domain/records/folder-contents";
-import { lineageOf, type TableRecord } from "@/domain/records/index-records";
+import { lineageOf } from "@/domain/records/index-records";
 import { sourceIdsOf } from "@/domain/records/sources";
 import { sameValues } from "@/domain/same-values";
 
@@ -90,21 +89,25 @@ class TwinFinder implements Twins {
   readonly idOf = (id: string): string => this.ids.get(id) ?? id;
 
   /** A table is here only if one table holds the twins of all its columns. */
-  matchTable({ id }: TableRecord, columns: readonly Placed[]): void {
+  joinTable(id: string, columns: readonly Placed[], tableId: string): boolean {
+    const twins = new Set<Placed | undefined>();
+    for (const column of columns) {
+      twins.add(this.candidates(column).find((one) => one.tableId === tableId && !twins.has(one)));
+    }
+    if (twins.has(undefined) || this.claimedTables.has(tableId)) {
+      return false;
+    }
+    this.claimedTables.add(tableId);
+    this.ids.set(id, tableId);
+    this.present.add(id);
+    [...twins].forEach((twin, i) => this.settle(columns[i], twin));
+    return true;
+  }
+
+  matchTable(id: string, columns: readonly Placed[]): void {
     const tableIds = this.candidates(columns[0]).flatMap(({ tableId }) => tableId ?? []);
-    for (const tableId of new Set(tableIds)) {
-      const twins = new Set<Placed | undefined>();
-      for (const column of columns) {
-        twins.add(
-          this.candidates(column).find((one) => one.tableId === tableId && !twins.has(one)),
-        );
-      }
-      if (!twins.has(undefined) && !this.claimedTables.has(tableId)) {
-        this.claimedTables.add(tableId);
-        this.ids.set(id, tableId);
-        this.present.add(id);
-        return [...twins].forEach((twin, i) => this.settle(columns[i], twin));
-      }
+    if (tableIds.some((tableId) => this.joinTable(id, columns, tableId))) {
+      return;
     }
     // What the device has of the old table must not depend on a column of the copy.
     const ids = [id, ...columns.map(({ record }) => record.id)];
@@ -139,7 +142,6 @@ class TwinFinder implements Twins {
   }
 }
 
-const isTable = (item: ItemRecord): item is TableRecord => "groups" in item;
 const stageOf = ({ record }: Placed): number => ("excluded" in record ? 0 : "k" in record ? 1 : 2);
 
 export function findTwins(
@@ -149,9 +151,13 @@ export function findTwins(
 ): Twins {
   const finder = new TwinFinder(here);
   const byTable = grouped(placedIn(backedUp, homeOf), ({ tableId }) => [tableId ?? ""]);
-  for (const table of allItems(backedUp).filter(isTable)) {
-    finder.matchTable(table, byTable.get(table.id) ?? []);
-  }
+  const columnsOf = (id: string): Placed[] => byTable.get(id) ?? [];
+  // A table that is still itself comes first, and then the widest: a narrow one fits many.
+  allItems(backedUp)
+    .flatMap((item) => ("groups" in item ? item.id : []))
+    .filter((id) => !finder.joinTable(id, columnsOf(id), id))
+    .sort((a, b) => columnsOf(b).length - columnsOf(a).length)
+    .forEach((id) => finder.matchTable(id, columnsOf(id)));
   for (const item of (byTable.get("") ?? []).sort((a, b) => stageOf(a) - stageOf(b))) {
     finder.matchItem(item);
   }

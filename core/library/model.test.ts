@@ -72,3 +72,6 @@ test(
   },
   60_000 + SEQUENCES * 500,
 );
+
+test("a narrow table in a backup does not take the twin of a wider one", () =>
+  expect(play(19_398, [])).resolves.toBeUndefined());
