@@ -3,6 +3,8 @@ const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
 const SCRIPTS = "\\.[jt]sx?$";
 
 const common = {
+  // A global is slow to reach from inside Jest's sandbox.
+  sandboxInjectedGlobals: ["Math"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     // Metro bundles its source, in which every gesture callback becomes a worklet.

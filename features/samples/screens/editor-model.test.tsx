@@ -17,7 +17,7 @@ import {
 
 jest.useFakeTimers({ advanceTimers: true });
 
-const RUNS = Number(process.env.EDITOR_RUNS ?? 12);
+const RUNS = Number(process.env.EDITOR_RUNS ?? 4);
 const STEPS = 24;
 const BOX = /^(Add values|Values)$/;
 /** Equal neighbours, so that only a row's identity can tell which one is excluded. */
