@@ -3,9 +3,9 @@ import { readFileSync, statSync } from "node:fs";
 import "@/core/adapters/text-decoder";
 import { checkFileSize } from "@/core/files/file-gateway";
 import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
-import { columnRemark, groupsRemark } from "@/domain/csv/remarks";
+import { columnRemark, groupsRemark } from "@/domain/csv/5-columns/remarks";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
-import type { Sheet } from "@/domain/csv/sheet";
+import type { Sheet } from "@/domain/csv/6-preview/sheet";
 import { runToEnd } from "@/math";
 
 /** Prints what the preview would show beside the result, and stops at a question. */

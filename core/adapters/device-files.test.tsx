@@ -5,7 +5,7 @@ import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import { csvText } from "@/domain/csv/text";
+import { csvText } from "@/domain/csv/1-text/text";
 import { exportFileName } from "@/domain/reports/csv-export";
 import { runToEnd } from "@/math";
 import { Refusal } from "@/domain/refusal";

@@ -11,8 +11,8 @@ import type { MatrixOptions } from "./matrix/matrix-options";
 import { placeMatrix, WRONG_SIZE } from "./matrix/placement";
 import { likeliestSeparator, lineSplitter } from "./matrix/split-lines";
 import type { Separator } from "./options";
-import type { Sheet } from "./sheet";
-import { csvText } from "./text";
+import type { Sheet } from "@/domain/csv/6-preview/sheet";
+import { csvText } from "@/domain/csv/1-text/text";
 
 export interface MatrixSheet extends Sheet {
   /** Null with a `problem`, so that the user can see the rows and overrule them. */

@@ -10,7 +10,7 @@ import expected from "@/testing/fixtures/inputs/expected.json";
 import { Refusal } from "@/domain/refusal";
 import { columnsCsv } from "@/domain/reports/csv-export";
 import { isTickedAtFirst, readSamples } from "./read-samples";
-import { columnRemark } from "./remarks";
+import { columnRemark } from "@/domain/csv/5-columns/remarks";
 
 const sheet = (content, options) => runToEnd(readSamples(Buffer.from(content), options));
 const valuesCsv = (name, cells, excluded = []) =>

@@ -4,20 +4,25 @@ import {
   type CsvColumn,
   type CsvGroupColumn,
   describeColumns,
-} from "./describe-columns";
-import { headLines } from "./head-lines";
-import { findLayout, type Layout } from "./layout";
+} from "@/domain/csv/5-columns/describe-columns";
+import { headLines } from "@/domain/csv/2-layout/head-lines";
+import { findLayout, type Layout } from "@/domain/csv/2-layout/layout";
 import type { CsvOptions, RowRole } from "./options";
-import { previewRows } from "./preview-rows";
-import { decimalDoubt, type Doubt, leftOutDoubt, questionFrom } from "./questions";
-import { headOf, looseRows } from "./rows";
-import { guessSeparator, type SeparatorGuess } from "./separator";
-import type { Sheet } from "./sheet";
-import { cellsOfRow, openSource } from "./source";
-import { suspectCodes } from "./suspect-codes";
-import type { Job, Table } from "./table";
-import { readTables } from "./tables";
-import { codedText } from "./text";
+import { previewRows } from "@/domain/csv/6-preview/preview-rows";
+import {
+  decimalDoubt,
+  type Doubt,
+  leftOutDoubt,
+  questionFrom,
+} from "@/domain/csv/6-preview/questions";
+import { headOf, looseRows } from "@/domain/csv/1-text/rows";
+import { guessSeparator, type SeparatorGuess } from "@/domain/csv/1-text/separator";
+import type { Sheet } from "@/domain/csv/6-preview/sheet";
+import { cellsOfRow, openSource } from "@/domain/csv/1-text/source";
+import { suspectCodes } from "@/domain/csv/5-columns/suspect-codes";
+import type { Job, Table } from "@/domain/csv/4-rows/table";
+import { readTables } from "@/domain/csv/2-layout/tables";
+import { codedText } from "@/domain/csv/1-text/text";
 
 export type { CsvColumn, CsvGroupColumn };
 

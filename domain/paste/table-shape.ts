@@ -1,4 +1,4 @@
-import { isNumbering } from "@/domain/csv/cells";
+import { isNumbering } from "@/domain/csv/3-cells/cells";
 import { parseField } from "@/domain/numbers/token";
 
 import { bareNumber, commonest, countOf, hasDigit, isOneNumber } from "./cell-kinds";

@@ -1,6 +1,11 @@
 import Papa from "papaparse";
 
-import { EXCLUDED, guardedHeading, guardInnerFormulas, statusHeading } from "@/domain/csv/cells";
+import {
+  EXCLUDED,
+  guardedHeading,
+  guardInnerFormulas,
+  statusHeading,
+} from "@/domain/csv/3-cells/cells";
 import { exactText } from "@/domain/numbers/token";
 import { DEFAULT_SETTINGS } from "@/domain/records/settings";
 import type { Columns } from "@/domain/tables/alignment";

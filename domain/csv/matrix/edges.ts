@@ -1,5 +1,5 @@
 import { quoted } from "@/domain/numbers/token";
-import type { CsvQuestion } from "@/domain/csv/sheet";
+import type { CsvQuestion } from "@/domain/csv/6-preview/sheet";
 import { isDiagonalMark, range, type Square } from "./diagonal";
 import { type Entry, isCorrelation, isNumeric, isOne } from "./entry";
 import { cellAt, type Grid } from "./grid";

@@ -1,5 +1,5 @@
 import { quoted } from "@/domain/numbers/token";
-import type { PreviewRow } from "@/domain/csv/sheet";
+import type { PreviewRow } from "@/domain/csv/6-preview/sheet";
 import type { TableRow } from "./blocks";
 import { range, type Square } from "./diagonal";
 import { countsIn, isNumeric, isReliability } from "./entry";

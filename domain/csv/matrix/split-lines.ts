@@ -1,5 +1,5 @@
 import type { Separator } from "@/domain/csv/options";
-import { looseRows, occursIn, type Row } from "@/domain/csv/rows";
+import { looseRows, occursIn, type Row } from "@/domain/csv/1-text/rows";
 import { isCorrelation, isEmpty, isOne, readEntry } from "./entry";
 import type { Line } from "./lines";
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 
 import type { RowRole } from "@/domain/csv/options";
-import type { PreviewRow } from "@/domain/csv/sheet";
+import type { PreviewRow } from "@/domain/csv/6-preview/sheet";
 import { counted, showCount } from "@/domain/numbers/display";
 import { shorten } from "@/domain/shorten";
 import { region } from "@/shared/components/region";

@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 
 import { usePaced } from "@/core/state/use-paced";
 import type { CsvOptions, RowRole } from "@/domain/csv/options";
-import type { PreviewRow, Sheet } from "@/domain/csv/sheet";
+import type { PreviewRow, Sheet } from "@/domain/csv/6-preview/sheet";
 
 /** A small file is read within the tap, so its preview does not flicker. */
 const HEAD_START_MS = 30;

@@ -12,7 +12,7 @@ import {
   readSamples,
   type SampleSheet,
 } from "@/domain/csv/read-samples";
-import { columnRemark, groupsRemark } from "@/domain/csv/remarks";
+import { columnRemark, groupsRemark } from "@/domain/csv/5-columns/remarks";
 import { showRange } from "@/domain/numbers/display";
 import { namesOf } from "@/domain/records/names";
 import type { RowProps } from "@/shared/components/list-row";

@@ -1,0 +1,184 @@
+import Papa from "papaparse";
+
+import { Refusal } from "@/domain/refusal";
+
+import type { Separator } from "@/domain/csv/options";
+import { withLineFeeds } from "./text";
+
+export type Row = string[];
+
+// The unit separator stands for a mark that no file uses.
+export const DELIMITERS: Record<Separator, string> = {
+  comma: ",",
+  semicolon: ";",
+  tab: "\t",
+  pipe: "|",
+  spaces: " ",
+  none: "\u001f",
+};
+const SLICE_LENGTH = 8192;
+const HEAD_LINES = 300;
+const HEAD_LENGTH = 20_000;
+const LEAST_HEAD_LINES = 12;
+const LONGEST_ROW = 100_000;
+const ENOUGH_DATA_LINES = 16;
+const BLANK = /^\s*(?::?[-=_]{3}[-=_+:\s]*)?$/;
+
+function parse(text: string, separator: Separator): Papa.ParseResult<Row> {
+  const delimiter = DELIMITERS[separator];
+  let tidy = withLineFeeds(text);
+  if (separator === "spaces") {
+    tidy = tidy.replace(/[ \t]+/g, " ").replace(/^ | $/gm, "");
+  }
+  // A quote counts only at the very start of a cell.
+  else if (text.includes(' "')) {
+    tidy = tidy.replace(new RegExp(`(^|[${delimiter}]) +"(?!")`, "gm"), '$1"');
+  }
+  return Papa.parse<Row>(tidy, { delimiter, newline: "\n" });
+}
+
+/** Whether the separator is in the text at all. */
+export function occursIn(text: string, separator: Separator): boolean {
+  return separator === "none" || text.includes(DELIMITERS[separator]);
+}
+
+/** The rows of a text, with broken quotes let through. For finding a file's layout. */
+export function looseRows(text: string, separator: Separator): Row[] {
+  return parse(text, separator).data;
+}
+
+/** Where the line that holds `at` ends, or −1 if that is beyond the limit of a row. */
+function lineEnd(text: string, at: number): number {
+  for (let from = at, length = 256; from < at + LONGEST_ROW; from += length, length = 4096) {
+    const part = text.slice(from, from + length);
+    const feed = part.indexOf("\n");
+    const back = (feed < 0 ? part : part.slice(0, feed)).indexOf("\r");
+    if (back >= 0) {
+      return from + back;
+    }
+    if (feed >= 0) {
+      return text[from + feed - 1] === "\r" ? from + feed - 1 : from + feed;
+    }
+    if (part.length < length) {
+      return text.length;
+    }
+  }
+  return -1;
+}
+
+export function nextLineStart(text: string, end: number): number {
+  return text[end] === "\r" && text[end + 1] === "\n" ? end + 2 : end + 1;
+}
+
+/** Enough lines from the top to show how the file is laid out. */
+export function headOf(text: string): string {
+  let end = 0;
+  let dataLines = 0;
+  for (let lines = 0; lines < HEAD_LINES && dataLines < ENOUGH_DATA_LINES; lines++) {
+    if (end >= text.length || end > (lines < LEAST_HEAD_LINES ? LONGEST_ROW / 2 : HEAD_LENGTH)) {
+      break;
+    }
+    const found = lineEnd(text, end);
+    const next = found < 0 ? end + HEAD_LENGTH : nextLineStart(text, found);
+    const start = text.slice(end, Math.min(next, end + 40));
+    if (/\d/.test(start) && !/[a-z]{3}/i.test(start)) {
+      dataLines++;
+    }
+    end = next;
+  }
+  return withLineFeeds(text.slice(0, end));
+}
+
+export interface SliceStart {
+  readonly from: number;
+  /** The index of its first row in the file. */
+  readonly first: number;
+}
+
+/** Where a slice would end if it had no quotes; −1 if its last line is too long. */
+export function sliceEnd(text: string, from: number): number {
+  return lineEnd(text, Math.min(text.length, from + SLICE_LENGTH));
+}
+
+/** The quotation mark that closes the cell that is open at `from`, or −1. */
+function* closingQuote(text: string, from: number): Generator<number, number> {
+  let at = text.indexOf('"', from);
+  for (let pairs = 1; at >= 0 && text[at + 1] === '"'; pairs++) {
+    at = text.indexOf('"', at + 2);
+    if (pairs % 10_000 === 0) {
+      yield at / text.length;
+    }
+  }
+  return at;
+}
+
+/** To the line's end, or to a place within a line that is too long, never between two quotes. */
+function cutAfter(text: string, at: number): { to: number; isWhole: boolean } {
+  const end = lineEnd(text, Math.min(at, text.length));
+  if (end >= 0) {
+    return { to: end, isWhole: true };
+  }
+  let to = at + SLICE_LENGTH;
+  while (to > at + 1 && text[to - 1] === '"') {
+    to--;
+  }
+  return { to, isWhole: false };
+}
+
+function sliceRefusal({ data, errors }: Papa.ParseResult<Row>, first: number): Refusal {
+  if (errors.length === 0) {
+    return new Refusal(
+      `Row ${first + data.length} is longer than the limit of 100,000 characters. Put each sample in a column.`,
+    );
+  }
+  const cause =
+    errors[0].code === "MissingQuotes"
+      ? "a quotation mark that is not closed"
+      : "a quotation mark inside a quoted cell, or text after its closing one";
+  return new Refusal(`Row ${first + (errors[0].row ?? 0) + 1} has ${cause}.`);
+}
+
+/** Whole rows from `from` on. The middle of a very long quoted cell, no number, is dropped. */
+export function* parseSlice(
+  text: string,
+  { from, first }: SliceStart,
+  separator: Separator,
+): Generator<number, { rows: Row[]; to: number }> {
+  let cut = cutAfter(text, from + SLICE_LENGTH);
+  let kept = text.slice(from, cut.to);
+  for (;;) {
+    const parsed = parse(kept, separator);
+    if (parsed.errors.length === 0 && cut.isWhole) {
+      return { rows: kept === "" ? [[""]] : parsed.data, to: cut.to };
+    }
+    const isOpen = parsed.errors[0]?.code === "MissingQuotes";
+    const close = isOpen ? yield* closingQuote(text, cut.to) : -1;
+    if (close < 0) {
+      throw sliceRefusal(parsed, first);
+    }
+    const resume = close - cut.to > 1000 ? close : cut.to;
+    cut = cutAfter(text, close);
+    kept += text.slice(resume, cut.to);
+    yield from / text.length;
+    if (kept.length > 3 * LONGEST_ROW) {
+      throw sliceRefusal({ ...parsed, errors: [] }, first);
+    }
+  }
+}
+
+export function filledCells(row: Row): number {
+  return row.filter((cell) => cell.trim() !== "").length;
+}
+
+/** Empty, or a rule drawn with dashes. */
+export function isBlankRow(row: Row): boolean {
+  return row.every((cell) => cell === "" || BLANK.test(cell));
+}
+
+export function commonestWidth(rows: readonly Row[]): number {
+  const counts = new Map<number, number>();
+  for (const { length } of rows) {
+    counts.set(length, (counts.get(length) ?? 0) + 1);
+  }
+  return [...counts].sort((a, b) => b[1] - a[1] || b[0] - a[0])[0]?.[0] ?? 0;
+}

@@ -1,0 +1,122 @@
+import { ensureString } from "ensure-string";
+
+import { Refusal } from "@/domain/refusal";
+import type { CsvOptions, Separator } from "@/domain/csv/options";
+
+const BINARY = /^%PDF|[\u0000-\u0008\u000e-\u0019]/;
+const EXCEL_HINT = /^"?sep=([,;\t|])"?[\r\n]/i;
+const HINTED: Record<string, Separator> = {
+  ",": "comma",
+  ";": "semicolon",
+  "\t": "tab",
+  "|": "pipe",
+};
+const PIECE_BYTES = 65_536;
+const BYTE_ORDERS: Partial<Record<string, "utf-16le" | "utf-16be">> = {
+  "255,254": "utf-16le",
+  "254,255": "utf-16be",
+};
+
+export interface CsvText {
+  readonly text: string;
+  /** If the user or the file states it. */
+  readonly separator: Separator | undefined;
+}
+
+export interface CodedText extends CsvText {
+  /** The ASCII code of each character, or 128 and above, and then a line feed. */
+  readonly codes: Uint8Array;
+}
+
+interface Piece {
+  readonly text: string;
+  readonly bytes: Uint8Array;
+}
+
+/** A piece must not end inside a character. */
+function pieceEnd(bytes: Uint8Array, from: number, encoding: string = ""): number {
+  let end = from + PIECE_BYTES;
+  if (encoding.startsWith("utf-16")) {
+    const high = bytes[encoding === "utf-16le" ? end + 1 : end];
+    return (high & 0xfc) === 0xdc ? end + 2 : end;
+  }
+  while ((bytes[end] & 0xc0) === 0x80 && end < from + PIECE_BYTES + 3) {
+    end++;
+  }
+  return end;
+}
+
+/** Papa Parse takes the first kind of line end that it meets, and merges rows that use another. */
+export function withLineFeeds(text: string): string {
+  const joined = text.includes("\r") ? text.split("\r\n").join("\n") : text;
+  return joined.includes("\r") ? joined.split("\r").join("\n") : joined;
+}
+
+function* decode(bytes: Uint8Array, stated: CsvOptions["encoding"]): Generator<number, Piece[]> {
+  const encoding = stated ?? BYTE_ORDERS[`${bytes[0]},${bytes[1]}`];
+  const pieces: Piece[] = [];
+  for (let from = 0; from < bytes.length;) {
+    const part = bytes.subarray(from, pieceEnd(bytes, from, encoding));
+    const text = ensureString(part, { encoding });
+    if (from === 0 && BINARY.test(text.slice(0, 2000))) {
+      throw new Refusal(
+        "This is not a text file. If it is a workbook, save it as CSV first. If it is text, choose its encoding.",
+      );
+    }
+    pieces.push({ text, bytes: part });
+    from += part.length;
+    yield 0;
+  }
+  if (pieces.every(({ text }) => text.trim() === "")) {
+    throw new Refusal("This file is empty.");
+  }
+  return pieces;
+}
+
+/** Excel's `sep=` line becomes an empty row, so that rows keep their numbers. */
+function withoutHint(text: string, { separator }: CsvOptions): CsvText {
+  const hint = EXCEL_HINT.exec(text.slice(0, 10));
+  return hint
+    ? { text: text.slice(hint[0].length - 1), separator: separator ?? HINTED[hint[1]] }
+    : { text, separator };
+}
+
+/** The text with one kind of line end. Its steps all report a share of 0. */
+export function* csvText(bytes: Uint8Array, options: CsvOptions): Generator<number, CsvText> {
+  const pieces = yield* decode(bytes, options.encoding);
+  const texts: string[] = [];
+  for (const [i, { text }] of pieces.entries()) {
+    const isSplit = text[0] === "\n" && pieces[i - 1]?.text.endsWith("\r");
+    texts.push(withLineFeeds(isSplit ? text.slice(1) : text));
+    yield 0;
+  }
+  return withoutHint(texts.join(""), options);
+}
+
+function codesOf({ text, bytes }: Piece): Uint8Array {
+  if (text.length === bytes.length) {
+    return bytes;
+  }
+  const codes = new Uint8Array(text.length);
+  for (let i = 0; i < codes.length; i++) {
+    const code = text.charCodeAt(i);
+    codes[i] = code < 128 ? code : 128;
+  }
+  return codes;
+}
+
+/** The text with its line ends as they are, and a byte for each character. */
+export function* codedText(bytes: Uint8Array, options: CsvOptions): Generator<number, CodedText> {
+  const pieces = yield* decode(bytes, options.encoding);
+  const whole = pieces.map(({ text }) => text).join("");
+  const codes = new Uint8Array(whole.length + 1);
+  let at = 0;
+  for (const piece of pieces) {
+    codes.set(codesOf(piece), at);
+    at += piece.text.length;
+    yield 0;
+  }
+  codes[at] = 10;
+  const { text, separator } = withoutHint(whole, options);
+  return { text, separator, codes: codes.subarray(whole.length - text.length) };
+}
