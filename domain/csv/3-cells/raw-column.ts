@@ -49,6 +49,14 @@ export interface Evidence {
   readonly units: Map<string, UnitTally>;
 }
 
+/** A chosen missing-value code, as it occurs in one column. */
+export interface ColumnCode {
+  readonly code: number;
+  readonly count: number;
+  /** It is a real value in this column. */
+  readonly isKept: boolean;
+}
+
 export interface RawColumn {
   readonly reading: Reading;
   /** The character code of its decimal mark. */
@@ -61,6 +69,7 @@ export interface RawColumn {
   overflow: number;
   words: number;
   gaps: number[];
+  codes: readonly ColumnCode[];
   /** The data row after the last one that held a number. */
   nextRow: number;
   formsSeen: number;
@@ -81,6 +90,7 @@ export function newColumn(reading: Reading): RawColumn {
     overflow: 0,
     words: 0,
     gaps: [],
+    codes: [],
     nextRow: 0,
     formsSeen: 0,
     isText: false,

@@ -58,7 +58,7 @@ export function* scanFrame(
   );
   for (const [c, column] of options.missingCodes?.length ? scan.columns.entries() : []) {
     const real = options.realValues?.[columnId(frame, c)] ?? [];
-    dropCodes(column, options.missingCodes?.filter((code) => !real.includes(code)) ?? []);
+    dropCodes(column, options.missingCodes ?? [], real);
     yield 0;
   }
   return scan;

@@ -7,7 +7,12 @@ import { packColumn, rowCountOf, unpackCells } from "@/domain/tables/column";
 import type { Groups } from "@/domain/tables/groups";
 import { headingText, isNumber } from "@/domain/csv/3-cells/cells";
 import { type Range, rangeOf } from "./missing-codes";
-import { numberCount, type RawColumn, SKIPS_LISTED } from "@/domain/csv/3-cells/raw-column";
+import {
+  type ColumnCode,
+  numberCount,
+  type RawColumn,
+  SKIPS_LISTED,
+} from "@/domain/csv/3-cells/raw-column";
 import { columnId, type Job, type Table } from "@/domain/csv/4-rows/table";
 import { readTextColumns } from "./text-columns";
 import { unitProfile, type UnitProfile } from "@/domain/csv/3-cells/units";
@@ -22,6 +27,7 @@ export interface CsvColumn extends SampleData {
   /** NaN if it has no values. */
   readonly min: number;
   readonly max: number;
+  readonly codes: readonly ColumnCode[];
   readonly skippedCount: number;
   /** The first of the skipped cells. */
   readonly skipped: readonly { readonly row: number; readonly text: string }[];
@@ -106,7 +112,7 @@ function skippedCells(column: RawColumn, rowNumbers: readonly number[]): CsvColu
 
 function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
   const { columns, rowNumbers } = table.scan;
-  const { values, gaps, overflow } = columns[c];
+  const { values, gaps, overflow, codes } = columns[c];
   const units = unitProfile(columns[c]);
   const range = values.length > 0 ? (columns[c].range ?? rangeOf(values)) : { min: NaN, max: NaN };
   const end = rowCountOf({ values, gaps });
@@ -116,6 +122,7 @@ function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
     values,
     gaps: end < rowNumbers.length ? gaps.concat(end, rowNumbers.length - end) : gaps,
     ...range,
+    codes,
     problem: problemOf(columns[c], units, range),
     doubt: doubtOf(table, c, units),
     skippedCount: rowNumbers.length - values.length - overflow,

@@ -64,7 +64,8 @@ function remoteness(code: number, rest: readonly number[], repeats: number): num
     return isForeignSign(code, range, repeats) ? Infinity : 0;
   }
   if (Math.abs(code) < 9.9) {
-    return Number(code === 9 && isBeyondScale(code, rest, range));
+    const isAboveScale = min >= 0 && max <= 7 && gap > 1;
+    return code === 9 && isBeyondScale(code, rest, range) ? 1 : 0.5 * Number(isAboveScale);
   }
   const isNines = /^-?9[9.]*$|\d{4}/.test(String(code));
   const span = Math.max(max - min, Math.abs(code) / Math.min(20, 2 * rest.length));
@@ -129,9 +130,21 @@ export function* codesIn(column: RawColumn, range: Range): Generator<number, Map
 }
 
 /** Turns the coded cells of a column into gaps. */
-export function dropCodes(column: RawColumn, codes: readonly number[]): void {
+export function dropCodes(
+  column: RawColumn,
+  chosen: readonly number[],
+  kept: readonly number[],
+): void {
   const { values, gaps, skippedTexts } = column;
-  if (!codes.some((code) => values.includes(code))) {
+  column.codes = [...new Set(chosen)]
+    .filter((code) => values.includes(code))
+    .map((code) => ({
+      code,
+      count: values.filter((value) => value === code).length,
+      isKept: kept.includes(code),
+    }));
+  const codes = column.codes.filter(({ isKept }) => !isKept).map(({ code }) => code);
+  if (codes.length === 0) {
     return;
   }
   Object.assign(column, { values: [], kept: 0, gaps: [], nextRow: 0 });
