@@ -50,9 +50,6 @@ export function useColumns(ids: readonly string[]): LoadedColumns {
   return reading?.key === key ? reading : {};
 }
 
-/** More than a phone shows at once. */
-const FIRST_COLUMNS = 10;
-
 /** By id. Null is a column that could not be read; one that is absent is still being read. */
 export type EachColumn = ReadonlyMap<string, SampleColumn | GroupColumn | null>;
 
@@ -69,7 +66,7 @@ async function loadAlone(
   return found && (found.samples[0] ?? found.groups[0]);
 }
 
-/** For showing columns, not for analysing them: the first come early, and one that fails stops no other. */
+/** For showing columns, not for analysing them: one that fails stops no other, and earlier ones are kept. */
 export function useEachColumn(ids: readonly string[]): EachColumn {
   const { library } = useServices();
   const all = useContentsByFolder();
@@ -82,16 +79,15 @@ export function useEachColumn(ids: readonly string[]): EachColumn {
     const pace = pacer();
     const found = new Map(last.current);
     const readAll = async (wanted: readonly string[]): Promise<void> => {
-      for (const [place, id] of wanted.entries()) {
+      for (const id of wanted) {
         await pace(0);
         found.set(id, await loadAlone(library, id, found.get(id)));
         if (!isCurrent) {
           return;
         }
-        if (place + 1 === FIRST_COLUMNS || place + 1 === wanted.length) {
-          setColumns((last.current = new Map(found)));
-          await new Promise((resolve) => setTimeout(resolve));
-        }
+      }
+      if (wanted.some((id) => found.get(id) !== last.current.get(id))) {
+        setColumns((last.current = found));
       }
     };
     void readAll(key.split(" ").filter(Boolean));

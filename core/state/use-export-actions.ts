@@ -1,13 +1,13 @@
 import { useMemo } from "react";
 
 import type { FileGateway } from "@/core/files/file-gateway";
+import { loadColumns } from "@/core/library/columns";
 import { pacer, runPaced } from "@/core/pacing";
 import type { TableRecord } from "@/domain/records/index-records";
 import { columnsCsv, exportFileName, reportCsv } from "@/domain/reports/csv-export";
 import { printPage } from "@/domain/reports/print-page";
 import { type Report, type ShownReport, showReport } from "@/domain/reports/report";
 import { markedStale, staleTitle } from "@/domain/reports/staleness";
-import type { Columns } from "@/domain/tables/alignment";
 import type { SampleColumn } from "@/domain/tables/column";
 
 import { useDecimals, useIsStale, useServices } from "./services";
@@ -50,17 +50,19 @@ function csvActions(
   };
 }
 
-function useColumnsExport(names: readonly string[], columns: Columns): ExportActions {
-  return csvActions(useServices().files, names, () => runPaced(columnsCsv(columns), pacer()));
-}
-
 export function useValuesExport(sample: SampleColumn): ExportActions {
   const title = useIsStale(sample.record) ? staleTitle("Values") : "Values";
-  return useColumnsExport([sample.record.name, title], { samples: [sample], groups: [] });
+  return csvActions(useServices().files, [sample.record.name, title], () =>
+    runPaced(columnsCsv({ samples: [sample], groups: [] }), pacer()),
+  );
 }
 
-export function useTableExport(table: TableRecord, columns: Columns): ExportActions {
-  return useColumnsExport([table.name, "Table"], columns);
+export function useTableExport(table: TableRecord, columnIds: readonly string[]): ExportActions {
+  const { files, library } = useServices();
+  return csvActions(files, [table.name, "Table"], async () => {
+    const pace = pacer();
+    return runPaced(columnsCsv(await loadColumns(library, columnIds, { pace })), pace);
+  });
 }
 
 /** What leaves the app says if it is stale. */

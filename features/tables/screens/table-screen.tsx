@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useMemo, useState } from "react";
-import { ActivityIndicator, View } from "react-native";
 
 import { type ScreenProps, useStack } from "@/core/navigation";
 import { useTableExport } from "@/core/state/use-export-actions";
@@ -18,30 +17,16 @@ import { ActionBar } from "@/shared/components/action-bar";
 import { LoadingPage } from "@/shared/components/loading-page";
 import { Page } from "@/shared/components/page";
 import { ThemedText } from "@/shared/components/themed-text";
+import type { GridCell } from "@/shared/components/windowed-grid/grid-cell";
 import { WindowedGrid } from "@/shared/components/windowed-grid/windowed-grid";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
-import { CONTROL_HEIGHT, layout } from "@/shared/theme/sizes";
 
 interface TableProps {
   readonly table: TableRecord;
 }
 
-function ExportBar({
-  table,
-  columns,
-}: TableProps & { readonly columns: readonly TableColumn[] }): ReactElement {
-  const actions = useTableExport(table, {
-    samples: columns.flatMap(({ content }) => (content && "cells" in content ? [content] : [])),
-    groups: columns.flatMap(({ content }) => (content && "codes" in content ? [content] : [])),
-  });
-  return columns.some(({ content }) => content === undefined) ? (
-    <View style={[layout.centred, { minHeight: CONTROL_HEIGHT }]}>
-      <ActivityIndicator aria-label="Loading" />
-    </View>
-  ) : (
-    <ActionBar actions={actions} />
-  );
-}
+/** As many as a phone shows, until the grid has said. */
+const FIRST_COLUMNS = { first: 0, end: 5 };
 
 function damageIn(columns: readonly TableColumn[]): string | null {
   const damaged = columns.filter(({ content }) => content === null);
@@ -52,22 +37,22 @@ function damageIn(columns: readonly TableColumn[]): string | null {
 
 function TablePage({ table }: TableProps): ReactElement {
   const stack = useStack();
-  const columns = useHeldWhileHidden(useTableColumns(table));
+  const [drawn, setDrawn] = useState(FIRST_COLUMNS);
+  const columns = useHeldWhileHidden(useTableColumns(table, drawn));
+  const readable = columns.flatMap(({ record, content }) => (content === null ? [] : record.id));
+  const actions = useTableExport(table, readable);
   /** A cell, or with no row a group column's heading. */
-  const [open, setOpen] = useState<{ id: string; row?: number }>();
+  const [open, setOpen] = useState<{ place: number; row?: number }>();
   const headings = useMemo(() => columns.map(columnHeading), [columns]);
-  const cellAt = useCallback((row: number, c: number) => tableCell(columns[c], row), [columns]);
-  const openCell = useCallback(
-    (row: number, c: number) => setOpen({ id: columns[c].record.id, row }),
-    [columns],
-  );
+  const cellAt = (row: number, c: number): GridCell => tableCell(columns[c], row);
+  const openCell = useCallback((row: number, place: number) => setOpen({ place, row }), []);
   const openHeading = (c: number): void => {
     const { record } = columns[c];
     return "n" in record
       ? stack.navigate("Analysis", { sampleId: record.id })
-      : setOpen({ id: record.id });
+      : setOpen({ place: c });
   };
-  const column = columns.find(({ record }) => record.id === open?.id);
+  const column = open && columns.at(open.place);
   const close = (): void => setOpen(undefined);
   const origin = table.fileName && (
     <ThemedText variant="small" color="secondary" numberOfLines={1}>
@@ -81,9 +66,9 @@ function TablePage({ table }: TableProps): ReactElement {
       subtitle={`${counted(table.rowCount, "row")} · ${counted(columns.length, "column")}`}
       problem={damageIn(columns)}
       toolbar={origin}
-      footer={<ExportBar table={table} columns={columns} />}
+      footer={<ActionBar actions={actions} />}
     >
-      {columns[0]?.content !== undefined && (
+      {columns.some(({ content }) => content !== undefined) && (
         <WindowedGrid
           label="Table"
           headings={headings}
@@ -92,6 +77,7 @@ function TablePage({ table }: TableProps): ReactElement {
           cellAt={cellAt}
           onPressHeading={openHeading}
           onPressCell={openCell}
+          onDrawColumns={setDrawn}
         />
       )}
       {column &&

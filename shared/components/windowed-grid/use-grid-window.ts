@@ -19,7 +19,6 @@ const SPARE_COLUMNS = 2;
 /** Of the window, until the grid has been measured. */
 const LIKELY_HEIGHT = 0.7;
 
-/** Keep its members stable between renders: only cells whose source changed are drawn again. */
 export interface GridSource {
   readonly headings: readonly GridCell[];
   readonly rowCount: number;

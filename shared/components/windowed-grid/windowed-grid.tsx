@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
 import {
   Animated,
   type NativeScrollEvent,
@@ -13,19 +13,23 @@ import { region } from "@/shared/components/region";
 import { useColors } from "@/shared/theme/colors";
 import { layout } from "@/shared/theme/sizes";
 
-import { CellView } from "./grid-cell";
+import { CellView, type GridCell } from "./grid-cell";
+import type { Span } from "./grid-window";
 import { type GridSource, type GridWindow, useGridWindow } from "./use-grid-window";
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 interface WindowedGridProps extends GridSource {
   readonly label: string;
+  /** Tells which columns are drawn, so that only those need be read. */
+  readonly onDrawColumns?: (columns: Span) => void;
   readonly onPressHeading?: (column: number) => void;
+  /** Keep these two stable between renders, or every cell is drawn again. */
   readonly onPressRow?: (row: number) => void;
   readonly onPressCell?: (row: number, column: number) => void;
 }
 
-interface PlacedCellProps extends Pick<WindowedGridProps, "cellAt" | "onPressCell"> {
+interface PlacedCellProps extends GridCell, Pick<WindowedGridProps, "onPressCell"> {
   readonly row: number;
   readonly column: number;
   readonly left: number;
@@ -35,10 +39,10 @@ interface PlacedCellProps extends Pick<WindowedGridProps, "cellAt" | "onPressCel
 }
 
 const PlacedCell = memo(function PlacedCell(props: PlacedCellProps): ReactElement {
-  const { row, column, left, width, height, cut, cellAt, onPressCell } = props;
+  const { row, column, left, width, height, cut, onPressCell, ...cell } = props;
   return (
     <CellView
-      cell={cellAt(row, column)}
+      cell={cell}
       frame={{ top: row * height, left, width, height }}
       cut={cut}
       onPress={onPressCell && (() => onPressCell(row, column))}
@@ -58,7 +62,7 @@ function bodyCells({ cellAt, onPressCell }: WindowedGridProps, view: GridWindow)
         width={edges[c + 1] - edges[c]}
         height={rowHeight}
         cut={c < whole.first ? "left" : c >= whole.end ? "right" : undefined}
-        cellAt={cellAt}
+        {...cellAt(row, c)}
         onPressCell={onPressCell}
       />
     )),
@@ -74,6 +78,8 @@ export function WindowedGrid(props: WindowedGridProps): ReactElement {
   const colors = useColors();
   const view = useGridWindow(props);
   const { rows, columns, edges, rowHeight, headHeight, sideWidth, scrolledAcross } = view;
+  const [first, end, report] = [columns[0] ?? 0, (columns.at(-1) ?? -1) + 1, props.onDrawColumns];
+  useEffect(() => report?.({ first, end }), [report, first, end]);
   const [across] = useState(() => new Animated.Value(0));
   const [headShift] = useState(() => Animated.multiply(across, -1));
   const onScrollAcross = useMemo(
@@ -122,7 +128,7 @@ export function WindowedGrid(props: WindowedGridProps): ReactElement {
               left={0}
               width={sideWidth}
               height={rowHeight}
-              cellAt={rowHeading}
+              {...rowHeading(row)}
               onPressCell={onPressRow}
             />
           ))}
