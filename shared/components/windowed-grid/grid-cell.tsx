@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Pressable, StyleSheet, Text, type ViewStyle } from "react-native";
+import { type ReactElement, useState } from "react";
+import { Dimensions, Pressable, StyleSheet, Text } from "react-native";
 
 import { textVariants } from "@/shared/components/themed-text";
 import { type ColorName, useColors } from "@/shared/theme/colors";
@@ -32,50 +32,64 @@ export function cellWidth({ text, note = "", kind }: GridCell, fontScale: number
 
 interface CellViewProps {
   readonly cell: GridCell;
-  readonly frame: ViewStyle;
+  readonly frame: { left: number; width: number; height: number; top?: number };
   /** The side that lies out of view. */
   readonly cut?: "left" | "right";
   readonly onPress?: () => void;
 }
 
-const VARIANTS = {
-  figure: [textVariants.cell, { textAlign: "right" as const }],
-  heading: textVariants.tag,
-  words: textVariants.small,
-};
-
-/** Part of a figure reads as another number, so a mark stands at the side that is in view. */
-function CutMark({ cut }: Pick<CellViewProps, "cut">): ReactElement {
-  const { secondary: color } = useColors();
-  const textAlign = cut === "left" ? "right" : "left";
-  return <Text style={[textVariants.cell, { color, textAlign }]}>…</Text>;
-}
-
+/** One Text and no more: a screen has some hundred cells, and a Pressable costs three times as much. */
 export function CellView({ cell, frame, cut, onPress }: CellViewProps): ReactElement {
   const colors = useColors();
-  const { text, note, spoken, kind, color = "text", isStruck } = cell;
+  const [isPressed, setPressed] = useState(false);
+  const { text, spoken, kind, color = "text", isStruck } = cell;
+  // Part of a figure reads as another number, so a mark stands at the side that is in view.
+  const isCut = kind === "figure" && cut !== undefined;
+  return (
+    <Text
+      numberOfLines={1}
+      {...(onPress && {
+        role: "button",
+        "aria-label": spoken ?? text,
+        onPress,
+        onPressIn: () => setPressed(true),
+        onPressOut: () => setPressed(false),
+      })}
+      style={[
+        styles.cell,
+        styles[kind ?? "words"],
+        isCut ? cut === "right" && styles.atLeft : isStruck && styles.struck,
+        isPressed && { backgroundColor: colors.accentTint },
+        {
+          ...frame,
+          lineHeight: (frame.height - 1) / Dimensions.get("window").fontScale,
+          color: colors[isCut ? "secondary" : color],
+        },
+      ]}
+    >
+      {isCut ? "…" : text}
+    </Text>
+  );
+}
+
+export function HeadingView({ cell, frame, onPress }: CellViewProps): ReactElement {
+  const colors = useColors();
+  const { text, note, spoken, color = "text" } = cell;
   return (
     <Pressable
       {...(onPress ? { role: "button", "aria-label": spoken ?? text, onPress } : { tabIndex: -1 })}
       style={({ pressed }) => [
         styles.cell,
         frame,
-        { borderColor: colors.border },
+        { justifyContent: "center" },
         pressed && onPress && { backgroundColor: colors.accentTint },
       ]}
     >
-      {kind === "figure" && cut ? (
-        <CutMark cut={cut} />
-      ) : (
-        <Text
-          numberOfLines={1}
-          style={[VARIANTS[kind ?? "words"], { color: colors[color] }, isStruck && styles.struck]}
-        >
-          {text}
-        </Text>
-      )}
+      <Text numberOfLines={1} style={[styles.heading, { color: colors[color] }]}>
+        {text}
+      </Text>
       {note !== undefined && (
-        <Text numberOfLines={1} style={[textVariants.small, { color: colors.secondary }]}>
+        <Text numberOfLines={1} style={[styles.words, { color: colors.secondary }]}>
           {note}
         </Text>
       )}
@@ -86,10 +100,15 @@ export function CellView({ cell, frame, cut, onPress }: CellViewProps): ReactEle
 const styles = StyleSheet.create({
   cell: {
     position: "absolute",
-    justifyContent: "center",
     paddingHorizontal: CELL_PADDING,
     borderRightWidth: 1,
     borderBottomWidth: 1,
+    // One line for both themes, since a style that is not registered is slow on the web.
+    borderColor: "rgba(125,140,165,0.22)",
   },
+  figure: { ...textVariants.cell, textAlign: "right" },
+  heading: textVariants.tag,
+  words: { ...textVariants.small, textAlign: "left" },
+  atLeft: { textAlign: "left" },
   struck: { textDecorationLine: "line-through" },
 });

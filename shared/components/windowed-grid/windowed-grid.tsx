@@ -13,7 +13,7 @@ import { region } from "@/shared/components/region";
 import { useColors } from "@/shared/theme/colors";
 import { layout } from "@/shared/theme/sizes";
 
-import { CellView, type GridCell } from "./grid-cell";
+import { CellView, type GridCell, HeadingView } from "./grid-cell";
 import type { Span } from "./grid-window";
 import { type GridSource, type GridWindow, useGridWindow } from "./use-grid-window";
 
@@ -101,7 +101,7 @@ export function WindowedGrid(props: WindowedGridProps): ReactElement {
             style={{ width, height: headHeight, transform: [{ translateX: headShift }] }}
           >
             {columns.map((c) => (
-              <CellView
+              <HeadingView
                 key={c}
                 cell={headings[c]}
                 frame={{ left: edges[c], width: edges[c + 1] - edges[c], height: headHeight }}
