@@ -5,12 +5,12 @@ const NON_ZERO = /^[^e]*[1-9]/i;
 const NON_ASCII = /[^ -~]/;
 const DASH = /[\u2010-\u2015\u2212]/g;
 const FULL_WIDTH = /[\uff0b-\uff19]/g;
-const LEDGER_NEGATIVE = /^(?:\((.+)\)|(.+)-)$/;
 // Tabs and line ends are no thousands marks, so these cannot use \s.
 const GROUPED: Record<DecimalMark, RegExp> = {
   point:
-    /^[+-]?[1-9]\d{0,2}(?:(?:,\d{2})*(?:,\d{3})+|(?:['’ \u00a0\u2000-\u200a\u202f]\d{3})+)(?:\.\d*)?$/,
-  comma: /^[+-]?[1-9]\d{0,2}(?:(?:\.\d{3})+|(?:['’ \u00a0\u2000-\u200a\u202f]\d{3})+)(?:,\d*)?$/,
+    /^[+-]?[1-9]\d{0,2}(?:(?:,\d{2})*(?:,\d{3})+|(['’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*)(?:\.\d*)?$/,
+  comma:
+    /^[+-]?[1-9]\d{0,2}(?:(?:\.\d{3})+|(['’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*)(?:,\d*)?$/,
 };
 const GROUP_MARKS: Record<DecimalMark, RegExp> = { point: /[,'’\s]/g, comma: /[.'’\s]/g };
 
@@ -66,27 +66,6 @@ export function parseMarked(text: string, mark: DecimalMark): number {
     return parseToken(bare);
   }
   return bare.includes(".") ? NaN : parseToken(bare.replace(",", "."));
-}
-
-/** As `parseToken`, for a number whose thousands are set off by `thousands` and nothing else. */
-export function parseGrouped(text: string, mark: DecimalMark, thousands: string): number {
-  if (!GROUPED[mark].test(text)) {
-    return NaN;
-  }
-  let bare = text;
-  while (bare.includes(thousands)) {
-    bare = bare.replace(thousands, "");
-  }
-  if (mark === "point") {
-    return +bare;
-  }
-  return bare.includes(".") ? NaN : +bare.replace(",", ".");
-}
-
-/** (1.5) and 1.5- are −1.5, as spreadsheets read them. Skipping them would bias the sample. */
-export function withLeadingMinus(text: string): string {
-  const last = text[text.length - 1];
-  return last === ")" || last === "-" ? text.replace(LEDGER_NEGATIVE, "-$1$2") : text;
 }
 
 /** A field that holds one number. `0,6` is 0.6; `1,000` reads two ways and is NaN. */

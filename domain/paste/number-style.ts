@@ -1,14 +1,8 @@
 import { z } from "zod";
 
 import { MAX_MAGNITUDE } from "@/domain/limits";
-import {
-  parseField,
-  parseGrouped,
-  parseMarked,
-  parseToken,
-  quoted,
-  tidy,
-} from "@/domain/numbers/token";
+import { LONGEST_NUMBER, numberCell } from "@/domain/numbers/number-cell";
+import { parseField, parseMarked, parseToken, quoted, tidy } from "@/domain/numbers/token";
 
 export const numberStyleSchema = z.object({
   decimal: z.enum(["point", "comma"]),
@@ -24,7 +18,6 @@ export const PLAIN_STYLE: NumberStyle = { decimal: "point", thousands: "", unit:
 export const ONE_THOUSANDS_POINT = /^[+-]?[1-9]\d{0,2}\.\d{3}$/;
 
 const UNFINISHED = /^[+-]?(?:\.?|(?:\d+[.,]?\d*|[.,]\d+)e[+-]?)$/i;
-const LONGEST_NUMBER = 400;
 
 export function hasThousandsSpaces(style: NumberStyle | null): boolean {
   return style !== null && /\s/.test(style.thousands);
@@ -38,19 +31,9 @@ function withinLimit(value: number): number {
   return value <= MAX_MAGNITUDE && value >= -MAX_MAGNITUDE ? value : NaN;
 }
 
-/** The text less its unit, or null if it has none before or after its digits. */
-function withoutUnit(text: string, unit: string): string | null {
-  if (text.endsWith(unit)) {
-    return text.slice(0, -unit.length).trim();
-  }
-  const at = text.indexOf(unit);
-  const leads = at === 0 || (at === 1 && "+-−(".includes(text[0]));
-  return leads ? text.slice(0, at) + text.slice(at + unit.length).trim() : null;
-}
-
 function parseInStyle(text: string, { decimal, thousands }: NumberStyle): number {
   if (thousands !== "" && text.includes(thousands)) {
-    return parseGrouped(text, decimal, thousands);
+    return parseMarked(text, decimal);
   }
   if (decimal === "point") {
     return parseToken(text);
@@ -60,21 +43,21 @@ function parseInStyle(text: string, { decimal, thousands }: NumberStyle): number
 
 /** A trimmed cell of a paste. Unlike `parseValue`, it takes no other style than the given one. */
 export function parseCell(cell: string, style: NumberStyle): number {
-  const text = style.unit === "" ? cell : withoutUnit(cell, style.unit);
-  if (text === null || text.length > LONGEST_NUMBER) {
+  const plain = style.unit === "" ? parseInStyle(cell, style) : NaN;
+  const written = Number.isNaN(plain) ? numberCell(cell) : null;
+  if (
+    cell.length > LONGEST_NUMBER ||
+    cell.endsWith(",") ||
+    (written && written.unit !== style.unit)
+  ) {
     return NaN;
   }
-  const value = parseInStyle(text, style);
-  if (value <= MAX_MAGNITUDE && value >= -MAX_MAGNITUDE) {
-    return value;
-  }
-  const ascii = tidy(text);
-  return ascii === text ? NaN : withinLimit(parseInStyle(ascii, style));
+  return withinLimit(written ? parseInStyle(written.digits, style) : plain);
 }
 
 function numberPart(text: string, style: NumberStyle | null): string {
-  const token = tidy(text);
-  return (style?.unit ? withoutUnit(token, style.unit) : null) ?? token;
+  const { digits, unit } = numberCell(text);
+  return unit === style?.unit ? digits : tidy(text);
 }
 
 function parseRow(token: string, style: NumberStyle | null): number {

@@ -44,6 +44,7 @@ test.each([
   ["1\u00a0234 2\u00a0345", [1234, 2345]],
   ["1，2，3", [1, 2, 3]],
   ["$12\n-$3.5\n($4)", [12, -3.5, NaN]],
+  ["₱12\n₱-\n₱ 13.5", [12, 0, 13.5]],
   ["12 % 13 % 14 %", [12, 13, 14]],
   ["(1.5)\n2-\n−3", [NaN, NaN, -3]],
   ["1. 12.5\n2. 13.1\n3. 12", [12.5, 13.1, 12]],
@@ -69,6 +70,7 @@ test.each([
   ["1,5; 2,5", DECIMAL, [1.5, 2.5]],
   ["1,5, 2,5, 3", DECIMAL, [1.5, 2.5, 3]],
   ["0,5 , 1,5 , 2,5", DECIMAL, [0.5, 1.5, 2.5]],
+  ["1,5,\n2,\n2,5", DECIMAL, [1.5, 2, 2.5]],
   ["1,5,\n2,5,", DECIMAL, [1.5, 2.5]],
   ["1,234 12,000.5", THOUSANDS, [1234, 12000.5]],
   ["1.234,5 2.000 3,5", DECIMAL, [1234.5, 2000, 3.5]],
@@ -100,6 +102,8 @@ test.each([
   ["12\n13\t4\n15", ["13\t4"]],
   ["3.45\n3.46 3.47\n3.48", ["3.46 3.47"]],
   ["3,6,7\n36,9", ["3,6,7"]],
+  ["36,7\n36,\n36,9", ["36,"]],
+  ["36,7; 36,9; 36,", ["36,"]],
   ["36,7\n36.8\n36,9", ["36.8"]],
   ["3.45, 3 45, 3.46", ["3 45"]],
   ["3.45 3,45 3.46", ["3,45"]],
@@ -127,7 +131,9 @@ test.each([
 test.each([
   ["209\t199\n210\t207", [209, 210, 199, 207]],
   ["1,5\t2,5\r\n\t3,5\r\n4,5", [1.5, 4.5, 2.5, 3.5]],
-  ["x,y\n1,2\n3,4", [NaN, 1, 3, NaN, 2, 4]],
+  ["x,y\n1.5,2\n3.5,4", [NaN, 1.5, 3.5, NaN, 2, 4]],
+  ["12.5,a\n13.1,b\n11,a", [12.5, 13.1, 11, NaN, NaN, NaN]],
+  ["12.5 ctl\n13.1 drug\n11 ctl", [12.5, 13.1, 11, NaN, NaN, NaN]],
   ["a;b\n1,5;2,5\n3,5;2", [NaN, 1.5, 3.5, NaN, 2.5, 2]],
   ["1  2.5\n2  1.5\n3  2.1", [1, 2, 3, 2.5, 1.5, 2.1]],
   ["170, 65\n182, 80\n175, 71", [170, 182, 175, 65, 80, 71]],
@@ -138,6 +144,23 @@ test.each([
     question: expect.any(String),
     readings: [{ label: "One sample", values }],
   });
+});
+
+test.each(["Temp,C\n36,7\n36,9", "Group A  Group B\n36,7  36,9\n35,1  36,2"])(
+  "%p offers both columns and decimal commas",
+  (text) => {
+    const { isTable, question, readings } = read(text);
+    expect([isTable, question, readings[0].style.decimal]).toEqual([
+      true,
+      expect.any(String),
+      "comma",
+    ]);
+    expect(readings[0].values).toEqual(expect.arrayContaining([36.7, 36.9]));
+  },
+);
+
+test.each(["Group A  Group B", "Day 1  Day 2"])("the headings %p are those of a table", (top) => {
+  expect(read(`${top}\n12 14\n13 12`).isTable).toBe(true);
 });
 
 test("a table whose commas read two ways offers both", () => {

@@ -25,6 +25,7 @@ export interface ValueText {
   readonly readings: readonly TextReading[];
   /** Null when the only reading is certain. */
   readonly question: string | null;
+  /** A sample for each column is an answer too. */
   readonly isTable: boolean;
 }
 
@@ -90,5 +91,5 @@ export function* readValueText(text: string, context: PasteContext): Generator<n
     const checked = shape.kind === "list" ? withBrokenValueJoined(cells, plan.style) : cells;
     readings.push(yield* withinShare(parseCells(checked, plan, shape.kind), 2 * i + 1, parts));
   }
-  return { readings, question, isTable: shape.kind === "table" };
+  return { readings, question, isTable: shape.kind === "table" || shape.kind === "pairs" };
 }

@@ -120,11 +120,15 @@ export function plansFor(
   shape: TextShape,
   earlier: NumberStyle | null,
 ): ReadingPlans {
-  const { kind, splitting } = shape;
-  const cells = cellsOf(excerpt, splitting).map((cell) =>
+  const { kind } = shape;
+  const cells = cellsOf(excerpt, shape.splitting).map((cell) =>
     kind === "numbered" ? cell.replace(LINE_NUMBER, "") : cell,
   );
   const evidence = styleEvidenceOf(cells);
+  const endCommas = excerpt.match(/,\d+,(?!\S)/g)?.length ?? 0;
+  const withCommas = countOf(evidence.numbers, (text) => text.includes(","));
+  const keepsCutOff = evidence.markStyles.length > 0 && 2 * endCommas < withCommas;
+  const splitting = { ...shape.splitting, keepsCutOff };
   if (kind === "edit") {
     return certain(
       planOf({ ...(earlier ?? PLAIN_STYLE), unit: evidence.pointStyle.unit }, splitting),

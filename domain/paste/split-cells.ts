@@ -7,6 +7,8 @@ export interface Splitting {
   readonly keeps?: readonly string[];
   /** The cells form a table, and come column after column. */
   readonly byColumn?: boolean;
+  /** `36,` is a number that was cut off, and keeps its comma. */
+  readonly keepsCutOff?: boolean;
 }
 
 export const COMMAS = [",", "，", "、"];
@@ -18,6 +20,7 @@ const LINE_ENDS = ["\r\n", "\r", "\v", "\f", "\u0085", "\u2028", "\u2029"];
 const ENDS_ITEM: Record<string, boolean> = Object.fromEntries(
   [...COMMAS, ...SEMICOLONS, ...SPACES].map((mark) => [mark, true]),
 );
+const CUT_OFF = /^[^,]*\d,[\s;]*$/;
 const KEPT_SPACE = "\u0001";
 const ROW_END = "\u0002";
 const BLOCK_LENGTH = 12_000;
@@ -76,7 +79,9 @@ function addPieces(columns: Columns, pieces: readonly string[], splitting: Split
   const step = splitting.byColumn ? 1 : 0;
   const emptyStep = splitting.breaks.includes(" ") ? 0 : step;
   for (let i = 0; i < pieces.length; i++) {
-    const cell = cellOf(pieces[i]);
+    const trimmed = cellOf(pieces[i]);
+    const isCutOff = splitting.keepsCutOff && trimmed !== pieces[i] && CUT_OFF.test(pieces[i]);
+    const cell = isCutOff ? `${trimmed},` : trimmed;
     if (cell === "") {
       columns.current += emptyStep;
     } else if (cell === ROW_END && step > 0) {

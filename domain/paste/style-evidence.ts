@@ -1,6 +1,7 @@
-import { type DecimalMark, parseGrouped, parseToken } from "@/domain/numbers/token";
+import { isUnitSign, numberCell } from "@/domain/numbers/number-cell";
+import { type DecimalMark, parseMarked, parseToken } from "@/domain/numbers/token";
 
-import { bareNumber, commonest, countOf, hasDigit, readsWith, UNIT_SIGN } from "./cell-kinds";
+import { commonest, countOf, hasDigit } from "./cell-kinds";
 import { type NumberStyle, ONE_THOUSANDS_POINT } from "./number-style";
 
 export interface StyleEvidence {
@@ -15,19 +16,13 @@ export interface StyleEvidence {
 const GROUP_MARK: Record<DecimalMark, RegExp> = { point: /['’\s]/, comma: /['’\s.]/ };
 const DECIMAL_CHARACTER: Record<DecimalMark, string> = { point: ".", comma: "," };
 
-function unitOf(cells: readonly string[]): string {
-  const numbers = cells.filter(hasDigit);
-  const { item, count } = commonest(
-    numbers.map((cell) => UNIT_SIGN.exec(cell)?.slice(1).join("") ?? ""),
-  );
-  return item && count > numbers.length / 2 ? item : "";
+function readsWith(text: string, mark: DecimalMark): boolean {
+  return !Number.isNaN(parseMarked(text, mark));
 }
 
 /** Among fractions, a lone `36 768` or `1.012` may be a slip, so it shows no thousands mark. */
 function showsThousands(numbers: readonly string[], decimal: DecimalMark, mark: string): boolean {
-  const grouped = numbers.filter(
-    (text) => text.includes(mark) && !Number.isNaN(parseGrouped(text, decimal, mark)),
-  );
+  const grouped = numbers.filter((text) => text.includes(mark) && readsWith(text, decimal));
   const isFraction = (text: string): boolean => text.includes(DECIMAL_CHARACTER[decimal]);
   return grouped.some(isFraction) || grouped.length > countOf(numbers, isFraction);
 }
@@ -75,9 +70,10 @@ function markStylesOf(numbers: readonly string[], unit: string): NumberStyle[] {
 }
 
 export function styleEvidenceOf(cells: readonly string[]): StyleEvidence {
-  const telling = cells.filter((cell) => !/^\d+$/.test(cell));
-  const unit = 2 * telling.length > cells.length ? unitOf(cells) : "";
-  const numbers = telling.filter(hasDigit).map(bareNumber);
+  const written = cells.filter(hasDigit).map(numberCell);
+  const { item: sign = "", count } = commonest(written.map(({ unit }) => unit));
+  const unit = isUnitSign(sign) && 2 * count > written.length ? sign : "";
+  const numbers = written.map(({ digits }) => digits).filter((text) => !/^\d+$/.test(text));
   return {
     markStyles: markStylesOf(numbers, unit),
     pointStyle: { decimal: "point", thousands: thousandsMark(numbers, "point"), unit },

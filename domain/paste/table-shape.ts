@@ -1,7 +1,8 @@
 import { isNumbering } from "@/domain/csv/3-cells/cells";
+import { isUnitSign, numberCell } from "@/domain/numbers/number-cell";
 import { parseField } from "@/domain/numbers/token";
 
-import { bareNumber, commonest, countOf, hasDigit, isOneNumber } from "./cell-kinds";
+import { commonest, countOf, hasDigit, isOneNumber } from "./cell-kinds";
 import { cellsOf, COMMAS, NARROW_SPACES, SEMICOLONS, SPACES, type Splitting } from "./split-cells";
 
 type Rows = readonly (readonly string[])[];
@@ -26,7 +27,7 @@ export function isTabTable(excerpt: string): boolean {
 }
 
 function isName(cell: string): boolean {
-  return /^["']?[^\d\s"'[(+.,$€£-]/.test(cell) && !isOneNumber(cell);
+  return /^["']?[^\d\s"'[(+.,-]/.test(cell) && !isUnitSign(cell) && !isOneNumber(cell);
 }
 
 function isIndex(cells: readonly string[]): boolean {
@@ -37,7 +38,7 @@ function isIndex(cells: readonly string[]): boolean {
 
 function differInSize(rows: Rows): boolean {
   const ranges = rows[0].map((_, column) => {
-    const sizes = rows.map((row) => Math.abs(parseField(bareNumber(row[column]))));
+    const sizes = rows.map((row) => Math.abs(parseField(numberCell(row[column]).digits)));
     return { low: Math.min(...sizes), high: Math.max(...sizes) };
   });
   const smallest = ranges.reduce((a, b) => (b.high < a.high ? b : a));
@@ -48,39 +49,50 @@ function differInSize(rows: Rows): boolean {
   });
 }
 
-function holdsVariables(rows: Rows): boolean {
-  const width = rows[0].length;
-  const firstColumn = rows.map((row) => row[0]);
-  return (
-    isIndex(firstColumn) ||
-    firstColumn.every(isName) ||
-    rows.length >= (TALL_FROM[width] ?? Infinity) ||
-    differInSize(rows)
-  );
+/** A column of words that differ, unlike a unit, names the rows or their groups. */
+function isLabels(cells: readonly string[]): boolean {
+  return cells.every(isName) && new Set(cells).size > 1;
 }
 
-function isTableOf(rows: Rows): boolean {
-  const hasHeader = rows[0].every(isName);
+/** A heading may be several words, as in `Group A` or `Day 1`. */
+function isHeader([top, next]: Rows): boolean {
+  return top.every(isName) || (isName(top[0]) && top.length > next.length);
+}
+
+function isTableOf(rows: Rows, needsLabels: boolean): boolean {
+  const hasHeader = isHeader(rows);
   const body = hasHeader ? rows.slice(1) : rows;
   const { item: width = 0, count } = commonest(body.map((row) => row.length));
   if (width < 2 || count < 2 || count <= body.length / 2) {
     return false;
   }
   const full = body.filter((row) => row.length === width);
-  const cells = full.flatMap((row) => row.slice(1));
+  const columns = full[0].map((_, c) => full.map((row) => row[c]));
+  const cells = columns.filter((column) => !isLabels(column)).flat();
   if (countOf(cells, isOneNumber) <= (2 * cells.length) / 3) {
     return false;
   }
-  return (hasHeader && rows[0].length === width) || holdsVariables(full);
+  const isHeaded = hasHeader && rows[0].length % width === 0;
+  const isTall = full.length >= (TALL_FROM[width] ?? Infinity);
+  return (
+    columns.some(isLabels) ||
+    (!needsLabels && [isHeaded, isTall, isIndex(columns[0]), differInSize(full)].includes(true))
+  );
 }
 
-/** How the lines split into different variables, or null if nothing shows that they do. */
-export function tableSplitting(lines: readonly string[]): Splitting | null {
+/**
+ * How the lines split into different variables, or null if nothing shows that they do.
+ * Lines that each pass for one number, as `12.5 a` does, show it only by a column of labels.
+ */
+export function tableSplitting(lines: readonly string[], needsLabels: boolean): Splitting | null {
   const top = lines.slice(0, ROWS_JUDGED);
   const breaks = SEPARATORS.find(
     (marks) =>
       countOf(top, (line) => marks.some((mark) => line.includes(mark))) >= 2 &&
-      isTableOf(top.map((line) => cellsOf(line, { breaks: marks }))),
+      isTableOf(
+        top.map((line) => cellsOf(line, { breaks: marks })),
+        needsLabels,
+      ),
   );
   return breaks ? { breaks, byColumn: true } : null;
 }

@@ -1,12 +1,6 @@
-import {
-  bareNumber,
-  commonest,
-  countOf,
-  hasDigit,
-  isOneNumber,
-  LONE_UNIT_SIGN,
-  partsOf,
-} from "./cell-kinds";
+import { isUnitSign, numberCell } from "@/domain/numbers/number-cell";
+
+import { commonest, countOf, hasDigit, isOneNumber, partsOf } from "./cell-kinds";
 import { hasThousandsSpaces, type NumberStyle, usesCommas } from "./number-style";
 import { cellsOf, COMMAS, NARROW_SPACES, SEMICOLONS, SPACES, type Splitting } from "./split-cells";
 import { hasCommaHeader, isTabTable, tableSplitting } from "./table-shape";
@@ -19,8 +13,11 @@ export interface PasteContext {
 }
 
 export interface TextShape {
-  /** "edit" is a lone value, to be read in the style chosen earlier. */
-  readonly kind: "column" | "numbered" | "list" | "table" | "edit";
+  /**
+   * "edit" is a lone value, to be read in the style chosen earlier.
+   * "pairs" is `36,7` under `Temp,C`: one column or two.
+   */
+  readonly kind: "column" | "pairs" | "numbered" | "list" | "table" | "edit";
   readonly splitting: Splitting;
 }
 
@@ -107,13 +104,13 @@ function unitKeeps(chunks: readonly string[]): string[] {
   if (word === undefined || /^[+.,−-]/.test(word)) {
     return [];
   }
-  if (!LONE_UNIT_SIGN.test(word) && count <= numbers / 2) {
+  if (!isUnitSign(word) && count <= numbers / 2) {
     return [];
   }
   if (chunks[0] !== word) {
     return [` ${word}`];
   }
-  return LONE_UNIT_SIGN.test(word) ? [`${word} `] : [];
+  return isUnitSign(word) ? [`${word} `] : [];
 }
 
 function commasMayBeMarks(chunks: readonly string[], lineCount: number): boolean {
@@ -156,7 +153,7 @@ function mayBeOneValue(line: string, isInDoubt: boolean, style: NumberStyle | nu
   if (!isOneNumber(line)) {
     return false;
   }
-  const bare = bareNumber(line);
+  const bare = numberCell(line).digits;
   if (bare.includes(" ")) {
     return (
       hasThousandsSpaces(style) || bare.includes(",") || (isInDoubt && /^\D*\d\d? /.test(bare))
@@ -189,11 +186,13 @@ export function shapeOf(excerpt: string, context: PasteContext): TextShape {
   if (isTabTable(excerpt)) {
     return { kind: "table", splitting: { breaks: ["\t"], byColumn: true } };
   }
-  if (isColumn(lines)) {
-    return hasCommaHeader(lines)
-      ? { kind: "table", splitting: { breaks: COMMAS, byColumn: true } }
-      : COLUMN;
+  const isOneALine = isColumn(lines);
+  const table = tableSplitting(lines, isOneALine);
+  if (table) {
+    return { kind: "table", splitting: table };
   }
-  const table = tableSplitting(lines);
-  return table ? { kind: "table", splitting: table } : listShape(excerpt, lines.length);
+  if (isOneALine) {
+    return hasCommaHeader(lines) ? { kind: "pairs", splitting: LINES } : COLUMN;
+  }
+  return listShape(excerpt, lines.length);
 }

@@ -1,25 +1,7 @@
-import { parseMarked, parseToken, withLeadingMinus } from "@/domain/numbers/token";
+import { LONGEST_NUMBER, valuesByMark } from "@/domain/numbers/number-cell";
+import { parseToken } from "@/domain/numbers/token";
 
 const MISSING = /^(?:na|n\/a|nan|-?inf(?:inity)?|null|none|missing|#[a-z/0!?]+|[-–—.*?]*)$/i;
-const NUMBER_CHARACTERS = /^[\s\d()+\-.,'’e\u2010-\u2015\u2212\uff0b-\uff19]+$/i;
-
-const LONGEST_NUMBER = 400;
-
-export interface ValuesByMark {
-  readonly point: number;
-  readonly comma: number;
-}
-
-/** The cell under each decimal mark, or null if it is a number under neither. */
-export function valuesByMark(cell: string): ValuesByMark | null {
-  if (cell.length > LONGEST_NUMBER || !NUMBER_CHARACTERS.test(cell) || cell.endsWith(",")) {
-    return null;
-  }
-  const signed = withLeadingMinus(cell.trim());
-  const point = parseMarked(signed, "point");
-  const comma = parseMarked(signed, "comma");
-  return Number.isNaN(point) && Number.isNaN(comma) ? null : { point, comma };
-}
 
 export function isNumber(cell: string): boolean {
   return !Number.isNaN(parseToken(cell)) || valuesByMark(cell) !== null;

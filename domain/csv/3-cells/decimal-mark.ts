@@ -24,35 +24,26 @@ function marksProvenBy(column: RawColumn): DecimalMark[] {
   return [...(point ? (["point"] as const) : []), ...(hasCommas ? (["comma"] as const) : [])];
 }
 
-/** For a column whose own cells settle nothing, such as 1,234 and 2,345. */
-function markFromContext({ evidence }: RawColumn, context: Context): DecimalMark | undefined {
-  const written = evidence.either?.includes(",") ? "comma" : "point";
-  const customary = CUSTOMARY[context.separator];
-  if (customary === written && context.proven.includes(written)) {
-    return written;
-  }
-  return context.proven.length > 0
-    ? markOfOthers(evidence, context)
-    : markByCustom(evidence, customary);
-}
-
-function markOfOthers({ either = "", bare }: Evidence, context: Context): DecimalMark | undefined {
-  const written = either.includes(",") ? "comma" : "point";
-  const customary = CUSTOMARY[context.separator];
-  const [proven, other] = context.proven;
-  const isAgainstCustom = customary ? customary === written : written === "point" && !bare;
-  return other || (proven !== written && isAgainstCustom) ? undefined : proven;
-}
-
-function markByCustom(
-  { either = "", bare }: Evidence,
-  customary?: DecimalMark,
-): DecimalMark | undefined {
-  if (either.includes(",")) {
-    return customary;
-  }
-  // Between semicolons, 987 beside 1.234 suggests thousands.
+/** Between semicolons, 987 beside 1.234 suggests thousands. */
+function markOfPoints(bare?: string, customary?: DecimalMark): DecimalMark | undefined {
   return customary === "comma" && bare !== undefined ? undefined : "point";
+}
+
+/** For a column whose own cells settle nothing, such as 1,234 and 2,345. */
+function markFromContext(
+  { either = "", bare }: Evidence,
+  { proven, separator }: Context,
+): DecimalMark | undefined {
+  const written = either.includes(",") ? "comma" : "point";
+  const customary = CUSTOMARY[separator];
+  if (proven.length === 0) {
+    return written === "comma" ? customary : markOfPoints(bare, customary);
+  }
+  if (proven.includes(written)) {
+    return proven.length === 1 || customary === written ? written : undefined;
+  }
+  const isAgainstCustom = customary ? customary === written : written === "point" && !bare;
+  return isAgainstCustom ? undefined : proven[0];
 }
 
 /** For a column whose only commas are in cells such as 2,3, which may be a choice of answers. */
@@ -79,7 +70,8 @@ function markOf(column: RawColumn, context: Context): MarkChoice {
   if (!either) {
     return { mark: own[0] ?? column.reading.mark, takesOtherMark: true };
   }
-  const mark = own.length === 1 ? own[0] : own.length === 0 && markFromContext(column, context);
+  const mark =
+    own.length === 1 ? own[0] : own.length === 0 && markFromContext(column.evidence, context);
   return mark
     ? { mark, takesOtherMark: true }
     : { mark: "point", takesOtherMark: true, unsettled: either };

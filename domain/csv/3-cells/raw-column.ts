@@ -1,3 +1,4 @@
+import { MAX_GROUPS } from "@/domain/limits";
 import { type DecimalMark, parseToken } from "@/domain/numbers/token";
 
 import { isMissing } from "./cells";
@@ -7,6 +8,8 @@ export const SKIPS_LISTED = 200;
 /** After this many words and no number, only a cell that starts as a number is examined. */
 const CLEARLY_TEXT = 200;
 const MOST_UNITS = 16;
+/** A label may be spelled in several ways. */
+export const MOST_SPELLINGS = 4 * MAX_GROUPS;
 
 /** The forms of a number. The first of each in a column is read slowly, and noted as evidence. */
 export const BARE = 1;
@@ -78,6 +81,9 @@ export interface RawColumn {
   range: { readonly min: number; readonly max: number } | null;
   /** The first cells that were neither empty nor numbers, by data row. */
   readonly skippedTexts: Map<number, string>;
+  /** Its different texts, numbered as they came, and each row's, until there are too many. */
+  readonly spellings: Map<string, number>;
+  readonly spellingByRow: number[];
 }
 
 export function newColumn(reading: Reading): RawColumn {
@@ -96,6 +102,8 @@ export function newColumn(reading: Reading): RawColumn {
     isText: false,
     range: null,
     skippedTexts: new Map(),
+    spellings: new Map([["", 0]]),
+    spellingByRow: [],
   };
 }
 
@@ -175,8 +183,19 @@ function valueOf(column: RawColumn, number: WrittenNumber): number {
   return takesOtherMark && Number.isNaN(number[mark]) ? other : number[mark];
 }
 
+function noteSpelling({ spellings, spellingByRow }: RawColumn, cell: string, row: number): void {
+  if (spellings.size > MOST_SPELLINGS) {
+    return;
+  }
+  while (spellingByRow.length < row) {
+    spellingByRow.push(0);
+  }
+  spellingByRow.push(spellings.get(cell) ?? spellings.set(cell, spellings.size).size - 1);
+}
+
 /** Adds a cell that is not empty, and that the quick check did not read. */
 export function addCell(column: RawColumn, cell: string, row: number): void {
+  noteSpelling(column, cell, row);
   if (column.isText && !(cell < ":" && cell.indexOf("-", 1) < 0)) {
     column.words++;
     return;

@@ -22,13 +22,8 @@ function areScaleLabels(tallies: readonly UnitTally[], { values }: RawColumn): b
     points.size === tallies.length &&
     tallies.every(({ unit, value }) => isPoint(value) && unit.length > 2) &&
     values.slice(0, 200).every(isPoint) &&
-    (tallies.some(({ count }) => count > 1) || numberOfBare(values, points) > 1)
+    (tallies.some(({ count }) => count > 1) || values.length > 1)
   );
-}
-
-function numberOfBare(values: readonly number[], points: ReadonlySet<number>): number {
-  const [low, high] = [Math.min(...points), Math.max(...points)];
-  return values.slice(0, 200).filter((value) => value > low && value < high).length;
 }
 
 /** A few cells with a unit among bare numbers are skipped, as they may be on another scale. */

@@ -1,9 +1,7 @@
-import { MAX_GROUPS } from "@/domain/limits";
-import { type Groups, groupsOfTexts } from "@/domain/tables/groups";
+import { type Groups, groupsOfTexts, withRowCount } from "@/domain/tables/groups";
 
 import { EXCLUDED, headingText, statusHeading } from "@/domain/csv/3-cells/cells";
-import { numberCount, type RawColumn } from "@/domain/csv/3-cells/raw-column";
-import { cellsOfRow } from "@/domain/csv/1-text/source";
+import { MOST_SPELLINGS, numberCount, type RawColumn } from "@/domain/csv/3-cells/raw-column";
 import type { Job, Table } from "@/domain/csv/4-rows/table";
 
 /** What a table's columns of text say about its rows. Each is keyed by a column's place. */
@@ -15,26 +13,20 @@ export interface TextColumns {
   readonly statuses: Set<number>;
 }
 
+const NO_LABEL = /^\s*(?:NA|#?[Nn]\/[Aa]|NaN|nan|NULL|null|[.?])\s*$/;
+
 /** The app writes no unit, so in its own files "dose 5" is a label. */
-function mayHoldLabels(raw: RawColumn, job: Job): boolean {
-  const first = new Set([...raw.skippedTexts.values()].map((text) => text.toLowerCase()));
-  return job.isOwnExport
+function mayHoldLabels(raw: RawColumn, { isOwnExport }: Job): boolean {
+  const isText = isOwnExport
     ? raw.values.length === 0 || raw.evidence.units.size > 0
-    : numberCount(raw) === 0 && first.size > 0 && first.size <= MAX_GROUPS + 1;
+    : numberCount(raw) === 0;
+  return isText && raw.spellings.size > 1 && raw.spellings.size <= MOST_SPELLINGS;
 }
 
-function* textsOf(job: Job, { scan }: Table, places: number[]): Generator<number, string[][]> {
-  const texts = places.map((): string[] => []);
-  const labels = new Map(job.isOwnExport ? [] : [["NA", ""]]);
-  for (const row of places.length > 0 ? scan.rowNumbers : []) {
-    const cells = yield* cellsOfRow(job.source, row);
-    places.forEach((c, i) => {
-      const label = labels.get(cells[c]) ?? headingText(cells[c]);
-      labels.set(cells[c], label);
-      texts[i].push(label);
-    });
-  }
-  return texts;
+function labelsOf({ spellings }: RawColumn, { isOwnExport }: Job): string[] {
+  return [...spellings.keys()].map((text) =>
+    !isOwnExport && NO_LABEL.test(text) ? "" : headingText(text),
+  );
 }
 
 /** The column that a status column names; under a bare "Status", the one to its left. */
@@ -54,17 +46,20 @@ export function* readTextColumns(job: Job, table: Table): Generator<number, Text
   const { columns } = table.scan;
   const hasNumbers = columns.some(({ values }) => values.length > 0);
   const places = columns.flatMap((raw, c) => (hasNumbers && mayHoldLabels(raw, job) ? [c] : []));
-  for (const [i, texts] of (yield* textsOf(job, table, places)).entries()) {
+  for (const c of places) {
+    const rows = columns[c].spellingByRow;
+    const texts = labelsOf(columns[c], job);
     const groups = groupsOfTexts(texts);
     const isStatus = texts.every((text) => text === "" || text.toLowerCase() === EXCLUDED);
-    const marked = isStatus ? markedColumn(table, places[i]) : -1;
+    const marked = isStatus ? markedColumn(table, c) : -1;
     if (groups) {
-      found.groups.set(places[i], groups);
+      const codes = rows.map((spelling) => groups.codes[spelling]);
+      found.groups.set(c, withRowCount({ ...groups, codes }, table.scan.rowNumbers.length));
     } else if (marked >= 0) {
-      found.statuses.add(places[i]);
+      found.statuses.add(c);
       found.excluded.set(
         marked,
-        texts.map((_, row) => row).filter((row) => texts[row] !== ""),
+        [...rows.keys()].filter((row) => texts[rows[row]] !== ""),
       );
     }
     yield 0;
