@@ -5,7 +5,7 @@ import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import { csvText } from "@/domain/csv/1-text/text";
+import { codedText } from "@/domain/csv/1-text/text";
 import { exportFileName } from "@/domain/reports/csv-export";
 import { runToEnd } from "@/math";
 import { Refusal } from "@/domain/refusal";
@@ -62,7 +62,7 @@ afterEach(() => jest.restoreAllMocks());
 test("picking offers the types that Android gives CSV files, reads bytes and deletes the copy", async () => {
   const copy = offer(Uint8Array.of(0x80, 0x31));
   const { name, bytes } = await deviceFiles.pick();
-  expect([name, runToEnd(csvText(bytes, {})).text, copy.exists]).toEqual([
+  expect([name, runToEnd(codedText(bytes, {})).text, copy.exists]).toEqual([
     "lab.csv",
     "€1",
     ANDROID,

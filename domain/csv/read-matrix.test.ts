@@ -83,7 +83,8 @@ test.each([
   [fixture("matrix-not-square.csv").toString(), expected["matrix-not-square.csv"].refused],
   ["a,b\n1,0.5\n0.4,1", "a × b is 0.5 above the diagonal but 0.4 below"],
   ["a,b\n1,1.5\n1.5,1", "a × b is “1.5”"],
-  [",a,b\na,2.9,\nb,0.5,0.8", "a × a is “2.9”"],
+  [",a,b\na,-2.9,\nb,0.5,0.8", "a × a is “-2.9”"],
+  [fixture("matrix-of-covariances.csv").toString(), "variances or reliabilities"],
   ["a,b,c\n1,.5,\n.5,1,.2\n,.2,1", "a × c is empty"],
   [",a,b\nb,1,.5\na,.5,1", "different orders"],
   ["1", "2 to 30"],
@@ -190,12 +191,39 @@ test.each([
 });
 
 test.each([
-  [".9\n.5,.8", [2, 3]],
+  [".9\n.5,.8", [2, 3, 2]],
   [",a,b\na,1,\nb,.3,1\nFiabilité,.8,.7", [3, 2]],
   [",Écart,a,b\na,.8,1,\nb,.7,.3,1", [3, 2]],
 ])("%j is asked about, and each answer settles it", (content, sizes) => {
   const { answers } = sheetOf(content).question;
   expect(answers.map(({ options }) => read(content, options).values.length)).toEqual(sizes);
+});
+
+test.each([
+  ",a,b\na,4,\nb,-3,9",
+  "a,b\n4.0,-3.0\n-3.0,9.0",
+  "4.0\n-3.0,9.0",
+  "Covariances\n,a,b\na,.64,\nb,-.32,.64",
+  ",a,b\na,.04,-.03\nb,-.03,.09",
+])("%j is asked about, and its covariances converted", (content) => {
+  const [{ options }] = sheetOf(content).question.answers;
+  expect(read(content, options).values[0][1]).toBeCloseTo(-0.5, 14);
+});
+
+test.each([
+  ["N = 1,204 (men n = 580; women n = 624)", 1204],
+  ["n = 1204 (women: n = 624)", 1204],
+  ["Men n = 580; N = 1204", 1204],
+  ["Total n = 1204, men n = 580, women n = 624", 1204],
+  ["N = 580 to 624", 580],
+])("the note %j gives n %i", (note, n) =>
+  expect(read(`,a,b\na,1,\nb,.3,1\nNote. ${note}.`).n).toBe(n),
+);
+
+test("printed names keep their spaces and numbers", () => {
+  const content =
+    "       Item 1 Item 2 Item\nItem 1 1.00 0.62 -0.18\nItem 2 0.62 1.00 0.35\nItem -0.18 0.35 1.00";
+  expect(read(content)).toMatchObject({ varNames: ["Item 1", "Item 2", "Item"], values: VALUES });
 });
 
 test("rows show their roles, and the user can overrule them", () => {
@@ -206,7 +234,7 @@ test("rows show their roles, and the user can overrule them", () => {
     "3 header",
     "4 data",
     "5 data",
-    "6 p-values",
+    "6 p-values or intervals",
     "7 means",
   ]);
   expect(notes[0]).toContain("“M”");

@@ -1,18 +1,19 @@
 import type { Correlations } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
 import { splitBlocks, type TableRow } from "./matrix/blocks";
-import { correlationsIn } from "./matrix/correlations";
+import { correlationsIn, mayBeCovariances } from "./matrix/correlations";
 import type { Placement } from "./matrix/edges";
-import { readEntry } from "./matrix/entry";
+import { isReliability, readEntry } from "./matrix/entry";
 import { findGrid, type Grid } from "./matrix/grid";
 import { caseCounts, leftOutNotes, previewRows } from "./matrix/left-out";
 import { filledLines, type Line } from "./matrix/lines";
 import type { MatrixOptions } from "./matrix/matrix-options";
 import { placeMatrix, WRONG_SIZE } from "./matrix/placement";
 import { likeliestSeparator, lineSplitter } from "./matrix/split-lines";
+import { squareCells } from "./matrix/square-cells";
 import type { Separator } from "./options";
 import type { Sheet } from "@/domain/csv/6-preview/sheet";
-import { csvText } from "@/domain/csv/1-text/text";
+import { codedText } from "@/domain/csv/1-text/text";
 
 export interface MatrixSheet extends Sheet {
   /** Null with a `problem`, so that the user can see the rows and overrule them. */
@@ -42,12 +43,34 @@ function* tableRows(
   return rows;
 }
 
+function diagonalQuestion(areVariances: boolean, options: MatrixOptions): Sheet["question"] {
+  const answers = [
+    { label: "Variances: convert to correlations", options: { ...options, diagonal: "variances" } },
+    { label: "Reliabilities: replace by 1", options: { ...options, diagonal: "reliabilities" } },
+  ];
+  return {
+    text: "The diagonal is not 1. Does it hold variances or reliabilities?",
+    answers: areVariances ? answers : answers.reverse(),
+  };
+}
+
 function readPlaced(
   rows: readonly TableRow[],
-  grid: Grid,
-  { square, question }: Placement,
+  { grid, square, question }: Placement & { grid: Grid },
+  options: MatrixOptions,
 ): Reading {
-  const matrix = correlationsIn(grid, square);
+  const cells = squareCells(grid, square);
+  const isOpen = !options.diagonal && mayBeCovariances(cells);
+  const seemVariances =
+    !cells.every((row, i) => isReliability(row[i])) ||
+    rows.some(({ entries }) => /[ck]ovari[aâ]n/i.test(entries[0]?.text ?? ""));
+  const areCovariances = isOpen ? seemVariances : options.diagonal === "variances";
+  const matrix = correlationsIn(grid, square, areCovariances);
+  const converted = areCovariances
+    ? ["The covariances were converted to correlations."]
+    : cells.some((row, i) => isReliability(row[i]))
+      ? ["The numbers on the diagonal were taken for reliabilities, and replaced by 1."]
+      : [];
   const counts = caseCounts(rows, grid, square);
   const [least, most] = [Math.min(...counts), Math.max(...counts)];
   const spread =
@@ -56,9 +79,9 @@ function readPlaced(
     matrix,
     problem: null,
     n: counts.length > 0 ? least : null,
-    question,
+    question: question ?? (isOpen ? diagonalQuestion(seemVariances, options) : null),
     rows: previewRows(rows, grid, square),
-    notes: [...leftOutNotes(rows, grid, square), ...spread],
+    notes: [...converted, ...leftOutNotes(rows, grid, square), ...spread],
   };
 }
 
@@ -70,7 +93,7 @@ function* readRows(rows: readonly TableRow[], options: MatrixOptions): Generator
     yield 0.9;
     placement = placeMatrix(grid, options);
     yield 0.95;
-    return readPlaced(rows, grid, placement);
+    return readPlaced(rows, { grid, ...placement }, options);
   } catch (error) {
     if (!(error instanceof Refusal)) {
       throw error;
@@ -88,7 +111,7 @@ export function* readMatrix(
   bytes: Uint8Array,
   options: MatrixOptions = {},
 ): Generator<number, MatrixSheet> {
-  const { text, separator: stated } = yield* csvText(bytes, options);
+  const { text, separator: stated } = yield* codedText(bytes, options);
   const { lines, tooLarge } = yield* filledLines(text);
   if (lines.length === 0) {
     throw new Refusal("This file is empty.");

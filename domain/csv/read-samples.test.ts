@@ -58,6 +58,11 @@ test.each([
   ["both decimal marks", "x;y\n1,5;20\n2.5;30"],
   ["a first row with nothing in it", "id,x,y\na,NA,\nb,1.5,20\nc,2.5,30"],
   ["a row of errors", "id,x,y\na,1.5,20\nb,err,err\nc,2.5,30"],
+  ["a comment among the data", "x,y\n1.5,20\n# cold, windy\n2.5,30"],
+  ["labels that start with #", "id,x,y\n#1,1.5,20\n#2,2.5,30"],
+  ["stray quotes in a remark", 'x,note,y\n1.5,"the "old", wet one",20\n2.5,"Best" plot,30'],
+  ["an open quote in a note", 'x,y\n1.5,20\n2.5,30\n"Source: our lab'],
+  ["a row below the limit", "id,x,y\nMill,<0.2,n.d.\nWeir,1.5,20\nFord,2.5,30"],
   ["a repeated header", "x,y\n1.5,20\n\nx,y\n2.5,30"],
 ])("a file with %s reads as a clean one", (_, content) => {
   expect(ticked(content)).toEqual({ x: [1.5, 2.5], y: [20, 30] });

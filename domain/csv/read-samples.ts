@@ -86,7 +86,7 @@ function* readSheet(
   layout: Layout,
   earlier: Doubt | undefined,
 ): Generator<number, SampleSheet> {
-  const { job, tables, doubt: aboutTables } = yield* readTables(start, layout);
+  const { job, tables, leftOut, doubt: aboutTables } = yield* readTables(start, layout);
   const { options } = job;
   const { described, groups } = yield* describeColumns(job, tables);
   const aboutForm = earlier ?? aboutTables ?? tables.map(markDoubt).find(Boolean);
@@ -102,7 +102,7 @@ function* readSheet(
     };
   }
   const doubt = aboutForm ?? (yield* rowsDoubt(job, tables));
-  const { rows, notes } = yield* previewRows(job, tables, layout.leftOut);
+  const { rows, notes } = yield* previewRows(job, tables, leftOut);
   const columns = described.map(({ column }) => column);
   const hasCommas = described.some(({ raw }) => raw.reading.mark === "comma");
   return {

@@ -24,7 +24,18 @@ const LONGEST_ROW = 100_000;
 const ENOUGH_DATA_LINES = 16;
 const BLANK = /^\s*(?::?[-=_]{3}[-=_+:\s]*)?$/;
 
-function parse(text: string, separator: Separator): Papa.ParseResult<Row> {
+/** Quotes anew each cell of words whose own quotation marks are stray. Such a cell ends on its line. */
+function withQuotesMended(text: string, gap: string, mayGoOn: boolean): string {
+  const sound = `"[^"]*(?:""[^"]*)*(?:"(?= *(?:[${gap}]|$))${mayGoOn ? "|(?![^])" : ""})`;
+  const stray = `"[^\\n]*?"(?=[${gap}](?! )|$)|"[^${gap}\\n]*`;
+  return text.replace(
+    new RegExp(`(^|[${gap}])(?:${sound}|(${stray}))`, "gm"),
+    (all, before: string, cell?: string) =>
+      cell && /[a-z\u00c0-\uffff]{2}/i.test(cell) ? `${before}"${cell.replace(/"/g, "")}"` : all,
+  );
+}
+
+function parse(text: string, separator: Separator, mayGoOn = false): Papa.ParseResult<Row> {
   const delimiter = DELIMITERS[separator];
   let tidy = withLineFeeds(text);
   if (separator === "spaces") {
@@ -34,7 +45,11 @@ function parse(text: string, separator: Separator): Papa.ParseResult<Row> {
   else if (text.includes(' "')) {
     tidy = tidy.replace(new RegExp(`(^|[${delimiter}]) +"(?!")`, "gm"), '$1"');
   }
-  return Papa.parse<Row>(tidy, { delimiter, newline: "\n" });
+  const config = { delimiter, newline: "\n" } as const;
+  const parsed = Papa.parse<Row>(tidy, config);
+  return parsed.errors.length === 0
+    ? parsed
+    : Papa.parse<Row>(withQuotesMended(tidy, delimiter, mayGoOn), config);
 }
 
 /** Whether the separator is in the text at all. */
@@ -49,18 +64,9 @@ export function looseRows(text: string, separator: Separator): Row[] {
 
 /** Where the line that holds `at` ends, or −1 if that is beyond the limit of a row. */
 function lineEnd(text: string, at: number): number {
-  for (let from = at, length = 256; from < at + LONGEST_ROW; from += length, length = 4096) {
-    const part = text.slice(from, from + length);
-    const feed = part.indexOf("\n");
-    const back = (feed < 0 ? part : part.slice(0, feed)).indexOf("\r");
-    if (back >= 0) {
-      return from + back;
-    }
-    if (feed >= 0) {
-      return text[from + feed - 1] === "\r" ? from + feed - 1 : from + feed;
-    }
-    if (part.length < length) {
-      return text.length;
+  for (let end = at; end < at + LONGEST_ROW; end++) {
+    if (end >= text.length || text[end] === "\r" || text[end] === "\n") {
+      return text[end] === "\n" && text[end - 1] === "\r" ? end - 1 : end;
     }
   }
   return -1;
@@ -146,15 +152,18 @@ export function* parseSlice(
 ): Generator<number, { rows: Row[]; to: number }> {
   let cut = cutAfter(text, from + SLICE_LENGTH);
   let kept = text.slice(from, cut.to);
-  for (;;) {
-    const parsed = parse(kept, separator);
+  for (let mayGoOn = true; ;) {
+    const parsed = parse(kept, separator, mayGoOn);
     if (parsed.errors.length === 0 && cut.isWhole) {
       return { rows: kept === "" ? [[""]] : parsed.data, to: cut.to };
     }
-    const isOpen = parsed.errors[0]?.code === "MissingQuotes";
-    const close = isOpen ? yield* closingQuote(text, cut.to) : -1;
-    if (close < 0) {
+    if (!mayGoOn || parsed.errors[0]?.code !== "MissingQuotes") {
       throw sliceRefusal(parsed, first);
+    }
+    const close = yield* closingQuote(text, cut.to);
+    mayGoOn = close >= 0 && /^[\s,;|]?$/.test(text.charAt(close + 1));
+    if (!mayGoOn) {
+      continue;
     }
     const resume = close - cut.to > 1000 ? close : cut.to;
     cut = cutAfter(text, close);

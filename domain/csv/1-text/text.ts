@@ -5,7 +5,7 @@ import type { CsvOptions, Separator } from "@/domain/csv/options";
 
 const BINARY = /^%PDF|[\u0000-\u0008\u000e-\u0019]/;
 const EXCEL_HINT = /^"?sep=([,;\t|])"?[\r\n]/i;
-const HINTED: Record<string, Separator> = {
+const HINTED: Partial<Record<string, Separator>> = {
   ",": "comma",
   ";": "semicolon",
   "\t": "tab",
@@ -17,13 +17,10 @@ const BYTE_ORDERS: Partial<Record<string, "utf-16le" | "utf-16be">> = {
   "254,255": "utf-16be",
 };
 
-export interface CsvText {
+export interface CodedText {
   readonly text: string;
   /** If the user or the file states it. */
   readonly separator: Separator | undefined;
-}
-
-export interface CodedText extends CsvText {
   /** The ASCII code of each character, or 128 and above, and then a line feed. */
   readonly codes: Uint8Array;
 }
@@ -73,26 +70,6 @@ function* decode(bytes: Uint8Array, stated: CsvOptions["encoding"]): Generator<n
   return pieces;
 }
 
-/** Excel's `sep=` line becomes an empty row, so that rows keep their numbers. */
-function withoutHint(text: string, { separator }: CsvOptions): CsvText {
-  const hint = EXCEL_HINT.exec(text.slice(0, 10));
-  return hint
-    ? { text: text.slice(hint[0].length - 1), separator: separator ?? HINTED[hint[1]] }
-    : { text, separator };
-}
-
-/** The text with one kind of line end. Its steps all report a share of 0. */
-export function* csvText(bytes: Uint8Array, options: CsvOptions): Generator<number, CsvText> {
-  const pieces = yield* decode(bytes, options.encoding);
-  const texts: string[] = [];
-  for (const [i, { text }] of pieces.entries()) {
-    const isSplit = text[0] === "\n" && pieces[i - 1]?.text.endsWith("\r");
-    texts.push(withLineFeeds(isSplit ? text.slice(1) : text));
-    yield 0;
-  }
-  return withoutHint(texts.join(""), options);
-}
-
 function codesOf({ text, bytes }: Piece): Uint8Array {
   if (text.length === bytes.length) {
     return bytes;
@@ -117,6 +94,9 @@ export function* codedText(bytes: Uint8Array, options: CsvOptions): Generator<nu
     yield 0;
   }
   codes[at] = 10;
-  const { text, separator } = withoutHint(whole, options);
-  return { text, separator, codes: codes.subarray(whole.length - text.length) };
+  // Excel's `sep=` line becomes an empty row, so that rows keep their numbers.
+  const hint = EXCEL_HINT.exec(whole.slice(0, 10));
+  const from = hint ? hint[0].length - 1 : 0;
+  const separator = options.separator ?? HINTED[hint?.[1] ?? ""];
+  return { text: whole.slice(from), separator, codes: codes.subarray(from) };
 }

@@ -13,10 +13,21 @@ export interface Line {
   readonly afterBlank: boolean;
 }
 
-/** A value with a remark, such as "about 1.5" or "<2". */
-export const SPOILED_VALUE = /^[<>~≈]\s*\d|(?:^|\s)-?\d+[.,]\d/;
+/** A value with a remark, or one below a limit: "about 1.5", "<2", "n.d.". */
+export const SPOILED_VALUE = /^\s*(?:[<>~≈≤≥]|(?:n\.?\s?d\.?|bdl|lo[dq])\s*$)|(?:^|\s)-?\d+[.,]\d/i;
 const COLUMNS_SEEN = 48;
 const [EMPTY, BARE, LABELLED, WORD] = ["", "bare", "labelled", "word"];
+
+export const hasNumber = ({ numeric }: Line): boolean => numeric.length > 0;
+
+/** Whether a cell is one more of these row labels: a repeat, or a code such as P3 among P1, P2. */
+export function isLabelLike(cell: string, labels: readonly string[]): boolean {
+  const shapeOf = (label: string): string => label.trim().replace(/\d+|\b[a-z]$/gi, "0");
+  return (
+    cell.trim() !== "" &&
+    labels.some((label) => !isNumber(label) && shapeOf(label) === shapeOf(cell))
+  );
+}
 
 function kindOf(cell: string, column: number): string {
   if (cell.trim() === "") {

@@ -1,6 +1,6 @@
 import type { Layout } from "./layout";
-import type { RowRole } from "@/domain/csv/options";
-import { type Doubt, tablesDoubt } from "@/domain/csv/6-preview/questions";
+import { isNumber } from "@/domain/csv/3-cells/cells";
+import { type Doubt, leftOutDoubt, tablesDoubt } from "@/domain/csv/6-preview/questions";
 import { cellsOfRows } from "@/domain/csv/1-text/source";
 import {
   type Frame,
@@ -9,12 +9,14 @@ import {
   settleTable,
   type Table,
 } from "@/domain/csv/4-rows/table";
-import { innerHeadings } from "@/domain/csv/4-rows/text-rows";
+import { commentLines, innerHeaders, type InnerLine, innerYears } from "./inner-lines";
 
 export interface Tables {
   /** With the roles of the headers that were found among the data. */
   readonly job: Job;
   readonly tables: readonly Table[];
+  /** The headings and comments that are no data, with the reason. */
+  readonly leftOut: ReadonlyMap<number, string>;
   readonly doubt?: Doubt;
 }
 
@@ -33,36 +35,43 @@ function* framesOf(job: Job, whole: Frame, headers: readonly number[]): Generato
   ];
 }
 
+function doubtAbout(lines: readonly InnerLine[], { options }: Job): Doubt | undefined {
+  const header = lines.find(({ kind }) => kind === "a header");
+  if (header && !options.tables) {
+    return tablesDoubt(header.row, header.cells);
+  }
+  const valued = lines.filter(({ kind, cells }) => kind === "a comment" && cells.some(isNumber));
+  const rows = valued.map(({ row }) => row);
+  const more = rows.length > 1 ? ` and ${rows.length - 1} more` : "";
+  const text = `A # marks row ${rows[0]}${more} as a comment. Are the numbers there data?`;
+  return valued[0] && { ...leftOutDoubt(rows, valued[0].cells, ""), text };
+}
+
 /** Reads the file's table, or each of several that lie under one another. */
-export function* readTables(
-  start: Job,
-  { names, width, headers }: Layout,
-): Generator<number, Tables> {
+export function* readTables(start: Job, layout: Layout): Generator<number, Tables> {
+  const { names, width, headers } = layout;
   const whole: Frame = { index: 0, firstRow: 1, lastRow: Infinity, names, width };
   const scan = yield* scanFrame(start, whole);
-  const guessed = (yield* innerHeadings(start.source, scan)).filter(
-    ({ row }) => !start.roles.has(row),
-  );
-  const role: RowRole = start.options.tables === "joined" ? "leftOut" : "header";
-  const job = {
-    ...start,
-    roles: new Map([...start.roles, ...guessed.map(({ row }) => [row, role] as const)]),
-  };
-  const inner = [...job.roles.keys()]
-    .filter(
-      (row) =>
-        job.roles.get(row) === "header" &&
-        row <= scan.row &&
-        !headers.some((line) => line.row === row),
-    )
-    .sort((a, b) => a - b);
-  if (guessed.length + inner.length === 0) {
-    return { job, tables: [yield* settleTable(job, whole, scan)] };
+  const guessed = [
+    ...(yield* commentLines(start.source, scan)),
+    ...(yield* innerHeaders(start.source, scan)),
+    ...(yield* innerYears(start.source, scan)),
+  ].filter(({ row }) => !start.isOwnExport && !start.roles.has(row));
+  const roles = new Map(start.roles);
+  const leftOut = new Map(layout.leftOut);
+  for (const { row, kind } of guessed) {
+    roles.set(row, kind === "a header" && start.options.tables !== "joined" ? "header" : "leftOut");
+    leftOut.set(row, kind);
   }
+  const job = { ...start, roles };
+  const inner = [...roles.keys()]
+    .filter((row) => roles.get(row) === "header" && row <= scan.row)
+    .filter((row) => !headers.some((line) => line.row === row))
+    .sort((a, b) => a - b);
   const tables: Table[] = [];
   for (const frame of yield* framesOf(job, whole, inner)) {
-    tables.push(yield* settleTable(job, frame, yield* scanFrame(job, frame)));
+    const isScanned = guessed.length + inner.length === 0;
+    tables.push(yield* settleTable(job, frame, isScanned ? scan : yield* scanFrame(job, frame)));
   }
-  const isOpen = guessed.length > 0 && !job.options.tables;
-  return { job, tables, doubt: isOpen ? tablesDoubt(guessed[0].row, guessed[0].cells) : undefined };
+  return { job, tables, leftOut, doubt: doubtAbout(guessed, job) };
 }

@@ -9,7 +9,7 @@ const PUNCTUATION = /^[-–—.*?]*$/;
 const SYMBOL =
   /^[[(].*[\])]$|^\S*[%‰°µμΩ/²³$€£]\S*$|^[a-z]{1,3}[A-Z]\w?$|^(?![xyz]$|[A-Z][a-z]{2})\D{1,3}$/;
 
-function cellsIn({ cells }: Line, numeric: readonly number[]): string[] {
+export function cellsIn({ cells }: Line, numeric: readonly number[]): string[] {
   return numeric
     .map((c) => cells[c]?.trim().slice(0, 200) ?? "")
     .filter((cell) => !PUNCTUATION.test(cell));

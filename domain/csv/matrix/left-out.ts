@@ -2,12 +2,12 @@ import { quoted } from "@/domain/numbers/token";
 import type { PreviewRow } from "@/domain/csv/6-preview/sheet";
 import type { TableRow } from "./blocks";
 import { range, type Square } from "./diagonal";
-import { countsIn, isNumeric, isReliability } from "./entry";
+import { countsIn } from "./entry";
 import { cellAt, type Grid } from "./grid";
 import { isCountLabel, statisticNamed } from "./labels";
 import { outside } from "./placement";
 import type { LabelledRow } from "./row-groups";
-import { ownLines, squareCells } from "./square-cells";
+import { ownLines } from "./square-cells";
 
 type Marking = Pick<PreviewRow, "role" | "reason">;
 
@@ -16,13 +16,8 @@ const STATED_N =
   /\b(?:ns?|obs)\s*=\s*(\d{1,3}(?:[,. ]\d{3})+(?!\d)|\d+)(?:\s*(?:[-–]|to)\s*(\d+)(?![,.]\d))?/gi;
 
 function reasonUnder({ values, tag }: LabelledRow): string {
-  if (countsIn(values).length > 0) {
-    return /^(?:df|gl|ddl)$/i.test(tag) ? "degrees of freedom" : "n";
-  }
-  if (values.some(({ kind, text }) => kind === "aside" && /\d.*[,;\s].*\d/.test(text))) {
-    return "intervals";
-  }
-  return values.some(({ text }) => text !== "") ? "p-values" : "a label";
+  const isCounts = countsIn(values).length > 0 && !/^(?:df|gl|ddl)$/i.test(tag);
+  return isCounts ? "n" : "p-values or intervals";
 }
 
 function markings(grid: Grid, square: Square | null): Map<number, Marking> {
@@ -70,6 +65,18 @@ export function previewRows(
   }));
 }
 
+/** The whole sample's n rather than its groups': outside brackets, a capital N, or their sum. */
+function statedCounts(prose: string): number[] {
+  const all: string[] = prose.match(STATED_N) ?? [];
+  const open: string[] = prose.replace(/\([^()]*\)/g, "").match(STATED_N) ?? all;
+  const capitals = open.filter((phrase) => phrase[0] === "N");
+  const counts = (capitals.length > 0 ? capitals : open)
+    .flatMap((phrase) => phrase.split(/[-–]|to/).map((part) => Number(part.replace(/\D/g, ""))))
+    .filter((count) => count > 1);
+  const most = Math.max(...counts);
+  return counts.length > 2 && counts.reduce((a, b) => a + b) === 2 * most ? [most] : counts;
+}
+
 /** Every n that the table's cells give or, failing that, its title and notes. */
 export function caseCounts(rows: readonly TableRow[], grid: Grid, square: Square): number[] {
   const marks = markings(grid, square);
@@ -86,10 +93,7 @@ export function caseCounts(rows: readonly TableRow[], grid: Grid, square: Square
       .flatMap((c) => countsIn(range(square.first, square.last).map((i) => cellAt(grid, i, c)))),
   ];
   const prose = apart.map(({ entries }) => entries.map(({ text }) => text).join(",")).join("\n");
-  const stated = (prose.match(STATED_N) ?? []).flatMap((phrase) =>
-    phrase.split(/[-–]|to/).map((part) => Number(part.replace(/\D/g, ""))),
-  );
-  return inCells.length > 0 ? inCells : stated.filter((count) => count > 1);
+  return inCells.length > 0 ? inCells : statedCounts(prose);
 }
 
 export function leftOutNotes(rows: readonly TableRow[], grid: Grid, square: Square): string[] {
@@ -98,7 +102,6 @@ export function leftOutNotes(rows: readonly TableRow[], grid: Grid, square: Squa
   const listed = (kind: string, labels: readonly string[]): string | false =>
     labels.length > 0 &&
     `Left out, as not correlations: the ${kind}${labels.length > 1 ? "s" : ""} ${labels.map(quoted).join(", ")}.`;
-  const diagonal = squareCells(grid, square).map((cells, i) => cells[i]);
   return [
     listed(
       "column",
@@ -108,10 +111,6 @@ export function leftOutNotes(rows: readonly TableRow[], grid: Grid, square: Squa
       "row",
       beside.rows.map((i) => grid.rows[i].name),
     ),
-    diagonal.some(isReliability) &&
-      "The numbers on the diagonal were taken for reliabilities, and replaced by 1.",
-    grid.rows.some(({ others }) => others.some(({ values }) => values.some(isNumeric))) &&
-      "Only one row of each variable was read as correlations.",
     rows.some((row) => !marks.has(row.number) && reasonApart(row) === "another table") &&
       "The file holds other numbers apart from this matrix. They were left out.",
   ].filter((note) => note !== false);

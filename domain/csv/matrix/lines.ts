@@ -1,3 +1,5 @@
+import { withLineFeeds } from "@/domain/csv/1-text/text";
+
 /** A line that is not empty, with the lines that its quoted cells run on to. */
 export interface Line {
   /** The row's number, from 1. */
@@ -8,51 +10,31 @@ export interface Line {
 /** Room for 30 variables with several rows each, printed in blocks. */
 const MOST_LINES = 600;
 const LONGEST_LINE = 5000;
-const WINDOW = 16_384;
+const LONGEST_TEXT = 300_000;
 const RULE = /^(?=.*(?:[-=_─]{3}|[|:]-+[|:]))[-=_─\s|+:,;]*$/;
 const ENDS_IN_QUOTED_CELL = /(?:^|[,;\t])"(?:[^"]|"")*$/;
 
-function lineEnd(text: string, from: number): number {
-  const end = text.indexOf("\n", from);
-  return end < 0 ? text.length : end;
-}
-
-function rowEnd(text: string, start: number): number {
-  const first = lineEnd(text, start);
-  let end = first;
-  for (let more = 0; more < 6 && end - start < LONGEST_LINE; more++) {
-    const row = text.slice(start, end);
-    if (row.split('"').length % 2 === 1 || !ENDS_IN_QUOTED_CELL.test(row)) {
-      return end;
-    }
-    end = lineEnd(text, end + 1);
-  }
-  return first;
-}
+const isOpen = (text: string): boolean =>
+  text.split('"').length % 2 === 0 && ENDS_IN_QUOTED_CELL.test(text.slice(0, LONGEST_LINE));
 
 /** Stops, with `tooLarge`, as soon as the text is more than a matrix could fill. */
 export function* filledLines(
-  text: string,
+  whole: string,
 ): Generator<number, { lines: Line[]; tooLarge: boolean }> {
+  const texts = withLineFeeds(whole.slice(0, LONGEST_TEXT)).split("\n");
   const lines: Line[] = [];
-  for (let at = 0, number = 1; at < text.length; yield (0.5 * at) / text.length) {
-    const window = text.slice(at, at + WINDOW);
-    const filled = window.search(/[^\s,;|"]/);
-    const skipped = filled < 0 ? window : window.slice(0, filled);
-    number += skipped.split("\n").length - 1;
-    at += skipped.length;
-    if (filled < 0) {
-      continue;
+  for (let at = 0, number = 1; at < texts.length; number++) {
+    const joined = (count: number): string => texts.slice(at, at + count).join("\n");
+    const count = [1, 2, 3, 4, 5, 6].find((each) => !isOpen(joined(each))) ?? 1;
+    const text = joined(count).slice(0, LONGEST_LINE);
+    if (/[^\s,;|"]/.test(text) && !RULE.test(text)) {
+      lines.push({ number, text });
     }
-    const start = text.lastIndexOf("\n", at) + 1;
-    at = rowEnd(text, start);
-    const line = text.slice(start, Math.min(at, start + LONGEST_LINE));
-    if (!RULE.test(line)) {
-      lines.push({ number, text: line });
-    }
-    if (lines.length > MOST_LINES || /[^\s,;]/.test(text.slice(start + LONGEST_LINE, at))) {
+    if (lines.length > MOST_LINES || /[^\s,;]/.test(joined(count).slice(LONGEST_LINE))) {
       return { lines, tooLarge: true };
     }
+    at += count;
+    yield (0.5 * at) / texts.length;
   }
-  return { lines, tooLarge: false };
+  return { lines, tooLarge: /\d/.test(whole.slice(LONGEST_TEXT, 2 * LONGEST_TEXT)) };
 }

@@ -3,6 +3,7 @@ import { counted } from "@/domain/numbers/display";
 import { VARIABLE_RANGE } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
 
+import { mayBeCovariances } from "./correlations";
 import { isDiagonalMark, range, type Square, squareByNames, squareByNumbers } from "./diagonal";
 import { type Placement, widen } from "./edges";
 import { isEmpty, isNumeric, isReliability } from "./entry";
@@ -34,16 +35,11 @@ export function outside(grid: Grid, square: Square): Record<"rows" | "columns", 
 }
 
 function wrongShape({ rows, width }: Grid): Refusal {
-  if (rows.length === width) {
-    return new Refusal(
-      width < MIN_VARIABLES
-        ? WRONG_SIZE
-        : `This table has no diagonal of ones and no triangle of correlations. ${RAW_DATA_HINT}`,
-    );
-  }
-  return new Refusal(
-    `A correlation matrix must be square, but it has ${counted(rows.length, "row")} and ${counted(width, "column")}. ${RAW_DATA_HINT}`,
-  );
+  const cause =
+    rows.length === width
+      ? "This table has no diagonal of ones and no triangle of correlations."
+      : `A correlation matrix must be square, but it has ${counted(rows.length, "row")} and ${counted(width, "column")}.`;
+  return new Refusal(width < MIN_VARIABLES ? WRONG_SIZE : `${cause} ${RAW_DATA_HINT}`);
 }
 
 /** Two cells in the corner of raw data pass for a triangle. */
@@ -88,29 +84,29 @@ function withReliabilities(grid: Grid, { offset, first, last }: Square): Square 
 
 function placeByNumbers(grid: Grid, options: MatrixOptions): Placement {
   const start = squareByNumbers(grid);
-  if (!start) {
-    const whole = { offset: 0, first: 0, last: grid.width - 1 };
-    if (grid.rows.length !== grid.width) {
-      throw wrongShape(grid);
-    }
-    return { square: whole, question: null };
+  const whole = { offset: 0, first: 0, last: grid.width - 1 };
+  const exceedsOne = grid.rows.some(({ cells }, i) => cells[i]?.value > 1);
+  const isSquare = grid.rows.length === grid.width;
+  if (!start || (isSquare && exceedsOne && mayBeCovariances(squareCells(grid, whole)))) {
+    return { square: isSquare ? whole : { ...whole, last: 0 }, question: null };
   }
   const plain = widen(grid, start, options);
   const other = withReliabilities(grid, plain.square);
-  if (!other || options.longEdge === "correlations") {
+  if (!other || options.diagonal === "correlations") {
     return plain;
   }
   const namesEach =
     grid.rows[other.first].name !== "" &&
     labelNumber(grid.headings[other.first + other.offset] ?? "") === 1;
-  if (options.longEdge === "reliabilities" || namesEach) {
+  if (options.diagonal || namesEach) {
     return widen(grid, other, options);
   }
-  const answer = (longEdge: MatrixOptions["longEdge"]): MatrixOptions => ({ ...options, longEdge });
+  const answer = (diagonal: MatrixOptions["diagonal"]): MatrixOptions => ({ ...options, diagonal });
   const k = other.last - other.first + 1;
   const answers = [
     { label: `Reliabilities of ${k} variables`, options: answer("reliabilities") },
     { label: `Correlations of ${k + 1} variables`, options: answer("correlations") },
+    { label: `Variances of ${k} variables`, options: answer("variances") },
   ];
   const text = "The triangle has no diagonal of ones. What are the numbers along its long edge?";
   return { square: other, question: { text, answers } };

@@ -40,6 +40,23 @@ function printedCells(text: string, hasNames: boolean): Row {
   return /^\s/.test(text) ? ["", ...cells] : cells;
 }
 
+/** Puts quotes around each name with spaces that both starts a row and stands in a header. */
+function nameQuoter(lines: readonly Line[]): (text: string) => string {
+  const parts = lines.map(({ text }) => text.trim().split(/\s+/));
+  const hasValue = (part: string): boolean => /^\W*\d*[.,]\d/.test(part);
+  const headers = parts.filter((line) => !line.some(hasValue)).map((line) => ` ${line.join(" ")} `);
+  const names = parts
+    .map((line) => line.slice(0, Math.max(0, line.findIndex(hasValue))).join(" "))
+    .map((name) => [name, name.replace(/(?: (?:1|NA|[-–—]))+$/, "")])
+    .flatMap((forms) => forms.find((name) => headers.some((h) => h.includes(` ${name} `))) ?? [])
+    .filter((name) => /^[^"]* [^"]*$/.test(name))
+    .sort((a, b) => b.length - a.length)
+    .map((name) => name.replace(/[^\w ]/g, "\\$&"));
+  const pattern = new RegExp(`(^|\\s)(${names.join("|")})(?!\\S)`, "g");
+  return (text) =>
+    names.length > 0 && !text.includes("|") ? text.replace(pattern, '$1"$2"') : text;
+}
+
 /** The function that splits each of these lines into cells. */
 export function lineSplitter(lines: readonly Line[], separator: Separator): (line: Line) => Row {
   if (separator !== "spaces") {
@@ -52,7 +69,8 @@ export function lineSplitter(lines: readonly Line[], separator: Separator): (lin
         /^\s*(?:\d+\. )?[^\s\d.,+(\-\u2010-\u2015\u2212].*\s\S?\d?[.,]\d/.test(text) &&
         !SENTENCE.test(text),
     );
-  return ({ text }) => printedCells(text, hasNames);
+  const withQuotes = nameQuoter(lines);
+  return ({ text }) => printedCells(withQuotes(text), hasNames);
 }
 
 /** A matrix is almost all correlations, so its separator yields the most digits in them. */
