@@ -7,12 +7,9 @@ const DASH = /[\u2010-\u2015\u2212]/g;
 const FULL_WIDTH = /[\uff0b-\uff19]/g;
 // Tabs and line ends are no thousands marks, so these cannot use \s.
 const GROUPED: Record<DecimalMark, RegExp> = {
-  point:
-    /^[+-]?[1-9]\d{0,2}(?:(?:,\d{2})*(?:,\d{3})+|(['’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*)(?:\.\d*)?$/,
-  comma:
-    /^[+-]?[1-9]\d{0,2}(?:(?:\.\d{3})+|(['’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*)(?:,\d*)?$/,
+  point: /^[+-]?[1-9]\d{0,2}(?:,\d\d)*([,'’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*(?:\.\d*)?$/,
+  comma: /^[+-]?[1-9]\d{0,2}([.'’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*(?:,\d*)?$/,
 };
-const GROUP_MARKS: Record<DecimalMark, RegExp> = { point: /[,'’\s]/g, comma: /[.'’\s]/g };
 
 /** Trimmed, with dashes and full-width digits, signs and marks in ASCII. */
 export function tidy(text: string): string {
@@ -61,7 +58,8 @@ export function parseToken(text: string): number {
 /** As `parseToken`, with the given decimal mark and any thousands marks that go with it. */
 export function parseMarked(text: string, mark: DecimalMark): number {
   const token = tidy(text);
-  const bare = GROUPED[mark].test(token) ? token.replace(GROUP_MARKS[mark], "") : token;
+  const grouped = GROUPED[mark].exec(token);
+  const bare = grouped ? token.split(grouped[1]).join("") : token;
   if (mark === "point") {
     return parseToken(bare);
   }

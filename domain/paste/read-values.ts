@@ -29,7 +29,7 @@ export interface ValueText {
   readonly isTable: boolean;
 }
 
-const CELLS_A_STEP = 2000;
+const CELLS_A_STEP = 1000;
 const CELLS_OF_REFUSED_TEXT = 100;
 
 function* withinShare<T>(

@@ -58,7 +58,7 @@ test("a dash in the accounting format is zero, and a bare one is no value", () =
 });
 
 test.each(["\t", ",", " "])("labels beside values, split by %p, are groups", (gap) => {
-  const rows = ["12.5 ctl", "13.1 drug", "11.2 Ctl", "14.6 NA", "12.9 drug"];
+  const rows = ["mass diet", "12.5 ctl", "13.1 drug", "11.2 Ctl", "14.6 NA", "12.9 drug"];
   const { groups, columns } = sheet(rows.join("\n").split(" ").join(gap));
   expect(groups).toMatchObject([{ labels: ["ctl", "drug"], codes: [0, 1, 0, -1, 1], doubt: null }]);
   expect(columns.map(({ values }) => values)).toEqual([[12.5, 13.1, 11.2, 14.6, 12.9]]);
