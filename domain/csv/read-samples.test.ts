@@ -126,6 +126,12 @@ test.each([
     { rowRoles: { 5: "leftOut" } },
     { Year: [2020, 2021, 2022], x: [5, 7, 4] },
   ],
+  [
+    "Dose,0.1,1,10\nOak,41,75,93\nElm,52,81,88",
+    "header",
+    { rowRoles: { 1: "header" } },
+    { 0.1: [41, 52], 1: [75, 81], 10: [93, 88] },
+  ],
   ["1,20\n2,30", "Choose the separator", { separator: "none" }, { "Column 1": [1.2, 2.3] }],
   ["Mass, g\n1,5\n2,5", "Choose the separator", { separator: "none" }, { "Mass, g": [1.5, 2.5] }],
   [

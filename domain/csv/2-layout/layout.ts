@@ -1,5 +1,5 @@
 import { areRowNames } from "@/domain/csv/3-cells/cells";
-import type { Line } from "./head-lines";
+import { hasNumber, type Line } from "./head-lines";
 import type { CsvOptions, Separator } from "@/domain/csv/options";
 import { type Doubt, headerDoubt } from "@/domain/csv/6-preview/questions";
 import { commonestWidth, type Row } from "@/domain/csv/1-text/rows";
@@ -46,10 +46,7 @@ function guessHeader(lines: readonly Line[], start: TableStart, roles: Roles): L
   const isFree = ({ row }: Line): boolean => roles[row] !== "data";
   if (start.place === lines.length) {
     const most = Math.max(...lines.slice(0, 5).map(({ filled }) => filled));
-    return lines
-      .filter(({ filled }) => filled === most)
-      .slice(0, 1)
-      .find(isFree);
+    return lines.find((line) => line.filled === most && isFree(line));
   }
   if (start.verdict !== "data" && isFree(lines[start.place])) {
     return lines[start.place];
@@ -69,10 +66,8 @@ function chosenHeaders(lines: readonly Line[], start: TableStart, roles: Roles):
 }
 
 function isUnderHeader(line: Line, header: Line, numeric: readonly number[]): boolean {
-  if (line.numeric.length > 0 || isSpoiledLine(line, numeric)) {
-    return false;
-  }
-  return isUnitsLine(line, header, numeric) || numeric.length > 1;
+  const isText = !hasNumber(line) && !isSpoiledLine(line, numeric);
+  return isText && (numeric.length > 1 || isUnitsLine(line, header, numeric));
 }
 
 function doubtOf(lines: readonly Line[], start: TableStart, roles: Roles): Doubt | undefined {
@@ -83,7 +78,7 @@ function doubtOf(lines: readonly Line[], start: TableStart, roles: Roles): Doubt
 /** Finds the header, and what else is no data, among a file's first lines. */
 export function findLayout(all: readonly Line[], separator: Separator, roles: Roles): Layout {
   const lines = all.filter(
-    ({ row, numeric }) => roles[row] !== "leftOut" && (roles[row] !== "data" || numeric.length > 0),
+    (line) => roles[line.row] !== "leftOut" && (roles[line.row] !== "data" || hasNumber(line)),
   );
   const start = tableStart(lines);
   const chosen = chosenHeaders(lines, start, roles);
@@ -97,7 +92,7 @@ export function findLayout(all: readonly Line[], separator: Separator, roles: Ro
   const above = lines
     .slice(0, lines.length - below.length)
     .filter((line) => !headers.includes(line));
-  const valued = below.filter((line) => line.numeric.length > 0);
+  const valued = below.filter(hasNumber);
   const data = (valued.length > 0 ? valued : below).map(({ cells }) => cells);
   return {
     names: namesFor(headers, data, separator),

@@ -66,7 +66,7 @@ export function numberedHeader({ cells, numeric }: Line, rest: readonly Line[]):
     [
       [words > 0],
       [hasCorner, isYears || isStepped],
-      [hasCorner, unlike === 1, values.length > 1],
+      [hasCorner, unlike > 0.5, values.length > 1],
       [!isWord(cells[0]), isStepped, values.length > 3],
       [unlike === 1, isOrdered, below.length > 2],
     ],

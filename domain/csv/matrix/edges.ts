@@ -26,11 +26,11 @@ export interface Placement {
   readonly question: CsvQuestion | null;
 }
 
-function labelAt(
-  grid: Grid,
-  { offset }: Square,
-  { isRow, index }: Pick<Edge, "isRow" | "index">,
-): string {
+type Side = Pick<Edge, "isRow" | "index">;
+
+const isVariableName = (label: string): boolean => label !== "" && !statisticNamed(label);
+
+function labelAt(grid: Grid, { offset }: Square, { isRow, index }: Side): string {
   return (isRow ? grid.rows[index]?.name : grid.headings[index + offset]) ?? "";
 }
 
@@ -59,74 +59,43 @@ function shifted(edge: Edge, steps: number): Edge {
   return { ...edge, index: edge.index + steps * edge.step };
 }
 
-/** Only a triangle can do without its last row or column, and only on the side that it fills. */
-function fitsShape(grid: Grid, square: Square, edge: Edge): boolean {
-  const opposite = stairAt(grid, square, { ...shifted(edge, -1), isRow: !edge.isRow });
-  return square.first === square.last || !isNumeric(opposite);
-}
-
-function isVariableName(label: string): boolean {
-  return label !== "" && !statisticNamed(label);
-}
-
-/** For an edge that fits the triangle: whether means, SDs or reliabilities could not look so. */
-function isUnlikeStatistics(grid: Grid, square: Square, edge: Edge): boolean {
-  const inner = shifted(edge, -1).index;
-  if (
-    isVariableName(labelAt(grid, square, { ...edge, isRow: !edge.isRow })) ||
-    isCorrelation(stairAt(grid, square, shifted(edge, 1)))
-  ) {
-    return true;
-  }
-  const least = Math.min(...edge.cells.map(({ value }) => value));
-  const hasDiagonal = isNumeric(cellAt(grid, inner, inner + square.offset));
-  return (
-    !isVariableName(labelAt(grid, square, shifted(edge, 1))) && least < (hasDiagonal ? 0 : 0.5)
-  );
-}
-
+/** An edge with no counterpart can be a variable only on the side that a triangle fills. */
 function judgeAlone(grid: Grid, square: Square, edge: Edge): Verdict {
-  const { label } = edge;
-  const fits = fitsShape(grid, square, edge);
-  if (label === "") {
-    return { joins: fits };
-  }
+  const { label, cells, isRow } = edge;
+  const [inner, outer] = [shifted(edge, -1), shifted(edge, 1)];
+  const [before, after, opposite] = [inner, outer, { ...edge, isRow: !isRow }].map((side) =>
+    labelAt(grid, square, side),
+  );
+  const fits = cells.length === 1 || !isNumeric(stairAt(grid, square, { ...inner, isRow: !isRow }));
   if (statisticNamed(label)) {
-    const isAlone =
-      !statisticNamed(labelAt(grid, square, shifted(edge, 1))) &&
-      !statisticNamed(labelAt(grid, square, shifted(edge, -1)));
-    return {
-      joins: false,
-      doubted: fits && isAlone && /^[a-z]{1,3}$/i.test(label) ? edge : undefined,
-    };
+    const mayBeInitials = /^[a-z]{1,3}$/i.test(label) && ![before, after].some(statisticNamed);
+    return { joins: false, doubted: fits && mayBeInitials ? edge : undefined };
   }
-  if (labelNumber(labelAt(grid, square, shifted(edge, -1))) >= 0 && !(labelNumber(label) >= 0)) {
-    return { joins: false };
+  if (label === "" || (labelNumber(before) >= 0 && Number.isNaN(labelNumber(label)))) {
+    return { joins: fits && label === "" };
   }
-  const isCertain = fits && isUnlikeStatistics(grid, square, edge);
-  return { joins: fits, doubted: isCertain ? undefined : edge };
+  const least = isNumeric(cellAt(grid, inner.index, inner.index + square.offset)) ? 0 : 0.5;
+  const isUnlikeStatistics = [
+    isVariableName(opposite),
+    isCorrelation(stairAt(grid, square, outer)),
+    cells.some(({ value }) => value < least && !isVariableName(after)),
+  ].includes(true);
+  return { joins: fits, doubted: [fits, isUnlikeStatistics].includes(false) ? edge : undefined };
 }
 
-function isSurelyVariable(grid: Grid, square: Square, [row, column]: readonly Edge[]): boolean {
+function isSurelyVariable(grid: Grid, square: Square, edges: readonly Edge[]): boolean {
+  const [row, column] = edges;
   const diagonal = cellAt(grid, row.index, row.index + square.offset);
   const isNumberedNext = (edge: Edge): boolean =>
-    labelNumber(edge.label) ===
-    labelNumber(labelAt(grid, square, { ...edge, index: edge.index - edge.step })) + edge.step;
+    labelNumber(edge.label) === labelNumber(labelAt(grid, square, shifted(edge, -1))) + edge.step;
   const cells = [...row.cells, ...column.cells];
-  const mirrors = row.cells.every(
-    (cell, i) => isCorrelation(cell) && cell.value === column.cells[i].value,
-  );
-  const isStatistic =
-    statisticNamed(row.label) !== undefined || statisticNamed(column.label) !== undefined;
+  const isOnDiagonal = edges.some(({ label }) => statisticNamed(label))
+    ? row.label === column.label || (isOne(diagonal) && row.step > 0)
+    : isDiagonalMark(diagonal);
   return (
-    isNumberedNext(row) ||
-    isNumberedNext(column) ||
-    mirrors ||
-    cells.some(({ starred }) => starred) ||
-    (cells.some(isCorrelation) &&
-      (isStatistic
-        ? row.label === column.label || (isOne(diagonal) && row.step > 0)
-        : isDiagonalMark(diagonal)))
+    edges.some(isNumberedNext) ||
+    row.cells.every((cell, i) => isCorrelation(cell) && cell.value === column.cells[i].value) ||
+    cells.some((cell) => cell.starred || (isOnDiagonal && isCorrelation(cell)))
   );
 }
 
@@ -150,23 +119,16 @@ function judge(
 }
 
 function edgeQuestion(
-  grid: Grid,
+  { rows }: Grid,
   { offset }: Square,
   { joins, edge, options }: { joins: boolean; edge: Edge; options: MatrixOptions },
 ): CsvQuestion {
+  const { rowRoles, variableColumns } = options;
+  const row = rows[edge.index]?.main.number;
   const answer = (isVariable: boolean): MatrixOptions =>
     edge.isRow
-      ? {
-          ...options,
-          rowRoles: {
-            ...options.rowRoles,
-            [grid.rows[edge.index].main.number]: isVariable ? "data" : "leftOut",
-          },
-        }
-      : {
-          ...options,
-          variableColumns: { ...options.variableColumns, [edge.index + offset]: isVariable },
-        };
+      ? { ...options, rowRoles: { ...rowRoles, [row]: isVariable ? "data" : "leftOut" } }
+      : { ...options, variableColumns: { ...variableColumns, [edge.index + offset]: isVariable } };
   const [own, other] = edge.isRow ? ["row", "column"] : ["column", "row"];
   return {
     text: `${quoted(edge.label)} has a ${own} of numbers from −1 to 1, but no ${other}. Is it a variable?`,

@@ -99,18 +99,12 @@ export function caseCounts(rows: readonly TableRow[], grid: Grid, square: Square
 export function leftOutNotes(rows: readonly TableRow[], grid: Grid, square: Square): string[] {
   const beside = outside(grid, square);
   const marks = markings(grid, square);
-  const listed = (kind: string, labels: readonly string[]): string | false =>
-    labels.length > 0 &&
-    `Left out, as not correlations: the ${kind}${labels.length > 1 ? "s" : ""} ${labels.map(quoted).join(", ")}.`;
+  const labels = [
+    ...beside.columns.map((c) => grid.headings[c] ?? ""),
+    ...beside.rows.map((i) => grid.rows[i].name),
+  ];
   return [
-    listed(
-      "column",
-      beside.columns.map((c) => grid.headings[c] ?? ""),
-    ),
-    listed(
-      "row",
-      beside.rows.map((i) => grid.rows[i].name),
-    ),
+    labels.length > 0 && `Left out, as not correlations: ${labels.map(quoted).join(", ")}.`,
     rows.some((row) => !marks.has(row.number) && reasonApart(row) === "another table") &&
       "The file holds other numbers apart from this matrix. They were left out.",
   ].filter((note) => note !== false);

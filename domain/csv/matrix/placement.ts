@@ -42,24 +42,20 @@ function wrongShape({ rows, width }: Grid): Refusal {
   return new Refusal(width < MIN_VARIABLES ? WRONG_SIZE : `${cause} ${RAW_DATA_HINT}`);
 }
 
-/** Two cells in the corner of raw data pass for a triangle. */
-function isMostlyOtherRows(grid: Grid, square: Square, rows: readonly number[]): boolean {
-  const cells = squareCells(grid, square);
-  const unknown = rows.filter((i) => !statisticNamed(grid.rows[i].name));
-  return unknown.length >= cells.length && !cells.some((row, i) => isDiagonalMark(row[i]));
-}
-
 function explainsGrid(grid: Grid, square: Square): boolean {
   const { rows, columns } = outside(grid, square);
   const next = square.last + 1 + square.offset;
   const heading = grid.headings[next] ?? "";
   const losesVariable = heading !== "" && !columns.includes(next) && !statisticNamed(heading);
+  const cells = squareCells(grid, square);
+  const unknown = rows.filter((i) => !statisticNamed(grid.rows[i].name));
   const isLabel = (label: string = ""): boolean => label !== "" && !(labelNumber(label) >= 0);
   return (
     square.last > square.first &&
     !losesVariable &&
     rows.length <= MOST_STATISTICS &&
-    !isMostlyOtherRows(grid, square, rows) &&
+    // Two cells in the corner of raw data pass for a triangle.
+    (unknown.length < cells.length || cells.some((row, i) => isDiagonalMark(row[i]))) &&
     rows.every((i) => isLabel(grid.rows[i].name)) &&
     columns.every((c) => isLabel(grid.headings[c]))
   );
