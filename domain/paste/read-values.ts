@@ -32,19 +32,6 @@ export interface ValueText {
 const CELLS_A_STEP = 1000;
 const CELLS_OF_REFUSED_TEXT = 100;
 
-function* withinShare<T>(
-  steps: Generator<number, T>,
-  part: number,
-  parts: number,
-): Generator<number, T> {
-  let step = steps.next();
-  while (!step.done) {
-    yield (part + step.value) / parts;
-    step = steps.next();
-  }
-  return step.value;
-}
-
 function parseNumberedCell(cell: string, style: NumberStyle): number {
   const rest = cell.replace(LINE_NUMBER, "");
   return rest === cell ? NaN : parseCell(rest, style);
@@ -53,7 +40,7 @@ function parseNumberedCell(cell: string, style: NumberStyle): number {
 function* parseCells(
   cells: readonly string[],
   { label, style }: ReadingPlan,
-  kind: TextShape["kind"],
+  { kind, shareOf }: { kind: TextShape["kind"]; shareOf: (done: number) => number },
 ): Generator<number, TextReading> {
   const tooMany = cells.length > MAX_VALUES;
   const count = tooMany ? CELLS_OF_REFUSED_TEXT : cells.length;
@@ -67,7 +54,7 @@ function* parseCells(
       marked.set(i, cells[i]);
     }
     if (values.length % CELLS_A_STEP === 0) {
-      yield i / count;
+      yield shareOf(i / count);
     }
   }
   const isPlain = style.decimal === "point" && style.thousands === "" && style.unit === "";
@@ -82,14 +69,14 @@ export function* readValueText(text: string, context: PasteContext): Generator<n
   const { plans, question } = plansFor(excerpt, shape, context.style);
   yield 0;
   const readings: TextReading[] = [];
-  const parts = 2 * plans.length;
   let cells: string[] = [];
   for (const [i, plan] of plans.entries()) {
+    const shareOf = (done: number): number => (i + done) / plans.length;
     if (plan.splitting !== plans[i - 1]?.splitting) {
-      cells = yield* withinShare(splitCells(text, plan.splitting), 2 * i, parts);
+      cells = yield* splitCells(text, plan.splitting, shareOf(0));
     }
     const checked = shape.kind === "list" ? withBrokenValueJoined(cells, plan.style) : cells;
-    readings.push(yield* withinShare(parseCells(checked, plan, shape.kind), 2 * i + 1, parts));
+    readings.push(yield* parseCells(checked, plan, { kind: shape.kind, shareOf }));
   }
   return { readings, question, isTable: shape.kind === "table" || shape.kind === "pairs" };
 }

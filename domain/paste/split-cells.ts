@@ -94,12 +94,12 @@ function addPieces(columns: Columns, pieces: readonly string[], splitting: Split
   }
 }
 
-function joined(columns: readonly string[][]): string[] {
-  return columns.length === 1 ? columns[0] : columns.flat();
-}
-
 /** The cells of any text. It stops soon after the limit, so an oversized paste costs no more. */
-export function* splitCells(text: string, splitting: Splitting): Generator<number, string[]> {
+export function* splitCells(
+  text: string,
+  splitting: Splitting,
+  share: number,
+): Generator<number, string[]> {
   const columns: Columns = { cells: [[]], current: 0, count: 0 };
   let unfinished = "";
   for (let start = 0; start < text.length && columns.count <= MAX_VALUES;) {
@@ -109,7 +109,7 @@ export function* splitCells(text: string, splitting: Splitting): Generator<numbe
     unfinished = end < text.length ? (pieces.pop() ?? "") : "";
     addPieces(columns, pieces, splitting);
     start = end;
-    yield Math.min(1, Math.max(end / text.length, columns.count / MAX_VALUES));
+    yield share;
   }
-  return joined(columns.cells);
+  return columns.cells.length === 1 ? columns.cells[0] : columns.cells.flat();
 }

@@ -1,8 +1,7 @@
-import { isNumbering } from "@/domain/csv/3-cells/cells";
 import { isUnitSign, numberCell } from "@/domain/numbers/number-cell";
 import { parseField } from "@/domain/numbers/token";
 
-import { commonest, countOf, hasDigit, isOneNumber } from "./cell-kinds";
+import { commonest, countOf, isOneNumber } from "./cell-kinds";
 import { cellsOf, COMMAS, NARROW_SPACES, SEMICOLONS, SPACES, type Splitting } from "./split-cells";
 
 type Rows = readonly (readonly string[])[];
@@ -28,12 +27,6 @@ export function isTabTable(excerpt: string): boolean {
 
 function isName(cell: string): boolean {
   return /^["']?[^\d\s"'[(+.,-]/.test(cell) && !isUnitSign(cell) && !isOneNumber(cell);
-}
-
-function isIndex(cells: readonly string[]): boolean {
-  const top = cells.slice(0, 10);
-  const [first, second] = top.map(Number);
-  return top.length >= 3 && isNumbering(top) && second - first === 1;
 }
 
 function differInSize(rows: Rows): boolean {
@@ -73,10 +66,11 @@ function isTableOf(rows: Rows, needsLabels: boolean): boolean {
     return false;
   }
   const isHeaded = hasHeader && rows[0].length % width === 0;
+  const isIndex = full.length > 2 && columns[0].every((cell, i) => +cell === +full[0][0] + i);
   const isTall = full.length >= (TALL_FROM[width] ?? Infinity);
   return (
     columns.some(isLabels) ||
-    (!needsLabels && [isHeaded, isTall, isIndex(columns[0]), differInSize(full)].includes(true))
+    (!needsLabels && [isHeaded, isTall, isIndex, differInSize(full)].includes(true))
   );
 }
 
@@ -98,12 +92,6 @@ export function tableSplitting(lines: readonly string[], needsLabels: boolean): 
 }
 
 /** `x,y` heads two columns, but `Mass, g` may well head one. */
-export function hasCommaHeader(lines: readonly string[]): boolean {
-  const names = lines[0].split(",");
-  const rows = lines.slice(1).filter(hasDigit);
-  return (
-    names.length >= 2 &&
-    names.every(isName) &&
-    countOf(rows, (row) => row.split(",").length === names.length) > rows.length / 2
-  );
+export function isCommaHeader(line: string): boolean {
+  return line.includes(",") && line.split(",").every(isName);
 }

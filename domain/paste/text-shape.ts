@@ -3,7 +3,7 @@ import { isUnitSign, numberCell } from "@/domain/numbers/number-cell";
 import { commonest, countOf, hasDigit, isOneNumber, partsOf } from "./cell-kinds";
 import { hasThousandsSpaces, type NumberStyle, usesCommas } from "./number-style";
 import { cellsOf, COMMAS, NARROW_SPACES, SEMICOLONS, SPACES, type Splitting } from "./split-cells";
-import { hasCommaHeader, isTabTable, tableSplitting } from "./table-shape";
+import { isCommaHeader, isTabTable, tableSplitting } from "./table-shape";
 
 export interface PasteContext {
   /** The editor already has values. */
@@ -36,16 +36,11 @@ function digitsIn(text: string): number {
 
 /** The cells that are one number, and those that a finer separator would split. */
 function sortCells(cells: readonly string[]): { single: string[]; several: string[] } {
-  const single: string[] = [];
-  const several: string[] = [];
-  for (const cell of cells) {
-    if (isOneNumber(cell)) {
-      single.push(cell);
-    } else if (hasDigit(cell) && partsOf(cell).length > 1) {
-      several.push(cell);
-    }
-  }
-  return { single, several };
+  const splits = (cell: string): boolean => hasDigit(cell) && partsOf(cell).length > 1;
+  return {
+    single: cells.filter(isOneNumber),
+    several: cells.filter((cell) => splits(cell) && !isOneNumber(cell)),
+  };
 }
 
 /** Whether a line is a full row above the start of the next, and not one value with a slip. */
@@ -192,7 +187,7 @@ export function shapeOf(excerpt: string, context: PasteContext): TextShape {
     return { kind: "table", splitting: table };
   }
   if (isOneALine) {
-    return hasCommaHeader(lines) ? { kind: "pairs", splitting: LINES } : COLUMN;
+    return isCommaHeader(lines[0]) ? { kind: "pairs", splitting: LINES } : COLUMN;
   }
   return listShape(excerpt, lines.length);
 }

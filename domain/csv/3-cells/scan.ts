@@ -100,14 +100,7 @@ function readingsOf(scan: Scan, decimal: DecimalMark | undefined): Reading[] {
 }
 
 function isReadAs({ columns }: Scan, readings: readonly Reading[]): boolean {
-  return columns.every(({ reading }, c) => {
-    const { mark, takesOtherMark, units } = readings[c];
-    return (
-      reading.mark === mark &&
-      reading.takesOtherMark === takesOtherMark &&
-      String(reading.units) === String(units)
-    );
-  });
+  return columns.every(({ reading }, c) => JSON.stringify(reading) === JSON.stringify(readings[c]));
 }
 
 /** Reads a table, and again until each column is read as its own evidence asks. */

@@ -48,6 +48,14 @@ test.each([
   expect(sheet(text).question.answers[0].options).toEqual({ missingCodes: codes });
 });
 
+test("−1 is a code under positive values, and a value on a scale from −1 to 1", () => {
+  const text = fileOf({ a: [34, -1, 51, 28, -1], b: [0, -1, 1, -1, 1], c: [1, 2, -1, 2, 1] });
+  expect(sheet(text).question.answers[0].options).toEqual({
+    missingCodes: [-1],
+    realValues: { "0:1": [-1] },
+  });
+});
+
 test("a dash in the accounting format is zero, and a bare one is no value", () => {
   const { columns } = sheet("a;b;c\n$-;2,50 €;1\n$(4.00);- €;-\n$3.50;1,25 €;3");
   expect(columns.filter(isTickedAtFirst).map(({ values }) => values)).toEqual([

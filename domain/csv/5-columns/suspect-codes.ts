@@ -36,7 +36,8 @@ function placeOf(code: number, rest: readonly number[], isRepeated: boolean): Pl
   }
   if (code < 0 && min >= 0) {
     // −1 may be a real value, next to 0.
-    return code !== -1 || (max > 2 && (isRepeated || min >= max / 10)) ? "far" : "outside";
+    const mayBeReal = code === -1 && gap <= 1 + max / 10 && (max <= 2 || !isRepeated);
+    return mayBeReal ? "among" : "far";
   }
   return Math.abs(code) < 9.9
     ? placeOnScale(code, rest, { min, max })
@@ -91,12 +92,13 @@ export function* suspectCodes(
   described: readonly DescribedColumn[],
 ): Generator<number, Doubt | undefined> {
   const places: Map<number, Place>[] = [];
-  for (const { raw, column } of described) {
-    const isJudged = isNumeric(raw) && raw.overflow === 0;
-    places.push(isJudged ? yield* endCodes(column.values, column, 0) : new Map());
+  for (const { column } of described) {
+    places.push(yield* endCodes(column.values, column, 0));
     yield 0;
   }
-  const far = places.map((found) => [...found.keys()].filter((code) => found.get(code) === "far"));
+  const far = places.map((found, i) =>
+    [...found.keys()].filter((code) => found.get(code) === "far" && isNumeric(described[i].raw)),
+  );
   const first = far.findIndex(({ length }) => length > 0);
   if (first < 0) {
     return undefined;
