@@ -11,7 +11,12 @@ import {
   mapFolders,
   mapLists,
 } from "@/domain/records/folder-contents";
-import { type BulkRef, type Folder, lineageOf } from "@/domain/records/index-records";
+import {
+  type BulkRef,
+  type Folder,
+  lineageOf,
+  type TableRecord,
+} from "@/domain/records/index-records";
 import { placedBeside } from "@/domain/records/move-items";
 import { relinked } from "@/domain/records/sources";
 import { withTables } from "@/domain/records/tables";
@@ -27,6 +32,8 @@ export interface RestorePlan {
   readonly isBlank: boolean;
   /** Of samples, matrices and saved items. */
   readonly counts: Readonly<Record<"added" | "present" | "mended", number>>;
+  /** The tables that are added under a numbered name, since theirs is in use. */
+  readonly renamed: readonly Readonly<Record<"from" | "to", string>>[];
 }
 
 /** The folder on this device that a backup's folder joins: the same one, or one of its name. */
@@ -97,6 +104,19 @@ function mapContent(
     : ({ ...item, groups } as ItemRecord);
 }
 
+function renamedTables(
+  backup: Backup,
+  next: Catalog,
+  addedAs: (id: string) => string | null,
+): RestorePlan["renamed"] {
+  const tablesOf = ({ contentsByFolder }: Backup | Catalog): TableRecord[] =>
+    Object.values(contentsByFolder).flatMap((contents) => contents?.tables ?? []);
+  const names = new Map<string | null, string>(tablesOf(next).map(({ id, name }) => [id, name]));
+  return tablesOf(backup)
+    .map(({ id, name }) => ({ from: name, to: names.get(addedAs(id)) ?? name }))
+    .filter(({ from, to }) => from !== to);
+}
+
 /** Adds what the device lacks, and mends what it can no longer read. Nothing is overwritten. */
 export function planRestore(catalog: Catalog, backup: Backup): RestorePlan {
   const bulk: Bulk[] = [];
@@ -140,7 +160,13 @@ export function planRestore(catalog: Catalog, backup: Backup): RestorePlan {
     present: here.filter(({ id }) => !backup.mends.has(idOf(id))).length,
     mended: backup.mends.size,
   };
-  return { next, bulk, isBlank, counts };
+  return {
+    next,
+    bulk,
+    isBlank,
+    counts,
+    renamed: renamedTables(backup, next, (id) => (present.has(id) ? null : idOf(id))),
+  };
 }
 
 /** All of it, or nothing. */

@@ -16,7 +16,7 @@ import { Refusal } from "@/domain/refusal";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import type { Tone } from "@/shared/theme/colors";
 
-const UNREAD_NAMED = 5;
+const MOST_NAMED = 5;
 
 export interface BackupSource {
   readonly files: FileGateway;
@@ -71,8 +71,8 @@ function madeText({ unread, itemCount }: WrittenBackup, tone: Tone): Message {
   if (unread.length === 0) {
     return { tone, text: `${made}. Keep the file somewhere other than this device.` };
   }
-  const names = unread.slice(0, UNREAD_NAMED).map(quoted).join(", ");
-  const more = unread.length > UNREAD_NAMED ? " and more" : "";
+  const names = unread.slice(0, MOST_NAMED).map(quoted).join(", ");
+  const more = unread.length > MOST_NAMED ? " and more" : "";
   return { tone: "caution", text: `${made}. It lacks what could not be read of ${names}${more}.` };
 }
 
@@ -118,9 +118,10 @@ async function backUp(flow: Flow, pace: Pace): Promise<void> {
 
 function backupFacts(
   { createdAt, folders, contentsByFolder }: Backup,
-  { isBlank, counts: { added, present, mended } }: RestorePlan,
+  { isBlank, counts: { added, present, mended }, renamed }: RestorePlan,
 ): string[] {
   const counts = showItemCounts(Object.values(contentsByFolder));
+  const unnamed = renamed.length - MOST_NAMED;
   const merging = [
     `${counted(added, "item")} will be added.`,
     present > 0 && `${showCount(present)} already here will be skipped.`,
@@ -133,6 +134,10 @@ function backupFacts(
     isBlank
       ? "This device has no data yet, so it also gets the backup’s settings and active folder."
       : merging.filter(Boolean).join(" "),
+    ...renamed
+      .slice(0, MOST_NAMED)
+      .map(({ from, to }) => `“${from}” differs from the one here, and is added as “${to}”.`),
+    ...(unnamed > 0 ? [`The same goes for ${counted(unnamed, "more table")}.`] : []),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createSample, launch, press, settle } from "@/testing/phone";
+import { storeWithTable } from "@/testing/sample-editor";
 
 async function openSettings() {
   await press("Folders", "tab");
@@ -84,4 +85,19 @@ test("an import that fails after Back is announced", async () => {
   await press("Back");
   fail(new Error("full"));
   expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
+});
+
+test("the preview names a table that is added under a numbered name", async () => {
+  const first = await launch(await storeWithTable({ x: [1, 2, 3], y: [4, 5, 6] }));
+  await openSettings();
+  await backUp();
+  const bytes = Buffer.from(first.files.written.get(first.files.shared[0]));
+  screen.unmount();
+  const { files } = await launch(await storeWithTable({ x: [1, 2, 3], y: [4, 5, 7] }));
+  await openSettings();
+  files.toPick = { name: "b.jsonl", bytes };
+  await press("Restore");
+  expect(
+    await screen.findByText("“Study” differs from the one here, and is added as “Study (2)”."),
+  ).toBeOnTheScreen();
 });
