@@ -9,15 +9,22 @@ import { exactText } from "@/domain/numbers/token";
 import type { SampleColumn } from "@/domain/tables/column";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
-const cellSchema = z.object({ value: numberField() });
+/** An empty field is a blank. */
+const cellSchema = z.object({
+  value: z
+    .string()
+    .transform((text) => (text.trim() === "" ? null : text))
+    .pipe(numberField().nullable()),
+});
 
 export interface CellForm {
-  readonly control: Control<{ value: string }, unknown, { value: number }>;
+  readonly control: Control<{ value: string }, unknown, { value: number | null }>;
   readonly isBlank: boolean;
   readonly isExcluded: boolean;
   /** Another number is being typed. */
   readonly isChanged: boolean;
   readonly save: () => void;
+  /** Empties the field, and stores nothing. */
   readonly clear: () => void;
   readonly toggleExclusion: () => void;
   readonly problem: string | null;
@@ -28,7 +35,7 @@ export function useCellForm(column: SampleColumn, row: number, onDone: () => voi
   const { runAction, problem } = useAsyncAction();
   const isBlank = Number.isNaN(column.cells[row]);
   const isExcluded = column.excluded.includes(row);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm({
     defaultValues: { value: isBlank ? "" : exactText(column.cells[row]) },
     resolver: zodResolver(cellSchema),
   });
@@ -39,8 +46,8 @@ export function useCellForm(column: SampleColumn, row: number, onDone: () => voi
     isBlank,
     isExcluded,
     isChanged: formState.isDirty,
-    save: () => handleSubmit(({ value }) => store(value))(),
-    clear: () => store(NaN),
+    save: () => handleSubmit(({ value }) => store(value ?? NaN))(),
+    clear: () => setValue("value", "", { shouldDirty: true, shouldValidate: true }),
     toggleExclusion: () =>
       runAction(() =>
         setExcluded(library, column.record, { rows: [row], excluded: !isExcluded }).then(onDone),

@@ -78,3 +78,21 @@ test("a damaged column is named, and the others are still edited", async () => {
   await press("Exclude");
   shows("y, row 2: 22, excluded");
 });
+
+test("Clear only empties the field, and Save of an empty field leaves a blank", async () => {
+  await openStudy();
+  await press("x, row 2: 20");
+  await press("Clear");
+  expect(screen.getByLabelText("Value")).toHaveDisplayValue("");
+  await press("Close");
+  await press("x, row 2: 20");
+  await fill("Value", "2e");
+  await press("Save");
+  expect(screen.getByLabelText("Value")).toHaveDisplayValue("2e");
+  await press("Clear");
+  await press("Save");
+  await press("x, row 2: blank");
+  await press("Save");
+  expect(screen.queryByLabelText("Value")).toBeNull();
+  shows("x, row 2: blank");
+});
