@@ -6,6 +6,8 @@ export interface TableHeading {
   readonly table: TableRecord;
   /** Those of its samples that are listed, folded away or not. */
   readonly sampleIds: readonly string[];
+  /** All its samples, listed or not. */
+  readonly sampleCount: number;
   readonly isOpen: boolean;
 }
 
@@ -23,13 +25,15 @@ export function samplesFound(
 
 /** One flat list, in which a table's heading stands where its first sample would. */
 export function underHeadings(
-  samples: readonly SampleRecord[],
-  tables: readonly TableRecord[],
+  listed: readonly SampleRecord[],
+  { samples, tables }: FolderContents,
   isOpen: (tableId: string) => boolean,
 ): SampleListEntry[] {
   const tablesById = new Map<string | null, TableRecord>(tables.map((table) => [table.id, table]));
   const sections = new Map<string, SampleRecord[]>();
-  for (const sample of samples) {
+  const counts = new Map<string | null, number>();
+  samples.forEach(({ tableId }) => counts.set(tableId, (counts.get(tableId) ?? 0) + 1));
+  for (const sample of listed) {
     const id = tablesById.get(sample.tableId)?.id ?? sample.id;
     const section = sections.get(id) ?? [];
     sections.set(id, section);
@@ -40,7 +44,8 @@ export function underHeadings(
     if (!table) {
       return section;
     }
-    const heading = { id, table, sampleIds: section.map((one) => one.id), isOpen: isOpen(id) };
+    const sampleIds = section.map((one) => one.id);
+    const heading = { id, table, sampleIds, sampleCount: counts.get(id) ?? 0, isOpen: isOpen(id) };
     return heading.isOpen ? [heading, ...section] : [heading];
   });
 }

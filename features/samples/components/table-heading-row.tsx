@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { counted } from "@/domain/numbers/display";
+import { counted, showCount } from "@/domain/numbers/display";
 import type { TableHeading } from "@/domain/records/sample-list";
 import type { SampleList } from "@/features/samples/hooks/use-sample-list";
 import { Icon, type IconName } from "@/shared/components/icon";
@@ -22,11 +22,12 @@ const TICK_ICONS: Record<string, IconName> = {
 
 /** A tap folds the table's samples away, or in Select ticks them all. */
 export function TableHeadingRow({ heading, list }: TableHeadingRowProps): ReactElement {
-  const { table, sampleIds, isOpen } = heading;
+  const { table, sampleIds, sampleCount, isOpen } = heading;
   const { selection } = list;
   const isSelecting = selection.ids !== null;
   const ticked = selection.tickOf(sampleIds);
-  const detail = `${counted(table.rowCount, "row")} · ${counted(sampleIds.length, "sample")}`;
+  const found = sampleIds.length < sampleCount ? `${showCount(sampleIds.length)} of ` : "";
+  const detail = `${counted(table.rowCount, "row")} · ${found}${counted(sampleCount, "sample")}`;
   const chevron = isOpen ? "chevron-down" : "chevron-right";
   const fold = (): void => list.toggleFold(table.id);
   const tick = (): void => selection.toggle(sampleIds);

@@ -43,7 +43,7 @@ function useEntries(
   const foldKey = (tableId: string): string => `${tableId} ${search.query.trim()}`;
   const isOpen = (tableId: string): boolean => !folds[foldKey(tableId)];
   return {
-    search: { ...search, matches: underHeadings(found, tables, isOpen) },
+    search: { ...search, matches: underHeadings(found, contents, isOpen) },
     toggleFold: (tableId) => setFolds({ ...folds, [foldKey(tableId)]: isOpen(tableId) }),
     selection: useSelection(found),
   };

@@ -24,6 +24,7 @@ test("a search finds samples in a folded table, and a table by its own name", as
   expect(listed()).not.toContain("Width");
   await fill("Search samples", "t");
   expect(listed().sort()).toEqual(["Length", "Table Parts", "Width"]);
+  expect(screen.getByText("6 rows · 2 of 3 samples")).toBeOnTheScreen();
   await press("Select");
   await press(/^Table Parts/, "checkbox");
   expect(screen.getByText("2 selected")).toBeOnTheScreen();
