@@ -1,6 +1,6 @@
 import { rowsOfPlaces, type SampleColumn } from "@/domain/tables/column";
 
-import { BLANK, isBlank, rowText, type ValueRow } from "./rows";
+import { BLANK, firstEndBlank, isBlank, rowText, type ValueRow } from "./rows";
 import { idsFrom, type SampleInput, withOpenText, withTableRows } from "./sample-input";
 
 export type EditedSample = Omit<SampleColumn, "excluded">;
@@ -53,7 +53,10 @@ export function onSample(draft: Resumed, edited: EditedSample): Resumed {
   if (edited.record.tableId === null) {
     return input.inTable ? { ...draft, input: withoutTable(input) } : draft;
   }
-  return input.inTable
-    ? { ...draft, input: withRowCount(input, edited.cells.length) }
-    : byTableRows(draft, edited);
+  if (!input.inTable) {
+    return byTableRows(draft, edited);
+  }
+  const grown = withRowCount(input, edited.cells.length);
+  const nextRow = grown === input || grown.open.place ? null : firstEndBlank(grown.rows);
+  return { input: grown, focusedId: draft.focusedId ?? nextRow ?? null };
 }

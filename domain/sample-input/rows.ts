@@ -49,3 +49,19 @@ export function withBlankLines(rows: readonly ValueRow[], text: string): readonl
   const byLine = lines.map((line) => (line.trim() === "" ? BLANK : rows[next++]));
   return next === rows.length && next > 0 ? byLine : rows;
 }
+
+/** How an exported table writes a blank. */
+export const BLANK_MARK = "NA";
+
+export function withMarksAsBlanks(rows: readonly ValueRow[]): readonly ValueRow[] {
+  return rows.map((row) => (typeof row !== "number" && row.text === BLANK_MARK ? BLANK : row));
+}
+
+/** The first of the blanks in which these rows end, if they end in any. */
+export function firstEndBlank(rows: readonly ValueRow[]): number | undefined {
+  let at = rows.length;
+  while (at > 0 && isBlank(rows[at - 1])) {
+    at--;
+  }
+  return at < rows.length ? at : undefined;
+}

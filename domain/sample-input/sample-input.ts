@@ -5,7 +5,16 @@ import { readValueText, type TextReading, type ValueText } from "@/domain/paste/
 import type { SampleColumn } from "@/domain/tables/column";
 import { runToEnd } from "@/math";
 
-import { BLANK, isBlank, rowsOf, rowValue, type ValueRow, withBlankLines } from "./rows";
+import {
+  BLANK,
+  BLANK_MARK,
+  isBlank,
+  rowsOf,
+  rowValue,
+  type ValueRow,
+  withBlankLines,
+  withMarksAsBlanks,
+} from "./rows";
 
 /**
  * Where a paste goes: after the row with this id or over it, and with null at the end. In a table
@@ -42,6 +51,8 @@ interface Removal extends Rows {
   readonly after: number | null;
   /** For a paste over a table's rows: how many rows there were, and the list that it left. */
   readonly paste?: { readonly rowCount: number; readonly left: readonly ValueRow[] };
+  /** These rows were the whole of a table's column, and Undo makes them so again. */
+  readonly isWhole?: boolean;
 }
 
 /** What the sample editor holds: a list of rows, followed by those of the open text. */
@@ -105,7 +116,16 @@ export function chosenReading({ read, answer }: OpenText): TextReading | undefin
 export function boxRows({ open, inTable }: SampleInput): readonly ValueRow[] {
   const reading = chosenReading(open);
   const rows = reading ? rowsOf(reading) : [];
-  return inTable ? withBlankLines(rows, open.text) : rows;
+  if (!inTable) {
+    return rows;
+  }
+  const byLine = withBlankLines(rows, open.text);
+  return reading?.marked.size ? withMarksAsBlanks(byLine) : byLine;
+}
+
+/** The id that the box's first value gets. A table's column that is all blank starts over. */
+export function firstBoxId({ inTable, rows, nextId }: SampleInput): number {
+  return inTable && rows.every(isBlank) ? 0 : nextId;
 }
 
 /** NaN for a blank. */
@@ -186,10 +206,7 @@ export function overwrittenCount({ rows, removals }: SampleInput): number {
   return last?.paste?.left === rows ? last.rows.filter((row) => !isBlank(row)).length : 0;
 }
 
-/**
- * Moves the open text into the list, unless it waits for an answer. The first value that is pasted
- * over a row corrects that row, and so takes its id.
- */
+/** Moves the open text into the list, unless it waits for an answer. */
 function settle(input: SampleInput): SampleInput {
   const { open, nextId } = input;
   const reading = chosenReading(open);
@@ -198,34 +215,53 @@ function settle(input: SampleInput): SampleInput {
   }
   const rows = boxRows(input);
   const styles = withStyle(input.rows.length > 0 ? input.styles : [], reading.style);
-  if (input.inTable) {
-    return overwrite({ ...input, open: EMPTY_BOX, styles }, open.place?.id ?? nextId, rows);
-  }
-  const at = open.place ? input.ids.indexOf(open.place.id ?? -1) : -1;
+  const closed = { ...input, open: EMPTY_BOX, styles };
+  return input.inTable
+    ? overwrite(closed, open.place?.id ?? nextId, rows)
+    : insert(closed, open.place, rows);
+}
+
+/** The first value that is pasted over a row corrects that row, and so takes its id. */
+function insert(input: SampleInput, place: Place | null, rows: readonly ValueRow[]): SampleInput {
+  const { nextId } = input;
+  const at = place ? input.ids.indexOf(place.id ?? -1) : -1;
   const to = at < 0 ? input.ids.length : at + 1;
-  const kept = at >= 0 && open.place?.replaces && rows.length > 0 ? [input.ids[at]] : [];
+  const kept = at >= 0 && place?.replaces && rows.length > 0 ? [input.ids[at]] : [];
   const fresh = idsFrom(nextId, rows.length - kept.length);
-  return splice(
-    { ...input, open: EMPTY_BOX, styles, nextId: nextId + fresh.length },
-    [to - kept.length, to],
-    { rows, ids: kept.concat(fresh) },
+  return splice({ ...input, nextId: nextId + fresh.length }, [to - kept.length, to], {
+    rows,
+    ids: kept.concat(fresh),
+  });
+}
+
+/** Takes away the blanks that the box's values would otherwise go below. */
+function withRoomForBox(input: SampleInput): SampleInput {
+  const { rows, ids, nextId, removals } = input;
+  const removal = { after: null, rows, ids, isWhole: true };
+  return firstBoxId(input) === nextId
+    ? input
+    : withTableRows({ ...input, removals: [...removals, removal] }, []);
+}
+
+function openTextFits(input: SampleInput): boolean {
+  const { inTable, rows, open } = input;
+  const taken = inTable
+    ? (open.place?.id ?? rows.length)
+    : rows.length - (open.place?.replaces ? 1 : 0);
+  const room = MAX_VALUES - taken;
+  const reading = chosenReading(open);
+  const candidates = reading ? [reading] : open.read.readings;
+  return (
+    candidates.some(({ tooMany, values }) => !tooMany && values.length <= room) &&
+    (!inTable || boxRows(input).length <= room)
   );
 }
 
 /** Refuses text that would pass the limit. A paste outside the box is listed once it is answered. */
 export function withOpenText(input: SampleInput, open: OpenText): SampleInput {
-  const { inTable, rows } = input;
-  const taken = inTable
-    ? (open.place?.id ?? rows.length)
-    : rows.length - (open.place?.replaces ? 1 : 0);
-  const room = MAX_VALUES - taken;
-  const next = { ...input, open, refusal: null };
-  const reading = chosenReading(open);
-  const candidates = reading ? [reading] : open.read.readings;
-  const fits =
-    candidates.some(({ tooMany, values }) => !tooMany && values.length <= room) &&
-    (!inTable || boxRows(next).length <= room);
-  if (!fits && (reading || !open.read.isTable)) {
+  const ready = typeof open.place?.id === "number" ? input : withRoomForBox(input);
+  const next = { ...ready, open, refusal: null };
+  if (!openTextFits(next) && (chosenReading(open) || !open.read.isTable)) {
     return { ...input, refusal: TOO_MANY };
   }
   return open.place ? settle(next) : next;
@@ -293,7 +329,7 @@ export function editRow(input: SampleInput, id: number, text: string): SampleInp
     return input;
   }
   const rows = settled.rows.slice();
-  const isEmptied = input.inTable && text.trim() === "";
+  const isEmptied = input.inTable && ["", BLANK_MARK].includes(text.trim());
   rows[at] = isEmptied ? BLANK : { text, value: parseValue(text, editStyle(settled)) };
   return { ...settled, rows, refusal: null };
 }
@@ -337,7 +373,13 @@ export function removeAllRows(input: SampleInput): SampleInput {
 }
 
 /** The rows that a paste added go too, unless others have been added below them. */
-function restoreTableRows(input: SampleInput, { ids, rows: old, paste }: Removal): SampleInput {
+function restoreTableRows(
+  input: SampleInput,
+  { ids, rows: old, paste, isWhole }: Removal,
+): SampleInput {
+  if (isWhole) {
+    return withTableRows(input, old);
+  }
   const rows = input.rows.slice();
   ids.forEach((id, i) => (rows[id] = old[i]));
   const isLast = paste?.left.length === rows.length;
@@ -354,7 +396,7 @@ export function undoRemoval(input: SampleInput): SampleInput {
   if (input.inTable) {
     return input.open.place
       ? { ...input, refusal: ANSWER_FIRST }
-      : restoreTableRows(settle({ ...input, removals }), removal);
+      : restoreTableRows({ ...settle(input), removals }, removal);
   }
   if (input.rows.length + boxRows(input).length + removal.rows.length > MAX_VALUES) {
     return { ...input, refusal: `Undo would pass the limit of ${showCount(MAX_VALUES)} values.` };

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { showCount } from "@/domain/numbers/display";
-import { boxText, chosenReading } from "@/domain/sample-input/sample-input";
+import { boxText, chosenReading, firstBoxId } from "@/domain/sample-input/sample-input";
 import type { SampleForm } from "@/features/samples/hooks/use-sample-form";
 import { Banner } from "@/shared/components/banner";
 import { PillButton } from "@/shared/components/pill-button";
@@ -35,7 +35,7 @@ function ValuesBox({ form }: InputDockProps): ReactElement {
           errorShownElsewhere
           focusRequest={focus.focusedId === null && focus.request}
           label={label}
-          placeholder={input.inTable ? `Add row ${showCount(input.rows.length + 1)}` : label}
+          placeholder={input.inTable ? `Add row ${showCount(firstBoxId(input) + 1)}` : label}
           help="One a line, or split by spaces, commas or semicolons."
           error={status.errorAt(status.rowCount)}
           value={text}

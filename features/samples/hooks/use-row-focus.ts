@@ -34,9 +34,9 @@ function movedTo(id: number | null): FocusState {
   return { focusedId: id, request: {}, target: id === null ? { to: "end" } : { to: "row", id } };
 }
 
-/** `resumedId` is where a restored draft had the focus. */
-export function useRowFocus(resumedId: number | null | undefined): RowFocus {
-  const [state, setState] = useState(() => (resumedId === undefined ? IN_BOX : movedTo(resumedId)));
+/** `firstId` takes the keys at first, and is brought into view. */
+export function useRowFocus(firstId: number | null | undefined): RowFocus {
+  const [state, setState] = useState(() => (firstId === undefined ? IN_BOX : movedTo(firstId)));
   const moves = useMemo((): FocusMoves => {
     const show = (target: ListTarget | null): void => setState((last) => ({ ...last, target }));
     return {

@@ -8,6 +8,7 @@ import { freshId } from "@/core/storage/bulk";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
 import { exclusionRule } from "@/domain/records/sample-edit";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
+import { firstEndBlank } from "@/domain/sample-input/rows";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
 import { inputOf, inputOfSample, type SampleInput } from "@/domain/sample-input/sample-input";
 import { type Tally, tallyRows } from "@/domain/sample-input/tally";
@@ -90,7 +91,9 @@ export function useSampleForm(source: SampleFormSource): SampleForm {
     () => restored.content?.input ?? (original ? inputOfSample(original) : inputOf([])),
   );
   const [newId] = useState(() => (original ? undefined : (restored.content?.newId ?? freshId())));
-  const focus = useRowFocus(restored.content?.focusedId);
+  const focus = useRowFocus(
+    restored.content ? restored.content.focusedId : firstEndBlank(first.rows),
+  );
   const { focusedId } = focus;
   const { input, progress, actions } = useSampleInput(first, focus.moves);
   const status = inputStatus(input, useListedTally(input, original), focusedId);

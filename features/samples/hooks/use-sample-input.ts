@@ -14,6 +14,7 @@ import {
   discardOpenText,
   editRow,
   finishBox,
+  firstBoxId,
   type Place,
   readText,
   readyForPaste,
@@ -89,8 +90,8 @@ interface PasteJob {
   readonly makeRoom?: Change;
 }
 
-function firstPastedId({ inTable, nextId }: SampleInput, place: Place | null): number {
-  return (inTable ? place?.id : null) ?? nextId;
+function firstPastedId(input: SampleInput, place: Place | null): number {
+  return (input.inTable ? place?.id : null) ?? firstBoxId(input);
 }
 
 /** Reads the text between frames. If it is refused, the input stays as it was. */

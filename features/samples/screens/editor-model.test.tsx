@@ -103,6 +103,35 @@ class RuledPaper extends Paper {
     return row.text !== "" && super.isMarked(row);
   }
 
+  /** What the box brings to a column of blanks starts at the top. */
+  makeRoom() {
+    if (!this.pen && this.all.length > 0 && this.all.every(({ text }) => text === "")) {
+      this.crossings.push({ whole: this.all });
+      this.all = [];
+    }
+  }
+
+  key(key) {
+    super.key(key);
+    if (this.box !== "") {
+      this.makeRoom();
+    }
+  }
+
+  get rows() {
+    this.all.forEach((row, at) => (row.place = at));
+    return this.all;
+  }
+
+  /** A draft gets back the table's rows, and goes on in the first that is free. */
+  resume() {
+    if (this.all.length < COLUMN.length) {
+      this.enterBox();
+      this.all.push(...COLUMN.slice(this.all.length).map(() => ({ text: "" })));
+      this.pen ??= this.all[this.all.findLastIndex(({ text }) => text !== "") + 1] ?? null;
+    }
+  }
+
   next() {
     const below = this.pen && this.all[this.all.indexOf(this.pen) + 1];
     return below?.text === "" ? (this.pen = below) : super.next();
@@ -119,7 +148,9 @@ class RuledPaper extends Paper {
 
   undo() {
     this.enterBox();
-    const { old, before, after } = this.crossings.pop();
+    const { old = [], before, after, whole } = this.crossings.pop();
+    whole?.forEach((row) => (row.text = ""));
+    this.all = whole ?? this.all;
     old.forEach(([row, text]) => (row.text = text));
     this.all.length = this.all.length === after ? before : this.all.length;
     this.pen = null;
@@ -127,6 +158,7 @@ class RuledPaper extends Paper {
 
   paste(texts) {
     this.enterBox();
+    this.makeRoom();
     const before = this.all.length;
     const at = this.pen ? this.all.indexOf(this.pen) : before;
     const rows = texts.map((_, i) => (this.all[at + i] ??= { text: "" }));
@@ -159,8 +191,9 @@ class Session {
     const draft = /^(Unsaved sample|Resume editing x)/;
     if (screen.queryByLabelText(draft)) {
       await tap(draft);
+      this.paper.resume?.();
     } else {
-      this.paper.pen = null;
+      this.paper.pen = this.inTable ? this.paper.rows.at(-1) : null;
       await tap(...(this.isNew ? [] : ["Actions for x"]));
       await this.button(this.isNew ? "New sample" : "Edit values");
     }
@@ -287,10 +320,8 @@ test.each([false, true].flatMap((inTable) => SEEDS.map((seed) => [inTable, seed]
     const rows = await session.save();
     const { cells, excludedRows } = await savedSample(session.phone.store);
     // Blanks below both the table's last row and the last value make no rows.
-    const kept = rows.filter(
-      (row, at) => "place" in row || rows.slice(at).some(({ text }) => text),
-    );
-    expect(cells).toEqual(kept.map(({ text }) => (text === "" ? NaN : Number(text))));
+    const count = Math.max(inTable ? COLUMN.length : 0, rows.findLastIndex(({ text }) => text) + 1);
+    expect(cells).toEqual(draw(count, (at) => (rows[at]?.text ? Number(rows[at].text) : NaN)));
     expect(excludedRows).toEqual(rows.flatMap((row, at) => (isExcluded(row) ? at : [])));
   },
 );

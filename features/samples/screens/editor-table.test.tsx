@@ -126,3 +126,52 @@ test("the caution and Values name a value by its row, and Sorted has no blanks",
   expect(rows).toEqual([8, 1, 6, 9, 3, 7, 5, 4]);
   expect(screen.queryByText("Blank")).toBeNull();
 });
+
+test("a pair that is added one column at a time shares its row", async () => {
+  const { store } = await openTable();
+  await edit("x", () => keys("21"));
+  await save();
+  await edit("y", () => keys("23"));
+  await save();
+  expect((await savedSample(store, "x")).cells).toEqual([...X, 21]);
+  expect((await savedSample(store, "y")).cells).toEqual([...Y, 23]);
+});
+
+test("after Clear all the box starts at row 1, and Undo brings everything back", async () => {
+  const { store } = await openTable();
+  await edit("x", () => press("Clear all"));
+  await fill("Add values", "1\n2\n3\n4\n5\n6\n7\n");
+  expect(rowTexts()).toEqual(["1", "2", "3", "4", "5", "6", "7"]);
+  await press("Undo");
+  await press("Undo");
+  expect(rowTexts()).toEqual(X.map(String));
+  await press("Clear all");
+  await tapField("Add values");
+  await keys("8 9");
+  await save();
+  expect((await savedSample(store, "x")).cells).toEqual([8, 9, NaN, NaN, NaN, NaN]);
+  expect((await savedSample(store, "y")).cells).toEqual(Y);
+});
+
+test("a column that was begun again goes on in its next row after a kill", async () => {
+  const { store } = await openTable();
+  await edit("x", () => press("Clear all"));
+  await tapField("Add values");
+  await keys("8 9 ");
+  await restart(store);
+  await press("Resume editing x");
+  await keys("7");
+  expect(rowTexts()).toEqual(["8", "9", "7", "", "", ""]);
+});
+
+test.each(["NA\r\n1\r\nNA\r\n3\r\n", "NA 1 NA 3", "NA\n1\n\n3"])(
+  "a pasted NA is a blank in %j",
+  async (text) => {
+    const { store, clipboard } = await openTable();
+    await edit("x", () => tapField("Row 2"));
+    clipboard.text = text;
+    await press("Paste");
+    await save();
+    expect((await savedSample(store, "x")).cells).toEqual([10, NaN, 1, NaN, 3, 60]);
+  },
+);
