@@ -183,20 +183,25 @@ function valueOf(column: RawColumn, number: WrittenNumber): number {
   return takesOtherMark && Number.isNaN(number[mark]) ? other : number[mark];
 }
 
-function noteSpelling({ spellings, spellingByRow }: RawColumn, cell: string, row: number): void {
-  if (spellings.size > MOST_SPELLINGS) {
-    return;
+/** Says whether the column has had this very text before. */
+function noteSpelling({ spellings, spellingByRow }: RawColumn, cell: string, row: number): boolean {
+  const known = spellings.get(cell);
+  for (let at = spellingByRow.length; at < row; at++) {
+    spellingByRow[at] = 0;
   }
-  while (spellingByRow.length < row) {
-    spellingByRow.push(0);
-  }
-  spellingByRow.push(spellings.get(cell) ?? spellings.set(cell, spellings.size).size - 1);
+  spellingByRow[row] = known ?? spellings.set(cell, spellings.size).size - 1;
+  return known !== undefined;
+}
+
+/** In a column of text, a new cell is examined only if it starts as a number and is no date. */
+function mayBeNumber(cell: string): boolean {
+  return cell < ":" && cell.indexOf("-", 1) < 0;
 }
 
 /** Adds a cell that is not empty, and that the quick check did not read. */
 export function addCell(column: RawColumn, cell: string, row: number): void {
-  noteSpelling(column, cell, row);
-  if (column.isText && !(cell < ":" && cell.indexOf("-", 1) < 0)) {
+  const isKnown = column.spellings.size <= MOST_SPELLINGS && noteSpelling(column, cell, row);
+  if (column.isText && (isKnown || !mayBeNumber(cell))) {
     column.words++;
     return;
   }

@@ -136,7 +136,9 @@ function withExcludedRows(column: CsvColumn, excluded: readonly number[] | undef
 }
 
 function groupsDoubt({ labels, codes }: Groups): string | null {
-  return codes.filter((code) => code >= 0).length > labels.length ? null : "repeats no label";
+  const isRepeated = (_: string, code: number): boolean =>
+    codes.includes(code, codes.indexOf(code) + 1);
+  return labels.some(isRepeated) ? null : "repeats no label";
 }
 
 export function* describeColumns(
