@@ -14,7 +14,7 @@ function report({ question, rows, notes }: Sheet): void {
     const labels = question.answers.map(({ label }) => label);
     throw new Error(`${question.text} In the app, answer: ${labels.join(" or ")}.`);
   }
-  for (const { number, reason } of rows.filter(({ role }) => role === "leftOut")) {
+  for (const { number, reason } of rows.leftOut.map(rows.at)) {
     console.error(`Row ${number} left out: ${reason}.`);
   }
   notes.forEach((note) => console.error(note));

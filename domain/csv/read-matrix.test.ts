@@ -229,8 +229,10 @@ test("printed names keep their spaces and numbers", () => {
 test("rows show their roles, and the user can overrule them", () => {
   const content = "Table 1\n\n,a,b\na,1,\nb,.3,1\n,(.01),\nM,3.1,4.2";
   const { rows, notes } = sheetOf(content);
-  expect(rows.map(({ number, role, reason }) => `${number} ${reason || role}`)).toEqual([
+  const all = Array.from({ length: rows.count }, (_, i) => rows.at(i + 1));
+  expect(all.map(({ number, role, reason }) => `${number} ${reason || role}`)).toEqual([
     "1 a note",
+    "2 empty",
     "3 header",
     "4 data",
     "5 data",

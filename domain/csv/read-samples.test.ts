@@ -170,16 +170,15 @@ test.each([
   ['a,b\n"x",y\n"z",w', "holds no numbers"],
 ])("case %# has no sample, and still shows its table", (content, cause) => {
   expect(sheet(content).notes[0]).toContain(cause);
-  expect(sheet(content).rows[0].role).toBe("header");
+  expect(sheet(content).rows.at(1).role).toBe("header");
 });
 
 test("the user's roles overrule every guess", () => {
   const content = "Title\nid,x\nA,1.5\nB,2.5\nC,3.5\nSum,7.5";
-  expect(
-    sheet(content)
-      .rows.map(({ role }) => role)
-      .join(),
-  ).toBe("leftOut,header,data,data,data,leftOut");
+  const { count, at } = sheet(content).rows;
+  expect(Array.from({ length: count }, (_, i) => at(i + 1).role).join()).toBe(
+    "leftOut,header,data,data,data,leftOut",
+  );
   expect(ticked(content, { rowRoles: { 6: "data", 4: "leftOut" } })).toEqual({
     x: [1.5, 3.5, 7.5],
   });

@@ -102,18 +102,17 @@ function* readSheet(
     };
   }
   const doubt = aboutForm ?? (yield* rowsDoubt(job, tables));
-  const { rows, notes } = yield* previewRows(job, tables, leftOut);
   const columns = described.map(({ column }) => column);
   const hasCommas = described.some(({ raw }) => raw.reading.mark === "comma");
   return {
     columns,
     groups,
-    rows,
+    rows: previewRows(job, tables, leftOut),
     separator: job.source.separator,
     decimal: options.decimal ?? (hasCommas ? "comma" : "point"),
     missingCodes: options.missingCodes ?? [],
     question: doubt ? questionFrom(doubt, options) : null,
-    notes: [...usableNotes(columns), ...notes],
+    notes: usableNotes(columns),
   };
 }
 

@@ -12,6 +12,14 @@ export interface PreviewRow {
   readonly reason: string;
 }
 
+export interface FileRows {
+  readonly count: number;
+  readonly width: number;
+  readonly at: (number: number) => PreviewRow;
+  /** In order. Without the empty rows, and the notes after the first few hundred. */
+  readonly leftOut: readonly number[];
+}
+
 /** What the file leaves in doubt. Nothing is imported until it has been answered. */
 export interface CsvQuestion {
   /** Names the cause. */
@@ -24,8 +32,7 @@ export interface CsvQuestion {
 export interface Sheet {
   readonly separator: Separator;
   readonly decimal: DecimalMark;
-  /** In order: the headers, the first and last data rows, and the rows that are not data. */
-  readonly rows: readonly PreviewRow[];
+  readonly rows: FileRows;
   readonly question: CsvQuestion | null;
   /** What else the user should know, a sentence each. */
   readonly notes: readonly string[];

@@ -1,5 +1,5 @@
 import { quoted } from "@/domain/numbers/token";
-import type { PreviewRow } from "@/domain/csv/6-preview/sheet";
+import type { FileRows, PreviewRow } from "@/domain/csv/6-preview/sheet";
 import type { TableRow } from "./blocks";
 import { range, type Square } from "./diagonal";
 import { countsIn } from "./entry";
@@ -11,7 +11,6 @@ import { ownLines } from "./square-cells";
 
 type Marking = Pick<PreviewRow, "role" | "reason">;
 
-const MOST_ROWS = 130;
 const STATED_N =
   /\b(?:ns?|obs)\s*=\s*(\d{1,3}(?:[,. ]\d{3})+(?!\d)|\d+)(?:\s*(?:[-–]|to)\s*(\d+)(?![,.]\d))?/gi;
 
@@ -54,15 +53,22 @@ export function previewRows(
   rows: readonly TableRow[],
   grid: Grid | null,
   square: Square | null,
-): PreviewRow[] {
+): FileRows {
   const marks = grid && markings(grid, square);
-  return rows.slice(0, MOST_ROWS).map((row) => ({
+  const filled = rows.map((row): PreviewRow => ({
     number: row.number,
-    cells: row.entries.slice(0, 40).map(({ text }) => text.slice(0, 60)),
+    cells: row.entries.map(({ text }) => text),
     ...(marks
       ? (marks.get(row.number) ?? { role: "leftOut", reason: reasonApart(row) })
       : { role: row.role ?? "data", reason: row.role === "leftOut" ? "your choice" : "" }),
   }));
+  const empty = { cells: [], role: "leftOut", reason: "empty" } as const;
+  return {
+    count: rows.at(-1)?.number ?? 0,
+    width: Math.max(1, ...rows.map(({ entries }) => entries.length)),
+    at: (number) => filled.find((row) => row.number === number) ?? { number, ...empty },
+    leftOut: filled.filter(({ role }) => role === "leftOut").map(({ number }) => number),
+  };
 }
 
 /** The whole sample's n rather than its groups': outside brackets, a capital N, or their sum. */

@@ -10,7 +10,7 @@ interface MissingCodesInputProps {
 
 function parseCodes(text: string): number[] {
   return text
-    .split(/;|,?\s+/)
+    .split(/[;,\s]+/)
     .filter(Boolean)
     .map(parseField);
 }
@@ -23,9 +23,9 @@ export function MissingCodesInput({ codes, onChange }: MissingCodesInputProps): 
     <LabeledInput
       numeric
       label="Missing-value codes"
-      help="Such as -999. Put spaces between several."
+      help="Such as 8, 9 or -99.9, with a point for decimals."
       error={isBad && !focused ? "Each code must be a number." : undefined}
-      value={(focused || isBad ? typed : null) ?? codes.map(exactText).join(" ")}
+      value={(focused || isBad ? typed : null) ?? codes.map(exactText).join(", ")}
       onFocus={() => setFocused(true)}
       onBlur={() => {
         setFocused(false);

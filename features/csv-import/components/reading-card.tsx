@@ -9,7 +9,7 @@ import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 
-import { RowTable } from "./row-table";
+import { FileGrid } from "./file-grid";
 
 type ChipOption = "separator" | "decimal" | "encoding";
 
@@ -23,17 +23,31 @@ interface ReadingCardProps extends PropsWithChildren {
   readonly csvImport: CsvImport;
 }
 
+/** The first row to which the open question would give a role. */
+function askedRow({ sheet, options }: CsvImport): number | undefined {
+  return Object.keys(sheet?.question?.answers[0].options.rowRoles ?? {})
+    .map(Number)
+    .find((row) => options.rowRoles?.[row] === undefined);
+}
+
 /** The file's rows and how they are read. The settings open by themselves when they cannot be. */
 export function ReadingCard({ csvImport, children }: ReadingCardProps): ReactElement {
-  const { options, setOptions, changeRole, sheet, problem } = csvImport;
+  const { options, setOptions, setRole, sheet, problem } = csvImport;
   const [opened, setOpened] = useState(false);
   if (problem !== undefined && !opened) {
     setOpened(true);
   }
   return (
-    <Card>
+    <Card compact>
       <Banner tone="bad" text={problem} />
-      {sheet && <RowTable rows={sheet.rows} onChangeRole={changeRole} />}
+      {sheet && (
+        <FileGrid
+          key={sheet.separator}
+          rows={sheet.rows}
+          asked={askedRow(csvImport)}
+          onSetRole={setRole}
+        />
+      )}
       <Banner tone="accent" text={sheet?.notes.join(" ")} />
       {opened ? (
         <>

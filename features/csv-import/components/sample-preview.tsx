@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
+import type { CsvOptions } from "@/domain/csv/options";
 import type { PreviewedFile } from "@/core/state/session";
 import { counted } from "@/domain/numbers/display";
 import { type ColumnRow, useSampleImport } from "@/features/csv-import/hooks/use-sample-import";
+import { keptCodesNote, withCodes } from "@/features/csv-import/missing-codes";
+import { Banner } from "@/shared/components/banner";
 import { ButtonRow } from "@/shared/components/button-row";
 import { ListRow } from "@/shared/components/list-row";
 import { Page } from "@/shared/components/page";
@@ -10,6 +14,8 @@ import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { RowList } from "@/shared/components/row-list";
 import { TextButton } from "@/shared/components/text-button";
+import { Chip } from "@/shared/forms/choice-chips";
+import { layout } from "@/shared/theme/sizes";
 
 import { ImportFooter } from "./import-footer";
 import { MissingCodesInput } from "./missing-codes-input";
@@ -19,10 +25,24 @@ interface SamplePreviewProps {
   readonly file: PreviewedFile;
 }
 
-function columnRow({ showSkipped, ...row }: ColumnRow): ReactElement {
+function columnRow(
+  { showSkipped, codes, ...row }: ColumnRow,
+  setOptions: (options: CsvOptions) => void,
+): ReactElement {
   return (
     <>
       <ListRow {...row} />
+      <View style={layout.wrap}>
+        {codes.map(({ label, isMissing, switched }) => (
+          <Chip
+            key={label}
+            role="checkbox"
+            label={label}
+            checked={isMissing}
+            onPress={() => setOptions(switched)}
+          />
+        ))}
+      </View>
       {showSkipped && <TextButton label="Show skipped cells" onPress={showSkipped} />}
     </>
   );
@@ -53,16 +73,19 @@ export function SamplePreview({ file }: SamplePreviewProps): ReactElement {
     </ImportFooter>
   );
   const header = (sheet ?? csvImport.problem) !== undefined && (
-    <ReadingCard csvImport={csvImport}>
-      <MissingCodesInput
-        codes={options.missingCodes ?? sheet?.missingCodes ?? []}
-        onChange={(missingCodes) => setOptions({ ...options, missingCodes })}
-      />
-    </ReadingCard>
+    <>
+      <ReadingCard csvImport={csvImport}>
+        <MissingCodesInput
+          codes={options.missingCodes ?? sheet?.missingCodes ?? []}
+          onChange={(codes) => setOptions(withCodes(options, codes))}
+        />
+      </ReadingCard>
+      <Banner tone="caution" text={keptCodesNote(sheet?.columns ?? [])} />
+    </>
   );
   return (
     <Page title="Import samples" subtitle={file.name} hasList footer={footer}>
-      <RowList items={rows} header={header} row={columnRow} />
+      <RowList items={rows} header={header} row={(row) => columnRow(row, setOptions)} />
     </Page>
   );
 }

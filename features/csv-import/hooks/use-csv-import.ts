@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 
 import { usePaced } from "@/core/state/use-paced";
 import type { CsvOptions, RowRole } from "@/domain/csv/options";
-import type { PreviewRow, Sheet } from "@/domain/csv/6-preview/sheet";
+import type { Sheet } from "@/domain/csv/6-preview/sheet";
 
 /** A small file is read within the tap, so its preview does not flicker. */
 const HEAD_START_MS = 30;
@@ -12,23 +12,13 @@ type Reader<Read> = (bytes: Uint8Array, options: CsvOptions) => Generator<number
 export interface CsvImport<Read extends Sheet = Sheet> {
   readonly options: CsvOptions;
   readonly setOptions: (options: CsvOptions) => void;
-  readonly changeRole: (row: PreviewRow) => void;
+  readonly setRole: (row: number, role: RowRole) => void;
   readonly progress?: number;
   /** While the file is read again, the last reading stays. */
   readonly sheet?: Read;
   readonly problem?: string;
   /** The sheet is up to date, and no question is open. */
   readonly isSettled: boolean;
-}
-
-/** Only a row above the data can be a header; any other goes between data and left out. */
-function nextRole({ number, role }: PreviewRow, rows: readonly PreviewRow[]): RowRole {
-  if (role !== "data") {
-    return role === "leftOut" ? "data" : "leftOut";
-  }
-  return rows.some((other) => other.role === "data" && other.number < number)
-    ? "leftOut"
-    : "header";
 }
 
 /** Reads the file, and again whenever an option changes. Nothing is stored. */
@@ -44,14 +34,15 @@ export function useCsvImport<Read extends Sheet>(
     setLast(value);
   }
   const sheet = progress === undefined ? value : last;
+  const setRole = useCallback(
+    (row: number, role: RowRole) =>
+      setOptions((old) => ({ ...old, rowRoles: { ...old.rowRoles, [row]: role } })),
+    [],
+  );
   return {
     options,
     setOptions,
-    changeRole: (row) =>
-      setOptions({
-        ...options,
-        rowRoles: { ...options.rowRoles, [row.number]: nextRole(row, sheet?.rows ?? []) },
-      }),
+    setRole,
     progress,
     sheet,
     problem,

@@ -15,6 +15,7 @@ import {
 import { columnRemark, groupsRemark } from "@/domain/csv/5-columns/remarks";
 import { showRange } from "@/domain/numbers/display";
 import { namesOf } from "@/domain/records/names";
+import { type CodeSwitch, codeSwitches } from "@/features/csv-import/missing-codes";
 import type { RowProps } from "@/shared/components/list-row";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
@@ -26,6 +27,7 @@ export interface ColumnRow extends RowProps {
   readonly id: string;
   /** Lists its other skipped cells; null if there are none. */
   readonly showSkipped: (() => void) | null;
+  readonly codes: readonly CodeSwitch[];
 }
 
 export interface SampleImport {
@@ -66,6 +68,7 @@ export function useSampleImport({
     ticked: isKept(column),
     onPress: () => setTicks({ ...ticks, [column.id]: !isKept(column) }),
     showSkipped: null,
+    codes: [],
   });
   const rowOfColumn = (column: CsvColumn): ColumnRow => {
     const { id, name, values, min, max } = column;
@@ -83,6 +86,7 @@ export function useSampleImport({
       disabled: column.problem !== null,
       onPress: () => setTicks({ ...ticks, [id]: !isTicked(column) }),
       showSkipped: hasMore ? () => setExpanded([...expanded, id]) : null,
+      codes: codeSwitches(column, csvImport.options),
     };
   };
   return {

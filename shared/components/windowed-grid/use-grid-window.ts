@@ -82,7 +82,7 @@ export function useGridWindow({ headings, rowCount, rowHeading, cellAt }: GridSo
     whole,
     edges,
     rowHeight,
-    headHeight: Math.ceil(2 * line) + 12,
+    headHeight: Math.ceil(headings.some(({ note }) => note !== undefined) ? 2 * line : line) + 12,
     sideWidth,
     // A screen that is hidden has no size, and keeps its last.
     onLayout: ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout),

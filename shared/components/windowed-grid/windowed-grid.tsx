@@ -1,4 +1,12 @@
-import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
+import {
+  memo,
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import {
   Animated,
   type NativeScrollEvent,
@@ -21,6 +29,10 @@ type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 interface WindowedGridProps extends GridSource {
   readonly label: string;
+  /** Gives the grid a height of its own, of at most so many rows. */
+  readonly mostRows?: number;
+  /** Each new object scrolls to its row. */
+  readonly revealed?: { readonly row: number };
   /** Tells which columns are drawn, so that only those need be read. */
   readonly onDrawColumns?: (columns: Span) => void;
   readonly onPressHeading?: (column: number) => void;
@@ -69,17 +81,10 @@ function bodyCells({ cellAt, onPressCell }: WindowedGridProps, view: GridWindow)
   );
 }
 
-/**
- * A table of any size, of which only the cells in view are drawn. Its headings and row headings
- * stay in view. It fills its parent, which must have a height.
- */
-export function WindowedGrid(props: WindowedGridProps): ReactElement {
-  const { label, headings, rowCount, rowHeading, onPressHeading, onPressRow, onPressCell } = props;
-  const colors = useColors();
-  const view = useGridWindow(props);
-  const { rows, columns, edges, rowHeight, headHeight, sideWidth, scrolledAcross } = view;
-  const [first, end, report] = [columns[0] ?? 0, (columns.at(-1) ?? -1) + 1, props.onDrawColumns];
-  useEffect(() => report?.({ first, end }), [report, first, end]);
+function useFollowingHead({ scrolledAcross }: GridWindow): {
+  headShift: Animated.AnimatedMultiplication<number>;
+  onScrollAcross: (event: ScrollEvent) => void;
+} {
   const [across] = useState(() => new Animated.Value(0));
   const [headShift] = useState(() => Animated.multiply(across, -1));
   const onScrollAcross = useMemo(
@@ -90,10 +95,43 @@ export function WindowedGrid(props: WindowedGridProps): ReactElement {
       }),
     [across, scrolledAcross],
   );
+  return { headShift, onScrollAcross };
+}
+
+function useRevealingScroller(
+  { revealed }: WindowedGridProps,
+  { rowHeight }: GridWindow,
+): RefObject<ScrollView | null> {
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (revealed) {
+      scroller.current?.scrollTo({ y: Math.max(0, revealed.row - 2) * rowHeight, animated: false });
+    }
+  }, [revealed, rowHeight]);
+  return scroller;
+}
+
+/**
+ * A table of any size, of which only the cells in view are drawn. Its headings and row headings
+ * stay in view. Without `mostRows` it fills its parent, which must have a height.
+ */
+export function WindowedGrid(props: WindowedGridProps): ReactElement {
+  const { label, headings, rowCount, rowHeading, onPressHeading, onPressRow, onPressCell } = props;
+  const colors = useColors();
+  const view = useGridWindow(props);
+  const { rows, columns, edges, rowHeight, headHeight, sideWidth } = view;
+  const [first, end, report] = [columns[0] ?? 0, (columns.at(-1) ?? -1) + 1, props.onDrawColumns];
+  useEffect(() => report?.({ first, end }), [report, first, end]);
+  const { headShift, onScrollAcross } = useFollowingHead(view);
+  const scroller = useRevealingScroller(props, view);
+  const ownHeight = props.mostRows && headHeight + Math.min(rowCount, props.mostRows) * rowHeight;
   const [width, height] = [edges[headings.length], rowCount * rowHeight];
   const frame = { backgroundColor: colors.inset, borderColor: colors.border };
   return (
-    <View {...region(label)} style={[layout.fill, styles.grid, frame]}>
+    <View
+      {...region(label)}
+      style={[ownHeight ? { height: ownHeight + 1 } : layout.fill, styles.grid, frame]}
+    >
       <View style={styles.across}>
         <View style={[styles.corner, frame, { width: sideWidth }]} />
         <View style={[layout.fill, styles.clipped]}>
@@ -112,6 +150,7 @@ export function WindowedGrid(props: WindowedGridProps): ReactElement {
         </View>
       </View>
       <ScrollView
+        ref={scroller}
         nestedScrollEnabled
         style={layout.fill}
         scrollEventThrottle={16}
