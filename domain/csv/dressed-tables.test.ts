@@ -14,22 +14,22 @@ const median = (xs) => {
   return (sorted[(xs.length - 1) >> 1] + sorted[xs.length >> 1]) / 2;
 };
 const STATISTICS = {
-  Yhteensä: sum,
+  Summe: sum,
   Moyenne: mean,
-  Streuung: (xs) => sd(xs, 1),
-  Sigma: (xs) => sd(xs, 0),
+  Standardabweichung: (xs) => sd(xs, 1),
+  SD: (xs) => sd(xs, 0),
   Mediana: median,
-  Anzahl: (xs) => xs.length,
-  Least: (xs) => Math.min(...xs),
-  Most: (xs) => Math.max(...xs),
+  Count: (xs) => xs.length,
+  Min: (xs) => Math.min(...xs),
+  Max: (xs) => Math.max(...xs),
 };
 const SUMMARIES = [
   [],
-  ["Yhteensä"],
+  ["Summe"],
   ["Moyenne"],
-  ["Moyenne", "Streuung"],
-  ["Yhteensä", "Moyenne", "Sigma"],
-  ["Anzahl", "Moyenne", "Streuung", "Least", "Mediana", "Most"],
+  ["Moyenne", "Standardabweichung"],
+  ["Summe", "Moyenne", "SD"],
+  ["Count", "Moyenne", "Standardabweichung", "Min", "Mediana", "Max"],
 ];
 
 const dress = fc.record({
@@ -82,12 +82,12 @@ function dressed({ seed, rows, width, dialect: [gap, mark], ...form }) {
     above: () => [...whole, ...upper, ...lower],
     subtotals: () => [
       ...upper,
-      ...summary(table.slice(0, half), ["Yhteensä"]),
+      ...summary(table.slice(0, half), ["Summe"]),
       ...lower,
-      ...summary(table.slice(half), ["Yhteensä"]),
+      ...summary(table.slice(half), ["Summe"]),
       ...summary(
         table,
-        form.summaries.slice(0, 1).filter((name) => name === "Yhteensä"),
+        form.summaries.slice(0, 1).filter((name) => name === "Summe"),
       ),
     ],
   }[form.place]();

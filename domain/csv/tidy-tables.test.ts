@@ -3,7 +3,7 @@ import { draw, seededRandom } from "@/testing/random";
 
 import { readSamples } from "./read-samples";
 
-/** TIDY_TABLES=50000 makes the long run. */
+/** TIDY_TABLES=20000 makes the long run. */
 const TABLES = Number(process.env.TIDY_TABLES ?? 1500);
 const NAMES = "Ash Birch Cedar Elm Fir Hazel Larch Maple Oak Pine Rowan Yew".split(" ");
 const LABELS = [null, null, (r) => `P${r + 1}`, (r) => NAMES[r], (r) => r + 1];
@@ -31,12 +31,27 @@ function tidyTable({ uniform }) {
   return { rows, text: [header, ...body].join("\n") };
 }
 
+function timeLog({ uniform }) {
+  const pick = (list) => list[Math.floor(uniform() * list.length)];
+  const rows = 4 + Math.floor(uniform() * 17);
+  const [start, step] = [pick([0, 1]), pick([0.05, 0.1, 0.5, 1, 2, 5, 10])];
+  const [width, decimals, remarked] = [pick([1, 2, 3]), pick([0, 1, 2]), pick([0, 0.2, 0.5])];
+  const remark = () => (uniform() < remarked ? pick(["lamp on", "door shut", "stirred"]) : "");
+  const body = draw(rows, (r) => [
+    +((start + r) * step).toFixed(2),
+    ...draw(width, () => (1 + 8 * uniform()).toFixed(decimals)),
+    ...(remarked ? [remark()] : []),
+  ]);
+  const header = ["Time", ...["Volts", "Amps", "Lux"].slice(0, width), ...(remarked ? ["Remark"] : [])];
+  return { rows, text: [header, ...body].join("\n") };
+}
+
 function outcome({ rows, text }) {
   const { question, columns } = runToEnd(readSamples(Buffer.from(text)));
   if (question) {
     return "asked";
   }
-  return columns.at(-1).values.length === rows ? "whole" : "lost";
+  return columns.findLast(({ name }) => name !== "Remark").values.length === rows ? "whole" : "lost";
 }
 
 test("ten columns that repeat one another are no evidence of a summary", () => {
@@ -44,12 +59,12 @@ test("ten columns that repeat one another are no evidence of a summary", () => {
   expect(outcome({ rows: 3, text: lines.join("\n") })).toBe("whole");
 });
 
-test("no small tidy table loses a row in silence, and few are asked about", () => {
+test("no small tidy table or time log loses a row in silence, and few are asked about", () => {
   const random = seededRandom(12);
   const found = { whole: [], asked: [], lost: [] };
-  for (const table of draw(TABLES, () => tidyTable(random))) {
+  for (const table of draw(TABLES, (i) => (i % 2 ? timeLog : tidyTable)(random))) {
     found[outcome(table)].push(table.text);
   }
   expect(found.lost).toEqual([]);
-  expect(found.asked.length / TABLES).toBeLessThan(0.01);
+  expect(found.asked.length / TABLES).toBeLessThan(0.005);
 });

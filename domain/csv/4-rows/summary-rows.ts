@@ -1,37 +1,171 @@
-import { edgeSummaries } from "./edge-summaries";
-import type { Finding } from "./findings";
-import { isNumeric } from "@/domain/csv/3-cells/raw-column";
+import { cellsOfRow, type Source } from "@/domain/csv/1-text/source";
+import { isNumeric, type RawColumn } from "@/domain/csv/3-cells/raw-column";
 import type { Scan } from "@/domain/csv/3-cells/scan-state";
-import { isGeometric, isIndex, isMultiple, momentsBetween, type Series, seriesOf } from "./series";
-import type { Source } from "@/domain/csv/1-text/source";
-import { subtotals } from "./subtotals";
+import {
+  isStatistic,
+  least,
+  most,
+  type Span,
+  type Statistic,
+  stepOf,
+  valuesIn,
+} from "./statistics";
+import { labelIn, labelOf, type SummaryLabel } from "./summary-labels";
+import type { Finding } from "./table";
 
+/** A longer table is searched only at its ends. */
+const ROWS_SEARCHED = { forLabels: 1000, forArithmetic: 200 };
+const END_ROWS = { forLabels: 12, forArithmetic: 1 };
 const MOST_COLUMNS = 10;
+/** The odds against chance that make a row with no label worth a question. */
+const LEAST_ODDS = { sum: 100, mean: 1000 };
 
-/** The rows whose cells are the sum, mean, SD or the like of others. No label is read for its meaning. */
-export function* summaryRows(source: Source, scan: Scan): Generator<number, Finding[]> {
-  const { columns, rowNumbers } = scan;
-  const usable = [...columns.keys()].filter(
-    (c) => isNumeric(columns[c]) && columns[c].values.length > 2 && columns[c].overflow === 0,
+interface Figures {
+  readonly columns: readonly RawColumn[];
+  readonly count: number;
+  /** The places of the summary rows, in order. */
+  readonly summaries: readonly number[];
+}
+
+function placesToSearch(count: number, purpose: keyof typeof END_ROWS): number[] {
+  const end = count > ROWS_SEARCHED[purpose] ? END_ROWS[purpose] : count / 2;
+  return Array.from({ length: 2 * end }, (_, i) => (i < end ? i : count - 2 * end + i));
+}
+
+/** What a row may sum up: all other data, the group above it, or the group below. */
+function rangesFor(place: number, { count, summaries }: Figures): Span[][] {
+  const cuts = [-1, ...new Set([...summaries, place].sort((a, b) => a - b)), count];
+  const groups = cuts
+    .slice(1)
+    .map((cut, i): Span => [cuts[i] + 1, cut])
+    .filter(([from, to]) => from < to);
+  const above = groups.filter(([from]) => from < place);
+  const below = groups.slice(above.length);
+  const near = [above.slice(-1), below.slice(0, 1)].filter(({ length }) => length > 0);
+  const isInner = Math.min(above.length, below.length) > 1;
+  return isInner || groups.length < 2 ? near : [...near, groups];
+}
+
+function cellsAt(place: number, { columns }: Figures): { column: RawColumn; value: number }[] {
+  return columns.flatMap((column) =>
+    valuesIn(column, [[place, place + 1]]).map((value) => ({ column, value })),
   );
-  const measured = usable.filter((c) => !isIndex(columns[c]) && !isGeometric(columns[c]));
-  const lacksLast = (c: number): number => Number(columns[c].nextRow < rowNumbers.length);
-  const series: Series[] = [];
-  for (const c of measured
-    .sort((a, b) => lacksLast(a) - lacksLast(b) || a - b)
-    .slice(0, MOST_COLUMNS)) {
-    const each = seriesOf(columns[c], c);
-    const { min, max } = momentsBetween(each, 0, each.values.length);
-    columns[c].range = { min, max };
-    if (!series.some((other) => isMultiple(other, each))) {
-      series.push(each);
+}
+
+/** Half of the cells are enough, as a row of totals may hold a year or a rate too. */
+function addsUp(place: number, statistic: Statistic, figures: Figures): boolean {
+  const cells = cellsAt(place, figures);
+  return rangesFor(place, figures).some((range) => {
+    const equal = cells.filter(({ column, value }) =>
+      isStatistic(value, statistic, valuesIn(column, range)),
+    );
+    return equal.length > 0 && 2 * equal.length >= cells.length;
+  });
+}
+
+/** The odds against every cell being that statistic by chance. Columns in proportion count once. */
+function oddsOf(place: number, statistic: Statistic, range: Span[], figures: Figures): number {
+  const odds = new Map<string, number>();
+  for (const { column, value } of cellsAt(place, figures)) {
+    const others = valuesIn(column, range);
+    if (others.length < 3 || !isStatistic(value, statistic, others)) {
+      return 0;
+    }
+    const all = [value, ...others.slice(0, 30)];
+    const shape = String(all.map((x) => (x / value).toPrecision(6)));
+    const possible = (most(all) - least(all)) / stepOf(value);
+    const isRepeat = statistic === "mean" && all.lastIndexOf(value) > 0;
+    odds.set(shape, odds.get(shape) ?? (isRepeat ? 2 : Math.max(1, possible)));
+  }
+  return [...odds.values()].reduce((a, b) => a * b, 1);
+}
+
+function unlabelledStatistic(place: number, figures: Figures): Statistic | undefined {
+  const isAtEnd = place === 0 || figures.count - place <= figures.summaries.length + 1;
+  const tries = isAtEnd ? 1 : figures.count;
+  const ranges = rangesFor(place, figures);
+  return (["sum", "mean"] as const).find((statistic) =>
+    ranges.some(
+      (range) => oddsOf(place, statistic, range, figures) > tries * LEAST_ODDS[statistic],
+    ),
+  );
+}
+
+/** Times and row numbers say nothing about a summary. */
+function isEvenlyStepped({ values }: RawColumn): boolean {
+  const step = values[1] - values[0];
+  const isNext = (x: number, i: number): boolean =>
+    Math.abs(x - values[0] - i * step) <= Math.abs(step) * 1e-6;
+  return values.length > 2 && values.slice(0, 50).every(isNext);
+}
+
+function* labelledRows(source: Source, scan: Scan): Generator<number, Map<number, SummaryLabel>> {
+  const { rowNumbers, columns } = scan;
+  const hasSubtotals = columns
+    .slice(0, 2)
+    .some(({ spellings }) => [...spellings.keys()].some((text) => isTotal(labelIn(text))));
+  const places = hasSubtotals ? rowNumbers.keys() : placesToSearch(rowNumbers.length, "forLabels");
+  const labels = new Map<number, SummaryLabel>();
+  for (const place of places) {
+    const label = labelOf(yield* cellsOfRow(source, rowNumbers[place]));
+    if (label && labels.size < ROWS_SEARCHED.forLabels) {
+      labels.set(place, label);
+    }
+    if (place % 100 === 0) {
+      yield 0;
+    }
+  }
+  return labels;
+}
+
+const isTotal = (label?: SummaryLabel): boolean => label?.statistic === "sum" && !label.isShort;
+
+/** "Average" or "M" on several rows, most of which are no mean, is a group's name. */
+function isGroupName(rows: readonly { label: SummaryLabel; isEqual: boolean }[]): boolean {
+  const equal = rows.filter(({ isEqual }) => isEqual);
+  return rows.length > 1 && !isTotal(rows[0].label) && 2 * equal.length <= rows.length;
+}
+
+/** The rows that have a summary's label, its arithmetic, or both. */
+export function* summaryRows(source: Source, scan: Scan): Generator<number, Finding[]> {
+  const { rowNumbers } = scan;
+  const columns = scan.columns.filter(isNumeric).slice(0, MOST_COLUMNS);
+  const labels = yield* labelledRows(source, scan);
+  const figures = { columns, count: rowNumbers.length, summaries: [...labels.keys()] };
+  const labelled = [];
+  for (const [place, label] of labels) {
+    labelled.push({ place, label, isEqual: addsUp(place, label.statistic, figures) });
+    yield 0;
+  }
+
+  const found = new Map<number, Finding>();
+  const add = (place: number, statistic: Statistic, doubt: string): void => {
+    found.set(place, { row: rowNumbers[place], reason: `the ${statistic} of other rows`, doubt });
+  };
+  for (const { place, label, isEqual } of labelled) {
+    const { statistic, isShort } = label;
+    const hasNeighbour = [place - 1, place + 1].some((p) => (labels.get(p) ?? label) !== label);
+    const isLabel = !isShort || hasNeighbour;
+    const isLast = place === rowNumbers.length - 1;
+    if (isGroupName(labelled.filter((other) => other.label === label))) {
+      continue;
+    }
+    if (isLabel && isEqual) {
+      add(place, statistic, "");
+    } else if (isLabel || (isLast && (isEqual || statistic === "sum"))) {
+      const check = isEqual ? "and is" : "but is not";
+      add(place, statistic, `has the label of a summary, ${check} the ${statistic} of other rows`);
+    }
+  }
+
+  const measured = columns.filter((column) => !isEvenlyStepped(column));
+  for (const place of placesToSearch(rowNumbers.length, "forArithmetic")) {
+    const rest = { ...figures, columns: measured, summaries: [...found.keys()] };
+    const statistic = found.has(place) ? undefined : unlabelledStatistic(place, rest);
+    if (statistic) {
+      add(place, statistic, `may be a summary, the ${statistic} of other rows`);
     }
     yield 0;
   }
-  if (series.length === 0) {
-    return [];
-  }
-  const figures = { source, rowNumbers, series };
-  const inner = yield* subtotals(figures);
-  return inner.length > 0 ? inner : yield* edgeSummaries(figures);
+  return [...found.values()];
 }

@@ -1,13 +1,12 @@
 import { counted } from "@/domain/numbers/display";
 import { Refusal } from "@/domain/refusal";
-import type { Finding } from "./findings";
 import { dropCodes } from "@/domain/csv/5-columns/missing-codes";
 import type { CsvOptions, RowRole } from "@/domain/csv/options";
 import type { Row } from "@/domain/csv/1-text/rows";
 import { scanTable, type SettledScan } from "@/domain/csv/3-cells/scan";
 import type { Source } from "@/domain/csv/1-text/source";
 import { summaryRows } from "./summary-rows";
-import { closingRows } from "./text-rows";
+import { closingNotes } from "./notes";
 
 /** Where a table lies in the file. */
 export interface Frame {
@@ -28,14 +27,20 @@ export interface Job {
   readonly isOwnExport: boolean;
 }
 
+/** A row that is no data, or may be none. */
+export interface Finding {
+  /** From 1. */
+  readonly row: number;
+  readonly reason: string;
+  /** Why it is in doubt, as the end of a sentence about the row; empty if it is certain. */
+  readonly doubt: string;
+}
+
 export interface Table {
   readonly frame: Frame;
   readonly scan: SettledScan;
   readonly findings: readonly Finding[];
 }
-
-/** A grand total shows only once the subtotals are out, and a total once the notes are. */
-const MOST_ROUNDS = 4;
 
 export function columnId({ index }: Frame, column: number): string {
   return `${index}:${column}`;
@@ -64,17 +69,6 @@ export function* scanFrame(
   return scan;
 }
 
-function* findRows({ source, roles }: Job, scan: SettledScan): Generator<number, Finding[]> {
-  const isFree = ({ row }: Finding): boolean => !roles.has(row);
-  const closing = (yield* closingRows(source, scan)).filter(isFree);
-  const notes = closing.filter(({ doubt }) => doubt === "");
-  if (notes.length > 0) {
-    return notes;
-  }
-  const summaries = (yield* summaryRows(source, scan)).filter(isFree);
-  return summaries.length > 0 ? summaries : closing;
-}
-
 function checkFit({ misfit, plan }: SettledScan): void {
   if (!misfit) {
     return;
@@ -88,28 +82,30 @@ function checkFit({ misfit, plan }: SettledScan): void {
   );
 }
 
+/** The rows under the header that the user left out are put back. */
+function withoutAnswers(job: Job, { firstRow, lastRow }: Frame): Job {
+  const headers = [...job.roles.keys()].filter((row) => job.roles.get(row) === "header");
+  const top = Math.max(firstRow - 1, ...headers.filter((row) => row <= lastRow));
+  const isAnswer = (row: number): boolean =>
+    row > top && row <= lastRow && job.options.rowRoles?.[row] === "leftOut";
+  return { ...job, roles: new Map([...job.roles].filter(([row]) => !isAnswer(row))) };
+}
+
+/** Rows are judged in the table as the file has it, so an answer about some changes no other. */
+function* findRows(job: Job, frame: Frame, first: SettledScan): Generator<number, Finding[]> {
+  const plain = withoutAnswers(job, frame);
+  const whole = plain.roles.size < job.roles.size ? yield* scanFrame(plain, frame) : first;
+  const notes = yield* closingNotes(job.source, whole);
+  const body = notes.length > 0 ? yield* scanFrame(plain, frame, notes) : whole;
+  const summaries = yield* summaryRows(job.source, body);
+  return [...summaries, ...notes].filter(({ row }) => !job.roles.has(row));
+}
+
 /** Takes out of a scanned table the rows that are no data. */
 export function* settleTable(job: Job, frame: Frame, first: SettledScan): Generator<number, Table> {
-  let scan = first;
-  let findings: Finding[] = [];
-  for (let round = 0; round < MOST_ROUNDS && !job.isOwnExport; round++) {
-    const all = yield* findRows(job, scan);
-    // Searching what is left again and again would find a chance match.
-    const isLate = findings.some(({ statistic }) => statistic);
-    const found = all.filter(
-      ({ statistic }) =>
-        !isLate || statistic === undefined || all.some((each) => each.statistic === "sum"),
-    );
-    if (found.length === 0) {
-      break;
-    }
-    findings = findings.concat(found);
-    scan = yield* scanFrame(job, frame, findings);
-  }
-  const isExcused = findings.some(
-    ({ row, statistic, doubt }) =>
-      row === first.misfit?.row && (statistic === undefined || doubt === ""),
-  );
+  const findings = job.isOwnExport ? [] : yield* findRows(job, frame, first);
+  const scan = findings.length > 0 ? yield* scanFrame(job, frame, findings) : first;
+  const isExcused = findings.some(({ row, doubt }) => row === first.misfit?.row && doubt === "");
   checkFit(isExcused ? scan : first);
   return { frame, scan, findings };
 }
