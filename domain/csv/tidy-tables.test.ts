@@ -42,7 +42,11 @@ function timeLog({ uniform }) {
     ...draw(width, () => (1 + 8 * uniform()).toFixed(decimals)),
     ...(remarked ? [remark()] : []),
   ]);
-  const header = ["Time", ...["Volts", "Amps", "Lux"].slice(0, width), ...(remarked ? ["Remark"] : [])];
+  const header = [
+    "Time",
+    ...["Volts", "Amps", "Lux"].slice(0, width),
+    ...(remarked ? ["Remark"] : []),
+  ];
   return { rows, text: [header, ...body].join("\n") };
 }
 
@@ -51,7 +55,9 @@ function outcome({ rows, text }) {
   if (question) {
     return "asked";
   }
-  return columns.findLast(({ name }) => name !== "Remark").values.length === rows ? "whole" : "lost";
+  return columns.findLast(({ name }) => name !== "Remark").values.length === rows
+    ? "whole"
+    : "lost";
 }
 
 test("ten columns that repeat one another are no evidence of a summary", () => {

@@ -18,29 +18,31 @@ function mayBeNote(cells: Row, { plan, columns }: Scan): boolean {
   return (isSentence && isAlone) || (isWord(first) && isOdd);
 }
 
-/** The notes under a table. They start with no value, or with footnote 1 after a break. */
+/** Notes start with footnote 1, or with text that holds no value. */
+function startsNotes(cells: Row, above: Row, isApart: boolean): boolean {
+  const text = cells.join(" ").trim();
+  if (FIRST_FOOTNOTE.test(text)) {
+    return !NUMBERED.test(above[0]) || (isApart && above.length > 1);
+  }
+  const isSentence = filledCells(cells) === 1 && /[\s:]/.test(text);
+  return !NUMBERED.test(text) && !cells.some(isNumber) && (isApart || isSentence);
+}
+
+/** The notes under a table. One that has a value is in doubt. */
 export function* closingNotes(source: Source, scan: Scan): Generator<number, Finding[]> {
-  const { rowNumbers, plan } = scan;
-  const last = rowNumbers.length - 1;
-  const rows: Finding[] = [];
+  const rows = scan.rowNumbers.slice(-MOST_NOTES);
+  const notes: Finding[] = [];
   let count = 0;
-  for (let place = last; place > Math.max(1, last - MOST_NOTES); place--) {
-    const cells = yield* cellsOfRow(source, rowNumbers[place]);
-    const above = yield* cellsOfRow(source, rowNumbers[place - 1]);
+  for (let at = rows.length - 1; at > 1; at--) {
+    const cells = yield* cellsOfRow(source, rows[at]);
     if (!mayBeNote(cells, scan)) {
       break;
     }
-    const text = cells.join(" ");
-    const isApart = rowNumbers[place] - rowNumbers[place - 1] > 1;
-    const isFootnote = FIRST_FOOTNOTE.test(text) && plan.width > 1;
-    const isPlainText = !NUMBERED.test(text) && !cells.some(isNumber);
     const doubt = cells.slice(1).some(isNumber) ? "stands among the notes under the table" : "";
-    const isAtEnd = count === rows.length && filledCells(cells) === 1;
-    rows.unshift({ row: rowNumbers[place], reason: "a note", doubt });
-    const startsNotes = isFootnote
-      ? isApart || !NUMBERED.test(above[0])
-      : isPlainText && (isApart || (isAtEnd && /[\s:]/.test(text.trim())));
-    count = startsNotes ? rows.length : count;
+    notes.push({ row: rows[at], reason: "a note", doubt });
+    if (startsNotes(cells, yield* cellsOfRow(source, rows[at - 1]), rows[at] - rows[at - 1] > 1)) {
+      count = notes.length;
+    }
   }
-  return rows.slice(rows.length - count);
+  return notes.slice(0, count).reverse();
 }

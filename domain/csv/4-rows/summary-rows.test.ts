@@ -22,12 +22,15 @@ test.each([
   expect(read(`${RUNS}\n${rows}`)).toEqual({ values: TIMES, question: undefined });
 });
 
-test.each(["Total,44.9", "Team,56.9"])("%j has one sign of a summary, and is asked about", (row) => {
-  expect(read(`${RUNS}\n${row}`)).toEqual({
-    values: TIMES,
-    question: expect.stringContaining("summary"),
-  });
-});
+test.each(["Total,44.9", "Team,56.9"])(
+  "%j has one sign of a summary, and is asked about",
+  (row) => {
+    expect(read(`${RUNS}\n${row}`)).toEqual({
+      values: TIMES,
+      question: expect.stringContaining("summary"),
+    });
+  },
+);
 
 test.each([
   ["Flo,11.4", 11.4],

@@ -20,10 +20,12 @@ const MOST_COLUMNS = 10;
 /** The odds against chance that make a row with no label worth a question. */
 const LEAST_ODDS = { sum: 100, mean: 1000 };
 
+type Cell = Readonly<{ column: RawColumn; value: number }>;
+
 interface Figures {
   readonly columns: readonly RawColumn[];
   readonly count: number;
-  /** The places of the summary rows, in order. */
+  /** The places of the summary rows. */
   readonly summaries: readonly number[];
 }
 
@@ -46,7 +48,7 @@ function rangesFor(place: number, { count, summaries }: Figures): Span[][] {
   return isInner || groups.length < 2 ? near : [...near, groups];
 }
 
-function cellsAt(place: number, { columns }: Figures): { column: RawColumn; value: number }[] {
+function cellsAt(place: number, { columns }: Figures): Cell[] {
   return columns.flatMap((column) =>
     valuesIn(column, [[place, place + 1]]).map((value) => ({ column, value })),
   );
@@ -64,9 +66,9 @@ function addsUp(place: number, statistic: Statistic, figures: Figures): boolean 
 }
 
 /** The odds against every cell being that statistic by chance. Columns in proportion count once. */
-function oddsOf(place: number, statistic: Statistic, range: Span[], figures: Figures): number {
+function oddsOf(cells: readonly Cell[], statistic: Statistic, range: Span[]): number {
   const odds = new Map<string, number>();
-  for (const { column, value } of cellsAt(place, figures)) {
+  for (const { column, value } of cells) {
     const others = valuesIn(column, range);
     if (others.length < 3 || !isStatistic(value, statistic, others)) {
       return 0;
@@ -83,11 +85,9 @@ function oddsOf(place: number, statistic: Statistic, range: Span[], figures: Fig
 function unlabelledStatistic(place: number, figures: Figures): Statistic | undefined {
   const isAtEnd = place === 0 || figures.count - place <= figures.summaries.length + 1;
   const tries = isAtEnd ? 1 : figures.count;
-  const ranges = rangesFor(place, figures);
+  const [ranges, cells] = [rangesFor(place, figures), cellsAt(place, figures)];
   return (["sum", "mean"] as const).find((statistic) =>
-    ranges.some(
-      (range) => oddsOf(place, statistic, range, figures) > tries * LEAST_ODDS[statistic],
-    ),
+    ranges.some((range) => oddsOf(cells, statistic, range) > tries * LEAST_ODDS[statistic]),
   );
 }
 
@@ -120,52 +120,52 @@ function* labelledRows(source: Source, scan: Scan): Generator<number, Map<number
 
 const isTotal = (label?: SummaryLabel): boolean => label?.statistic === "sum" && !label.isShort;
 
-/** "Average" or "M" on several rows, most of which are no mean, is a group's name. */
-function isGroupName(rows: readonly { label: SummaryLabel; isEqual: boolean }[]): boolean {
-  const equal = rows.filter(({ isEqual }) => isEqual);
-  return rows.length > 1 && !isTotal(rows[0].label) && 2 * equal.length <= rows.length;
+/** The places of the labelled rows that are no data, each with its doubt. */
+function* judgeLabels(
+  labels: ReadonlyMap<number, SummaryLabel>,
+  figures: Figures,
+): Generator<number, Map<number, string>> {
+  const rows = [];
+  for (const [place, label] of labels) {
+    rows.push({ place, label, isEqual: addsUp(place, label.statistic, figures) });
+    yield 0;
+  }
+  const doubts = new Map<number, string>();
+  for (const { place, label, isEqual } of rows) {
+    const same = rows.filter((row) => row.label === label);
+    // "Average" or "M" on several rows, most of which are no mean, names a group.
+    const isGroup =
+      same.length > 1 &&
+      !isTotal(label) &&
+      same.filter((row) => row.isEqual).length <= same.length / 2;
+    const isClear =
+      !label.isShort || [place - 1, place + 1].some((p) => (labels.get(p) ?? label) !== label);
+    const isLikely = place === figures.count - 1 && (isEqual || label.statistic === "sum");
+    if (!isGroup && (isClear || isLikely)) {
+      doubts.set(place, isClear && isEqual ? "" : "has the label of a summary");
+    }
+  }
+  return doubts;
 }
 
 /** The rows that have a summary's label, its arithmetic, or both. */
 export function* summaryRows(source: Source, scan: Scan): Generator<number, Finding[]> {
-  const { rowNumbers } = scan;
+  const count = scan.rowNumbers.length;
   const columns = scan.columns.filter(isNumeric).slice(0, MOST_COLUMNS);
   const labels = yield* labelledRows(source, scan);
-  const figures = { columns, count: rowNumbers.length, summaries: [...labels.keys()] };
-  const labelled = [];
-  for (const [place, label] of labels) {
-    labelled.push({ place, label, isEqual: addsUp(place, label.statistic, figures) });
-    yield 0;
-  }
-
-  const found = new Map<number, Finding>();
-  const add = (place: number, statistic: Statistic, doubt: string): void => {
-    found.set(place, { row: rowNumbers[place], reason: `the ${statistic} of other rows`, doubt });
-  };
-  for (const { place, label, isEqual } of labelled) {
-    const { statistic, isShort } = label;
-    const hasNeighbour = [place - 1, place + 1].some((p) => (labels.get(p) ?? label) !== label);
-    const isLabel = !isShort || hasNeighbour;
-    const isLast = place === rowNumbers.length - 1;
-    if (isGroupName(labelled.filter((other) => other.label === label))) {
-      continue;
-    }
-    if (isLabel && isEqual) {
-      add(place, statistic, "");
-    } else if (isLabel || (isLast && (isEqual || statistic === "sum"))) {
-      const check = isEqual ? "and is" : "but is not";
-      add(place, statistic, `has the label of a summary, ${check} the ${statistic} of other rows`);
-    }
-  }
-
+  const doubts = yield* judgeLabels(labels, { columns, count, summaries: [...labels.keys()] });
   const measured = columns.filter((column) => !isEvenlyStepped(column));
-  for (const place of placesToSearch(rowNumbers.length, "forArithmetic")) {
-    const rest = { ...figures, columns: measured, summaries: [...found.keys()] };
-    const statistic = found.has(place) ? undefined : unlabelledStatistic(place, rest);
+  for (const place of placesToSearch(count, "forArithmetic")) {
+    const figures = { columns: measured, count, summaries: [...doubts.keys()] };
+    const statistic = doubts.has(place) ? undefined : unlabelledStatistic(place, figures);
     if (statistic) {
-      add(place, statistic, `may be a summary, the ${statistic} of other rows`);
+      doubts.set(place, `may be a summary, the ${statistic} of other rows`);
     }
     yield 0;
   }
-  return [...found.values()];
+  return [...doubts].map(([at, doubt]) => ({
+    row: scan.rowNumbers[at],
+    reason: "a summary",
+    doubt,
+  }));
 }
