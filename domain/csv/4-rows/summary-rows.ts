@@ -120,6 +120,12 @@ function* labelledRows(source: Source, scan: Scan): Generator<number, Map<number
 
 const isTotal = (label?: SummaryLabel): boolean => label?.statistic === "sum" && !label.isShort;
 
+/** "Average" or "M" on several rows, most of which are no mean, names a group. */
+function isGroupName(label: SummaryLabel, rows: readonly { isEqual: boolean }[]): boolean {
+  const equal = rows.filter(({ isEqual }) => isEqual);
+  return rows.length > 1 && !isTotal(label) && 2 * equal.length <= rows.length;
+}
+
 /** The places of the labelled rows that are no data, each with its doubt. */
 function* judgeLabels(
   labels: ReadonlyMap<number, SummaryLabel>,
@@ -132,12 +138,10 @@ function* judgeLabels(
   }
   const doubts = new Map<number, string>();
   for (const { place, label, isEqual } of rows) {
-    const same = rows.filter((row) => row.label === label);
-    // "Average" or "M" on several rows, most of which are no mean, names a group.
-    const isGroup =
-      same.length > 1 &&
-      !isTotal(label) &&
-      same.filter((row) => row.isEqual).length <= same.length / 2;
+    const isGroup = isGroupName(
+      label,
+      rows.filter((row) => row.label === label),
+    );
     const isClear =
       !label.isShort || [place - 1, place + 1].some((p) => (labels.get(p) ?? label) !== label);
     const isLikely = place === figures.count - 1 && (isEqual || label.statistic === "sum");
