@@ -18,6 +18,7 @@ import { LoadingPage } from "@/shared/components/loading-page";
 import { Page } from "@/shared/components/page";
 import { ThemedText } from "@/shared/components/themed-text";
 import type { GridCell } from "@/shared/components/windowed-grid/grid-cell";
+import type { Span } from "@/shared/components/windowed-grid/grid-window";
 import { WindowedGrid } from "@/shared/components/windowed-grid/windowed-grid";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
@@ -26,7 +27,7 @@ interface TableProps {
 }
 
 /** As many as a phone shows, until the grid has said. */
-const FIRST_COLUMNS = { first: 0, end: 5 };
+const FIRST_COLUMNS = { first: 0, end: 6 };
 
 function damageIn(columns: readonly TableColumn[]): string | null {
   const damaged = columns.filter(({ content }) => content === null);
@@ -38,6 +39,11 @@ function damageIn(columns: readonly TableColumn[]): string | null {
 function TablePage({ table }: TableProps): ReactElement {
   const stack = useStack();
   const [drawn, setDrawn] = useState(FIRST_COLUMNS);
+  const onDrawColumns = useCallback(
+    ({ first, end }: Span) =>
+      setDrawn((old) => (first >= old.first && end <= old.end ? old : { first, end })),
+    [],
+  );
   const columns = useHeldWhileHidden(useTableColumns(table, drawn));
   const readable = columns.flatMap(({ record, content }) => (content === null ? [] : record.id));
   const actions = useTableExport(table, readable);
@@ -77,7 +83,7 @@ function TablePage({ table }: TableProps): ReactElement {
           cellAt={cellAt}
           onPressHeading={openHeading}
           onPressCell={openCell}
-          onDrawColumns={setDrawn}
+          onDrawColumns={onDrawColumns}
         />
       )}
       {column &&

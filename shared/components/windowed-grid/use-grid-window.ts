@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { startTransition, useEffect, useMemo, useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 
 import { textVariants } from "@/shared/components/themed-text";
@@ -16,6 +16,8 @@ import {
 
 const SPARE_ROWS = 10;
 const SPARE_COLUMNS = 2;
+/** Sooner, they would hold up the first frame. */
+const SPARE_AFTER_MS = 200;
 /** Of the window, until the grid has been measured. */
 const LIKELY_HEIGHT = 0.7;
 
@@ -39,6 +41,16 @@ export interface GridWindow {
   readonly scrolledAcross: (x: number) => void;
 }
 
+/** What lies just out of view is drawn a moment after the rest. */
+function useIsPastFirstFrame(): boolean {
+  const [isPast, setPast] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setPast(true)), SPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isPast;
+}
+
 /** The rows and columns to draw. A column widens to the widest cell that it has shown. */
 export function useGridWindow({ headings, rowCount, rowHeading, cellAt }: GridSource): GridWindow {
   const { fontScale, ...screen } = useWindowDimensions();
@@ -49,8 +61,7 @@ export function useGridWindow({ headings, rowCount, rowHeading, cellAt }: GridSo
   const [top, setTop] = useState(0);
   const [left, setLeft] = useState(0);
   const [needed, setNeeded] = useState<Readonly<Partial<Record<string, number>>>>({});
-  // What lies just out of view is drawn a moment after the rest.
-  const spare = useDeferredValue(1, 0);
+  const spare = useIsPastFirstFrame() ? 1 : 0;
 
   const line = textVariants.cell.lineHeight * fontScale;
   const rowHeight = Math.max(TOUCH_TARGET, Math.ceil(line) + 8);
