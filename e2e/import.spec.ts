@@ -130,6 +130,7 @@ test("a code applies to every column that is not named, and each can be switched
   await expect(kg).toContainText("n 39");
   await user.field("Missing-value codes").clear();
   await user.field("Missing-value codes").pressSequentially("99,70");
-  await expect(item).toContainText("n 36");
+  await expect(user.text("99 is kept as a value in “item”.")).toBeVisible();
+  await expect(item).toContainText("n 40");
   await expect(kg).toContainText("n 38");
 });

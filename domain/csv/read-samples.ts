@@ -18,6 +18,7 @@ import {
 import { headOf, looseRows } from "@/domain/csv/1-text/rows";
 import { guessSeparator, type SeparatorGuess } from "@/domain/csv/1-text/separator";
 import type { Sheet } from "@/domain/csv/6-preview/sheet";
+import { withNamesQuoted } from "@/domain/csv/1-text/spaced-names";
 import { cellsOfRow, openSource } from "@/domain/csv/1-text/source";
 import { suspectCodes } from "@/domain/csv/5-columns/suspect-codes";
 import type { Job, Table } from "@/domain/csv/4-rows/table";
@@ -118,15 +119,16 @@ function* readSheet(
 
 function* readFile(bytes: Uint8Array, options: CsvOptions): Generator<number, SampleSheet> {
   const coded = yield* codedText(bytes, options);
-  const head = headOf(coded.text);
+  const spaced = withNamesQuoted(coded.text);
   const isOwnExport = bytes[0] === 0xef && OWN_EXPORT.test(coded.text.slice(0, LONGEST_OWN_START));
   const stated = coded.separator ?? (isOwnExport ? "comma" : undefined);
   yield 0;
   const { separator, doubt }: SeparatorGuess = stated
     ? { separator: stated }
-    : guessSeparator(head);
+    : guessSeparator(headOf(spaced));
+  const text = separator === "spaces" ? spaced : coded.text;
   yield 0;
-  const lines = yield* headLines(looseRows(head, separator));
+  const lines = yield* headLines(looseRows(headOf(text), separator));
   yield 0;
   const found = findLayout(lines, separator, {
     ...(isOwnExport ? NAME_ROW : {}),
@@ -135,7 +137,7 @@ function* readFile(bytes: Uint8Array, options: CsvOptions): Generator<number, Sa
   const layout: Layout = isOwnExport ? { ...found, leftOut: new Map() } : found;
   yield 0;
   const job = {
-    source: openSource(coded, separator),
+    source: openSource({ ...coded, text }, separator),
     options,
     roles: rolesOf(layout, options),
     isOwnExport,

@@ -12,14 +12,6 @@ export interface CodeSwitch {
   readonly switched: CsvOptions;
 }
 
-/** A code that is removed loses its exceptions, so that typed again it applies to every column. */
-export function withCodes(options: CsvOptions, missingCodes: readonly number[]): CsvOptions {
-  const kept = Object.entries(options.realValues ?? {}).map(
-    ([id, codes]) => [id, codes.filter((code) => missingCodes.includes(code))] as const,
-  );
-  return { ...options, missingCodes, realValues: Object.fromEntries(kept) };
-}
-
 /** None while the codes are only the reader's guess. */
 export function codeSwitches({ id, name, codes }: CsvColumn, options: CsvOptions): CodeSwitch[] {
   const real = options.realValues?.[id] ?? [];

@@ -1,5 +1,5 @@
 import { filledCells, type Row } from "@/domain/csv/1-text/rows";
-import { cellsOfRow, type Source } from "@/domain/csv/1-text/source";
+import { cellsOfRow, cellsOfRows, type Source } from "@/domain/csv/1-text/source";
 import { isNumber, isWord } from "@/domain/csv/3-cells/cells";
 import type { Scan } from "@/domain/csv/3-cells/scan-state";
 import type { Finding } from "./table";
@@ -28,6 +28,11 @@ function startsNotes(cells: Row, above: Row, isApart: boolean): boolean {
   return !NUMBERED.test(text) && !cells.some(isNumber) && (isApart || isSentence);
 }
 
+/** Under bare numbers, "1 - excludes absentees" is no labelled answer. */
+function* areBare(source: Source, rows: readonly number[]): Generator<number, boolean> {
+  return (yield* cellsOfRows(source, rows)).every(([first]) => !isWord(first));
+}
+
 /** The notes under a table. One that has a value is in doubt. */
 export function* closingNotes(source: Source, scan: Scan): Generator<number, Finding[]> {
   const rows = scan.rowNumbers.slice(-MOST_NOTES);
@@ -40,8 +45,12 @@ export function* closingNotes(source: Source, scan: Scan): Generator<number, Fin
     }
     const doubt = cells.slice(1).some(isNumber) ? "stands among the notes under the table" : "";
     notes.push({ row: rows[at], reason: "a note", doubt });
-    if (startsNotes(cells, yield* cellsOfRow(source, rows[at - 1]), rows[at] - rows[at - 1] > 1)) {
+    const isApart = rows[at] - rows[at - 1] > 1;
+    if (startsNotes(cells, yield* cellsOfRow(source, rows[at - 1]), isApart)) {
       count = notes.length;
+    } else if (FIRST_FOOTNOTE.test(cells[0]) && (yield* areBare(source, rows.slice(0, at)))) {
+      const cause = isApart ? "" : "may be a numbered note";
+      return notes.map((note) => ({ ...note, doubt: cause })).reverse();
     }
   }
   return notes.slice(0, count).reverse();

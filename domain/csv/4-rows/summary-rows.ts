@@ -131,9 +131,14 @@ function* judgeLabels(
   labels: ReadonlyMap<number, SummaryLabel>,
   figures: Figures,
 ): Generator<number, Map<number, string>> {
+  // A short label, such as M or N, may name a row of data.
+  const sure = [...labels].flatMap(([place, { isShort }]) => (isShort ? [] : place));
   const rows = [];
   for (const [place, label] of labels) {
-    rows.push({ place, label, isEqual: addsUp(place, label.statistic, figures) });
+    const isEqual = [figures, { ...figures, summaries: sure }].some((one) =>
+      addsUp(place, label.statistic, one),
+    );
+    rows.push({ place, label, isEqual });
     yield 0;
   }
   const doubts = new Map<number, string>();

@@ -5,7 +5,7 @@ import type { CsvOptions } from "@/domain/csv/options";
 import type { PreviewedFile } from "@/core/state/session";
 import { counted } from "@/domain/numbers/display";
 import { type ColumnRow, useSampleImport } from "@/features/csv-import/hooks/use-sample-import";
-import { keptCodesNote, withCodes } from "@/features/csv-import/missing-codes";
+import { keptCodesNote } from "@/features/csv-import/missing-codes";
 import { Banner } from "@/shared/components/banner";
 import { ButtonRow } from "@/shared/components/button-row";
 import { ListRow } from "@/shared/components/list-row";
@@ -77,7 +77,7 @@ export function SamplePreview({ file }: SamplePreviewProps): ReactElement {
       <ReadingCard csvImport={csvImport}>
         <MissingCodesInput
           codes={options.missingCodes ?? sheet?.missingCodes ?? []}
-          onChange={(codes) => setOptions(withCodes(options, codes))}
+          onChange={(codes) => setOptions({ ...options, missingCodes: codes })}
         />
       </ReadingCard>
       <Banner tone="caution" text={keptCodesNote(sheet?.columns ?? [])} />
