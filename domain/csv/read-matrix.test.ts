@@ -191,8 +191,10 @@ test.each([
 });
 
 test.each([
-  [".9\n.5,.8", [2, 3, 2]],
+  [".9\n.5,.8", [2, 2, 3]],
   [",a,b\na,1,\nb,.3,1\nFiabilité,.8,.7", [3, 2]],
+  [",a,b\na,1,\nb,.3,1\nMittel,3.1,4.2\nStreuung,.8,.7", [3, 2]],
+  [",a,b,Fiabilité\na,1,.3,.8\nb,.3,1,.7\nSource", [3, 2]],
   [",Écart,a,b\na,.8,1,\nb,.7,.3,1", [3, 2]],
 ])("%j is asked about, and each answer settles it", (content, sizes) => {
   const { answers } = sheetOf(content).question;
@@ -219,6 +221,10 @@ test.each([
 ])("the note %j gives n %i", (note, n) =>
   expect(read(`,a,b\na,1,\nb,.3,1\nNote. ${note}.`).n).toBe(n),
 );
+
+test("a file far larger than a matrix is refused at once", () => {
+  expect(() => sheetOf("x,y\n" + "1,2\n".repeat(700))).toThrow("too large");
+});
 
 test("printed names keep their spaces and numbers", () => {
   const content =

@@ -2,15 +2,13 @@ import type { Correlations } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
 import { splitBlocks, type TableRow } from "./matrix/blocks";
 import { correlationsIn, mayBeCovariances } from "./matrix/correlations";
-import type { Placement } from "./matrix/edges";
 import { isReliability, readEntry } from "./matrix/entry";
 import { findGrid, type Grid } from "./matrix/grid";
 import { caseCounts, leftOutNotes, previewRows } from "./matrix/left-out";
 import { filledLines, type Line } from "./matrix/lines";
 import type { MatrixOptions } from "./matrix/matrix-options";
-import { placeMatrix, WRONG_SIZE } from "./matrix/placement";
+import { type Placement, placeMatrix, WRONG_SIZE } from "./matrix/placement";
 import { likeliestSeparator, lineSplitter } from "./matrix/split-lines";
-import { squareCells } from "./matrix/square-cells";
 import type { Separator } from "./options";
 import type { Sheet } from "@/domain/csv/6-preview/sheet";
 import { codedText } from "@/domain/csv/1-text/text";
@@ -24,9 +22,6 @@ export interface MatrixSheet extends Sheet {
 }
 
 type Reading = Omit<MatrixSheet, "separator" | "decimal">;
-
-const ROWS_SHOWN_OF_RAW_DATA = 10;
-const NO_MATRIX = { matrix: null, n: null, question: null, notes: [] };
 
 function* tableRows(
   lines: readonly Line[],
@@ -43,35 +38,42 @@ function* tableRows(
   return rows;
 }
 
-function diagonalQuestion(areVariances: boolean, options: MatrixOptions): Sheet["question"] {
+function diagonalQuestion(
+  { cells, mayBeEdge }: Placement,
+  areVariances: boolean,
+  options: MatrixOptions,
+): Sheet["question"] {
   const answers = [
-    { label: "Variances: convert to correlations", options: { ...options, diagonal: "variances" } },
-    { label: "Reliabilities: replace by 1", options: { ...options, diagonal: "reliabilities" } },
+    { label: "Variances: convert to correlations", diagonal: "variances" },
+    { label: "Reliabilities: replace by 1", diagonal: "reliabilities" },
   ];
+  const edge = { label: `Correlations of ${cells.length + 1} variables`, diagonal: "correlations" };
   return {
     text: "The diagonal is not 1. Does it hold variances or reliabilities?",
-    answers: areVariances ? answers : answers.reverse(),
+    answers: [...(areVariances ? answers : answers.reverse()), ...(mayBeEdge ? [edge] : [])].map(
+      ({ label, diagonal }) => ({ label, options: { ...options, diagonal } }),
+    ),
   };
 }
 
 function readPlaced(
   rows: readonly TableRow[],
-  { grid, square, question }: Placement & { grid: Grid },
+  { grid, ...placement }: Placement & { grid: Grid },
   options: MatrixOptions,
 ): Reading {
-  const cells = squareCells(grid, square);
-  const isOpen = !options.diagonal && mayBeCovariances(cells);
+  const { cells, question } = placement;
+  const isOpen = !options.diagonal && (placement.mayBeEdge || mayBeCovariances(cells));
   const seemVariances =
     !cells.every((row, i) => isReliability(row[i])) ||
     rows.some(({ entries }) => /[ck]ovari[aâ]n/i.test(entries[0]?.text ?? ""));
   const areCovariances = isOpen ? seemVariances : options.diagonal === "variances";
-  const matrix = correlationsIn(grid, square, areCovariances);
+  const matrix = correlationsIn(placement, areCovariances);
   const converted = areCovariances
     ? ["The covariances were converted to correlations."]
     : cells.some((row, i) => isReliability(row[i]))
       ? ["The numbers on the diagonal were taken for reliabilities, and replaced by 1."]
       : [];
-  const counts = caseCounts(rows, grid, square);
+  const counts = caseCounts(rows, grid, placement);
   const [least, most] = [Math.min(...counts), Math.max(...counts)];
   const spread =
     least < most ? [`The table’s n runs from ${least} to ${most}. The smallest is kept.`] : [];
@@ -79,9 +81,9 @@ function readPlaced(
     matrix,
     problem: null,
     n: counts.length > 0 ? least : null,
-    question: question ?? (isOpen ? diagonalQuestion(seemVariances, options) : null),
-    rows: previewRows(rows, grid, square),
-    notes: [...converted, ...leftOutNotes(rows, grid, square), ...spread],
+    question: question ?? (isOpen ? diagonalQuestion(placement, seemVariances, options) : null),
+    rows: previewRows(rows, grid, placement),
+    notes: [...converted, ...leftOutNotes(rows, grid, placement), ...spread],
   };
 }
 
@@ -99,36 +101,32 @@ function* readRows(rows: readonly TableRow[], options: MatrixOptions): Generator
       throw error;
     }
     return {
-      ...NO_MATRIX,
+      matrix: null,
+      n: null,
+      notes: [],
       problem: error.message,
-      rows: previewRows(rows, grid, placement?.square ?? null),
+      question: placement?.question ?? null,
+      rows: previewRows(rows, grid, placement),
     };
   }
 }
 
-/** Yields its progress. Throws a Refusal only when there are no rows to show. */
+/** Yields its progress. Throws a Refusal only for a file that is empty or far too large. */
 export function* readMatrix(
   bytes: Uint8Array,
   options: MatrixOptions = {},
 ): Generator<number, MatrixSheet> {
   const { text, separator: stated } = yield* codedText(bytes, options);
-  const { lines, tooLarge } = yield* filledLines(text);
+  const lines = yield* filledLines(text);
   if (lines.length === 0) {
     throw new Refusal("This file is empty.");
   }
-  const shown = tooLarge ? lines.slice(0, ROWS_SHOWN_OF_RAW_DATA) : lines;
-  const separator = stated ?? (yield* likeliestSeparator(shown));
-  const rows = yield* tableRows(shown, separator, options);
+  const separator = stated ?? (yield* likeliestSeparator(lines));
+  const rows = yield* tableRows(lines, separator, options);
   const hasCommas = rows.some(({ entries }) =>
     entries.some((entry) => entry.hasDecimals && /^\W*0?,\d/.test(entry.text)),
   );
-  const reading = tooLarge
-    ? {
-        ...NO_MATRIX,
-        problem: `This file is too large. ${WRONG_SIZE}`,
-        rows: previewRows(rows, null, null),
-      }
-    : yield* readRows(rows, options);
+  const reading = yield* readRows(rows, options);
   return { ...reading, separator, decimal: options.decimal ?? (hasCommas ? "comma" : "point") };
 }
 

@@ -2,25 +2,16 @@ import { quoted } from "@/domain/numbers/token";
 import { cellName, type Correlations, defaultVariable, mirrored } from "@/domain/records/matrix";
 import { claimName } from "@/domain/records/names";
 import { Refusal } from "@/domain/refusal";
-import { range, type Square } from "./diagonal";
 import { type Entry, isCorrelation, isEmpty, isOne, isReliability, ROUNDING } from "./entry";
-import type { Grid } from "./grid";
-import { statisticNamed, withoutNumber } from "./labels";
-import { ownLines, squareCells } from "./square-cells";
+import { withoutNumber } from "./labels";
+import type { Placement } from "./placement";
 
-function variableNames(grid: Grid, square: Square): string[] {
-  const { offset, first, last } = square;
-  const own = ownLines(grid, square);
+function variableNames({ rows, columns }: Placement): string[] {
   const taken = new Set<string>();
-  return range(first, last).map((i) => {
-    const above = (own.columns.includes(i) && grid.headings[i + offset]) || "";
-    const beside = (own.rows.includes(i) && grid.rows[i]?.name) || "";
-    const prefersBeside = withoutNumber(above) === "" || statisticNamed(above) !== undefined;
-    const name = prefersBeside ? beside || above : above;
-    return claimName(
-      name === "" || /^\[\d+,\]$/.test(name) ? defaultVariable(i - first) : name,
-      taken,
-    );
+  return rows.map((row, i) => {
+    const [above, beside] = [columns[i]?.label ?? "", row?.label ?? ""];
+    const name = withoutNumber(above) === "" ? beside || above : above;
+    return claimName(name === "" || /^\[\d+,\]$/.test(name) ? defaultVariable(i) : name, taken);
   });
 }
 
@@ -37,9 +28,9 @@ export function mayBeCovariances(cells: readonly (readonly Entry[])[]): boolean 
 }
 
 /** Throws a Refusal that names the first cell that is wrong. */
-export function correlationsIn(grid: Grid, square: Square, areCovariances: boolean): Correlations {
-  const varNames = variableNames(grid, square);
-  const cells = squareCells(grid, square);
+export function correlationsIn(placement: Placement, areCovariances: boolean): Correlations {
+  const varNames = variableNames(placement);
+  const { cells } = placement;
   const refuse = (i: number, j: number, problem: string): never => {
     throw new Refusal(`The cell ${cellName(varNames, i, j)} ${problem}.`);
   };

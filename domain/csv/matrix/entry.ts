@@ -62,6 +62,9 @@ export const isEmpty = ({ kind }: Entry): boolean => kind === "blank" || kind ==
 export const isOne = ({ value }: Entry): boolean => Math.abs(value - 1) <= ROUNDING;
 export const isWhole = (entry: Entry): boolean => isNumeric(entry) && !entry.hasDecimals;
 
+export const isFilled = (entries: readonly Entry[]): boolean =>
+  entries.some((entry) => isNumeric(entry) || entry.kind === "dash");
+
 export function isCorrelation({ value, bracketed }: Entry): boolean {
   return Math.abs(value) <= 1 + ROUNDING && !bracketed;
 }

@@ -1,7 +1,7 @@
 import { Refusal } from "@/domain/refusal";
 import type { Block } from "./blocks";
-import { BLANK, type Entry, isCorrelation, isNumeric } from "./entry";
-import { isSameVariable, labelKey, labelText, statisticNamed } from "./labels";
+import { BLANK, type Entry, isCorrelation, isFilled } from "./entry";
+import { isSameVariable, labelText, withoutNumber } from "./labels";
 import { labelColumns, type RowGroup, rowGroups } from "./row-groups";
 
 export interface GridRow extends RowGroup {
@@ -29,46 +29,25 @@ function usedLength(entries: readonly Entry[]): number {
 function headingsOf({ header }: Block, labels: number, groups: readonly RowGroup[]): string[] {
   const entries = header?.entries ?? [];
   const names = entries.slice(0, usedLength(entries)).map(({ text }) => labelText(text));
-  const keys = names.slice(0, 2).map(labelKey);
-  const first = labelKey(groups[0].name);
+  const namesFirstRow = (c: number): boolean => isSameVariable(names[c] ?? "", groups[0].name);
   // R leaves out the corner.
   const cornerless =
-    keys.length > 0 &&
-    names[0] !== "" &&
-    !(keys[1] && isSameVariable(keys[1], first)) &&
-    (isSameVariable(keys[0], first) ||
-      groups.every(({ main }) => usedLength(main.values) === entries.length));
+    Boolean(names[0]) &&
+    !namesFirstRow(1) &&
+    (namesFirstRow(0) || groups.every(({ main }) => usedLength(main.values) === entries.length));
   return cornerless ? names : names.slice(labels);
 }
 
-/** Without section titles and notes, and without a second run of the same names. */
-function tableGroups(groups: readonly RowGroup[], headings: readonly string[]): RowGroup[] {
-  const keys = headings.map(labelKey);
-  const isHeaded = ({ name }: RowGroup): boolean => {
-    const key = labelKey(name);
-    return key.number >= 0 || keys.some((heading) => isSameVariable(heading, key));
-  };
+/** Without notes, and without a second run of the same names. */
+function tableGroups(groups: readonly RowGroup[]): RowGroup[] {
   const again = groups.findIndex(
     ({ name }, i) =>
       i > 1 && name !== "" && name === groups[0].name && groups[i + 1]?.name === groups[1].name,
   );
-  const run = again < 0 ? groups : groups.slice(0, again);
-  const filled = run.map(({ main }) =>
-    main.values.some((entry) => isNumeric(entry) || entry.kind === "dash"),
-  );
-  const lastVariable = run
-    .map(({ name }, i) => filled[i] && !statisticNamed(name))
-    .lastIndexOf(true);
-  const ends = run.some(isHeaded) ? [] : [filled.indexOf(true) - 1, lastVariable + 1];
-  const mayBeName = ({ name }: RowGroup): boolean =>
-    name !== "" && !/[<=:]|^[*†]|\.\s|\.$/.test(name);
-  const lastFilled = filled.lastIndexOf(true);
-  return run.filter(
-    (group, i) =>
-      filled[i] ||
-      group.main.role === "data" ||
-      (isHeaded(group) && i <= lastFilled + 1) ||
-      (ends.includes(i) && mayBeName(group)),
+  const mayBeName = (name: string): boolean =>
+    name !== "" && !/[<=:]|^[*†]|\.\s|\.$/.test(withoutNumber(name));
+  return (again < 0 ? groups : groups.slice(0, again)).filter(
+    ({ name, main }) => isFilled(main.values) || main.role === "data" || mayBeName(name),
   );
 }
 
@@ -78,7 +57,7 @@ function isLeftAlignedUpper(groups: readonly RowGroup[]): boolean {
   return (
     lengths.length > 1 &&
     lengths[lengths.length - 1] <= 1 &&
-    lengths.every((length, i) => length === lengths[0] - i)
+    lengths.every((length, i) => length === Math.max(0, lengths[0] - i))
   );
 }
 
@@ -86,7 +65,7 @@ function blockGrid(block: Block): Grid {
   const labels = labelColumns(block);
   const all = rowGroups(block, labels);
   const headings = headingsOf(block, labels, all);
-  const groups = tableGroups(all, headings);
+  const groups = tableGroups(all);
   const shifts = isLeftAlignedUpper(groups);
   const rows = groups.map((group, i) => ({
     ...group,
@@ -98,10 +77,11 @@ function blockGrid(block: Block): Grid {
 }
 
 function continues(grid: Grid, next: Grid): boolean {
+  const names = grid.rows.map(({ name }) => name);
   return (
     next.headings.length > 0 &&
     next.headings.every((heading) => !grid.headings.includes(heading)) &&
-    next.rows.every(({ name }) => name !== "" && grid.rows.some((row) => row.name === name))
+    next.rows.every(({ name, cells }) => !isFilled(cells) || (name !== "" && names.includes(name)))
   );
 }
 

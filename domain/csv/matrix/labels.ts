@@ -1,8 +1,6 @@
 const NUMBERED = /^(?:[([],?(\d+),?[)\]]|(\d+)(?:[.):](?!\d)|\s|$))/;
-const COUNT = /^(?:n|obs\.?|observations|cases|sample size)$/i;
-// These only break a tie that the numbers leave, and word the reasons.
 const STATISTICS: readonly (readonly [RegExp, string])[] = [
-  [COUNT, "n"],
+  [/^(?:n|obs\.?|observations|cases|sample size)$/i, "n"],
   [/^(?:m|mw|means?|average|mdn|median)(?:\s*\(sd\))?$/i, "means"],
   [/^(?:s\.?\s?d\.?|st(?:d|andard)?\.?\s?dev\w*\.?)$/i, "standard deviations"],
   [/^(?:(?:cronbach\S*\s)?(?:α|alpha)|ω|omega|reliability|cr|ave)$/i, "reliabilities"],
@@ -20,34 +18,22 @@ export function labelText(cell: string = ""): string {
 }
 
 /** The 2 of "2", "(2)" or "2. Gloom"; else NaN. */
-export function labelNumber(label: string): number {
+function labelNumber(label: string): number {
   const found = NUMBERED.exec(label);
   return found ? Number(found[1] ?? found[2]) : NaN;
 }
+
+export const isNumbered = (label: string): boolean => NUMBERED.test(label);
 
 export function withoutNumber(label: string): string {
   return label.replace(NUMBERED, "").trim();
 }
 
-/** What a row's label and a column's heading are compared by. */
-export interface LabelKey {
-  readonly number: number;
-  readonly name: string;
-}
-
-export function labelKey(label: string): LabelKey {
-  return { number: labelNumber(label), name: withoutNumber(label).toLowerCase() };
-}
-
-export function isSameVariable(a: LabelKey, b: LabelKey): boolean {
-  if (a.name === "" || b.name === "") {
-    return a.number === b.number;
-  }
-  return a.name === b.name && (a.number === b.number || Number.isNaN(a.number + b.number));
-}
-
-export function isCountLabel(label: string): boolean {
-  return COUNT.test(label);
+/** By name, or by number where one of the two is only a number. */
+export function isSameVariable(a: string, b: string): boolean {
+  const [nameA, nameB] = [a, b].map((label) => withoutNumber(label).toLowerCase());
+  const gap = labelNumber(a) - labelNumber(b);
+  return nameA === "" || nameB === "" ? gap === 0 : nameA === nameB && !gap;
 }
 
 /** "means" for M; undefined for a label that is no usual statistic. */

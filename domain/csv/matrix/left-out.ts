@@ -1,13 +1,11 @@
 import { quoted } from "@/domain/numbers/token";
 import type { FileRows, PreviewRow } from "@/domain/csv/6-preview/sheet";
 import type { TableRow } from "./blocks";
-import { range, type Square } from "./diagonal";
-import { countsIn } from "./entry";
-import { cellAt, type Grid } from "./grid";
-import { isCountLabel, statisticNamed } from "./labels";
-import { outside } from "./placement";
+import { countsIn, isNumeric } from "./entry";
+import type { Grid } from "./grid";
+import { statisticNamed } from "./labels";
+import type { Sides } from "./variables";
 import type { LabelledRow } from "./row-groups";
-import { ownLines } from "./square-cells";
 
 type Marking = Pick<PreviewRow, "role" | "reason">;
 
@@ -19,16 +17,18 @@ function reasonUnder({ values, tag }: LabelledRow): string {
   return isCounts ? "n" : "p-values or intervals";
 }
 
-function markings(grid: Grid, square: Square | null): Map<number, Marking> {
+function markings(grid: Grid, sides: Sides | null): Map<number, Marking> {
   const marks = new Map<number, Marking>();
-  const own = square && ownLines(grid, square);
   grid.headerNumbers.forEach((number) => marks.set(number, { role: "header", reason: "" }));
-  grid.rows.forEach(({ name, groups }, i) => {
-    const isVariable = !own || own.rows.includes(i);
-    const reason = isVariable ? "" : (statisticNamed(name) ?? "not correlations");
+  grid.rows.forEach(({ name, cells, groups }, i) => {
+    const isVariable = !sides || sides.rows.some((row) => row?.index === i);
+    const other = cells.some(isNumeric) ? "not correlations" : "a note";
+    const reason = isVariable ? "" : (statisticNamed(name) ?? other);
     for (const { main, others } of groups) {
       marks.set(main.number, { role: isVariable ? "data" : "leftOut", reason });
-      others.forEach((row) => marks.set(row.number, { role: "leftOut", reason: reasonUnder(row) }));
+      for (const row of others) {
+        marks.set(row.number, { role: "leftOut", reason: reason || reasonUnder(row) });
+      }
     }
   });
   return marks;
@@ -36,7 +36,7 @@ function markings(grid: Grid, square: Square | null): Map<number, Marking> {
 
 function labelledCounts({ entries }: TableRow): number[] {
   const label = entries.find(({ text }) => text !== "")?.text ?? "";
-  return isCountLabel(label) ? countsIn(entries) : [];
+  return statisticNamed(label) === "n" ? countsIn(entries) : [];
 }
 
 function reasonApart(row: TableRow): string {
@@ -52,9 +52,9 @@ function reasonApart(row: TableRow): string {
 export function previewRows(
   rows: readonly TableRow[],
   grid: Grid | null,
-  square: Square | null,
+  sides: Sides | null,
 ): FileRows {
-  const marks = grid && markings(grid, square);
+  const marks = grid && markings(grid, sides);
   const filled = rows.map((row): PreviewRow => ({
     number: row.number,
     cells: row.entries.map(({ text }) => text),
@@ -84,30 +84,30 @@ function statedCounts(prose: string): number[] {
 }
 
 /** Every n that the table's cells give or, failing that, its title and notes. */
-export function caseCounts(rows: readonly TableRow[], grid: Grid, square: Square): number[] {
-  const marks = markings(grid, square);
+export function caseCounts(rows: readonly TableRow[], grid: Grid, sides: Sides): number[] {
+  const marks = markings(grid, sides);
   const apart = rows.filter(
     ({ number, role }) =>
       role !== "leftOut" && (marks.get(number)?.role ?? "leftOut") === "leftOut",
   );
+  const countColumn = grid.headings.map(statisticNamed).indexOf("n");
   const inCells = [
     ...apart.flatMap((row) =>
       marks.get(row.number)?.reason === "n" ? countsIn(row.entries) : labelledCounts(row),
     ),
-    ...outside(grid, square)
-      .columns.filter((c) => isCountLabel(grid.headings[c] ?? ""))
-      .flatMap((c) => countsIn(range(square.first, square.last).map((i) => cellAt(grid, i, c)))),
+    ...countsIn(grid.rows.flatMap(({ cells }) => cells[countColumn] ?? [])),
   ];
   const prose = apart.map(({ entries }) => entries.map(({ text }) => text).join(",")).join("\n");
   return inCells.length > 0 ? inCells : statedCounts(prose);
 }
 
-export function leftOutNotes(rows: readonly TableRow[], grid: Grid, square: Square): string[] {
-  const beside = outside(grid, square);
-  const marks = markings(grid, square);
+export function leftOutNotes(rows: readonly TableRow[], grid: Grid, sides: Sides): string[] {
+  const marks = markings(grid, sides);
   const labels = [
-    ...beside.columns.map((c) => grid.headings[c] ?? ""),
-    ...beside.rows.map((i) => grid.rows[i].name),
+    ...grid.headings.filter((label, c) => label && !sides.columns.some((own) => own?.index === c)),
+    ...grid.rows
+      .filter(({ main, cells }) => marks.get(main.number)?.role !== "data" && cells.some(isNumeric))
+      .map(({ name }) => name),
   ];
   return [
     labels.length > 0 && `Left out, as not correlations: ${labels.map(quoted).join(", ")}.`,

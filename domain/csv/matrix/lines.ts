@@ -1,4 +1,6 @@
 import { withLineFeeds } from "@/domain/csv/1-text/text";
+import { Refusal } from "@/domain/refusal";
+import { WRONG_SIZE } from "./placement";
 
 /** A line that is not empty, with the lines that its quoted cells run on to. */
 export interface Line {
@@ -11,16 +13,18 @@ export interface Line {
 const MOST_LINES = 600;
 const LONGEST_LINE = 5000;
 const LONGEST_TEXT = 300_000;
+const TOO_LARGE = `This file is too large. ${WRONG_SIZE}`;
 const RULE = /^(?=.*(?:[-=_─]{3}|[|:]-+[|:]))[-=_─\s|+:,;]*$/;
 const ENDS_IN_QUOTED_CELL = /(?:^|[,;\t])"(?:[^"]|"")*$/;
 
 const isOpen = (text: string): boolean =>
   text.split('"').length % 2 === 0 && ENDS_IN_QUOTED_CELL.test(text.slice(0, LONGEST_LINE));
 
-/** Stops, with `tooLarge`, as soon as the text is more than a matrix could fill. */
-export function* filledLines(
-  whole: string,
-): Generator<number, { lines: Line[]; tooLarge: boolean }> {
+/** Throws a Refusal as soon as the text is more than a matrix could fill. */
+export function* filledLines(whole: string): Generator<number, Line[]> {
+  if (/\d/.test(whole.slice(LONGEST_TEXT, 2 * LONGEST_TEXT))) {
+    throw new Refusal(TOO_LARGE);
+  }
   const texts = withLineFeeds(whole.slice(0, LONGEST_TEXT)).split("\n");
   const lines: Line[] = [];
   for (let at = 0, number = 1; at < texts.length; number++) {
@@ -31,10 +35,10 @@ export function* filledLines(
       lines.push({ number, text });
     }
     if (lines.length > MOST_LINES || /[^\s,;]/.test(joined(count).slice(LONGEST_LINE))) {
-      return { lines, tooLarge: true };
+      throw new Refusal(TOO_LARGE);
     }
     at += count;
     yield (0.5 * at) / texts.length;
   }
-  return { lines, tooLarge: /\d/.test(whole.slice(LONGEST_TEXT, 2 * LONGEST_TEXT)) };
+  return lines;
 }

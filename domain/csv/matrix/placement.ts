@@ -1,125 +1,147 @@
+import type { CsvQuestion } from "@/domain/csv/6-preview/sheet";
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import { counted } from "@/domain/numbers/display";
+import { quoted } from "@/domain/numbers/token";
 import { VARIABLE_RANGE } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
-
-import { mayBeCovariances } from "./correlations";
-import { isDiagonalMark, range, type Square, squareByNames, squareByNumbers } from "./diagonal";
-import { type Placement, widen } from "./edges";
-import { isEmpty, isNumeric, isReliability } from "./entry";
-import { cellAt, type Grid } from "./grid";
-import { labelNumber, statisticNamed } from "./labels";
+import {
+  type Entry,
+  isCorrelation,
+  isEmpty,
+  isFilled,
+  isNumeric,
+  isOne,
+  isReliability,
+} from "./entry";
+import type { Grid } from "./grid";
+import { isNumbered, statisticNamed } from "./labels";
 import type { MatrixOptions } from "./matrix-options";
-import { ownLines, squareCells } from "./square-cells";
+import { cellsOf, isPair, type Series, type Sides, withoutStatistics } from "./variables";
+
+/** Each variable's row and column, of which a triangle's outermost may lack one. */
+export interface Placement extends Sides {
+  readonly cells: Entry[][];
+  /** Whether the diagonal may instead be the long edge of a triangle of correlations. */
+  readonly mayBeEdge: boolean;
+  readonly question: CsvQuestion | null;
+}
 
 const RAW_DATA_HINT = "If this file holds raw data, import it as samples.";
-const MOST_STATISTICS = 10;
 export const WRONG_SIZE = `A correlation matrix has ${VARIABLE_RANGE}. ${RAW_DATA_HINT}`;
 
-/** The rows and columns of the grid that hold something but lie outside the square. */
-export function outside(grid: Grid, square: Square): Record<"rows" | "columns", number[]> {
-  const own = ownLines(grid, square);
+const isLower = (cells: Entry[][]): boolean =>
+  cells.every((row, i) => !row.slice(i + 1).some(isNumeric));
+const isUpper = (cells: Entry[][]): boolean =>
+  cells.every((row, i) => !row.slice(0, i).some(isNumeric));
+
+/** How many columns the diagonal is shifted to the right, if rows and columns share names. */
+function shiftByNames(rows: Series[], columns: Series[]): number | undefined {
+  const shared = rows.filter((row) => columns.some((column) => isPair(row, column)));
+  if (shared.length === 0) {
+    return undefined;
+  }
+  const shift = columns.findIndex((column) => isPair(shared[0], column)) - rows.indexOf(shared[0]);
+  const stray = shared.find((row) => {
+    const column = columns[rows.indexOf(row) + shift];
+    return !column || !isPair(row, column);
+  });
+  if (stray) {
+    const cause = "are in different orders, or do not list the same variables";
+    throw new Refusal(`The rows and the columns ${cause}: see ${quoted(stray.label)}.`);
+  }
+  return shift;
+}
+
+/** A triangle whose long edge could be correlations is shifted off the diagonal. */
+function shiftByShape(cells: Entry[][], edge: Entry[], endsEmpty: boolean): number {
+  if (!edge.every(isCorrelation) || edge.some(isOne)) {
+    return 0;
+  }
+  return isLower(cells) && !(endsEmpty && isUpper(cells)) ? 1 : isUpper(cells) ? -1 : 0;
+}
+
+/** Reliabilities run from .5 up, and have neither a variable's number nor stars. */
+function mayBeStatistic(label: string, cells: Entry[]): boolean {
+  const isLikeOne = statisticNamed(label) !== undefined || cells.every(({ value }) => value >= 0.5);
+  return isLikeOne && label !== "" && !isNumbered(label) && !cells.some((c) => c.starred);
+}
+
+function variableQuestion(grid: Grid, series: Series, options: MatrixOptions): CsvQuestion {
+  const { side, index, label } = series;
+  const { rowRoles, variableColumns } = options;
+  const row = grid.rows[index]?.main.number;
+  const answer = (isVariable: boolean): MatrixOptions =>
+    side === "row"
+      ? { ...options, rowRoles: { ...rowRoles, [row]: isVariable ? "data" : "leftOut" } }
+      : { ...options, variableColumns: { ...variableColumns, [index]: isVariable } };
   return {
-    rows: range(0, grid.rows.length - 1).filter(
-      (i) => !own.rows.includes(i) && grid.rows[i].cells.some(isNumeric),
-    ),
-    columns: range(0, grid.width - 1).filter(
-      (c) =>
-        !own.columns.includes(c - square.offset) &&
-        own.rows.some(
-          (i) =>
-            isNumeric(cellAt(grid, i, c)) || (grid.headings[c] && !isEmpty(cellAt(grid, i, c))),
-        ),
-    ),
+    text: `${quoted(label)} has a ${side}, but no ${side === "row" ? "column" : "row"} of that name. Is it a variable?`,
+    answers: [
+      { label: "Yes, these are correlations", options: answer(true) },
+      { label: "No, leave it out", options: answer(false) },
+    ],
   };
 }
 
-function wrongShape({ rows, width }: Grid): Refusal {
-  const cause =
-    rows.length === width
-      ? "This table has no diagonal of ones and no triangle of correlations."
-      : `A correlation matrix must be square, but it has ${counted(rows.length, "row")} and ${counted(width, "column")}.`;
-  return new Refusal(width < MIN_VARIABLES ? WRONG_SIZE : `${cause} ${RAW_DATA_HINT}`);
+/** A triangle's outermost row may be a name alone, just before or after the rows of numbers. */
+function outerRows(named: Series[], rows: Series[]): (Series | undefined)[] {
+  return [named.indexOf(rows[0]) - 1, named.indexOf(rows[rows.length - 1]) + 1]
+    .map((i) => named[i])
+    .map((row) => (row && isNumbered(row.label) === isNumbered(rows[0].label) ? row : undefined));
 }
 
-function explainsGrid(grid: Grid, square: Square): boolean {
-  const { rows, columns } = outside(grid, square);
-  const next = square.last + 1 + square.offset;
-  const heading = grid.headings[next] ?? "";
-  const losesVariable = heading !== "" && !columns.includes(next) && !statisticNamed(heading);
-  const cells = squareCells(grid, square);
-  const unknown = rows.filter((i) => !statisticNamed(grid.rows[i].name));
-  const isLabel = (label: string = ""): boolean => label !== "" && !(labelNumber(label) >= 0);
-  return (
-    square.last > square.first &&
-    !losesVariable &&
-    rows.length <= MOST_STATISTICS &&
-    // Two cells in the corner of raw data pass for a triangle.
-    (unknown.length < cells.length || cells.some((row, i) => isDiagonalMark(row[i]))) &&
-    rows.every((i) => isLabel(grid.rows[i].name)) &&
-    columns.every((c) => isLabel(grid.headings[c]))
-  );
-}
-
-/** With no names to go by, a triangle of k rows is k + 1 variables, or k with their reliabilities. */
-function withReliabilities(grid: Grid, { offset, first, last }: Square): Square | null {
-  const lacksRow = (i: number): boolean => grid.rows[i] === undefined;
-  const isLower = isNumeric(cellAt(grid, last, first + offset));
-  const other = isLower
-    ? { offset: offset - 1, first: first + 1, last }
-    : { offset: offset + 1, first, last: last - 1 };
-  const spare = isLower ? [first, last + offset] : [last, first + offset];
-  const isUnnamed =
-    (lacksRow(spare[0]) || grid.rows[spare[0]].cells.some(isNumeric)) &&
-    !(grid.headings[spare[1]] && !statisticNamed(grid.headings[spare[1]]));
-  const fits = range(other.first, other.last).every((i) =>
-    isReliability(cellAt(grid, i, i + other.offset)),
-  );
-  return isUnnamed && fits && other.last > other.first ? other : null;
-}
-
-function placeByNumbers(grid: Grid, options: MatrixOptions): Placement {
-  const start = squareByNumbers(grid);
-  const whole = { offset: 0, first: 0, last: grid.width - 1 };
-  const exceedsOne = grid.rows.some(({ cells }, i) => cells[i]?.value > 1);
-  const isSquare = grid.rows.length === grid.width;
-  if (!start || (isSquare && exceedsOne && mayBeCovariances(squareCells(grid, whole)))) {
-    return { square: isSquare ? whole : { ...whole, last: 0 }, question: null };
+function paired(grid: Grid, options: MatrixOptions): Omit<Placement, "question"> {
+  const [named, columns] = withoutStatistics(grid, options);
+  const rows = named.filter(({ index, chosen }) => chosen ?? isFilled(grid.rows[index].cells));
+  if (rows.length === 0) {
+    throw new Refusal(WRONG_SIZE);
   }
-  const plain = widen(grid, start, options);
-  const other = withReliabilities(grid, plain.square);
-  if (!other || options.diagonal === "correlations") {
-    return plain;
-  }
-  const namesEach =
-    grid.rows[other.first].name !== "" &&
-    labelNumber(grid.headings[other.first + other.offset] ?? "") === 1;
-  if (options.diagonal || namesEach) {
-    return widen(grid, other, options);
-  }
-  const answer = (diagonal: MatrixOptions["diagonal"]): MatrixOptions => ({ ...options, diagonal });
-  const k = other.last - other.first + 1;
-  const answers = [
-    { label: `Reliabilities of ${k} variables`, options: answer("reliabilities") },
-    { label: `Correlations of ${k + 1} variables`, options: answer("correlations") },
-    { label: `Variances of ${k} variables`, options: answer("variances") },
-  ];
-  const text = "The triangle has no diagonal of ones. What are the numbers along its long edge?";
-  return { square: other, question: { text, answers } };
+  const [before, after] = outerRows(named, rows);
+  const printed = cellsOf(grid, { rows, columns });
+  const edge = printed.flatMap((row, i) => row[i] ?? []);
+  const byNames = shiftByNames(rows, columns);
+  const byShape =
+    byNames === undefined ? shiftByShape(printed, edge, Boolean(after && !before)) : 0;
+  const mayBeEdge =
+    byShape !== 0 && rows.length === columns.length && edge.length > 1 && edge.every(isReliability);
+  const shift = byNames ?? (mayBeEdge && options.diagonal !== "correlations" ? 0 : byShape);
+  const [top, left] = [Math.max(0, shift), Math.max(0, -shift)];
+  const length = Math.max(top + rows.length, left + columns.length);
+  const sides: Sides = {
+    rows: Array.from({ length }, (_, i) => [before, ...rows, after][i - top + 1]),
+    columns: Array.from({ length }, (_, i) => columns[i - left]),
+  };
+  return { ...sides, cells: cellsOf(grid, sides), mayBeEdge };
 }
 
-/** Where in the grid the matrix lies. Throws a Refusal if it lies nowhere. */
+/** Pairs the rows with the columns. Throws a Refusal if they make no square and no triangle. */
 export function placeMatrix(grid: Grid, options: MatrixOptions): Placement {
-  if (grid.rows.length > 2 * MAX_VARIABLES) {
+  const placed =
+    Math.max(grid.rows.length, grid.width) <= 2 * MAX_VARIABLES && paired(grid, options);
+  if (!placed || placed.cells.length < MIN_VARIABLES || placed.cells.length > MAX_VARIABLES) {
     throw new Refusal(WRONG_SIZE);
   }
-  const named = squareByNames(grid);
-  const placement = named ? widen(grid, named, options) : placeByNumbers(grid, options);
-  if (placement.square.last - placement.square.first >= MAX_VARIABLES) {
-    throw new Refusal(WRONG_SIZE);
+  const { rows, columns, cells } = placed;
+  const lone = rows.flatMap((row, i) => {
+    const column = columns[i];
+    const series = column ?? row;
+    const isPaired = row && column && (row.chosen || isFilled(cells[i]) || isPair(row, column));
+    return isPaired || !series || series.chosen ? [] : { i, ...series };
+  });
+  const isTriangle = isLower(cells) || isUpper(cells);
+  const hasOutermost = isTriangle && cells.every((row, i) => isEmpty(row[i]));
+  const unsure = lone.find(
+    ({ i, side, label }) =>
+      !hasOutermost ||
+      lone.filter((other) => other.side === side).length > 1 ||
+      mayBeStatistic(label, [...cells[i], ...cells.map((row) => row[i])].filter(isNumeric)),
+  );
+  const hasDiagonal = cells.every(
+    (row, i) => isEmpty(row[i]) || isOne(row[i]) || isReliability(row[i]),
+  );
+  if (unsure && (unsure.label === "" || !(isTriangle || hasDiagonal))) {
+    const size = `${counted(grid.rows.length, "row")} and ${counted(grid.width, "column")}`;
+    throw new Refusal(`A correlation matrix must be square, but it has ${size}. ${RAW_DATA_HINT}`);
   }
-  if (!explainsGrid(grid, placement.square)) {
-    throw wrongShape(grid);
-  }
-  return placement;
+  return { ...placed, question: unsure ? variableQuestion(grid, unsure, options) : null };
 }
