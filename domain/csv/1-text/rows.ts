@@ -22,6 +22,7 @@ const HEAD_LENGTH = 20_000;
 const LEAST_HEAD_LINES = 12;
 const LONGEST_ROW = 100_000;
 const ENOUGH_DATA_LINES = 16;
+const QUOTED_TEXT = /^[^"]*(?:""[^"]*)*/;
 const BLANK = /^\s*(?::?[-=_]{3}[-=_+:\s]*)?$/;
 
 /** Quotes anew each cell of words whose own quotation marks are stray. Such a cell ends on its line. */
@@ -106,73 +107,37 @@ export function sliceEnd(text: string, from: number): number {
   return lineEnd(text, Math.min(text.length, from + SLICE_LENGTH));
 }
 
-/** The quotation mark that closes the cell that is open at `from`, or −1. */
-function* closingQuote(text: string, from: number): Generator<number, number> {
-  let at = text.indexOf('"', from);
-  for (let pairs = 1; at >= 0 && text[at + 1] === '"'; pairs++) {
-    at = text.indexOf('"', at + 2);
-    if (pairs % 10_000 === 0) {
-      yield at / text.length;
-    }
-  }
-  return at;
+function tooLong(row: number): Refusal {
+  return new Refusal(
+    `Row ${row} is longer than the limit of 100,000 characters. Put each sample in a column, and close every quotation mark.`,
+  );
 }
 
-/** To the line's end, or to a place within a line that is too long, never between two quotes. */
-function cutAfter(text: string, at: number): { to: number; isWhole: boolean } {
-  const end = lineEnd(text, Math.min(at, text.length));
-  if (end >= 0) {
-    return { to: end, isWhole: true };
-  }
-  let to = at + SLICE_LENGTH;
-  while (to > at + 1 && text[to - 1] === '"') {
-    to--;
-  }
-  return { to, isWhole: false };
-}
-
-function sliceRefusal({ data, errors }: Papa.ParseResult<Row>, first: number): Refusal {
-  if (errors.length === 0) {
-    return new Refusal(
-      `Row ${first + data.length} is longer than the limit of 100,000 characters. Put each sample in a column.`,
-    );
-  }
-  const cause =
-    errors[0].code === "MissingQuotes"
-      ? "a quotation mark that is not closed"
-      : "a quotation mark inside a quoted cell, or text after its closing one";
-  return new Refusal(`Row ${first + (errors[0].row ?? 0) + 1} has ${cause}.`);
-}
-
-/** Whole rows from `from` on. The middle of a very long quoted cell, no number, is dropped. */
+/** Whole rows from `from` on. A slice that ends inside a quoted cell goes on to that cell's end. */
 export function* parseSlice(
   text: string,
   { from, first }: SliceStart,
   separator: Separator,
 ): Generator<number, { rows: Row[]; to: number }> {
-  let cut = cutAfter(text, from + SLICE_LENGTH);
-  let kept = text.slice(from, cut.to);
-  for (let mayGoOn = true; ;) {
-    const parsed = parse(kept, separator, mayGoOn);
-    if (parsed.errors.length === 0 && cut.isWhole) {
-      return { rows: kept === "" ? [[""]] : parsed.data, to: cut.to };
+  let to = sliceEnd(text, from);
+  for (let mayGoOn = true; to >= 0;) {
+    const { data, errors } = parse(text.slice(from, to), separator, mayGoOn);
+    if (errors.length === 0) {
+      return { rows: from === to ? [[""]] : data, to };
     }
-    if (!mayGoOn || parsed.errors[0]?.code !== "MissingQuotes") {
-      throw sliceRefusal(parsed, first);
+    const row = first + (errors[0].row ?? 0) + 1;
+    if (!mayGoOn || errors[0].code !== "MissingQuotes") {
+      throw new Refusal(`Row ${row} has a quotation mark that is not closed, or is out of place.`);
     }
-    const close = yield* closingQuote(text, cut.to);
-    mayGoOn = close >= 0 && /^[\s,;|]?$/.test(text.charAt(close + 1));
-    if (!mayGoOn) {
-      continue;
+    const close = to + (QUOTED_TEXT.exec(text.slice(to, to + LONGEST_ROW))?.[0].length ?? 0);
+    if (close - from >= LONGEST_ROW && text.includes('"', close)) {
+      throw tooLong(row);
     }
-    const resume = close - cut.to > 1000 ? close : cut.to;
-    cut = cutAfter(text, close);
-    kept += text.slice(resume, cut.to);
+    mayGoOn = /^"[\s,;|]?$/.test(text.slice(close, close + 2));
+    to = mayGoOn ? lineEnd(text, close) : to;
     yield from / text.length;
-    if (kept.length > 3 * LONGEST_ROW) {
-      throw sliceRefusal({ ...parsed, errors: [] }, first);
-    }
   }
+  throw tooLong(first + looseRows(text.slice(from, from + SLICE_LENGTH), separator).length);
 }
 
 export function filledCells(row: Row): number {

@@ -51,14 +51,23 @@ export function closeSlice(
   return from < source.text.length;
 }
 
-/** The slice that holds a row, which is numbered from 1. */
-export function sliceIndexOf({ starts }: Source, row: number): number {
-  let [low, high] = [0, starts.length - 1];
+/** The place of the last item whose row is before `row`, or 0. The items are in the file's order. */
+export function lastBefore<T>(
+  items: readonly T[],
+  rowOf: (item: T) => number,
+  row: number,
+): number {
+  let [low, high] = [0, items.length - 1];
   while (low < high) {
     const middle = (low + high + 1) >> 1;
-    [low, high] = starts[middle].first < row ? [middle, high] : [low, middle - 1];
+    [low, high] = rowOf(items[middle]) < row ? [middle, high] : [low, middle - 1];
   }
   return low;
+}
+
+/** The slice that holds a row, which is numbered from 1. */
+export function sliceIndexOf({ starts }: Source, row: number): number {
+  return lastBefore(starts, ({ first }) => first, row);
 }
 
 /** The cells of a row that a scan has passed. */

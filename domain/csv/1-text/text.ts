@@ -25,11 +25,6 @@ export interface CodedText {
   readonly codes: Uint8Array;
 }
 
-interface Piece {
-  readonly text: string;
-  readonly bytes: Uint8Array;
-}
-
 /** A piece must not end inside a character. */
 function pieceEnd(bytes: Uint8Array, from: number, encoding: string = ""): number {
   let end = from + PIECE_BYTES;
@@ -49,31 +44,7 @@ export function withLineFeeds(text: string): string {
   return joined.includes("\r") ? joined.split("\r").join("\n") : joined;
 }
 
-function* decode(bytes: Uint8Array, stated: CsvOptions["encoding"]): Generator<number, Piece[]> {
-  const encoding = stated ?? BYTE_ORDERS[`${bytes[0]},${bytes[1]}`];
-  const pieces: Piece[] = [];
-  for (let from = 0; from < bytes.length;) {
-    const part = bytes.subarray(from, pieceEnd(bytes, from, encoding));
-    const text = ensureString(part, { encoding });
-    if (from === 0 && BINARY.test(text.slice(0, 2000))) {
-      throw new Refusal(
-        "This is not a text file. If it is a workbook, save it as CSV first. If it is text, choose its encoding.",
-      );
-    }
-    pieces.push({ text, bytes: part });
-    from += part.length;
-    yield 0;
-  }
-  if (pieces.every(({ text }) => text.trim() === "")) {
-    throw new Refusal("This file is empty.");
-  }
-  return pieces;
-}
-
-function codesOf({ text, bytes }: Piece): Uint8Array {
-  if (text.length === bytes.length) {
-    return bytes;
-  }
+function codesOf(text: string): Uint8Array {
   const codes = new Uint8Array(text.length);
   for (let i = 0; i < codes.length; i++) {
     const code = text.charCodeAt(i);
@@ -84,16 +55,28 @@ function codesOf({ text, bytes }: Piece): Uint8Array {
 
 /** The text with its line ends as they are, and a byte for each character. */
 export function* codedText(bytes: Uint8Array, options: CsvOptions): Generator<number, CodedText> {
-  const pieces = yield* decode(bytes, options.encoding);
-  const whole = pieces.map(({ text }) => text).join("");
-  const codes = new Uint8Array(whole.length + 1);
-  let at = 0;
-  for (const piece of pieces) {
-    codes.set(codesOf(piece), at);
-    at += piece.text.length;
+  const encoding = options.encoding ?? BYTE_ORDERS[`${bytes[0]},${bytes[1]}`];
+  const codes = new Uint8Array(bytes.length + 1);
+  const pieces: string[] = [];
+  for (let from = 0, at = 0; from < bytes.length;) {
+    const part = bytes.subarray(from, pieceEnd(bytes, from, encoding));
+    const text = ensureString(part, { encoding });
+    if (from === 0 && BINARY.test(text.slice(0, 2000))) {
+      throw new Refusal(
+        "This is not a text file. If it is a workbook, save it as CSV first. If it is text, choose its encoding.",
+      );
+    }
+    codes.set(text.length === part.length ? part : codesOf(text), at);
+    pieces.push(text);
+    from += part.length;
+    at += text.length;
     yield 0;
   }
-  codes[at] = 10;
+  if (pieces.every((text) => text.trim() === "")) {
+    throw new Refusal("This file is empty.");
+  }
+  const whole = pieces.join("");
+  codes[whole.length] = 10;
   // Excel's `sep=` line becomes an empty row, so that rows keep their numbers.
   const hint = EXCEL_HINT.exec(whole.slice(0, 10));
   const from = hint ? hint[0].length - 1 : 0;

@@ -13,8 +13,6 @@ export interface InnerLine {
 
 const MOST_LINES = 200;
 
-const repeatsCorner = ([first]: Row, { plan }: Scan): boolean =>
-  isWord(first) && first === plan.names[0];
 const isMarked = ([first]: Row): boolean => /^ *#/.test(first) && !isMissing(first);
 
 /** Whether a row has a name above each number of the data under it. */
@@ -32,40 +30,33 @@ function namesColumns(cells: Row, [next, ...more]: readonly Row[], isApart: bool
 
 /** The headers of further tables, and the lines of text right under them. */
 export function* innerHeaders(source: Source, scan: Scan): Generator<number, InnerLine[]> {
-  const { rowNumbers, textRows } = scan;
+  const { rowNumbers, textRows, plan } = scan;
   const found: InnerLine[] = [];
+  // A further header of years stands after a gap, and is told by its corner.
+  const afterGaps = (plan.names.some(isNumber) ? rowNumbers.slice(0, 100_000) : [])
+    .filter((row, i) => row - rowNumbers[i - 1] > 1)
+    .slice(0, MOST_LINES);
   let place = 0;
-  for (const { row, cells, afterBreak } of textRows) {
+  for (const row of [...new Set([...textRows, ...afterGaps])].sort((a, b) => a - b)) {
     place = rowNumbers.indexOf(row, place);
-    const below = yield* cellsOfRows(source, rowNumbers.slice(place + 1, place + 5));
+    const [cells, ...below] = yield* cellsOfRows(source, rowNumbers.slice(place, place + 5));
     const valued = below.filter((other) => other.some(isNumber));
+    const hasCorner = isWord(cells[0]) && cells[0] === plan.names[0];
+    const isApart = hasCorner || rowNumbers[place - 1] < row - 1;
     const isUnderHeader =
       found[found.length - 1]?.row === row - 1 ||
       scan.dropped.get(row - 1) === "repeats the header";
-    if (isUnderHeader && namesColumns(cells, valued, true)) {
+    if (isUnderHeader && !cells.some(isNumber) && namesColumns(cells, valued, true)) {
       found.push({ row, cells, kind: "units or more headings" });
-    } else if (place > 0 && namesColumns(cells, valued, afterBreak || repeatsCorner(cells, scan))) {
+    } else if (
+      place > 0 &&
+      (cells.some(isNumber) ? hasCorner : namesColumns(cells, valued, isApart))
+    ) {
       found.push({ row, cells, kind: "a header" });
     }
     yield 0;
   }
   return found.slice(0, MOST_LINES);
-}
-
-/** A further header of years is told by its corner, after a gap. */
-export function* innerYears(source: Source, scan: Scan): Generator<number, InnerLine[]> {
-  const { rowNumbers, plan } = scan;
-  const found: InnerLine[] = [];
-  const afterGaps = (plan.names.some(isNumber) ? rowNumbers.slice(0, 100_000) : []).filter(
-    (row, i) => row - rowNumbers[i - 1] > 1,
-  );
-  for (const row of afterGaps.slice(0, MOST_LINES)) {
-    const cells = yield* cellsOfRow(source, row);
-    if (repeatsCorner(cells, scan) && cells.some(isNumber)) {
-      found.push({ row, cells, kind: "a header" });
-    }
-  }
-  return found;
 }
 
 /** The lines that start with #, unless most do: then those are labels, such as #1. */

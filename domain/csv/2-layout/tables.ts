@@ -1,15 +1,10 @@
 import type { Layout } from "./layout";
 import { isNumber } from "@/domain/csv/3-cells/cells";
+import type { Frame } from "@/domain/csv/3-cells/scan-state";
 import { type Doubt, leftOutDoubt, tablesDoubt } from "@/domain/csv/6-preview/questions";
 import { cellsOfRows } from "@/domain/csv/1-text/source";
-import {
-  type Frame,
-  type Job,
-  scanFrame,
-  settleTable,
-  type Table,
-} from "@/domain/csv/4-rows/table";
-import { commentLines, innerHeaders, type InnerLine, innerYears } from "./inner-lines";
+import { type Job, scanFrame, settleTable, type Table } from "@/domain/csv/4-rows/table";
+import { commentLines, innerHeaders, type InnerLine } from "./inner-lines";
 
 export interface Tables {
   /** With the roles of the headers that were found among the data. */
@@ -55,7 +50,6 @@ export function* readTables(start: Job, layout: Layout): Generator<number, Table
   const guessed = [
     ...(yield* commentLines(start.source, scan)),
     ...(yield* innerHeaders(start.source, scan)),
-    ...(yield* innerYears(start.source, scan)),
   ].filter(({ row }) => !start.isOwnExport && !start.roles.has(row));
   const roles = new Map(start.roles);
   const leftOut = new Map(layout.leftOut);

@@ -24,26 +24,21 @@ function marksProvenBy(column: RawColumn): DecimalMark[] {
   return [...(point ? (["point"] as const) : []), ...(hasCommas ? (["comma"] as const) : [])];
 }
 
-/** Between semicolons, 987 beside 1.234 suggests thousands. */
-function markOfPoints(bare?: string, customary?: DecimalMark): DecimalMark | undefined {
-  return customary === "comma" && bare !== undefined ? undefined : "point";
-}
-
-/** For a column whose own cells settle nothing, such as 1,234 and 2,345. */
+/** For a column such as 1,234 and 2,345, whose own cells settle nothing. */
 function markFromContext(
   { either = "", bare }: Evidence,
   { proven, separator }: Context,
 ): DecimalMark | undefined {
   const written = either.includes(",") ? "comma" : "point";
   const customary = CUSTOMARY[separator];
-  if (proven.length === 0) {
-    return written === "comma" ? customary : markOfPoints(bare, customary);
+  // The file's one proven mark holds, unless the separator speaks for the other.
+  if (proven.length > 0) {
+    const expected = customary ?? (written === "point" && !bare ? "point" : proven[0]);
+    return proven.length === 1 && [written, expected].includes(proven[0]) ? proven[0] : undefined;
   }
-  if (proven.includes(written)) {
-    return proven.length === 1 || customary === written ? written : undefined;
-  }
-  const isAgainstCustom = customary ? customary === written : written === "point" && !bare;
-  return isAgainstCustom ? undefined : proven[0];
+  // Between semicolons, 987 beside 1.234 suggests thousands.
+  const isPoint = customary !== "comma" || bare === undefined;
+  return written === "comma" ? customary : isPoint ? "point" : undefined;
 }
 
 /** For a column whose only commas are in cells such as 2,3, which may be a choice of answers. */

@@ -111,7 +111,7 @@ export function addPlainRows(scan: Scan, source: Source, { from, to }: SourceSli
     const row = scan.row + 1;
     let end = at;
     if (codes[at] === 10 || codes[at] === 13) {
-      scan.lastBreak = scan.row = row;
+      scan.row = row;
     } else if (row < firstRow || row > lastRow || (row <= scan.lastListed && roles.has(row))) {
       end = addListedRow(scan, source, at);
     } else {

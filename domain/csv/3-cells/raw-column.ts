@@ -17,7 +17,8 @@ const EITHER_MARK = 2;
 export const OWN_MARK = 4;
 
 const LIST = /^([1-9]\d?),([1-9]\d?)$/;
-const ADDRESS = /^(?:(?:1?\d?\d|2[0-4]\d|25[0-5])(?:\.|$)){4}$/;
+/** A network address is text, though it has the form of thousands. */
+const ADDRESS = /^ *(?:(?:1?\d?\d|2[0-4]\d|25[0-5])(?:\.| *$)){4}$/;
 
 /** How the cells of a column are read. */
 export interface Reading {
@@ -46,7 +47,6 @@ export interface Evidence {
   list?: string;
   bare?: string;
   lists: number;
-  addresses: number;
   /** Cells with a number in them that were not read. */
   unread: number;
   readonly units: Map<string, UnitTally>;
@@ -68,8 +68,6 @@ export interface RawColumn {
   /** During a scan, only the first `kept` are values, and the rest is room for more. */
   values: number[];
   kept: number;
-  /** Values beyond the limit, which are not kept. */
-  overflow: number;
   words: number;
   gaps: number[];
   codes: readonly ColumnCode[];
@@ -77,8 +75,6 @@ export interface RawColumn {
   nextRow: number;
   formsSeen: number;
   isText: boolean;
-  /** Its least and greatest value, once they are known. */
-  range: { readonly min: number; readonly max: number } | null;
   /** The first cells that were neither empty nor numbers, by data row. */
   readonly skippedTexts: Map<number, string>;
   /** Its different texts, numbered as they came, and each row's, until there are too many. */
@@ -90,17 +86,15 @@ export function newColumn(reading: Reading): RawColumn {
   return {
     reading,
     markCode: reading.mark === "point" ? 46 : 44,
-    evidence: { lists: 0, addresses: 0, unread: 0, units: new Map() },
+    evidence: { lists: 0, unread: 0, units: new Map() },
     values: [],
     kept: 0,
-    overflow: 0,
     words: 0,
     gaps: [],
     codes: [],
     nextRow: 0,
     formsSeen: 0,
     isText: false,
-    range: null,
     skippedTexts: new Map(),
     spellings: new Map([["", 0]]),
     spellingByRow: [],
@@ -168,10 +162,6 @@ function noteUnit({ units }: Evidence, { unit, point }: WrittenNumber): void {
 
 function valueOf(column: RawColumn, number: WrittenNumber): number {
   const { mark, takesOtherMark, units } = column.reading;
-  if (Number.isNaN(number.point) && ADDRESS.test(number.digits)) {
-    column.evidence.addresses++;
-    return number[mark];
-  }
   if (number.unit !== "") {
     noteUnit(column.evidence, number);
     if (!units.includes(unitKey(number.unit))) {
@@ -205,7 +195,8 @@ export function addCell(column: RawColumn, cell: string, row: number): void {
     column.words++;
     return;
   }
-  const number = writtenNumber(cell);
+  const isAddress = column.reading.mark === "point" && cell.length > 12 && ADDRESS.test(cell);
+  const number = isAddress ? null : writtenNumber(cell);
   const value = number ? valueOf(column, number) : NaN;
   if (!Number.isNaN(value)) {
     column.isText = false;
@@ -224,10 +215,10 @@ export function addCell(column: RawColumn, cell: string, row: number): void {
 }
 
 /** The cells that hold a number, read or not. */
-export function numberCount({ values, overflow, evidence }: RawColumn): number {
-  return values.length + overflow + evidence.unread;
+export function numberCount({ values, evidence }: RawColumn): number {
+  return values.length + evidence.unread;
 }
 
 export function isNumeric(column: RawColumn): boolean {
-  return numberCount(column) > column.words && 2 * column.evidence.addresses <= numberCount(column);
+  return numberCount(column) > column.words;
 }

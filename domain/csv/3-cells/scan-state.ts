@@ -16,25 +16,24 @@ import { writtenNumber } from "./written-number";
 
 const MOST_NOTED = 500;
 
-/** The rows of one table, and how to read them. Rows are numbered from 1. */
-export interface ScanPlan {
-  readonly separator: Separator;
+/** Where a table lies in the file. Rows are numbered from 1. */
+export interface Frame {
+  /** Its place among the file's tables. */
+  readonly index: number;
   readonly firstRow: number;
   readonly lastRow: number;
   readonly names: Row;
   readonly width: number;
+}
+
+/** How to read a table's rows. */
+export interface ScanPlan extends Frame {
+  readonly separator: Separator;
   /** The rows whose role is known. The others are data unless they show otherwise. */
   readonly roles: ReadonlyMap<number, RowRole>;
   /** No other row is a note, a break or a header. */
   readonly isAllData: boolean;
   readonly readingOf: (column: number) => Reading;
-}
-
-/** A row with no number in it. */
-export interface TextRow {
-  readonly row: number;
-  readonly cells: Row;
-  readonly afterBreak: boolean;
 }
 
 export interface Scan {
@@ -48,13 +47,10 @@ export interface Scan {
   readonly rowNumbers: number[];
   /** The last row read. */
   row: number;
-  /** The last row that was blank, or a note. */
-  lastBreak: number;
   /** The first of the data rows that have words and no number. */
-  readonly textRows: TextRow[];
-  /** The first of the notes and repeated headers, with the reason, and how many there are. */
+  readonly textRows: number[];
+  /** The first of the notes and repeated headers, with the reason. */
   readonly dropped: Map<number, string>;
-  droppedCount: number;
   /** The first row whose cells may lie under the wrong names. */
   misfit: { readonly row: number; readonly cells: number } | null;
 }
@@ -67,10 +63,8 @@ export function newScan(plan: ScanPlan): Scan {
     columns: [],
     rowNumbers: [],
     row: 0,
-    lastBreak: -1,
     textRows: [],
     dropped: new Map(),
-    droppedCount: 0,
     misfit: null,
   };
 }
@@ -98,52 +92,31 @@ export function checkWidth(scan: Scan, cells: Row): void {
   }
 }
 
-/** A lone word is a note, unless it is the label of a row whose cells are empty. */
-function isNote(scan: Scan, cells: Row): boolean {
-  const { width } = scan.plan;
-  if (width < 2 || !isWord(cells[0])) {
-    return false;
-  }
-  const first = scan.columns[0];
-  const isLabel = cells.length >= width && !(first?.kept > first?.words);
-  return cells.length < width
-    ? cells.length === 1
-    : !isLabel && /\s/.test(cells[0].trim()) && isBlankRow(cells.slice(1));
-}
-
-function dropReason(scan: Scan, cells: Row): string {
-  const { names } = scan.plan;
-  if (names.length > 0 && names.every((name, c) => name.trim() === (cells[c] ?? "").trim())) {
-    return "repeats the header";
-  }
-  return isNote(scan, cells) ? "a note" : "";
+/** Words alone on their line, or alone in a column of numbers. */
+function isNote({ plan, columns: [first] }: Scan, cells: Row): boolean {
+  const isAmongNumbers = first?.kept > first?.words && /\S\s+\S/.test(cells[0]);
+  const isAlone = cells.length === 1 || (isAmongNumbers && isBlankRow(cells.slice(1)));
+  return plan.width > 1 && isAlone && isWord(cells[0]);
 }
 
 /** Says whether a row with no number stays among the data. */
 function keepTextRow(scan: Scan, cells: Row): boolean {
-  const { row } = scan;
-  const reason = dropReason(scan, cells);
-  if (reason === "") {
-    if (scan.textRows.length < MOST_NOTED && cells.some((cell) => isWord(cell))) {
-      scan.textRows.push({ row, cells, afterBreak: scan.lastBreak === row - 1 });
-    }
-    return true;
+  const { row, plan, dropped, textRows } = scan;
+  const isRepeat =
+    plan.names.length > 0 && plan.names.every((name, c) => name.trim() === (cells[c] ?? "").trim());
+  const isKept = !isRepeat && !isNote(scan, cells);
+  if (!isKept && dropped.size < MOST_NOTED) {
+    dropped.set(row, isRepeat ? "repeats the header" : "a note");
+  } else if (isKept && textRows.length < MOST_NOTED && cells.some((cell) => isWord(cell))) {
+    textRows.push(row);
   }
-  if (scan.droppedCount++ < MOST_NOTED) {
-    scan.dropped.set(row, reason);
-  }
-  scan.lastBreak = row;
-  return false;
+  return isKept;
 }
 
 function isData(scan: Scan, cells: Row): boolean {
   const role = scan.plan.roles.get(scan.row);
-  if (role) {
+  if (role || isBlankRow(cells)) {
     return role === "data";
-  }
-  if (isBlankRow(cells)) {
-    scan.lastBreak = scan.row;
-    return false;
   }
   return (
     scan.plan.isAllData ||

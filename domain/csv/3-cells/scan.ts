@@ -1,5 +1,7 @@
 import { MAX_VALUES } from "@/domain/limits";
 import type { DecimalMark } from "@/domain/numbers/token";
+import { VALUE_RANGE } from "@/domain/records/sample";
+import { Refusal } from "@/domain/refusal";
 import { columnMarks, type MarkChoice } from "./decimal-mark";
 import { addPlainRows } from "./plain-rows";
 import type { RawColumn, Reading } from "./raw-column";
@@ -21,16 +23,6 @@ const MOST_COPIES = 10_000;
 
 export interface SettledScan extends Scan {
   readonly marks: readonly MarkChoice[];
-}
-
-function trimOverflow(columns: readonly RawColumn[]): void {
-  for (const column of columns) {
-    if (column.kept > MOST_KEPT) {
-      column.overflow += column.kept - MOST_KEPT;
-      column.kept = MOST_KEPT;
-      column.gaps.length = Math.min(column.gaps.length, 2 * MOST_KEPT);
-    }
-  }
 }
 
 /**
@@ -70,8 +62,8 @@ function* scanRows(
     } else {
       addPlainRows(scan, source, slice);
     }
-    if (scan.rowNumbers.length > MOST_KEPT) {
-      trimOverflow(scan.columns);
+    if (scan.columns.some(({ kept }) => kept > MOST_KEPT)) {
+      throw new Refusal(`A column of this file is too long. A sample holds ${VALUE_RANGE}.`);
     }
     const hasMore = closeSlice(source, index, { to: slice.to, row: scan.row });
     yield slice.to / source.text.length;

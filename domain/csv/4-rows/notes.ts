@@ -2,6 +2,7 @@ import { filledCells, type Row } from "@/domain/csv/1-text/rows";
 import { cellsOfRow, cellsOfRows, type Source } from "@/domain/csv/1-text/source";
 import { isNumber, isWord } from "@/domain/csv/3-cells/cells";
 import type { Scan } from "@/domain/csv/3-cells/scan-state";
+import { writtenNumber } from "@/domain/csv/3-cells/written-number";
 import type { Finding } from "./table";
 
 const MOST_NOTES = 200;
@@ -15,7 +16,7 @@ function mayBeNote(cells: Row, { plan, columns }: Scan): boolean {
   const isSentence = isWord(text) && /\S\s+\S|:/.test(text.slice(0, 200));
   const isAlone = filledCells(cells) === (isNumber(first) ? 2 : 1);
   const isOdd = cells.length < plan.width || (cells.length < 3 && columns[0].kept > 1);
-  return (isSentence && isAlone) || (isWord(first) && isOdd);
+  return (isSentence && isAlone) || (isWord(first) && !writtenNumber(first) && isOdd);
 }
 
 /** Notes start with footnote 1, or with text that holds no value. */

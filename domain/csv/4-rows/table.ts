@@ -2,21 +2,11 @@ import { counted } from "@/domain/numbers/display";
 import { Refusal } from "@/domain/refusal";
 import { dropCodes } from "@/domain/csv/5-columns/missing-codes";
 import type { CsvOptions, RowRole } from "@/domain/csv/options";
-import type { Row } from "@/domain/csv/1-text/rows";
+import type { Frame } from "@/domain/csv/3-cells/scan-state";
 import { scanTable, type SettledScan } from "@/domain/csv/3-cells/scan";
 import type { Source } from "@/domain/csv/1-text/source";
 import { summaryRows } from "./summary-rows";
 import { closingNotes } from "./notes";
-
-/** Where a table lies in the file. */
-export interface Frame {
-  /** Its place among the file's tables. */
-  readonly index: number;
-  readonly firstRow: number;
-  readonly lastRow: number;
-  readonly names: Row;
-  readonly width: number;
-}
 
 export interface Job {
   readonly source: Source;

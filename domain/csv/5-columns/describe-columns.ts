@@ -54,7 +54,7 @@ export function columnName({ frame }: Table, c: number, unit: string = ""): stri
 }
 
 function problemOf(column: RawColumn, { mixed }: UnitProfile, { min, max }: Range): string | null {
-  const count = column.values.length + column.overflow;
+  const count = column.values.length;
   if (mixed.length > 0) {
     return `mixes units, such as ${mixed.map(quoted).join(" and ")}`;
   }
@@ -82,15 +82,14 @@ function isBesideTable({ scan: { columns }, frame }: Table, c: number): boolean 
 function doubtOf(table: Table, c: number, { unit, isPartial }: UnitProfile): string | null {
   const column = table.scan.columns[c];
   const { names } = table.frame;
-  const unnamed = c === 0 && names.length > 1 && /^(unnamed: 0|rownames)?$/i.test(names[0].trim());
-  if (unnamed && column.values.every(Number.isInteger)) {
+  const isUnnamed = names.length > 1 && /^(unnamed: \d+|rownames)?$/i.test(names[c]?.trim() ?? "");
+  const isIndex = (value: number, i: number): boolean =>
+    c === 0 ? Number.isInteger(value) : column.values[0] <= 1 && value === column.values[0] + i;
+  if (isUnnamed && column.values.every(isIndex)) {
     return "looks like row names";
   }
   if (column.words + column.evidence.unread > column.values.length) {
     return "is mostly text";
-  }
-  if (2 * column.evidence.addresses > column.values.length) {
-    return "looks like network addresses";
   }
   if (isPartial) {
     return `has cells with ${quoted(unit)} and cells without`;
@@ -112,9 +111,9 @@ function skippedCells(column: RawColumn, rowNumbers: readonly number[]): CsvColu
 
 function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
   const { columns, rowNumbers } = table.scan;
-  const { values, gaps, overflow, codes } = columns[c];
+  const { values, gaps, codes } = columns[c];
   const units = unitProfile(columns[c]);
-  const range = values.length > 0 ? (columns[c].range ?? rangeOf(values)) : { min: NaN, max: NaN };
+  const range = values.length > 0 ? rangeOf(values) : { min: NaN, max: NaN };
   const end = rowCountOf({ values, gaps });
   return {
     id: columnId(table.frame, c),
@@ -125,7 +124,7 @@ function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
     codes,
     problem: problemOf(columns[c], units, range),
     doubt: doubtOf(table, c, units),
-    skippedCount: rowNumbers.length - values.length - overflow,
+    skippedCount: rowNumbers.length - values.length,
     skipped: skippedCells(columns[c], rowNumbers),
   };
 }

@@ -1,7 +1,7 @@
 import { isNumeric } from "@/domain/csv/3-cells/raw-column";
 import { codesDoubt, type Doubt } from "@/domain/csv/6-preview/questions";
 
-import type { CsvColumn, DescribedColumn } from "./describe-columns";
+import type { DescribedColumn } from "./describe-columns";
 import { type Range, rangeOf } from "./missing-codes";
 
 /** Runs of one digit (99, −9.99, −0.99, 888, 9998), −1, and the ends of computers' number ranges. */
@@ -87,24 +87,13 @@ function* endCodes(
   return inner.set(code, placeOf(code, data, repeats(values, code)));
 }
 
-/** A total that leaves a code out does not add up, and is larger than the code, which it hides. */
-function* codesIn({ values, min, max }: CsvColumn): Generator<number, Map<number, Place>> {
-  const found = yield* endCodes(values, { min, max }, 0);
-  if (found.size > 0 || max <= 999 || ![...values.slice(0, 2), ...values.slice(-6)].includes(max)) {
-    return found;
-  }
-  const rest = values.filter((value) => value !== max);
-  const hidden = rangeOf(rest);
-  return hidden.max >= 999 ? yield* endCodes(rest, hidden, 1) : found;
-}
-
 /** One question for the file's codes. A column that has such a value among its others keeps it. */
 export function* suspectCodes(
   described: readonly DescribedColumn[],
 ): Generator<number, Doubt | undefined> {
   const places: Map<number, Place>[] = [];
   for (const { column } of described) {
-    places.push(yield* codesIn(column));
+    places.push(yield* endCodes(column.values, column, 0));
     yield 0;
   }
   const far = places.map((found, i) =>

@@ -1,18 +1,9 @@
 import { isBlankRow } from "@/domain/csv/1-text/rows";
-import { cellsOfRow } from "@/domain/csv/1-text/source";
+import { cellsOfRow, lastBefore } from "@/domain/csv/1-text/source";
 import type { Job, Table } from "@/domain/csv/4-rows/table";
 import { runToEnd } from "@/math";
 
 import type { FileRows, PreviewRow } from "./sheet";
-
-function isAmong(ascending: readonly number[], row: number): boolean {
-  let [low, high] = [0, ascending.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    [low, high] = ascending[middle] < row ? [middle + 1, high] : [low, middle];
-  }
-  return ascending[low] === row;
-}
 
 /** Every row of the file. One is parsed only when it is asked for. */
 export function previewRows(
@@ -26,7 +17,10 @@ export function previewRows(
     ...tables.flatMap(({ findings }) => findings.map(({ row, reason }) => [row, reason] as const)),
     ...Object.keys(options.rowRoles ?? {}).map((row) => [Number(row), "your choice"] as const),
   ]);
-  const isData = (row: number): boolean => tables.some(({ scan }) => isAmong(scan.rowNumbers, row));
+  const isData = (row: number): boolean =>
+    tables.some(
+      ({ scan: { rowNumbers } }) => rowNumbers[lastBefore(rowNumbers, Number, row + 1)] === row,
+    );
   const at = (number: number): PreviewRow => {
     const cells = runToEnd(cellsOfRow(source, number));
     const role = roles.get(number) === "header" ? "header" : isData(number) ? "data" : "leftOut";
