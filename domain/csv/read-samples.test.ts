@@ -221,10 +221,10 @@ test("a named code leaves a gap, and a row that is left out leaves none", () => 
   ]);
 });
 
-test("a long quoted cell is read, and refused once its row is over the limit", () => {
+test("a long quoted cell is read, and refused once it is longer than a spreadsheet holds", () => {
   const file = (lines) => `x,note\n1,"${'ab""\r\n'.repeat(lines)}"\n5,"${"b".repeat(lines)}"\n3,c`;
-  expect(ticked(file(10_000))).toEqual({ x: [1, 5, 3] });
-  expect(() => sheet(file(50_000))).toThrow("Row 2 is longer");
+  expect(ticked(file(5000))).toEqual({ x: [1, 5, 3] });
+  expect(() => sheet(file(50_000))).toThrow("Row 2 has a quotation mark that is not closed in");
 });
 
 test("skipped cells are reported by the file's row, and remembered as gaps", () => {

@@ -21,6 +21,8 @@ const HEAD_LINES = 300;
 const HEAD_LENGTH = 20_000;
 const LEAST_HEAD_LINES = 12;
 const LONGEST_ROW = 100_000;
+/** A slice, and the longest cell that Excel holds. */
+const LONGEST_QUOTED = SLICE_LENGTH + 32_767;
 const ENOUGH_DATA_LINES = 16;
 const QUOTED_TEXT = /^[^"]*(?:""[^"]*)*/;
 const BLANK = /^\s*(?::?[-=_]{3}[-=_+:\s]*)?$/;
@@ -107,12 +109,6 @@ export function sliceEnd(text: string, from: number): number {
   return lineEnd(text, Math.min(text.length, from + SLICE_LENGTH));
 }
 
-function tooLong(row: number): Refusal {
-  return new Refusal(
-    `Row ${row} is longer than the limit of 100,000 characters. Put each sample in a column, and close every quotation mark.`,
-  );
-}
-
 /** Whole rows from `from` on. A slice that ends inside a quoted cell goes on to that cell's end. */
 export function* parseSlice(
   text: string,
@@ -129,15 +125,18 @@ export function* parseSlice(
     if (!mayGoOn || errors[0].code !== "MissingQuotes") {
       throw new Refusal(`Row ${row} has a quotation mark that is not closed, or is out of place.`);
     }
-    const close = to + (QUOTED_TEXT.exec(text.slice(to, to + LONGEST_ROW))?.[0].length ?? 0);
-    if (close - from >= LONGEST_ROW && text.includes('"', close)) {
-      throw tooLong(row);
+    const close = to + (QUOTED_TEXT.exec(text.slice(to, from + LONGEST_QUOTED))?.[0].length ?? 0);
+    if (close >= from + LONGEST_QUOTED - 1 && text.includes('"', close)) {
+      throw new Refusal(`Row ${row} has a quotation mark that is not closed in 32,000 characters.`);
     }
     mayGoOn = /^"[\s,;|]?$/.test(text.slice(close, close + 2));
     to = mayGoOn ? lineEnd(text, close) : to;
     yield from / text.length;
   }
-  throw tooLong(first + looseRows(text.slice(from, from + SLICE_LENGTH), separator).length);
+  const row = first + looseRows(text.slice(from, from + SLICE_LENGTH), separator).length;
+  throw new Refusal(
+    `Row ${row} is longer than the limit of 100,000 characters. Put each sample in a column.`,
+  );
 }
 
 export function filledCells(row: Row): number {

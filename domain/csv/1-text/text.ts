@@ -53,6 +53,17 @@ function codesOf(text: string): Uint8Array {
   return codes;
 }
 
+function checkIsText(text: string): void {
+  if (BINARY.test(text.slice(0, 2000))) {
+    throw new Refusal(
+      "This is not a text file. If it is a workbook, save it as CSV first. If it is text, choose its encoding.",
+    );
+  }
+  if (text.trim() === "") {
+    throw new Refusal("This file is empty.");
+  }
+}
+
 /** The text with its line ends as they are, and a byte for each character. */
 export function* codedText(bytes: Uint8Array, options: CsvOptions): Generator<number, CodedText> {
   const encoding = options.encoding ?? BYTE_ORDERS[`${bytes[0]},${bytes[1]}`];
@@ -61,21 +72,14 @@ export function* codedText(bytes: Uint8Array, options: CsvOptions): Generator<nu
   for (let from = 0, at = 0; from < bytes.length;) {
     const part = bytes.subarray(from, pieceEnd(bytes, from, encoding));
     const text = ensureString(part, { encoding });
-    if (from === 0 && BINARY.test(text.slice(0, 2000))) {
-      throw new Refusal(
-        "This is not a text file. If it is a workbook, save it as CSV first. If it is text, choose its encoding.",
-      );
-    }
     codes.set(text.length === part.length ? part : codesOf(text), at);
     pieces.push(text);
     from += part.length;
     at += text.length;
     yield 0;
   }
-  if (pieces.every((text) => text.trim() === "")) {
-    throw new Refusal("This file is empty.");
-  }
   const whole = pieces.join("");
+  checkIsText(whole);
   codes[whole.length] = 10;
   // Excel's `sep=` line becomes an empty row, so that rows keep their numbers.
   const hint = EXCEL_HINT.exec(whole.slice(0, 10));

@@ -46,7 +46,7 @@ export function* innerHeaders(source: Source, scan: Scan): Generator<number, Inn
     const isUnderHeader =
       found[found.length - 1]?.row === row - 1 ||
       scan.dropped.get(row - 1) === "repeats the header";
-    if (isUnderHeader && !cells.some(isNumber) && namesColumns(cells, valued, true)) {
+    if (isUnderHeader && namesColumns(cells, valued, true)) {
       found.push({ row, cells, kind: "units or more headings" });
     } else if (
       place > 0 &&

@@ -188,6 +188,10 @@ function mayBeNumber(cell: string): boolean {
   return cell < ":" && cell.indexOf("-", 1) < 0;
 }
 
+function isAddress({ reading }: RawColumn, cell: string): boolean {
+  return reading.mark === "point" && cell.length > 12 && ADDRESS.test(cell);
+}
+
 /** Adds a cell that is not empty, and that the quick check did not read. */
 export function addCell(column: RawColumn, cell: string, row: number): void {
   const isKnown = column.spellings.size <= MOST_SPELLINGS && noteSpelling(column, cell, row);
@@ -195,8 +199,7 @@ export function addCell(column: RawColumn, cell: string, row: number): void {
     column.words++;
     return;
   }
-  const isAddress = column.reading.mark === "point" && cell.length > 12 && ADDRESS.test(cell);
-  const number = isAddress ? null : writtenNumber(cell);
+  const number = isAddress(column, cell) ? null : writtenNumber(cell);
   const value = number ? valueOf(column, number) : NaN;
   if (!Number.isNaN(value)) {
     column.isText = false;

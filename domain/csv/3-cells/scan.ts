@@ -4,7 +4,7 @@ import { VALUE_RANGE } from "@/domain/records/sample";
 import { Refusal } from "@/domain/refusal";
 import { columnMarks, type MarkChoice } from "./decimal-mark";
 import { addPlainRows } from "./plain-rows";
-import type { RawColumn, Reading } from "./raw-column";
+import type { Reading } from "./raw-column";
 import { addRow, newScan, type Scan, type ScanPlan } from "./scan-state";
 import {
   closeSlice,
