@@ -62,3 +62,10 @@ export { type BoxPlot, boxPlot } from "./sample/box-plot";
 export { quartiles } from "./sample/quartiles";
 export { type RoundedFitTests, roundedFitTests } from "./inference/rounded-fit-tests";
 export { findTies, type Ties } from "./sample/ties";
+export {
+  type FTest,
+  type GroupTests,
+  groupTests,
+  type PairDifference,
+  pairwiseDifferences,
+} from "./inference/groups";

@@ -4,6 +4,7 @@ import { savedHistogramSchema } from "@/domain/records/saved-histogram";
 
 import { boxChart, boxPlotSchema } from "./box-chart";
 import { cumulativePlot, histogramPlot } from "./fit-plots";
+import { groupChart, groupPlotSchema } from "./group-chart";
 import { intervalChart } from "./interval-chart";
 import { intervalPlotSchema } from "./interval-layout";
 import { plotChart } from "./plot-chart";
@@ -16,6 +17,7 @@ const points = z.array(z.tuple([z.number(), z.number()]));
 /** A chart as data, which a report can store. */
 export const chartSpecSchema = z.discriminatedUnion("kind", [
   intervalPlotSchema,
+  groupPlotSchema,
   z.object({ kind: z.literal("histogram"), histogram: savedHistogramSchema }),
   /** Each step is a value and the share of the sample at or below it. */
   z.object({ kind: z.literal("cdf"), histogram: savedHistogramSchema, steps: points }),
@@ -29,6 +31,7 @@ export type ChartSpec = z.infer<typeof chartSpecSchema>;
 
 export const CHART_TITLES: Record<ChartSpec["kind"], string> = {
   interval: "Confidence intervals",
+  groups: "Intervals by group",
   histogram: "Histogram",
   cdf: "Empirical and fitted CDF",
   qq: "Normal Q-Q plot",
@@ -40,6 +43,8 @@ export function chartOf(spec: ChartSpec): Chart {
   switch (spec.kind) {
     case "interval":
       return intervalChart(spec);
+    case "groups":
+      return groupChart(spec);
     case "histogram":
       return plotChart(histogramPlot(spec.histogram));
     case "cdf":

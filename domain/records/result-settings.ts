@@ -9,6 +9,7 @@ export const resultKindSchema = z.enum([
   "hypothesis",
   "factorization",
   "comparison",
+  "groups",
   "sampleSize",
 ]);
 

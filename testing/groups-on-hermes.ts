@@ -1,0 +1,7 @@
+// The entry that math/inference/groups.test.ts bundles and runs on the Hermes VM.
+import { groupErrors } from "@/math/testing/group-errors";
+
+declare const INPUT;
+declare function print(line: string): void;
+
+print(JSON.stringify(groupErrors(INPUT).map(String)));
