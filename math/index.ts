@@ -9,6 +9,12 @@ export {
 } from "./inference/intervals";
 export { criticalValues } from "./inference/critical-values";
 export { differenceInterval, differenceTest, meanDifference } from "./inference/difference";
+export {
+  driftInterval,
+  type DriftIntervals,
+  driftIntervalsFor,
+  driftTest,
+} from "./inference/drift";
 export type { Estimate } from "./inference/estimate";
 export {
   type Proportion,

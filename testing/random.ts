@@ -30,3 +30,9 @@ export function seededRandom(seed: number): Random {
 export function draw<T>(count: number, next: (index: number) => T): T[] {
   return Array.from({ length: count }, (_, index) => next(index));
 }
+
+/** A stationary normal series with mean 0, SD 1 and this correlation between neighbours. */
+export function seriesFrom({ normal }: Random, count: number, serial: number): number[] {
+  let value = normal();
+  return draw(count, () => (value = serial * value + Math.sqrt(1 - serial ** 2) * normal()));
+}

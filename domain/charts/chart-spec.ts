@@ -9,6 +9,7 @@ import { intervalChart } from "./interval-chart";
 import { intervalPlotSchema } from "./interval-layout";
 import { plotChart } from "./plot-chart";
 import { qqPlot } from "./qq-plot";
+import { runPlot, runPlotSchema } from "./run-plot";
 import { screePlot } from "./scree-plot";
 import type { Chart } from "./svg-canvas";
 
@@ -24,6 +25,7 @@ export const chartSpecSchema = z.discriminatedUnion("kind", [
   /** Each point is a normal score and a value. */
   z.object({ kind: z.literal("qq"), mean: z.number(), sd: z.number(), points }),
   boxPlotSchema,
+  runPlotSchema,
   z.object({ kind: z.literal("scree"), eigenvalues: z.array(z.number()) }),
 ]);
 
@@ -36,6 +38,7 @@ export const CHART_TITLES: Record<ChartSpec["kind"], string> = {
   cdf: "Empirical and fitted CDF",
   qq: "Normal Q-Q plot",
   box: "Box plot",
+  run: "Run chart",
   scree: "Scree chart",
 };
 
@@ -53,6 +56,8 @@ export function chartOf(spec: ChartSpec): Chart {
       return plotChart(qqPlot(spec));
     case "box":
       return boxChart(spec);
+    case "run":
+      return plotChart(runPlot(spec));
     case "scree":
       return plotChart(screePlot(spec.eigenvalues));
   }

@@ -1,5 +1,7 @@
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { runPoints } from "@/domain/charts/run-plot";
 import { OUT_OF_RANGE } from "@/domain/numbers/display";
+import { rowNoun, usedCells } from "@/domain/tables/column";
 import {
   type BoxPlot,
   type Extent,
@@ -52,11 +54,14 @@ function orderRows({ min, max, sd }: Summary, box: Outcome<BoxPlot>): Cell[][] {
   ];
 }
 
-export function descriptivesReport({
-  provenance,
-  summary,
-  ...sample
-}: Pick<LoadedSample, "provenance" | "summary" | "box">): Report {
+function runChart(sample: LoadedSample): Report["charts"] {
+  const { n, mean, sd } = sample.summary;
+  const noun = rowNoun(sample.record);
+  return sd > 0 ? [{ kind: "run", mean, n, noun, points: runPoints(usedCells(sample), n) }] : [];
+}
+
+export function descriptivesReport(sample: LoadedSample): Report {
+  const { provenance, summary } = sample;
   const { sources, facts } = provenance;
   const { n, mean, sd, min } = summary;
   const box = sample.box();
@@ -82,7 +87,10 @@ export function descriptivesReport({
     params: facts,
     headline: ["mean ", meanCell(summary, sd / Math.sqrt(n)), " · s ", sd],
     tables: [tableOf("", ["Statistic", "Value"], rows)],
-    charts: isUnavailable(box) ? [] : [{ kind: "box", ...box }],
+    charts: [
+      ...(isUnavailable(box) ? [] : [{ kind: "box" as const, ...box }]),
+      ...runChart(sample),
+    ],
     notes: [],
   };
 }
