@@ -1,12 +1,26 @@
 import { type ContentsByFolder, type FolderContents, unlessSame } from "./folder-contents";
 import type { SampleRecord, TableRecord } from "./index-records";
 import { claimName, listName, namesOf } from "./names";
+import { sourceIdsOf, sourcesById } from "./sources";
 
 export function tableOfSample(
   all: ContentsByFolder,
   sample: SampleRecord,
 ): TableRecord | undefined {
   return all[sample.folderId]?.tables.find(({ id }) => id === sample.tableId);
+}
+
+/** The imported files behind these samples, however far back they were derived. */
+export function sourceFileNames(all: ContentsByFolder, samples: readonly SampleRecord[]): string[] {
+  const behind = new Set(samples);
+  for (const sample of behind) {
+    for (const source of sourceIdsOf(sample).map((id) => sourcesById(all).get(id))) {
+      if (source && "tableId" in source) {
+        behind.add(source);
+      }
+    }
+  }
+  return [...new Set([...behind].flatMap((sample) => tableOfSample(all, sample)?.fileName ?? []))];
 }
 
 /** In the order of its columns. */

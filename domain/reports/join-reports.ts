@@ -27,6 +27,7 @@ export function joinReports(parts: readonly (Report | null | undefined)[]): Repo
       ),
     ),
     charts: reports.flatMap(({ charts }) => charts),
+    conclusion: reports.find(({ conclusion }) => conclusion)?.conclusion,
     caution: reports.find(({ caution }) => caution)?.caution,
     notes: reports.flatMap(({ notes }) => notes),
   };

@@ -1,8 +1,10 @@
 import { CHART_TITLES, chartOf, type ChartSpec } from "@/domain/charts/chart-spec";
 import { PRINT_THEME } from "@/domain/charts/print-theme";
 import { escapeMarkup } from "@/domain/escape-markup";
+import { showTime } from "@/domain/numbers/display";
 
 import type { CellKind, ShownReport, ShownTable } from "./report";
+import { STALE_NOTE, staleTitle } from "./staleness";
 
 /** Wider tables are printed in parts, each with the first column, so that no figure is cut off. */
 const COLUMNS_PER_PART = 8;
@@ -15,7 +17,8 @@ const STYLE = `
   h1 { font-size: 16pt; margin: 0 }
   h2 { font-size: 11.5pt; margin: 12pt 0 4pt; padding-bottom: 2pt; border-bottom: 1px solid #000; break-after: avoid }
   h1, p, th { overflow-wrap: anywhere }
-  p { margin: 4pt 0 }
+  p { margin: 4pt 0; white-space: pre-line }
+  aside { margin: 6pt 0; padding: 3pt 8pt; border-left: 3pt solid #000; font-weight: bold; overflow-wrap: anywhere }
   section { break-inside: avoid }
   section.long { break-inside: auto }
   table, figure { display: inline-table; vertical-align: top; margin: 6pt 12pt 6pt 0; border-collapse: collapse; font-size: 9pt }
@@ -36,6 +39,8 @@ export interface PageSection {
   readonly heading?: string;
   /** Sentences that come before the figures. */
   readonly lead?: readonly string[];
+  /** Set off from the lead, which they qualify. */
+  readonly cautions?: readonly string[];
   readonly tables?: readonly ShownTable[];
   readonly charts?: readonly ChartSpec[];
   readonly notes?: readonly string[];
@@ -71,6 +76,7 @@ function chartHtml(spec: ChartSpec): string {
 function sectionHtml({
   heading,
   lead = [],
+  cautions = [],
   tables = [],
   charts = [],
   notes = [],
@@ -79,6 +85,7 @@ function sectionHtml({
   const parts = [
     tag("h2", heading),
     ...lead.map((line) => tag("p", line)),
+    ...cautions.map((line) => tag("aside", line)),
     ...tables.map(tableHtml),
     charts.length > 1
       ? `<div>${charts.map(chartHtml).join("")}</div>`
@@ -97,6 +104,43 @@ export function pageHtml(
   const head = `<meta charset="utf-8">${tag("title", title)}<style>${STYLE}</style>`;
   const body = tag("h1", title) + tag("p", subtitle) + sections.map(sectionHtml).join("");
   return `<!doctype html><html lang="en"><head>${head}</head><body>${body}</body></html>`;
+}
+
+/** A page to hand in. */
+export interface ReportPage {
+  readonly title: string;
+  /** Such as "50 values". */
+  readonly subtitle: string;
+  readonly conclusion: readonly string[];
+  readonly cautions: readonly string[];
+  readonly sections: readonly PageSection[];
+}
+
+interface PageOrigin {
+  readonly stale: boolean;
+  readonly fileNames: readonly string[];
+  /** The user's own words; may be empty. */
+  readonly note: string;
+}
+
+export function reportPageHtml(
+  { title, subtitle, conclusion, cautions, sections }: ReportPage,
+  { stale, fileNames, note }: PageOrigin,
+): string {
+  const files = fileNames.length > 0 && `Source: ${fileNames.join(", ")}`;
+  return pageHtml(
+    stale ? staleTitle(title) : title,
+    [subtitle, files, showTime(new Date().toISOString())].filter(Boolean).join(" · "),
+    [
+      {
+        heading: "Conclusion",
+        lead: conclusion,
+        cautions: stale ? [STALE_NOTE, ...cautions] : cautions,
+      },
+      ...(note.trim() ? [{ heading: "Note", lead: [note.trim()] }] : []),
+      ...sections,
+    ],
+  );
 }
 
 export function printPage({ title, subtitle, tables, charts, notes }: ShownReport): string {

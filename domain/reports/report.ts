@@ -54,7 +54,9 @@ export const reportSchema = z.object({
   headline: z.array(cellSchema),
   tables: z.array(tableSchema),
   charts: z.array(chartSpecSchema),
-  /** The first note, piece by piece, so that its figures are rounded only when it is shown. */
+  /** What the result shows, in the user's names. It leads the notes. */
+  conclusion: z.array(cellSchema).optional(),
+  /** The next note, piece by piece, so that its figures are rounded only when it is shown. */
   caution: z.array(cellSchema).optional(),
   notes: z.array(z.string()),
 });
@@ -153,8 +155,9 @@ export function showFacts(facts: Report["params"], decimals: number): string {
   return facts.map(([label, cell]) => `${label}:\u00a0${showCell(cell, decimals)}`).join(" · ");
 }
 
-export function showNotes({ caution, notes }: Report, decimals: number): string[] {
-  return caution ? [showLine(caution, decimals), ...notes] : notes;
+export function showNotes({ conclusion, caution, notes }: Report, decimals: number): string[] {
+  const lines = [conclusion, caution].flatMap((line) => (line ? showLine(line, decimals) : []));
+  return [...lines, ...notes];
 }
 
 /** A factorization's notes qualify its solution. Those of other results explain them. */
