@@ -10,6 +10,7 @@ import { ShieldedWindow, TapShieldProvider } from "@/shared/components/tap-shiel
 import { AnalysisScreen } from "@/features/analysis/screens/analysis-screen";
 import { ComparisonScreen } from "@/features/analysis/screens/comparison-screen";
 import { FitScreen } from "@/features/analysis/screens/fit-screen";
+import { GroupsScreen } from "@/features/analysis/screens/groups-screen";
 import { SummaryScreen } from "@/features/analysis/screens/summary-screen";
 import { ValuesScreen } from "@/features/analysis/screens/values-screen";
 import { CsvPreviewScreen } from "@/features/csv-import/screens/csv-preview-screen";
@@ -77,6 +78,7 @@ export function Navigators(): ReactElement {
         <Stack.Screen name="Table" component={TableScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="Groups" component={GroupsScreen} />
         <Stack.Screen name="Fit" component={FitScreen} />
         <Stack.Screen name="CsvPreview" component={CsvPreviewScreen} />
         <Stack.Screen name="Correlation" component={CorrelationScreen} />

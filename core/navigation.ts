@@ -21,6 +21,8 @@ export type StackParams = {
   Table: { tableId: string };
   Summary: undefined;
   Comparison: { sampleIds: readonly string[] };
+  /** One sample by a column of its table, or several samples as the groups. */
+  Groups: { sampleIds: readonly string[] };
   Fit: { sampleId: string };
   CsvPreview: { target: "samples" | "matrix" };
   /** With a `matrixId`, that matrix is built again. */

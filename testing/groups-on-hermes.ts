@@ -1,5 +1,5 @@
 // The entry that math/inference/groups.test.ts bundles and runs on the Hermes VM.
-import { groupErrors } from "@/math/testing/group-errors";
+import { groupErrors } from "./group-errors";
 
 declare const INPUT;
 declare function print(line: string): void;

@@ -45,7 +45,7 @@ export function useReportCharts(
   const shareable = useChartSharing();
   const decimals = useDecimals();
   const { charts, sources, kind, params, notes } = report ?? {};
-  const names = sources?.map(({ name }) => name).join(" − ") ?? "";
+  const names = sources?.map(({ name }) => name).join(kind === "groups" ? ", " : " − ") ?? "";
   return useMemo(
     () =>
       (charts ?? []).map((spec) => {

@@ -4,9 +4,9 @@ import { hasHermes, runOnHermes } from "@/scripts/hermes";
 import { assertProperty, expectClose } from "@/testing/assertions";
 import generated from "@/testing/fixtures/reference/groups-generated.json";
 import reference from "@/testing/fixtures/reference/groups.json";
+import { groupErrors } from "@/testing/group-errors";
 
 import { differenceTest, groupTests, pairwiseDifferences, summarize } from "../index";
-import { groupErrors } from "../testing/group-errors";
 
 // The generated cases are random groups, answered by R's oneway.test and t.test.
 const cases = [...reference.groups, ...generated];

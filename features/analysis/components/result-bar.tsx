@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { isSaved, saveHistogram, saveResult } from "@/core/library/saved";
 import { useActiveFolder, useServices } from "@/core/state/services";
 import { useReportExporter } from "@/core/state/use-export-actions";
-import type { SampleRecord } from "@/domain/records/index-records";
+import type { GroupColumnRecord, SampleRecord } from "@/domain/records/index-records";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
 import type { Report } from "@/domain/reports/report";
 import { StaleContext } from "@/features/analysis/hooks/use-staleness";
@@ -18,7 +18,7 @@ interface ResultBarProps {
   /** With it, the report lacks what that field should give, so none of it may leave the screen. */
   readonly refused?: RefusedField | null;
   /** In the order of the report's own. */
-  readonly sources: readonly SampleRecord[];
+  readonly sources: readonly (SampleRecord | GroupColumnRecord)[];
   /** With it, Save keeps this histogram of the first source, in place of the report. */
   readonly histogram?: SavedHistogram | null;
 }
@@ -50,7 +50,7 @@ export function ResultBar({
         isSaved={isSaved(contents, histogram ?? report, sources)}
         saveLabel={histogram ? "Save histogram" : undefined}
         save={() =>
-          histogram
+          histogram && "n" in sources[0]
             ? saveHistogram(library, sources[0], histogram)
             : saveResult(library, folder.id, { report, sources })
         }

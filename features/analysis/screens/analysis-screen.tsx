@@ -4,6 +4,7 @@ import type { ScreenProps } from "@/core/navigation";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { showSampleSize } from "@/domain/numbers/display";
 import { OpenSection } from "@/features/analysis/components/analysis-sections";
+import { ByGroupLink } from "@/features/analysis/components/by-group-link";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { ResultBar } from "@/features/analysis/components/result-bar";
 import { SECTIONS, useAnalysis } from "@/features/analysis/hooks/use-analysis";
@@ -51,6 +52,7 @@ function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
         )
       }
     >
+      <ByGroupLink sample={record} />
       <OpenSection sample={sample} view={view} />
       <SavedList rows={view.saved} onOpen={view.openSaved} />
     </FiguresPage>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
+import { MAX_GROUPS, MAX_VARIABLES, MIN_GROUPS, MIN_VARIABLES } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
 import type { Selection } from "@/features/samples/hooks/use-selection";
 import { ButtonRow } from "@/shared/components/button-row";
@@ -52,7 +52,7 @@ export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
           grow
           variant="outlined"
           label="Compare"
-          disabled={count !== 2}
+          disabled={count < MIN_GROUPS || count > MAX_GROUPS}
           onPress={selection.compare}
         />
       </ButtonRow>
@@ -60,7 +60,7 @@ export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
         <ThemedText
           variant="small"
           color="secondary"
-        >{`For a matrix, pick ${MIN_VARIABLES} to ${MAX_VARIABLES}.`}</ThemedText>
+        >{`For a matrix or a comparison, pick ${MIN_VARIABLES} to ${MAX_VARIABLES}.`}</ThemedText>
       )}
     </>
   );

@@ -114,7 +114,8 @@ export function useSelection(shown: readonly SampleRecord[]): Selection {
       }),
     stopAsking: () => setDeletion(null),
     cancel,
-    compare: () => stack.navigate("Comparison", { sampleIds: chosen }),
+    compare: () =>
+      stack.navigate(chosen.length > 2 ? "Groups" : "Comparison", { sampleIds: chosen }),
     build: () => stack.navigate("Correlation", { sampleIds: chosen }),
   };
 }

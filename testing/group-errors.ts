@@ -1,4 +1,4 @@
-import { groupTests, pairwiseDifferences, summarize } from "../index";
+import { groupTests, pairwiseDifferences, summarize } from "@/math";
 
 /** The relative error of every figure of these reference cases. It runs on Hermes too. */
 export function groupErrors(cases) {
