@@ -1,5 +1,5 @@
 export { cdf, density, type Distribution, quantile, upperTail } from "./distributions/distribution";
-export { intervalWarning } from "./inference/interval-warning";
+export { type IntervalWarnings, intervalWarnings } from "./inference/interval-warning";
 export {
   type Interval,
   type MeanInterval,

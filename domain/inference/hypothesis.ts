@@ -23,6 +23,7 @@ import {
   zTest,
 } from "@/math";
 
+import { withDriftCaution } from "./drift-caution";
 import { dfCell } from "./interval-method";
 import { binaryProportion, reportLine, type Study, type StudyData } from "./study";
 
@@ -195,7 +196,7 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
   const { rows, figures, notes } = findingOf(method, hypothesis, claim);
   const usesSigma = about === "mean" && sigma !== null;
   const known = sigmaFact(usesSigma ? sigma : null);
-  const report: Report = {
+  const plain: Report = {
     kind: "hypothesis",
     title: method.title,
     sources: study.sources,
@@ -206,6 +207,7 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
     charts: [],
     notes,
   };
+  const report = about === "sd" ? plain : withDriftCaution(study, plain);
   const seen =
     study.kind === "proportion"
       ? `${counted(study.proportion.successes, "success", "successes")}, `

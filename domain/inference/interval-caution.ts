@@ -1,84 +1,67 @@
-import { showCount, showLevel } from "@/domain/numbers/display";
+import { showLevel } from "@/domain/numbers/display";
 import { ZERO_VARIANCE_NOTE } from "@/domain/reports/descriptives";
-import { type Cell, exactCell } from "@/domain/reports/report";
-import type { rowNoun } from "@/domain/tables/column";
-import {
-  farthestValue,
-  intervalWarning,
-  isUnavailable,
-  type Outcome,
-  type Proportion,
-  summarize,
-  type Summary,
-} from "@/math";
+import { type Cell, countCell, exactCell, showLine } from "@/domain/reports/report";
+import { isUnavailable } from "@/math";
 
+import { driftCaution } from "./drift-caution";
 import { computeInterval, type IntervalChoices } from "./interval-method";
 import { limitCells, limitsLine } from "./limits";
-import { binaryProportion, PARAMETERS, type Study } from "./study";
+import { signsOf } from "./signs";
+import { PARAMETERS, type Study } from "./study";
 
 export interface Caution {
   readonly text: readonly Cell[];
-  /** The row of the value that the caution names. */
-  readonly outlier?: number;
+  /** The values that it names: their rows, and words for them such as "rows 3 and 6". */
+  readonly outliers?: NamedRows;
+}
+
+export interface NamedRows {
+  readonly rows: readonly number[];
+  readonly name: string;
 }
 
 /** A value's row, as in the editor, where blanks and excluded values count too. */
 export type Numbering = (index: number) => number;
 
-export type RowNoun = ReturnType<typeof rowNoun>;
+export type RowNoun = "row" | "value" | "pair";
 
-/** What the values show, whatever the level. Finding it takes passes over them. */
-export interface Signs {
-  readonly binary: Proportion | null;
-  readonly isSkewed: boolean;
-  readonly outlier: {
-    readonly row: number;
-    readonly noun: RowNoun;
-    readonly value: number;
-    readonly rest: Outcome<Summary>;
-  } | null;
+/** "a", "a and b", or "a, b and c". */
+function listed(cells: readonly Cell[]): Cell[] {
+  return cells.flatMap((cell, i) =>
+    i === 0 ? [cell] : [i === cells.length - 1 ? " and " : ", ", cell],
+  );
 }
 
-export function signsOf(study: Study, rowOf: Numbering, noun: RowNoun): Signs {
-  const observed = "observed" in study ? study.observed : undefined;
-  const binary = observed && study.kind === "mean" ? binaryProportion(observed) : null;
-  const warning = observed && !binary ? intervalWarning(observed.summary) : null;
-  if (!observed || warning !== "outlier") {
-    return { binary, isSkewed: warning === "skew", outlier: null };
+export function outlierRows(study: Study, rowOf: Numbering, noun: RowNoun): NamedRows | null {
+  const rows = signsOf(study).outliers?.indexes.map((index) => rowOf(index));
+  if (!rows) {
+    return null;
   }
-  const { values, summary } = observed;
-  const index = farthestValue(values, summary);
-  const rest = summarize(values.slice(0, index).concat(values.slice(index + 1)));
-  return {
-    binary,
-    isSkewed: false,
-    outlier: { row: rowOf(index), noun, value: values[index], rest },
-  };
+  const numbers = showLine(listed(rows.map((row) => countCell(row + 1))), 0);
+  return { rows, name: `${noun}${rows.length > 1 ? "s" : ""} ${numbers}` };
 }
 
-function outlierCaution(
-  study: Study,
-  choices: IntervalChoices,
-  { row, noun, value, rest }: NonNullable<Signs["outlier"]>,
-): Caution {
-  const without = isUnavailable(rest)
-    ? rest
-    : computeInterval({ kind: "mean", estimate: rest }, choices);
-  const isPaired = study.kind === "paired";
-  const named: Cell[] = isPaired
-    ? ["One difference, ", value]
-    : [`${noun === "row" ? "Row" : "Value"} ${showCount(row + 1)}, `, exactCell(value)];
+function outlierText(study: Study, choices: IntervalChoices, { name }: NamedRows): Cell[] {
+  const { outliers } = signsOf(study);
+  const values = "observed" in study && study.observed?.values;
+  if (!outliers || !values) {
+    return [];
+  }
+  const far = outliers.indexes.map((index) => values[index]);
+  const [plural, lie, them] = far.length > 1 ? ["s", "lie", "them"] : ["", "lies", "it"];
+  const named =
+    study.kind === "paired"
+      ? [`The difference${plural} in ${name}, `, ...listed(far)]
+      : [`${name[0].toUpperCase()}${name.slice(1)}, `, ...listed(far.map(exactCell))];
+  const without = computeInterval({ kind: "mean", estimate: outliers.rest.summary }, choices);
   const instead = isUnavailable(without)
     ? []
     : [
-        " Without it: ",
+        ` Without ${them}: `,
         ...limitsLine(limitCells(without), choices.side, PARAMETERS[study.kind].symbol),
         ".",
       ];
-  return {
-    text: [...named, ", lies far from the rest.", ...instead],
-    outlier: isPaired ? undefined : row,
-  };
+  return [...named, `, ${lie} far from the rest.`, ...instead];
 }
 
 function flatCaution(study: Study, sigma: number | null): Caution | null {
@@ -108,18 +91,25 @@ function flatCaution(study: Study, sigma: number | null): Caution | null {
 export function intervalCaution(
   study: Study,
   choices: IntervalChoices,
-  { binary, isSkewed, outlier }: Signs,
+  outliers: NamedRows | null,
 ): Caution | null {
-  if (outlier) {
-    return outlierCaution(study, choices, outlier);
+  const { binary, isSkewed, drift } = signsOf(study);
+  const isLow = `the true level may be below ${showLevel(choices.confidence)}`;
+  const hasSecondLine = choices.sigma === null;
+  const drifting = driftCaution(
+    study,
+    hasSecondLine ? "use the interval that allows for drift" : isLow,
+  );
+  if (outliers) {
+    const text = outlierText(study, choices, outliers);
+    return { text: drift ? [...text, " ", ...drifting] : text, outliers };
+  }
+  if (drift) {
+    return { text: drifting };
   }
   if (isSkewed) {
-    const advice = choices.sigma === null ? " The interval that allows for skew is safer." : "";
-    return {
-      text: [
-        `These values are skewed for their number, so the true level may be below ${showLevel(choices.confidence)}.${advice}`,
-      ],
-    };
+    const advice = hasSecondLine ? " The interval that allows for skew is safer." : "";
+    return { text: [`These values are skewed for their number, so ${isLow}.${advice}`] };
   }
   const asProportion = binary && {
     text: [

@@ -13,13 +13,14 @@ import {
 } from "@/domain/reports/report";
 import { type Alternative, isUnavailable, type Outcome } from "@/math";
 
+import { driftFacts } from "./drift-caution";
 import {
   type Caution,
   intervalCaution,
+  type NamedRows,
   type Numbering,
+  outlierRows,
   type RowNoun,
-  type Signs,
-  signsOf,
 } from "./interval-caution";
 import {
   computeInterval,
@@ -28,7 +29,8 @@ import {
   type WorkingStep,
 } from "./interval-method";
 import { limitCells, limitsLine, proportionCells } from "./limits";
-import { otherIntervals } from "./other-intervals";
+import { FOR_DRIFT, otherIntervals } from "./other-intervals";
+import { signsOf } from "./signs";
 import { PARAMETERS, reportLine, type Study } from "./study";
 
 export const SIDE_NAMES: Record<Alternative, string> = {
@@ -139,6 +141,7 @@ function reportOf(
         showLevel(confidence) + (side === "twoSided" ? "" : `, ${SIDE_NAMES[side].toLowerCase()}`),
       ],
       ...known,
+      ...driftFacts(study),
     ],
     headline: [...headline, ...sigmaPhrase(known)],
     tables: [
@@ -158,7 +161,7 @@ function reportOf(
 /** What does not depend on the choices, and takes a pass over the values. */
 export interface IntervalContext {
   readonly data: IntervalPlot["data"];
-  readonly signs: Signs;
+  readonly outliers: NamedRows | null;
 }
 
 export function intervalContext(
@@ -169,7 +172,7 @@ export function intervalContext(
   const observed = "observed" in study ? study.observed : undefined;
   return {
     data: observed ? spreadOf(observed.values, observed.summary) : null,
-    signs: signsOf(study, rowOf, noun),
+    outliers: outlierRows(study, rowOf, noun),
   };
 }
 
@@ -184,7 +187,8 @@ function estimateCell(study: Study, { estimate, resolution }: MethodResult): Cel
  * The mean of 0s and 1s is a proportion. It stays a mean where the user gave σ, and where the
  * values are all equal, since zero variance is specified to give zero width.
  */
-function leadingStudy(study: Study, { sigma }: IntervalChoices, { binary }: Signs): Study {
+function leadingStudy(study: Study, { sigma }: IntervalChoices): Study {
+  const { binary } = signsOf(study);
   const hasBoth = binary && binary.successes > 0 && binary.successes < binary.n;
   return hasBoth && sigma === null ? { ...study, kind: "proportion", proportion: binary } : study;
 }
@@ -192,9 +196,9 @@ function leadingStudy(study: Study, { sigma }: IntervalChoices, { binary }: Sign
 export function intervalResult(
   given: Study,
   choices: IntervalChoices,
-  { data, signs }: IntervalContext,
+  { data, outliers }: IntervalContext,
 ): Outcome<IntervalResult> {
-  const study = leadingStudy(given, choices, signs);
+  const study = leadingStudy(given, choices);
   const main = computeInterval(study, choices);
   if (isUnavailable(main)) {
     return main;
@@ -205,15 +209,20 @@ export function intervalResult(
   const estimate = estimateCell(study, main);
   const cells = study.kind === "proportion" ? proportionCells(main) : limitCells(main);
   const limits = limitsLine(cells, side, symbol);
-  const others = otherIntervals(study, choices, { ...main, ...signs, given });
+  const others = otherIntervals(study, choices, { ...main, given });
   const kindOfLimits = side === "twoSided" ? "CI" : SIDE_NAMES[side].toLowerCase();
   const headline = [`${level} ${kindOfLimits} `, ...limits, study === given ? "" : " (Wilson)"];
   const shared = {
-    caution: intervalCaution(study, choices, signs),
+    caution: intervalCaution(given, choices, outliers),
     plot: plotOf(study, choices, { estimate: main.estimate, data }),
   };
   const rows = [{ label, cells }, ...others].map((row) => [row.label, estimate, ...row.cells]);
-  const report = reportOf(study, choices, { ...shared, main, rows, headline });
+  const report = reportOf(given, choices, { ...shared, main, rows, headline });
+  const forDrift = others.flatMap((other) =>
+    other.label === FOR_DRIFT
+      ? [", allowing for drift ", ...limitsLine(other.cells, side, symbol)]
+      : [],
+  );
   return {
     ...shared,
     title: `Interval for the ${noun}`,
@@ -231,7 +240,7 @@ export function intervalResult(
     method: main.method,
     meaning: meaningOf(study, level),
     working: main.working,
-    line: reportLine(study, report, [`${noun} `, estimate, ", ", ...headline]),
+    line: reportLine(study, report, [`${noun} `, estimate, ", ", ...headline, ...forDrift]),
     report,
   };
 }

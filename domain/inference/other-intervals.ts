@@ -8,36 +8,51 @@ import {
   waldInterval,
 } from "@/math";
 
-import type { Signs } from "./interval-caution";
 import { computeInterval, type IntervalChoices } from "./interval-method";
 import { limitCells, type Limits, proportionCells } from "./limits";
+import { signsOf } from "./signs";
 import type { Study } from "./study";
 
 const TEXTBOOK = "Textbook p̂ ± z·SE";
+export const FOR_DRIFT = "Allowing for drift";
 
 interface NamedLimits {
   readonly label: string;
   readonly cells: readonly [Cell, Cell];
 }
 
-interface Leading extends Pick<Limits, "resolution">, Pick<Signs, "binary"> {
+interface Leading extends Pick<Limits, "resolution"> {
   /** The study as the user gave it. For 0s and 1s it is not the one that leads. */
   readonly given: Study;
 }
 
-/** The intervals that stand under the leading one. */
+function withinZeroAndOne(interval: Outcome<Interval>): Outcome<Interval> {
+  return isUnavailable(interval)
+    ? interval
+    : { lower: Math.max(0, interval.lower), upper: Math.min(1, interval.upper) };
+}
+
+/** The intervals that stand under the leading one. An interval for the mean has one at most. */
 export function otherIntervals(
   study: Study,
   choices: IntervalChoices,
-  { resolution, binary, given }: Leading,
+  { resolution, given }: Leading,
 ): NamedLimits[] {
   const { confidence, side, sigma } = choices;
+  const { binary, drift } = signsOf(given);
   const named = (
     label: string,
     interval: Outcome<Interval>,
     cellsOf = limitCells,
   ): NamedLimits[] =>
     isUnavailable(interval) ? [] : [{ label, cells: cellsOf({ ...interval, resolution }) }];
+  if (drift) {
+    const interval = drift.intervalAt(confidence, { side });
+    if (study.kind === "proportion") {
+      return named(FOR_DRIFT, withinZeroAndOne(interval), proportionCells);
+    }
+    return sigma === null ? named(FOR_DRIFT, interval) : [];
+  }
   if (study.kind === "proportion") {
     return [
       ...(given === study ? [] : named("Student’s t", computeInterval(given, choices))),
@@ -46,10 +61,7 @@ export function otherIntervals(
   }
   if (binary) {
     const wilson = proportionInterval(binary, confidence, { side });
-    return [
-      ...named("As a proportion (Wilson)", wilson, proportionCells),
-      ...named(TEXTBOOK, waldInterval(binary, confidence, { side }), proportionCells),
-    ];
+    return named("As a proportion (Wilson)", wilson, proportionCells);
   }
   const observed = study.kind === "independent" ? undefined : study.observed;
   const allowsForSkew = observed && sigma === null && observed.summary.sd > 0;

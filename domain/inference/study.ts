@@ -9,7 +9,7 @@ import {
   sigmaPhrase,
 } from "@/domain/reports/qualifiers";
 import { type Cell, countCell, exactCell, type Report } from "@/domain/reports/report";
-import { type Alignment, completeValues } from "@/domain/tables/alignment";
+import { type Alignment, completeValues, excludedPairs } from "@/domain/tables/alignment";
 import { rowNoun, type SampleColumn, usedValues } from "@/domain/tables/column";
 import {
   type Estimate,
@@ -141,6 +141,7 @@ export function comparisonStudy(
   const excluded = samples
     .filter((sample) => sample.excluded.length > 0)
     .map((sample) => `${exclusionText(sample)} of ${sample.record.name}`)
+    .concat((alignment && excludedPairs(alignment)) || [])
     .join("; ");
   const about = (counts: Report["params"]): Provenance => ({
     name: `${a.name} − ${b.name}`,
@@ -157,7 +158,10 @@ export function comparisonStudy(
       ["Design", "Paired"],
       ["Pairs", countCell(observed.summary.n)],
       ...byPositionFact(alignment.isByPosition),
-      ...droppedRowsFact({ kept: observed.summary.n, rows: alignment.rowCount }),
+      ...droppedRowsFact({
+        kept: observed.summary.n + (alignment.excludedRows?.length ?? 0),
+        rows: alignment.rowCount,
+      }),
     ];
     return { ...about(facts), kind: "paired", estimate: observed.summary, observed };
   }

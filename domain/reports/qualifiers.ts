@@ -10,6 +10,7 @@ const SIGMA = "Known σ";
 const EXCLUDED = "Excluded";
 const DROPPED = "Rows dropped";
 const ROWS = "Rows";
+const CAUTION = "Caution";
 
 export function sigmaFact(sigma: number | null): Facts {
   return sigma === null ? [] : [[SIGMA, exactCell(sigma)]];
@@ -23,6 +24,10 @@ export function droppedRowsFact({ kept, rows }: Record<"kept" | "rows", number>)
   return kept === rows ? [] : [[DROPPED, `${showCount(rows - kept)} of ${showCount(rows)}`]];
 }
 
+export function driftFact(finding: string): Facts {
+  return [[CAUTION, finding]];
+}
+
 export function byPositionFact(isByPosition: boolean): Facts {
   return isByPosition ? [[ROWS, "paired by position"]] : [];
 }
@@ -34,6 +39,7 @@ export function sigmaPhrase(facts: Facts): Cell[] {
 
 const PHRASE_ENDINGS: Partial<Record<string, string>> = {
   [ROWS]: "",
+  [CAUTION]: "",
   [DROPPED]: " rows dropped",
   [EXCLUDED]: " excluded",
 };

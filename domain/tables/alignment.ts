@@ -1,7 +1,7 @@
 // Which value of each sample goes with which of the others. Nothing else matches rows.
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import { counted, showCount } from "@/domain/numbers/display";
-import { quoted } from "@/domain/numbers/token";
+import { exactText, quoted } from "@/domain/numbers/token";
 import { Refusal } from "@/domain/refusal";
 
 import { packColumn, type SampleColumn, usedCells } from "./column";
@@ -35,6 +35,8 @@ export interface Alignment {
   /** They are paired by position, though one has blanks. */
   readonly isUnmatched: boolean;
   readonly consent: Consent | null;
+  /** Complete rows that the user took out of this pairing alone. */
+  readonly excludedRows?: readonly number[];
 }
 
 const hasBlanks = ({ cells, record }: SampleColumn): boolean => cells.length > record.n;
@@ -118,6 +120,31 @@ export function alignSamples(
     );
   }
   return { ...aligned, consent: consentFor(samples, aligned) };
+}
+
+export function withoutRows(alignment: Alignment, excludedRows: readonly number[]): Alignment {
+  if (excludedRows.length === 0) {
+    return alignment;
+  }
+  const excluded = new Set(excludedRows);
+  const completeRows = alignment.completeRows.filter((row) => !excluded.has(row));
+  return { ...alignment, completeRows, excludedRows };
+}
+
+/** Samples that are paired by position share no rows. */
+export function pairNoun({ isByPosition }: Alignment): "pair" | "row" {
+  return isByPosition ? "pair" : "row";
+}
+
+/** Each of `excludedRows` of two samples, as "row 6 (12.1 and 3.4)". */
+export function excludedPairs(alignment: Alignment): string {
+  const { columns, excludedRows = [] } = alignment;
+  return excludedRows
+    .map((row) => {
+      const values = columns.map((cells) => exactText(cells[row])).join(" and ");
+      return `${pairNoun(alignment)} ${showCount(row + 1)} (${values})`;
+    })
+    .join(", ");
 }
 
 /** The values of one column on the complete rows. */

@@ -1,33 +1,60 @@
-import { criticalT } from "../distributions/student";
 import type { Summary } from "../sample/summary";
+import { isUnavailable } from "../unavailable";
+import { driftTest } from "./drift";
+import { findOutliers, type Outliers } from "./outliers";
 import { skewnessError } from "./shape-errors";
-
-export type IntervalWarning = "skew" | "outlier";
 
 // Chosen by simulation; see docs/mean-interval.md.
 const SKEWNESS_Z_LIMIT = 2.1;
-const OUTLIER_LEVEL = 0.01;
-const OUTLIER_SHARE = 0.2;
 /** Cochran's rule: the interval holds its level once n > 25·G1². */
 const COCHRAN_FACTOR = 25;
+const DRIFT_LEAST_SIZE = 10;
+const DRIFT_LEVEL = 0.01;
+const LEAST_SERIAL = 0.1;
 
-/** Grubbs' test finds the farthest value unlikely, and that value carries much of the variance. */
-function hasOutlier({ n, mean, sd, min, max }: Summary): boolean {
-  const share = (Math.max(max - mean, mean - min) / sd) ** 2 / (n - 1);
-  const t = criticalT(n - 2, 1 - OUTLIER_LEVEL / n, OUTLIER_LEVEL / n);
-  const grubbsShare = (((n - 1) / n) * t * t) / (n - 2 + t * t);
-  return share > Math.max(grubbsShare, OUTLIER_SHARE);
+export interface IntervalWarnings {
+  readonly outliers: Outliers | null;
+  /** The serial correlation, where the values drift or cluster. */
+  readonly serial: number | null;
+  readonly isSkewed: boolean;
 }
 
-/** Why the mean interval may not reach its stated level, or null when the sample gives no sign. */
-export function intervalWarning(summary: Summary): IntervalWarning | null {
-  const { n, skewness } = summary;
-  if (skewness === null) {
+function isSorted(values: readonly number[]): boolean {
+  const direction = values[0] < values[values.length - 1] ? 1 : -1;
+  let i = 1;
+  while (i < values.length && direction * (values[i] - values[i - 1]) >= 0) {
+    i++;
+  }
+  return i === values.length;
+}
+
+/** Sorted values have lost the order in which they came, and so say nothing of drift. */
+function evidentSerial(values: readonly number[]): number | null {
+  if (values.length < DRIFT_LEAST_SIZE || isSorted(values)) {
     return null;
   }
-  if (hasOutlier(summary)) {
-    return "outlier";
-  }
-  const evident = Math.abs(skewness) > SKEWNESS_Z_LIMIT * skewnessError(n);
-  return evident && n < COCHRAN_FACTOR * skewness ** 2 ? "skew" : null;
+  const test = driftTest(values);
+  return !isUnavailable(test) && test.p < DRIFT_LEVEL && test.statistic > LEAST_SERIAL
+    ? test.statistic
+    : null;
+}
+
+function isTooSkewed({ n, skewness }: Summary): boolean {
+  return (
+    skewness !== null &&
+    Math.abs(skewness) > SKEWNESS_Z_LIMIT * skewnessError(n) &&
+    n < COCHRAN_FACTOR * skewness ** 2
+  );
+}
+
+/** Why the mean interval may not reach its stated level. Outliers pass neither for skew nor for drift. */
+export function intervalWarnings(values: readonly number[], summary: Summary): IntervalWarnings {
+  const outliers = findOutliers(values, summary);
+  const serial = evidentSerial(values);
+  const isTheirDoing = serial !== null && outliers && evidentSerial(outliers.rest.values) === null;
+  return {
+    outliers,
+    serial: isTheirDoing ? null : serial,
+    isSkewed: !outliers && isTooSkewed(summary),
+  };
 }

@@ -1,18 +1,15 @@
 import type { ReactElement } from "react";
 
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
-import { showCount } from "@/domain/numbers/display";
-import { rowNoun } from "@/domain/tables/column";
 import type { SampleIntervals } from "@/features/analysis/hooks/use-sample-intervals";
 import { Banner } from "@/shared/components/banner";
 import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Fold } from "@/shared/components/fold";
-import { TextButton } from "@/shared/components/text-button";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 import type { NumberInput } from "@/shared/forms/number-input";
-import { useDoubleTapGuard } from "@/shared/hooks/use-double-tap-guard";
 
 import { IntervalCard } from "./interval-card";
+import { OutlierActions } from "./outlier-actions";
 import { SampleSizeForm } from "./sample-size-form";
 import { SpreadCard } from "./spread-card";
 
@@ -30,24 +27,15 @@ interface IntervalsSectionProps {
 }
 
 export function IntervalsSection({ sample, view }: IntervalsSectionProps): ReactElement {
-  const { interval, sigma, outlier } = view;
-  const { excluded } = sample.provenance;
-  // After a value is excluded, the next outlier's button may take the same place.
-  const { guarded } = useDoubleTapGuard();
+  const { interval, sigma } = view;
   const remedies = (
     <>
-      {outlier !== null && (
-        <TextButton
-          label={`Exclude ${rowNoun(sample.record)} ${showCount(outlier + 1)}`}
-          onPress={() => guarded(() => view.exclude(outlier))}
-        />
-      )}
-      {excluded !== "" && (
-        <>
-          <Banner tone="accent" text={`Excluded: ${excluded}.`} />
-          <TextButton label="Include again" onPress={() => guarded(view.includeAll)} />
-        </>
-      )}
+      <OutlierActions
+        interval={interval}
+        excluded={sample.provenance.excluded}
+        onExclude={view.exclude}
+        onInclude={view.includeAll}
+      />
       <Banner tone="bad" text={view.problem} />
     </>
   );

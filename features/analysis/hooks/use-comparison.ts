@@ -3,13 +3,14 @@ import { useMemo, useState } from "react";
 import { useActiveFolder } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import { useColumns } from "@/core/state/use-columns";
+import type { Numbering, RowNoun } from "@/domain/inference/interval-caution";
 import { comparisonStudy, type Study } from "@/domain/inference/study";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { oldestFirst } from "@/domain/records/sample";
 import { messageForUser } from "@/domain/refusal";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
-import { alignSamples, type Consent } from "@/domain/tables/alignment";
+import { alignSamples, type Consent, pairNoun, withoutRows } from "@/domain/tables/alignment";
 import type { SampleColumn } from "@/domain/tables/column";
 import { firstRefused, type RefusedField } from "@/shared/forms/number-input";
 
@@ -18,7 +19,14 @@ import { type TestView, useTest } from "./use-test";
 
 export type Design = "paired" | "independent";
 
+const NO_ROWS: readonly number[] = [];
+
 interface Comparison {
+  readonly pairs?: {
+    readonly rowOf: Numbering;
+    readonly noun: RowNoun;
+    readonly hasExcluded: boolean;
+  };
   readonly study?: Study;
   readonly consent?: Consent;
   readonly problem?: string;
@@ -32,18 +40,41 @@ export interface ComparisonView extends Comparison {
   readonly setDesign: (design: Design) => void;
   readonly swap: () => void;
   readonly agree: () => void;
+  /** From this comparison alone: neither value of an odd pair need be wrong by itself. */
+  readonly excludePairs: (rows: readonly number[]) => void;
+  readonly includePairs: () => void;
   readonly interval: IntervalView;
   readonly test: TestView;
   readonly report: Report | null;
   readonly refused: RefusedField | null;
 }
 
-function compare(samples: readonly SampleColumn[], design: Design, agreedTo: string): Comparison {
+interface Answers {
+  readonly design: Design;
+  readonly agreedTo: string;
+  readonly excludedRows: readonly number[];
+}
+
+function compare(
+  samples: readonly SampleColumn[],
+  { design, agreedTo, excludedRows }: Answers,
+): Comparison {
   try {
-    const alignment = design === "paired" ? alignSamples(samples, "comparison") : null;
-    return alignment?.consent && alignment.consent.question !== agreedTo
-      ? { consent: alignment.consent }
-      : { study: comparisonStudy(samples, alignment) };
+    if (design === "independent") {
+      return { study: comparisonStudy(samples, null) };
+    }
+    const alignment = withoutRows(alignSamples(samples, "comparison"), excludedRows);
+    if (alignment.consent && alignment.consent.question !== agreedTo) {
+      return { consent: alignment.consent };
+    }
+    return {
+      study: comparisonStudy(samples, alignment),
+      pairs: {
+        rowOf: (index) => alignment.completeRows[index],
+        noun: pairNoun(alignment),
+        hasExcluded: excludedRows.length > 0,
+      },
+    };
   } catch (error) {
     return { problem: messageForUser(error) };
   }
@@ -62,12 +93,17 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
   const { columns, problem } = useColumns(chosen.map(({ id }) => id));
   const loaded = columns?.samples;
   const records = loaded?.map(({ record }) => record) ?? chosen;
+  // An edit can move the rows, so it includes every pair again.
+  const edition = records.map(({ bulk, gaps, excluded }) => [bulk.id, gaps?.id, excluded]).join();
+  const [excludedRows, setExcludedRows] = useChoice(subject, `excluded pairs ${edition}`, NO_ROWS);
   const outcome = useMemo<Comparison>(
     () =>
-      loaded && design ? compare(swapped ? [...loaded].reverse() : loaded, design, agreedTo) : {},
-    [loaded, design, swapped, agreedTo],
+      loaded && design
+        ? compare(swapped ? [...loaded].reverse() : loaded, { design, agreedTo, excludedRows })
+        : {},
+    [loaded, design, swapped, agreedTo, excludedRows],
   );
-  const interval = useInterval(subject, outcome.study ?? null);
+  const interval = useInterval(subject, outcome.study ?? null, outcome.pairs);
   const test = useTest(subject, outcome.study ?? null, { about: "difference" });
   return {
     problem,
@@ -77,6 +113,8 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
     setDesign,
     swap: () => setSwapped(!swapped),
     agree: () => setAgreedTo(outcome.consent?.question ?? ""),
+    excludePairs: (rows) => setExcludedRows([...excludedRows, ...rows].sort((a, b) => a - b)),
+    includePairs: () => setExcludedRows(NO_ROWS),
     interval,
     test,
     report: joinReports([reportIn(interval.result), test.result?.report]),

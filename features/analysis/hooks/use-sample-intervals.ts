@@ -8,7 +8,7 @@ import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
 import { rowNoun } from "@/domain/tables/column";
-import { isUnavailable, type Summary } from "@/math";
+import type { Summary } from "@/math";
 import { firstRefused, type NumberInput, type RefusedField } from "@/shared/forms/number-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
@@ -22,9 +22,7 @@ export interface SampleIntervals {
   readonly spread: Report | null;
   readonly report: Report | null;
   readonly refused: RefusedField | null;
-  /** The row of the value that the caution names. */
-  readonly outlier: number | null;
-  readonly exclude: (row: number) => void;
+  readonly exclude: (rows: readonly number[]) => void;
   readonly includeAll: () => void;
   readonly problem: string | null;
 }
@@ -54,7 +52,6 @@ export function useSampleIntervals(
     () => (confidence === null ? null : sampleSpreadReport(sample, confidence)),
     [sample, confidence],
   );
-  const outlier = result && !isUnavailable(result) ? result.caution?.outlier : undefined;
   return {
     interval,
     sigma,
@@ -62,9 +59,7 @@ export function useSampleIntervals(
     spread,
     report: joinReports([reportIn(result), spread, size.report]),
     refused: firstRefused([interval, size]),
-    outlier: outlier ?? null,
-    exclude: (row) =>
-      runAction(() => setExcluded(library, record, { rows: [row], excluded: true })),
+    exclude: (rows) => runAction(() => setExcluded(library, record, { rows, excluded: true })),
     includeAll: () =>
       runAction(() => setExcluded(library, record, { rows: sample.excluded, excluded: false })),
     problem,

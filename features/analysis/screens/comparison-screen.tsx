@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { ScreenProps } from "@/core/navigation";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { IntervalCard } from "@/features/analysis/components/interval-card";
+import { OutlierActions } from "@/features/analysis/components/outlier-actions";
 import { ResultBar } from "@/features/analysis/components/result-bar";
 import { TestForm } from "@/features/analysis/components/test-form";
 import { type Design, useComparison } from "@/features/analysis/hooks/use-comparison";
@@ -55,9 +56,18 @@ export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison"
         <Banner tone="bad" text={view.problem} />
         <Banner tone="caution" text={consent?.question} />
         {consent && <PillButton label={consent.answer} onPress={view.agree} />}
-        <Banner tone="accent" text={study?.excluded && `Excluded: ${study.excluded}.`} />
       </Card>
-      <IntervalCard interval={view.interval} />
+      <IntervalCard
+        interval={view.interval}
+        remedies={
+          <OutlierActions
+            interval={view.interval}
+            excluded={study?.excluded ?? ""}
+            onExclude={view.excludePairs}
+            onInclude={view.pairs?.hasExcluded ? view.includePairs : undefined}
+          />
+        }
+      />
       {study && (
         <Card title="Test">
           <TestForm test={view.test} />
