@@ -6,15 +6,18 @@ export type Pace = (share: number) => Promise<void>;
 
 /**
  * Await it between steps of long work: now and then it reports, and lets the screen draw. It
- * rejects once `signal` has cancelled the work.
+ * rejects once `signal` has cancelled the work. Progress never runs back, though work may pass
+ * over a file again.
  */
 export function pacer(onProgress?: (share: number) => void, signal?: AbortSignal): Pace {
   let resumed = Date.now();
   let reported = 0;
+  let furthest = 0;
   return async (share) => {
+    furthest = share > furthest ? share : furthest;
     if (Date.now() - resumed >= WORK_BETWEEN_FRAMES_MS) {
       if (Date.now() - reported >= WORK_BETWEEN_REPORTS_MS) {
-        onProgress?.(share);
+        onProgress?.(furthest);
         reported = Date.now();
       }
       await new Promise((resolve) => setTimeout(resolve));

@@ -19,6 +19,16 @@ export const ENCODING_NAMES = {
 
 export type Separator = keyof typeof SEPARATOR_NAMES;
 
+// The unit separator stands for a mark that no file uses.
+export const DELIMITERS: Record<Separator, string> = {
+  comma: ",",
+  semicolon: ";",
+  tab: "\t",
+  pipe: "|",
+  spaces: " ",
+  none: "\u001f",
+};
+
 export type RowRole = "header" | "data" | "leftOut";
 
 /** What is left out is found from the file. */

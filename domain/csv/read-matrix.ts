@@ -10,6 +10,7 @@ import type { MatrixOptions } from "./matrix/matrix-options";
 import { type Placement, placeMatrix, WRONG_SIZE } from "./matrix/placement";
 import { likeliestSeparator, lineSplitter } from "./matrix/split-lines";
 import type { Separator } from "./options";
+import { ask } from "@/domain/csv/6-preview/questions";
 import type { Sheet } from "@/domain/csv/6-preview/sheet";
 import { codedText } from "@/domain/csv/1-text/text";
 
@@ -43,17 +44,13 @@ function diagonalQuestion(
   areVariances: boolean,
   options: MatrixOptions,
 ): Sheet["question"] {
-  const answers = [
-    { label: "Variances: convert to correlations", diagonal: "variances" },
-    { label: "Reliabilities: replace by 1", diagonal: "reliabilities" },
-  ];
-  const edge = { label: `Correlations of ${cells.length + 1} variables`, diagonal: "correlations" };
-  return {
-    text: "The diagonal is not 1. Does it hold variances or reliabilities?",
-    answers: [...(areVariances ? answers : answers.reverse()), ...(mayBeEdge ? [edge] : [])].map(
-      ({ label, diagonal }) => ({ label, options: { ...options, diagonal } }),
-    ),
-  };
+  const as = (diagonal: MatrixOptions["diagonal"]): MatrixOptions => ({ ...options, diagonal });
+  const variances = { "Variances: convert to correlations": as("variances") };
+  const reliabilities = { "Reliabilities: replace by 1": as("reliabilities") };
+  return ask("The diagonal is not 1. Does it hold variances or reliabilities?", {
+    ...(areVariances ? { ...variances, ...reliabilities } : { ...reliabilities, ...variances }),
+    ...(mayBeEdge && { [`Correlations of ${cells.length + 1} variables`]: as("correlations") }),
+  });
 }
 
 function readPlaced(

@@ -186,13 +186,15 @@ test.each([
 );
 
 test.each([
-  ["a\n1", "“a” has 1 value"],
-  [`a\n${"1\n".repeat(100_002)}`, "“a” has 100,002 values"],
+  ["a\n1", "it has 1 value"],
+  [`a\n${"1\n".repeat(100_002)}`, "it has 100,002 values"],
   ["a\n4.5 g\n5 kg\n3 g", "mixes units"],
   ['a,b\n"x",y\n"z",w', "holds no numbers"],
 ])("case %# has no sample, and still shows its table", (content, cause) => {
-  expect(sheet(content).notes[0]).toContain(cause);
-  expect(sheet(content).rows.at(1).role).toBe("header");
+  const { notes, columns, rows } = sheet(content);
+  expect(notes).toEqual(["No column can become a sample."]);
+  expect(columnRemark(columns[0])).toContain(cause);
+  expect(rows.at(1).role).toBe("header");
 });
 
 test("the user's roles overrule every guess", () => {
@@ -229,7 +231,7 @@ test("a long quoted cell is read, and refused once it is longer than a spreadshe
 
 test("skipped cells are reported by the file's row, and remembered as gaps", () => {
   const [x] = sheet("Title\n\nx,y\n1,1\n,2\n\nabc,3\n4,4\n,5").columns;
-  expect(columnRemark(x)).toBe("3 cells skipped: rows 5, 9 (empty); row 7 (“abc”).");
+  expect(columnRemark(x)).toBe("3 cells skipped: row 5 (empty); row 7 (“abc”); row 9 (empty).");
   expect(x.gaps).toEqual([1, 2, 4, 1]);
 });
 

@@ -1,4 +1,3 @@
-import { quoted } from "@/domain/numbers/token";
 import {
   columnName,
   type CsvColumn,
@@ -39,8 +38,6 @@ const OWN_EXPORT =
   /^"(?:[^"\r\n]|""|",")+"(?:,Status)?\r\n(?:,*"(?:[^"\r\n]|"")+",)*(?:,|NA|excluded|-?\d[\d.e+-]*(?=[,\r]))*\r\n/;
 const LONGEST_OWN_START = 100_000;
 
-const NAME_ROW: Record<number, RowRole> = { 1: "header" };
-
 export function isTickedAtFirst({ problem, doubt }: CsvColumn): boolean {
   return problem === null && doubt === null;
 }
@@ -73,13 +70,7 @@ function* rowsDoubt(
 }
 
 function usableNotes(columns: readonly CsvColumn[]): string[] {
-  if (columns.some(({ problem }) => problem === null)) {
-    return [];
-  }
-  const reasons = columns
-    .slice(0, 4)
-    .map(({ name, problem }) => `Column ${quoted(name)} ${problem}.`);
-  return [`No column can become a sample. ${reasons.join(" ") || "The file has no data rows."}`];
+  return columns.every(({ problem }) => problem) ? ["No column can become a sample."] : [];
 }
 
 function* readSheet(
@@ -87,7 +78,7 @@ function* readSheet(
   layout: Layout,
   earlier: Doubt | undefined,
 ): Generator<number, SampleSheet> {
-  const { job, tables, leftOut, doubt: aboutTables } = yield* readTables(start, layout);
+  const { job, tables, doubt: aboutTables } = yield* readTables(start, layout);
   const { options } = job;
   const { described, groups } = yield* describeColumns(job, tables);
   const aboutForm = earlier ?? aboutTables ?? tables.map(markDoubt).find(Boolean);
@@ -108,7 +99,7 @@ function* readSheet(
   return {
     columns,
     groups,
-    rows: previewRows(job, tables, leftOut),
+    rows: previewRows(job, tables),
     separator: job.source.separator,
     decimal: options.decimal ?? (hasCommas ? "comma" : "point"),
     missingCodes: options.missingCodes ?? [],
@@ -117,7 +108,11 @@ function* readSheet(
   };
 }
 
-function* readFile(bytes: Uint8Array, options: CsvOptions): Generator<number, SampleSheet> {
+/** Reads each numeric column of a file, yielding the share done. Throws a Refusal if it cannot. */
+export function* readSamples(
+  bytes: Uint8Array,
+  options: CsvOptions = {},
+): Generator<number, SampleSheet> {
   const coded = yield* codedText(bytes, options);
   const spaced = withNamesQuoted(coded.text);
   const isOwnExport = bytes[0] === 0xef && OWN_EXPORT.test(coded.text.slice(0, LONGEST_OWN_START));
@@ -130,34 +125,16 @@ function* readFile(bytes: Uint8Array, options: CsvOptions): Generator<number, Sa
   yield 0;
   const lines = yield* headLines(looseRows(headOf(text), separator));
   yield 0;
-  const found = findLayout(lines, separator, {
-    ...(isOwnExport ? NAME_ROW : {}),
-    ...options.rowRoles,
-  });
+  const nameRow: CsvOptions["rowRoles"] = isOwnExport ? { 1: "header" } : {};
+  const found = findLayout(lines, separator, { ...nameRow, ...options.rowRoles });
   const layout: Layout = isOwnExport ? { ...found, leftOut: new Map() } : found;
   yield 0;
   const job = {
     source: openSource({ ...coded, text }, separator),
     options,
     roles: rolesOf(layout, options),
+    reasons: layout.leftOut,
     isOwnExport,
   };
   return yield* readSheet(job, layout, doubt ?? layout.doubt);
-}
-
-/** Reads each numeric column of a file, yielding the share done. Throws a Refusal if it cannot. */
-export function* readSamples(
-  bytes: Uint8Array,
-  options: CsvOptions = {},
-): Generator<number, SampleSheet> {
-  const steps = readFile(bytes, options);
-  // A file may be passed over again, and progress must not run back.
-  for (let share = 0; ;) {
-    const step = steps.next();
-    if (step.done) {
-      return step.value;
-    }
-    share = step.value > share ? step.value : share;
-    yield share;
-  }
 }

@@ -1,31 +1,17 @@
-const WINDOWS = 4;
-const WINDOW_LENGTH = 550;
+const STRETCH = 1100;
 const CUTS = ["\n", "\r", "\t", ";", ", ", " ", ",", "，"];
 
-function wholeCellsAt(text: string, start: number): string {
-  const window = text.slice(start, start + WINDOW_LENGTH);
-  const cut = CUTS.find((mark) => window.indexOf(mark) !== window.lastIndexOf(mark));
-  if (cut === undefined) {
-    return `${window}\n`;
-  }
-  const isLast = start + WINDOW_LENGTH >= text.length;
-  return window.slice(
-    start === 0 ? 0 : window.indexOf(cut) + cut.length,
-    isLast ? undefined : window.lastIndexOf(cut) + cut.length,
-  );
+function cutIn(stretch: string): string {
+  return CUTS.find((mark) => stretch.indexOf(mark) !== stretch.lastIndexOf(mark)) ?? "";
 }
 
-/** A short text whole; of a long one, stretches from its start to its end, as sorted data need. */
+/** A short text whole; of a long one, the whole cells at both ends, as sorted data need. */
 export function excerptOf(text: string): string {
-  if (text.length <= WINDOWS * WINDOW_LENGTH) {
+  if (text.length <= 2 * STRETCH) {
     return text;
   }
-  const stride = (text.length - WINDOW_LENGTH) / (WINDOWS - 1);
-  let excerpt = wholeCellsAt(text, 0);
-  for (let i = 1; i < WINDOWS; i++) {
-    const start = Math.ceil(i * stride);
-    const skipped = text.slice(Math.ceil((i - 1) * stride) + WINDOW_LENGTH, start);
-    excerpt += (skipped.includes("\n") ? "\n" : "") + wholeCellsAt(text, start);
-  }
-  return excerpt;
+  const [start, end] = [text.slice(0, STRETCH), text.slice(-STRETCH)];
+  const to = start.lastIndexOf(cutIn(start)) + cutIn(start).length;
+  const from = text.length - STRETCH + end.indexOf(cutIn(end)) + cutIn(end).length;
+  return text.slice(0, to) + (text.slice(to, from).includes("\n") ? "\n" : "") + text.slice(from);
 }

@@ -38,14 +38,10 @@ function certain(plan: ReadingPlan): ReadingPlans {
 
 function splitFurther(plan: ReadingPlan, marks: "Commas" | "Spaces"): ReadingPlan {
   const breaks = marks === "Commas" ? COMMAS : [...SPACES, ...NARROW_SPACES];
-  const { keeps = [] } = plan.splitting;
   return {
     label: `${marks} separate values`,
     style: { ...plan.style, thousands: "", unit: "" },
-    splitting: {
-      breaks: [...plan.splitting.breaks, ...breaks],
-      keeps: keeps.filter((keep) => !keep.includes(",")),
-    },
+    splitting: { breaks: [...plan.splitting.breaks, ...breaks] },
   };
 }
 

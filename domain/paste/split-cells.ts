@@ -3,7 +3,7 @@ import { MAX_VALUES } from "@/domain/limits";
 /** Where a text breaks into cells. It always breaks at line ends. */
 export interface Splitting {
   readonly breaks: readonly string[];
-  /** Stretches with a space, such as " kg", that stay inside their cell. */
+  /** Stretches with a space, such as ", ", that stay inside their cell. */
   readonly keeps?: readonly string[];
   /** The cells form a table, and come column after column. */
   readonly byColumn?: boolean;

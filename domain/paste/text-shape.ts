@@ -1,6 +1,6 @@
-import { isUnitSign, numberCell } from "@/domain/numbers/number-cell";
+import { numberCell } from "@/domain/numbers/number-cell";
 
-import { commonest, countOf, hasDigit, isOneNumber, partsOf } from "./cell-kinds";
+import { countOf, hasDigit, isOneNumber, partsOf } from "./cell-kinds";
 import { hasThousandsSpaces, type NumberStyle, usesCommas } from "./number-style";
 import { cellsOf, COMMAS, NARROW_SPACES, SEMICOLONS, SPACES, type Splitting } from "./split-cells";
 import { isCommaHeader, isTabTable, tableSplitting } from "./table-shape";
@@ -30,10 +30,6 @@ const CHUNK_BREAKS = [...SPACES, ...SEMICOLONS];
 const NUMBERED_ON_ONE_LINE = /^1\.\s+\S*[^\s.](?:\s+2\.\s|$)/;
 const ONE_COMMA_VALUE = /^[^\s,;]+(?:,[^\s,;]*,?|,\s+|\s+,\s*|;)[^\s,;]*$/;
 
-function digitsIn(text: string): number {
-  return text.replace(/\D/g, "").length;
-}
-
 /** The cells that are one number, and those that a finer separator would split. */
 function sortCells(cells: readonly string[]): { single: string[]; several: string[] } {
   const splits = (cell: string): boolean => hasDigit(cell) && partsOf(cell).length > 1;
@@ -43,24 +39,13 @@ function sortCells(cells: readonly string[]): { single: string[]; several: strin
   };
 }
 
-/** Whether a line is a full row above the start of the next, and not one value with a slip. */
-function isRowAbove(line: string, next: string): boolean {
-  const parts = partsOf(line);
-  const fractions = countOf(parts, (part) => /\.\d/.test(part));
-  const nextHasMarks = partsOf(next).length > 1;
-  if (fractions >= 3 || (fractions === parts.length && !nextHasMarks)) {
-    return true;
-  }
-  // 36,736,9 above 37,1 is two values run together.
-  const isRunTogether = nextHasMarks && parts.some((part) => part.length !== parts[0].length);
-  return parts.length >= 3 && digitsIn(line) >= 1.5 * digitsIn(next) && !isRunTogether;
-}
-
 function isColumn(lines: readonly string[]): boolean {
   const { single, several } = sortCells(lines);
   if (single.length === 1 && several.length === 1) {
-    const comesFirst = lines.indexOf(several[0]) < lines.indexOf(single[0]);
-    return !(comesFirst && isRowAbove(several[0], single[0]));
+    // A row above the start of the next. A shorter line may be one value with a slip.
+    const parts = partsOf(several[0]);
+    const isRow = parts.length > 3 || parts.every((part) => /\.\d/.test(part));
+    return !(isRow && partsOf(lines[lines.length - 1]).length === 1);
   }
   const hasCommas = single.some((line) => line.includes(","));
   const slips = hasCommas ? countOf(several, (line) => /^[+-]?\d+, \d+$/.test(line)) : 0;
@@ -92,22 +77,6 @@ function separatesList(excerpt: string, breaks: readonly string[], lineCount: nu
   );
 }
 
-/** The unit that stands apart from its numbers, as in `12 kg 13 kg`, with its space. */
-function unitKeeps(chunks: readonly string[]): string[] {
-  const { item: word, count } = commonest(chunks.filter((chunk) => !hasDigit(chunk)));
-  const numbers = countOf(chunks, hasDigit);
-  if (word === undefined || /^[+.,−-]/.test(word)) {
-    return [];
-  }
-  if (!isUnitSign(word) && count <= numbers / 2) {
-    return [];
-  }
-  if (chunks[0] !== word) {
-    return [` ${word}`];
-  }
-  return isUnitSign(word) ? [`${word} `] : [];
-}
-
 function commasMayBeMarks(chunks: readonly string[], lineCount: number): boolean {
   const withComma = chunks.filter((chunk) => /[,，]/.test(chunk));
   const balance = 2 * countOf(withComma, isOneNumber) - withComma.length;
@@ -117,17 +86,16 @@ function commasMayBeMarks(chunks: readonly string[], lineCount: number): boolean
 
 function looseSplitting(excerpt: string, lineCount: number): Splitting {
   const chunks = cellsOf(excerpt, { breaks: CHUNK_BREAKS });
-  const keeps = unitKeeps(chunks);
   const narrow = chunks.filter((chunk) => /\s/.test(chunk));
   const narrowGroups =
     chunks.length > lineCount && 2 * countOf(narrow, isOneNumber) >= narrow.length;
   const breaks = narrowGroups ? CHUNK_BREAKS : [...CHUNK_BREAKS, ...NARROW_SPACES];
   if (commasMayBeMarks(cellsOf(excerpt, { breaks }), lineCount)) {
-    return { breaks, keeps: [...keeps, ", ", " ,"] };
+    return { breaks, keeps: [", ", " ,"] };
   }
   // A comma that the excerpt did not show is marked.
   const hasCommas = COMMAS.some((comma) => excerpt.includes(comma));
-  return { breaks: hasCommas ? [...breaks, ...COMMAS] : breaks, keeps };
+  return { breaks: hasCommas ? [...breaks, ...COMMAS] : breaks };
 }
 
 /** In `1 234,5 2 345,6` a space has two jobs, so no value is safe to take. */

@@ -1,21 +1,13 @@
 import Papa from "papaparse";
 
+import { commonest } from "@/domain/paste/cell-kinds";
 import { Refusal } from "@/domain/refusal";
 
-import type { Separator } from "@/domain/csv/options";
+import { DELIMITERS, type Separator } from "@/domain/csv/options";
 import { withLineFeeds } from "./text";
 
 export type Row = string[];
 
-// The unit separator stands for a mark that no file uses.
-export const DELIMITERS: Record<Separator, string> = {
-  comma: ",",
-  semicolon: ";",
-  tab: "\t",
-  pipe: "|",
-  spaces: " ",
-  none: "\u001f",
-};
 const SLICE_LENGTH = 8192;
 const HEAD_LINES = 300;
 const HEAD_LENGTH = 20_000;
@@ -148,10 +140,7 @@ export function isBlankRow(row: Row): boolean {
   return row.every((cell) => cell === "" || BLANK.test(cell));
 }
 
+/** Of widths that are equally common, the greatest. */
 export function commonestWidth(rows: readonly Row[]): number {
-  const counts = new Map<number, number>();
-  for (const { length } of rows) {
-    counts.set(length, (counts.get(length) ?? 0) + 1);
-  }
-  return [...counts].sort((a, b) => b[1] - a[1] || b[0] - a[0])[0]?.[0] ?? 0;
+  return commonest(rows.map(({ length }) => length).sort((a, b) => b - a)).item ?? 0;
 }

@@ -1,7 +1,7 @@
 import { isNumber } from "@/domain/csv/3-cells/cells";
-import type { Separator } from "@/domain/csv/options";
+import { DELIMITERS, type Separator } from "@/domain/csv/options";
 import { type Doubt, separatorDoubt } from "@/domain/csv/6-preview/questions";
-import { commonestWidth, DELIMITERS, isBlankRow, looseRows, occursIn, type Row } from "./rows";
+import { commonestWidth, isBlankRow, looseRows, occursIn, type Row } from "./rows";
 import { writtenNumber } from "@/domain/csv/3-cells/written-number";
 
 export interface SeparatorGuess {

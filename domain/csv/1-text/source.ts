@@ -1,5 +1,5 @@
-import type { Separator } from "@/domain/csv/options";
-import { DELIMITERS, nextLineStart, parseSlice, type Row, sliceEnd, type SliceStart } from "./rows";
+import { DELIMITERS, type Separator } from "@/domain/csv/options";
+import { nextLineStart, parseSlice, type Row, sliceEnd, type SliceStart } from "./rows";
 import { type CodedText, withLineFeeds } from "./text";
 
 /** A run of whole rows. Without quotes it needs no parser, and `rows` is null. */

@@ -1,16 +1,11 @@
 import { ensureString } from "ensure-string";
 
 import { Refusal } from "@/domain/refusal";
-import type { CsvOptions, Separator } from "@/domain/csv/options";
+import { type CsvOptions, DELIMITERS, type Separator } from "@/domain/csv/options";
 
 const BINARY = /^%PDF|[\u0000-\u0008\u000e-\u0019]/;
 const EXCEL_HINT = /^"?sep=([,;\t|])"?[\r\n]/i;
-const HINTED: Partial<Record<string, Separator>> = {
-  ",": "comma",
-  ";": "semicolon",
-  "\t": "tab",
-  "|": "pipe",
-};
+const SEPARATORS = Object.keys(DELIMITERS) as Separator[];
 const PIECE_BYTES = 65_536;
 const BYTE_ORDERS: Partial<Record<string, "utf-16le" | "utf-16be">> = {
   "255,254": "utf-16le",
@@ -84,6 +79,6 @@ export function* codedText(bytes: Uint8Array, options: CsvOptions): Generator<nu
   // Excel's `sep=` line becomes an empty row, so that rows keep their numbers.
   const hint = EXCEL_HINT.exec(whole.slice(0, 10));
   const from = hint ? hint[0].length - 1 : 0;
-  const separator = options.separator ?? HINTED[hint?.[1] ?? ""];
+  const separator = options.separator ?? SEPARATORS.find((name) => DELIMITERS[name] === hint?.[1]);
   return { text: whole.slice(from), separator, codes: codes.subarray(from) };
 }

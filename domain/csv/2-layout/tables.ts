@@ -10,8 +10,6 @@ export interface Tables {
   /** With the roles of the headers that were found among the data. */
   readonly job: Job;
   readonly tables: readonly Table[];
-  /** The headings and comments that are no data, with the reason. */
-  readonly leftOut: ReadonlyMap<number, string>;
   readonly doubt?: Doubt;
 }
 
@@ -52,12 +50,12 @@ export function* readTables(start: Job, layout: Layout): Generator<number, Table
     ...(yield* innerHeaders(start.source, scan)),
   ].filter(({ row }) => !start.isOwnExport && !start.roles.has(row));
   const roles = new Map(start.roles);
-  const leftOut = new Map(layout.leftOut);
+  const reasons = new Map(start.reasons);
   for (const { row, kind } of guessed) {
     roles.set(row, kind === "a header" && start.options.tables !== "joined" ? "header" : "leftOut");
-    leftOut.set(row, kind);
+    reasons.set(row, kind);
   }
-  const job = { ...start, roles };
+  const job = { ...start, roles, reasons };
   const inner = [...roles.keys()]
     .filter((row) => roles.get(row) === "header" && row <= scan.row)
     .filter((row) => !headers.some((line) => line.row === row))
@@ -67,5 +65,5 @@ export function* readTables(start: Job, layout: Layout): Generator<number, Table
     const isScanned = guessed.length + inner.length === 0;
     tables.push(yield* settleTable(job, frame, isScanned ? scan : yield* scanFrame(job, frame)));
   }
-  return { job, tables, leftOut, doubt: doubtAbout(guessed, job) };
+  return { job, tables, doubt: doubtAbout(guessed, job) };
 }

@@ -1,5 +1,5 @@
 import { addCell, BARE, markedForm, OWN_MARK } from "./raw-column";
-import { DELIMITERS } from "@/domain/csv/1-text/rows";
+import { DELIMITERS } from "@/domain/csv/options";
 import { addRow, checkWidth, type Scan, widen } from "./scan-state";
 import type { Source, SourceSlice } from "@/domain/csv/1-text/source";
 

@@ -40,12 +40,6 @@ function* makeRoom(scan: Scan, { text }: Source, { from, to }: SourceSlice): Gen
   }
 }
 
-function dropRoom({ columns }: Scan): void {
-  for (const column of columns) {
-    column.values.length = column.kept;
-  }
-}
-
 /** One pass over a table's rows. It ends after a slice if `isInVain` says so. */
 function* scanRows(
   source: Source,
@@ -68,7 +62,7 @@ function* scanRows(
     const hasMore = closeSlice(source, index, { to: slice.to, row: scan.row });
     yield slice.to / source.text.length;
     if (!hasMore || scan.row >= plan.lastRow || (index === first && isInVain(scan))) {
-      dropRoom(scan);
+      scan.columns.forEach(({ values, kept }) => (values.length = kept));
       return scan;
     }
     if (index === first) {

@@ -1,45 +1,34 @@
 import type { RawColumn } from "@/domain/csv/3-cells/raw-column";
+import { extentOf, isUnavailable, quartiles, summarize } from "@/math";
 
 /** Data rows by their places in the table, from the first up to the second. */
 export type Span = readonly [number, number];
 
 type Values = readonly number[];
 
-function sum(values: Values): number {
-  let total = 0;
-  for (let i = 0; i < values.length; i++) {
-    total += values[i];
-  }
-  return total;
-}
-
 /** Of a sample, and of a population. */
 function variances(values: Values): number[] {
-  const mean = sum(values) / values.length;
-  const squares = sum(values.map((x) => (x - mean) ** 2));
-  return [squares / (values.length - 1), squares / values.length];
+  const found = summarize(values);
+  return isUnavailable(found) ? [] : [found.variance, found.variance * (1 - 1 / found.n)];
 }
 
-function median(values: Values): number {
-  const sorted = Float64Array.from(values).sort();
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+function median(values: Values): number[] {
+  const found = quartiles(values);
+  return isUnavailable(found) ? [] : [found.median];
 }
-
-export const least = (values: Values): number => values.reduce((a, b) => Math.min(a, b));
-export const most = (values: Values): number => values.reduce((a, b) => Math.max(a, b));
 
 /** The figures that may go by each name. */
 export const STATISTICS = {
-  sum: (values: Values) => [sum(values)],
-  mean: (values: Values) => [sum(values) / values.length],
-  median: (values: Values) => [median(values)],
+  sum: (values: Values) => [extentOf(values).mean * values.length],
+  mean: (values: Values) => [extentOf(values).mean],
+  median,
   SD: (values: Values) => variances(values).map(Math.sqrt),
   variance: variances,
   "standard error": (values: Values) => [Math.sqrt(variances(values)[0] / values.length)],
   count: (values: Values) => [values.length],
-  minimum: (values: Values) => [least(values)],
-  maximum: (values: Values) => [most(values)],
-  range: (values: Values) => [most(values) - least(values)],
+  minimum: (values: Values) => [extentOf(values).min],
+  maximum: (values: Values) => [extentOf(values).max],
+  range: (values: Values) => [extentOf(values).max - extentOf(values).min],
 };
 
 export type Statistic = keyof typeof STATISTICS;

@@ -1,15 +1,7 @@
 import { cellsOfRow, type Source } from "@/domain/csv/1-text/source";
 import { isNumeric, type RawColumn } from "@/domain/csv/3-cells/raw-column";
 import type { Scan } from "@/domain/csv/3-cells/scan-state";
-import {
-  isStatistic,
-  least,
-  most,
-  type Span,
-  type Statistic,
-  stepOf,
-  valuesIn,
-} from "./statistics";
+import { isStatistic, type Span, type Statistic, stepOf, valuesIn } from "./statistics";
 import { labelIn, labelOf, type SummaryLabel } from "./summary-labels";
 import type { Finding } from "./table";
 
@@ -75,7 +67,7 @@ function oddsOf(cells: readonly Cell[], statistic: Statistic, range: Span[]): nu
     }
     const all = [value, ...others.slice(0, 30)];
     const shape = String(all.map((x) => (x / value).toPrecision(6)));
-    const possible = (most(all) - least(all)) / stepOf(value);
+    const possible = (Math.max(...all) - Math.min(...all)) / stepOf(value);
     const isRepeat = statistic === "mean" && all.lastIndexOf(value) > 0;
     odds.set(shape, odds.get(shape) ?? (isRepeat ? 2 : Math.max(1, possible)));
   }

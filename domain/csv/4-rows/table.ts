@@ -13,6 +13,8 @@ export interface Job {
   readonly options: CsvOptions;
   /** The user's roles, over those found at the top of the file. */
   readonly roles: ReadonlyMap<number, RowRole>;
+  /** Why the headings and comments among those are left out. */
+  readonly reasons: ReadonlyMap<number, string>;
   /** The app wrote the file, so every number in it is a value. */
   readonly isOwnExport: boolean;
 }

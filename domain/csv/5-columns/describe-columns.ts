@@ -3,10 +3,10 @@ import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import { claimName } from "@/domain/records/names";
 import { type SampleData, VALUE_RANGE } from "@/domain/records/sample";
-import { packColumn, rowCountOf, unpackCells } from "@/domain/tables/column";
+import { packColumn, unpackCells } from "@/domain/tables/column";
 import type { Groups } from "@/domain/tables/groups";
 import { headingText, isNumber } from "@/domain/csv/3-cells/cells";
-import { type Range, rangeOf } from "./missing-codes";
+import { extentOf } from "@/math";
 import {
   type ColumnCode,
   numberCount,
@@ -53,7 +53,7 @@ export function columnName({ frame }: Table, c: number, unit: string = ""): stri
     : name;
 }
 
-function problemOf(column: RawColumn, { mixed }: UnitProfile, { min, max }: Range): string | null {
+function problemOf(column: RawColumn, { mixed }: UnitProfile, magnitude: number): string | null {
   const count = column.values.length;
   if (mixed.length > 0) {
     return `mixes units, such as ${mixed.map(quoted).join(" and ")}`;
@@ -64,7 +64,7 @@ function problemOf(column: RawColumn, { mixed }: UnitProfile, { min, max }: Rang
   if (count < MIN_VALUES || count > MAX_VALUES) {
     return `has ${counted(count, "value")}; a sample holds ${VALUE_RANGE}`;
   }
-  return Math.max(max, -min) > MAX_MAGNITUDE ? "has a value beyond the limit of ±1e150" : null;
+  return magnitude > MAX_MAGNITUDE ? "has a value beyond the limit of ±1e150" : null;
 }
 
 /** A short list of keys and values, with an empty column between it and the table. */
@@ -111,18 +111,18 @@ function skippedCells(column: RawColumn, rowNumbers: readonly number[]): CsvColu
 
 function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
   const { columns, rowNumbers } = table.scan;
-  const { values, gaps, codes } = columns[c];
+  const { values, gaps, codes, nextRow: end } = columns[c];
   const units = unitProfile(columns[c]);
-  const range = values.length > 0 ? rangeOf(values) : { min: NaN, max: NaN };
-  const end = rowCountOf({ values, gaps });
+  const { min, max } = values.length > 0 ? extentOf(values) : { min: NaN, max: NaN };
   return {
     id: columnId(table.frame, c),
     name: claimName(columnName(table, c, units.unit), taken),
     values,
     gaps: end < rowNumbers.length ? gaps.concat(end, rowNumbers.length - end) : gaps,
-    ...range,
+    min,
+    max,
     codes,
-    problem: problemOf(columns[c], units, range),
+    problem: problemOf(columns[c], units, Math.max(max, -min)),
     doubt: doubtOf(table, c, units),
     skippedCount: rowNumbers.length - values.length,
     skipped: skippedCells(columns[c], rowNumbers),

@@ -1,23 +1,5 @@
-import { addValue, type RawColumn, SKIPS_LISTED } from "@/domain/csv/3-cells/raw-column";
-
-export interface Range {
-  readonly min: number;
-  readonly max: number;
-}
-
-export function rangeOf(values: readonly number[]): Range {
-  let [min, max] = [Infinity, -Infinity];
-  for (let i = 0, n = values.length; i < n; i++) {
-    const value = values[i];
-    if (value < min) {
-      min = value;
-    }
-    if (value > max) {
-      max = value;
-    }
-  }
-  return { min, max };
-}
+import { type RawColumn, SKIPS_LISTED } from "@/domain/csv/3-cells/raw-column";
+import { packColumn, rowCountOf, unpackCells, usedCells } from "@/domain/tables/column";
 
 /** Turns the coded cells of a column into gaps. */
 export function dropCodes(
@@ -25,7 +7,7 @@ export function dropCodes(
   chosen: readonly number[],
   kept: readonly number[],
 ): void {
-  const { values, gaps, skippedTexts } = column;
+  const { values, skippedTexts } = column;
   column.codes = [...new Set(chosen)]
     .filter((code) => values.includes(code))
     .map((code) => ({
@@ -37,16 +19,10 @@ export function dropCodes(
   if (codes.length === 0) {
     return;
   }
-  Object.assign(column, { values: [], kept: 0, gaps: [], nextRow: 0 });
-  for (let i = 0, row = 0, gap = 0, dropped = 0; i < values.length; i++, row++) {
-    if (gaps[gap] === row) {
-      row += gaps[gap + 1];
-      gap += 2;
-    }
-    if (!codes.includes(values[i])) {
-      addValue(column, values[i], row);
-    } else if (dropped++ < SKIPS_LISTED) {
-      skippedTexts.set(row, String(values[i]));
-    }
-  }
+  const cells = unpackCells(column, 0);
+  const coded = [...cells.keys()].filter((row) => codes.includes(cells[row]));
+  coded.slice(0, SKIPS_LISTED).forEach((row) => skippedTexts.set(row, String(cells[row])));
+  const rest = packColumn({ cells: usedCells({ cells, excluded: coded }), excluded: [] });
+  Object.assign(column, { values: rest.values, gaps: rest.gaps, nextRow: rowCountOf(rest) });
+  column.kept = rest.values.length;
 }

@@ -6,18 +6,11 @@ const LABELS_LISTED = 6;
 
 function skipRemark({ skipped: kept, skippedCount }: CsvColumn, examples: number): string {
   const skipped = kept.slice(0, examples);
-  const rowsByText = new Map<string, number[]>();
-  for (const { row, text } of skipped) {
-    rowsByText.set(text, [...(rowsByText.get(text) ?? []), row]);
-  }
-  const groups = [...rowsByText].map(
-    ([text, rows]) =>
-      `${rows.length > 1 ? "rows" : "row"} ${rows.join(", ")} (${text === "" ? "empty" : quoted(text)})`,
-  );
+  const cells = skipped.map(({ row, text }) => `row ${row} (${text ? quoted(text) : "empty"})`);
   if (skippedCount > skipped.length) {
-    groups.push(`and ${showCount(skippedCount - skipped.length)} more`);
+    cells.push(`and ${showCount(skippedCount - skipped.length)} more`);
   }
-  return `${counted(skippedCount, "cell")} skipped${examples > 0 ? `: ${groups.join("; ")}` : ""}.`;
+  return `${counted(skippedCount, "cell")} skipped${examples > 0 ? `: ${cells.join("; ")}` : ""}.`;
 }
 
 /** What the user should know of a column before importing it; empty if nothing. */

@@ -1,8 +1,8 @@
 import { isNumeric } from "@/domain/csv/3-cells/raw-column";
 import { codesDoubt, type Doubt } from "@/domain/csv/6-preview/questions";
+import { type Extent, extentOf } from "@/math";
 
 import type { DescribedColumn } from "./describe-columns";
-import { type Range, rangeOf } from "./missing-codes";
 
 /** Runs of one digit (99, −9.99, −0.99, 888, 9998), −1, and the ends of computers' number ranges. */
 const CODE =
@@ -17,42 +17,31 @@ function repeats(values: readonly number[], value: number): boolean {
 }
 
 /** Every point is in use, and the top one by more than a few, unlike in a column of counts. */
-function isFullScale(values: readonly number[], { min, max }: Range): boolean {
+function isFullScale(values: readonly number[], { min, max }: Extent): boolean {
   const some = values.slice(0, 2000);
   return (
     some.length >= (max <= 5 ? 8 : 50) &&
     some.filter((value) => value === max).length > Math.max(1, 0.06 * some.length) &&
-    max > min &&
     new Set(some).size === max - min + 1 &&
     some.every(Number.isInteger)
   );
 }
 
 function placeOf(code: number, rest: readonly number[], isRepeated: boolean): Place {
-  const { min, max } = rangeOf(rest);
-  const gap = Math.max(min - code, code - max);
-  if (gap <= 0) {
-    return "among";
-  }
+  const extent = extentOf(rest);
+  const { min, max } = extent;
   if (code < 0 && min >= 0) {
-    // −1 may be a real value, next to 0.
-    const mayBeReal = code === -1 && gap <= 1 + max / 10 && (max <= 2 || !isRepeated);
-    return mayBeReal ? "among" : "far";
+    // A lone −1 may be a real value, next to 0.
+    return code === -1 && min <= max / 10 && (max <= 2 || !isRepeated) ? "among" : "far";
   }
-  return Math.abs(code) < 9.9
-    ? placeOnScale(code, rest, { min, max })
-    : placeByGap(
-        code,
-        gap / Math.max(max - min, Math.abs(code) / Math.min(20, 2 * rest.length)),
-        isRepeated,
-      );
-}
-
-function placeOnScale(code: number, rest: readonly number[], range: Range): Place {
-  if (range.min < 0 || range.max > 7 || code <= range.max + 1) {
+  if (Math.abs(code) >= 9.9) {
+    const width = Math.max(max - min, Math.abs(code) / Math.min(20, 2 * rest.length));
+    return placeByGap(code, Math.max(min - code, code - max) / width, isRepeated);
+  }
+  if (min < 0 || max > 7 || code <= max + 1) {
     return "among";
   }
-  return isFullScale(rest, range) ? "far" : "outside";
+  return isFullScale(rest, extent) ? "far" : "outside";
 }
 
 /** The gap is in ranges of the other values. Nines are likelier codes than 66 or 88. */
@@ -67,7 +56,7 @@ function placeByGap(code: number, gap: number, isRepeated: boolean): Place {
 /** The place of each value at a column's ends that could be a code, judged from the inside out. */
 function* endCodes(
   values: readonly number[],
-  { min, max }: Range,
+  { min, max }: Pick<Extent, "min" | "max">,
   depth: number,
 ): Generator<number, Map<number, Place>> {
   const code = [Math.min(min, 0), max].find(
@@ -81,7 +70,7 @@ function* endCodes(
     return new Map();
   }
   yield 0;
-  const inner = yield* endCodes(rest, rangeOf(rest), depth + 1);
+  const inner = yield* endCodes(rest, extentOf(rest), depth + 1);
   const data =
     inner.size === 0 ? rest : rest.filter((value) => (inner.get(value) ?? "among") === "among");
   return inner.set(code, placeOf(code, data, repeats(values, code)));

@@ -6,13 +6,10 @@ import { runToEnd } from "@/math";
 import type { FileRows, PreviewRow } from "./sheet";
 
 /** Every row of the file. One is parsed only when it is asked for. */
-export function previewRows(
-  { source, roles, options }: Job,
-  tables: readonly Table[],
-  top: ReadonlyMap<number, string>,
-): FileRows {
+export function previewRows(job: Job, tables: readonly Table[]): FileRows {
+  const { source, roles, options } = job;
   const reasons = new Map([
-    ...top,
+    ...job.reasons,
     ...tables.flatMap(({ scan }) => [...scan.dropped]),
     ...tables.flatMap(({ findings }) => findings.map(({ row, reason }) => [row, reason] as const)),
     ...Object.keys(options.rowRoles ?? {}).map((row) => [Number(row), "your choice"] as const),

@@ -25,6 +25,11 @@ export function questionFrom({ text, answers }: Doubt, earlier: CsvOptions): Csv
   };
 }
 
+/** The answers are by their labels, the likely one first. */
+export function ask(text: string, answers: Record<string, CsvOptions>): Doubt {
+  return { text, answers: Object.entries(answers).map(([label, options]) => ({ label, options })) };
+}
+
 function withRole(rows: readonly number[], role: RowRole): CsvOptions {
   return { rowRoles: Object.fromEntries(rows.map((row) => [row, role])) };
 }
@@ -35,34 +40,20 @@ function excerpt(cells: Row): string {
 }
 
 export function separatorDoubt(line: string, choices: readonly Separator[]): Doubt {
-  return {
-    text: `A row such as ${quoted(line)} can be one number or several columns. Choose the separator.`,
-    answers: choices.map((separator) => ({
-      label: SEPARATOR_NAMES[separator],
-      options: { separator },
-    })),
-  };
+  const text = `A row such as ${quoted(line)} can be one number or several columns. Choose the separator.`;
+  const answers = choices.map((separator) => [SEPARATOR_NAMES[separator], { separator }] as const);
+  return ask(text, Object.fromEntries(answers));
 }
 
 export function decimalDoubt(cell: string, column: string): Doubt {
   const other = /,\d\d?$/.test(cell) ? "a list" : "thousands";
-  return {
-    text: `${quoted(cell)} in column ${quoted(column)} can be a decimal or ${other}. Choose the decimal mark.`,
-    answers: [
-      { label: "Point", options: { decimal: "point" } },
-      { label: "Comma", options: { decimal: "comma" } },
-    ],
-  };
+  const text = `${quoted(cell)} in column ${quoted(column)} can be a decimal or ${other}. Choose the decimal mark.`;
+  return ask(text, { Point: { decimal: "point" }, Comma: { decimal: "comma" } });
 }
 
 export function headerDoubt(row: number, cells: Row): Doubt {
-  return {
-    text: `Row ${row} (${excerpt(cells)}) is unlike the rows under it. Is it the header?`,
-    answers: [
-      { label: "Header", options: withRole([row], "header") },
-      { label: "Data", options: withRole([row], "data") },
-    ],
-  };
+  const text = `Row ${row} (${excerpt(cells)}) is unlike the rows under it. Is it the header?`;
+  return ask(text, { Header: withRole([row], "header"), Data: withRole([row], "data") });
 }
 
 /** `cause` follows "It" or "The first". */
@@ -72,33 +63,23 @@ export function leftOutDoubt(rows: readonly number[], first: Row, cause: string)
     rows.length === 1
       ? `Row ${rows[0]} (${excerpt(first)}) ${cause}. Is it data?`
       : `Are rows ${rows.slice(0, 5).join(", ")}${more} data? The first (${excerpt(first)}) ${cause}.`;
-  return {
-    text,
-    answers: [
-      { label: "Leave out", options: withRole(rows, "leftOut") },
-      { label: "Keep as data", options: withRole(rows, "data") },
-    ],
-  };
+  return ask(text, {
+    "Leave out": withRole(rows, "leftOut"),
+    "Keep as data": withRole(rows, "data"),
+  });
 }
 
 export function tablesDoubt(row: number, cells: Row): Doubt {
-  return {
-    text: `Row ${row} (${excerpt(cells)}) looks like the header of another table. How many tables are there?`,
-    answers: [
-      { label: "Separate tables", options: { tables: "separate" } },
-      { label: "One table", options: { tables: "joined" } },
-    ],
-  };
+  const text = `Row ${row} (${excerpt(cells)}) looks like the header of another table. How many tables are there?`;
+  return ask(text, {
+    "Separate tables": { tables: "separate" },
+    "One table": { tables: "joined" },
+  });
 }
 
 export function codesDoubt(column: string, likely: CsvOptions): Doubt {
   const codes = likely.missingCodes ?? [];
   const [lie, they] = codes.length > 1 ? ["lie", "Do they"] : ["lies", "Does it"];
-  return {
-    text: `${codes.join(" and ")} ${lie} far outside the other values, as in column ${quoted(column)}. ${they} stand for a missing value?`,
-    answers: [
-      { label: "Missing", options: likely },
-      { label: "Keep as data", options: { missingCodes: [] } },
-    ],
-  };
+  const text = `${codes.join(" and ")} ${lie} far outside the other values, as in column ${quoted(column)}. ${they} stand for a missing value?`;
+  return ask(text, { Missing: likely, "Keep as data": { missingCodes: [] } });
 }

@@ -18,6 +18,8 @@ export interface Grid {
   readonly width: number;
 }
 
+export const RAW_DATA_HINT = "If this file holds raw data, import it as samples.";
+
 export function cellAt({ rows }: Grid, row: number, column: number): Entry {
   return rows[row]?.cells[column] ?? BLANK;
 }
@@ -108,9 +110,7 @@ function isMostlyCorrelations({ rows }: Block): boolean {
 /** The first table that could hold correlations, joined with the blocks that it wraps into. */
 export function* findGrid(blocks: readonly Block[]): Generator<number, Grid> {
   if (blocks.length === 0) {
-    throw new Refusal(
-      "This file holds no correlations. If it holds raw data, import it as samples.",
-    );
+    throw new Refusal(`This file holds no correlations. ${RAW_DATA_HINT}`);
   }
   const chosen = blocks.findIndex(({ header }) => header?.role === "header");
   const first = chosen < 0 ? Math.max(0, blocks.findIndex(isMostlyCorrelations)) : chosen;

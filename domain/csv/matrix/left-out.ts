@@ -64,7 +64,7 @@ export function previewRows(
   }));
   const empty = { cells: [], role: "leftOut", reason: "empty" } as const;
   return {
-    count: rows.at(-1)?.number ?? 0,
+    count: rows[rows.length - 1]?.number ?? 0,
     width: Math.max(1, ...rows.map(({ entries }) => entries.length)),
     at: (number) => filled.find((row) => row.number === number) ?? { number, ...empty },
     leftOut: filled.filter(({ role }) => role === "leftOut").map(({ number }) => number),

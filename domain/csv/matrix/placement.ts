@@ -1,3 +1,4 @@
+import { ask } from "@/domain/csv/6-preview/questions";
 import type { CsvQuestion } from "@/domain/csv/6-preview/sheet";
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import { counted } from "@/domain/numbers/display";
@@ -13,7 +14,7 @@ import {
   isOne,
   isReliability,
 } from "./entry";
-import type { Grid } from "./grid";
+import { type Grid, RAW_DATA_HINT } from "./grid";
 import { isNumbered, statisticNamed } from "./labels";
 import type { MatrixOptions } from "./matrix-options";
 import { cellsOf, isPair, type Series, type Sides, withoutStatistics } from "./variables";
@@ -26,7 +27,6 @@ export interface Placement extends Sides {
   readonly question: CsvQuestion | null;
 }
 
-const RAW_DATA_HINT = "If this file holds raw data, import it as samples.";
 export const WRONG_SIZE = `A correlation matrix has ${VARIABLE_RANGE}. ${RAW_DATA_HINT}`;
 
 const isLower = (cells: Entry[][]): boolean =>
@@ -74,13 +74,11 @@ function variableQuestion(grid: Grid, series: Series, options: MatrixOptions): C
     side === "row"
       ? { ...options, rowRoles: { ...rowRoles, [row]: isVariable ? "data" : "leftOut" } }
       : { ...options, variableColumns: { ...variableColumns, [index]: isVariable } };
-  return {
-    text: `${quoted(label)} has a ${side}, but no ${side === "row" ? "column" : "row"} of that name. Is it a variable?`,
-    answers: [
-      { label: "Yes, these are correlations", options: answer(true) },
-      { label: "No, leave it out", options: answer(false) },
-    ],
-  };
+  const text = `${quoted(label)} has a ${side}, but no ${side === "row" ? "column" : "row"} of that name. Is it a variable?`;
+  return ask(text, {
+    "Yes, these are correlations": answer(true),
+    "No, leave it out": answer(false),
+  });
 }
 
 /** A triangle's outermost row may be a name alone, just before or after the rows of numbers. */
