@@ -10,7 +10,11 @@ test("acceptance 5: with a negative value the exponential fit is not applicable"
   const table = page.getByRole("table", { name: "Kolmogorov–Smirnov (p is approximate)" });
   await expect(user.cells(table, "Exponential")).toHaveText("not applicable");
   for (const fit of ["Normal", "Uniform"]) {
-    await expect(user.cells(table, fit)).toHaveText([/^0\.\d+$/, /^\d\.\d+$/, "Accept"]);
+    await expect(user.cells(table, fit)).toHaveText([
+      /^0\.\d+$/,
+      /^\d\.\d+$/,
+      "Accept (do not reject)",
+    ]);
   }
   await expect(user.cells(page.getByRole("table", { name: "Pearson χ²" }), "Normal")).toHaveText(
     "not enough data",
@@ -53,7 +57,7 @@ test("the hypothesis sheet gives the reference t and χ² tests", async ({ user 
     "2.167",
     "14.067",
     "0.553",
-    "Accept",
+    "Accept (do not reject)",
   ]);
 });
 

@@ -53,7 +53,7 @@ test("a summary gives intervals and tests, and impossible input names its field"
   await expect(user.text("Successes must be a whole number, from 0 to 40.")).toBeVisible();
   await user.fill({ "Sample size n": "150" });
   await expect(user.card("Interval for the proportion")).toContainText(
-    /\[0.214, 0.357\].*Textbook p̂ ± z·SE\[0.208, 0.352\]/,
+    /\[0.214, 0.357\].*Textbook x\/n ± z·SE\[0.208, 0.352\]/,
   );
   await user.fill({ Successes: "0", "Sample size n": "20", Margin: "0.03" });
   await expect(user.text("[0, 0.161]")).toBeVisible();
@@ -120,6 +120,7 @@ test("the outlier is named, excluded, stated in exports, kept through an edit an
 
 test("two samples are compared, paired or independent, and the result goes stale with either", async ({
   user,
+  page,
 }) => {
   const { a, b } = reference.differences.find(({ name }) => name === "sleep");
   await user.openCsv(
@@ -131,8 +132,20 @@ test("two samples are compared, paired or independent, and the result goes stale
   await user.choose("Paired");
   await expect(user.text("[-2.460, -0.700]")).toBeVisible();
   await expect(user.cells(user.card("Test"), "p")).toHaveText("0.00283");
+  const conclusion = user.card("Conclusion");
+  const said =
+    "Drug 2 is higher than Drug 1, by 1.580 on average. Means: 0.750 (Drug 1), 2.330 (Drug 2) · Cohen’s d of the differences 1.285 · p = 0.00283 at α = 0.05.";
+  await expect(conclusion).toContainText(/by 1.580 on average.*0.750 \(Drug 1\), 2.330 \(Drug 2\)/);
+  await user.tap("Copy report line");
+  expect(await copied(page)).toContain(`${said} Drug 1 − Drug 2: mean difference -1.580, 95% CI`);
+  expect(await user.fileFrom(user.button("Export"))).toContain(said);
   await user.choose("Independent");
   await expect(user.text("[-3.365, 0.205]")).toBeVisible();
+  await expect(conclusion).toContainText("No difference is shown between Drug 1 and Drug 2.");
+  await user.choose("Drug 2 is higher");
+  await expect(conclusion).toContainText(/Drug 2 is higher than Drug 1.*one-sided p = 0.0397/);
+  await user.choose("Either is higher");
+  await expect(page.getByText("μ1")).toHaveCount(0);
   await expect(user.cells(user.card("Test"), "df")).toHaveText("17.776");
   await user.tap("Swap");
   await expect(user.text("[-0.205, 3.365]")).toBeVisible();

@@ -23,7 +23,7 @@ test("each section has its figures, and the report repeats them with its charts"
   await expect(user.cells(page.getByRole("table", { name: "Shapiro–Wilk" }), "Normal")).toHaveText([
     "0.917",
     "0.403",
-    "Accept",
+    "Accept (do not reject)",
   ]);
   await user.tab("Histogram");
   await user.choose("A bar for each value");
@@ -34,8 +34,32 @@ test("each section has its figures, and the report repeats them with its charts"
   await expect(printed.locator("body")).toContainText(
     /\[3.213, 6.787\].*1.0245.911.*Median4.500.*p 0.403not rejected.*Methods/,
   );
-  await expect(printed.locator("svg")).toHaveCount(4);
+  await expect(printed.locator("svg")).toHaveCount(5);
   await expect(printed.locator("b, img, link, script")).toHaveCount(0);
+});
+
+test("the report opens with the conclusion and the caution, and follows what was chosen", async ({
+  user,
+  page,
+}) => {
+  await user.openCsv("bench <i>.csv", "Length\n3.1\n2.9\n3.4\n3.0\n3.3\n28.9\n3.2\n2.8");
+  await user.tap("Import 1 sample");
+  await user.row("Length").click();
+  await user.tab("Hypotheses");
+  await user.tap("Test the mean");
+  await user.field("Hypothesized μ0").fill("20");
+  await user.tap("Close");
+  await user.tab("Histogram");
+  await user.tap("Open histogram and fit");
+  await user.field("Bins").fill("7");
+  await user.tap("Back", "Note for the report");
+  await user.field("Note").fill("<b>Gauge 4</b>\nSecond shift");
+  await user.tap("Report");
+  const printed = page.frameLocator("iframe[title=Print]");
+  await expect(printed.locator("body")).toContainText(
+    /Source: bench <i>.csv.*Conclusion.*the mean is below 20\..*28.9.*Note<b>Gauge 4<\/b>\sSecond shift.*t test of the mean.*7 bars/s,
+  );
+  await expect(printed.locator("b, i")).toHaveCount(0);
 });
 
 test("a double tap saves once, a saved result prints its chart, and a chart leaves as a PNG", async ({

@@ -16,7 +16,7 @@ import { descriptivesReport } from "@/domain/reports/descriptives";
 import { factorizationReport } from "@/domain/reports/factorization";
 import { fitResult } from "@/domain/reports/fit";
 import { histogramReport } from "@/domain/reports/histogram";
-import { printPage } from "@/domain/reports/print-page";
+import { printPage, reportPageHtml } from "@/domain/reports/print-page";
 import { reportSchema, showLine, showReport } from "@/domain/reports/report";
 import { alignSamples } from "@/domain/tables/alignment";
 import { sampleColumn } from "@/domain/tables/column";
@@ -136,7 +136,14 @@ describe("at the ends of what the app takes, a result opens again and shows no N
         if (!noSpreadNote(sample)) {
           expectFits(sample, chosen);
         }
-        expectFigures(samplePage(sample, { ...chosen, alpha: 0.05, interval }));
+        const page = samplePage(sample, {
+          ...chosen,
+          alpha: 0.05,
+          curves: FITS,
+          tests: [],
+          interval,
+        });
+        expectFigures(reportPageHtml(page, { stale: false, fileNames: [], note: "" }));
       }),
       RUNS,
     );

@@ -73,7 +73,9 @@ test("every kind of record comes through with every field and figure", async () 
     const old = JSON.parse(webStore[`bulk:${result.bulk.id}:0`]);
     const report = await readResult(library, result);
     expect(report.tables.map(({ rows }) => rows.map((row) => row.map(cellValue)))).toEqual(
-      old.tables.map(({ rows }) => rows),
+      old.tables.map(({ rows }) =>
+        rows.map((row) => row.map((cell) => (cell === "Accept" ? "Accept (do not reject)" : cell))),
+      ),
     );
     expect(reportFacts(report).map((fact) => fact.map(cellValue))).toEqual(old.params);
   }

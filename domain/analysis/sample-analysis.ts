@@ -96,7 +96,7 @@ export function loadSample(column: SampleColumn): LoadedSample | null {
   };
 }
 
-interface HistogramChoices {
+export interface HistogramChoices {
   readonly binCount: number;
   readonly isCentred: boolean;
   readonly curves: readonly FitName[];

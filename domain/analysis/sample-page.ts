@@ -1,11 +1,13 @@
+import type { TestResult } from "@/domain/inference/hypothesis";
 import type { IntervalResult } from "@/domain/inference/interval-result";
 import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { exclusionText } from "@/domain/inference/study";
-import { showSampleSize, showTime } from "@/domain/numbers/display";
+import { counted, showSampleSize } from "@/domain/numbers/display";
 import { descriptivesReport } from "@/domain/reports/descriptives";
 import { fitResult } from "@/domain/reports/fit";
-import { pageHtml, type PageSection } from "@/domain/reports/print-page";
+import type { PageSection, ReportPage } from "@/domain/reports/print-page";
 import {
+  type Cell,
   type Report,
   showLine,
   type ShownReport,
@@ -13,31 +15,33 @@ import {
   showTable,
   tableOf,
 } from "@/domain/reports/report";
-import { STALE_NOTE, staleTitle } from "@/domain/reports/staleness";
-import { automaticBins } from "@/math";
 
-import { histogramOf, type LoadedSample, noSpreadNote } from "./sample-analysis";
+import {
+  type HistogramChoices,
+  histogramOf,
+  type LoadedSample,
+  noSpreadNote,
+} from "./sample-analysis";
 
-export interface PageChoices {
+export interface PageChoices extends HistogramChoices {
   readonly interval: IntervalResult;
   readonly alpha: number;
   readonly decimals: number;
-  readonly isCentred: boolean;
-  readonly stale?: boolean;
+  /** Those that the user ran. */
+  readonly tests: readonly TestResult[];
 }
 
 const METHODS = [
-  "The SD uses the divisor n − 1. Skewness is the adjusted Fisher–Pearson G1, and kurtosis the excess G2. Quartiles interpolate at 1 + (n − 1)p. Whiskers reach the farthest values within 1.5 interquartile ranges of the box.",
+  "The SD uses the divisor n − 1. Skewness is the adjusted Fisher–Pearson G1, and kurtosis the excess G2. Quartiles interpolate at places 1 + (n − 1)/4 and 1 + 3(n − 1)/4. Whiskers reach the farthest values within 1.5 interquartile ranges of the box.",
   "The interval that allows for skew takes, at each end, the farther of Student’s limit and Willink’s (2005). Bonett’s interval for the SD is from Bonett (2006). All the intervals and tests assume independent values.",
 ];
 
 function fitSection(
   sample: LoadedSample,
-  { alpha, decimals, isCentred }: PageChoices,
+  { alpha, decimals, isCentred, binCount, curves }: PageChoices,
 ): PageSection {
   const heading = "Distribution";
-  const binCount = automaticBins(sample.summary.n);
-  const histogram = histogramOf(sample, { binCount, isCentred, curves: ["normal"] });
+  const histogram = histogramOf(sample, { binCount, isCentred, curves });
   if (!histogram) {
     return { heading, lead: [noSpreadNote(sample) ?? ""] };
   }
@@ -50,6 +54,7 @@ function fitSection(
   ]);
   return {
     heading,
+    lead: [`The histogram has ${counted(histogram.counts.length, "bar")}.`],
     charts: [{ kind: "histogram", histogram }, ...report.charts],
     tables: [
       showTable(
@@ -60,27 +65,44 @@ function fitSection(
   };
 }
 
-/** The page to hand in: the interval, the descriptives, the fit and the methods. */
-export function samplePage(sample: LoadedSample, choices: PageChoices): string {
-  const { interval, decimals, stale } = choices;
+function testSection({ report, line }: TestResult, decimals: number): PageSection {
+  return {
+    heading: report.title,
+    lead: [showLine(line, decimals), ...report.notes],
+    tables: showReport(report, decimals).tables,
+  };
+}
+
+/** The page to hand in: the conclusion, the interval, the tests, the descriptives, the fit and the methods. */
+export function samplePage(sample: LoadedSample, choices: PageChoices): ReportPage {
+  const { interval, tests, decimals } = choices;
   const { record, provenance } = sample;
   const shown = (report: Report | null): ShownReport | undefined =>
     report ? showReport(report, decimals) : undefined;
+  const sentences = (lines: readonly (readonly Cell[] | undefined)[]): string[] => [
+    ...new Set(lines.flatMap((line) => (line ? showLine(line, decimals) : []))),
+  ];
   const main = showReport(interval.report, decimals);
   const spread = shown(sampleSpreadReport(sample, interval.plot.confidence));
   const excluded = sample.excluded
     .map((row) => exclusionText({ ...sample, excluded: [row] }))
     .join(", ");
-  return pageHtml(
-    stale ? staleTitle(record.name) : record.name,
-    `${showSampleSize(record)} · ${showTime(new Date().toISOString())}`,
-    [
+  return {
+    title: record.name,
+    subtitle: showSampleSize(record),
+    conclusion: sentences([
+      [...interval.line, "."],
+      ...tests.map(({ report }) => report.conclusion),
+    ]),
+    cautions: sentences([interval, ...tests].map(({ report }) => report.caution)),
+    sections: [
       {
         heading: interval.title,
-        lead: [...(stale ? [STALE_NOTE] : []), showLine(interval.line, decimals), ...main.notes],
+        lead: interval.report.notes,
         tables: [...main.tables, ...(spread?.tables ?? [])],
         charts: main.charts,
       },
+      ...tests.map((test) => testSection(test, decimals)),
       { ...shown(descriptivesReport(sample)), heading: "Descriptives" },
       fitSection(sample, choices),
       ...(provenance.excluded
@@ -91,5 +113,5 @@ export function samplePage(sample: LoadedSample, choices: PageChoices): string {
         lead: [`${interval.method} interval. ${interval.meaning}`, ...METHODS],
       },
     ],
-  );
+  };
 }

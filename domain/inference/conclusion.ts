@@ -35,9 +35,11 @@ export interface DifferenceQuestion {
 export interface Conclusion {
   /** "Paragraphs is higher in Grant-White, by 0.495". */
   readonly finding: Cell[];
-  /** "Means: Pasteur 2.823, Grant-White 3.317 · Cohen’s d 0.434 · p = 0.000200". */
+  /** Both means and Cohen's d. */
+  readonly sizes: Cell[];
+  /** The sizes, p and α. */
   readonly figures: Cell[];
-  /** Both, as sentences: a report's `conclusion`. */
+  /** The finding and the figures, as sentences: a report's `conclusion`. */
   readonly line: Cell[];
   /** Each side's n, mean and SD, and Cohen's d. */
   readonly tables: Table[];
@@ -139,14 +141,17 @@ export function differenceConclusion(compared: Compared, question: DifferenceQue
     p: isUnavailable(test) ? test.unavailable : test.p,
   });
   const sides = alternative === "twoSided" ? "" : "one-sided ";
-  const figures = [
-    ...[`Means: ${names[0]} `, cell(pair[0].mean), `, ${names[1]} `, cell(pair[1].mean)],
+  const sizes = [
+    ...["Means: ", cell(pair[0].mean), ` (${names[0]}), `, cell(pair[1].mean), ` (${names[1]})`],
     ...effect.flatMap((d) => [` · ${effectName} `, d]),
-    ...(isUnavailable(test) ? [] : [` · ${sides}`, ...pPhrase(test.p), ` at α = ${alpha}`]),
   ];
+  const figures = isUnavailable(test)
+    ? sizes
+    : [...sizes, ` · ${sides}`, ...pPhrase(test.p), ` at α = ${alpha}`];
   const rows = pair.map(({ n, mean, sd }, i) => [names[i], countCell(n), cell(mean), sd]);
   return {
     finding,
+    sizes,
     figures,
     line: [...finding, ". ", ...figures, "."],
     tables: [

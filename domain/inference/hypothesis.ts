@@ -23,6 +23,7 @@ import {
   zTest,
 } from "@/math";
 
+import { type Conclusion, differenceConclusion, pPhrase } from "./conclusion";
 import { withDriftCaution } from "./drift-caution";
 import { dfCell } from "./interval-method";
 import { binaryProportion, reportLine, type Study, type StudyData } from "./study";
@@ -38,8 +39,21 @@ export type Tested = NonNullable<ResultSettings["about"]>;
 export const TESTED_SYMBOLS: Record<Tested, string> = {
   mean: "μ",
   sd: "σ",
-  proportion: "p",
-  difference: "μ1 − μ2",
+  proportion: "π",
+  difference: "difference",
+};
+
+const TESTED_NOUNS: Record<Tested, string> = {
+  mean: "the mean",
+  sd: "the SD",
+  proportion: "the proportion",
+  difference: "the difference",
+};
+
+const RELATIONS: Record<Alternative, string> = {
+  twoSided: "differs from",
+  less: "is below",
+  greater: "is above",
 };
 
 export interface Hypothesis {
@@ -53,6 +67,23 @@ export interface Hypothesis {
 export interface TestResult {
   readonly line: readonly Cell[];
   readonly report: Report;
+  /** Of a comparison. */
+  readonly conclusion?: Conclusion;
+}
+
+/** The alternative in a few words. A difference is the first of `names` less the second. */
+export function claimOf(
+  { about, nullValue, alternative }: Pick<Hypothesis, "about" | "nullValue" | "alternative">,
+  names: readonly string[] = ["Sample 1", "Sample 2"],
+): string {
+  if (about !== "difference") {
+    return `${TESTED_SYMBOLS[about]} ${ALTERNATIVE_SIGNS[alternative]} ${nullValue}`;
+  }
+  if (nullValue !== 0) {
+    return `Difference ${alternative === "twoSided" ? "is not" : RELATIONS[alternative]} ${nullValue}`;
+  }
+  const higher = { twoSided: "Either", greater: names[0], less: names[1] }[alternative];
+  return `${higher} is higher`;
 }
 
 interface Method {
@@ -138,6 +169,8 @@ function criticalRows(
 interface Finding {
   readonly rows: Cell[][];
   readonly figures: Cell[];
+  /** The decision, as a sentence; none without a test. */
+  readonly verdict: string[];
   readonly notes: string[];
 }
 
@@ -150,15 +183,31 @@ function disagreement(statistic: string, itRejects: boolean, rejected: boolean):
       ];
 }
 
-function findingOf(method: Method, hypothesis: Hypothesis, claim: string): Finding {
+/** A two-sided test that rejects also tells on which side the truth lies. */
+function verdictOf(
+  { about, nullValue, alternative, alpha }: Hypothesis,
+  { rejected, isAbove }: Record<"rejected" | "isAbove", boolean>,
+): string {
+  const found = isAbove ? "greater" : "less";
+  const evidence = rejected ? "give evidence" : "do not give enough evidence";
+  const relation = RELATIONS[rejected && alternative === "twoSided" ? found : alternative];
+  return `At α = ${alpha}, the data ${evidence} that ${TESTED_NOUNS[about]} ${relation} ${nullValue}.`;
+}
+
+function findingOf(method: Method, hypothesis: Hypothesis): Finding {
   const { test, statistic, distribution } = method;
   if (isUnavailable(test)) {
-    return { rows: [["No test", test.unavailable]], figures: [test.unavailable], notes: [] };
+    return {
+      rows: [["No test", test.unavailable]],
+      figures: [test.unavailable],
+      verdict: [],
+      notes: [],
+    };
   }
   const { alpha } = hypothesis;
   const rejected = (test.exactP ?? test.p) < alpha;
   const p = pCell(test.exactP ?? test.p);
-  const stated = [typeof p === "number" ? "p = " : "p ", p];
+  const stated = pPhrase(test.exactP ?? test.p);
   const decision = ["Decision", { rejected }];
   const df = "df" in distribution ? [dfCell(distribution.df)] : [];
   const working = [
@@ -166,8 +215,8 @@ function findingOf(method: Method, hypothesis: Hypothesis, claim: string): Findi
     ...df.map((cell) => ["df", cell]),
     ...criticalRows(method, hypothesis),
   ];
-  const evidence = rejected ? "give evidence" : "do not give enough evidence";
-  const conclusion = `At α = ${alpha}, the data ${evidence} that ${claim}.`;
+  const centre = distribution.kind === "chiSquare" ? distribution.df : 0;
+  const verdict = [verdictOf(hypothesis, { rejected, isAbove: test.statistic > centre })];
   if (test.exactP !== undefined) {
     return {
       rows: [
@@ -177,23 +226,42 @@ function findingOf(method: Method, hypothesis: Hypothesis, claim: string): Findi
         [`${statistic} test’s p`, pCell(test.p)],
       ],
       figures: ["exact ", ...stated],
-      notes: [conclusion, ...disagreement(statistic, test.p < alpha, rejected)],
+      verdict,
+      notes: disagreement(statistic, test.p < alpha, rejected),
     };
   }
   const named = [statistic, ...df.flatMap((cell) => ["(", cell, ")"])];
   return {
     rows: [...working, ["p", p], decision],
     figures: [...named, " = ", storable(test.statistic), ", ", ...stated],
-    notes: [conclusion],
+    verdict,
+    notes: [],
   };
+}
+
+function leadOf(conclusion?: Conclusion): Cell[] {
+  return conclusion ? [...conclusion.finding, ". ", ...conclusion.sizes, ". "] : [];
+}
+
+/** What stands between the test's name and its figures in a line. */
+function askedOf(study: Study, hypothesis: Hypothesis): string {
+  if (study.compared) {
+    return hypothesis.alternative === "twoSided" ? "two-sided: " : "one-sided: ";
+  }
+  const seen =
+    study.kind === "proportion"
+      ? `${counted(study.proportion.successes, "success", "successes")}, `
+      : "";
+  return `${claimOf(hypothesis)}: ${seen}`;
 }
 
 export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
   const { about, nullValue, alternative, alpha, sigma } = hypothesis;
   const method = methodOf(study, hypothesis);
   const symbol = TESTED_SYMBOLS[about];
-  const claim = `${symbol} ${ALTERNATIVE_SIGNS[alternative]} ${nullValue}`;
-  const { rows, figures, notes } = findingOf(method, hypothesis, claim);
+  const claim = claimOf(hypothesis);
+  const { rows, figures, verdict, notes } = findingOf(method, hypothesis);
+  const conclusion = study.compared && differenceConclusion(study.compared, hypothesis);
   const usesSigma = about === "mean" && sigma !== null;
   const known = sigmaFact(usesSigma ? sigma : null);
   const plain: Report = {
@@ -203,17 +271,21 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
     settings: { about, nullValue, alternative, alpha, ...(usesSigma && { sigma }) },
     params: [...study.facts, ...known, ["Alternative", claim], ["α", exactCell(alpha)]],
     headline: [`${claim} · α ${alpha} · `, ...figures, ...sigmaPhrase(known)],
-    tables: [tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows)],
+    tables: [
+      tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows),
+      ...(conclusion?.tables ?? []),
+    ],
     charts: [],
+    conclusion: conclusion?.line ?? (verdict.length > 0 ? verdict : undefined),
     notes,
   };
   const report = about === "sd" ? plain : withDriftCaution(study, plain);
-  const seen =
-    study.kind === "proportion"
-      ? `${counted(study.proportion.successes, "success", "successes")}, `
-      : "";
   return {
     report,
-    line: reportLine(study, report, [`${method.title}, ${claim}: ${seen}`, ...figures]),
+    conclusion,
+    line: [
+      ...leadOf(conclusion),
+      ...reportLine(study, report, [`${method.title}, ${askedOf(study, hypothesis)}`, ...figures]),
+    ],
   };
 }

@@ -13,7 +13,7 @@ import { limitCells, type Limits, proportionCells } from "./limits";
 import { signsOf } from "./signs";
 import type { Study } from "./study";
 
-const TEXTBOOK = "Textbook p̂ ± z·SE";
+const TEXTBOOK = "Textbook x/n ± z·SE";
 export const FOR_DRIFT = "Allowing for drift";
 
 interface NamedLimits {

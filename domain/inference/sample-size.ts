@@ -28,7 +28,7 @@ export function sizeResult(
     return size;
   }
   const [assumed, value]: [string, number] =
-    "sd" in basis ? [basis.sigmaKnown ? "σ" : "s", basis.sd] : ["p", basis.proportion];
+    "sd" in basis ? [basis.sigmaKnown ? "σ" : "s", basis.sd] : ["π", basis.proportion];
   const line = [
     `n = ${showCount(size.n)} for a margin of ${margin} at ${showLevel(confidence)}, if ${assumed} is `,
     value,

@@ -20,6 +20,8 @@ import {
   type Summary,
 } from "@/math";
 
+import type { Compared } from "./conclusion";
+
 /** Where a result's figures come from, as its report states it. */
 export interface Provenance {
   /** Leads the report line. Empty for a typed summary. */
@@ -42,13 +44,13 @@ export type StudyData =
   | { readonly kind: "proportion"; readonly proportion: Proportion };
 
 /** What an interval or a test is about. */
-export type Study = Provenance & StudyData;
+export type Study = Provenance & StudyData & { readonly compared?: Compared };
 
 export const PARAMETERS: Record<Study["kind"], { symbol: string; noun: string; label: string }> = {
   mean: { symbol: "μ", noun: "mean", label: "Mean" },
-  paired: { symbol: "μ1 − μ2", noun: "mean difference", label: "Difference" },
-  independent: { symbol: "μ1 − μ2", noun: "difference of means", label: "Difference" },
-  proportion: { symbol: "p", noun: "proportion", label: "Proportion" },
+  paired: { symbol: "difference", noun: "mean difference", label: "Difference" },
+  independent: { symbol: "difference", noun: "difference of means", label: "Difference" },
+  proportion: { symbol: "π", noun: "proportion", label: "Proportion" },
 };
 
 const EXCLUSIONS_NAMED = 5;
@@ -152,8 +154,15 @@ export function comparisonStudy(
     facts: [["Difference", "sample 1 − sample 2"], ...counts, ...excludedFact(excluded)],
     excluded,
   });
+  const names = [a.name, b.name] as const;
   if (alignment) {
-    const observed = differencesOf(completeValues(alignment, 0), completeValues(alignment, 1));
+    const [first, second] = [completeValues(alignment, 0), completeValues(alignment, 1)];
+    const observed = differencesOf(first, second);
+    const compared: Compared = {
+      names,
+      pair: [summaryOf(first), summaryOf(second)],
+      differences: observed.summary,
+    };
     const facts: Report["params"] = [
       ["Design", "Paired"],
       ["Pairs", countCell(observed.summary.n)],
@@ -163,7 +172,7 @@ export function comparisonStudy(
         rows: alignment.rowCount,
       }),
     ];
-    return { ...about(facts), kind: "paired", estimate: observed.summary, observed };
+    return { ...about(facts), compared, kind: "paired", estimate: observed.summary, observed };
   }
   const [first, second] = samples.map((sample) => summaryOf(usedValues(sample)));
   const facts: Report["params"] = [
@@ -171,7 +180,8 @@ export function comparisonStudy(
     ["n1", countCell(first.n)],
     ["n2", countCell(second.n)],
   ];
-  return { ...about(facts), kind: "independent", pair: [first, second] };
+  const pair = [first, second] as const;
+  return { ...about(facts), compared: { names, pair }, kind: "independent", pair };
 }
 
 /** A report line: the study's name, the finding, n, and the report's facts that qualify them. */

@@ -117,7 +117,7 @@ test("the verdict is not the lenient plain KS one", () => {
   const values = [1, 1, 1, 2, 2, 2, 2, 3, 3, 3, 4, 4, 5, 5, 6, 8, 10, 13, 17, 25];
   const { tables, notes } = reportsOf(values)[2];
   expect([tables[2].rows[0].at(-1), tables[3].rows[0].at(-1)].map(cellValue)).toEqual([
-    "Accept",
+    "Accept (do not reject)",
     "Reject",
   ]);
   expect(tables[2].caption).toContain("approximate");

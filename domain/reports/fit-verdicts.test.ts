@@ -61,7 +61,7 @@ test("1 to 6, twenty times each, is uniform in words, while the specified rows r
   expect(verdicts.map(({ finding }) => finding)).toEqual(["rejected", "not rejected", "rejected"]);
   expect(report.notes[1]).toMatch(/^Uniform: not rejected. Per-value χ² .* rounding to steps of 1/);
   expect(rows("Uniform, allowing for rounding")).toEqual([
-    ["Per-value χ²", "0.000", "5", "1.000", "Accept"],
+    ["Per-value χ²", "0.000", "5", "1.000", "Accept (do not reject)"],
   ]);
   expect(rows("Kolmogorov–Smirnov")[1]).toEqual(["Uniform", "0.167", "0.00255", "Reject"]);
   expect(rows("Pearson χ²")[1]).toEqual(["Uniform", "40.000", "5", "1.49e-7", "Reject"]);

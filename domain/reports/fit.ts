@@ -72,7 +72,7 @@ function fitTables({ pearson, kolmogorov }: FitTests, n: number, alpha: number):
 }
 
 export const LENIENT_KS_NOTE =
-  "The plain Kolmogorov–Smirnov p assumes parameters that are known beforehand. These are fitted to the sample, so that p is too lenient. “Accept” means only that a test does not reject.";
+  "The plain Kolmogorov–Smirnov p assumes parameters that are known beforehand. These are fitted to the sample, so that p is too lenient.";
 
 export interface FitResult {
   readonly verdicts: readonly Verdict[];

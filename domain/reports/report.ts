@@ -87,7 +87,7 @@ export function cellValue(cell: Cell): string | number {
   if ("value" in cell) {
     return cell.value;
   }
-  return cell.rejected ? "Reject" : "Accept";
+  return cell.rejected ? "Reject" : "Accept (do not reject)";
 }
 
 export function tableOf(caption: string, columns: string[], cells: readonly Cell[][]): Table {

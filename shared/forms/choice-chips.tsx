@@ -29,7 +29,7 @@ export function Chip({ label, role, checked, onPress }: ChipProps): ReactElement
     >
       <View style={[layout.centred, styles.chip, paint]}>
         {role === "checkbox" && <Icon name={checked ? "check" : "plus"} color={color} size={16} />}
-        <ThemedText variant="tag" color={color}>
+        <ThemedText variant="tag" color={color} style={{ flexShrink: 1 }}>
           {label}
         </ThemedText>
       </View>
@@ -74,7 +74,12 @@ export function ChoiceChips<T>({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: "100%",
+    justifyContent: "center",
+  },
   chip: {
     flexDirection: "row",
     gap: 4,

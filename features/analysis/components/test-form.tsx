@@ -19,8 +19,13 @@ interface TestOutcomeProps {
   readonly result: TestResult;
 }
 
-export function TestOutcome({ result: { report, line } }: TestOutcomeProps): ReactElement {
-  const { tables, notes } = showReport(report, useDecimals());
+export function TestOutcome({
+  result: { report, line, conclusion },
+}: TestOutcomeProps): ReactElement {
+  const { tables, notes } = showReport(
+    conclusion ? { ...report, conclusion: [...conclusion.finding, "."] } : report,
+    useDecimals(),
+  );
   return (
     <>
       {notes.map((note) => (
@@ -38,15 +43,14 @@ interface TestFormProps extends PropsWithChildren {
 
 /** The hypothesis, any further fields, and the result as it is typed. */
 export function TestForm({ test, children }: TestFormProps): ReactElement {
-  const { symbol, nullName, nullValue, result } = test;
-  const against = nullName === "difference" ? (nullValue.value ?? "it") : nullName;
+  const { nullValue, result } = test;
   return (
     <>
       <LabeledInput help="The result appears as you type." {...nullValue.props} />
       <ChoiceChips
         label="Alternative"
         options={ALTERNATIVES}
-        nameOf={(side) => `${symbol} ${ALTERNATIVE_SIGNS[side]} ${against}`}
+        nameOf={test.nameOf}
         value={test.alternative}
         onChange={test.setAlternative}
       />

@@ -1,23 +1,23 @@
 import { useMemo, useState } from "react";
 
 import { useOpenSaved, useStack } from "@/core/navigation";
-import { useContentsByFolder, useDecimals, useIsStale, useServices } from "@/core/state/services";
+import { useContentsByFolder, useDecimals } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
+import { type ReportPageView, useReportPage } from "@/core/state/use-report-page";
 import { histogramOf, type LoadedSample, noSpreadNote } from "@/domain/analysis/sample-analysis";
-import { type PageChoices, samplePage } from "@/domain/analysis/sample-page";
+import { samplePage } from "@/domain/analysis/sample-page";
 import { SIGMA_RULE } from "@/domain/inference/input-rules";
 import { binaryProportion } from "@/domain/inference/study";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
-import { exportFileName } from "@/domain/reports/csv-export";
 import { descriptivesReport } from "@/domain/reports/descriptives";
 import { type FitResult, fitResult } from "@/domain/reports/fit";
 import { histogramReport } from "@/domain/reports/histogram";
 import type { Report } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
-import { staleTitle } from "@/domain/reports/staleness";
 import { automaticBins, isUnavailable } from "@/math";
 import {
+  firstRefused,
   type NumberInput,
   numberInput,
   type RefusedField,
@@ -26,6 +26,7 @@ import {
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
+import { useHistogramChoices } from "./use-fit-view";
 import type { IntervalView } from "./use-interval";
 import { type SampleIntervals, useSampleIntervals } from "./use-sample-intervals";
 import { type TestView, useTest } from "./use-test";
@@ -44,6 +45,7 @@ const NORMAL_ONLY = ["normal"] as const;
 export interface Hypotheses {
   readonly about: "mean" | "sd";
   readonly test: TestView;
+  readonly all: readonly TestView[];
   readonly isOpen: boolean;
   readonly open: (about: "mean" | "sd") => void;
   readonly close: () => void;
@@ -68,6 +70,7 @@ export interface AnalysisView {
   readonly openSaved: (row: SavedRow) => void;
   readonly open: (screen: "SampleEditor" | "Fit" | "Values") => void;
   readonly sharePage: () => void;
+  readonly reportNote: ReportPageView["note"];
   readonly problem: string | null;
 }
 
@@ -85,6 +88,7 @@ function useHypotheses(
   return {
     about,
     test: tests[about],
+    all: Object.values(tests),
     isOpen,
     open: (tested) => {
       setAbout(tested);
@@ -119,26 +123,32 @@ function sectionContent(
 
 function usePageSharing(
   sample: LoadedSample,
-  choices: Pick<PageChoices, "alpha" | "isCentred">,
-  { result, refused }: IntervalView,
-): Pick<AnalysisView, "sharePage" | "problem"> {
-  const { files } = useServices();
+  interval: IntervalView,
+  tests: readonly TestView[],
+): Pick<AnalysisView, "sharePage" | "reportNote" | "problem"> {
+  const { record } = sample;
+  const page = useReportPage(record.id, [record]);
+  const histogram = useHistogramChoices(sample);
+  const [alpha] = useAlpha();
   const decimals = useDecimals();
   const { runAction, problem } = useAsyncAction();
-  const stale = useIsStale(sample.record);
+  const refused = firstRefused([interval, ...tests, histogram.typed]);
   const [wasAsked, setAsked] = useState(false);
   if (wasAsked && !refused) {
     setAsked(false);
   }
   const share = async (): Promise<void> => {
+    const { result } = interval;
     if (result && !isUnavailable(result)) {
-      const html = samplePage(sample, { ...choices, decimals, stale, interval: result });
-      const title = stale ? staleTitle("Report") : "Report";
-      await files.sharePdf(exportFileName([sample.record.name, title], "pdf"), html);
+      const run = tests.flatMap((test) => test.result ?? []);
+      await page.share(
+        samplePage(sample, { ...histogram, alpha, decimals, interval: result, tests: run }),
+      );
     }
   };
   return {
     sharePage: () => (refused ? setAsked(true) : runAction(share)),
+    reportNote: page.note,
     problem: wasAsked ? untilCorrected("No report", refused) : problem,
   };
 }
@@ -178,6 +188,6 @@ export function useAnalysis(sample: LoadedSample): AnalysisView {
     saved: savedRows(useContentsByFolder(), sampleId),
     openSaved: useOpenSaved(),
     open: (screen) => stack.navigate(screen, { sampleId }),
-    ...usePageSharing(sample, { alpha, isCentred }, intervals.interval),
+    ...usePageSharing(sample, intervals.interval, hypotheses.all),
   };
 }

@@ -2,7 +2,11 @@ import { useMemo } from "react";
 
 import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
-import { histogramOf, type LoadedSample } from "@/domain/analysis/sample-analysis";
+import {
+  type HistogramChoices,
+  histogramOf,
+  type LoadedSample,
+} from "@/domain/analysis/sample-analysis";
 import { cdfSteps } from "@/domain/charts/fit-plots";
 import { wholeField } from "@/domain/numbers/number-field";
 import { type FitName, FITS, type SavedHistogram } from "@/domain/records/saved-histogram";
@@ -11,7 +15,7 @@ import { histogramReport } from "@/domain/reports/histogram";
 import type { Report } from "@/domain/reports/report";
 import { automaticBins, exponentialApplies, MAX_BINS, MIN_BINS } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
-import { numberInput, type RefusedField } from "@/shared/forms/number-input";
+import { type NumberInput, numberInput, type RefusedField } from "@/shared/forms/number-input";
 
 const BIN_RULE = wholeField(MIN_BINS, MAX_BINS);
 
@@ -47,15 +51,26 @@ function drawFit(sample: LoadedSample, histogram: SavedHistogram | null): DrawnF
   );
 }
 
-export function useFitView(sample: LoadedSample): FitView {
-  const { summary } = sample;
-  const { id } = sample.record;
-  const [alpha] = useAlpha();
+interface ChosenHistogram extends HistogramChoices {
+  readonly typed: NumberInput;
+  readonly setCentred: (centred: boolean) => void;
+  readonly setCurves: (curves: readonly FitName[]) => void;
+}
+
+/** What is chosen in the fit view, which the sample's report follows. */
+export function useHistogramChoices({ record: { id }, summary }: LoadedSample): ChosenHistogram {
   const typed = numberInput("Bins", BIN_RULE, useChoice(id, "bins", ""));
   const [isCentred, setCentred] = useChoice(id, "centred bars", false);
   const [curves, setCurves] = useChoice<readonly FitName[]>(id, "curves", FITS);
+  const binCount = typed.value ?? automaticBins(summary.n);
+  return { typed, binCount, isCentred, setCentred, curves, setCurves };
+}
+
+export function useFitView(sample: LoadedSample): FitView {
+  const { summary } = sample;
+  const [alpha] = useAlpha();
+  const { typed, binCount, isCentred, setCentred, curves, setCurves } = useHistogramChoices(sample);
   const automatic = automaticBins(summary.n);
-  const binCount = typed.value ?? automatic;
   const fit = useMemo(() => fitResult(sample, { alpha, binCount }), [sample, alpha, binCount]);
   const drawn = useMemo(
     () => drawFit(sample, histogramOf(sample, { binCount, isCentred, curves })),

@@ -3,6 +3,8 @@ import { useMemo } from "react";
 import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
 import {
+  ALTERNATIVE_SIGNS,
+  claimOf,
   type Tested,
   TESTED_SYMBOLS,
   type TestResult,
@@ -22,14 +24,13 @@ import {
 const NULL_RULES = {
   mean: valueRule("μ0"),
   sd: positiveRule("σ0"),
-  proportion: shareRule("p0"),
+  proportion: shareRule("π0"),
   difference: valueRule("The difference"),
 };
 const BINARY_MEAN_RULE = orPercent(NULL_RULES.mean);
 
 export interface TestView {
-  readonly symbol: string;
-  readonly nullName: string;
+  readonly nameOf: (alternative: Alternative) => string;
   readonly nullValue: NumberInput;
   readonly alternative: Alternative;
   readonly setAlternative: (alternative: Alternative) => void;
@@ -39,7 +40,7 @@ export interface TestView {
   readonly result: TestResult | null;
 }
 
-const NULL_NAMES = { mean: "μ0", sd: "σ0", proportion: "p0", difference: "difference" };
+const NULL_NAMES = { mean: "μ0", sd: "σ0", proportion: "π0", difference: "difference" };
 
 interface TestOptions {
   readonly about: Tested;
@@ -66,7 +67,7 @@ export function useTest(
   );
   const sigma = typedSigma?.value ?? null;
   const refused = firstRefused([nullValue, typedSigma]);
-  const { value } = nullValue;
+  const value = nullValue.value ?? (about === "difference" ? 0 : undefined);
   const result = useMemo(
     () =>
       study && value !== undefined && !refused
@@ -75,8 +76,10 @@ export function useTest(
     [study, about, value, alternative, alpha, sigma, refused],
   );
   return {
-    symbol: TESTED_SYMBOLS[about],
-    nullName: NULL_NAMES[about],
+    nameOf: (side) =>
+      about === "difference"
+        ? claimOf({ about, nullValue: value ?? 0, alternative: side }, study?.compared?.names)
+        : `${TESTED_SYMBOLS[about]} ${ALTERNATIVE_SIGNS[side]} ${NULL_NAMES[about]}`,
     nullValue,
     alternative,
     setAlternative,

@@ -11,6 +11,7 @@ import { SECTIONS, useAnalysis } from "@/features/analysis/hooks/use-analysis";
 import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { IconButton } from "@/shared/components/icon-button";
 import { LoadingPage } from "@/shared/components/loading-page";
+import { ReportNote } from "@/shared/components/report-note";
 import { SavedList } from "@/shared/components/saved-list";
 import { SectionTabs } from "@/shared/components/section-tabs";
 import { TextButton } from "@/shared/components/text-button";
@@ -54,6 +55,7 @@ function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
     >
       <ByGroupLink sample={record} />
       <OpenSection sample={sample} view={view} />
+      <ReportNote {...view.reportNote} onReport={view.sharePage} />
       <SavedList rows={view.saved} onOpen={view.openSaved} />
     </FiguresPage>
   );

@@ -2,12 +2,16 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ScreenProps } from "@/core/navigation";
+import { DifferenceCard } from "@/features/analysis/components/difference-card";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { IntervalCard } from "@/features/analysis/components/interval-card";
 import { OutlierActions } from "@/features/analysis/components/outlier-actions";
 import { ResultBar } from "@/features/analysis/components/result-bar";
 import { TestForm } from "@/features/analysis/components/test-form";
 import { type Design, useComparison } from "@/features/analysis/hooks/use-comparison";
+import type { IntervalView } from "@/features/analysis/hooks/use-interval";
+import type { TestView } from "@/features/analysis/hooks/use-test";
+import { isUnavailable } from "@/math";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
@@ -17,6 +21,15 @@ import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { layout } from "@/shared/theme/sizes";
 
 const DESIGN_NAMES = { paired: "Paired", independent: "Independent" };
+
+/** The interval, with the test's conclusion at the head of the line that is copied. */
+function ledBy(test: TestView, interval: IntervalView): IntervalView {
+  const { result } = interval;
+  const conclusion = test.result?.conclusion;
+  return result && !isUnavailable(result) && conclusion
+    ? { ...interval, result: { ...result, line: [...conclusion.line, " ", ...result.line] } }
+    : interval;
+}
 
 export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison">): ReactElement {
   const view = useComparison(params.sampleIds);
@@ -34,7 +47,7 @@ export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison"
         <View style={layout.row}>
           <View style={layout.fill}>
             <ThemedText variant="small" color="secondary">
-              The difference μ1 − μ2 is
+              The difference is
             </ThemedText>
             <ThemedText variant="strong">{`${first} − ${second}`}</ThemedText>
           </View>
@@ -57,8 +70,9 @@ export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison"
         <Banner tone="caution" text={consent?.question} />
         {consent && <PillButton label={consent.answer} onPress={view.agree} />}
       </Card>
+      {study && <DifferenceCard test={view.test} />}
       <IntervalCard
-        interval={view.interval}
+        interval={ledBy(view.test, view.interval)}
         remedies={
           <OutlierActions
             interval={view.interval}

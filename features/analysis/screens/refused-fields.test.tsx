@@ -98,10 +98,10 @@ test("a proportion's margin needs its unit, and no refused field leaves a sample
   expectNothingToSave("Sample size n");
   await fill("Sample size n", "100");
   await fill("Successes", "30");
-  await fill("Hypothesized p0", "10");
-  expectNothingToSave("Hypothesized p0");
-  await fill("Hypothesized p0", "10%");
-  expectText(/give evidence that p ≠ 0\.1\./);
+  await fill("Hypothesized π0", "10");
+  expectNothingToSave("Hypothesized π0");
+  await fill("Hypothesized π0", "10%");
+  expectText(/give evidence that the proportion is above 0\.1\./);
 });
 
 test("a sample of 0s and 1s and the calculator take percentages too", async () => {
