@@ -8,7 +8,7 @@ import { AXIS_HEIGHT, drawBottomAxis, horizontalTicks } from "./bottom-axis";
 import { dotLifts, intervalPlotSchema, type Spread } from "./interval-layout";
 import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
 
-const ROW = 50;
+const ROW = 58;
 const DATA_BASE = 34;
 const DATA_HEIGHT = 18;
 /** With more groups than this, the axis is too far below the first, so its scale is on top too. */

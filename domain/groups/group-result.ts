@@ -43,7 +43,12 @@ function listed(groups: readonly Group[]): string {
 function cautionsOf({ groups, excluded, unlabelled }: GroupStudy): string[] {
   const small = listed(groups.filter(({ summary }) => !summary));
   const constant = listed(groups.filter(({ summary }) => summary?.sd === 0));
+  const drifting = listed(groups.filter(({ drifts }) => drifts));
+  const outlying = listed(groups.filter(({ hasOutliers }) => hasOutliers));
   return [
+    drifting &&
+      `The values drift or cluster within ${drifting}, so the intervals may be too narrow and p too small.`,
+    outlying && `Check the data: a value lies far from the others within ${outlying}.`,
     small && `Left out of the comparison, with fewer than 2 values: ${small}.`,
     constant &&
       `All values are equal within ${constant}. An interval of zero width shows no real precision.`,

@@ -1,4 +1,5 @@
 import { type Spread, spreadOf } from "@/domain/charts/interval-layout";
+import { signsOf } from "@/domain/inference/signs";
 import { exclusionText } from "@/domain/inference/study";
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
@@ -20,6 +21,9 @@ export interface Group {
   /** Null below two values. */
   readonly summary: Summary | null;
   readonly data: Spread;
+  /** What the group's own analysis would caution about. */
+  readonly drifts?: boolean;
+  readonly hasOutliers?: boolean;
 }
 
 /** All of a comparison of groups that takes a pass over the values. */
@@ -41,9 +45,16 @@ type Steps<T> = Generator<number, T>;
 
 function groupOf(label: string, values: readonly number[]): Group {
   const summary = summarize(values);
-  return isUnavailable(summary)
-    ? { label, name: label, values, summary: null, data: { dots: [...values] } }
-    : { label, name: label, values, summary, data: spreadOf(values, summary) };
+  if (isUnavailable(summary)) {
+    return { label, name: label, values, summary: null, data: { dots: [...values] } };
+  }
+  const { drift, outliers } = signsOf({
+    kind: "mean",
+    estimate: summary,
+    observed: { values, summary },
+  });
+  const signs = { drifts: drift !== null, hasOutliers: outliers !== null };
+  return { label, name: label, values, summary, data: spreadOf(values, summary), ...signs };
 }
 
 function excludedOf(samples: readonly SampleColumn[]): string {

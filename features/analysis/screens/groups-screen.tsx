@@ -99,18 +99,16 @@ function GroupedSample({ sample }: GroupedSampleProps): ReactElement {
   return (
     <GroupsPage samples={[sample]} grouping={grouping}>
       {groupings.length > 1 && (
-        <Card compact>
-          <Fold title="Group by" detail={grouping.name}>
-            <ChoiceChips
-              hideLabel
-              label="Group by"
-              options={groupings}
-              nameOf={({ name }) => name}
-              value={grouping}
-              onChange={({ id }) => choose(id)}
-            />
-          </Fold>
-        </Card>
+        <Fold title="Group by" detail={grouping.name}>
+          <ChoiceChips
+            hideLabel
+            label="Group by"
+            options={groupings}
+            nameOf={({ name }) => name}
+            value={grouping}
+            onChange={({ id }) => choose(id)}
+          />
+        </Fold>
       )}
     </GroupsPage>
   );
