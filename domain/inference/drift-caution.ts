@@ -8,14 +8,14 @@ function finding({ kind }: StudyData): string {
   return `${kind === "paired" ? "differences" : "values"} drift or cluster`;
 }
 
-/** Only the user knows whether the order is one of time, so the advice is given for that case alone. */
+/** Rows that are merely listed by group cluster too, and only the user can tell which it is. */
 export function driftCaution(study: StudyData, advice: string): Cell[] {
   const { drift } = signsOf(study);
   return drift
     ? [
         `The ${finding(study)} (serial correlation `,
         fixedCell(drift.serial),
-        `). If they were taken in this order, ${advice}. If they are only listed by group, compare the groups.`,
+        `). Unless they are only listed by group, ${advice}.`,
       ]
     : [];
 }

@@ -39,7 +39,7 @@ export function otherIntervals(
   { resolution, given }: Leading,
 ): NamedLimits[] {
   const { confidence, side, sigma } = choices;
-  const { binary, drift } = signsOf(given);
+  const { binary, drift, outliers } = signsOf(given);
   const named = (
     label: string,
     interval: Outcome<Interval>,
@@ -64,7 +64,7 @@ export function otherIntervals(
     return named("As a proportion (Wilson)", wilson, proportionCells);
   }
   const observed = study.kind === "independent" ? undefined : study.observed;
-  const allowsForSkew = observed && sigma === null && observed.summary.sd > 0;
+  const allowsForSkew = observed && !outliers && sigma === null && observed.summary.sd > 0;
   return allowsForSkew
     ? named("Allowing for skew", skewInterval(observed.summary, confidence, { side }))
     : [];

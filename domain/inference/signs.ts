@@ -28,7 +28,7 @@ function findSigns(observed: Observed, mayBeBinary: boolean): Signs {
   const { values, summary } = observed;
   const binary = mayBeBinary ? binaryProportion(observed) : null;
   const { serial, ...shape } = intervalWarnings(values, summary);
-  const drift = serial === null ? null : { serial, intervalAt: driftIntervalsFor(values) };
+  const drift = serial === null ? null : { serial, intervalAt: driftIntervalsFor(values, summary) };
   return { ...(binary ? NO_SIGNS : shape), binary, drift };
 }
 

@@ -1,5 +1,5 @@
 import { upperTail } from "../distributions/distribution";
-import { extentOf, safeScale } from "../sample/summary";
+import { type Extent, extentOf, safeScale } from "../sample/summary";
 import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
 import type { Test } from "./hypothesis-tests";
 import { type Interval, intervalAround, type IntervalOptions } from "./intervals";
@@ -35,11 +35,10 @@ function seriesSums(values: ArrayLike<number>, mean: number): Omit<Series, "scal
   return { values, mean, sumOfSquares, serial: 1 - squaredSteps / (2 * sumOfSquares) };
 }
 
-function seriesOf(values: ArrayLike<number>): Outcome<Series> {
+function seriesOf(values: ArrayLike<number>, extent: Extent): Outcome<Series> {
   if (values.length < LEAST_SIZE) {
     return TOO_FEW;
   }
-  const extent = extentOf(values);
   const scale = safeScale(extent);
   const scaled = scale === 1 ? values : Float64Array.from(values, (x) => x * scale);
   const { mean } = scale === 1 ? extent : extentOf(scaled);
@@ -49,9 +48,9 @@ function seriesOf(values: ArrayLike<number>): Outcome<Series> {
   return extent.min === extent.max ? ZERO_VARIANCE : { ...seriesSums(scaled, mean), scale };
 }
 
-/** Von Neumann's (1941) test that neighbours are alike. Its statistic is Young's (1941) serial correlation. */
-export function driftTest(values: ArrayLike<number>): Outcome<Test> {
-  const series = seriesOf(values);
+/** `driftTest`, a pass shorter where the mean and the range are known. */
+export function driftTestWith(values: ArrayLike<number>, extent: Extent): Outcome<Test> {
+  const series = seriesOf(values, extent);
   if (isUnavailable(series)) {
     return series;
   }
@@ -60,21 +59,36 @@ export function driftTest(values: ArrayLike<number>): Outcome<Test> {
   return { statistic: series.serial, p: upperTail({ kind: "normal", mean: 0, sd }, series.serial) };
 }
 
-/** Σ(xᵢ − x̄)·cos(πj(i − ½)/n). Each cosine follows from its second difference, which is stable at small angles. */
-function cosineSum({ values, mean }: Series, j: number): number {
-  const n = +values.length;
+/** Von Neumann's (1941) test that neighbours are alike. Its statistic is Young's (1941) serial correlation. */
+export function driftTest(values: ArrayLike<number>): Outcome<Test> {
+  return driftTestWith(values, extentOf(values));
+}
+
+/** The deviations folded at the middle: all that even cosines see of them, and all that odd ones do. */
+function folded({ values, mean }: Series): [even: number[], odd: number[]] {
+  const last = values.length - 1;
   const centre = +mean;
-  const halfAngle = (Math.PI * j) / (2 * n);
-  const curvature = 4 * Math.sin(halfAngle) ** 2;
-  let cosine = +Math.cos(halfAngle);
-  let step = 0;
-  let sum = 0;
-  for (let i = 0; i < n; i++) {
-    sum += (values[i] - centre) * cosine;
-    step -= curvature * cosine;
-    cosine += step;
+  const even = new Array<number>(Math.ceil(values.length / 2)).fill(0);
+  const odd = even.slice();
+  for (let i = 0; i <= last - i; i++) {
+    const early = values[i] - centre;
+    const late = i < last - i ? values[last - i] - centre : 0;
+    even[i] = early + late;
+    odd[i] = early - late;
   }
-  return sum;
+  return [even, odd];
+}
+
+/** Σ xᵢ·cos(θ(i + ½)) from i = 0, by Reinsch's form of Clenshaw's recurrence, which is stable at small θ. */
+function cosineSum(terms: readonly number[], angle: number): number {
+  const curvature = 4 * Math.sin(angle / 2) * Math.sin(angle / 2);
+  let level = 0;
+  let step = 0;
+  for (let i = terms.length - 1; i >= 0; i--) {
+    step += terms[i] - curvature * level;
+    level += step;
+  }
+  return step * Math.cos(angle / 2);
 }
 
 function cosineCount(n: number, serial: number): number {
@@ -86,17 +100,18 @@ function cosineCount(n: number, serial: number): number {
 export type DriftIntervals = (confidence: number, options?: IntervalOptions) => Outcome<Interval>;
 
 /** `driftInterval` at any level, after one set of passes over the values. */
-export function driftIntervalsFor(values: ArrayLike<number>): DriftIntervals {
-  const series = seriesOf(values);
+export function driftIntervalsFor(values: ArrayLike<number>, extent: Extent): DriftIntervals {
+  const series = seriesOf(values, extent);
   if (isUnavailable(series)) {
     return () => series;
   }
   const n = values.length;
   const { mean, scale, sumOfSquares, serial } = series;
   const count = cosineCount(n, serial);
+  const halves = folded(series);
   let squares = 0;
   for (let j = 1; j <= count; j++) {
-    squares += (2 / n) * cosineSum(series, j) ** 2;
+    squares += (2 / n) * cosineSum(halves[j % 2], (Math.PI * j) / n) ** 2;
   }
   return (confidence, options) => {
     const [student, cosine] = [
@@ -123,5 +138,5 @@ export function driftInterval(
   confidence: number,
   options?: IntervalOptions,
 ): Outcome<Interval> {
-  return driftIntervalsFor(values)(confidence, options);
+  return driftIntervalsFor(values, extentOf(values))(confidence, options);
 }

@@ -1,6 +1,6 @@
 import type { Summary } from "../sample/summary";
 import { isUnavailable } from "../unavailable";
-import { driftTest } from "./drift";
+import { driftTestWith } from "./drift";
 import { findOutliers, type Outliers } from "./outliers";
 import { skewnessError } from "./shape-errors";
 
@@ -29,11 +29,11 @@ function isSorted(values: readonly number[]): boolean {
 }
 
 /** Sorted values have lost the order in which they came, and so say nothing of drift. */
-function evidentSerial(values: readonly number[]): number | null {
+function evidentSerial({ values, summary }: Outliers["rest"]): number | null {
   if (values.length < DRIFT_LEAST_SIZE || isSorted(values)) {
     return null;
   }
-  const test = driftTest(values);
+  const test = driftTestWith(values, summary);
   return !isUnavailable(test) && test.p < DRIFT_LEVEL && test.statistic > LEAST_SERIAL
     ? test.statistic
     : null;
@@ -50,8 +50,8 @@ function isTooSkewed({ n, skewness }: Summary): boolean {
 /** Why the mean interval may not reach its stated level. Outliers pass neither for skew nor for drift. */
 export function intervalWarnings(values: readonly number[], summary: Summary): IntervalWarnings {
   const outliers = findOutliers(values, summary);
-  const serial = evidentSerial(values);
-  const isTheirDoing = serial !== null && outliers && evidentSerial(outliers.rest.values) === null;
+  const serial = evidentSerial({ values, summary });
+  const isTheirDoing = serial !== null && outliers && evidentSerial(outliers.rest) === null;
   return {
     outliers,
     serial: isTheirDoing ? null : serial,

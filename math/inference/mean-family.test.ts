@@ -85,7 +85,7 @@ describe("worked examples", () => {
     expect(rounded(meanInterval(summarize(values.filter((_, i) => i !== 5)), 0.95))).toEqual([
       2.9, 3.3,
     ]);
-    expect(farthestValue([2, 1, 3], { mean: 2 })).toBe(1);
+    expect(farthestValue([2, 1, 3], summarize([2, 1, 3]))).toBe(1);
   });
 });
 

@@ -32,6 +32,15 @@ function grubbsShare(n: number, level: number): number {
   return (((n - 1) / n) * t * t) / (n - 2 + t * t);
 }
 
+/** On Hermes, `concat` and `splice` take several times as long. */
+function allBut(values: readonly number[], place: number): number[] {
+  const others = new Array<number>(values.length - 1);
+  for (let i = 0, n = +others.length; i < n; i++) {
+    others[i] = values[i < place ? i : i + 1];
+  }
+  return others;
+}
+
 /**
  * Up to three values, by Rosner's (1983) rule: the farthest is set aside in turn, and one that
  * stands out then makes outliers of those before it.
@@ -46,7 +55,7 @@ export function findOutliers(values: readonly number[], summary: Summary): Outli
       break;
     }
     const place = farthestValue(rest.values, rest.summary);
-    const others = rest.values.slice(0, place).concat(rest.values.slice(place + 1));
+    const others = allBut(rest.values, place);
     const without = summarize(others);
     // Beside equal values anything stands out, as the two 4s among a rating's 5s would.
     if (isUnavailable(without) || (step > 0 && without.sd === 0)) {

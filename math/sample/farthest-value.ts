@@ -1,15 +1,9 @@
-import type { Summary } from "./summary";
+import type { Extent } from "./summary";
 
-/** The index of the first value that lies farthest from the mean; −1 where there is no value. */
-export function farthestValue(values: ArrayLike<number>, { mean }: Pick<Summary, "mean">): number {
-  let index = -1;
-  let largest = -1;
-  for (let i = 0; i < values.length; i++) {
-    const distance = values[i] > mean ? values[i] - mean : mean - values[i];
-    if (distance > largest) {
-      index = i;
-      largest = distance;
-    }
+/** The index of the first value that lies farthest from the mean. */
+export function farthestValue(values: readonly number[], { mean, min, max }: Extent): number {
+  if (max - mean === mean - min) {
+    return Math.min(values.indexOf(min), values.indexOf(max));
   }
-  return index;
+  return values.indexOf(max - mean > mean - min ? max : min);
 }
