@@ -1,5 +1,6 @@
 import type { TestResult } from "@/domain/inference/hypothesis";
 import type { IntervalResult } from "@/domain/inference/interval-result";
+import { signsOf } from "@/domain/inference/signs";
 import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { exclusionText } from "@/domain/inference/study";
 import { counted, showSampleSize } from "@/domain/numbers/display";
@@ -33,7 +34,7 @@ export interface PageChoices extends HistogramChoices {
 
 const METHODS = [
   "The SD uses the divisor n − 1. Skewness is the adjusted Fisher–Pearson G1, and kurtosis the excess G2. Quartiles interpolate at places 1 + (n − 1)/4 and 1 + 3(n − 1)/4. Whiskers reach the farthest values within 1.5 interquartile ranges of the box.",
-  "The interval that allows for skew takes, at each end, the farther of Student’s limit and Willink’s (2005). Bonett’s interval for the SD is from Bonett (2006). All the intervals and tests assume independent values.",
+  "The interval that allows for skew takes, at each end, the farther of Student’s limit and Willink’s (2005). Bonett’s interval for the SD is from Bonett (2006). The interval that allows for drift is for values in the order in which they were taken. All the other intervals and tests assume independent values.",
 ];
 
 function fitSection(
@@ -55,6 +56,9 @@ function fitSection(
   return {
     heading,
     lead: [`The histogram has ${counted(histogram.counts.length, "bar")}.`],
+    cautions: signsOf(sample.study).drift
+      ? ["These tests assume independent values, and these values drift or cluster."]
+      : [],
     charts: [{ kind: "histogram", histogram }, ...report.charts],
     tables: [
       showTable(
@@ -69,6 +73,7 @@ function testSection({ report, line }: TestResult, decimals: number): PageSectio
   return {
     heading: report.title,
     lead: [showLine(line, decimals), ...report.notes],
+    cautions: report.caution && [showLine(report.caution, decimals)],
     tables: showReport(report, decimals).tables,
   };
 }
@@ -79,9 +84,8 @@ export function samplePage(sample: LoadedSample, choices: PageChoices): ReportPa
   const { record, provenance } = sample;
   const shown = (report: Report | null): ShownReport | undefined =>
     report ? showReport(report, decimals) : undefined;
-  const sentences = (lines: readonly (readonly Cell[] | undefined)[]): string[] => [
-    ...new Set(lines.flatMap((line) => (line ? showLine(line, decimals) : []))),
-  ];
+  const sentences = (lines: readonly (readonly Cell[] | undefined)[]): string[] =>
+    lines.flatMap((line) => (line ? showLine(line, decimals) : []));
   const main = showReport(interval.report, decimals);
   const spread = shown(sampleSpreadReport(sample, interval.plot.confidence));
   const excluded = sample.excluded
@@ -94,7 +98,7 @@ export function samplePage(sample: LoadedSample, choices: PageChoices): ReportPa
       [...interval.line, "."],
       ...tests.map(({ report }) => report.conclusion),
     ]),
-    cautions: sentences([interval, ...tests].map(({ report }) => report.caution)),
+    cautions: sentences([interval.report.caution]),
     sections: [
       {
         heading: interval.title,

@@ -16,6 +16,12 @@ function textWidth(text: string): number {
   return Math.min(text.length * LETTER + wide * WIDE_EXTRA, WIDEST_LABEL);
 }
 
+/** A remark in brackets, as in "Accept (do not reject)", wraps before it widens a column. */
+function valueWidth(text: string): number {
+  const [head, remark = ""] = text.split(" (");
+  return Math.max(...[head, ...remark.split(" ")].map(textWidth));
+}
+
 /** Figures never wrap. Headings wrap between words, and other text past a fixed width. */
 export function columnWidths(
   columns: readonly string[],
@@ -29,7 +35,9 @@ export function columnWidths(
     const widest = Math.max(
       ...heading.split(" ").map(textWidth),
       ...cells.map((text) =>
-        isFigure(text) ? text.length * CELL_SIZE * MONO_ADVANCE : textWidth(text),
+        isFigure(text)
+          ? text.length * CELL_SIZE * MONO_ADVANCE
+          : (c > 0 ? valueWidth : textWidth)(text),
       ),
     );
     return Math.ceil(widest * fontScale) + CELL_GAP + 1;

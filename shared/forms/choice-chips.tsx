@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     gap: 4,
     minHeight: 36,
     paddingHorizontal: 12,
+    paddingVertical: 6,
     borderRadius: PILL_RADIUS,
     borderWidth: 1,
   },

@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement } from "react";
 
 import { useDecimals } from "@/core/state/services";
 import { ALTERNATIVE_SIGNS, type TestResult } from "@/domain/inference/hypothesis";
-import { showReport } from "@/domain/reports/report";
+import { showLine, showTable } from "@/domain/reports/report";
 import type { TestView } from "@/features/analysis/hooks/use-test";
 import type { Alternative } from "@/math";
+import { Banner } from "@/shared/components/banner";
 import { DataGrid } from "@/shared/components/data-grid";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
@@ -22,16 +23,16 @@ interface TestOutcomeProps {
 export function TestOutcome({
   result: { report, line, conclusion },
 }: TestOutcomeProps): ReactElement {
-  const { tables, notes } = showReport(
-    conclusion ? { ...report, conclusion: [...conclusion.finding, "."] } : report,
-    useDecimals(),
-  );
+  const decimals = useDecimals();
+  const said = conclusion ? [...conclusion.finding, "."] : report.conclusion;
   return (
     <>
-      {notes.map((note) => (
+      {said && <ThemedText>{showLine(said, decimals)}</ThemedText>}
+      <Banner tone="caution" text={report.caution && showLine(report.caution, decimals)} />
+      {report.notes.map((note) => (
         <ThemedText key={note}>{note}</ThemedText>
       ))}
-      <DataGrid {...tables[0]} caption={report.title} />
+      <DataGrid {...showTable(report.tables[0], decimals)} caption={report.title} />
       <CopyLine line={line} label="Copy test line" />
     </>
   );
