@@ -53,7 +53,7 @@ function outlierText(study: Study, choices: IntervalChoices, { name }: NamedRows
     study.kind === "paired"
       ? [`The difference${plural} in ${name}, `, ...listed(far)]
       : [`${name[0].toUpperCase()}${name.slice(1)}, `, ...listed(far.map(exactCell))];
-  const without = computeInterval({ kind: "mean", estimate: outliers.rest.summary }, choices);
+  const without = computeInterval({ kind: "mean", estimate: outliers.rest }, choices);
   const instead = isUnavailable(without)
     ? []
     : [

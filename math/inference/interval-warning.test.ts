@@ -28,6 +28,10 @@ test("skew passes once n is large enough for it", () => {
 });
 
 test.each([
+  [
+    [98, ...NEAR, 98],
+    [0, 13],
+  ],
   [[9.8, 9.9, 10.1, 10, 9.7, 10.2, 101], [6]],
   [
     [9.8, 98.2, 9.9, 9.7, 98.4],
@@ -52,7 +56,8 @@ test.each([
 ])(
   "slipped decimal points are named, and pass for neither skew nor drift: %#",
   (values, indexes) => {
-    const rest = { values: values.filter((_, i) => !indexes.includes(i)) };
+    const { n, mean } = summarize(values.filter((_, i) => !indexes.includes(i)));
+    const rest = { n, mean: expect.closeTo(mean, 12) };
     expect(warningsOf(values)).toMatchObject({ ...NONE, outliers: { indexes, rest } });
   },
 );

@@ -29,7 +29,7 @@ function isSorted(values: readonly number[]): boolean {
 }
 
 /** Sorted values have lost the order in which they came, and so say nothing of drift. */
-function evidentSerial({ values, summary }: Outliers["rest"]): number | null {
+function evidentSerial(values: readonly number[], summary: Summary): number | null {
   if (values.length < DRIFT_LEAST_SIZE || isSorted(values)) {
     return null;
   }
@@ -37,6 +37,18 @@ function evidentSerial({ values, summary }: Outliers["rest"]): number | null {
   return !isUnavailable(test) && test.p < DRIFT_LEVEL && test.statistic > LEAST_SERIAL
     ? test.statistic
     : null;
+}
+
+function without(values: readonly number[], { indexes }: Outliers): number[] {
+  const rest = new Array<number>(values.length - indexes.length);
+  for (let i = 0, passed = 0, next = indexes[0], n = +values.length; i < n; i++) {
+    if (i === next) {
+      next = indexes[++passed];
+    } else {
+      rest[i - passed] = values[i];
+    }
+  }
+  return rest;
 }
 
 function isTooSkewed({ n, skewness }: Summary): boolean {
@@ -50,8 +62,9 @@ function isTooSkewed({ n, skewness }: Summary): boolean {
 /** Why the mean interval may not reach its stated level. Outliers pass neither for skew nor for drift. */
 export function intervalWarnings(values: readonly number[], summary: Summary): IntervalWarnings {
   const outliers = findOutliers(values, summary);
-  const serial = evidentSerial({ values, summary });
-  const isTheirDoing = serial !== null && outliers && evidentSerial(outliers.rest) === null;
+  const serial = evidentSerial(values, summary);
+  const isTheirDoing =
+    serial !== null && outliers && evidentSerial(without(values, outliers), outliers.rest) === null;
   return {
     outliers,
     serial: isTheirDoing ? null : serial,

@@ -11,15 +11,10 @@ const LEAST_SHARE = 0.2;
 const LEAST_HIDING_SHARE = 0.1;
 const LEAST_REST = 3;
 
-interface Remaining {
-  readonly values: readonly number[];
-  readonly summary: Summary;
-}
-
 export interface Outliers {
   /** In order. */
   readonly indexes: readonly number[];
-  readonly rest: Remaining;
+  readonly rest: Summary;
 }
 
 /** The farthest value's share of the sum of squares. */
@@ -32,13 +27,25 @@ function grubbsShare(n: number, level: number): number {
   return (((n - 1) / n) * t * t) / (n - 2 + t * t);
 }
 
-/** On Hermes, `concat` and `splice` take several times as long. */
-function allBut(values: readonly number[], place: number): number[] {
-  const others = new Array<number>(values.length - 1);
-  for (let i = 0, n = +others.length; i < n; i++) {
-    others[i] = values[i < place ? i : i + 1];
-  }
-  return others;
+/** Where these values first stand, each index taken once. */
+function indexesOf(values: readonly number[], chosen: readonly number[]): number[] {
+  const latest = new Map<number, number>();
+  return chosen
+    .map((value) => {
+      const index = values.indexOf(value, (latest.get(value) ?? -1) + 1);
+      latest.set(value, index);
+      return index;
+    })
+    .sort((a, b) => a - b);
+}
+
+/** Takes the farthest value out. The last takes its place, which spares a copy. */
+function takeFarthest(pool: number[], summary: Summary): number {
+  const place = farthestValue(pool, summary);
+  const value = pool[place];
+  pool[place] = pool[pool.length - 1];
+  pool.pop();
+  return value;
 }
 
 /**
@@ -46,25 +53,25 @@ function allBut(values: readonly number[], place: number): number[] {
  * stands out then makes outliers of those before it.
  */
 export function findOutliers(values: readonly number[], summary: Summary): Outliers | null {
-  let found: Outliers | null = null;
-  let { indexes, rest }: Outliers = { indexes: [], rest: { values, summary } };
+  const taken: number[] = [];
+  let found: { far: number[]; rest: Summary } | undefined;
+  let pool: number[] | undefined;
+  let rest = summary;
   for (const [step, level] of LEVELS.entries()) {
-    const { n } = rest.summary;
-    const share = farthestShare(rest.summary);
+    const [n, share] = [rest.n, farthestShare(rest)];
     if (n - 1 < Math.max(LEAST_REST, step + 2) || !(share > LEAST_HIDING_SHARE)) {
       break;
     }
-    const place = farthestValue(rest.values, rest.summary);
-    const others = allBut(rest.values, place);
-    const without = summarize(others);
+    pool ??= values.slice();
+    taken.push(takeFarthest(pool, rest));
+    const without = summarize(pool);
     // Beside equal values anything stands out, as the two 4s among a rating's 5s would.
     if (isUnavailable(without) || (step > 0 && without.sd === 0)) {
       break;
     }
-    const index = indexes.reduce((at, earlier) => (earlier <= at ? at + 1 : at), place);
-    indexes = [...indexes, index].sort((a, b) => a - b);
-    rest = { values: others, summary: without };
-    found = share > Math.max(grubbsShare(n, level), LEAST_SHARE) ? { indexes, rest } : found;
+    rest = without;
+    found =
+      share > Math.max(grubbsShare(n, level), LEAST_SHARE) ? { far: [...taken], rest } : found;
   }
-  return found;
+  return found ? { indexes: indexesOf(values, found.far), rest: found.rest } : null;
 }
