@@ -12,7 +12,9 @@ test("a sample is tested, fitted, saved and reopened", async () => {
   await press("Hypotheses", "tab");
   await press("Test the mean");
   await fill("Hypothesized μ0", "3");
-  expect(screen.getByText("At α = 0.05, the data give evidence that μ ≠ 3.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("At α = 0.05, the data give evidence that the mean is above 3."),
+  ).toBeOnTheScreen();
   await press("Close");
   await press("Histogram", "tab");
   await press("Open histogram and fit");

@@ -22,7 +22,9 @@ test("correcting a value keeps σ, the side, the test and the section, for that 
   await press("Edit sample");
   await fill("Value 1", "10");
   await press("Save");
-  expect(await screen.findByText(/the data give evidence that σ > 1\./)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/the data give evidence that the SD is above 1\./),
+  ).toBeOnTheScreen();
   await press("Intervals", "tab");
   // 6 − 1.64485 × 2 / √8
   expect(screen.getByText("μ ≥ 4.837")).toBeOnTheScreen();

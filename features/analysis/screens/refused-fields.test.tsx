@@ -117,7 +117,7 @@ test("a sample of 0s and 1s and the calculator take percentages too", async () =
   await press("Hypotheses", "tab");
   await press("Test the mean");
   await fill("Hypothesized μ0", "40%");
-  expectText(/evidence that . ≠ 0\.4\./);
+  expectText(/evidence that the mean differs from 0\.4\./);
   await press("Close");
   await press("Back");
   await press("Distributions", "tab");
