@@ -34,7 +34,7 @@ export interface PageChoices extends HistogramChoices {
 
 const METHODS = [
   "The SD uses the divisor n − 1. Skewness is the adjusted Fisher–Pearson G1, and kurtosis the excess G2. Quartiles interpolate at places 1 + (n − 1)/4 and 1 + 3(n − 1)/4. Whiskers reach the farthest values within 1.5 interquartile ranges of the box.",
-  "The interval that allows for skew takes, at each end, the farther of Student’s limit and Willink’s (2005). The one that allows for drift is the equal-weighted cosine interval (Müller 2007). Bonett’s interval for the SD is from Bonett (2006). The interval that allows for drift is for values in the order in which they were taken. All the other intervals and tests assume independent values.",
+  "The interval that allows for skew takes, at each end, the farther of Student’s limit and Willink’s (2005). Bonett’s interval for the SD is from Bonett (2006). The interval that allows for drift is the equal-weighted cosine interval (Müller 2007), for values in the order in which they were taken. All the other intervals and tests assume independent values.",
 ];
 
 function fitSection(
