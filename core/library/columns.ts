@@ -1,5 +1,5 @@
 import type { Pace } from "@/core/pacing";
-import { parseGroups, parseValues, readContent } from "@/core/storage/content";
+import { type BulkReader, parseGroups, parseValues, readContent } from "@/core/storage/content";
 import { quoted } from "@/domain/numbers/token";
 import type { ContentsByFolder } from "@/domain/records/folder-contents";
 import type { GroupColumnRecord, SampleRecord, TableRecord } from "@/domain/records/index-records";
@@ -7,7 +7,12 @@ import { sourcesById } from "@/domain/records/sources";
 import { tableOfSample } from "@/domain/records/tables";
 import { Refusal } from "@/domain/refusal";
 import type { Columns } from "@/domain/tables/alignment";
-import { type SampleColumn, sampleColumn, unpackCells } from "@/domain/tables/column";
+import {
+  type PackedValues,
+  type SampleColumn,
+  sampleColumn,
+  unpackCells,
+} from "@/domain/tables/column";
 import { type GroupColumn, withRowCount } from "@/domain/tables/groups";
 
 import type { Library, Snapshot } from "./library";
@@ -32,6 +37,18 @@ export function tableOfGroups(all: ContentsByFolder, groupsId: string): TableRec
     .find(({ groups }) => groups.some(({ id }) => id === groupsId));
 }
 
+/** The screens of one sample lie on each other, and share one reading of it. */
+const lastRead = new WeakMap<BulkReader, { bulkId: string; packed: PackedValues }>();
+
+export async function readPacked(storage: BulkReader, record: SampleRecord): Promise<PackedValues> {
+  const last = lastRead.get(storage);
+  const bulkId = record.bulk.id;
+  const packed =
+    last?.bulkId === bulkId ? last.packed : await readContent(storage, record, parseValues);
+  lastRead.set(storage, { bulkId, packed });
+  return packed;
+}
+
 export async function readSampleColumn(
   { catalog, storage }: Snapshot,
   record: SampleRecord,
@@ -41,10 +58,7 @@ export async function readSampleColumn(
   if (earlier?.record.bulk.id === record.bulk.id && earlier.cells.length === rowCount) {
     return earlier.record === record ? earlier : sampleColumn(record, earlier.cells);
   }
-  return sampleColumn(
-    record,
-    unpackCells(await readContent(storage, record, parseValues), rowCount),
-  );
+  return sampleColumn(record, unpackCells(await readPacked(storage, record), rowCount));
 }
 
 export async function readGroupColumn(

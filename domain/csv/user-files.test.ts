@@ -18,6 +18,12 @@ test("numbered notes under one column are no values", () => {
   });
 });
 
+test("a last value that starts with 1, beside a label of two words, is no note", () => {
+  expect(
+    read("x,line", "0.4,Line 1", "2.2,Line 2", "0.3,Line 1", "-1.079,Line 2").question,
+  ).toBeUndefined();
+});
+
 test("rows called M or N do not hide a summary", () => {
   expect(read("sex,h", "F,160", "M,175", "F,165", "M,180", "Mean,170")).toEqual({
     samples: { h: [160, 175, 165, 180] },

@@ -64,6 +64,9 @@ export function groupsOfCodes(column: Column): Groups | null {
 
 /** With exactly this many rows. */
 export function withRowCount({ labels, codes }: Groups, rowCount: number): Groups {
+  if (codes.length === rowCount) {
+    return { labels, codes };
+  }
   const blanks = new Array<number>(Math.max(0, rowCount - codes.length)).fill(NO_GROUP);
   return { labels, codes: codes.slice(0, rowCount).concat(blanks) };
 }

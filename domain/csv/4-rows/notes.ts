@@ -29,6 +29,8 @@ function startsNotes(cells: Row, above: Row, isApart: boolean): boolean {
   return !NUMBERED.test(text) && !cells.some(isNumber) && (isApart || isSentence);
 }
 
+const isFootnote = ([first]: Row): boolean => isWord(first) && FIRST_FOOTNOTE.test(first);
+
 /** Under bare numbers, "1 - excludes absentees" is no labelled answer. */
 function* areBare(source: Source, rows: readonly number[]): Generator<number, boolean> {
   return (yield* cellsOfRows(source, rows)).every(([first]) => !isWord(first));
@@ -49,7 +51,7 @@ export function* closingNotes(source: Source, scan: Scan): Generator<number, Fin
     const isApart = rows[at] - rows[at - 1] > 1;
     if (startsNotes(cells, yield* cellsOfRow(source, rows[at - 1]), isApart)) {
       count = notes.length;
-    } else if (FIRST_FOOTNOTE.test(cells[0]) && (yield* areBare(source, rows.slice(0, at)))) {
+    } else if (isFootnote(cells) && (yield* areBare(source, rows.slice(0, at)))) {
       const cause = isApart ? "" : "may be a numbered note";
       return notes.map((note) => ({ ...note, doubt: cause })).reverse();
     }
