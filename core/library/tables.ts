@@ -135,7 +135,7 @@ export function setGroupCell(
   });
 }
 
-/** The name of another label merges the two. A sample that was split off follows its label. */
+/** The name of another label merges the two. A sample that was split off follows its label, in its name too. */
 export function renameLabel(
   library: Library,
   address: GroupsAddress,
@@ -143,13 +143,17 @@ export function renameLabel(
 ): Promise<void> {
   return changeGroups(library, address, (old, contents) => {
     const { label, ...groups } = withRenamedLabel(old, change.label, change.name);
+    const taken = namesOf(contents.samples);
     const samples = contents.samples.map((sample): SampleRecord => {
       const { derived } = sample;
-      return derived?.recipe.kind === "group" &&
-        derived.recipe.groupsId === address.groupsId &&
-        derived.recipe.label === change.label
-        ? { ...sample, derived: { ...derived, recipe: { ...derived.recipe, label } } }
-        : sample;
+      const isSplit =
+        derived?.recipe.kind === "group" && derived.recipe.groupsId === address.groupsId;
+      if (!isSplit || derived.recipe.label !== change.label) {
+        return sample;
+      }
+      const wanted = sample.name.replace(`${change.label})`, () => `${label})`);
+      const name = wanted === sample.name ? wanted : claimName(wanted, taken);
+      return { ...sample, name, derived: { ...derived, recipe: { ...derived.recipe, label } } };
     });
     return [groups, { ...contents, samples }];
   });

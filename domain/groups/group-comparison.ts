@@ -217,7 +217,10 @@ function manyGroups(groups: readonly Tested[], question: GroupQuestion): GroupCo
       names: pairs.map(({ both }) => both.map(({ name }) => name)),
     },
     method:
-      "Welch’s test leads, since it does not assume equal SDs, as the classic F does. η² is the share of the variation that lies between groups. The pairs are Tamhane’s T2: their level holds for all of them together.",
+      (isUnavailable(welch)
+        ? ""
+        : "Welch’s test leads, since it does not assume equal SDs, as the classic F does. ") +
+      "η² is the share of the variation that lies between groups. The pairs are Tamhane’s T2: their level holds for all of them together.",
   };
   if (isUnavailable(tests)) {
     const finding = [`The groups cannot be tested: ${tests.unavailable}`];

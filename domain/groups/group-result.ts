@@ -1,6 +1,7 @@
 import type { GroupPlot } from "@/domain/charts/group-chart";
 import { limitCells } from "@/domain/inference/limits";
 import { counted, showLevel } from "@/domain/numbers/display";
+import { exactText } from "@/domain/numbers/token";
 import { meanCell } from "@/domain/reports/descriptives";
 import type { ReportPage } from "@/domain/reports/print-page";
 import { excludedFact } from "@/domain/reports/qualifiers";
@@ -44,11 +45,15 @@ function cautionsOf({ groups, excluded, unlabelled }: GroupStudy): string[] {
   const small = listed(groups.filter(({ summary }) => !summary));
   const constant = listed(groups.filter(({ summary }) => summary?.sd === 0));
   const drifting = listed(groups.filter(({ drifts }) => drifts));
-  const outlying = listed(groups.filter(({ hasOutliers }) => hasOutliers));
+  const far = groups.flatMap(({ name, outliers = [] }) =>
+    outliers.map((x) => `${exactText(x)} in ${name}`),
+  );
+  const outlying = far.length > NAMED_UP_TO ? counted(far.length, "value") : far.join(", ");
   return [
     drifting &&
       `The values drift or cluster within ${drifting}, so the intervals may be too narrow and p too small.`,
-    outlying && `Check the data: a value lies far from the others within ${outlying}.`,
+    outlying &&
+      `Far from the rest of their group: ${outlying}. Exclude a slip under the sample’s Show values.`,
     small && `Left out of the comparison, with fewer than 2 values: ${small}.`,
     constant &&
       `All values are equal within ${constant}. An interval of zero width shows no real precision.`,

@@ -23,7 +23,7 @@ export interface Group {
   readonly data: Spread;
   /** What the group's own analysis would caution about. */
   readonly drifts?: boolean;
-  readonly hasOutliers?: boolean;
+  readonly outliers?: readonly number[];
 }
 
 /** All of a comparison of groups that takes a pass over the values. */
@@ -53,7 +53,10 @@ function groupOf(label: string, values: readonly number[]): Group {
     estimate: summary,
     observed: { values, summary },
   });
-  const signs = { drifts: drift !== null, hasOutliers: outliers !== null };
+  const signs = {
+    drifts: drift !== null,
+    outliers: outliers?.indexes.map((index) => values[index]),
+  };
   return { label, name: label, values, summary, data: spreadOf(values, summary), ...signs };
 }
 

@@ -62,7 +62,7 @@ test("an excluded value is in no figure", () => {
 test("drift and an outlier are cautioned with their group", () => {
   const line = said(studyOf([reference.series[0].values, [...PLANTS[0], 98]]));
   expect(line).toContain("drift or cluster within A,");
-  expect(line).toContain("far from the others within B.");
+  expect(line).toMatch(/Far from the rest of their group: [\d.-]+ in B\./);
 });
 
 test("codes are whole numbers that repeat", () => {

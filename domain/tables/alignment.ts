@@ -66,7 +66,9 @@ function consentFor(
   if (isUnmatched) {
     const names = samples.filter(hasBlanks).map(({ record }) => quoted(record.name));
     return {
-      question: `These samples share no rows of a table, and ${names.join(", ")} ${names.length === 1 ? "has" : "have"} blanks. Pairing by position may give wrong results.`,
+      question: areSplitGroups(samples)
+        ? "These groups lie in different rows of their table. Pairing by position is right only if both list the same subjects in the same order."
+        : `These samples share no rows of a table, and ${names.join(", ")} ${names.length === 1 ? "has" : "have"} blanks. Pairing by position may give wrong results.`,
       answer: "Pair by position",
     };
   }

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 
-import { addDerivedSamples } from "@/core/library/derived-samples";
+import { addDerivedSamples, rebuildStaleSamples } from "@/core/library/derived-samples";
 import { useContentsByFolder, useServices } from "@/core/state/services";
 import type { GroupStudy } from "@/domain/groups/group-study";
-import { missingSplits } from "@/domain/groups/split";
+import { missingSplits, splitSamples } from "@/domain/groups/split";
 import type { SampleRecord } from "@/domain/records/index-records";
+import { isStale } from "@/domain/records/sources";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
@@ -18,12 +19,29 @@ interface SplitCardProps {
 
 export function SplitCard({ sample, study }: SplitCardProps): ReactElement | null {
   const { library } = useServices();
-  const recipes = missingSplits(study, useContentsByFolder()[sample.folderId]?.samples ?? []);
+  const all = useContentsByFolder();
+  const samples = all[sample.folderId]?.samples ?? [];
+  const recipes = missingSplits(study, samples);
+  const staleIds = splitSamples(study, samples).flatMap((one) => (isStale(all, one) ? one.id : []));
   const { runAction, busy, problem } = useAsyncAction();
   const large = study.groups.filter(({ summary }) => summary).length;
   const each = large < study.groups.length ? "Each group of at least 2 values" : "Each group";
   if (large === 0) {
     return null;
+  }
+  if (recipes.length === 0 && staleIds.length > 0) {
+    return (
+      <Card compact>
+        <Banner tone="caution" text="The samples split from these groups are stale." />
+        <PillButton
+          variant="outlined"
+          label="Rebuild them"
+          disabled={busy}
+          onPress={() => runAction(() => rebuildStaleSamples(library, staleIds))}
+        />
+        <Banner tone="bad" text={problem} />
+      </Card>
+    );
   }
   return recipes.length === 0 ? (
     <Banner tone="good" text={`${each} has its own sample in the list.`} />
