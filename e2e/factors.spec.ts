@@ -115,7 +115,7 @@ test("a long import and correlation show progress, and cancelling makes no matri
   await page.reload();
   const row = (cell) => Array.from({ length: 24 }, (_, c) => cell(c)).join();
   const rows = Array.from({ length: 100_000 }, (_, r) =>
-    row((c) => (r * (c + 1)) % 7 || 8 + (r % 2)),
+    row((c) => (r * (c + 1)) % 7 || 7 + (r % 2)),
   );
   await page.evaluate(() => {
     window.sawReading = false;

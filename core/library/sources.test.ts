@@ -7,7 +7,7 @@ import { loadColumns } from "./columns";
 import { addFolder, moveItem } from "./folders";
 import { Library } from "./library";
 import { readCorrelations } from "./matrices";
-import { addSample, setCell, setExcluded } from "./samples";
+import { addSample, renameSample, setCell, setExcluded } from "./samples";
 import { renameLabel, setGroupCell } from "./tables";
 
 let study, library, named;
@@ -130,4 +130,11 @@ describe("Move", () => {
       expect([...outcomes]).toEqual(["8 and 0", "0 and 8"]);
     },
   );
+});
+
+test("a split sample's name follows its label", async () => {
+  await renameSample(library, named("xa"), "x (a)");
+  await renameLabel(library, groups(), { label: "a", name: "first" });
+  expect(named("x (first)").derived.recipe.label).toBe("first");
+  expect(named("ya").derived.recipe.label).toBe("first");
 });
