@@ -8,7 +8,7 @@ import {
   type Unavailable,
   ZERO_VARIANCE,
 } from "../unavailable";
-import { productSteps, type Series } from "./products";
+import { productSteps, type Series } from "../linear-algebra/products";
 import { asStage } from "./progress";
 
 export interface Correlation {

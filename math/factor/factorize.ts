@@ -1,7 +1,8 @@
 import { runToEnd } from "../steps";
 import type { Unavailable } from "../unavailable";
-import { decompose, dot, eigenvaluesOf, type Matrix } from "./jacobi";
-import { sortAndOrient, communalitiesOf, leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
+import { decompose, eigenvaluesOf } from "../linear-algebra/jacobi";
+import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
+import { sortAndOrient, communalitiesOf, leadingFactors, NEGLIGIBLE } from "./loadings";
 import { type Extraction, principalFactors } from "./principal-factors";
 import { asStage } from "./progress";
 import { type Rotation, ROTATIONS } from "./rotations";

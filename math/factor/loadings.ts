@@ -1,4 +1,5 @@
-import { dot, type Eigensystem, type Matrix } from "./jacobi";
+import type { Eigensystem } from "../linear-algebra/jacobi";
+import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
 
 /** Eigenvalues and column sums this small are rounding error. */
 export const NEGLIGIBLE = 1e-12;
@@ -8,16 +9,6 @@ export function leadingFactors({ a, vectors }: Eigensystem, count: number): numb
   return vectors.slice(0, count).map((vector, f) => {
     const root = a[f][f] > NEGLIGIBLE ? Math.sqrt(a[f][f]) : 0;
     return vector.map((x) => x * root);
-  });
-}
-
-export function transpose(matrix: Matrix): number[][] {
-  return matrix[0].map((_, j) => {
-    const column = new Array<number>(matrix.length);
-    for (let i = 0, n = matrix.length; i < n; i++) {
-      column[i] = matrix[i][j];
-    }
-    return column;
   });
 }
 

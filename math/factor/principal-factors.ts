@@ -2,12 +2,12 @@ import {
   diagonalize,
   type Eigensystem,
   eigenvaluesOf,
-  type Matrix,
   shiftDiagonal,
   type Slack,
-} from "./jacobi";
-import { leadingFactors, NEGLIGIBLE, transpose } from "./loadings";
-import { rowProducts } from "./products";
+} from "../linear-algebra/jacobi";
+import { type Matrix, transpose } from "../linear-algebra/matrix";
+import { leadingFactors, NEGLIGIBLE } from "./loadings";
+import { rowProducts } from "../linear-algebra/products";
 
 export interface Extraction {
   /** A row for each factor. */

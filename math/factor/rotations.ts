@@ -1,4 +1,4 @@
-import type { Matrix } from "./jacobi";
+import type { Matrix } from "../linear-algebra/matrix";
 import { varimax } from "./varimax";
 
 export type Rotation = "none" | "varimax";

@@ -1,4 +1,4 @@
-import type { Matrix } from "./jacobi";
+import type { Matrix } from "../linear-algebra/matrix";
 import { communalitiesOf, NEGLIGIBLE } from "./loadings";
 
 const SWEEP_CAP = 1000;

@@ -1,6 +1,5 @@
+import { diagonalOf, identity, type Matrix } from "./matrix";
 import { rowProducts } from "./products";
-
-export type Matrix = readonly (readonly number[])[];
 
 /** A symmetric matrix M as Vᵀ·A·V. Once A is diagonal, V's rows are M's eigenvectors. */
 export interface Eigensystem {
@@ -23,14 +22,6 @@ const SWEEP_CAP = 300;
 /** A sweep passes over entries below this share of the largest, which later rotations would refill. */
 const THRESHOLD_SHARE = 0.1;
 const ROUNDING = 1e-16;
-
-export function dot(x: readonly number[], y: readonly number[]): number {
-  let sum = 0;
-  for (let i = 0, n = x.length; i < n; i++) {
-    sum += x[i] * y[i];
-  }
-  return sum;
-}
 
 /** The smaller root of tan² + 2θ·tan − 1 = 0. */
 function smallerTangent(theta: number): number {
@@ -125,14 +116,14 @@ export function diagonalize(system: Eigensystem, slackOf: (diagonal: number[]) =
 export function decompose(matrix: Matrix): Eigensystem {
   const system = {
     a: matrix.map((row) => row.slice()),
-    vectors: matrix.map((row, i) => row.map((_, j) => (i === j ? 1 : 0))),
+    vectors: identity(matrix.length),
   };
   diagonalize(system, (scales) => ({ floor: ROUNDING, scales, kept: 0, across: 0, within: 0 }));
   return system;
 }
 
 export function eigenvaluesOf({ a }: Eigensystem): number[] {
-  return a.map((row, i) => row[i]);
+  return diagonalOf(a);
 }
 
 /** Adds `change` to M's diagonal. V stays, so a small change leaves A nearly diagonal. */

@@ -1,4 +1,5 @@
 import { runToEnd } from "../steps";
+import type { Matrix } from "./matrix";
 
 /** Values that are measured from `origin`. */
 export interface Series {
@@ -102,10 +103,8 @@ export function* productSteps(
   return sums;
 }
 
-type Rows = readonly (readonly number[])[];
-
 /** The same at once, for the rows of two matrices. */
-export function rowProducts(left: Rows, right: Rows, upperOnly: boolean): number[][] {
+export function rowProducts(left: Matrix, right: Matrix, upperOnly: boolean): number[][] {
   const fromZero = (values: readonly number[]): Series => ({ values, origin: 0 });
   return runToEnd(productSteps(left.map(fromZero), right.map(fromZero), upperOnly));
 }

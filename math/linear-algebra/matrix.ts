@@ -1,0 +1,31 @@
+export type Matrix = readonly (readonly number[])[];
+
+export function dot(x: readonly number[], y: readonly number[]): number {
+  let sum = 0;
+  for (let i = 0, n = x.length; i < n; i++) {
+    sum += x[i] * y[i];
+  }
+  return sum;
+}
+
+export function transpose(matrix: Matrix): number[][] {
+  return matrix[0].map((_, j) => {
+    const column = new Array<number>(matrix.length);
+    for (let i = 0, n = matrix.length; i < n; i++) {
+      column[i] = matrix[i][j];
+    }
+    return column;
+  });
+}
+
+export function identity(size: number): number[][] {
+  return Array.from({ length: size }, (_, i) => {
+    const row = new Array<number>(size).fill(0);
+    row[i] = 1;
+    return row;
+  });
+}
+
+export function diagonalOf(matrix: Matrix): number[] {
+  return matrix.map((row, i) => row[i]);
+}
