@@ -94,6 +94,15 @@ export function setFactorSettings(
   return updateMatrix(library, record, { factorSettings, updatedAt: record.updatedAt });
 }
 
+/** The number of rows behind a matrix that was typed or imported. Null if it is not known. */
+export function setSampleSize(
+  library: Library,
+  record: MatrixRecord,
+  n: number | null,
+): Promise<void> {
+  return updateMatrix(library, record, { n });
+}
+
 /** Its correlations, computed again from its samples. */
 export function rebuildMatrix(
   library: Library,
@@ -105,12 +114,13 @@ export function rebuildMatrix(
 
 /**
  * New numbers make its saved results stale; new names do not. While any of its correlations is
- * still one that its samples gave, it stays tied to them, and stale if it was.
+ * still one that its samples gave, it stays tied to them, and stale if it was. It keeps its n
+ * unless it is given another.
  */
 export async function editMatrix(
   library: Library,
   record: MatrixRecord,
-  { name, ...matrix }: MatrixData,
+  { name, n = record.n, ...matrix }: MatrixData & Partial<Pick<MatrixRecord, "n">>,
 ): Promise<void> {
   const { values } = await readCorrelations(library, record);
   const isChanged = String(values) !== String(matrix.values);
@@ -120,7 +130,8 @@ export async function editMatrix(
   await updateMatrix(library, record, {
     matrix,
     name,
-    ...(isChanged && { origin: "entered", n: null }),
+    ...(isChanged && { origin: "entered" }),
     ...(isChanged && !keepsAny && sourceFields({ origin: "entered" })),
+    n,
   });
 }

@@ -11,6 +11,7 @@ import { type NameRule, nameRule } from "./names";
 export interface MatrixFields {
   name: string;
   size: string;
+  n: string;
   names: string[];
   /** Only cells[i][j] with j > i are used. */
   cells: string[][];
@@ -20,19 +21,31 @@ export interface MatrixData extends Correlations {
   readonly name: string;
 }
 
+export interface MatrixEntry extends MatrixData {
+  readonly n: number | null;
+}
+
 export type Pair = readonly [i: number, j: number];
 
 const FIRST_SIZE = 3;
+const FEWEST_ROWS = 3;
+const MOST_ROWS = 1_000_000_000;
 const PAIRS_PER_PAGE = 30;
 const ALL = Array.from({ length: MAX_VARIABLES }, (_, i) => i);
 const CORRELATION = numberField((r) => Math.abs(r) > 1 && "It must be from −1 to 1.");
 
 export const SIZE_RULE = wholeField(MIN_VARIABLES, MAX_VARIABLES);
+/** The number of rows behind the correlations. It may be left blank. */
+export const SAMPLE_SIZE_RULE: z.ZodType<number | null, string> = z
+  .string()
+  .transform((text) => text.trim() || null)
+  .pipe(wholeField(FEWEST_ROWS, MOST_ROWS).nullable());
 
 const textRow = z.array(z.string()).length(MAX_VARIABLES);
 const fieldsSchema: z.ZodType<MatrixFields> = z.object({
   name: z.string(),
   size: z.string(),
+  n: z.string().default(""),
   names: textRow,
   cells: z.array(textRow).length(MAX_VARIABLES),
 });
@@ -41,11 +54,16 @@ export function* readMatrixDraft(json: unknown): Generator<number, MatrixFields>
   return fieldsSchema.parse(json);
 }
 
-export function matrixFields(name: string, matrix: Correlations | undefined): MatrixFields {
+export function matrixFields(
+  name: string,
+  matrix: Correlations | undefined,
+  n?: number | null,
+): MatrixFields {
   const text = (r: number | undefined): string => (r === undefined ? "" : exactText(r));
   return {
     name,
     size: String(matrix?.varNames.length ?? FIRST_SIZE),
+    n: String(n ?? ""),
     names: ALL.map((i) => matrix?.varNames[i] ?? defaultVariable(i)),
     cells: ALL.map((i) => ALL.map((j) => (j > i ? text(matrix?.values[i]?.[j]) : ""))),
   };
@@ -66,7 +84,7 @@ export function pairPages(k: number): Pair[][] {
   return pages;
 }
 
-export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixData, MatrixFields> {
+export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixEntry, MatrixFields> {
   return z.custom<MatrixFields>().transform((fields, context) => {
     const check = <T>(
       rule: z.ZodType<T, string>,
@@ -81,6 +99,7 @@ export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixData, MatrixF
     };
     const name = check(ownName, fields.name, { path: ["name"] }) ?? "";
     const k = check(SIZE_RULE, fields.size, { path: ["size"] }) ?? 0;
+    const n = check(SAMPLE_SIZE_RULE, fields.n, { path: ["n"] }) ?? null;
     const typed = fields.names.slice(0, k).map((text, i) => ({ id: String(i), name: text.trim() }));
     const varNames = typed.map(
       (item, i) =>
@@ -94,6 +113,6 @@ export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixData, MatrixF
           prefix: `${cellName(varNames, i, j)}: `,
         }) ?? 0,
     );
-    return { name, varNames, values };
+    return { name, n, varNames, values };
   });
 }

@@ -127,6 +127,16 @@ export function MatrixEditor(source: MatrixFormSource): ReactElement {
             error={form.sizeError}
             onNext={() => cursor.next(null)}
           />
+          {source.original?.record.origin !== "computed" && (
+            <FormKeypadField
+              control={control}
+              name="n"
+              label="Sample size n"
+              selectTextOnFocus
+              help="Optional. Tests and the suggested number of factors need it."
+              onNext={() => cursor.next(null)}
+            />
+          )}
           {k && <NameFields control={control} k={k} />}
         </Card>
         {k && <CellFields control={control} cursor={cursor} />}

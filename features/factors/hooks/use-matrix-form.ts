@@ -15,7 +15,7 @@ import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
 import { parseField } from "@/domain/numbers/token";
 import {
-  type MatrixData,
+  type MatrixEntry,
   type MatrixFields,
   matrixFields,
   matrixFormRule,
@@ -28,7 +28,7 @@ import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import type { StoredMatrix } from "./use-matrix";
 import { type PairCursor, usePairCursor } from "./use-pair-cursor";
 
-export type MatrixControl = Control<MatrixFields, unknown, MatrixData>;
+export type MatrixControl = Control<MatrixFields, unknown, MatrixEntry>;
 
 export interface MatrixForm {
   readonly control: MatrixControl;
@@ -51,13 +51,17 @@ export interface MatrixFormSource {
 }
 
 interface DraftedForm extends Pick<MatrixForm, "unsaved" | "draft" | "note"> {
-  readonly form: UseFormReturn<MatrixFields, unknown, MatrixData>;
+  readonly form: UseFormReturn<MatrixFields, unknown, MatrixEntry>;
 }
 
 function useDraftedForm({ original, restored }: MatrixFormSource): DraftedForm {
   const matrices = useActiveFolder().contents?.matrices ?? [];
   const [saved] = useState(() =>
-    matrixFields(original?.record.name ?? nextNumberedName("Matrix", matrices), original?.content),
+    matrixFields(
+      original?.record.name ?? nextNumberedName("Matrix", matrices),
+      original?.content,
+      original?.record.n,
+    ),
   );
   const form = useForm({
     defaultValues: restored.content ?? saved,
@@ -128,16 +132,16 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
 
   const firstBadCell = ({ cells }: FieldErrors<MatrixFields>): Pair | undefined =>
     cursor.pages.flat().find(([i, j]) => cells?.[i]?.[j]);
-  const store = async (matrix: MatrixData): Promise<void> => {
+  const store = async (matrix: MatrixEntry): Promise<void> => {
     const matrixId = await drafted.draft.save(() =>
       original
         ? editMatrix(library, original.record, matrix).then(() => original.record.id)
-        : addMatrix(library, folder.id, { ...matrix, source: { origin: "entered" } }),
+        : addMatrix(library, folder.id, { ...matrix, source: { origin: "entered", n: matrix.n } }),
     );
     stack.popTo("Factorization", { matrixId });
   };
   const showProblem = (errors: FieldErrors<MatrixFields>): void => {
-    if (!errors.name && !errors.size && !errors.names) {
+    if (!errors.name && !errors.size && !errors.n && !errors.names) {
       cursor.goTo(firstBadCell(errors));
     }
   };

@@ -1,4 +1,5 @@
 import { useHasDraft } from "@/core/drafts/use-draft";
+import { addExampleStudy } from "@/core/library/example-study";
 import { renameMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useServices } from "@/core/state/services";
@@ -19,6 +20,7 @@ export interface MatrixList extends FolderTab, ManagedList<MatrixRecord> {
   readonly hasDraft: (subject: string) => boolean;
   readonly importCsv: () => void;
   readonly pickSamples: () => void;
+  readonly loadExample: () => void;
 }
 
 export function useMatrixList(): MatrixList {
@@ -26,6 +28,7 @@ export function useMatrixList(): MatrixList {
   const stack = useStack();
   const tab = useFolderTab("matrix");
   const edit = (matrixId: string): void => stack.navigate("MatrixEditor", { matrixId });
+  const open = (matrixId: string): void => stack.navigate("Factorization", { matrixId });
   const moveOffer = useMoveOffer();
   const list = useManagedList((matrix: MatrixRecord) => ({
     nameRule: nameRule(tab.contents?.matrices ?? [], matrix.id),
@@ -39,11 +42,12 @@ export function useMatrixList(): MatrixList {
     ...tab,
     ...list,
     search: useSearch(tab.contents?.matrices ?? [], ({ name }) => name),
-    open: (matrixId) => stack.navigate("Factorization", { matrixId }),
+    open,
     edit,
     hasDraft: useHasDraft(),
     create: () => stack.navigate("MatrixEditor", {}),
     importCsv: () => list.runAction(tab.pickCsv),
+    loadExample: () => list.runAction(() => addExampleStudy(library, tab.folder.id).then(open)),
     pickSamples: () =>
       list.runAction(async () => {
         if ((tab.contents?.samples.length ?? 0) < MIN_VARIABLES) {

@@ -4,6 +4,7 @@ import { NEW_MATRIX } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
 import { useContentsByFolder } from "@/core/state/services";
 import { showTime } from "@/domain/numbers/display";
+import { EXAMPLE_TABLE_CREDIT } from "@/domain/records/example-table";
 import type { ContentsByFolder } from "@/domain/records/folder-contents";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import { isStale } from "@/domain/records/sources";
@@ -20,6 +21,7 @@ import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { SearchableList } from "@/shared/components/searchable-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
+import { ThemedText } from "@/shared/components/themed-text";
 
 function badgeOf(all: ContentsByFolder, matrix: MatrixRecord): RowProps["badge"] {
   if (isStale(all, matrix)) {
@@ -59,6 +61,10 @@ export function FactorsScreen(): ReactElement {
           hint="Add a correlation matrix to extract its components or factors."
         >
           {actions}
+          <PillButton variant="outlined" label="Load the example" onPress={list.loadExample} />
+          <ThemedText variant="small" color="secondary" style={{ textAlign: "center" }}>
+            {EXAMPLE_TABLE_CREDIT}
+          </ThemedText>
         </EmptyState>
       )}
       {hasList && (
