@@ -75,3 +75,9 @@ export {
   type PairDifference,
   pairwiseDifferences,
 } from "./inference/groups";
+export { type Adequacy, adequacy } from "./factor/adequacy";
+export {
+  type SuggestedFactors,
+  suggestedFactors,
+  suggestedFactorsSteps,
+} from "./factor/suggested-factors";

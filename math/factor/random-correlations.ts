@@ -1,0 +1,52 @@
+import type { Matrix } from "../linear-algebra/matrix";
+import type { Draws } from "../seeded-draws";
+
+// Every matrix here is a lower triangle, as rows of length 1, 2, …
+
+/** Bartlett's (1933) T: T·T′ is drawn like the sums of products of n independent normal rows. */
+export function randomRoot({ normal, chiSquare }: Draws, k: number, n: number): number[][] {
+  const root: number[][] = [];
+  for (let i = 0; i < k; i++) {
+    const row = (root[i] = new Array<number>(i + 1));
+    for (let j = 0; j < i; j++) {
+      row[j] = normal();
+    }
+    row[i] = Math.sqrt(chiSquare(n - 1 - i));
+  }
+  return root;
+}
+
+export function triangleProduct(left: Matrix, right: Matrix): number[][] {
+  return left.map((weights, i) => {
+    const row = new Array<number>(i + 1).fill(0);
+    for (let p = 0; p <= i; p++) {
+      const other = right[p];
+      for (let j = 0, weight = +weights[p]; j <= p; j++) {
+        row[j] += weight * other[j];
+      }
+    }
+    return row;
+  });
+}
+
+/** root·root′, scaled to a unit diagonal. Each value read serves two products. */
+// prettier-ignore
+export function correlationsFromRoot(root: Matrix): number[][] {
+  const scales = root.map((row) => 1 / Math.hypot(...row));
+  const result = root.map((row) => new Array<number>(row.length).fill(1));
+  for (let i = root.length - 1; i > 0; i -= 2) {
+    const a = root[i], b = root[i - 1], resultA = result[i], resultB = result[i - 1];
+    const scaleA = +scales[i], scaleB = +scales[i - 1];
+    for (let j = 0; j < i; j++) {
+      const other = root[j], scale = +scales[j];
+      let sumA = 0, sumB = 0;
+      for (let p = 0; p <= j; p++) {
+        const x = +other[p];
+        sumA += a[p] * x; sumB += b[p] * x;
+      }
+      resultA[j] = sumA * scaleA * scale;
+      resultB[j] = sumB * scaleB * scale;
+    }
+  }
+  return result;
+}
