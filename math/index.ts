@@ -81,3 +81,4 @@ export {
   suggestedFactors,
   suggestedFactorsSteps,
 } from "./factor/suggested-factors";
+export type { ModelFit } from "./factor/model-fit";

@@ -15,10 +15,13 @@ import { type Cell, countCell, fixedCell, type Report, type Table, tableOf } fro
 export const METHOD_NAMES: Record<FactorOptions["method"], string> = {
   components: "Principal components",
   principalFactors: "Principal factors",
+  maximumLikelihood: "Maximum likelihood",
 };
 export const ROTATION_NAMES: Record<FactorOptions["rotation"], string> = {
   none: "None",
   varimax: "Varimax",
+  oblimin: "Oblimin",
+  promax: "Promax",
 };
 
 function varianceTable(

@@ -180,10 +180,10 @@ test.each([
 );
 
 test.each([
-  ["components", "promax", "unknown rotation"],
+  ["components", "geomin", "unknown rotation"],
   ["principalFactors", "toString", "unknown rotation"],
   ["components", undefined, "unknown rotation"],
-  ["maximumLikelihood", "none", "unknown method"],
+  ["constructor", "none", "unknown method"],
 ])("method %s with rotation %s gives no loadings", (method, rotation, unavailable) =>
   expect(factorize(reference[0].matrix, { method, rotation })).toEqual({ unavailable }),
 );

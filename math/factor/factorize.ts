@@ -1,41 +1,55 @@
-import { runToEnd } from "../steps";
-import type { Unavailable } from "../unavailable";
 import { decompose, eigenvaluesOf } from "../linear-algebra/jacobi";
-import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
-import { sortAndOrient, communalitiesOf, leadingFactors, NEGLIGIBLE } from "./loadings";
-import { type Extraction, principalFactors } from "./principal-factors";
+import { dot, type Matrix, multiply, transpose } from "../linear-algebra/matrix";
+import { runToEnd } from "../steps";
+import { isUnavailable, type Outcome, type Unavailable } from "../unavailable";
+import { ABOVE_ONE, type Extract, type Extraction } from "./extraction";
+import { communalitiesOf, NEGLIGIBLE, type Pattern, sortAndOrient, variancesOf } from "./loadings";
+import { type Method, METHODS } from "./methods";
+import { type ModelFit, modelFit } from "./model-fit";
 import { asStage } from "./progress";
-import { type Rotation, ROTATIONS } from "./rotations";
-
-const METHODS = ["components", "principalFactors"] as const;
+import { type Residuals, residualsOf } from "./residuals";
+import { isRotation, rotate, type Rotation } from "./rotations";
 
 export interface FactorOptions {
-  readonly method: (typeof METHODS)[number];
+  readonly method: Method;
   readonly rotation: Rotation;
   /** Without it, as many as have an eigenvalue above 1, and at least one. */
   readonly factors?: number;
+  /** Kaiser normalization for oblimin and promax: on by default as in SPSS, off as in R. */
+  readonly kaiser?: boolean;
+  /** The number of rows behind the matrix, which the fit needs. */
+  readonly n?: number;
 }
 
-export interface Factorization extends Omit<Extraction, "factors"> {
+interface RotatedSolution {
+  /** The pattern, with a row for each variable. */
+  readonly loadings: number[][];
+  /** Each variable's correlations with the factors. */
+  readonly structure: number[][];
+  readonly factorCorrelations: number[][];
+  /** The diagonal of ΦΛ′Λ, which sums to the extracted variance. */
+  readonly rotatedVariance: number[];
+  readonly rotationConverged: boolean;
+}
+
+export interface Factorization
+  extends Omit<Extraction, "factors" | "discrepancy">, RotatedSolution, Residuals {
   /** Of the original matrix, largest first. */
   readonly eigenvalues: number[];
-  /** A row for each variable. */
-  readonly loadings: number[][];
   readonly communalities: number[];
-  /** Each factor's sum of squared loadings, before and after rotation. */
+  /** Each factor's sum of squared loadings before rotation. */
   readonly extractedVariance: number[];
-  readonly rotatedVariance: number[];
   readonly heywood: boolean;
+  /** Only of maximum likelihood, and only with `n`. */
+  readonly fit?: Outcome<ModelFit>;
 }
 
 export interface Unfactorable extends Unavailable {
   readonly smallestEigenvalue?: number;
 }
 
-const EXTRACTION_SHARE = 0.8;
+const EXTRACTION_SHARE = 0.7;
 const SEMIDEFINITE_FROM = -1e-8;
-/** An eigenvalue or a communality exceeds 1 only if it does so by more than rounding. */
-const ABOVE_ONE = 1 + 1e-9;
 
 function isCorrelationMatrix(matrix: Matrix): boolean {
   const near = (x: number, y: number): boolean => Math.abs(x - y) <= NEGLIGIBLE;
@@ -49,25 +63,60 @@ function isCorrelationMatrix(matrix: Matrix): boolean {
 }
 
 function inputProblem(matrix: Matrix, { method, rotation }: FactorOptions): Unavailable | null {
-  if (!METHODS.includes(method)) {
+  if (!Object.keys(METHODS).includes(method)) {
     return { unavailable: "unknown method" };
   }
-  if (!Object.keys(ROTATIONS).includes(rotation)) {
+  if (!isRotation(rotation)) {
     return { unavailable: "unknown rotation" };
   }
   return isCorrelationMatrix(matrix) ? null : { unavailable: "not a correlation matrix" };
+}
+
+function rotatedSolution(pattern: Pattern): RotatedSolution {
+  const { factors, correlations } = sortAndOrient(pattern);
+  const loadings = transpose(factors);
+  return {
+    loadings,
+    structure: multiply(loadings, correlations),
+    factorCorrelations: correlations,
+    rotatedVariance: variancesOf({ factors, correlations }),
+    rotationConverged: pattern.converged,
+  };
 }
 
 export function factorize(matrix: Matrix, options: FactorOptions): Factorization | Unfactorable {
   return runToEnd(factorizationSteps(matrix, options));
 }
 
+function* solutionSteps(
+  matrix: Matrix,
+  { factors, discrepancy, ...extraction }: Extraction,
+  { rotation, kaiser = true, n, eigenvalues }: FactorOptions & Pick<Factorization, "eigenvalues">,
+): Generator<number, Outcome<Factorization>> {
+  const pattern = yield* rotate(factors, rotation, kaiser);
+  if (isUnavailable(pattern)) {
+    return pattern;
+  }
+  yield 1;
+  const hasFit = discrepancy !== undefined && n !== undefined;
+  return {
+    ...extraction,
+    ...rotatedSolution(pattern),
+    ...residualsOf(matrix, factors),
+    ...(hasFit && { fit: modelFit({ discrepancy, count: factors.length, eigenvalues }, n) }),
+    eigenvalues,
+    communalities: communalitiesOf(factors),
+    extractedVariance: factors.map((factor) => dot(factor, factor)),
+    heywood: extraction.heywoodVariables.length > 0,
+  };
+}
+
 /** Yields after each iteration and each sweep of the rotation, with the share of their caps used. */
 export function* factorizationSteps(
   matrix: Matrix,
-  { method, rotation, factors: wanted }: FactorOptions,
+  options: FactorOptions,
 ): Generator<number, Factorization | Unfactorable> {
-  const problem = inputProblem(matrix, { method, rotation });
+  const problem = inputProblem(matrix, options);
   if (problem) {
     return problem;
   }
@@ -79,29 +128,18 @@ export function* factorizationSteps(
     return { unavailable: "not positive semidefinite", smallestEigenvalue };
   }
   const eigenvalues = eigenvaluesOf(system).map((value) => (value < 1e-14 ? 0 : value));
-  const count = wanted ?? Math.max(1, eigenvalues.filter((value) => value > ABOVE_ONE).length);
+  const count =
+    options.factors ?? Math.max(1, eigenvalues.filter((value) => value > ABOVE_ONE).length);
   if (!Number.isInteger(count) || count < 1 || count > k) {
     return { unavailable: `the number of factors must be 1 to ${k}` };
   }
-  const { factors, ...extraction }: Extraction =
-    method === "principalFactors"
-      ? yield* asStage(principalFactors(matrix, system, count), 0, EXTRACTION_SHARE)
-      : {
-          factors: leadingFactors(system, count),
-          initialCommunalities: matrix.map(() => 1),
-          iterations: 0,
-          converged: true,
-          singular: false,
-        };
-  const final = sortAndOrient(yield* asStage(ROTATIONS[rotation](factors), EXTRACTION_SHARE, 1));
-  const communalities = communalitiesOf(factors);
-  return {
-    ...extraction,
-    eigenvalues,
-    loadings: transpose(final),
-    communalities,
-    extractedVariance: factors.map((factor) => dot(factor, factor)),
-    rotatedVariance: final.map((factor) => dot(factor, factor)),
-    heywood: method === "principalFactors" && communalities.some((h) => h > ABOVE_ONE),
-  };
+  const extract: Extract = METHODS[options.method];
+  const extraction = yield* asStage(extract(matrix, system, count), 0, EXTRACTION_SHARE);
+  return isUnavailable(extraction)
+    ? extraction
+    : yield* asStage(
+        solutionSteps(matrix, extraction, { ...options, eigenvalues }),
+        EXTRACTION_SHARE,
+        1,
+      );
 }

@@ -1,5 +1,13 @@
 import type { Eigensystem } from "../linear-algebra/jacobi";
-import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
+import { dot, identity, type Matrix, multiply, transpose } from "../linear-algebra/matrix";
+
+export interface Pattern {
+  /** A row of loadings for each factor. */
+  readonly factors: Matrix;
+  readonly correlations: Matrix;
+  /** The rotation settled within its cap. */
+  readonly converged: boolean;
+}
 
 /** Eigenvalues and column sums this small are rounding error. */
 export const NEGLIGIBLE = 1e-12;
@@ -16,14 +24,36 @@ export function communalitiesOf(factors: Matrix): number[] {
   return transpose(factors).map((loadings) => dot(loadings, loadings));
 }
 
-/** Largest sum of squares first, each with a positive sum; at a zero sum, a positive first loading. */
-export function sortAndOrient(factors: Matrix): number[][] {
-  return factors
-    .map((factor, index) => ({ factor, index, size: dot(factor, factor) }))
-    .sort((x, y) => (Math.abs(y.size - x.size) > NEGLIGIBLE ? y.size - x.size : x.index - y.index))
-    .map(({ factor }) => {
-      const lead =
-        [factor.reduce((sum, x) => sum + x), ...factor].find((x) => Math.abs(x) > 1e-9) ?? 1;
-      return factor.map((x) => (lead < 0 ? 0 - x : x + 0));
-    });
+/** What Kaiser normalization divides by. A variable that no factor reaches has no direction. */
+export function kaiserLengths(factors: Matrix): number[] {
+  return communalitiesOf(factors).map((h) => (h > NEGLIGIBLE ? Math.sqrt(h) : 1));
+}
+
+export function uncorrelated(factors: Matrix): Pattern {
+  return { factors, correlations: identity(factors.length), converged: true };
+}
+
+/** The diagonal of ΦΛ′Λ. For uncorrelated factors, their sums of squared loadings. */
+export function variancesOf({ factors, correlations }: Omit<Pattern, "converged">): number[] {
+  return multiply(correlations, factors).map((structure, f) => dot(structure, factors[f]));
+}
+
+function orientation(factor: readonly number[]): number {
+  const sum = factor.reduce((total, x) => total + x);
+  return Math.sign([sum, ...factor].find((x) => Math.abs(x) > 1e-9) ?? 1);
+}
+
+/** Largest variance first, each with a positive sum; at a zero sum, a positive first loading. */
+export function sortAndOrient(pattern: Pattern): Record<"factors" | "correlations", number[][]> {
+  const { factors, correlations } = pattern;
+  const sizes = variancesOf(pattern);
+  const signs = factors.map(orientation);
+  const order = factors
+    .map((_, f) => f)
+    .sort((p, q) => (Math.abs(sizes[q] - sizes[p]) > NEGLIGIBLE ? sizes[q] - sizes[p] : p - q));
+  // Adding 0 turns −0 into 0.
+  return {
+    factors: order.map((p) => factors[p].map((x) => signs[p] * x + 0)),
+    correlations: order.map((p) => order.map((q) => signs[p] * signs[q] * correlations[p][q] + 0)),
+  };
 }

@@ -6,35 +6,23 @@ import {
   type Slack,
 } from "../linear-algebra/jacobi";
 import { type Matrix, transpose } from "../linear-algebra/matrix";
-import { leadingFactors, NEGLIGIBLE } from "./loadings";
+import {
+  ABOVE_ONE,
+  type Extraction,
+  SINGULAR_BELOW,
+  squaredMultipleCorrelations,
+} from "./extraction";
+import { communalitiesOf, leadingFactors, NEGLIGIBLE } from "./loadings";
 import { rowProducts } from "../linear-algebra/products";
-
-export interface Extraction {
-  /** A row for each factor. */
-  readonly factors: number[][];
-  readonly initialCommunalities: number[];
-  readonly iterations: number;
-  readonly converged: boolean;
-  /** The matrix has no inverse, so each row's largest |r| was the starting communality. */
-  readonly singular: boolean;
-}
 
 const ITERATION_CAP = 100;
 const CONVERGED_BELOW = 1e-4;
-const SINGULAR_BELOW = 1e-8;
 const TIED_BELOW = 1e-8;
 /** What an iteration leaves off the diagonal, as shares of the distances from the cut. */
 const ACROSS = 2e-5;
 const WITHIN = 3e-3;
 /** What the last one leaves beside a kept eigenvalue. */
 const FINAL_FLOOR = 1e-10;
-
-/** 1 − 1/(R⁻¹)ᵢᵢ, with the inverse's diagonal from the eigenpairs. */
-function squaredMultipleCorrelations({ a, vectors }: Eigensystem): number[] {
-  return a.map(
-    (_, i) => 1 - 1 / vectors.reduce((sum, vector, f) => sum + vector[i] ** 2 / a[f][f], 0),
-  );
-}
 
 function largestCorrelations(matrix: Matrix): number[] {
   return matrix.map((row, i) => Math.max(...row.map((r, j) => (i === j ? 0 : Math.abs(r)))));
@@ -115,7 +103,10 @@ export function* principalFactors(
     if (converged || iterations === ITERATION_CAP) {
       diagonalize(system, (diagonal) => finalSlack(diagonal, count));
       const factors = leadingFactors(system, count);
-      return { factors, initialCommunalities, iterations, converged, singular };
+      const heywoodVariables = communalitiesOf(factors).flatMap((h, i) =>
+        h > ABOVE_ONE ? [i] : [],
+      );
+      return { factors, initialCommunalities, iterations, converged, singular, heywoodVariables };
     }
   }
 }

@@ -1,10 +1,12 @@
 import type { Matrix } from "../linear-algebra/matrix";
-import { communalitiesOf, NEGLIGIBLE } from "./loadings";
+import { kaiserLengths, NEGLIGIBLE, type Pattern, uncorrelated } from "./loadings";
 
 const SWEEP_CAP = 1000;
 const SETTLED_ANGLE = 1e-11;
 /** Sweeps that creep, with no angle above this, have chosen their maximum and may overshoot. */
 const CREEPING_ANGLE = 3e-3;
+/** Sweeps that reach their cap with no angle above this have settled in every digit shown. */
+const UNSEEN_ANGLE = 1e-7;
 const PLAIN_SWEEPS = 15;
 const OVERSHOOT = 1.7;
 
@@ -31,7 +33,7 @@ function bestAngle(x: readonly number[], y: readonly number[]): number {
   return sine * sine + cosine * cosine < NEGLIGIBLE * NEGLIGIBLE ? 0 : Math.atan2(sine, cosine) / 4;
 }
 
-function rotatePair(x: number[], y: number[], angle: number): void {
+export function rotatePair(x: number[], y: number[], angle: number): void {
   const cos = +Math.cos(angle);
   const sin = +Math.sin(angle);
   for (let i = 0, k = +x.length; i < k; i++) {
@@ -58,17 +60,16 @@ function sweep(factors: number[][], stride: number): number {
   return largest;
 }
 
-/** Varimax with Kaiser normalization. Both matrices have a row for each factor. Yields each sweep. */
-export function* varimax(factors: Matrix): Generator<number, Matrix> {
-  // A variable that the factors do not reach has no direction to normalize.
-  const lengths = communalitiesOf(factors).map((h) => (h > NEGLIGIBLE ? Math.sqrt(h) : 1));
+/** Varimax, always with Kaiser normalization. Yields each sweep. */
+export function* varimax(factors: Matrix): Generator<number, Pattern> {
+  const lengths = kaiserLengths(factors);
   const normalized = factors.map((factor) => factor.map((x, i) => x / lengths[i]));
-  // An empty factor stays empty: rotating into it would split a real one in two.
-  const nonEmpty = normalized.filter((factor) => factor.some((x) => x !== 0));
-  for (let count = 0, largest = 1; largest > 0 && count < SWEEP_CAP; count++) {
+  let largest = 1;
+  for (let count = 0; largest > 0 && count < SWEEP_CAP; count++) {
     yield count / SWEEP_CAP;
     const isCreeping = count >= PLAIN_SWEEPS && largest < CREEPING_ANGLE;
-    largest = sweep(nonEmpty, isCreeping ? OVERSHOOT : 1);
+    largest = sweep(normalized, isCreeping ? OVERSHOOT : 1);
   }
-  return normalized.map((factor) => factor.map((x, i) => x * lengths[i]));
+  const rotated = normalized.map((factor) => factor.map((x, i) => x * lengths[i]));
+  return { ...uncorrelated(rotated), converged: largest < UNSEEN_ANGLE };
 }

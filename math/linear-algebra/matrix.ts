@@ -29,3 +29,8 @@ export function identity(size: number): number[][] {
 export function diagonalOf(matrix: Matrix): number[] {
   return matrix.map((row, i) => row[i]);
 }
+
+export function multiply(left: Matrix, right: Matrix): number[][] {
+  const columns = transpose(right);
+  return left.map((row) => columns.map((column) => dot(row, column)));
+}
