@@ -26,7 +26,7 @@ const AFTER_NEST = 0.9;
 function* hasMinorFactor(matrix: Matrix, factors: number): Generator<number, boolean> {
   const solution = yield* factorizationSteps(matrix, {
     method: "principalFactors",
-    rotation: "varimax",
+    rotation: "promax",
     factors,
   });
   if (isUnavailable(solution)) {
