@@ -56,7 +56,7 @@ test("acceptance 11: a saved factorization is shared as a CSV with the screen's 
   const headers = await Promise.all(
     tables.map(async (table) => (await table.getByRole("columnheader").allInnerTexts()).join()),
   );
-  expect(headers).toHaveLength(4);
+  expect(headers).toHaveLength(8);
   expect(lines[0]).toBe(headers[0]);
   expect(lines).toEqual(expect.arrayContaining(headers));
 });

@@ -13,14 +13,15 @@ import { resultSchema } from "@/domain/records/index-records";
 import { FITS } from "@/domain/records/saved-histogram";
 import { reportCsv } from "@/domain/reports/csv-export";
 import { descriptivesReport } from "@/domain/reports/descriptives";
-import { factorizationReport } from "@/domain/reports/factorization";
+import { factorReport } from "@/domain/factors/factor-report";
+import { studyOf } from "@/testing/factor-study";
 import { fitResult } from "@/domain/reports/fit";
 import { histogramReport } from "@/domain/reports/histogram";
 import { printPage, reportPageHtml } from "@/domain/reports/print-page";
 import { reportSchema, showLine, showReport } from "@/domain/reports/report";
 import { alignSamples } from "@/domain/tables/alignment";
 import { sampleColumn } from "@/domain/tables/column";
-import { correlate, factorize, isUnavailable } from "@/math";
+import { correlate, isUnavailable } from "@/math";
 import { assertProperty } from "@/testing/assertions";
 
 import { newItem, resultRecord } from "./new-records";
@@ -195,9 +196,11 @@ describe("at the ends of what the app takes, a result opens again and shows no N
     });
     assertProperty(
       fc.property(few(column), settings, choices, (columns, options, chosen) => {
-        const facts = { name: "M", n: 4, remarks: [], varNames: columns.map((_, i) => `V${i}`) };
-        const solution = factorize(correlate(columns).matrix, options);
-        expectToOpen(factorizationReport(facts, options, solution), chosen);
+        const matrix = {
+          varNames: columns.map((_, i) => `V${i}`),
+          values: correlate(columns).matrix,
+        };
+        expectToOpen(factorReport(studyOf(matrix, options, { n: 4 })), chosen);
       }),
       RUNS,
     );

@@ -11,7 +11,7 @@ import type { MatrixData } from "@/domain/records/matrix-form";
 import { DEFAULT_FACTOR_SETTINGS } from "@/domain/records/result-settings";
 import { fingerprintOfValues, listFigures, type SampleData } from "@/domain/records/sample";
 import { fingerprintOfSources } from "@/domain/records/sources";
-import { factorizationProblem } from "@/domain/reports/factorization";
+import { factorizationProblem } from "@/domain/factors/unfactorable";
 import { type Report, showLine } from "@/domain/reports/report";
 import { rowCountOf } from "@/domain/tables/column";
 

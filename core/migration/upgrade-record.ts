@@ -31,7 +31,7 @@ import { DEFAULT_FACTOR_SETTINGS } from "@/domain/records/result-settings";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/records/settings";
 import { currentSources, fingerprintOfSources } from "@/domain/records/sources";
 import { withTables } from "@/domain/records/tables";
-import { factorizationProblem } from "@/domain/reports/factorization";
+import { factorizationProblem } from "@/domain/factors/unfactorable";
 import { showLine } from "@/domain/reports/report";
 import { innerGaps, rowCountOf } from "@/domain/tables/column";
 

@@ -3,6 +3,8 @@ import { z } from "zod";
 import { savedHistogramSchema } from "@/domain/records/saved-histogram";
 
 import { boxChart, boxPlotSchema } from "./box-chart";
+import { factorDiagram } from "./factor-diagram";
+import { factorDiagramSchema } from "./factor-diagram-layout";
 import { cumulativePlot, histogramPlot } from "./fit-plots";
 import { groupChart, groupPlotSchema } from "./group-chart";
 import { intervalChart } from "./interval-chart";
@@ -10,7 +12,7 @@ import { intervalPlotSchema } from "./interval-layout";
 import { plotChart } from "./plot-chart";
 import { qqPlot } from "./qq-plot";
 import { runPlot, runPlotSchema } from "./run-plot";
-import { screePlot } from "./scree-plot";
+import { screePlot, screePlotSchema } from "./scree-plot";
 import type { Chart } from "./svg-canvas";
 
 const points = z.array(z.tuple([z.number(), z.number()]));
@@ -26,7 +28,8 @@ export const chartSpecSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("qq"), mean: z.number(), sd: z.number(), points }),
   boxPlotSchema,
   runPlotSchema,
-  z.object({ kind: z.literal("scree"), eigenvalues: z.array(z.number()) }),
+  screePlotSchema,
+  factorDiagramSchema,
 ]);
 
 export type ChartSpec = z.infer<typeof chartSpecSchema>;
@@ -40,6 +43,7 @@ export const CHART_TITLES: Record<ChartSpec["kind"], string> = {
   box: "Box plot",
   run: "Run chart",
   scree: "Scree chart",
+  factorDiagram: "Factor diagram",
 };
 
 export function chartOf(spec: ChartSpec): Chart {
@@ -59,6 +63,8 @@ export function chartOf(spec: ChartSpec): Chart {
     case "run":
       return plotChart(runPlot(spec));
     case "scree":
-      return plotChart(screePlot(spec.eigenvalues));
+      return plotChart(screePlot(spec));
+    case "factorDiagram":
+      return factorDiagram(spec);
   }
 }

@@ -65,6 +65,13 @@ export function showSignificant(value: number, digits: number): string {
   return text.replace("e+", "e");
 }
 
+/** As journals print a correlation or a loading: ".89", "−.05". */
+export function journalFigure(value: number, decimals: number = 2): string {
+  return showFixed(value, decimals)
+    .replace(/^(-?)0\./, "$1.")
+    .replace("-", "−");
+}
+
 export function showCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ",");
 }

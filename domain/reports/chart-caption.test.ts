@@ -1,22 +1,17 @@
-import { factorize } from "@/math";
+import { factorReport } from "@/domain/factors/factor-report";
+import { studyOf } from "@/testing/factor-study";
 
 import { chartCaption } from "./chart-caption";
-import { factorizationReport } from "./factorization";
 import { STALE_NOTE } from "./staleness";
 
 test("a scree chart's caption says how the matrix's rows were chosen, and that it is stale", () => {
-  const options = { method: "components", rotation: "none", factors: 1 };
   const remarks = ["Rows with an excluded value are left out (1 value)."];
-  const report = factorizationReport(
-    { name: "M", n: 9, varNames: ["a", "b"], pairedByPosition: true, remarks },
-    options,
-    factorize(
-      [
-        [1, 0.6],
-        [0.6, 1],
-      ],
-      options,
-    ),
+  const values = [
+    [1, 0.6],
+    [0.6, 1],
+  ];
+  const report = factorReport(
+    studyOf({ varNames: ["a", "b"], values }, {}, { n: 9, pairedByPosition: true, remarks }),
   );
   expect(chartCaption(report.charts[0], report, { decimals: 3, stale: true })).toEqual([
     STALE_NOTE,

@@ -1,16 +1,18 @@
 import Papa from "papaparse";
 
 import { loadSample } from "@/domain/analysis/sample-analysis";
+import { factorReport } from "@/domain/factors/factor-report";
+import { unfactorableMessage } from "@/domain/factors/unfactorable";
 import { testResult } from "@/domain/inference/hypothesis";
 import { intervalContext, intervalResult } from "@/domain/inference/interval-result";
 import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { factorize } from "@/math";
+import { studyOf } from "@/testing/factor-study";
 import factorizations from "@/testing/fixtures/reference/factorizations.json";
 import samples from "@/testing/fixtures/reference/samples.json";
 
 import { exportFileName, reportCsv } from "./csv-export";
 import { descriptivesReport } from "./descriptives";
-import { factorizationReport, unfactorableMessage } from "./factorization";
 import { fitResult } from "./fit";
 import { joinReports } from "./join-reports";
 import { printPage } from "./print-page";
@@ -72,11 +74,7 @@ test("a stale report says so in its CSV and on its page", () => {
 test("CSV keeps every digit, and print every column, of a 24-factor solution", () => {
   const { names, matrix } = factorizations[1];
   const options = { method: "components", rotation: "varimax", factors: 24 };
-  const report = factorizationReport(
-    { remarks: [], name: "H", n: 145, varNames: names },
-    options,
-    factorize(matrix, options),
-  );
+  const report = factorReport(studyOf({ varNames: names, values: matrix }, options, { n: 145 }));
   const lines = Papa.parse(reportCsv(report), { dynamicTyping: true }).data;
   const shown = showReport(report, 3);
   for (const { columns, rows } of report.tables) {

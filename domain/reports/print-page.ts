@@ -30,7 +30,14 @@ const STYLE = `
   tbody th { font-weight: normal }
   thead th { overflow-wrap: normal }
   td.large { font-weight: bold }
-  td { font-family: monospace; white-space: nowrap }`;
+  td { font-family: monospace; white-space: nowrap }
+  .journal table { display: table; width: 100%; margin-right: 0; border-block: 1px solid #000; break-inside: avoid }
+  .journal caption { white-space: normal }
+  .journal th, .journal td { padding-block: 1pt; border-bottom: 0; font-family: inherit; font-variant-numeric: tabular-nums }
+  .journal thead th { border-bottom: 1px solid #000; overflow-wrap: anywhere; vertical-align: bottom }
+  .journal table ~ p { font-size: 8.5pt; break-before: avoid }
+  .journal figure { margin-right: 6pt }
+  .journal svg { max-height: 220mm }`;
 
 /** With more rows than this a section may run over a page break. */
 const LONG_SECTION = 30;
@@ -44,6 +51,8 @@ export interface PageSection {
   readonly tables?: readonly ShownTable[];
   readonly charts?: readonly ChartSpec[];
   readonly notes?: readonly string[];
+  /** Its tables fill the width, and are ruled as in a journal. */
+  readonly isJournal?: boolean;
 }
 
 function tag(name: string, text: string | undefined): string {
@@ -80,6 +89,7 @@ function sectionHtml({
   tables = [],
   charts = [],
   notes = [],
+  isJournal = false,
 }: PageSection): string {
   const isLong = tables.flatMap(({ rows }) => rows).length > LONG_SECTION;
   const parts = [
@@ -92,7 +102,8 @@ function sectionHtml({
       : charts.map(chartHtml).join(""),
     ...notes.map((note) => tag("p", note)),
   ];
-  return `<section${isLong || !heading ? ' class="long"' : ""}>${parts.join("")}</section>`;
+  const classes = [(isLong || !heading) && "long", isJournal && "journal"].filter(Boolean);
+  return `<section${classes.length > 0 ? ` class="${classes.join(" ")}"` : ""}>${parts.join("")}</section>`;
 }
 
 /** A whole page, which loads nothing from outside. */
@@ -111,6 +122,8 @@ export interface ReportPage {
   readonly title: string;
   /** Such as "50 values". */
   readonly subtitle: string;
+  /** "Conclusion" unless it is given. */
+  readonly conclusionHeading?: string;
   readonly conclusion: readonly string[];
   readonly cautions: readonly string[];
   readonly sections: readonly PageSection[];
@@ -124,7 +137,7 @@ interface PageOrigin {
 }
 
 export function reportPageHtml(
-  { title, subtitle, conclusion, cautions, sections }: ReportPage,
+  { title, subtitle, conclusionHeading = "Conclusion", conclusion, cautions, sections }: ReportPage,
   { stale, fileNames, note }: PageOrigin,
 ): string {
   const files = fileNames.length > 0 && `Source: ${fileNames.join(", ")}`;
@@ -133,7 +146,7 @@ export function reportPageHtml(
     [subtitle, files, showTime(new Date().toISOString())].filter(Boolean).join(" · "),
     [
       {
-        heading: "Conclusion",
+        heading: conclusionHeading,
         lead: conclusion,
         cautions: stale ? [STALE_NOTE, ...cautions] : cautions,
       },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { METHOD_NAMES, ROTATION_NAMES } from "@/domain/reports/factorization";
+import { METHODS, ROTATIONS } from "@/domain/factors/methods";
 import { matrixFacts } from "@/domain/reports/matrix-table";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { useFactorization } from "@/features/factors/hooks/use-factorization";
@@ -52,7 +52,7 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
             hideLabel
             label="Method"
             options={["components", "principalFactors"] as const}
-            nameOf={(method) => METHOD_NAMES[method]}
+            nameOf={(method) => METHODS[method].name}
             value={choices.method}
             onChange={(method) => choose({ method })}
           />
@@ -77,7 +77,7 @@ export function FactorizationPage({ matrix }: FactorizationPageProps): ReactElem
           <ChoiceChips
             label="Rotation"
             options={["none", "varimax"] as const}
-            nameOf={(rotation) => ROTATION_NAMES[rotation]}
+            nameOf={(rotation) => ROTATIONS[rotation].name}
             value={choices.rotation}
             onChange={(rotation) => choose({ rotation })}
           />

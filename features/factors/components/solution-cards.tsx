@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useState } from "react";
 
-import { LARGE_LOADING } from "@/domain/reports/factorization";
+import { USUAL_CUTOFF } from "@/domain/records/result-settings";
 import type { Solution } from "@/features/factors/hooks/use-factorization";
 import { ChartView } from "@/shared/charts/chart-view";
 import { Banner } from "@/shared/components/banner";
@@ -35,7 +35,7 @@ export const SolutionCards = memo(function SolutionCards({
         ))}
         <DataGrid {...loadings} compact />
         <ThemedText variant="small" color="secondary">
-          {`Loadings of ±${LARGE_LOADING} or beyond stand out. h² is the communality.`}
+          {`Loadings of ±${USUAL_CUTOFF} or beyond stand out. h² is the communality.`}
         </ThemedText>
       </Card>
       <BelowTheFold>

@@ -17,16 +17,18 @@ import {
 } from "@/core/state/use-export-actions";
 import { usePaced } from "@/core/state/use-paced";
 import { useReportCharts } from "@/core/state/use-shareable-chart";
+import { factorReport } from "@/domain/factors/factor-report";
+import { factorCount, type FactorStudy, type StudyFacts, studySteps } from "@/domain/factors/study";
+import { unfactorableMessage } from "@/domain/factors/unfactorable";
 import { wholeField } from "@/domain/numbers/number-field";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 import type { FactorSettings } from "@/domain/records/result-settings";
 import { currentSources } from "@/domain/records/sources";
-import { factorizationReport, unfactorableMessage } from "@/domain/reports/factorization";
 import { matrixReport } from "@/domain/reports/matrix-table";
 import { showReport } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
-import { type Factorization, factorizationSteps, isUnavailable, type Unfactorable } from "@/math";
+import { isUnavailable, type Unfactorable } from "@/math";
 import { useValueBeforeTyping } from "@/shared/forms/use-value-before-typing";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
@@ -66,25 +68,21 @@ export interface FactorizationView {
 }
 
 function readChoices(
-  { method, rotation, byHand, count }: FactorChoices,
+  { byHand, count, ...rest }: FactorChoices,
   k: number,
 ): { settings?: FactorSettings; countError?: string } {
   const typed = byHand ? wholeField(1, k).safeParse(count) : undefined;
   return typed?.error
     ? { countError: typed.error.issues[0].message }
-    : { settings: { method, rotation, factors: typed?.data ?? null } };
+    : { settings: { ...rest, factors: typed?.data ?? null } };
 }
 
 function* solve(
+  facts: StudyFacts,
   matrix: Correlations,
   settings: FactorSettings | undefined,
-): Generator<number, Factorization | Unfactorable | null> {
-  return settings
-    ? yield* factorizationSteps(matrix.values, {
-        ...settings,
-        factors: settings.factors ?? undefined,
-      })
-    : null;
+): Generator<number, FactorStudy | Unfactorable | null> {
+  return settings ? yield* studySteps(facts, matrix, settings) : null;
 }
 
 function useChoices(
@@ -105,7 +103,9 @@ function useChoices(
       endTyping();
     }
     const { method, rotation } = next;
-    follow(setFactorSettings(library, record, { method, rotation, factors }));
+    follow(
+      setFactorSettings(library, record, { ...record.factorSettings, method, rotation, factors }),
+    );
   };
   return { choices, choose, leaveCount: endTyping, settingsProblem: problem };
 }
@@ -118,20 +118,17 @@ function useSolution(
   const { contents } = useActiveFolder();
   const decimals = useDecimals();
   const exportReport = useReportExporter();
+  const { name, n, origin, remarks, pairedByPosition, folderId } = record;
   const { value, progress, problem } = usePaced(
-    useCallback(() => solve(content, settings), [content, settings]),
+    useCallback(
+      () => solve({ name, n, origin, remarks, pairedByPosition }, content, settings),
+      [name, n, origin, remarks, pairedByPosition, content, settings],
+    ),
     HEAD_START_MS,
   );
   const result = value && !isUnavailable(value) ? value : null;
-  const { name, n, remarks, pairedByPosition, folderId } = record;
   const stale = useIsStale(record);
-  const report = useMemo(
-    () =>
-      result &&
-      settings &&
-      factorizationReport({ name, n, remarks, pairedByPosition, ...content }, settings, result),
-    [result, settings, name, n, remarks, pairedByPosition, content],
-  );
+  const report = useMemo(() => result && factorReport(result), [result]);
   const shown = useMemo(() => report && showReport(report, decimals), [report, decimals]);
   const charts = useReportCharts(report, stale);
   return {
@@ -142,7 +139,7 @@ function useSolution(
         ? {
             shown,
             charts,
-            count: result.extractedVariance.length,
+            count: factorCount(result),
             actions: exportReport(report, stale),
             isSaved: isSaved(contents, report, [record]),
             save: () => saveResult(library, folderId, { report, sources: [record] }),
