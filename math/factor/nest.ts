@@ -1,18 +1,23 @@
 import { cholesky } from "../linear-algebra/cholesky";
-import { eigenvalues } from "../linear-algebra/eigenvalues";
-import { decompose } from "../linear-algebra/jacobi";
+import { countEigenvaluesAbove } from "../linear-algebra/inertia";
 import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
-import { seededDraws } from "../seeded-draws";
-import { principalFactors } from "./principal-factors";
+import { type Draws, seededDraws } from "../seeded-draws";
 import { asStage } from "./progress";
 import { correlationsFromRoot, randomRoot, triangleProduct } from "./random-correlations";
 
 export interface Study {
-  readonly matrix: Matrix;
+  /** That many principal factors, a row for each. */
+  readonly fit: (count: number) => Generator<number, Matrix>;
   readonly n: number;
   /** The matrix's eigenvalues, and the thresholds of parallel analysis. */
   readonly observed: readonly number[];
   readonly thresholds: readonly number[];
+}
+
+/** The roots drawn so far, which every model shares. */
+interface Noise {
+  readonly draws: Draws;
+  readonly roots: Matrix[];
 }
 
 const SEED = 2017;
@@ -33,8 +38,9 @@ function modelCorrelations(factors: Matrix): number[][] {
 
 /** Whether the eigenvalue after the first `count` is too large for a model of `count` factors. */
 function* needsAnother(
-  { matrix, n, observed, thresholds }: Study,
+  { fit, n, observed, thresholds }: Study,
   count: number,
+  { draws, roots }: Noise,
 ): Generator<number, boolean> {
   // Under any such model, that eigenvalue is at most the first of unrelated variables with `count`
   // fewer rows (Weyl's inequality). Beyond that one's threshold, no draw is needed.
@@ -42,32 +48,28 @@ function* needsAnother(
   if (isBeyondNoise || count === 0) {
     return isBeyondNoise;
   }
-  const { factors } = yield* asStage(
-    principalFactors(matrix, decompose(matrix), count),
-    0,
-    FIT_SHARE,
-  );
-  const model = cholesky(modelCorrelations(factors));
-  const draws = seededDraws(SEED + count);
+  const model = cholesky(modelCorrelations(yield* asStage(fit(count), 0, FIT_SHARE)));
   let reached = 0;
-  for (let left = DRAWS; model && reached <= ALLOWED; left--) {
-    if (reached + left <= ALLOWED) {
+  for (let i = 0; model && reached <= ALLOWED; i++) {
+    if (reached + DRAWS - i <= ALLOWED) {
       return true;
     }
-    const root = triangleProduct(model, randomRoot(draws, matrix.length, n));
-    reached += eigenvalues(correlationsFromRoot(root))[count] >= observed[count] ? 1 : 0;
-    yield 1 - ((1 - FIT_SHARE) * left) / DRAWS;
+    roots[i] ??= randomRoot(draws, observed.length, n);
+    const drawn = correlationsFromRoot(triangleProduct(model, roots[i]));
+    reached += countEigenvaluesAbove(drawn, observed[count]) > count ? 1 : 0;
+    yield FIT_SHARE + ((1 - FIT_SHARE) * i) / DRAWS;
   }
   return false;
 }
 
 /** Achim's (2017) next eigenvalue sufficiency test. A model without degrees of freedom ends it. */
 export function* nestCount(study: Study): Generator<number, number> {
-  const k = study.matrix.length;
+  const k = study.observed.length;
+  const noise: Noise = { draws: seededDraws(SEED), roots: [] };
   let count = 0;
   while (
     (k - count) ** 2 > k + count &&
-    (yield* asStage(needsAnother(study, count), count / k, (count + 1) / k))
+    (yield* asStage(needsAnother(study, count, noise), count / k, (count + 1) / k))
   ) {
     count++;
   }

@@ -16,17 +16,28 @@ export function randomRoot({ normal, chiSquare }: Draws, k: number, n: number): 
   return root;
 }
 
+/** Each value read serves two products. */
+// prettier-ignore
 export function triangleProduct(left: Matrix, right: Matrix): number[][] {
-  return left.map((weights, i) => {
-    const row = new Array<number>(i + 1).fill(0);
-    for (let p = 0; p <= i; p++) {
-      const other = right[p];
-      for (let j = 0, weight = +weights[p]; j <= p; j++) {
-        row[j] += weight * other[j];
-      }
+  const size = +left.length;
+  const result = left.map((row) => row.slice());
+  const column = new Array<number>(size).fill(0);
+  for (let j = 0; j < size; j++) {
+    for (let p = j; p < size; p++) {
+      column[p] = right[p][j];
     }
-    return row;
-  });
+    result[j][j] = left[j][j] * column[j];
+    for (let i = size - 1; i > j; i -= 2) {
+      const a = left[i], b = left[i - 1];
+      let sumA = a[i] * column[i], sumB = 0;
+      for (let p = j; p < i; p++) {
+        const x = +column[p];
+        sumA += a[p] * x; sumB += b[p] * x;
+      }
+      result[i][j] = sumA; result[i - 1][j] = sumB;
+    }
+  }
+  return result;
 }
 
 /** root·root′, scaled to a unit diagonal. Each value read serves two products. */

@@ -1,11 +1,13 @@
-import type { Matrix } from "../linear-algebra/matrix";
+import { decompose } from "../linear-algebra/jacobi";
+import { type Matrix, transpose } from "../linear-algebra/matrix";
 import { runToEnd } from "../steps";
 import { isUnavailable, type Outcome } from "../unavailable";
-import { factorizationSteps } from "./factorize";
-import { nestCount } from "./nest";
+import { nestCount, type Study } from "./nest";
 import { observedEigenvalues, sampleSizeProblem } from "./observed-eigenvalues";
 import { parallelCount, parallelThresholds } from "./parallel-analysis";
+import { principalFactors } from "./principal-factors";
 import { asStage } from "./progress";
+import { rotate } from "./rotations";
 
 /** Each count is 0 where the correlations are no larger than chance would give. */
 export interface SuggestedFactors {
@@ -22,27 +24,33 @@ const LEAST_VARIABLES = 2;
 const AFTER_PARALLEL = 0.6;
 const AFTER_NEST = 0.9;
 
+/** NEST and the search for minor factors ask for the same fits. */
+function rememberedFits(matrix: Matrix): Study["fit"] {
+  const fits: Matrix[] = [];
+  return function* (count) {
+    fits[count] ??= (yield* principalFactors(matrix, decompose(matrix), count)).factors;
+    return fits[count];
+  };
+}
+
 /** Whether some factor holds the largest, salient loading of too few variables. */
-function* hasMinorFactor(matrix: Matrix, factors: number): Generator<number, boolean> {
-  const solution = yield* factorizationSteps(matrix, {
-    method: "principalFactors",
-    rotation: "promax",
-    factors,
-  });
-  if (isUnavailable(solution)) {
+function* hasMinorFactor({ fit }: Study, count: number): Generator<number, boolean> {
+  const unrotated = yield* asStage(fit(count), 0, 0.5);
+  const pattern = yield* asStage(rotate(unrotated, "promax", true), 0.5, 1);
+  if (isUnavailable(pattern)) {
     return true;
   }
-  const homes = solution.loadings.map((row) => {
+  const homes = transpose(pattern.factors).map((row) => {
     const sizes = row.map(Math.abs);
     return sizes.indexOf(Math.max(SALIENT_FROM, ...sizes));
   });
-  return solution.loadings[0].some(
+  return pattern.factors.some(
     (_, factor) => homes.filter((home) => home === factor).length < LEAST_VARIABLES,
   );
 }
 
 function* withoutMinorFactors(
-  matrix: Matrix,
+  study: Study,
   most: number,
   least: number,
 ): Generator<number, number> {
@@ -50,7 +58,7 @@ function* withoutMinorFactors(
   let count = most;
   while (
     count > least &&
-    (yield* asStage(hasMinorFactor(matrix, count), share(count), share(count - 1)))
+    (yield* asStage(hasMinorFactor(study, count), share(count), share(count - 1)))
   ) {
     count--;
   }
@@ -68,13 +76,10 @@ export function* suggestedFactorsSteps(
   }
   const thresholds = yield* asStage(parallelThresholds(matrix.length, n), 0, AFTER_PARALLEL);
   const parallel = parallelCount(observed, thresholds);
-  const nest = yield* asStage(
-    nestCount({ matrix, n, observed, thresholds }),
-    AFTER_PARALLEL,
-    AFTER_NEST,
-  );
+  const study = { fit: rememberedFits(matrix), n, observed, thresholds };
+  const nest = yield* asStage(nestCount(study), AFTER_PARALLEL, AFTER_NEST);
   const suggested = yield* asStage(
-    withoutMinorFactors(matrix, nest, Math.max(1, parallel)),
+    withoutMinorFactors(study, nest, Math.max(1, parallel)),
     AFTER_NEST,
     1,
   );
