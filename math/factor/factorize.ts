@@ -49,9 +49,9 @@ export interface Unfactorable extends Unavailable {
 }
 
 const EXTRACTION_SHARE = 0.7;
-const SEMIDEFINITE_FROM = -1e-8;
+export const SEMIDEFINITE_FROM = -1e-8;
 
-function isCorrelationMatrix(matrix: Matrix): boolean {
+export function isCorrelationMatrix(matrix: Matrix): boolean {
   const near = (x: number, y: number): boolean => Math.abs(x - y) <= NEGLIGIBLE;
   const fits = (r: number, i: number, j: number): boolean =>
     Math.abs(r) <= 1 + NEGLIGIBLE && near(r, i === j ? 1 : matrix[j][i]);

@@ -1,20 +1,7 @@
 import { eigenvalues } from "../linear-algebra/eigenvalues";
 import type { Matrix } from "../linear-algebra/matrix";
 import type { Outcome, Unavailable } from "../unavailable";
-import { NEGLIGIBLE } from "./loadings";
-
-const SEMIDEFINITE_FROM = -1e-8;
-
-function isCorrelationMatrix(matrix: Matrix): boolean {
-  const near = (x: number, y: number): boolean => Math.abs(x - y) <= NEGLIGIBLE;
-  const fits = (r: number, i: number, j: number): boolean =>
-    Math.abs(r) <= 1 + NEGLIGIBLE && near(r, i === j ? 1 : matrix[j][i]);
-  return (
-    matrix.length >= 2 &&
-    matrix.every((row) => row.length === matrix.length) &&
-    matrix.every((row, i) => row.every((r, j) => fits(r, i, j)))
-  );
-}
+import { isCorrelationMatrix, SEMIDEFINITE_FROM } from "./factorize";
 
 /** Largest first, of a matrix that `factorize` would accept. */
 export function observedEigenvalues(matrix: Matrix): Outcome<number[]> {
