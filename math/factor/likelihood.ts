@@ -1,5 +1,5 @@
-import { diagonalize, eigenvaluesOf, shiftDiagonal } from "../linear-algebra/jacobi";
-import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
+import { eigenpairs } from "../linear-algebra/eigenpairs";
+import { dot, type Matrix, scaleColumns, transpose } from "../linear-algebra/matrix";
 import { rowProducts } from "../linear-algebra/products";
 import { ABOVE_ONE } from "./extraction";
 
@@ -9,73 +9,49 @@ import { ABOVE_ONE } from "./extraction";
  */
 export interface Likelihood {
   readonly uniquenesses: readonly number[];
-  /** Rows V with V·R·V′ = I and V·Ψ·V′ diagonal. Nearby uniquenesses need few rotations of them. */
-  readonly basis: Matrix;
+  /** The eigenvectors, with a row for each variable. */
+  readonly vectors: Matrix;
   readonly roots: readonly number[];
   /** How many roots belong to no factor. */
   readonly dropped: number;
   readonly discrepancy: number;
 }
 
-const SLACK = 1e-9;
+export const LEAST_UNIQUENESS = 0.005;
 const TIED_BELOW = 1e-8;
 
+export function boundedUniqueness(uniqueness: number): number {
+  return Math.min(1, Math.max(LEAST_UNIQUENESS, uniqueness));
+}
+
 export function likelihoodAt(
+  matrix: Matrix,
   uniquenesses: readonly number[],
-  nearbyBasis: Matrix,
   count: number,
 ): Likelihood {
   const k = uniquenesses.length;
-  const system = {
-    a: nearbyBasis.map(() => new Array<number>(k).fill(0)),
-    vectors: nearbyBasis.map((row) => row.slice()),
-  };
-  shiftDiagonal(system, uniquenesses);
-  diagonalize(system, (diagonal) => ({
-    floor: 0,
-    scales: diagonal.map(Math.sqrt),
-    kept: 0,
-    across: SLACK,
-    within: SLACK,
-  }));
-  const roots = eigenvaluesOf(system).map((value) => 1 / value);
+  const scales = uniquenesses.map((psi) => 1 / Math.sqrt(psi));
+  const { values: roots, vectors } = eigenpairs(
+    scaleColumns(transpose(scaleColumns(matrix, scales)), scales),
+  );
   const dropped = Math.max(k - count, roots.filter((root) => root <= ABOVE_ONE).length);
   const discrepancy = roots
     .slice(0, dropped)
     .reduce((sum, root) => sum + Math.max(0, root - 1 - Math.log(root)), 0);
-  return { uniquenesses, basis: system.vectors, roots, dropped, discrepancy };
-}
-
-function weighted(rows: Matrix, weights: readonly number[]): number[][] {
-  return rows.map((row) => {
-    const product = weights.slice();
-    for (let j = 0, n = product.length; j < n; j++) {
-      product[j] *= row[j];
-    }
-    return product;
-  });
-}
-
-/** The unit eigenvectors, with a row for each variable. */
-function eigenvectorsOf({ uniquenesses, basis, roots }: Likelihood): number[][] {
-  const scaled = transpose(weighted(basis, uniquenesses.map(Math.sqrt)));
-  return weighted(scaled, roots.map(Math.sqrt));
+  return { uniquenesses, vectors: transpose(vectors), roots, dropped, discrepancy };
 }
 
 /** ∂F/∂ ln ψᵢ. */
-export function gradientOf(at: Likelihood): number[] {
-  const vectors = eigenvectorsOf(at);
-  const misfits = at.roots.slice(0, at.dropped).map((root) => 1 - root);
-  return weighted(vectors, misfits).map((row, i) => dot(row, vectors[i]));
+export function gradientOf({ roots, dropped, vectors }: Likelihood): number[] {
+  const misfits = roots.slice(0, dropped).map((root) => 1 - root);
+  return scaleColumns(vectors, misfits).map((row, i) => dot(row, vectors[i]));
 }
 
 /** ∂²F/∂ ln ψᵢ ∂ ln ψⱼ, exactly (Jennrich and Robinson, 1969; Clarke, 1970). */
-export function hessianOf(at: Likelihood): number[][] {
-  const { roots, dropped } = at;
-  const vectors = eigenvectorsOf(at);
+export function hessianOf({ roots, dropped, vectors }: Likelihood): number[][] {
   const minor = roots.slice(0, dropped);
   const overDropped = (weights: readonly number[]): number[][] =>
-    rowProducts(weighted(vectors, weights), vectors, true);
+    rowProducts(scaleColumns(vectors, weights), vectors, true);
   const projection = overDropped(minor.map(() => 1));
   const hessian = overDropped(minor);
   const couplings = roots
@@ -99,12 +75,12 @@ export function hessianOf(at: Likelihood): number[][] {
 
 /** A row for each of `count` factors. One whose root does not exceed 1 is empty. */
 export function factorsAt(
-  { uniquenesses, basis, roots, dropped }: Likelihood,
+  { uniquenesses, vectors, roots, dropped }: Likelihood,
   count: number,
 ): number[][] {
   return Array.from({ length: count }, (_, f) => {
     const j = roots.length - 1 - f;
-    const scale = j < dropped ? 0 : Math.sqrt(roots[j] * (roots[j] - 1));
-    return basis[j].map((x, i) => scale * uniquenesses[i] * x);
+    const excess = j < dropped ? 0 : roots[j] - 1;
+    return uniquenesses.map((psi, i) => Math.sqrt(excess * psi) * vectors[i][j]);
   });
 }

@@ -1,29 +1,37 @@
 import { cholesky, solve } from "../linear-algebra/cholesky";
 import { type Eigensystem, eigenvaluesOf } from "../linear-algebra/jacobi";
 import type { Matrix } from "../linear-algebra/matrix";
+import { seededDraws } from "../seeded-draws";
 import type { Outcome, Unavailable } from "../unavailable";
 import { type Extraction, SINGULAR_BELOW, squaredMultipleCorrelations } from "./extraction";
-import { factorsAt, gradientOf, hessianOf, type Likelihood, likelihoodAt } from "./likelihood";
-import { sortAndOrient, uncorrelated } from "./loadings";
+import {
+  boundedUniqueness,
+  LEAST_UNIQUENESS,
+  factorsAt,
+  gradientOf,
+  hessianOf,
+  type Likelihood,
+  likelihoodAt,
+} from "./likelihood";
+import { leadingFactors, sortAndOrient, uncorrelated } from "./loadings";
 import { degreesOfFreedom } from "./model-fit";
-import { bestOfStarts, seededUniform } from "./starts";
+import { areWithin, roughUniquenesses } from "./rough-uniquenesses";
+import { bestOfStarts } from "./starts";
 
 interface Minimum extends Likelihood {
   readonly iterations: number;
   readonly converged: boolean;
 }
 
-const LEAST_UNIQUENESS = 0.005;
-const SEEDED_STARTS = 8;
+const SEED = 1967;
+const SEEDED_STARTS = 14;
 const ITERATION_CAP = 200;
 const FLAT_BELOW = 1e-7;
 /** The most that one step may change the logarithm of a uniqueness. */
 const LONGEST_STEP = 2;
+/** A search whose uniquenesses come this near to a known minimum would end there. */
+const SAME_WITHIN = 0.03;
 const ROUNDING = 1e-12;
-
-function bounded(uniqueness: number): number {
-  return Math.min(1, Math.max(LEAST_UNIQUENESS, uniqueness));
-}
 
 /** Newton's step in ln ψ for the free variables, damped until it is a descent within `reach`. */
 function dampedStep(hessian: Matrix, slopes: readonly number[], reach: number): number[] {
@@ -51,20 +59,34 @@ function nextUniquenesses(at: Likelihood, reach: number): number[] | null {
   const hessian = hessianOf(at);
   const ofFree = free.map((i) => free.map((j) => hessian[i][j]));
   dampedStep(ofFree, slopes, reach).forEach((step, f) => {
-    next[free[f]] = bounded(next[free[f]] * Math.exp(-step));
+    next[free[f]] = boundedUniqueness(next[free[f]] * Math.exp(-step));
   });
   return next;
 }
 
-function* descend(start: Likelihood, count: number): Generator<number, Minimum> {
-  let at = start;
+function minimumNear(uniquenesses: readonly number[], known: Minimum[]): Minimum | undefined {
+  return known.find((end) => areWithin(SAME_WITHIN, end.uniquenesses, uniquenesses));
+}
+
+/** Newton's steps to a minimum, which joins the `known` ones if it is new. */
+function* descend(
+  start: readonly number[],
+  evaluate: (uniquenesses: readonly number[]) => Likelihood,
+  known: Minimum[],
+): Generator<number, Minimum> {
+  let at = evaluate(start);
   for (let iterations = 0, reach = LONGEST_STEP / 2; ; iterations++) {
     yield iterations / ITERATION_CAP;
     const next = nextUniquenesses(at, reach);
     if (!next || iterations === ITERATION_CAP) {
-      return { ...at, iterations, converged: !next };
+      known.push({ ...at, iterations, converged: !next });
+      return known[known.length - 1];
     }
-    const tried = likelihoodAt(next, at.basis, count);
+    const found = minimumNear(next, known);
+    if (found) {
+      return found;
+    }
+    const tried = evaluate(next);
     const isLower = tried.discrepancy <= at.discrepancy + ROUNDING * (1 + at.discrepancy);
     at = isLower ? tried : at;
     reach = isLower ? Math.min(LONGEST_STEP, 2 * reach) : reach / 4;
@@ -95,21 +117,27 @@ export function* maximumLikelihood(
   system: Eigensystem,
   count: number,
 ): Generator<number, Outcome<Extraction>> {
-  const eigenvalues = eigenvaluesOf(system);
-  const problem = modelProblem(eigenvalues, count);
+  const problem = modelProblem(eigenvaluesOf(system), count);
   if (problem) {
     return problem;
   }
   const initialCommunalities = squaredMultipleCorrelations(system);
-  const basis = system.vectors.map((row, f) => row.map((x) => x / Math.sqrt(eigenvalues[f])));
-  const uniform = seededUniform();
+  const evaluate = (uniquenesses: readonly number[]): Likelihood =>
+    likelihoodAt(matrix, uniquenesses, count);
+  const { uniform, normal } = seededDraws(SEED);
   const shares = [1, 1 - count / (2 * matrix.length)];
-  const from = (start: number): Generator<number, Minimum> => {
+  const known: Minimum[] = [];
+  function* from(start: number): Generator<number, Minimum> {
     const uniquenesses = initialCommunalities.map((h) =>
-      bounded((1 - h) * (shares[start] ?? uniform())),
+      boundedUniqueness((1 - h) * (shares[start] ?? uniform())),
     );
-    return descend(likelihoodAt(uniquenesses, basis, count), count);
-  };
+    const factors = leadingFactors(system, count).map((factor) =>
+      start < shares.length ? factor : factor.map(normal),
+    );
+    const rough =
+      start === 0 ? uniquenesses : yield* roughUniquenesses(matrix, { factors, uniquenesses });
+    return minimumNear(rough, known) ?? (yield* descend(rough, evaluate, known));
+  }
   const best = yield* bestOfStarts(shares.length + SEEDED_STARTS, from, (end) => end.discrepancy);
   return {
     factors: sortAndOrient(uncorrelated(factorsAt(best, count))).factors,

@@ -1,6 +1,7 @@
 import { dot, identity, type Matrix } from "../linear-algebra/matrix";
+import { seededDraws } from "../seeded-draws";
 import { communalitiesOf, kaiserLengths, NEGLIGIBLE, type Pattern } from "./loadings";
-import { bestOfStarts, seededUniform } from "./starts";
+import { bestOfStarts } from "./starts";
 import { rotatePair } from "./varimax";
 
 interface Search {
@@ -10,9 +11,10 @@ interface Search {
   readonly squares: number[];
 }
 
+const SEED = 1966;
 const SEEDED_STARTS = 10;
-const SWEEP_CAP = 2000;
-const SETTLED_SHIFT = 1e-8;
+const SWEEP_CAP = 1000;
+const SETTLED_SHIFT = 1e-7;
 const HALVING_CAP = 30;
 /** Sweeps that creep, with no shift above this, have chosen their minimum and may overshoot. */
 const CREEPING_SHIFT = 2e-2;
@@ -116,7 +118,7 @@ function turnAtRandom(factors: number[][], uniform: () => number): void {
 /** Direct quartimin by Jennrich and Sampson's (1966) steps, from no rotation and seeded ones. */
 export function* oblimin(factors: Matrix, kaiser: boolean): Generator<number, Pattern> {
   const lengths = kaiserLengths(factors).map((length) => (kaiser ? length : 1));
-  const uniform = seededUniform();
+  const { uniform } = seededDraws(SEED);
   const from = (start: number): Generator<number, Pattern> => {
     const scaled = factors.map((factor) => factor.map((x, i) => x / lengths[i]));
     if (start > 0) {

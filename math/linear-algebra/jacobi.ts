@@ -1,4 +1,4 @@
-import { diagonalOf, identity, type Matrix } from "./matrix";
+import { diagonalOf, identity, type Matrix, scaleColumns } from "./matrix";
 import { rowProducts } from "./products";
 
 /** A symmetric matrix M as Vᵀ·A·V. Once A is diagonal, V's rows are M's eigenvectors. */
@@ -129,14 +129,7 @@ export function eigenvaluesOf({ a }: Eigensystem): number[] {
 /** Adds `change` to M's diagonal. V stays, so a small change leaves A nearly diagonal. */
 export function shiftDiagonal({ a, vectors }: Eigensystem, change: readonly number[]): void {
   const k = a.length;
-  const weighted = vectors.map((vector) => {
-    const product = vector.slice();
-    for (let i = 0; i < k; i++) {
-      product[i] *= change[i];
-    }
-    return product;
-  });
-  const shift = rowProducts(weighted, vectors, true);
+  const shift = rowProducts(scaleColumns(vectors, change), vectors, true);
   a.forEach((row, p) => {
     for (let q = p, added = shift[p]; q < k; q++) {
       a[q][p] = row[q] += added[q];

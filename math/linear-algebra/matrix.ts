@@ -34,3 +34,14 @@ export function multiply(left: Matrix, right: Matrix): number[][] {
   const columns = transpose(right);
   return left.map((row) => columns.map((column) => dot(row, column)));
 }
+
+/** Each column times its weight. Columns beyond the last weight are left out. */
+export function scaleColumns(rows: Matrix, weights: readonly number[]): number[][] {
+  return rows.map((row) => {
+    const product = weights.slice();
+    for (let j = 0, n = product.length; j < n; j++) {
+      product[j] *= row[j];
+    }
+    return product;
+  });
+}
