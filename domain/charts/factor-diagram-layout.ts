@@ -65,11 +65,11 @@ function arcsOf({ correlations }: FactorDiagram, centres: readonly number[]): Ar
   return arcs;
 }
 
-function groupRows(variables: FactorDiagram["variables"]): Omit<DiagramRow, "y">[] {
-  return variables.flatMap(({ name, links }) =>
+function groupRows({ variables, factors }: FactorDiagram, factor?: number): Omit<DiagramRow, "y">[] {
+  return variables.filter(({ links }) => links[0]?.factor === factor).flatMap(({ name, links }) =>
     links.length === 0
       ? { text: name }
-      : links.map((link, i) => ({ text: i === 0 ? name : "", link: { ...link, isMain: i === 0 } })),
+      : links.map((link, i) => ({ text: i === 0 ? name : `on ${factors[link.factor].code}`, link: { ...link, isMain: i === 0 } })),
   );
 }
 
@@ -77,7 +77,7 @@ export function diagramLayout(diagram: FactorDiagram): DiagramLayout {
   const rows: DiagramRow[] = [];
   let top = 0;
   const addGroup = (heading: string, factor: number | undefined): number => {
-    const members = groupRows(diagram.variables.filter(({ links }) => links[0]?.factor === factor));
+    const members = groupRows(diagram, factor);
     const lines = [...(heading ? [{ text: heading, isHeading: true }] : []), ...members];
     const height = Math.max(lines.length * ROW, LEAST_GROUP);
     const first = top + (height - (lines.length - 1) * ROW) / 2;

@@ -38,7 +38,9 @@ function fitted(text: string, width: number): string {
 }
 
 function drawRow(canvas: SvgCanvas, { y, text, isHeading, link }: DiagramRow, x: Columns): void {
-  if (text !== "") {
+  if (link && !link.isMain) {
+    canvas.label([x.names, y + BASELINE], text, { anchor: "end" });
+  } else {
     canvas.label([0, y + BASELINE], fitted(text, isHeading ? x.lines : x.names), {
       color: isHeading ? "accentText" : "text",
       font: isHeading ? "bold" : "regular",

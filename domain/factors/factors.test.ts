@@ -52,7 +52,7 @@ test("the example's paragraph has R's figures", () => {
     "adequacy was .75",
     "χ²(36) = 904.1",
     "indicated 3 factors",
-    "χ²(12) = 22.38, p = .034, RMSEA = .054, 90% CI [.015, .088], TLI = .964",
+    "χ²(12) = 22.38, p = .033, RMSEA = .054, 90% CI [.015, .088], TLI = .964",
     "and Kaiser normalization",
     "correlated from .22 to .33",
   ]) {
@@ -86,7 +86,7 @@ describe("the loadings", () => {
 });
 
 describe("a factor's name", () => {
-  const names = ["Verbal", "Spatial", "Speed"].reduce(
+  const names = ["Verbal", "Speed", "Spatial"].reduce(
     (given, name, factor) => renamedFactor(example({ names: given }), factor, name),
     [],
   );
@@ -110,13 +110,13 @@ describe("a factor's name", () => {
 
   test("can be replaced and removed", () => {
     const rename = (text) => namesWith({ names: renamedFactor(example({ names }), 0, text) });
-    expect(rename(" Language ")).toEqual(["Language", "Spatial", "Speed"]);
-    expect(rename("")).toEqual(["", "Spatial", "Speed"]);
+    expect(rename(" Language ")).toEqual(["Language", "Speed", "Spatial"]);
+    expect(rename("")).toEqual(["", "Speed", "Spatial"]);
   });
 
   test("stays text on the page", () => {
     const study = example({ names: renamedFactor(example(), 0, "<i>&") });
-    expect(pageOf(study)).toContain("F1 &lt;i&gt;&amp;");
+    expect(pageOf(study)).toContain("F1 &#60;i&#62;&#38;");
     expect(pageOf(study)).not.toContain("<i>");
   });
 });

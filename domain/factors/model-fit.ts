@@ -16,7 +16,7 @@ const LARGEST_RESIDUALS = 5;
 const NOTABLE_RESIDUAL = 0.05;
 
 export interface ModelFit {
-  /** "χ²(12) = 22.38, p = .034, RMSEA = .054, 90% CI [.015, .088], TLI = .964, RMSR = .019". */
+  /** "χ²(12) = 22.38, p = .033, RMSEA = .054, 90% CI [.015, .088], TLI = .964, RMSR = .019". */
   readonly line: string;
   /** What the figures mean. */
   readonly sentences: readonly string[];

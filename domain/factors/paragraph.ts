@@ -44,7 +44,7 @@ function countSentence(study: FactorStudy): string {
   const counts = arrivedCounts(study);
   const rule = `${counted(eigenvaluesAboveOne(study), "eigenvalue")} exceeded 1`;
   return counts
-    ? `Parallel analysis (Horn, 1965) indicated ${counted(counts.parallel, unitOf(study))} and the next eigenvalue sufficiency test (Achim, 2017) ${counts.nest}; ${rule}.`
+    ? `Parallel analysis (Horn, 1965) indicated ${counted(counts.parallel, unitOf(study))} and the next eigenvalue sufficiency test (Achim, 2017) indicated ${counts.nest}, while ${rule}.`
     : `In the correlation matrix, ${rule}.`;
 }
 

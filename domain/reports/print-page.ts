@@ -7,7 +7,7 @@ import type { CellKind, ShownReport, ShownTable } from "./report";
 import { STALE_NOTE, staleTitle } from "./staleness";
 
 /** Wider tables are printed in parts, each with the first column, so that no figure is cut off. */
-const COLUMNS_PER_PART = 8;
+const COLUMNS_PER_PART = { plain: 8, journal: 12 };
 const CHART_WIDTH = 310;
 
 // A margin on the body would stop at page breaks.
@@ -31,8 +31,9 @@ const STYLE = `
   thead th { overflow-wrap: normal }
   td.large { font-weight: bold }
   td { font-family: monospace; white-space: nowrap }
-  .journal table { display: table; width: 100%; margin-right: 0; border-block: 1px solid #000; break-inside: avoid }
-  .journal caption { white-space: normal }
+  .journal table { display: table; width: 100%; margin: -2pt 0 6pt; border-bottom: 1px solid #000; break-inside: avoid }
+  .journal th { min-width: 24pt }
+  .journal th:first-child { min-width: 70pt }
   .journal th, .journal td { padding-block: 1pt; border-bottom: 0; font-family: inherit; font-variant-numeric: tabular-nums }
   .journal thead th { border-bottom: 1px solid #000; overflow-wrap: anywhere; vertical-align: bottom }
   .journal table ~ p { font-size: 8.5pt; break-before: avoid }
@@ -63,12 +64,12 @@ function dataCell(text: string, kind: CellKind): string {
   return `<td${kind === "large" ? ' class="large"' : ""}>${escapeMarkup(text)}</td>`;
 }
 
-function tableHtml({ caption, columns, rows, kinds }: ShownTable): string {
+function tableHtml({ caption, columns, rows, kinds }: ShownTable, perPart: number): string {
   let html = "";
-  for (let from = 1; from < columns.length; from += COLUMNS_PER_PART) {
+  for (let from = 1; from < columns.length; from += perPart) {
     const line = (cells: readonly string[], r: number | null): string =>
       `<tr>${tag("th", cells[0] || " ")}${cells
-        .slice(from, from + COLUMNS_PER_PART)
+        .slice(from, from + perPart)
         .map((cell, c) =>
           r === null ? tag("th", cell || " ") : dataCell(cell, kinds[r][from + c]),
         )
@@ -96,7 +97,7 @@ function sectionHtml({
     tag("h2", heading),
     ...lead.map((line) => tag("p", line)),
     ...cautions.map((line) => tag("aside", line)),
-    ...tables.map(tableHtml),
+    ...tables.map((table) => tableHtml(table, COLUMNS_PER_PART[isJournal ? "journal" : "plain"])),
     charts.length > 1
       ? `<div>${charts.map(chartHtml).join("")}</div>`
       : charts.map(chartHtml).join(""),
