@@ -65,12 +65,20 @@ function arcsOf({ correlations }: FactorDiagram, centres: readonly number[]): Ar
   return arcs;
 }
 
-function groupRows({ variables, factors }: FactorDiagram, factor?: number): Omit<DiagramRow, "y">[] {
-  return variables.filter(({ links }) => links[0]?.factor === factor).flatMap(({ name, links }) =>
-    links.length === 0
-      ? { text: name }
-      : links.map((link, i) => ({ text: i === 0 ? name : `on ${factors[link.factor].code}`, link: { ...link, isMain: i === 0 } })),
-  );
+function groupRows(
+  { variables, factors }: FactorDiagram,
+  factor?: number,
+): Omit<DiagramRow, "y">[] {
+  return variables
+    .filter(({ links }) => links[0]?.factor === factor)
+    .flatMap(({ name, links }) =>
+      links.length === 0
+        ? { text: name }
+        : links.map((link, i) => ({
+            text: i === 0 ? name : `on ${factors[link.factor].code}`,
+            link: { ...link, isMain: i === 0 },
+          })),
+    );
 }
 
 export function diagramLayout(diagram: FactorDiagram): DiagramLayout {
