@@ -28,7 +28,12 @@ const AFTER_NEST = 0.9;
 function rememberedFits(matrix: Matrix): Study["fit"] {
   const fits: Matrix[] = [];
   return function* (count) {
-    fits[count] ??= (yield* principalFactors(matrix, decompose(matrix), count)).factors;
+    if (!fits[count]) {
+      yield 0;
+      const system = decompose(matrix);
+      yield 0;
+      fits[count] = (yield* principalFactors(matrix, system, count)).factors;
+    }
     return fits[count];
   };
 }
