@@ -70,6 +70,7 @@ test("a matrix is imported, edited and factorized", async () => {
   await press("Edit matrix");
   await fill("Size k", "2");
   await press("Save");
+  await press("Count", "tab");
   layOut();
   expect(screen.getByLabelText(/eigenvalues start 1.62, 0.380/)).toBeOnTheScreen();
 });

@@ -175,6 +175,7 @@ test("an unsaved sample and matrix come back after a reload", async ({ user, pag
   await expect(user.field("V2 × V3")).toBeFocused();
   await user.keys("3 1");
   await user.tap("Save");
+  await user.tab("Matrix");
   await expect(user.cells(user.card("Correlation matrix"), "V2")).toHaveText([
     "0.500",
     "1.000",

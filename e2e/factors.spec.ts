@@ -21,7 +21,8 @@ test("acceptance 7: r = 0.6 gives eigenvalues 1.6 and 0.4, and 80% for the first
   page,
 }) => {
   await user.createMatrix("M", 2, [0.6]);
-  await user.choose("Principal components");
+  await user.setFactors("Principal components");
+  await user.tab("Count");
   const table = page.getByRole("table", { name: "Initial eigenvalues" });
   await expect(user.cells(table, "1")).toHaveText(["1.600", "80.000", "80.000"]);
   await expect(user.cells(table, "2")).toHaveText(["0.400", "20.000", "100.000"]);
@@ -32,13 +33,15 @@ test("acceptance 8: a matrix that is not positive semidefinite gives no result",
 }) => {
   await user.createMatrix("Bad", 3, [0.9, 0.9, -0.9]);
   await expect(user.text("not positive semidefinite")).toContainText("-0.800");
-  await expect(user.card("Solution")).toHaveCount(0);
+  await expect(user.card("Loadings")).toHaveCount(0);
+  await expect(user.button("Save result")).toHaveCount(0);
   await user.tap("Back");
   await user.row("Bad, Cannot be factorized").click();
   await user.tap("Edit matrix");
   await user.field("V2 × V3").fill("0,9");
   await user.tap("Save");
-  await expect(user.card("Variance")).toContainText("2.800");
+  await user.tab("Count");
+  await expect(user.card("Eigenvalues")).toContainText("2.800");
 });
 
 test("acceptance 11: a saved factorization is shared as a CSV with the screen's headers", async ({
@@ -46,7 +49,7 @@ test("acceptance 11: a saved factorization is shared as a CSV with the screen's 
   page,
 }) => {
   await user.createMatrix("M", 3, [0.8, 0.7, 0.4]);
-  await user.choose("Principal factors");
+  await user.setFactors("Principal factors");
   await user.saveResult();
   await user.row("Principal factors").click();
   await expect(user.button("Delete result")).toBeVisible();
@@ -74,10 +77,11 @@ test("gaps are aligned once the user agrees, and editing a sample makes the fact
     "Build correlation matrix",
     "Use the 4 complete rows",
   );
-  await expect(user.cells(user.card("Correlation matrix"), "x")).toHaveText(["1.000", "1.000"]);
-  await expect(user.card("Solution")).toContainText("n: 4");
   await expect(user.text("4 of the 6 rows are complete.")).toBeVisible();
   await user.saveResult();
+  await user.tab("Matrix");
+  await expect(user.cells(user.card("Correlation matrix"), "x")).toHaveText(["1.000", "1.000"]);
+  await expect(user.text("2 variables · n = 4")).toBeVisible();
   await user.tap("Back");
   await expect(user.row("x, y")).toBeVisible();
   await user.tab("Samples");
@@ -155,10 +159,8 @@ test("a corrected sample keeps its rows, and its stale matrix stays so until one
     await user.row(name, "checkbox").click();
   }
   await user.tap("Build correlation matrix", "Use the 5 complete rows");
-  await user.choose("Varimax");
-  await user.choose("By hand");
-  await user.field("Number of factors").fill("1");
-  await expect(user.card("Solution")).toContainText(/Rotation:.None/);
+  await user.setFactors("Varimax", 1);
+  await expect(user.card("Loadings")).toContainText("1 component");
   await user.tap("Back");
   await user.tab("Samples");
   await user.tap("Actions for A1", "Edit values", "Clear row 1");
@@ -172,8 +174,10 @@ test("a corrected sample keeps its rows, and its stale matrix stays so until one
   await user.tap("Edit matrix");
   await user.field("A1 × A2").fill("0.85");
   await user.tap("Save", "Rebuild from its samples");
-  await expect(user.card("Solution")).toContainText(/n:.4.*1 \(by hand\)/);
+  await expect(user.text("4 variables · n = 4")).toBeVisible();
+  await expect(user.row("Factor settings")).toContainText("1 component");
   await expect(user.text("Stale")).toHaveCount(0);
+  await user.tab("Matrix");
   // Of (4, 5, 6, 2) and (5, 4, 6, 3): 5.5 / √(8.75 × 5).
   await expect(user.cells(user.card("Correlation matrix"), "A1").nth(1)).toHaveText("0.832");
 });
@@ -189,8 +193,11 @@ test("a matrix paired by position says so, and its export imports back unchanged
     await user.tap("Back");
   }
   await user.tap("Select", "Select all", "Build correlation matrix");
-  await expect(user.card("Solution")).toContainText("paired by position");
-  const exported = () => user.fileFrom(user.button("Export", user.card("Correlation matrix")));
+  await expect(user.text("n = 4 · paired by position")).toBeVisible();
+  const exported = async () => {
+    await user.tab("Matrix");
+    return user.fileFrom(user.button("Export", user.card("Correlation matrix")));
+  };
   const csv = await exported();
   expect(csv).toContain("Rows,paired by position");
   await user.tap("Back");
@@ -246,6 +253,7 @@ test("minus changes a tapped cell's sign, Next selects a cell, and no key lands 
   await user.keys("- -.3 25e2-");
   await expect(user.field("V1 × V2")).toHaveValue("0.464");
   await user.tap("Save");
+  await user.tab("Matrix");
   const matrix = user.card("Correlation matrix");
   await expect(user.cells(matrix, "V1")).toHaveText(["1.000", "0.464", "-0.300"]);
   await expect(user.cells(matrix, "V2")).toHaveText(["0.464", "1.000", "0.250"]);

@@ -62,6 +62,7 @@ test("every matrix file imports as expected", async ({ user, page }) => {
   for (const { name, bytes, names, matrix } of files.filter((file) => file.matrix)) {
     await user.openCsv(name, bytes);
     await user.tap("Import matrix");
+    await user.tab("Matrix");
     const table = user.card("Correlation matrix");
     await expect(table.getByRole("cell"), name).toHaveText(matrix.flat().map((r) => r.toFixed(3)));
     await expect(table.getByRole("rowheader")).toHaveText(names ?? matrix.map(() => /./));

@@ -45,8 +45,7 @@ test("with no request: a questionnaire file becomes shared loadings", async ({ u
   await user.tap(
     `Use the ${rows.filter((row) => !row.split(";").includes("")).length} complete rows`,
   );
-  await user.choose("Principal factors");
-  await user.choose("Varimax");
+  await user.setFactors("Principal factors", "Varimax");
   const csv = await user.fileFrom(user.button("Share").last());
   const loadings = csv
     .split("Variable,F1,F2,h²\r\n")[1]
@@ -77,6 +76,7 @@ test("with no request: a stale matrix's scree chart leaves marked as stale", asy
   await user.tap("Back");
   await user.tab("Factors");
   await user.text(name).click();
+  await user.tab("Count");
   const download = page.waitForEvent("download");
   await user.tap("Share chart as image");
   expect((await download).suggestedFilename()).toContain("(stale)");

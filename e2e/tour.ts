@@ -81,9 +81,20 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await expect(user.button("Use the 199 complete rows")).toBeVisible();
   await look("consent");
   await user.tap("Use the 199 complete rows");
-  await expect(user.card("Solution")).toBeVisible();
-  await user.choose("Varimax");
+  await user.row("Factor settings").click();
+  await user.choose("Oblimin");
+  await user.tap("Leave variables out");
+  await look("factor settings");
+  await user.tap("Done");
+  await expect(user.card("Pattern loadings")).toBeVisible();
   await look("factorization");
+  await user.tap("Name the factors");
+  await look("factor names");
+  await user.tap("Done");
+  for (const section of ["Diagram", "Count", "Suitability", "Fit"]) {
+    await user.tab(section);
+    await look(`factor ${section.toLowerCase()}`);
+  }
   await user.tap("Edit matrix");
   await expect(user.field("Size k")).toBeVisible();
   await look("matrix editor");

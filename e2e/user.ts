@@ -128,6 +128,21 @@ export class User {
     await this.tap("Save");
   }
 
+  /** Opens a matrix's settings, makes these choices and closes them. A number is the count by hand. */
+  async setFactors(...choices) {
+    await this.row("Factor settings").click();
+    for (const choice of choices) {
+      if (typeof choice === "number") {
+        await this.choose("By hand");
+        await this.field("Number of factors").fill(String(choice));
+      } else {
+        await this.choose(choice);
+      }
+    }
+    await this.tap("Done");
+    await expect(this.page.locator("[aria-modal=true]")).toHaveCount(0);
+  }
+
   /** With a section's name, opens that first. */
   async saveResult(section) {
     if (section) {

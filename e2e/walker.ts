@@ -33,6 +33,7 @@ const ERRANDS = [
     "button Restore",
     "button Restore backup",
   ],
+  ["tab .*Factors", "button Load the example", "button Factor settings.*"],
   ["button Import CSV", "button Import (\\d|sample).*"],
   ["button Select", TICK_SAMPLE, TICK_SAMPLE, "button Build correlation matrix"],
   [

@@ -1,4 +1,4 @@
-import type { SampleRecord } from "@/domain/records/index-records";
+import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { isStale } from "@/domain/records/sources";
 import { sourceFileNames } from "@/domain/records/tables";
 import { exportFileName } from "@/domain/reports/csv-export";
@@ -16,17 +16,20 @@ export interface ReportPageView {
 }
 
 /** The note is kept under `subject` until the app closes. */
-export function useReportPage(subject: string, samples: readonly SampleRecord[]): ReportPageView {
+export function useReportPage(
+  subject: string,
+  sources: readonly (SampleRecord | MatrixRecord)[],
+): ReportPageView {
   const { files } = useServices();
   const all = useContentsByFolder();
   const [text, onChange] = useChoice(subject, "report note", "");
   return {
     note: { text, onChange },
     share: (page) => {
-      const stale = samples.some((sample) => isStale(all, sample));
+      const stale = sources.some((source) => isStale(all, source));
       return files.sharePdf(
         exportFileName([page.title, stale ? staleTitle("Report") : "Report"], "pdf"),
-        reportPageHtml(page, { stale, note: text, fileNames: sourceFileNames(all, samples) }),
+        reportPageHtml(page, { stale, note: text, fileNames: sourceFileNames(all, sources) }),
       );
     },
   };

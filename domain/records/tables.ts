@@ -1,5 +1,5 @@
 import { type ContentsByFolder, type FolderContents, unlessSame } from "./folder-contents";
-import type { SampleRecord, TableRecord } from "./index-records";
+import type { MatrixRecord, SampleRecord, TableRecord } from "./index-records";
 import { claimName, listName, namesOf } from "./names";
 import { sourceIdsOf, sourcesById } from "./sources";
 
@@ -10,9 +10,12 @@ export function tableOfSample(
   return all[sample.folderId]?.tables.find(({ id }) => id === sample.tableId);
 }
 
-/** The imported files behind these samples, however far back they were derived. */
-export function sourceFileNames(all: ContentsByFolder, samples: readonly SampleRecord[]): string[] {
-  const behind = new Set(samples);
+/** The imported files behind these samples or matrices, however far back they were derived. */
+export function sourceFileNames(
+  all: ContentsByFolder,
+  sources: readonly (SampleRecord | MatrixRecord)[],
+): string[] {
+  const behind = new Set(sources);
   for (const sample of behind) {
     for (const source of sourceIdsOf(sample).map((id) => sourcesById(all).get(id))) {
       if (source && "tableId" in source) {
@@ -20,7 +23,8 @@ export function sourceFileNames(all: ContentsByFolder, samples: readonly SampleR
       }
     }
   }
-  return [...new Set([...behind].flatMap((sample) => tableOfSample(all, sample)?.fileName ?? []))];
+  const samples = [...behind].filter((source) => "tableId" in source);
+  return [...new Set(samples.flatMap((sample) => tableOfSample(all, sample)?.fileName ?? []))];
 }
 
 /** In the order of its columns. */

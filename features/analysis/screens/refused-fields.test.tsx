@@ -149,8 +149,9 @@ test("a refused number of factors does not store its first digit", async () => {
   await press("Factors", "tab");
   await press("Import CSV");
   await press("Import matrix");
+  await press(/^Factor settings/);
   await press("By hand", "radio");
-  await typeKeys("Number of factors", "12");
+  await typeKeys("Number of factors", "23");
   const [, index] = [...store.data].find(([key]) => key.startsWith("matrices:"));
-  expect(JSON.parse(index)[0].factorSettings.factors).toBe(2);
+  expect(JSON.parse(index)[0].factorSettings.factors).toBe(1);
 });

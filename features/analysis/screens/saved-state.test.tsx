@@ -24,7 +24,7 @@ async function openMatrix({ files }) {
 test.each([
   ["Intervals", "Save result", openSample],
   ["Histogram of", "Save histogram", openHistogram],
-  ["Principal components", "Save result", openMatrix],
+  ["Principal components,", "Save result", openMatrix],
 ])("once “%s” is deleted, the bar offers %s again", async (title, save, open) => {
   await open(await launch());
   await press(save);

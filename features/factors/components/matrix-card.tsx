@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { useDecimals } from "@/core/state/services";
 import type { Correlations } from "@/domain/records/matrix";
@@ -10,11 +10,11 @@ import { PillButton } from "@/shared/components/pill-button";
 /** A larger one has hundreds of cells, and is drawn only when asked for. */
 const SHOWN_UP_TO = 8;
 
-interface MatrixCardProps extends PropsWithChildren {
+interface MatrixCardProps {
   readonly matrix: Correlations;
 }
 
-export function MatrixCard({ matrix, children }: MatrixCardProps): ReactElement {
+export function MatrixCard({ matrix }: MatrixCardProps): ReactElement {
   const decimals = useDecimals();
   const [asked, setAsked] = useState(false);
   const large = matrix.varNames.length > SHOWN_UP_TO;
@@ -28,7 +28,6 @@ export function MatrixCard({ matrix, children }: MatrixCardProps): ReactElement 
         />
       )}
       {(asked || !large) && <DataGrid {...showMatrix(matrix, decimals)} />}
-      {children}
     </Card>
   );
 }

@@ -1,0 +1,149 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { countAdvice } from "@/domain/factors/counts";
+import {
+  kaiserSentence,
+  METHOD_OPTIONS,
+  METHODS,
+  ROTATION_OPTIONS,
+  ROTATIONS,
+} from "@/domain/factors/methods";
+import { canLeaveOut, type KeptVariables, toggledLeftOut } from "@/domain/factors/study";
+import { MIN_VARIABLES } from "@/domain/limits";
+import { wholeField } from "@/domain/numbers/number-field";
+import type { FactorChoices } from "@/features/factors/hooks/use-factor-settings";
+import type { StudyProgress } from "@/features/factors/hooks/use-study";
+import { Banner } from "@/shared/components/banner";
+import { BottomSheet } from "@/shared/components/bottom-sheet";
+import { Fold } from "@/shared/components/fold";
+import { PillButton } from "@/shared/components/pill-button";
+import { ThemedText } from "@/shared/components/themed-text";
+import { Chip, ChoiceChips } from "@/shared/forms/choice-chips";
+import { LabeledInput } from "@/shared/forms/labeled-input";
+import { useValueBeforeTyping } from "@/shared/forms/use-value-before-typing";
+import { layout } from "@/shared/theme/sizes";
+
+interface CountFieldProps {
+  readonly count: number;
+  readonly most: number;
+  readonly choose: FactorChoices["choose"];
+}
+
+function CountField({ count, most, choose }: CountFieldProps): ReactElement {
+  const [text, setText] = useState(String(count));
+  const { typedOrBefore, endTyping } = useValueBeforeTyping(count);
+  const rule = wholeField(1, most);
+  return (
+    <LabeledInput
+      numeric
+      selectTextOnFocus
+      keyboardType="number-pad"
+      label="Number of factors"
+      value={text}
+      error={rule.safeParse(text).error?.issues[0].message}
+      onChangeText={(typed) => {
+        setText(typed);
+        choose({ factors: typedOrBefore(rule.safeParse(typed).data) });
+      }}
+      onBlur={endTyping}
+    />
+  );
+}
+
+interface VariableChipsProps {
+  /** Of the whole matrix. */
+  readonly varNames: readonly string[];
+  readonly variables: KeptVariables;
+  readonly choose: FactorChoices["choose"];
+}
+
+function VariableChips({ varNames, variables, choose }: VariableChipsProps): ReactElement {
+  return (
+    <Fold
+      title="Leave variables out"
+      detail={`${variables.places.length} of ${varNames.length} in`}
+    >
+      <ThemedText variant="small" color="secondary">
+        {`Tap a variable to leave it out, and again to take it back. At least ${MIN_VARIABLES} stay.`}
+      </ThemedText>
+      <View style={layout.wrap}>
+        {varNames.map((name, place) => {
+          const isKept = variables.places.includes(place);
+          const toggle = (): void => choose({ leftOut: toggledLeftOut(variables, place) });
+          return (
+            <Chip
+              key={place}
+              role="checkbox"
+              label={name}
+              checked={isKept}
+              onPress={() => (isKept && !canLeaveOut(variables) ? undefined : toggle())}
+            />
+          );
+        })}
+      </View>
+    </Fold>
+  );
+}
+
+interface SettingsSheetProps extends Pick<VariableChipsProps, "varNames"> {
+  readonly choices: FactorChoices;
+  readonly work: StudyProgress;
+  readonly onClose: () => void;
+}
+
+export function SettingsSheet({
+  varNames,
+  choices,
+  work,
+  onClose,
+}: SettingsSheetProps): ReactElement {
+  const { settings, choose } = choices;
+  const { variables, examined } = work;
+  const byRule = examined && countAdvice(examined).rules.find(({ factors }) => factors === null);
+  const kaiser = kaiserSentence(settings);
+  return (
+    <BottomSheet title="Factor settings" onClose={onClose}>
+      <ChoiceChips
+        label="Method"
+        options={METHOD_OPTIONS}
+        nameOf={(method) => METHODS[method].name}
+        value={settings.method}
+        onChange={(method) => choose({ method })}
+      />
+      <ChoiceChips
+        label="Factors to keep"
+        options={[false, true]}
+        nameOf={(byHand) => (byHand ? "By hand" : "Eigenvalue > 1")}
+        value={settings.factors !== null}
+        onChange={(byHand) => choose({ factors: byHand ? (byRule?.count ?? 1) : null })}
+      />
+      {settings.factors !== null && (
+        <CountField count={settings.factors} most={variables.places.length} choose={choose} />
+      )}
+      <ChoiceChips
+        label="Rotation"
+        options={ROTATION_OPTIONS}
+        nameOf={(rotation) => ROTATIONS[rotation].name}
+        value={settings.rotation}
+        onChange={(rotation) => choose({ rotation })}
+      />
+      {kaiser && (
+        <View style={{ alignItems: "flex-start" }}>
+          <Chip
+            role="checkbox"
+            label="Kaiser normalization"
+            checked={settings.kaiser}
+            onPress={() => choose({ kaiser: !settings.kaiser })}
+          />
+          <ThemedText variant="small" color="secondary">
+            {kaiser}
+          </ThemedText>
+        </View>
+      )}
+      <VariableChips varNames={varNames} variables={variables} choose={choose} />
+      <Banner tone="bad" text={choices.problem ?? work.problem} />
+      <PillButton label="Done" onPress={onClose} />
+    </BottomSheet>
+  );
+}
