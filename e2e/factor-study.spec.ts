@@ -86,6 +86,14 @@ test("names, the display and a variable left out are kept, and reach the export"
   expect(await csvOf(user)).not.toContain("Left out");
 });
 
+test("a Report asked for at once still has the counts", async ({ user, page }) => {
+  await loadExample(user);
+  await user.tap("Report");
+  await expect(page.frameLocator("iframe[title=Print]").locator("body")).toContainText(
+    /Holzinger and Swineford 1939.*NEST.*Sentences/s,
+  );
+});
+
 test("By hand starts from the current count, and a refusal leaves the settings in reach", async ({
   user,
 }) => {
