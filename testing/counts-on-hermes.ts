@@ -4,4 +4,6 @@ import { adequacy, suggestedFactors } from "@/math";
 declare const INPUT;
 declare function print(line: string): void;
 
-print(JSON.stringify(INPUT.map(({ matrix, n }) => [adequacy(matrix, n), suggestedFactors(matrix, n)])));
+print(
+  JSON.stringify(INPUT.map(({ matrix, n }) => [adequacy(matrix, n), suggestedFactors(matrix, n)])),
+);

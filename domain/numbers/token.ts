@@ -7,7 +7,8 @@ const DASH = /[\u2010-\u2015\u2212]/g;
 const FULL_WIDTH = /[\uff0b-\uff19]/g;
 // Tabs and line ends are no thousands marks, so these cannot use \s.
 const GROUPED: Record<DecimalMark, RegExp> = {
-  point: /^[+-]?[1-9]\d{0,2}(?:,\d\d)*([,'’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*(?:\.\d*)?$/,
+  point:
+    /^[+-]?[1-9]\d{0,2}(?:,\d\d)*([,'’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*(?:\.\d*)?$/,
   comma: /^[+-]?[1-9]\d{0,2}([.'’ \u00a0\u2000-\u200a\u202f])\d{3}(?:\1\d{3})*(?:,\d*)?$/,
 };
 

@@ -5,7 +5,10 @@ import studies from "@/testing/fixtures/reference/studies.json";
 
 import { identity } from "../linear-algebra/matrix";
 
-const pair = (r) => [[1, r], [r, 1]];
+const pair = (r) => [
+  [1, r],
+  [r, 1],
+];
 
 test.each([...studies.matrices, ...others])("$name agrees with psych", (row) => {
   const { kmo, msa, bartlett } = adequacy(row.matrix, row.n);
@@ -41,24 +44,58 @@ test("a huge n gives p = 0", () => {
 
 test("a singular matrix has only its determinant", () => {
   const singular = { unavailable: "the matrix is singular" };
-  expect(adequacy(pair(-1), 50)).toEqual({ kmo: singular, msa: singular, determinant: 0, bartlett: singular });
+  expect(adequacy(pair(-1), 50)).toEqual({
+    kmo: singular,
+    msa: singular,
+    determinant: 0,
+    bartlett: singular,
+  });
 });
 
 test("the identity has no KMO, and is spherical", () => {
   const none = { unavailable: "no variables correlate" };
-  expect(adequacy(identity(4), 50)).toEqual({ kmo: none, msa: none, determinant: 1, bartlett: { statistic: 0, df: 6, p: 1 } });
+  expect(adequacy(identity(4), 50)).toEqual({
+    kmo: none,
+    msa: none,
+    determinant: 1,
+    bartlett: { statistic: 0, df: 6, p: 1 },
+  });
 });
 
 test("an unrelated variable leaves the overall KMO", () => {
-  expect(adequacy([[1, 0.5, 0], [0.5, 1, 0], [0, 0, 1]])).toMatchObject({
+  expect(
+    adequacy([
+      [1, 0.5, 0],
+      [0.5, 1, 0],
+      [0, 0, 1],
+    ]),
+  ).toMatchObject({
     kmo: expect.closeTo(0.5, 12),
     msa: { unavailable: "a variable correlates with no other" },
   });
 });
 
 test("what cannot be factorized is refused", () => {
-  for (const matrix of [[], [[1]], pair(NaN), pair(2), [[1, 0.5], [0.4, 1]]]) {
+  for (const matrix of [
+    [],
+    [[1]],
+    pair(NaN),
+    pair(2),
+    [
+      [1, 0.5],
+      [0.4, 1],
+    ],
+  ]) {
     expect(adequacy(matrix, 50)).toEqual({ unavailable: "not a correlation matrix" });
   }
-  expect(adequacy([[1, 0.9, -0.9], [0.9, 1, 0.9], [-0.9, 0.9, 1]], 50)).toEqual({ unavailable: "not positive semidefinite" });
+  expect(
+    adequacy(
+      [
+        [1, 0.9, -0.9],
+        [0.9, 1, 0.9],
+        [-0.9, 0.9, 1],
+      ],
+      50,
+    ),
+  ).toEqual({ unavailable: "not positive semidefinite" });
 });

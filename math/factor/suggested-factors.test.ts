@@ -49,7 +49,8 @@ test("the steps only move forward, and end at the same answer every time", () =>
 test("one study from each cell of the design is mostly counted right", () => {
   const random = seededRandom(1);
   const right = STUDY_DESIGNS.filter(
-    (design) => suggestedFactors(simulatedStudy(random, design), design.n).suggested === design.factors,
+    (design) =>
+      suggestedFactors(simulatedStudy(random, design), design.n).suggested === design.factors,
   );
   // The target is 89% of the 1,800 studies in bench/factor-counts.ts. A rule that meets it falls
   // below this bound in at most 5% of runs this short.
@@ -70,9 +71,17 @@ test("a minor factor does not count, though NEST finds it", () => {
 
 test("matrices drawn from a model have its correlations, with Fisher's spread", () => {
   const [n, draws, model] = [400, seededDraws(1), cholesky(holzinger.matrix)];
-  const drawn = draw(1000, () => correlationsFromRoot(triangleProduct(model, randomRoot(draws, 9, n))));
-  for (const [i, j] of [[1, 0], [4, 3], [8, 2]]) {
-    const z = drawn.map((r) => (Math.atanh(r[i][j]) - Math.atanh(holzinger.matrix[i][j])) * Math.sqrt(n - 3));
+  const drawn = draw(1000, () =>
+    correlationsFromRoot(triangleProduct(model, randomRoot(draws, 9, n))),
+  );
+  for (const [i, j] of [
+    [1, 0],
+    [4, 3],
+    [8, 2],
+  ]) {
+    const z = drawn.map(
+      (r) => (Math.atanh(r[i][j]) - Math.atanh(holzinger.matrix[i][j])) * Math.sqrt(n - 3),
+    );
     expect(Math.abs(z.reduce((sum, x) => sum + x) / z.length)).toBeLessThan(0.12);
     expect(z.reduce((sum, x) => sum + x * x, 0) / z.length).toBeCloseTo(1, 0.5);
   }
@@ -81,7 +90,9 @@ test("matrices drawn from a model have its correlations, with Fisher's spread", 
 test.each([3, 30, 1e6])("two variables at n = %i have the critical r as their threshold", (n) => {
   const t = quantile({ kind: "t", df: n - 2 }, 0.975);
   const { thresholds } = suggestedFactors(identity(2), n);
-  expect(Math.abs(thresholds[0] - 1 - t / Math.hypot(t, Math.sqrt(n - 2)))).toBeLessThan(0.5 / Math.sqrt(n));
+  expect(Math.abs(thresholds[0] - 1 - t / Math.hypot(t, Math.sqrt(n - 2)))).toBeLessThan(
+    0.5 / Math.sqrt(n),
+  );
 });
 
 test.each([
@@ -107,17 +118,31 @@ test("bad input gets its reason", () => {
   for (const n of [undefined, NaN, Infinity, 30.5]) {
     expect(reason(holzinger.matrix, n)).toMatch("whole number");
   }
-  expect(reason(filled(3, () => 2), 50)).toBe("not a correlation matrix");
-  expect(reason(filled(3, () => -0.9), 50)).toBe("not positive semidefinite");
+  expect(
+    reason(
+      filled(3, () => 2),
+      50,
+    ),
+  ).toBe("not a correlation matrix");
+  expect(
+    reason(
+      filled(3, () => -0.9),
+      50,
+    ),
+  ).toBe("not positive semidefinite");
 });
 
-(hasHermes ? test : test.skip)("Hermes meets the reference, with Node's counts", async () => {
-  const got = JSON.parse(await runOnHermes("testing/counts-on-hermes.ts", studies.matrices));
-  studies.matrices.forEach((row, i) => {
-    const [{ kmo, msa, bartlett }, { thresholds, ...counts }] = got[i];
-    expect([kmo, ...msa]).toEqual([row.kmo, ...row.msa].map((x) => expect.closeTo(x, 10)));
-    expect(bartlett.statistic / row.bartlett.statistic).toBeCloseTo(1, 10);
-    expectThresholds(thresholds, row);
-    expect(suggestedFactors(row.matrix, row.n)).toMatchObject(counts);
-  });
-}, 60_000);
+(hasHermes ? test : test.skip)(
+  "Hermes meets the reference, with Node's counts",
+  async () => {
+    const got = JSON.parse(await runOnHermes("testing/counts-on-hermes.ts", studies.matrices));
+    studies.matrices.forEach((row, i) => {
+      const [{ kmo, msa, bartlett }, { thresholds, ...counts }] = got[i];
+      expect([kmo, ...msa]).toEqual([row.kmo, ...row.msa].map((x) => expect.closeTo(x, 10)));
+      expect(bartlett.statistic / row.bartlett.statistic).toBeCloseTo(1, 10);
+      expectThresholds(thresholds, row);
+      expect(suggestedFactors(row.matrix, row.n)).toMatchObject(counts);
+    });
+  },
+  60_000,
+);

@@ -23,7 +23,9 @@ test("full and sparse matrices agree with Jacobi's method, and are left as they 
   const { normal, uniform } = seededRandom(4);
   for (let run = 0; run < 150; run++) {
     const share = [1, 0.3, 0.05][run % 3];
-    const lower = draw(2 + (run % 29), (i) => draw(i + 1, () => (uniform() < share ? normal() : 0)));
+    const lower = draw(2 + (run % 29), (i) =>
+      draw(i + 1, () => (uniform() < share ? normal() : 0)),
+    );
     const matrix = lower.map((row, i) => lower.map((other, j) => row[j] ?? other[i]));
     const expected = eigenvaluesOf(decompose(matrix));
     expect(eigenvalues(lower.map(Object.freeze))).toEqual(near(expected, 11));
