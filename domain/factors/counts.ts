@@ -73,7 +73,10 @@ function rulesOf(study: MatrixStudy): CountRule[] {
     ...simulated.map((rule) => ({ ...rule, factors: rule.count })),
     {
       name: "Eigenvalue > 1",
-      meaning: "The traditional rule, which often keeps too many",
+      meaning:
+        eigenvaluesAboveOne(study) > 0
+          ? "The traditional rule, which often keeps too many"
+          : "None exceeds 1, but at least one is kept",
       count: Math.max(1, eigenvaluesAboveOne(study)),
       factors: null,
     },

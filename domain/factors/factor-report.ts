@@ -4,11 +4,11 @@ import { rowFacts } from "@/domain/reports/matrix-table";
 import { countCell, fixedCell, type Report } from "@/domain/reports/report";
 
 import { diagramSpec, screeSpec } from "./charts";
-import { arrivedCounts, countsTable } from "./counts";
+import { eigenvaluesAboveOne, arrivedCounts, countsTable } from "./counts";
 import { appliedRotation, isOblique, METHODS, ROTATIONS } from "./methods";
 import { modelFit } from "./model-fit";
 import { factorCount, type FactorStudy, type MatrixStudy } from "./study";
-import { suitability } from "./suitability";
+import { singularSentence, suitability } from "./suitability";
 import {
   eigenvalueTable,
   explainedVariance,
@@ -18,19 +18,33 @@ import {
 } from "./tables";
 import { listed } from "./wording";
 
+/** Where the matrix does not determine as many factors as are kept. */
+function countWarnings(study: FactorStudy): string[] {
+  const [k, m] = [study.variables.varNames.length, factorCount(study)];
+  const isUndetermined = study.settings.method !== "components" && (k - m) ** 2 < k + m;
+  return [
+    isUndetermined &&
+      `Too many factors for ${k} variables: other loadings would fit as well, so keep fewer or add variables.`,
+    eigenvaluesAboveOne(study) === 0 &&
+      "The variables are uncorrelated, so these loadings are arbitrary.",
+  ].filter((warning) => warning !== false);
+}
+
 /** What is wrong with the solution. */
-export function solutionWarnings({ solution, variables, settings }: FactorStudy): string[] {
+export function solutionWarnings(study: FactorStudy): string[] {
+  const { solution, variables, settings } = study;
   const { heywood, heywoodVariables, converged, singular, iterations } = solution;
   const names = listed(heywoodVariables.map((i) => `“${variables.varNames[i]}”`));
   const excess = settings.method === "maximumLikelihood" ? "is at its upper bound" : "is above 1";
   return [
+    ...countWarnings(study),
     heywood &&
       `Heywood case: the communality of ${names} ${excess}, so this solution is not proper.`,
     !converged &&
       `Not converged: the communalities were still changing after ${iterations} iterations.`,
     !solution.rotationConverged && "Not converged: the rotation was still changing at its limit.",
-    singular &&
-      "The matrix is singular, so each initial communality is the largest |r| in its row.",
+    singularSentence(study) ?? (false as const),
+    singular && "Each initial communality is therefore the largest |r| in its row.",
     solution.extractedVariance.includes(0) &&
       "A factor with no positive eigenvalue has zero loadings.",
   ].filter((warning) => warning !== false);

@@ -238,3 +238,21 @@ test("any study that solves can be stored, and shows no NaN", () => {
     { seed: 1, numRuns: 150 },
   );
 });
+
+test("a solution says when its matrix is singular, uncorrelated or too small for its factors", () => {
+  const study = (rs, settings, n = 100) => {
+    const left = [...rs];
+    const k = rs.length === 3 ? 3 : 4;
+    return studyOf(numbered(mirrored(k, () => left.shift())), settings, { n });
+  };
+  const components = { method: "components", rotation: "none", factors: null };
+  expect(methodsParagraph(study([1, 0.5, 0.3, 0.5, 0.3, 0.4], components))).toContain(
+    "singular: V1 × V2 correlate perfectly",
+  );
+  expect(solutionWarnings(study([0, 0, 0], components))).toEqual([
+    expect.stringContaining("arbitrary"),
+  ]);
+  const twoOfThree = { ...components, method: "principalFactors", factors: 2 };
+  expect(solutionWarnings(study([0.5, 0.4, 0.3], twoOfThree))[0]).toContain("Too many factors");
+  expect(suitability(study([0.8, 0.7, 0.4], components, 3)).tone).toBe("bad");
+});

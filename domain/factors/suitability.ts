@@ -1,4 +1,5 @@
 import { showFixed } from "@/domain/numbers/display";
+import { cellName } from "@/domain/records/matrix";
 import {
   type Cell,
   countCell,
@@ -48,10 +49,33 @@ function weakVariables({ msa }: Adequacy, { variables }: MatrixStudy): string[] 
   return isUnavailable(msa) ? [] : variables.varNames.filter((_, i) => asShown(msa[i]) < LEAST_KMO);
 }
 
-function verdictOf(adequacy: Adequacy, weak: string[]): Pick<Suitability, "tone" | "verdict"> {
-  const { kmo, bartlett } = adequacy;
+/** Correlations of k variables in k cases or fewer are singular, whatever their rounding hides. */
+function hasTooFewCases({ facts: { n }, variables }: MatrixStudy): boolean {
+  return n !== null && n <= variables.varNames.length;
+}
+
+/** What makes the matrix singular, and the way out. Null if it is not. */
+export function singularSentence({
+  adequacy,
+  variables: { varNames, values },
+}: MatrixStudy): string | null {
+  if (adequacy.determinant > 0) {
+    return null;
+  }
+  const pairs = values.flatMap((row, i) =>
+    row.flatMap((r, j) => (j > i && Math.abs(r) === 1 ? cellName(varNames, i, j) : [])),
+  );
+  const cause =
+    pairs.length > 0
+      ? `${listed(pairs)} correlate perfectly`
+      : "a variable follows from the others";
+  return `The matrix is singular: ${cause}, so one should be left out.`;
+}
+
+function verdictOf(study: MatrixStudy, weak: string[]): Pick<Suitability, "tone" | "verdict"> {
+  const { kmo, bartlett } = study.adequacy;
   const isUnrelated = !isUnavailable(bartlett) && bartlett.p >= ALPHA;
-  if (isUnrelated || typeof kmo !== "number" || asShown(kmo) < LEAST_KMO) {
+  if (isUnrelated || hasTooFewCases(study) || typeof kmo !== "number" || asShown(kmo) < LEAST_KMO) {
     return { tone: "bad", verdict: "Not suitable for factor analysis" };
   }
   return asShown(kmo) < SOUND_KMO || weak.length > 0
@@ -94,12 +118,14 @@ export function suitability(study: MatrixStudy): Suitability {
   const { kmo, msa } = adequacy;
   const weak = weakVariables(adequacy, study);
   return {
-    ...verdictOf(adequacy, weak),
+    ...verdictOf(study, weak),
     reasons: [
       typeof kmo === "number"
         ? `KMO is ${showFixed(kmo, 3)}, which is ${kmoGrade(kmo)}.`
         : `KMO is not available: ${kmo.unavailable}.`,
       bartlettSentence(adequacy, facts.n),
+      ...(hasTooFewCases(study) ? ["n must be larger than the number of variables."] : []),
+      ...[singularSentence(study) ?? []].flat(),
       ...(weak.length > 0 ? [`KMO is under 0.5 for ${listed(weak)}.`] : []),
     ],
     needsN: facts.n === null,

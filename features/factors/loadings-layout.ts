@@ -2,7 +2,7 @@ import { MONO_ADVANCE } from "@/shared/theme/sizes";
 
 const LARGEST_TYPE = 13;
 const SMALLEST_TYPE = 10.5;
-const GAP = 2;
+const GAP = 4;
 const NAME_LETTER = 6.5;
 /** Room for its padding, and for capitals. */
 const NAME_EXTRA = 16;
@@ -38,7 +38,7 @@ export function layOutLoadings(
   const count = Math.ceil(factors / Math.max(1, Math.floor(width / narrowest) - 1));
   const columns = Math.ceil(factors / count) + 1;
   const spare = width - columns * narrowest;
-  const roomy = width - columns * (LARGEST_TYPE * perPoint + 6 * GAP);
+  const roomy = width - columns * (LARGEST_TYPE * perPoint + 3 * GAP);
   const nameWidth = spare < name ? null : Math.max(name, Math.min(roomy, wholeName));
   const all = Array.from({ length: factors }, (_, factor) => factor);
   return {
