@@ -1,5 +1,5 @@
-import { exactText, showCount } from "@/domain/numbers/display";
-import { quoted } from "@/domain/numbers/token";
+import { showCount } from "@/domain/numbers/display";
+import { exactText, quoted } from "@/domain/numbers/token";
 import type { ScaleRecipe } from "@/domain/records/recipe";
 import { Refusal } from "@/domain/refusal";
 import { type Column, type SampleColumn, usedCells } from "@/domain/tables/column";
