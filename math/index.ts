@@ -82,3 +82,4 @@ export {
   suggestedFactorsSteps,
 } from "./factor/suggested-factors";
 export type { ModelFit } from "./factor/model-fit";
+export { congruence, scoreWeights } from "./factor/score-weights";

@@ -1,8 +1,11 @@
 // Each change picks its subject at random, and gives `run` for the app and `apply` for the model.
 // It gives nothing if the library has no such subject.
 import { loadColumns } from "@/core/library/columns";
-import { buildMatrix } from "@/core/library/correlations";
-import { addDerivedSamples, rebuildStaleSamples } from "@/core/library/derived-samples";
+import {
+  addDerivedSamples,
+  buildFreshMatrix,
+  rebuildStaleSamples,
+} from "@/core/library/derived-samples";
 import { moveItem } from "@/core/library/folders";
 import { addSample, editSample, setCell, setExcluded } from "@/core/library/samples";
 import { saveResult } from "@/core/library/saved";
@@ -211,7 +214,7 @@ async function correlated(app, matrix, { n, r }) {
 }
 
 const build = (app, sampleIds, matrixId?) =>
-  buildMatrix(app.library, { sampleIds, matrixId, agreed: true }, async () => undefined);
+  buildFreshMatrix(app.library, { sampleIds, matrixId, agreed: true }, async () => undefined);
 
 function correlate(app, { pick }) {
   const a = pick(ofKind(app, "sample"));

@@ -1,6 +1,5 @@
 import { activeFolder } from "@/core/library/catalog";
-import { buildMatrix } from "@/core/library/correlations";
-import { addDerivedSamples } from "@/core/library/derived-samples";
+import { addDerivedSamples, buildFreshMatrix } from "@/core/library/derived-samples";
 import { Library } from "@/core/library/library";
 import { saveResult } from "@/core/library/saved";
 import { importTable } from "@/core/library/tables";
@@ -34,7 +33,7 @@ export async function openStudy(store = new MemoryStore()) {
   const nameOf = (item) => item.name ?? item.title;
   const named = (name) => allItems(all()).find((item) => nameOf(item) === name);
   const correlate = (sampleIds, matrixId) =>
-    buildMatrix(library, { sampleIds, matrixId, agreed: !matrixId }, async () => undefined);
+    buildFreshMatrix(library, { sampleIds, matrixId, agreed: !matrixId }, async () => undefined);
   return {
     store,
     library,

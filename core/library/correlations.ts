@@ -14,7 +14,6 @@ import type { SampleColumn } from "@/domain/tables/column";
 import { correlateSamples } from "@/domain/tables/correlate";
 
 import { loadColumns } from "./columns";
-import { rebuildStaleSamples } from "./derived-samples";
 import { contentsOf, type Library } from "./library";
 import { addMatrix, type MatrixSource, readCorrelations, rebuildMatrix } from "./matrices";
 
@@ -65,7 +64,7 @@ async function storeMatrix(
   return existing.id;
 }
 
-/** Builds a matrix from samples, or builds it again after those of its samples that are stale. */
+/** Builds a matrix from samples, or builds it again from them as they are. */
 export async function buildMatrix(
   library: Library,
   { sampleIds, matrixId, agreed }: CorrelationRequest,
@@ -76,7 +75,6 @@ export async function buildMatrix(
   if (matrixId !== undefined && !existing) {
     throw new Refusal("That item has been deleted.");
   }
-  await rebuildStaleSamples(library, existing ? sampleIds : []);
   const loaded = await loadColumns(library, sampleIds, { pace: stageOf(pace, 0, READING_SHARE) });
   const samples =
     existing || sampleIds.length === 0 ? loaded.samples : inListOrder(library, loaded.samples);

@@ -19,7 +19,7 @@ export const USUAL_CUTOFF = 0.3;
 const placesSchema = z.array(z.int().min(0));
 
 /** The choices that decide a solution's figures. */
-const factorModelSchema = z.object({
+export const factorModelSchema = z.object({
   method: z.enum(["components", "principalFactors", "maximumLikelihood"]),
   rotation: z.enum(["none", "varimax", "oblimin", "promax"]),
   /** Null for the eigenvalue > 1 rule. */

@@ -1,8 +1,9 @@
+import { describeScores } from "@/domain/factors/factor-scores";
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import type { ContentsByFolder } from "@/domain/records/folder-contents";
 import type { SampleRecord } from "@/domain/records/index-records";
-import type { GroupRecipe, Recipe } from "@/domain/records/recipe";
+import type { GroupRecipe, Recipe, ScaleRecipe } from "@/domain/records/recipe";
 import { sourcesById } from "@/domain/records/sources";
 import { Refusal } from "@/domain/refusal";
 import { describeScale, scaleScores } from "@/domain/scales/scale-score";
@@ -30,15 +31,26 @@ function groupCells({ label }: GroupRecipe, sources: Columns): DerivedCells {
   };
 }
 
-/** `sources` are those of `recipeSourceIds`. */
-export function deriveCells(recipe: Recipe, sources: Columns): DerivedCells {
-  if (recipe.kind === "group") {
-    return groupCells(recipe, sources);
+export function withExclusionsOf({ samples }: Columns, cells: readonly number[]): DerivedCells {
+  return { cells, excludedCount: samples.reduce((sum, { excluded }) => sum + excluded.length, 0) };
+}
+
+/** `sources` are those of `recipeColumnIds`. */
+export function deriveCells(recipe: GroupRecipe | ScaleRecipe, sources: Columns): DerivedCells {
+  return recipe.kind === "group"
+    ? groupCells(recipe, sources)
+    : withExclusionsOf(sources, scaleScores(recipe, sources.samples));
+}
+
+function describeRecipe(recipe: Recipe, nameOf: (id: string) => string): string {
+  switch (recipe.kind) {
+    case "group":
+      return `${nameOf(recipe.sampleId)} where ${nameOf(recipe.groupsId)} is ${recipe.label}`;
+    case "scale":
+      return describeScale(recipe, nameOf);
+    case "factor":
+      return describeScores(recipe, nameOf);
   }
-  return {
-    cells: scaleScores(recipe, sources.samples),
-    excludedCount: sources.samples.reduce((sum, { excluded }) => sum + excluded.length, 0),
-  };
 }
 
 /** Such as "Length where Operator is A". */
@@ -48,9 +60,7 @@ export function describeDerivation(
 ): string {
   const nameOf = (id: string): string => sourcesById(all).get(id)?.name ?? "a deleted column";
   return (
-    (recipe.kind === "group"
-      ? `${nameOf(recipe.sampleId)} where ${nameOf(recipe.groupsId)} is ${recipe.label}`
-      : describeScale(recipe, nameOf)) +
+    describeRecipe(recipe, nameOf) +
     (excludedCount > 0 ? `, without ${counted(excludedCount, "excluded value")}` : "")
   );
 }

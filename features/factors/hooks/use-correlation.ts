@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 
-import { buildMatrix } from "@/core/library/correlations";
+import { buildFreshMatrix } from "@/core/library/derived-samples";
 import { type StackParams, useStack } from "@/core/navigation";
 import type { Pace } from "@/core/pacing";
 import { useServices } from "@/core/state/services";
@@ -21,7 +21,7 @@ export function useCorrelation(params: StackParams["Correlation"]): CorrelationR
   const stack = useStack();
   const [request, setRequest] = useState({ ...params, agreed: false });
   const { progress, problem, value } = usePacedJob(
-    useCallback((pace: Pace) => buildMatrix(library, request, pace), [library, request]),
+    useCallback((pace: Pace) => buildFreshMatrix(library, request, pace), [library, request]),
   );
   const matrixId = value?.matrixId;
 
