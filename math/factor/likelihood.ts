@@ -41,14 +41,17 @@ export function likelihoodAt(
   return { uniquenesses, vectors: transpose(vectors), roots, dropped, discrepancy };
 }
 
-/** ∂F/∂ ln ψᵢ. */
-export function gradientOf({ roots, dropped, vectors }: Likelihood): number[] {
+/** ∂F/∂ψᵢ. */
+export function gradientOf({ uniquenesses, roots, dropped, vectors }: Likelihood): number[] {
   const misfits = roots.slice(0, dropped).map((root) => 1 - root);
-  return scaleColumns(vectors, misfits).map((row, i) => dot(row, vectors[i]));
+  return scaleColumns(vectors, misfits).map((row, i) => dot(row, vectors[i]) / uniquenesses[i]);
 }
 
-/** ∂²F/∂ ln ψᵢ ∂ ln ψⱼ, exactly (Jennrich and Robinson, 1969; Clarke, 1970). */
-export function hessianOf({ roots, dropped, vectors }: Likelihood): number[][] {
+/**
+ * ∂²F/∂ψᵢ∂ψⱼ, exactly (Jennrich and Robinson, 1969; Clarke, 1970). They work in ln ψ, where F is
+ * so flat near the bound that Newton's steps creep.
+ */
+export function hessianOf({ uniquenesses, roots, dropped, vectors }: Likelihood, gradient: readonly number[]): number[][] {
   const minor = roots.slice(0, dropped);
   const overDropped = (weights: readonly number[]): number[][] =>
     rowProducts(scaleColumns(vectors, weights), vectors, true);
@@ -67,8 +70,9 @@ export function hessianOf({ roots, dropped, vectors }: Likelihood): number[][] {
       for (let f = dropped; f < k; f++) {
         sum += couplings[f - dropped][i][j] * vectors[i][f] * vectors[j][f];
       }
-      hessian[j][i] = hessian[i][j] = sum;
+      hessian[j][i] = hessian[i][j] = sum / (uniquenesses[i] * uniquenesses[j]);
     }
+    hessian[i][i] -= gradient[i] / uniquenesses[i];
   }
   return hessian;
 }

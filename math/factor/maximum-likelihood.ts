@@ -25,17 +25,19 @@ interface Minimum extends Likelihood {
 
 const SEED = 1967;
 const SEEDED_STARTS = 14;
+/** Of the most that a uniqueness can be. Lower starts linger at the bound, and find nothing better. */
+const LEAST_SEEDED_SHARE = 0.3;
 const ITERATION_CAP = 200;
 const FLAT_BELOW = 1e-7;
-/** The most that one step may change the logarithm of a uniqueness. */
-const LONGEST_STEP = 2;
+/** The most that one step may change a uniqueness. */
+const LONGEST_STEP = 0.4;
 /** A search whose uniquenesses come this near to a known minimum would end there. */
 const SAME_WITHIN = 0.03;
 const ROUNDING = 1e-12;
 
-/** Newton's step in ln ψ for the free variables, damped until it is a descent within `reach`. */
+/** Newton's step for the free variables, damped until it is a descent within `reach`. */
 function dampedStep(hessian: Matrix, slopes: readonly number[], reach: number): number[] {
-  for (let damping = 1e-8; damping < 1e12; damping = Math.max(4 * damping, 1e-5)) {
+  for (let damping = 1e-8; damping < 1e12; damping = Math.max(4 * damping, 1e-4)) {
     const damped = hessian.map((row) => row.slice());
     damped.forEach((row, i) => (row[i] += damping));
     const lower = cholesky(damped);
@@ -52,14 +54,14 @@ function nextUniquenesses(at: Likelihood, reach: number): number[] | null {
   const gradient = gradientOf(at);
   const next = at.uniquenesses.slice();
   const free = next.flatMap((psi, i) => (psi > LEAST_UNIQUENESS || gradient[i] < 0 ? [i] : []));
-  const slopes = free.map((i) => gradient[i]);
-  if (slopes.every((slope) => Math.abs(slope) < FLAT_BELOW)) {
+  if (free.every((i) => Math.abs(gradient[i] * next[i]) < FLAT_BELOW)) {
     return null;
   }
-  const hessian = hessianOf(at);
+  const slopes = free.map((i) => gradient[i]);
+  const hessian = hessianOf(at, gradient);
   const ofFree = free.map((i) => free.map((j) => hessian[i][j]));
   dampedStep(ofFree, slopes, reach).forEach((step, f) => {
-    next[free[f]] = boundedUniqueness(next[free[f]] * Math.exp(-step));
+    next[free[f]] = boundedUniqueness(next[free[f]] - step);
   });
   return next;
 }
@@ -125,11 +127,12 @@ export function* maximumLikelihood(
   const evaluate = (uniquenesses: readonly number[]): Likelihood =>
     likelihoodAt(matrix, uniquenesses, count);
   const { uniform, normal } = seededDraws(SEED);
+  const seededShare = (): number => LEAST_SEEDED_SHARE + (1 - LEAST_SEEDED_SHARE) * uniform();
   const shares = [1, 1 - count / (2 * matrix.length)];
   const known: Minimum[] = [];
   function* from(start: number): Generator<number, Minimum> {
     const uniquenesses = initialCommunalities.map((h) =>
-      boundedUniqueness((1 - h) * (shares[start] ?? uniform())),
+      boundedUniqueness((1 - h) * (shares[start] ?? seededShare())),
     );
     const factors = leadingFactors(system, count).map((factor) =>
       start < shares.length ? factor : factor.map(normal),
