@@ -51,7 +51,10 @@ export function gradientOf({ uniquenesses, roots, dropped, vectors }: Likelihood
  * ∂²F/∂ψᵢ∂ψⱼ, exactly (Jennrich and Robinson, 1969; Clarke, 1970). They work in ln ψ, where F is
  * so flat near the bound that Newton's steps creep.
  */
-export function hessianOf({ uniquenesses, roots, dropped, vectors }: Likelihood, gradient: readonly number[]): number[][] {
+export function hessianOf(
+  { uniquenesses, roots, dropped, vectors }: Likelihood,
+  gradient: readonly number[],
+): number[][] {
   const minor = roots.slice(0, dropped);
   const overDropped = (weights: readonly number[]): number[][] =>
     rowProducts(scaleColumns(vectors, weights), vectors, true);

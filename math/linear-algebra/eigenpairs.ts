@@ -94,7 +94,7 @@ function blockEnd({ values, beside }: Tridiagonal, low: number): number {
   return i;
 }
 
-/** Of a symmetric matrix. Several times quicker than Jacobi's method, where that starts afresh. */
+/** Of a symmetric matrix, by Householder's reduction and QL steps. */
 export function eigenpairs(matrix: Matrix): Eigenpairs {
   const form = tridiagonalize(matrix);
   const { values, vectors } = form;
