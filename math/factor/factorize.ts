@@ -49,6 +49,8 @@ export interface Unfactorable extends Unavailable {
 }
 
 const EXTRACTION_SHARE = 0.7;
+/** Rounding leaves up to about 1e-14 of an eigenvalue that is zero. */
+const ZERO_BELOW = 1e-13;
 export const SEMIDEFINITE_FROM = -1e-8;
 
 export function isCorrelationMatrix(matrix: Matrix): boolean {
@@ -127,7 +129,7 @@ export function* factorizationSteps(
   if (smallestEigenvalue < SEMIDEFINITE_FROM) {
     return { unavailable: "not positive semidefinite", smallestEigenvalue };
   }
-  const eigenvalues = eigenvaluesOf(system).map((value) => (value < 1e-14 ? 0 : value));
+  const eigenvalues = eigenvaluesOf(system).map((value) => (value < ZERO_BELOW ? 0 : value));
   const count =
     options.factors ?? Math.max(1, eigenvalues.filter((value) => value > ABOVE_ONE).length);
   if (!Number.isInteger(count) || count < 1 || count > k) {
