@@ -35,7 +35,15 @@ export {
 } from "./sample/histogram";
 export { type Extent, extentOf, summarize, type Summary } from "./sample/summary";
 export { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "./unavailable";
-export { correlate, correlationSteps } from "./factor/correlation";
+export {
+  correlate,
+  type Correlation,
+  CORRELATION_KINDS,
+  type CorrelationKind,
+  correlationSteps,
+  TOO_MANY_ANSWERS,
+} from "./factor/correlation";
+export { MOST_ANSWERS } from "./factor/polychoric";
 export {
   type Factorization,
   factorizationSteps,

@@ -1,78 +1,148 @@
-import { extentOf, safeScale } from "../sample/summary";
 import { runToEnd } from "../steps";
 import {
-  NOT_FINITE,
   isUnavailable,
-  type Outcome,
+  NOT_FINITE,
   TOO_FEW,
   type Unavailable,
   ZERO_VARIANCE,
 } from "../unavailable";
-import { productSteps, type Series } from "../linear-algebra/products";
+import { fewLevels, filledRows, type Levels, levelSteps, meanRanks } from "./levels";
+import { type Blamed, pearsonOfPair, pearsonSteps } from "./pearson-matrix";
+import { MOST_ANSWERS, polychoricOfPair } from "./polychoric";
 import { asStage } from "./progress";
+
+export const CORRELATION_KINDS = ["pearson", "spearman", "polychoric"] as const;
+
+export type CorrelationKind = (typeof CORRELATION_KINDS)[number];
+
+export interface CorrelationOptions {
+  readonly kind?: CorrelationKind;
+  /** Each pair uses all the rows that it has, and not only the complete ones. */
+  readonly pairwise?: boolean;
+}
 
 export interface Correlation {
   readonly matrix: number[][];
+  /** The least of any pair. */
+  readonly n: number;
+  /** The pairs whose 2 × 2 table had an empty cell, and was corrected. */
+  readonly corrected: readonly (readonly [number, number])[];
 }
 
-/** A column, with its mean as the origin. */
-interface Centred extends Series {
-  /** What rounding left of the deviations' sum, which is taken out of every product. */
-  readonly residue: number;
-  /** The sum of squared distances from the first value. */
-  readonly spread: number;
-}
+export const TOO_MANY_ANSWERS: Unavailable = {
+  unavailable: `more than ${MOST_ANSWERS} different answers`,
+};
 
-const CENTRING_SHARE = 0.2;
+type Columns = readonly ArrayLike<number>[];
+type Work = Generator<number, Correlation | Blamed>;
+type PairEstimate = (i: number, j: number) => { r: number; isCorrected?: boolean } | Blamed;
 
-/** Sums are taken from the first value, so that data far from zero lose no digits. */
-function centreAsItIs(values: ArrayLike<number>): Centred {
-  const n = +values.length;
-  const first = +values[0];
+const LEAST_ROWS = 3;
+
+/** Whether every value is finite. A sum is quicker than a test of each. */
+function isPlain(column: ArrayLike<number>): boolean {
   let sum = 0;
-  let spread = 0;
-  for (let i = 1; i < n; i++) {
-    const distance = values[i] - first;
-    sum += distance;
-    spread += distance * distance;
+  for (let i = 0, n = column.length; i < n; i++) {
+    sum += column[i] * 0;
   }
-  const origin = first + sum / n;
-  return { values, origin, residue: sum - n * (origin - first), spread };
+  return sum === 0;
 }
 
-function centre(column: ArrayLike<number>): Outcome<Centred> {
-  const centred = centreAsItIs(column);
-  if (centred.spread > 1e-100 && centred.spread < 1e100) {
-    return centred;
-  }
-  const extent = extentOf(column);
-  if (!Number.isFinite(extent.max - extent.min) || Number.isNaN(centred.spread)) {
-    return NOT_FINITE;
-  }
-  if (extent.min === extent.max) {
-    return ZERO_VARIANCE;
-  }
-  const scale = safeScale(extent);
-  return centreAsItIs(Float64Array.from(column, (x) => x * scale));
-}
-
-function normalize(products: number[][], centred: readonly Centred[], n: number): number[][] {
-  const matrix: number[][] = [];
-  const squares: number[] = [];
-  for (let j = 0; j < centred.length; j++) {
-    const offset = centred[j].residue / n;
-    const row: number[] = (matrix[j] = []);
-    squares[j] = products[j][j] - centred[j].residue * offset;
-    for (let i = 0; i < j; i++) {
-      const r = (products[i][j] - centred[i].residue * offset) / Math.sqrt(squares[i] * squares[j]);
-      matrix[i][j] = row[i] = r * r > 1 ? Math.sign(r) : r;
+/** The values of `x` in the rows that `y` has too. */
+function shared(x: ArrayLike<number>, y: ArrayLike<number>): number[] {
+  const values: number[] = [];
+  for (let i = 0, n = x.length; i < n; i++) {
+    const value = x[i];
+    const other = y[i];
+    if (value === value && other === other) {
+      values.push(value);
     }
-    row[j] = 1;
   }
-  return matrix;
+  return values;
 }
 
-function shapeProblem(columns: readonly ArrayLike<number>[]): Unavailable | null {
+function* completeRows(columns: Columns, gapped: Columns): Generator<number, Columns> {
+  const marks = new Array<number>(columns[0].length).fill(0);
+  for (const column of gapped) {
+    marks.forEach((mark, row) => (marks[row] = mark + column[row] * 0));
+    yield 0;
+  }
+  const kept: number[][] = [];
+  for (const column of columns) {
+    kept.push(shared(column, marks));
+    yield 0;
+  }
+  return kept;
+}
+
+function* eachPair(columns: Columns, hasBlanks: boolean, estimate: PairEstimate): Work {
+  const k = columns.length;
+  const matrix = columns.map(() => new Array<number>(k).fill(1));
+  const corrected: [number, number][] = [];
+  let n = columns[0].length;
+  for (let j = 1, done = 0; j < k; j++) {
+    for (let i = 0; i < j; i++) {
+      n = hasBlanks ? Math.min(n, shared(columns[i], columns[j]).length) : n;
+      yield (2 * done++) / (k * (k - 1));
+      const pair = n < LEAST_ROWS ? (TOO_FEW as Blamed) : estimate(i, j);
+      if (isUnavailable(pair)) {
+        return { ...pair, variables: pair.variables?.[0] === 1 ? [j, i] : [i, j] };
+      }
+      matrix[i][j] = matrix[j][i] = pair.r;
+      if (pair.isCorrected) {
+        corrected.push([i, j]);
+      }
+    }
+  }
+  return { matrix, n, corrected };
+}
+
+function* pearson(columns: Columns, hasBlanks: boolean): Work {
+  if (hasBlanks) {
+    return yield* eachPair(columns, true, (i, j) =>
+      pearsonOfPair(shared(columns[i], columns[j]), shared(columns[j], columns[i])),
+    );
+  }
+  const result = yield* pearsonSteps(columns);
+  return isUnavailable(result) ? result : { ...result, n: columns[0].length, corrected: [] };
+}
+
+function* spearman(columns: Columns, hasBlanks: boolean): Work {
+  const half = 0.5 / columns.length;
+  const levels: Levels[] = [];
+  const ranks: number[][] = [];
+  for (const [i, column] of columns.entries()) {
+    levels[i] = yield* asStage(levelSteps(column), i * half, (i + 1) * half);
+    ranks[i] = hasBlanks ? [] : meanRanks(levels[i], levels[i]);
+  }
+  const rankedAnew: PairEstimate = (i, j) =>
+    pearsonOfPair(meanRanks(levels[i], levels[j]), meanRanks(levels[j], levels[i]));
+  return yield* asStage(
+    hasBlanks ? eachPair(columns, true, rankedAnew) : pearson(ranks, false),
+    0.5,
+    1,
+  );
+}
+
+function* polychoric(columns: Columns, hasBlanks: boolean): Work {
+  const levels: Levels[] = [];
+  for (const [i, column] of columns.entries()) {
+    const found = fewLevels(column, MOST_ANSWERS);
+    if (!found || found.count === 1) {
+      return { ...(found ? ZERO_VARIANCE : TOO_MANY_ANSWERS), variables: [i] };
+    }
+    levels.push(found);
+    yield 0;
+  }
+  return yield* eachPair(columns, hasBlanks, (i, j) => polychoricOfPair(levels[i], levels[j]));
+}
+
+const ESTIMATORS = { pearson, spearman, polychoric };
+
+function shapeProblem(columns: Columns, kind: CorrelationKind): Unavailable | null {
+  if (!CORRELATION_KINDS.includes(kind)) {
+    return { unavailable: "unknown kind of correlation" };
+  }
   if (columns.length < 2) {
     return { unavailable: "fewer than 2 variables" };
   }
@@ -80,30 +150,41 @@ function shapeProblem(columns: readonly ArrayLike<number>[]): Unavailable | null
   if (columns.some((column) => column.length !== n)) {
     return { unavailable: "unequal lengths" };
   }
-  return n < 3 ? TOO_FEW : null;
+  return n < LEAST_ROWS ? TOO_FEW : null;
 }
 
-/** Pearson's r for every pair of columns, in short steps that each yield the share done. */
+function* withBlanks(columns: Columns, { kind, pairwise }: Required<CorrelationOptions>): Work {
+  const gapped: ArrayLike<number>[] = [];
+  for (const [i, column] of columns.entries()) {
+    if (!isPlain(column)) {
+      if (!isPlain(filledRows(column).map((row) => column[row]))) {
+        return { ...NOT_FINITE, variables: [i] };
+      }
+      gapped.push(column);
+    }
+    yield 0;
+  }
+  if (pairwise || gapped.length === 0) {
+    return yield* ESTIMATORS[kind](columns, gapped.length > 0);
+  }
+  const kept = yield* completeRows(columns, gapped);
+  return shapeProblem(kept, kind) ?? (yield* ESTIMATORS[kind](kept, false));
+}
+
+/** NaN is a blank. The steps are short, and each yields the share done. */
 export function* correlationSteps(
-  columns: readonly ArrayLike<number>[],
-): Generator<number, Outcome<Correlation>> {
-  const problem = shapeProblem(columns);
+  columns: Columns,
+  { kind = "pearson", pairwise = false }: CorrelationOptions = {},
+): Work {
+  const problem = shapeProblem(columns, kind);
   if (problem) {
     return problem;
   }
-  const centred: Centred[] = [];
-  for (const column of columns) {
-    const next = centre(column);
-    if (isUnavailable(next)) {
-      return next;
-    }
-    centred.push(next);
-    yield (CENTRING_SHARE * centred.length) / columns.length;
-  }
-  const products = yield* asStage(productSteps(centred, centred, true), CENTRING_SHARE, 1);
-  return { matrix: normalize(products, centred, columns[0].length) };
+  // Pearson's sums meet any blank by themselves, so whole columns need no search for one.
+  const whole = kind === "pearson" ? yield* pearson(columns, false) : TOO_FEW;
+  return isUnavailable(whole) ? yield* withBlanks(columns, { kind, pairwise }) : whole;
 }
 
-export function correlate(columns: readonly ArrayLike<number>[]): Outcome<Correlation> {
-  return runToEnd(correlationSteps(columns));
+export function correlate(columns: Columns, options?: CorrelationOptions): Correlation | Blamed {
+  return runToEnd(correlationSteps(columns, options));
 }
