@@ -23,6 +23,7 @@ export type StackParams = {
   Comparison: { sampleIds: readonly string[] };
   /** One sample by a column of its table, or several samples as the groups. */
   Groups: { sampleIds: readonly string[] };
+  Scale: { name?: string; items: { sampleId: string; reversed: boolean }[] };
   Fit: { sampleId: string };
   CsvPreview: { target: "samples" | "matrix" };
   /** With a `matrixId`, that matrix is built again. */

@@ -91,3 +91,10 @@ export {
 } from "./factor/suggested-factors";
 export type { ModelFit } from "./factor/model-fit";
 export { congruence, scoreWeights } from "./factor/score-weights";
+export {
+  alphaInterval,
+  type Consistency,
+  consistencySteps,
+  type Reliability,
+  reliability,
+} from "./scale/reliability";

@@ -11,6 +11,7 @@ export const resultKindSchema = z.enum([
   "comparison",
   "groups",
   "sampleSize",
+  "scale",
 ]);
 
 export const USUAL_CUTOFF = 0.3;
