@@ -21,7 +21,7 @@ export function answerRange(items: readonly Column[]): AnswerRange | null {
   return min <= max ? { min, max } : null;
 }
 
-function rangeText({ min, max }: AnswerRange): string {
+export function rangeText({ min, max }: AnswerRange): string {
   return `${exactText(min)} to ${exactText(max)}`;
 }
 

@@ -55,12 +55,19 @@ export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
           disabled={count < MIN_GROUPS || count > MAX_GROUPS}
           onPress={selection.compare}
         />
+        <PillButton
+          grow
+          variant="outlined"
+          label="Make a scale"
+          disabled={!fits}
+          onPress={selection.makeScale}
+        />
       </ButtonRow>
       {count > MAX_VARIABLES && (
         <ThemedText
           variant="small"
           color="secondary"
-        >{`For a matrix or a comparison, pick ${MIN_VARIABLES} to ${MAX_VARIABLES}.`}</ThemedText>
+        >{`For a matrix, a comparison or a scale, pick ${MIN_VARIABLES} to ${MAX_VARIABLES}.`}</ThemedText>
       )}
     </>
   );

@@ -12,6 +12,7 @@ import {
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices, useSession } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
+import { oldestFirst } from "@/domain/records/sample";
 
 interface Deletion {
   readonly title: string;
@@ -38,6 +39,7 @@ export interface Selection {
   readonly cancel: () => void;
   readonly compare: () => void;
   readonly build: () => void;
+  readonly makeScale: () => void;
 }
 
 function describeDeletion(
@@ -117,5 +119,12 @@ export function useSelection(shown: readonly SampleRecord[]): Selection {
     compare: () =>
       stack.navigate(chosen.length > 2 ? "Groups" : "Comparison", { sampleIds: chosen }),
     build: () => stack.navigate("Correlation", { sampleIds: chosen }),
+    makeScale: () =>
+      stack.navigate("Scale", {
+        items: oldestFirst(contents.samples.filter(({ id }) => ticked.has(id))).map(({ id }) => ({
+          sampleId: id,
+          reversed: false,
+        })),
+      }),
   };
 }

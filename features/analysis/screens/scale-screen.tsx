@@ -1,0 +1,114 @@
+import type { ReactElement } from "react";
+
+import type { ScreenProps } from "@/core/navigation";
+import { useActiveFolder, useDecimals } from "@/core/state/services";
+import { counted } from "@/domain/numbers/display";
+import { oldestFirst } from "@/domain/records/sample";
+import { showCell, showLine } from "@/domain/reports/report";
+import type { ScaleResult } from "@/domain/scales/scale-result";
+import { rangeText } from "@/domain/scales/scale-score";
+import { commonTableId } from "@/domain/scales/scale-study";
+import { CopyLine } from "@/features/analysis/components/copy-line";
+import { FiguresPage } from "@/features/analysis/components/figures-page";
+import { LevelChips } from "@/features/analysis/components/level-chips";
+import { ResultBar } from "@/features/analysis/components/result-bar";
+import { ScaleItemsCard } from "@/features/analysis/components/scale-items-card";
+import { ScoreCard } from "@/features/analysis/components/score-card";
+import { useScale, useScaleItems } from "@/features/analysis/hooks/use-scale";
+import { Banner } from "@/shared/components/banner";
+import { Card } from "@/shared/components/card";
+import { LabelValueRow } from "@/shared/components/label-value-row";
+import { PillButton } from "@/shared/components/pill-button";
+import { StatTile } from "@/shared/components/stat-tile";
+import { Withheld } from "@/shared/forms/withheld";
+
+interface ReliabilityProps {
+  readonly result: ScaleResult;
+  readonly onReverseOpposed: () => void;
+}
+
+function Reliability({ result, onReverseOpposed }: ReliabilityProps): ReactElement {
+  const decimals = useDecimals();
+  const { opposition, items } = result;
+  const opposedCount = items.filter(({ isOpposed }) => isOpposed).length;
+  return (
+    <>
+      <StatTile
+        label="Cronbach’s α"
+        value={showCell(result.alpha, decimals)}
+        detail={showLine(result.interval, decimals)}
+        note={result.rows}
+      />
+      <LabelValueRow label="McDonald’s ω" value={showCell(result.omega, decimals)} />
+      <Banner tone="caution" text={opposition && `${opposition}.`} />
+      {opposition && (
+        <PillButton
+          label={opposedCount === 1 ? "Reverse it" : "Reverse them"}
+          onPress={onReverseOpposed}
+        />
+      )}
+      <Banner tone="caution" text={result.cautions.join(" ")} />
+      <CopyLine line={result.line} />
+    </>
+  );
+}
+
+export function ScaleScreen({ route: { params } }: ScreenProps<"Scale">): ReactElement {
+  const all = useActiveFolder().contents?.samples ?? [];
+  const name = params.name ?? "Scale";
+  const items = useScaleItems(params.items);
+  const view = useScale(items.used, params.name);
+  const { study, result } = view;
+  const recordsOf = (some: typeof items.used): typeof all =>
+    some.flatMap(({ sampleId }) => all.find(({ id }) => id === sampleId) ?? []);
+  const used = recordsOf(items.used);
+  const tableIds = recordsOf(items.listed).map((record) => record.tableId);
+  const tableId = commonTableId(used);
+  const reversedCount = items.used.filter(({ reversed }) => reversed).length;
+  const range = study ? ` on ${rangeText(study.range)}` : "";
+  const reverseOpposed = (): void =>
+    items.turn(result?.items.flatMap(({ id, isOpposed }) => (isOpposed ? id : [])) ?? []);
+  return (
+    <FiguresPage
+      samples={used}
+      title={name}
+      subtitle={
+        counted(used.length, "item") +
+        (reversedCount > 0 ? `, ${reversedCount} reversed${range}` : "")
+      }
+      footer={
+        <ResultBar
+          report={result?.report ?? null}
+          refused={view.refused}
+          sources={study?.items.map(({ record }) => record) ?? []}
+        />
+      }
+    >
+      <Card lead>
+        <Withheld because={view.noResult}>
+          {result && <Reliability result={result} onReverseOpposed={reverseOpposed} />}
+        </Withheld>
+        <LevelChips />
+      </Card>
+      <ScaleItemsCard
+        items={items}
+        view={view}
+        samples={oldestFirst(all.filter((sample) => tableIds.includes(sample.tableId)))}
+      />
+      {tableId ? (
+        <ScoreCard
+          scale={{
+            name: name,
+            tableId,
+            items: [...items.used],
+            range: view.givenRange,
+          }}
+          result={result}
+          onReverseOpposed={reverseOpposed}
+        />
+      ) : (
+        <Banner tone="accent" text="To save a score, the items must be columns of one table." />
+      )}
+    </FiguresPage>
+  );
+}
