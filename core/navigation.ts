@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { CorrelationMethod } from "@/domain/records/correlation-method";
 import type { SavedRow } from "@/domain/reports/saved-rows";
 
 export type TabParams = {
@@ -27,7 +28,7 @@ export type StackParams = {
   Fit: { sampleId: string };
   CsvPreview: { target: "samples" | "matrix" };
   /** With a `matrixId`, that matrix is built again. */
-  Correlation: { sampleIds: readonly string[]; matrixId?: string };
+  Correlation: { sampleIds: readonly string[]; matrixId?: string; method?: CorrelationMethod };
   MatrixEditor: { matrixId?: string };
   Factorization: { matrixId: string };
   FolderResults: { folderId: string };

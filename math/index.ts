@@ -34,7 +34,13 @@ export {
   MIN_BINS,
 } from "./sample/histogram";
 export { type Extent, extentOf, summarize, type Summary } from "./sample/summary";
-export { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "./unavailable";
+export {
+  isUnavailable,
+  type Outcome,
+  TOO_FEW,
+  type Unavailable,
+  ZERO_VARIANCE,
+} from "./unavailable";
 export {
   correlate,
   type Correlation,
@@ -43,6 +49,7 @@ export {
   correlationSteps,
   TOO_MANY_ANSWERS,
 } from "./factor/correlation";
+export { asStage } from "./factor/progress";
 export { MOST_ANSWERS } from "./factor/polychoric";
 export {
   type Factorization,

@@ -23,8 +23,7 @@ export const STUDY_DESIGNS: readonly StudyDesign[] = [0, 0.3, 0.6].flatMap((corr
   ),
 );
 
-/** The correlation matrix of n rows that are drawn one by one. */
-export function simulatedStudy(
+function simulatedColumns(
   { normal }: Random,
   { factors, items, loading, correlation, n }: StudyDesign,
 ): number[][] {
@@ -32,7 +31,19 @@ export function simulatedStudy(
     common.map((x) => weight * x + Math.sqrt(1 - weight ** 2) * normal());
   const general = draw(n, normal);
   const scores = draw(factors, () => mixed(general, Math.sqrt(correlation)));
-  const result = correlate(draw(factors * items, (item) => mixed(scores[item % factors], loading)));
+  return draw(factors * items, (item) => mixed(scores[item % factors], loading));
+}
+
+/** Skewed answers from 1 to 6, a list for each item. */
+export function simulatedRatings(random: Random, design: StudyDesign): number[][] {
+  return simulatedColumns(random, design).map((column, item) =>
+    column.map((x) => Math.max(1, Math.min(6, Math.round(3 + (item % 4) / 2 + 1.5 * x)))),
+  );
+}
+
+/** The correlation matrix of n rows that are drawn one by one. */
+export function simulatedStudy(random: Random, design: StudyDesign): number[][] {
+  const result = correlate(simulatedColumns(random, design));
   if (isUnavailable(result)) {
     throw new Error(result.unavailable);
   }

@@ -1,5 +1,6 @@
 import { type Bulk, recordBulk } from "@/core/storage/bulk";
 import { parseMatrix } from "@/core/storage/content";
+import { type CorrelationMethod, USUAL_CORRELATION } from "@/domain/records/correlation-method";
 import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
@@ -18,6 +19,8 @@ export type MatrixSource =
       readonly n: number;
       readonly remarks?: readonly string[];
       readonly pairedByPosition?: boolean;
+      readonly correlation?: CorrelationMethod;
+      readonly hasFewAnswers?: boolean;
     };
 
 function matrixBulk(matrix: Correlations): Bulk {
@@ -33,6 +36,8 @@ function sourceFields(source: MatrixSource): Partial<MatrixRecord> {
     samples = [],
     remarks = [],
     pairedByPosition = false,
+    correlation = USUAL_CORRELATION,
+    hasFewAnswers = false,
   } = source.origin === "computed" ? source : {};
   return {
     origin: source.origin,
@@ -40,6 +45,8 @@ function sourceFields(source: MatrixSource): Partial<MatrixRecord> {
     n: source.n ?? null,
     remarks: [...remarks],
     pairedByPosition,
+    correlation,
+    hasFewAnswers,
     sourceFingerprint: fingerprintOfSources(samples),
   };
 }
@@ -122,14 +129,16 @@ export async function editMatrix(
   record: MatrixRecord,
   { name, n = record.n, ...matrix }: MatrixData & Partial<Pick<MatrixRecord, "n">>,
 ): Promise<void> {
-  const { values } = await readCorrelations(library, record);
+  const { values, pearson } = await readCorrelations(library, record);
   const isChanged = String(values) !== String(matrix.values);
   const keepsAny = matrix.values.some((row, i) =>
     row.some((r, j) => j > i && r === values[i]?.[j]),
   );
+  const keepsKind = keepsAny && values.length === matrix.values.length;
   await updateMatrix(library, record, {
-    matrix,
+    matrix: { ...matrix, ...(keepsKind && pearson && { pearson }) },
     name,
+    ...(!keepsKind && { correlation: USUAL_CORRELATION }),
     ...(isChanged && { origin: "entered" }),
     ...(isChanged && !keepsAny && sourceFields({ origin: "entered" })),
     n,

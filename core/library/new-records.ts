@@ -1,4 +1,5 @@
 import { freshId } from "@/core/storage/bulk";
+import { USUAL_CORRELATION } from "@/domain/records/correlation-method";
 import { fingerprint } from "@/domain/records/fingerprint";
 import type {
   BulkRef,
@@ -61,6 +62,8 @@ export function matrixRecord(item: NewItem, { name, ...matrix }: MatrixData): Ma
     sourceFingerprint: fingerprintOfSources([]),
     n: null,
     factorSettings: DEFAULT_FACTOR_SETTINGS,
+    correlation: USUAL_CORRELATION,
+    hasFewAnswers: false,
     pairedByPosition: false,
     remarks: [],
     updatedAt: item.createdAt,

@@ -3,15 +3,15 @@ import type { ChartSpec } from "@/domain/charts/chart-spec";
 import { arrivedCounts } from "./counts";
 import { loadingsView } from "./loadings";
 import { appliedRotation, isOblique } from "./methods";
-import type { FactorStudy, MatrixStudy } from "./study";
+import { type FactorStudy, isPolychoric, type MatrixStudy } from "./study";
 
-/** With parallel analysis's line, once it has arrived. */
+/** With parallel analysis's line, once it has arrived. That line is no measure for polychoric eigenvalues. */
 export function screeSpec(study: MatrixStudy): ChartSpec {
   const counts = arrivedCounts(study);
   return {
     kind: "scree",
     eigenvalues: [...study.eigenvalues],
-    ...(counts && { thresholds: [...counts.thresholds] }),
+    ...(counts && !isPolychoric(study) && { thresholds: [...counts.thresholds] }),
   };
 }
 

@@ -2,10 +2,11 @@ import { counted } from "@/domain/numbers/display";
 import { countCell, type Table, tableOf } from "@/domain/reports/report";
 import { type SuggestedFactors, isUnavailable } from "@/math";
 
-import type { MatrixStudy } from "./study";
+import { isPolychoric, type MatrixStudy, onPearson } from "./study";
 
 /** An eigenvalue exceeds 1 only if it does so by more than rounding. */
 const ABOVE_ONE = 1 + 1e-9;
+const BY_EIGENVALUE = "Eigenvalue > 1";
 
 export interface CountRule {
   readonly name: string;
@@ -72,7 +73,7 @@ function rulesOf(study: MatrixStudy): CountRule[] {
   return [
     ...simulated.map((rule) => ({ ...rule, factors: rule.count })),
     {
-      name: "Eigenvalue > 1",
+      name: BY_EIGENVALUE,
       meaning:
         eigenvaluesAboveOne(study) > 0
           ? "The traditional rule, which often keeps too many"
@@ -83,7 +84,8 @@ function rulesOf(study: MatrixStudy): CountRule[] {
   ];
 }
 
-function sentenceOf({ counts, facts }: MatrixStudy): string | null {
+function sentenceOf(study: MatrixStudy): string | null {
+  const { counts, facts } = study;
   if (facts.n === null) {
     return "Parallel analysis and NEST need the sample size n.";
   }
@@ -92,7 +94,7 @@ function sentenceOf({ counts, facts }: MatrixStudy): string | null {
   }
   return isUnavailable(counts)
     ? `Parallel analysis and NEST are not available: ${counts.unavailable}.`
-    : origin(counts);
+    : `${origin(counts)}${isPolychoric(study) ? " Both use the same rows’ Pearson correlations." : ""}`;
 }
 
 export function countAdvice(study: MatrixStudy): CountAdvice {
@@ -110,7 +112,10 @@ export function countsTable(study: MatrixStudy): Table {
     "Number of factors",
     ["Rule", "Factors"],
     [...(suggested ? [{ name: "Suggested", count: suggested }] : []), ...rules].map(
-      ({ name, count }) => [name, countCell(count)],
+      ({ name, count }) => [
+        name === BY_EIGENVALUE ? name : name + onPearson(study),
+        countCell(count),
+      ],
     ),
   );
 }

@@ -7,7 +7,7 @@ import { diagramSpec, screeSpec } from "./charts";
 import { eigenvaluesAboveOne, arrivedCounts, countsTable } from "./counts";
 import { appliedRotation, isOblique, METHODS, ROTATIONS } from "./methods";
 import { modelFit } from "./model-fit";
-import { factorCount, type FactorStudy, type MatrixStudy } from "./study";
+import { factorCount, type FactorStudy, isPolychoric, type MatrixStudy } from "./study";
 import { singularSentence, suitability } from "./suitability";
 import {
   eigenvalueTable,
@@ -133,7 +133,7 @@ export function exportedFactorReport(study: FactorStudy): Report {
   };
   return {
     ...report,
-    tables: [...report.tables, countsTable(study), thresholds],
+    tables: [...report.tables, countsTable(study), ...(isPolychoric(study) ? [] : [thresholds])],
     charts: report.charts.map((chart) => (chart.kind === "scree" ? screeSpec(study) : chart)),
   };
 }

@@ -9,7 +9,7 @@ import {
 } from "@/domain/reports/report";
 import { isUnavailable } from "@/math";
 
-import { type FactorStudy, NEEDS_N } from "./study";
+import { type FactorStudy, isPolychoric, NEEDS_N } from "./study";
 import { chiSquarePhrase } from "./wording";
 
 const LARGEST_RESIDUALS = 5;
@@ -44,13 +44,17 @@ function rmseaGrade(rmsea: number): string {
 }
 
 function likelihoodTest(
-  { solution: { fit } }: FactorStudy,
+  study: FactorStudy,
   needsN: boolean,
 ): {
   phrases: string[];
   sentences: string[];
   rows: Cell[][];
 } {
+  const isWithheld = isPolychoric(study) && study.settings.method === "maximumLikelihood";
+  const fit = isWithheld
+    ? { unavailable: "it does not hold for polychoric correlations" }
+    : study.solution.fit;
   if (needsN) {
     return { phrases: [], sentences: [`The χ² test ${NEEDS_N}.`], rows: [["χ² test", NEEDS_N]] };
   }

@@ -1,4 +1,5 @@
 import { counted, journalFigure, showCount, showFixed } from "@/domain/numbers/display";
+import { KINDS, knownMethod } from "@/domain/records/correlation-method";
 import { isUnavailable } from "@/math";
 
 import { arrivedCounts, eigenvaluesAboveOne } from "./counts";
@@ -6,7 +7,7 @@ import { solutionWarnings } from "./factor-report";
 import { loadingsView, salientFrom } from "./loadings";
 import { appliedRotation, isOblique, METHODS, ROTATIONS } from "./methods";
 import { modelFit } from "./model-fit";
-import { factorCount, type FactorStudy, type StudyFacts } from "./study";
+import { factorCount, type FactorStudy, onPearson, type StudyFacts } from "./study";
 import { explainedVariance } from "./tables";
 import { chiSquarePhrase, listed } from "./wording";
 
@@ -23,20 +24,23 @@ function dataSentences({ facts, variables }: FactorStudy): string[] {
   const { varNames, leftOutNames } = variables;
   const size = facts.n === null ? "" : ` (N = ${showCount(facts.n)})`;
   const without = leftOutNames.length > 0 ? `, after leaving out ${listed(leftOutNames)}` : "";
+  const method = knownMethod(facts);
   return [
-    `The correlations of ${counted(varNames.length, "variable")} were analyzed${size}${without}.`,
+    `The ${method ? `${KINDS[method.kind].phrase} ` : ""}correlations of ${counted(varNames.length, "variable")} were analyzed${size}${without}.`,
     ...rowSentences(facts),
   ];
 }
 
-function adequacySentences({ adequacy: { kmo, msa, bartlett } }: FactorStudy): string[] {
+function adequacySentences(study: FactorStudy): string[] {
+  const { kmo, msa, bartlett } = study.adequacy;
   const lowest = isUnavailable(msa)
     ? ""
     : ` (lowest for a variable: ${journalFigure(Math.min(...msa))})`;
   return [
     typeof kmo === "number" &&
       `The Kaiser–Meyer–Olkin measure of sampling adequacy was ${journalFigure(kmo)}${lowest}.`,
-    !isUnavailable(bartlett) && `Bartlett’s test of sphericity gave ${chiSquarePhrase(bartlett)}.`,
+    !isUnavailable(bartlett) &&
+      `Bartlett’s test of sphericity${onPearson(study)} gave ${chiSquarePhrase(bartlett)}.`,
   ].filter((sentence) => sentence !== false);
 }
 
@@ -44,7 +48,7 @@ function countSentence(study: FactorStudy): string {
   const counts = arrivedCounts(study);
   const rule = `${counted(eigenvaluesAboveOne(study), "eigenvalue")} exceeded 1`;
   return counts
-    ? `Parallel analysis (Horn, 1965) indicated ${counted(counts.parallel, unitOf(study))} and the next eigenvalue sufficiency test (Achim, 2017) indicated ${counts.nest}, while ${rule}.`
+    ? `Parallel analysis (Horn, 1965) indicated ${counted(counts.parallel, unitOf(study))} and the next eigenvalue sufficiency test (Achim, 2017) indicated ${counts.nest}${onPearson(study)}, while ${rule}.`
     : `In the correlation matrix, ${rule}.`;
 }
 

@@ -49,10 +49,12 @@ export function keptVariables(matrix: Correlations, leftOut: readonly number[]):
   const all = matrix.varNames.map((_, place) => place);
   const wanted = all.filter((place) => !leftOut.includes(place));
   const places = wanted.length < MIN_VARIABLES ? all : wanted;
+  const kept = (rows: number[][]): number[][] => places.map((i) => places.map((j) => rows[i][j]));
   return {
     places,
     varNames: places.map((place) => matrix.varNames[place]),
-    values: places.map((i) => places.map((j) => matrix.values[i][j])),
+    values: kept(matrix.values),
+    ...(matrix.pearson && { pearson: kept(matrix.pearson) }),
     leftOutNames: matrix.varNames.filter((_, place) => !places.includes(place)),
   };
 }
@@ -72,7 +74,7 @@ export function toggledLeftOut(
 }
 
 export function* examinationSteps(
-  { values }: Correlations,
+  { values, pearson }: Correlations,
   n: number | null,
 ): Generator<number, Examination | Unfactorable> {
   const components = yield* factorizationSteps(values, { method: "components", rotation: "none" });
@@ -81,27 +83,32 @@ export function* examinationSteps(
   }
   yield 1;
   const measures = adequacy(values, n ?? undefined);
-  return isUnavailable(measures)
-    ? measures
-    : { eigenvalues: components.eigenvalues, adequacy: measures };
+  if (isUnavailable(measures)) {
+    return measures;
+  }
+  const tested = pearson ? adequacy(pearson, n ?? undefined) : measures;
+  const bartlett = isUnavailable(tested) ? tested : tested.bartlett;
+  return { eigenvalues: components.eigenvalues, adequacy: { ...measures, bartlett } };
 }
 
 /** It takes the model alone, so that naming, sorting and hiding never solve again. */
 export function solutionSteps(
-  { values }: Correlations,
+  { values, pearson }: Correlations,
   { method, rotation, factors, kaiser }: FactorModel,
   n: number | null,
 ): Generator<number, Factorization | Unfactorable> {
-  const options = { method, rotation, kaiser, factors: factors ?? undefined, n: n ?? undefined };
+  // Without n there is no χ² fit, which does not hold for a polychoric matrix.
+  const rows = pearson ? undefined : (n ?? undefined);
+  const options = { method, rotation, kaiser, factors: factors ?? undefined, n: rows };
   return factorizationSteps(values, options);
 }
 
 /** The simulations. Run them apart from the solution, which must not wait for them. */
 export function* countSteps(
-  { values }: Correlations,
+  { values, pearson = values }: Correlations,
   n: number | null,
 ): Generator<number, Outcome<SuggestedFactors>> {
-  return n === null ? { unavailable: NEEDS_N } : yield* suggestedFactorsSteps(values, n);
+  return n === null ? { unavailable: NEEDS_N } : yield* suggestedFactorsSteps(pearson, n);
 }
 
 /** The whole study but for its counts. */
@@ -123,4 +130,13 @@ export function* studySteps(
 
 export function factorCount({ solution }: FactorStudy): number {
   return solution.extractedVariance.length;
+}
+
+export function isPolychoric({ variables }: MatrixStudy): boolean {
+  return variables.pearson !== undefined;
+}
+
+/** What follows the name of a test that assumes Pearson's r. */
+export function onPearson(study: MatrixStudy): string {
+  return isPolychoric(study) ? " (on the same rows’ Pearson correlations)" : "";
 }

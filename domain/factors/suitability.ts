@@ -10,7 +10,7 @@ import {
 } from "@/domain/reports/report";
 import { type Adequacy, isUnavailable } from "@/math";
 
-import { type MatrixStudy, NEEDS_N } from "./study";
+import { type MatrixStudy, NEEDS_N, onPearson } from "./study";
 import { chiSquarePhrase, listed } from "./wording";
 
 /** After Kaiser (1974), in today's words. */
@@ -83,22 +83,25 @@ function verdictOf(study: MatrixStudy, weak: string[]): Pick<Suitability, "tone"
     : { tone: "good", verdict: "Suitable for factor analysis" };
 }
 
-function bartlettSentence({ bartlett }: Adequacy, n: number | null): string {
+function bartlettSentence(study: MatrixStudy): string {
+  const { bartlett } = study.adequacy;
   if (isUnavailable(bartlett)) {
-    return n === null
+    return study.facts.n === null
       ? `Bartlett’s test ${NEEDS_N}.`
       : `Bartlett’s test is not available: ${bartlett.unavailable}.`;
   }
   const finding =
     bartlett.p < ALPHA ? "that the variables are correlated" : "no correlation beyond chance";
-  return `Bartlett’s test shows ${finding}: ${chiSquarePhrase(bartlett)}.`;
+  return `Bartlett’s test${onPearson(study)} shows ${finding}: ${chiSquarePhrase(bartlett)}.`;
 }
 
-function overallTable({ kmo, bartlett, determinant }: Adequacy, n: number | null): Table {
+function overallTable(study: MatrixStudy): Table {
+  const { kmo, bartlett, determinant } = study.adequacy;
+  const { n } = study.facts;
   const test: Cell[][] = isUnavailable(bartlett)
     ? [["Bartlett’s test", n === null ? NEEDS_N : bartlett.unavailable]]
     : [
-        ["Bartlett’s χ²", fixedCell(bartlett.statistic)],
+        [`Bartlett’s χ²${onPearson(study)}`, fixedCell(bartlett.statistic)],
         ["df", countCell(bartlett.df)],
         ["p", pCell(bartlett.p)],
       ];
@@ -123,13 +126,13 @@ export function suitability(study: MatrixStudy): Suitability {
       typeof kmo === "number"
         ? `KMO is ${showFixed(kmo, 3)}, which is ${kmoGrade(kmo)}.`
         : `KMO is not available: ${kmo.unavailable}.`,
-      bartlettSentence(adequacy, facts.n),
+      bartlettSentence(study),
       ...(hasTooFewCases(study) ? ["n must be larger than the number of variables."] : []),
       ...[singularSentence(study) ?? []].flat(),
       ...(weak.length > 0 ? [`KMO is under 0.5 for ${listed(weak)}.`] : []),
     ],
     needsN: facts.n === null,
-    overall: overallTable(adequacy, facts.n),
+    overall: overallTable(study),
     byVariable: isUnavailable(msa)
       ? null
       : tableOf(

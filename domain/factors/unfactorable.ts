@@ -1,4 +1,5 @@
 import { showFigure } from "@/domain/numbers/display";
+import { type CorrelationMethod, USUAL_CORRELATION } from "@/domain/records/correlation-method";
 import type { Correlations } from "@/domain/records/matrix";
 import { factorize, isUnavailable, type Unfactorable } from "@/math";
 
@@ -10,9 +11,20 @@ function roundingReach({ values }: Correlations): number {
   return places === undefined ? 0 : (values.length - 1) * 0.5 * 10 ** -places;
 }
 
+/** Null if the way that it was computed cannot be the cause. */
+function waysOut({ kind, pairwise }: CorrelationMethod): string | null {
+  if (kind === "polychoric") {
+    return `Polychoric correlations are estimated pair by pair, and need not fit together. Rebuild it as Pearson or Spearman${pairwise ? " on complete rows" : ""}, or leave out variables with rare answers.`;
+  }
+  return pairwise
+    ? "Pairwise correlations come from different rows, and need not fit together. Rebuild it on complete rows, or leave out variables with many blanks."
+    : null;
+}
+
 export function unfactorableMessage(
   { unavailable, smallestEigenvalue }: Unfactorable,
   matrix: Correlations,
+  method: CorrelationMethod = USUAL_CORRELATION,
 ): string {
   if (smallestEigenvalue === undefined) {
     return `This cannot be factorized: ${unavailable}.`;
@@ -21,7 +33,7 @@ export function unfactorableMessage(
     -smallestEigenvalue <= roundingReach(matrix)
       ? "Rounding of the correlations could be the cause; enter them with more decimals."
       : "No data can have all these correlations at once; check their values and signs.";
-  return `This matrix is ${unavailable}: its smallest eigenvalue is ${showFigure(smallestEigenvalue, 3)}. ${advice}`;
+  return `This matrix is ${unavailable}: its smallest eigenvalue is ${showFigure(smallestEigenvalue, 3)}. ${waysOut(method) ?? advice}`;
 }
 
 /** Why the matrix cannot be factorized; null if it can. */

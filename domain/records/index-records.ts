@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { correlationMethodSchema, USUAL_CORRELATION } from "./correlation-method";
 import { recipeSchema } from "./recipe";
 import { factorSettingsSchema, resultKindSchema, resultSettingsSchema } from "./result-settings";
 
@@ -78,6 +79,10 @@ export const matrixSchema = z.object({
   n: z.int().nullable(),
   factorSettings: factorSettingsSchema,
   isFactorizable: z.boolean(),
+  /** How it is computed from its samples. */
+  correlation: correlationMethodSchema.default(USUAL_CORRELATION),
+  /** Every sample had few whole-number answers, which polychoric correlations suit. */
+  hasFewAnswers: z.boolean().default(false),
   /** Its samples were not paired by the rows of one table. */
   pairedByPosition: z.boolean(),
   /** How its rows were chosen, where every report must say so. */

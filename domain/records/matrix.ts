@@ -4,14 +4,17 @@ import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 
 export const VARIABLE_RANGE = `${MIN_VARIABLES} to ${MAX_VARIABLES} variables`;
 
+const valuesSchema = z.array(z.array(z.number().min(-1).max(1)));
+
 export const correlationsSchema = z
   .object({
     varNames: z.array(z.string()).min(MIN_VARIABLES).max(MAX_VARIABLES),
-    values: z.array(z.array(z.number().min(-1).max(1))),
+    values: valuesSchema,
+    /** A polychoric matrix alone has it: Pearson's r of the same rows, for the tests that assume it. */
+    pearson: valuesSchema.optional(),
   })
-  .refine(
-    ({ varNames: { length: k }, values }) =>
-      values.length === k && values.every((row) => row.length === k),
+  .refine(({ varNames: { length: k }, values, pearson = values }) =>
+    [values, pearson].every((rows) => rows.length === k && rows.every((row) => row.length === k)),
   );
 
 export type Correlations = z.infer<typeof correlationsSchema>;

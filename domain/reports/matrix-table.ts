@@ -1,4 +1,5 @@
 import { showCount } from "@/domain/numbers/display";
+import { knownMethod, methodName } from "@/domain/records/correlation-method";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 
@@ -12,7 +13,8 @@ import {
   type Table,
 } from "./report";
 
-export type MatrixFacts = Pick<MatrixRecord, "name" | "n" | "remarks" | "pairedByPosition">;
+export type MatrixFacts = Pick<MatrixRecord, "name" | "n" | "remarks" | "pairedByPosition"> &
+  Partial<Pick<MatrixRecord, "origin" | "correlation">>;
 
 /** NaN stands for a cell that has not been filled in. */
 function matrixTable({ varNames, values }: Correlations): Table {
@@ -27,10 +29,12 @@ export function showMatrix(matrix: Correlations, decimals: number): ShownTable {
   return showTable(matrixTable(matrix), decimals);
 }
 
-/** How many rows were correlated, and how they were paired. */
-export function rowFacts({ n, pairedByPosition }: MatrixFacts): Report["params"] {
-  const facts: Report["params"] = n === null ? [] : [["n", countCell(n)]];
-  return [...facts, ...byPositionFact(pairedByPosition)];
+/** The kind of correlation, how many rows were correlated, and how they were paired. */
+export function rowFacts(facts: MatrixFacts): Report["params"] {
+  const method = knownMethod(facts);
+  const size: Report["params"] = facts.n === null ? [] : [["n", countCell(facts.n)]];
+  const kind: Report["params"] = method ? [["Correlations", methodName(method)]] : [];
+  return [...size, ...kind, ...byPositionFact(facts.pairedByPosition)];
 }
 
 /** The matrix itself. As a CSV it imports back unchanged. */
@@ -48,6 +52,8 @@ export function matrixReport(record: MatrixFacts, matrix: Correlations): Report 
   };
 }
 
-export function matrixFacts({ k, n, origin, pairedByPosition }: MatrixRecord): string {
-  return `${k} variables · ${n === null ? origin : `n = ${showCount(n)}`}${pairedByPosition ? " · paired by position" : ""}`;
+export function matrixFacts(record: MatrixRecord): string {
+  const { k, n, origin, pairedByPosition } = record;
+  const method = knownMethod(record);
+  return `${k} variables · ${n === null ? origin : `n = ${showCount(n)}`}${pairedByPosition ? " · paired by position" : ""}${method ? ` · ${methodName(method)}` : ""}`;
 }

@@ -7,7 +7,7 @@ import { Refusal } from "@/domain/refusal";
 import { packColumn, type SampleColumn, usedCells } from "./column";
 import type { GroupColumn } from "./groups";
 
-const LEAST_ROWS = { correlation: 3, comparison: 2 };
+const LEAST_ROWS = { correlation: 3, "pairwise correlation": 0, comparison: 2 };
 
 export const UNMATCHED_REMARK =
   "Its samples were paired by position, though their rows could not be matched.";
@@ -22,6 +22,8 @@ export interface Columns {
 export interface Consent {
   readonly question: string;
   readonly answer: string;
+  /** It is about rows with a blank, which a pairwise matrix would keep. */
+  readonly dropsRows?: boolean;
 }
 
 export interface Alignment {
@@ -38,6 +40,9 @@ export interface Alignment {
   /** Complete rows that the user took out of this pairing alone. */
   readonly excludedRows?: readonly number[];
 }
+
+/** Blanks are the cause, so pairs may still have enough rows. */
+export class TooFewCompleteRows extends Refusal {}
 
 const hasBlanks = ({ cells, record }: SampleColumn): boolean => cells.length > record.n;
 
@@ -80,6 +85,7 @@ function consentFor(
     : {
         question: `${cause} ${showCount(n)} of the ${counted(rowCount, "row")} have a value in ${samples.length === 2 ? "both" : "all of them"}.`,
         answer: `Use the ${counted(n, "complete row")}`,
+        dropsRows: true,
       };
 }
 
@@ -117,11 +123,12 @@ export function alignSamples(
     isUnmatched: isByPosition && samples.some(hasBlanks),
   };
   if (aligned.completeRows.length < LEAST_ROWS[purpose]) {
-    throw new Refusal(
+    throw new (aligned.completeRows.length < aligned.rowCount ? TooFewCompleteRows : Refusal)(
       `A ${purpose} needs at least ${LEAST_ROWS[purpose]} complete rows, and these samples have ${aligned.completeRows.length}.`,
     );
   }
-  return { ...aligned, consent: consentFor(samples, aligned) };
+  const losesNoRows = purpose === "pairwise correlation" && !aligned.isUnmatched;
+  return { ...aligned, consent: losesNoRows ? null : consentFor(samples, aligned) };
 }
 
 export function withoutRows(alignment: Alignment, excludedRows: readonly number[]): Alignment {
@@ -158,17 +165,32 @@ export function completeValues(
   return completeRows.length === rowCount ? cells : completeRows.map((row) => cells[row]);
 }
 
-/** What every report of a matrix must say of how its rows were chosen. */
+function rowRemarks(
+  { completeRows: { length: n }, rowCount }: Alignment,
+  leastPairs?: number,
+): string[] {
+  const complete = `${showCount(n)} of the ${counted(rowCount, "row")} are complete.`;
+  const pairs =
+    leastPairs === undefined
+      ? ""
+      : ` Each pair of variables uses all the rows that have both, and n is the least of any pair, ${showCount(leastPairs)}.`;
+  return n < rowCount ? [complete + pairs] : [];
+}
+
+/** What every report of a matrix must say of how its rows were chosen. A pairwise one has `leastPairs`. */
 export function alignmentRemarks(
   samples: readonly SampleColumn[],
-  { isUnmatched, completeRows: { length: n }, rowCount }: Alignment,
+  alignment: Alignment,
+  leastPairs?: number,
 ): string[] {
   const count = samples.reduce((sum, { excluded }) => sum + excluded.length, 0);
+  const lost =
+    leastPairs === undefined
+      ? "Rows with an excluded value are left out"
+      : "Excluded values count as blanks";
   return [
-    ...(isUnmatched ? [UNMATCHED_REMARK] : []),
-    ...(n < rowCount ? [`${showCount(n)} of the ${counted(rowCount, "row")} are complete.`] : []),
-    ...(count > 0
-      ? [`Rows with an excluded value are left out (${counted(count, "value")}).`]
-      : []),
+    ...(alignment.isUnmatched ? [UNMATCHED_REMARK] : []),
+    ...rowRemarks(alignment, leastPairs),
+    ...(count > 0 ? [`${lost} (${counted(count, "value")}).`] : []),
   ];
 }

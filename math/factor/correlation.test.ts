@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { hasHermes, runOnHermes } from "@/scripts/hermes";
 import { assertProperty } from "@/testing/assertions";

@@ -17,6 +17,7 @@ import { SectionTabs } from "@/shared/components/section-tabs";
 import { TextButton } from "@/shared/components/text-button";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
+import { CorrelationLine } from "./correlation-line";
 import { OpenSection, type Section, SECTIONS } from "./open-section";
 import { SectionScroll } from "./section-scroll";
 import { SettingsLine } from "./settings-line";
@@ -40,6 +41,7 @@ export function FactorizationPage({
   const exports = useStudyExports(record, work);
   const { runAction, problem } = useAsyncAction();
   const showsStudy = section !== "Matrix";
+  const needsMethod = !showsStudy || (!record.isFactorizable && work.problem !== undefined);
   return (
     <Page
       hasList
@@ -71,6 +73,9 @@ export function FactorizationPage({
           />
         )}
         <Banner tone="bad" text={work.problem} />
+        {(section === "Loadings" || needsMethod) && (
+          <CorrelationLine record={record} always={needsMethod} />
+        )}
         <OpenSection {...{ section, matrix, choices, work, exports }} />
         <SavedList rows={savedRows(useContentsByFolder(), record.id)} onOpen={useOpenSaved()} />
       </SectionScroll>

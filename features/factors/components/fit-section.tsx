@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { modelFit } from "@/domain/factors/model-fit";
-import type { FactorStudy } from "@/domain/factors/study";
+import { type FactorStudy, isPolychoric } from "@/domain/factors/study";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import { Card } from "@/shared/components/card";
 import { ThemedText } from "@/shared/components/themed-text";
@@ -23,7 +23,7 @@ export function FitSection({ record, study }: FitSectionProps): ReactElement {
           {line}
         </ThemedText>
         <ThemedText>{sentences.join(" ")}</ThemedText>
-        {study.settings.method !== "maximumLikelihood" && (
+        {study.settings.method !== "maximumLikelihood" && !isPolychoric(study) && (
           <ThemedText variant="small" color="secondary">
             Maximum likelihood also gives χ², RMSEA and TLI.
           </ThemedText>

@@ -1,18 +1,31 @@
 import { useCallback, useEffect, useState } from "react";
 
+import type { CorrelationOutcome } from "@/core/library/correlations";
 import { buildFreshMatrix } from "@/core/library/derived-samples";
 import { type StackParams, useStack } from "@/core/navigation";
 import type { Pace } from "@/core/pacing";
 import { useServices } from "@/core/state/services";
 import { usePacedJob } from "@/core/state/use-paced";
-import type { Consent } from "@/domain/tables/alignment";
+import { USUAL_CORRELATION } from "@/domain/records/correlation-method";
+import { type Consent, TooFewCompleteRows } from "@/domain/tables/alignment";
 
 export interface CorrelationRun {
   readonly progress: number;
   readonly problem: string | null;
   readonly consent: Consent | null;
   readonly agree: () => void;
+  /** Offered for a new matrix, where blanks cost rows. */
+  readonly goPairwise: (() => void) | null;
   readonly leave: () => void;
+}
+
+type Attempt = CorrelationOutcome & { readonly shortage?: string };
+
+function asShortage(error: unknown): Attempt {
+  if (error instanceof TooFewCompleteRows) {
+    return { shortage: error.message };
+  }
+  throw error;
 }
 
 /** Starts at once unless the pairing needs the user's consent. Leaving the screen cancels it. */
@@ -20,10 +33,13 @@ export function useCorrelation(params: StackParams["Correlation"]): CorrelationR
   const { library, session } = useServices();
   const stack = useStack();
   const [request, setRequest] = useState({ ...params, agreed: false });
-  const { progress, problem, value } = usePacedJob(
-    useCallback((pace: Pace) => buildFreshMatrix(library, request, pace), [library, request]),
+  const { progress, problem, value } = usePacedJob<Attempt>(
+    useCallback(
+      (pace: Pace) => buildFreshMatrix(library, request, pace).catch(asShortage),
+      [library, request],
+    ),
   );
-  const matrixId = value?.matrixId;
+  const { matrixId, consent, shortage } = value ?? {};
 
   useEffect(() => {
     if (matrixId && matrixId === request.matrixId) {
@@ -42,9 +58,13 @@ export function useCorrelation(params: StackParams["Correlation"]): CorrelationR
 
   return {
     progress: progress ?? 1,
-    problem: problem ?? null,
-    consent: value?.consent ?? null,
-    agree: () => setRequest({ ...params, agreed: true }),
+    problem: problem ?? shortage ?? null,
+    consent: consent ?? null,
+    agree: () => setRequest({ ...request, agreed: true }),
+    goPairwise:
+      !params.matrixId && (shortage || consent?.dropsRows)
+        ? () => setRequest({ ...request, method: { ...USUAL_CORRELATION, pairwise: true } })
+        : null,
     leave: stack.goBack,
   };
 }

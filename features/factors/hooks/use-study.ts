@@ -36,7 +36,7 @@ export function useStudy(
   { record, content }: StoredMatrix,
   settings: FactorSettings,
 ): StudyProgress {
-  const { name, n, origin, remarks, pairedByPosition } = record;
+  const { name, n, origin, correlation, remarks, pairedByPosition } = record;
   const { method, rotation, factors, kaiser, leftOut } = settings;
   const variables = useMemo(() => keptVariables(content, leftOut), [content, leftOut]);
   const examining = usePaced(
@@ -57,12 +57,12 @@ export function useStudy(
       examination && !isUnavailable(examination)
         ? {
             ...examination,
-            facts: { name, n, origin, remarks, pairedByPosition },
+            facts: { name, n, origin, correlation, remarks, pairedByPosition },
             variables,
             counts,
           }
         : null,
-    [examination, name, n, origin, remarks, pairedByPosition, variables, counts],
+    [examination, name, n, origin, correlation, remarks, pairedByPosition, variables, counts],
   );
   const study = useMemo(
     () =>
@@ -77,7 +77,7 @@ export function useStudy(
     progress: solving.progress ?? examining.progress,
     problem:
       solution && isUnavailable(solution)
-        ? unfactorableMessage(solution, variables)
+        ? unfactorableMessage(solution, variables, correlation)
         : (solving.problem ?? examining.problem),
   };
 }

@@ -10,13 +10,16 @@ import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
 
 export function CorrelationScreen({ route: { params } }: ScreenProps<"Correlation">): ReactElement {
-  const { progress, problem, consent, agree, leave } = useCorrelation(params);
+  const { progress, problem, consent, agree, goPairwise, leave } = useCorrelation(params);
   return (
     <Page title="Correlation" subtitle={counted(params.sampleIds.length, "sample")}>
       <Card>
         <Banner tone="bad" text={problem} />
         <Banner tone="caution" text={consent?.question} />
         {consent && <PillButton label={consent.answer} onPress={agree} />}
+        {goPairwise && (
+          <PillButton variant="outlined" label="Correlate pairwise" onPress={goPairwise} />
+        )}
         {!problem && !consent && <ProgressBar label="Correlating" share={progress} />}
         <PillButton
           variant="outlined"
