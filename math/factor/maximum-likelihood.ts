@@ -88,6 +88,7 @@ function* descend(
     if (found) {
       return found;
     }
+    yield iterations / ITERATION_CAP;
     const tried = evaluate(next);
     const isLower = tried.discrepancy <= at.discrepancy + ROUNDING * (1 + at.discrepancy);
     at = isLower ? tried : at;
