@@ -11,6 +11,7 @@ import { AnalysisScreen } from "@/features/analysis/screens/analysis-screen";
 import { ComparisonScreen } from "@/features/analysis/screens/comparison-screen";
 import { FitScreen } from "@/features/analysis/screens/fit-screen";
 import { GroupsScreen } from "@/features/analysis/screens/groups-screen";
+import { RelatedScreen } from "@/features/analysis/screens/related-screen";
 import { ScaleScreen } from "@/features/analysis/screens/scale-screen";
 import { SummaryScreen } from "@/features/analysis/screens/summary-screen";
 import { ValuesScreen } from "@/features/analysis/screens/values-screen";
@@ -81,6 +82,7 @@ export function Navigators(): ReactElement {
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="Groups" component={GroupsScreen} />
         <Stack.Screen name="Scale" component={ScaleScreen} />
+        <Stack.Screen name="Related" component={RelatedScreen} />
         <Stack.Screen name="Fit" component={FitScreen} />
         <Stack.Screen name="CsvPreview" component={CsvPreviewScreen} />
         <Stack.Screen name="Correlation" component={CorrelationScreen} />

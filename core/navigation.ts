@@ -25,6 +25,8 @@ export type StackParams = {
   /** One sample by a column of its table, or several samples as the groups. */
   Groups: { sampleIds: readonly string[] };
   Scale: { name?: string; items: { sampleId: string; reversed: boolean }[] };
+  /** x, then y. `matrixR` is the cell that was tapped, and `builtMatrixId` their new matrix. */
+  Related: { sampleIds: readonly string[]; matrixR?: number; builtMatrixId?: string };
   Fit: { sampleId: string };
   CsvPreview: { target: "samples" | "matrix" };
   /** With a `matrixId`, that matrix is built again. */

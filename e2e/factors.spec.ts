@@ -76,6 +76,7 @@ test("gaps are aligned once the user agrees, and editing a sample makes the fact
     "Select all",
     "Build correlation matrix",
     "Use the 4 complete rows",
+    "Open the matrix",
   );
   await expect(user.text("4 of the 6 rows are complete.")).toBeVisible();
   await user.saveResult();
@@ -192,7 +193,7 @@ test("a matrix paired by position says so, and its export imports back unchanged
     await user.createSample(name, values);
     await user.tap("Back");
   }
-  await user.tap("Select", "Select all", "Build correlation matrix");
+  await user.tap("Select", "Select all", "Build correlation matrix", "Open the matrix");
   await expect(user.text("n = 4 · paired by position")).toBeVisible();
   const exported = async () => {
     await user.tab("Matrix");

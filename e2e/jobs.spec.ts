@@ -65,6 +65,7 @@ test("with no request: a stale matrix's scree chart leaves marked as stale", asy
 }) => {
   await user.openCsv("x.csv", "a,b\n1,2\n3,7\n4,4\n8,9");
   await user.tap("Import 2 samples", "Select", "Select all", "Build correlation matrix");
+  await user.tap("Open the matrix");
   await expect(user.button("Save result")).toBeVisible();
   const name = await page.getByRole("heading").first().textContent();
   await user.tap("Back");

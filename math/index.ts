@@ -105,3 +105,14 @@ export {
   type Reliability,
   reliability,
 } from "./scale/reliability";
+export {
+  type CorrelationTest,
+  correlationTest,
+  lineAt,
+  type LineFit,
+  lineFitSteps,
+  prediction,
+  type Relation,
+  relation,
+  relationOf,
+} from "./inference/relation";

@@ -12,6 +12,7 @@ import { intervalPlotSchema } from "./interval-layout";
 import { plotChart } from "./plot-chart";
 import { qqPlot } from "./qq-plot";
 import { runPlot, runPlotSchema } from "./run-plot";
+import { scatterPlot, scatterPlotSchema } from "./scatter-plot";
 import { screePlot, screePlotSchema } from "./scree-plot";
 import type { Chart } from "./svg-canvas";
 
@@ -28,6 +29,7 @@ export const chartSpecSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("qq"), mean: z.number(), sd: z.number(), points }),
   boxPlotSchema,
   runPlotSchema,
+  scatterPlotSchema,
   screePlotSchema,
   factorDiagramSchema,
 ]);
@@ -42,6 +44,7 @@ export const CHART_TITLES: Record<ChartSpec["kind"], string> = {
   qq: "Normal Q-Q plot",
   box: "Box plot",
   run: "Run chart",
+  scatter: "Scatter plot",
   scree: "Scree chart",
   factorDiagram: "Factor diagram",
 };
@@ -62,6 +65,8 @@ export function chartOf(spec: ChartSpec): Chart {
       return boxChart(spec);
     case "run":
       return plotChart(runPlot(spec));
+    case "scatter":
+      return plotChart(scatterPlot(spec));
     case "scree":
       return plotChart(screePlot(spec));
     case "factorDiagram":

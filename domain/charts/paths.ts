@@ -45,3 +45,9 @@ export function barOutlines(edges: readonly number[], heights: readonly number[]
     [edges[i + 1], 0],
   ]);
 }
+
+/** A circle in pixels. Hundreds of them in one path draw far faster than as many elements. */
+export function disc([x, y]: Point, radius: number): string {
+  const r = Math.round(radius * 10) / 10;
+  return `M${(x - r).toFixed(1)} ${y.toFixed(1)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+}

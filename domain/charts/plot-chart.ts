@@ -1,6 +1,6 @@
 import { linearScale, originOf, placedTicks, type Span, titleFrom } from "./axis";
 import { AXIS_HEIGHT, drawBottomAxis } from "./bottom-axis";
-import { areaUpTo, barOutlines, polyline, type Projection, sampled } from "./paths";
+import { areaUpTo, barOutlines, disc, polyline, type Projection, sampled } from "./paths";
 import type { PlotData, Series } from "./plot-data";
 import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
 
@@ -50,13 +50,17 @@ function drawLegend(canvas: SvgCanvas, series: readonly Series[], top: number): 
   return y;
 }
 
+function drawDots(canvas: SvgCanvas, { dots = [] }: PlotData, { toX, toY }: Frame): void {
+  const discs = dots.map(([x, y, radius]) => disc([toX(x), toY(y)], radius));
+  canvas.path(discs.join(""), { fill: "accent", opacity: 0.75 });
+}
+
 function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
   const { span, bottom = 0, top, whole = "", bars, series } = plot;
-  const smallestStep = whole.includes("y") ? 1 : 0;
   const origin = originOf([bottom, top]);
   const ticks = placedTicks(
     { span: [bottom, top], pixels: [FLOOR, CEILING], origin },
-    { room: () => 24, smallestStep },
+    { room: () => 24, smallestStep: whole.includes("y") ? 1 : 0 },
   );
   const left = Math.max(...ticks.map(({ label }) => labelWidth(label))) + 6;
   const pixels: Span = [left, canvas.width - 4];
@@ -71,6 +75,7 @@ function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
     const outlines = barOutlines(bars.edges, bars.counts).map((bar) => polyline(bar, frame));
     canvas.path(outlines.join(""), { fill: "accentTint", stroke: "accent", width: 0.75 });
   }
+  drawDots(canvas, plot, frame);
   series.forEach((one) => drawSeries(canvas, one, frame));
   drawBottomAxis(canvas, {
     span,

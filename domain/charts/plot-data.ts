@@ -27,6 +27,8 @@ export interface PlotData {
   /** The axis that counts things, and so has whole ticks only. */
   readonly whole?: "x" | "y" | "xy";
   readonly bars?: { readonly edges: readonly number[]; readonly counts: readonly number[] };
+  /** Under the series. The radius is in pixels. */
+  readonly dots?: readonly (readonly [x: number, y: number, radius: number])[];
   readonly series: readonly Series[];
 }
 

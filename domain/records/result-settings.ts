@@ -10,6 +10,7 @@ export const resultKindSchema = z.enum([
   "factorization",
   "comparison",
   "groups",
+  "relation",
   "sampleSize",
   "scale",
 ]);
@@ -55,6 +56,7 @@ export const resultSettingsSchema = z
     alternative: alternativeSchema,
     paired: z.boolean(),
     margin: z.number(),
+    predictAt: z.number(),
     ...factorModelSchema.shape,
   })
   .partial();

@@ -17,7 +17,7 @@ import { firstRefused, type RefusedField } from "@/shared/forms/number-input";
 import { type IntervalView, useInterval } from "./use-interval";
 import { type TestView, useTest } from "./use-test";
 
-export type Design = "paired" | "independent";
+export type Design = "paired" | "independent" | "related";
 
 const NO_ROWS: readonly number[] = [];
 
@@ -35,6 +35,8 @@ interface Comparison {
 export interface ComparisonView extends Comparison {
   /** The first less the second. */
   readonly samples: readonly SampleRecord[];
+  /** The oldest first, however they are swapped. */
+  readonly ids: readonly string[];
   /** Null until the user has said which it is: a wrong guess would give a wrong interval. */
   readonly design: Design | null;
   readonly setDesign: (design: Design) => void;
@@ -98,7 +100,7 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
   const [excludedRows, setExcludedRows] = useChoice(subject, `excluded pairs ${edition}`, NO_ROWS);
   const outcome = useMemo<Comparison>(
     () =>
-      loaded && design
+      loaded && design && design !== "related"
         ? compare(swapped ? [...loaded].reverse() : loaded, { design, agreedTo, excludedRows })
         : {},
     [loaded, design, swapped, agreedTo, excludedRows],
@@ -109,6 +111,7 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
     problem,
     ...outcome,
     samples: swapped ? [...records].reverse() : records,
+    ids: chosen.map(({ id }) => id),
     design,
     setDesign,
     swap: () => setSwapped(!swapped),

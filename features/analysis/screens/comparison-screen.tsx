@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ScreenProps } from "@/core/navigation";
@@ -6,9 +6,14 @@ import { DifferenceCard } from "@/features/analysis/components/difference-card";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { IntervalCard } from "@/features/analysis/components/interval-card";
 import { OutlierActions } from "@/features/analysis/components/outlier-actions";
+import { RelatedPage } from "@/features/analysis/components/related-page";
 import { ResultBar } from "@/features/analysis/components/result-bar";
 import { TestForm } from "@/features/analysis/components/test-form";
-import { type Design, useComparison } from "@/features/analysis/hooks/use-comparison";
+import {
+  type ComparisonView,
+  type Design,
+  useComparison,
+} from "@/features/analysis/hooks/use-comparison";
 import type { IntervalView } from "@/features/analysis/hooks/use-interval";
 import type { TestView } from "@/features/analysis/hooks/use-test";
 import { isUnavailable } from "@/math";
@@ -20,7 +25,7 @@ import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { layout } from "@/shared/theme/sizes";
 
-const DESIGN_NAMES = { paired: "Paired", independent: "Independent" };
+const DESIGN_NAMES = { paired: "Paired", independent: "Independent", related: "Related" };
 
 /** The interval, with the test's conclusion at the head of the line that is copied. */
 function ledBy(test: TestView, interval: IntervalView): IntervalView {
@@ -33,6 +38,28 @@ function ledBy(test: TestView, interval: IntervalView): IntervalView {
 
 export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison">): ReactElement {
   const view = useComparison(params.sampleIds);
+  const { design } = view;
+  const designs = (
+    <ChoiceChips<Design | null>
+      hideLabel
+      label="Design"
+      options={["paired", "independent", "related"]}
+      nameOf={(option) => DESIGN_NAMES[option ?? "paired"]}
+      value={design}
+      onChange={(option) => option && view.setDesign(option)}
+    />
+  );
+  return design === "related" ? (
+    <RelatedPage sampleIds={view.ids}>{designs}</RelatedPage>
+  ) : (
+    <DifferencePage view={view}>{designs}</DifferencePage>
+  );
+}
+
+function DifferencePage({
+  view,
+  children,
+}: PropsWithChildren<{ readonly view: ComparisonView }>): ReactElement {
   const { samples, design, consent, study, report, refused } = view;
   const [first, second] = samples.map(({ name }) => name);
   return (
@@ -53,17 +80,11 @@ export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison"
           </View>
           <TextButton label="Swap" onPress={view.swap} />
         </View>
-        <ChoiceChips<Design | null>
-          hideLabel
-          label="Design"
-          options={["paired", "independent"]}
-          nameOf={(option) => DESIGN_NAMES[option ?? "paired"]}
-          value={design}
-          onChange={(option) => option && view.setDesign(option)}
-        />
+        {children}
         {design === null && (
           <ThemedText color="secondary">
             Paired: each row is one subject, measured twice. Independent: two separate groups.
+            Related: whether one rises with the other.
           </ThemedText>
         )}
         <Banner tone="bad" text={view.problem} />

@@ -46,7 +46,7 @@ export function OpenSection({
     Count: examined && <CountSection {...{ record, examined, counting, choices }} />,
     Suitability: examined && <SuitabilitySection record={record} examined={examined} />,
     Fit: study && <FitSection record={record} study={study} />,
-    Matrix: <MatrixSection record={record} content={content} />,
+    Matrix: <MatrixSection record={record} content={content} study={study} />,
   };
   return (
     sections[section] ??

@@ -50,7 +50,9 @@ export function useCorrelation(params: StackParams["Correlation"]): CorrelationR
         index: 1,
         routes: [
           { name: "Tabs", params: { screen: "Factors" } },
-          { name: "Factorization", params: { matrixId } },
+          request.sampleIds.length === 2
+            ? { name: "Related", params: { sampleIds: request.sampleIds, builtMatrixId: matrixId } }
+            : { name: "Factorization", params: { matrixId } },
         ],
       });
     }

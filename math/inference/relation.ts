@@ -1,0 +1,212 @@
+import { upperTail } from "../distributions/distribution";
+import { runToEnd } from "../steps";
+import {
+  isUnavailable,
+  NOT_FINITE,
+  OUT_OF_RANGE,
+  type Outcome,
+  TOO_FEW,
+  ZERO_VARIANCE,
+} from "../unavailable";
+import { confidenceFault, criticalMultiple } from "./confidence";
+import type { Interval } from "./intervals";
+
+type Pair = readonly [x: ArrayLike<number>, y: ArrayLike<number>];
+
+/** Residuals with less than this share of y's squares are the rounding of an exact line. */
+const EXACT_SHARE = 1e-26;
+
+/** The mean is `min + rise`, kept in two parts so that data far from zero lose no digits. */
+export interface Variable {
+  readonly min: number;
+  readonly max: number;
+  readonly rise: number;
+}
+
+/** All of a least-squares line that takes a pass over the values. */
+export interface LineFit {
+  readonly n: number;
+  readonly x: Variable;
+  readonly y: Variable;
+  readonly r: number;
+  readonly slope: number;
+  readonly slopeError: number;
+  readonly residualSd: number;
+}
+
+export interface CorrelationTest extends Interval {
+  readonly r: number;
+  readonly p: number;
+}
+
+export interface Relation extends CorrelationTest {
+  readonly intercept: number;
+  readonly slope: number;
+  readonly slopeLower: number;
+  readonly slopeUpper: number;
+}
+
+/** With its deviations from the mean, in units of its range, whose squares cannot overflow. */
+function centred(
+  values: ArrayLike<number>,
+): Outcome<{ variable: Variable; deviations: Float64Array }> {
+  const n = values.length;
+  const [min, max] = rangeOf(values);
+  const range = max - min;
+  if (!(range > 0 && range < Infinity)) {
+    return range === 0
+      ? ZERO_VARIANCE
+      : Number.isFinite(min) && Number.isFinite(max)
+        ? OUT_OF_RANGE
+        : NOT_FINITE;
+  }
+  const deviations = new Float64Array(n);
+  let sum = 0;
+  for (let i = 0; i < n; i++) {
+    sum += deviations[i] = (values[i] - min) / range;
+  }
+  const mean = sum / n;
+  for (let i = 0; i < n; i++) {
+    deviations[i] -= mean;
+  }
+  return { variable: { min, max, rise: mean * range }, deviations };
+}
+
+function rangeOf(values: ArrayLike<number>): [number, number] {
+  let min = Infinity;
+  let max = -Infinity;
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i];
+    if (value !== value) {
+      return [NaN, NaN];
+    }
+    min = value < min ? value : min;
+    max = value > max ? value : max;
+  }
+  return [min, max];
+}
+
+function dot(a: Float64Array, b: Float64Array): number {
+  let sum = 0;
+  for (let i = 0, n = a.length; i < n; i++) {
+    sum += a[i] * b[i];
+  }
+  return sum;
+}
+
+/** The residuals are summed one by one, since 1 − r² loses its digits near an exact line. */
+function leastSquares(u: Float64Array, v: Float64Array): Omit<LineFit, "x" | "y"> {
+  const n = u.length;
+  const [uu, vv, uv] = [dot(u, u), dot(v, v), dot(u, v)];
+  const slope = uv / uu;
+  let squares = 0;
+  for (let i = 0; i < n; i++) {
+    const residual = v[i] - slope * u[i];
+    squares += residual * residual;
+  }
+  const isExact = squares <= EXACT_SHARE * vv;
+  const residualSd = isExact ? 0 : Math.sqrt(squares / (n - 2));
+  const r = isExact ? Math.sign(uv) : Math.max(-1, Math.min(1, uv / Math.sqrt(uu * vv)));
+  return { n, r, slope, slopeError: residualSd / Math.sqrt(uu), residualSd };
+}
+
+export function* lineFitSteps([xs, ys]: Pair): Generator<number, Outcome<LineFit>> {
+  if (xs.length !== ys.length || xs.length < 3) {
+    return xs.length === ys.length ? TOO_FEW : { unavailable: "unequal lengths" };
+  }
+  const u = centred(xs);
+  yield 1 / 3;
+  const v = centred(ys);
+  yield 2 / 3;
+  if (isUnavailable(u)) {
+    return u;
+  }
+  if (isUnavailable(v)) {
+    return v;
+  }
+  const [x, y] = [u.variable, v.variable];
+  const { n, r, slope, slopeError, residualSd } = leastSquares(u.deviations, v.deviations);
+  const unit = (y.max - y.min) / (x.max - x.min);
+  return unit > 1e-300 && unit < 1e300
+    ? {
+        n,
+        x,
+        y,
+        r,
+        slope: slope * unit,
+        slopeError: slopeError * unit,
+        residualSd: residualSd * (y.max - y.min),
+      }
+    : OUT_OF_RANGE;
+}
+
+const twoSidedP = (t: number, df: number): number =>
+  Number.isFinite(t) ? 2 * upperTail({ kind: "t", df }, Math.abs(t)) : 0;
+
+/** Fisher's interval for Pearson's r, and the t test of ρ = 0. Three pairs allow every ρ. */
+export function correlationTest(
+  r: number,
+  n: number,
+  confidence: number,
+): Outcome<CorrelationTest> {
+  const fault = confidenceFault(confidence, "twoSided") ?? (n < 3 ? TOO_FEW : null);
+  if (fault) {
+    return fault;
+  }
+  const margin = criticalMultiple(Infinity, confidence, "twoSided") / Math.sqrt(n - 3);
+  const limit = (sign: number): number =>
+    n === 3 ? sign : Math.tanh(Math.atanh(r) + sign * margin);
+  const t = r * Math.sqrt((n - 2) / ((1 - r) * (1 + r)));
+  return { r, lower: limit(-1), upper: limit(1), p: twoSidedP(t, n - 2) };
+}
+
+const distanceFromMean = ({ min, rise }: Variable, value: number): number => value - min - rise;
+
+export function lineAt({ x, y, slope }: LineFit, at: number): number {
+  return y.min + (y.rise + slope * distanceFromMean(x, at));
+}
+
+export function relationOf(fit: LineFit, confidence: number): Outcome<Relation> {
+  const { n, r, slope, slopeError } = fit;
+  const test = correlationTest(r, n, confidence);
+  if (isUnavailable(test)) {
+    return test;
+  }
+  const margin = criticalMultiple(n - 2, confidence, "twoSided") * slopeError;
+  const intercept = lineAt(fit, 0);
+  return Number.isFinite(Math.abs(intercept) + Math.abs(slope) + margin)
+    ? {
+        ...test,
+        p: twoSidedP(slope / slopeError, n - 2),
+        intercept,
+        slope,
+        slopeLower: slope - margin,
+        slopeUpper: slope + margin,
+      }
+    : OUT_OF_RANGE;
+}
+
+/** Pearson's r and the least-squares line of y on x, with their intervals. */
+export function relation(pair: Pair, confidence: number): Outcome<Relation> {
+  const fit = runToEnd(lineFitSteps(pair));
+  return isUnavailable(fit) ? fit : relationOf(fit, confidence);
+}
+
+/** The line's height at this x, and the interval for one new y there. */
+export function prediction(
+  fit: LineFit,
+  at: number,
+  confidence: number,
+): Outcome<Interval & { value: number; margin: number }> {
+  const fault = confidenceFault(confidence, "twoSided");
+  if (fault) {
+    return fault;
+  }
+  const { n, x, residualSd, slopeError } = fit;
+  const value = lineAt(fit, at);
+  const error = Math.hypot(residualSd * Math.sqrt(1 + 1 / n), slopeError * distanceFromMean(x, at));
+  const margin = criticalMultiple(n - 2, confidence, "twoSided") * error;
+  return Number.isFinite(Math.abs(value) + margin)
+    ? { value, margin, lower: value - margin, upper: value + margin }
+    : OUT_OF_RANGE;
+}
