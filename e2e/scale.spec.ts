@@ -66,12 +66,14 @@ test("items and their range can be changed, and changed back", async ({ user, pa
   await expect(user.text("A scale has 2 to 30 items.")).toBeVisible();
   await expect(user.button("Save as a sample")).toBeDisabled();
   await user.tap("Put back Worried", "Add items");
-  await page.getByRole("checkbox", { name: "Age" }).click();
+  await page.getByRole("checkbox", { name: "Age" }).dblclick();
+  await expect(user.text(/^3 items$/)).toBeVisible();
   await expect(user.text("Tense has 1 to 5, and Age has 21 to 60")).toBeVisible();
   await user.tap("Leave out Age");
   await page.getByRole("checkbox", { name: "Calm" }).click();
   await expect(user.card("Calm")).toContainText("Runs against the rest");
-  await user.tap("Reverse Calm", "Answer range");
+  await user.button("Reverse it").dblclick();
+  await user.tap("Unreverse Calm", "Reverse Calm", "Answer range");
   await user.fill({ "Highest answer": "4" });
   await expect(user.text("“Tense” has 5 in row 5, outside the answer range 1 to 4")).toBeVisible();
   await user.fill({ "Highest answer": "7" });

@@ -111,8 +111,7 @@ export function ScaleItemsCard({ items, view, samples }: ScaleItemsCardProps): R
         problem={firstRefused([lowest, highest])?.reason}
       >
         <ThemedText variant="small" color="secondary">
-          A reversed answer is the lowest plus the highest, less the answer. Type the ends if no one
-          chose them.
+          A reversed answer is the lowest plus the highest, less the answer. Type the questionnaire’s ends if no one gave those answers.
         </ThemedText>
         <LabeledInput {...lowest.props} placeholder="From the answers" />
         <LabeledInput {...highest.props} placeholder="From the answers" />

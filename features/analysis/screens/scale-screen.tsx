@@ -20,6 +20,7 @@ import { Card } from "@/shared/components/card";
 import { LabelValueRow } from "@/shared/components/label-value-row";
 import { PillButton } from "@/shared/components/pill-button";
 import { StatTile } from "@/shared/components/stat-tile";
+import { useShieldedScene } from "@/shared/components/tap-shield";
 import { Withheld } from "@/shared/forms/withheld";
 
 interface ReliabilityProps {
@@ -57,13 +58,16 @@ export function ScaleScreen({ route: { params } }: ScreenProps<"Scale">): ReactE
   const all = useActiveFolder().contents?.samples ?? [];
   const name = params.name ?? "Scale";
   const items = useScaleItems(params.items);
+  // A change of the items moves other buttons under the finger.
+  useShieldedScene(JSON.stringify(items.listed));
   const view = useScale(items.used, params.name);
   const { study, result } = view;
   const recordsOf = (some: typeof items.used): typeof all =>
     some.flatMap(({ sampleId }) => all.find(({ id }) => id === sampleId) ?? []);
   const used = recordsOf(items.used);
-  const tableIds = recordsOf(items.listed).map((record) => record.tableId);
-  const tableId = commonTableId(used);
+  const listed = recordsOf(items.listed);
+  const tableIds = listed.map((record) => record.tableId);
+  const tableId = commonTableId(listed) ?? commonTableId(used);
   const reversedCount = items.used.filter(({ reversed }) => reversed).length;
   const range = study ? ` on ${rangeText(study.range)}` : "";
   const reverseOpposed = (): void =>
@@ -85,10 +89,10 @@ export function ScaleScreen({ route: { params } }: ScreenProps<"Scale">): ReactE
       }
     >
       <Card lead>
+        <LevelChips />
         <Withheld because={view.noResult}>
           {result && <Reliability result={result} onReverseOpposed={reverseOpposed} />}
         </Withheld>
-        <LevelChips />
       </Card>
       <ScaleItemsCard
         items={items}
