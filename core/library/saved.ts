@@ -30,6 +30,14 @@ function savedCopy<Saved extends SavedRecord>(
   return saved.find((one) => one.digest === digest && sameValues(sourceIdsOf(one), sourceIds));
 }
 
+export function savedResult(
+  { results }: FolderContents,
+  report: Report,
+  sourceIds: readonly string[],
+): ResultRecord | undefined {
+  return savedCopy(results, digestOf(report), sourceIds);
+}
+
 /** Whether saving this would change nothing. */
 export function isSaved(
   contents: FolderContents | null,

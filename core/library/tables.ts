@@ -146,9 +146,11 @@ export function renameLabel(
     const taken = namesOf(contents.samples);
     const samples = contents.samples.map((sample): SampleRecord => {
       const { derived } = sample;
-      const isSplit =
-        derived?.recipe.kind === "group" && derived.recipe.groupsId === address.groupsId;
-      if (!isSplit || derived.recipe.label !== change.label) {
+      if (
+        derived?.recipe.kind !== "group" ||
+        derived.recipe.groupsId !== address.groupsId ||
+        derived.recipe.label !== change.label
+      ) {
         return sample;
       }
       const wanted = sample.name.replace(`${change.label})`, () => `${label})`);

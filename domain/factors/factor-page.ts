@@ -6,6 +6,7 @@ import { isUnavailable } from "@/math";
 import { diagramSpec, screeSpec } from "./charts";
 import { countAdvice, countsTable } from "./counts";
 import { solutionWarnings } from "./factor-report";
+import type { ScaleReliabilities } from "./factor-scales";
 import { type LoadingsView, loadingsView, MARK_SIGNS, salientFrom } from "./loadings";
 import { appliedRotation, isOblique, METHODS } from "./methods";
 import { modelFit } from "./model-fit";
@@ -82,6 +83,11 @@ function correlationSections(study: FactorStudy, { columns }: LoadingsView): Pag
   return [{ heading: `${unit} correlations`, isJournal: true, tables: [table] }];
 }
 
+function scalesSection({ table, notes }: ScaleReliabilities): PageSection {
+  const shown = showTable({ ...table, caption: "" }, DECIMALS);
+  return { heading: table.caption, isJournal: true, tables: [shown], notes: [notes.join(" ")] };
+}
+
 function checkSections(study: FactorStudy): PageSection[] {
   const shown = (table: Table): ShownTable => showTable(table, DECIMALS);
   const { verdict, reasons, overall } = suitability(study);
@@ -104,7 +110,7 @@ function checkSections(study: FactorStudy): PageSection[] {
 }
 
 /** The pages to hand in. As journals ask, no loading is hidden. */
-export function factorPage(study: FactorStudy): ReportPage {
+export function factorPage(study: FactorStudy, scales?: ScaleReliabilities | null): ReportPage {
   const { facts, variables } = study;
   const view = loadingsView(study);
   return {
@@ -122,6 +128,7 @@ export function factorPage(study: FactorStudy): ReportPage {
     sections: [
       loadingsSection(study, view),
       ...correlationSections(study, view),
+      ...(scales ? [scalesSection(scales)] : []),
       ...checkSections(study),
       { heading: "Charts", isJournal: true, charts: [screeSpec(study), diagramSpec(study)] },
     ],

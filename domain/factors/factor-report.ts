@@ -5,6 +5,7 @@ import { countCell, fixedCell, type Report } from "@/domain/reports/report";
 
 import { diagramSpec, screeSpec } from "./charts";
 import { eigenvaluesAboveOne, arrivedCounts, countsTable } from "./counts";
+import type { ScaleReliabilities } from "./factor-scales";
 import { appliedRotation, isOblique, METHODS, ROTATIONS } from "./methods";
 import { modelFit } from "./model-fit";
 import { factorCount, type FactorStudy, isPolychoric, type MatrixStudy } from "./study";
@@ -119,9 +120,19 @@ export function factorReport(study: FactorStudy): Report {
   };
 }
 
-/** The result to export, share or print: the saved one, and the counts once they have arrived. */
-export function exportedFactorReport(study: FactorStudy): Report {
-  const report = factorReport(study);
+/** The result to export, share or print: the saved one, its scales, and the counts once they are there. */
+export function exportedFactorReport(
+  study: FactorStudy,
+  scales?: ScaleReliabilities | null,
+): Report {
+  const saved = factorReport(study);
+  const report = scales
+    ? {
+        ...saved,
+        tables: [...saved.tables, scales.table],
+        notes: [...saved.notes, ...scales.notes],
+      }
+    : saved;
   const counts = arrivedCounts(study);
   if (!counts) {
     return report;

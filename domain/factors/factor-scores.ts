@@ -1,9 +1,10 @@
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
-import type { MatrixRecord } from "@/domain/records/index-records";
+import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 import type { FactorRecipe } from "@/domain/records/recipe";
 import { Refusal } from "@/domain/refusal";
+import { sameValues } from "@/domain/same-values";
 import { alignSamples, completeValues } from "@/domain/tables/alignment";
 import type { SampleColumn } from "@/domain/tables/column";
 import { congruence, isUnavailable, scoreWeights, summarize } from "@/math";
@@ -25,16 +26,38 @@ export function scoreRecipes(
   study: FactorStudy,
 ): { name: string; recipe: FactorRecipe }[] {
   const { method, rotation, kaiser } = study.settings;
-  return factorLabels(study).map(({ code, name }, factor) => ({
+  const recipes = factorLabels(study).map(({ code, name }, factor) => ({
     name: `${name || code} score`,
     recipe: {
-      kind: "factor",
+      kind: "factor" as const,
       matrixId: record.id,
       sampleIds: study.variables.places.map((place) => record.sourceSampleIds[place]),
       model: { method, rotation, kaiser, factors: factorCount(study) },
       loadings: study.solution.loadings.map((row) => row[factor]),
     },
   }));
+  return recipes.filter(({ recipe }) => recipe.loadings.some((loading) => loading !== 0));
+}
+
+/** The sample that already holds this factor's scores, stale or not. */
+export function savedScores(
+  samples: readonly SampleRecord[],
+  wanted: FactorRecipe,
+): SampleRecord | undefined {
+  const setup = ({ matrixId, sampleIds, model }: FactorRecipe): unknown[] => [
+    matrixId,
+    model.method,
+    model.rotation,
+    model.factors,
+    model.kaiser,
+    ...sampleIds,
+  ];
+  return samples.find(
+    ({ derived }) =>
+      derived?.recipe.kind === "factor" &&
+      sameValues(setup(derived.recipe), setup(wanted)) &&
+      Math.abs(congruence(derived.recipe.loadings, wanted.loadings)) >= SAME_FACTOR,
+  );
 }
 
 /** It names the factor by its strongest variable, since its number can change. */

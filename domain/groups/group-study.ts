@@ -12,6 +12,8 @@ import { isUnavailable, summarize, type Summary } from "@/math";
 
 import type { Grouping } from "./groupings";
 
+export const GROUPED_BY = "Grouped by";
+
 export interface Group {
   /** As its column has it. */
   readonly label: string;
@@ -109,7 +111,7 @@ export function* studyByColumn({ samples, groups: [column] }: Columns): Steps<Gr
     records: [sample.record, record],
     sources: [
       { label: "Sample", name: sample.record.name },
-      { label: "Grouped by", name: record.name },
+      { label: GROUPED_BY, name: record.name },
     ],
     groups,
     excluded: excludedOf(samples),

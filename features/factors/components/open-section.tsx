@@ -11,6 +11,7 @@ import { DiagramSection } from "./diagram-section";
 import { FitSection } from "./fit-section";
 import { LoadingsSection } from "./loadings-section";
 import { MatrixSection } from "./matrix-section";
+import { ScalesCard } from "./scales-card";
 import { SuitabilitySection } from "./suitability-section";
 import { WriteUpCard } from "./write-up-card";
 
@@ -39,6 +40,7 @@ export function OpenSection({
     Loadings: study && exports && (
       <>
         <LoadingsSection study={study} choose={choices.choose} />
+        <ScalesCard record={record} study={study} />
         <WriteUpCard study={study} exports={exports} />
       </>
     ),

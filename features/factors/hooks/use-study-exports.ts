@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { loadScaleReliabilities } from "@/core/library/factor-scales";
 import { isSaved, saveResult } from "@/core/library/saved";
 import { pacer } from "@/core/pacing";
 import { useActiveFolder, useIsStale, useServices } from "@/core/state/services";
@@ -41,8 +42,10 @@ export function useStudyExports(
     ...study,
     counts: await counting.finish(pacer()),
   });
+  const scales = (): ReturnType<typeof loadScaleReliabilities> =>
+    loadScaleReliabilities(library, record, study);
   const leaveBy = (way: keyof ExportActions) => async () =>
-    exportReport(exportedFactorReport(await whole()), stale)[way]?.();
+    exportReport(exportedFactorReport(await whole(), await scales()), stale)[way]?.();
   return {
     bar: {
       actions: { Export: leaveBy("Export"), Share: leaveBy("Share"), Print: leaveBy("Print") },
@@ -50,7 +53,7 @@ export function useStudyExports(
       save: () => saveResult(library, record.folderId, { report, sources: [record] }),
     },
     note: page.note,
-    sharePage: async () => page.share(factorPage(await whole())),
+    sharePage: async () => page.share(factorPage(await whole(), await scales())),
     copyParagraph: async () => {
       const text = [methodsParagraph(await whole()), ...(stale ? [STALE_NOTE] : [])].join(" ");
       await clipboard.write(text);

@@ -15,6 +15,7 @@ import { Page } from "@/shared/components/page";
 import { ThemedText } from "@/shared/components/themed-text";
 
 import { DeleteSavedButton } from "./delete-saved-button";
+import { RecomputeButton } from "./recompute-button";
 
 interface SavedPageProps {
   readonly record: ResultRecord | HistogramRecord;
@@ -35,6 +36,7 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
       footer={<ActionBar actions={actions} />}
     >
       {stale && <Banner tone="caution" text={STALE_NOTE} />}
+      {stale && "sources" in record && <RecomputeButton record={record} />}
       <Card compact>
         <ThemedText variant="small" color="secondary">
           {shown.subtitle}
