@@ -21,18 +21,14 @@ test("ratings with blanks are correlated pairwise, then rebuilt as polychoric", 
   await user.tap("From samples", "Select all", "Build correlation matrix", "Correlate pairwise");
   await expect(user.text("n = 225 · Pearson, pairwise")).toBeVisible();
   await expect(user.text("polychoric correlations are suggested")).toBeVisible();
-  //SHOT1
   await user.tap("Change the correlations");
   await user.choose("Polychoric");
   await user.choose("Complete rows");
-  //SHOT2
   await user.tap("Rebuild");
   await expect(user.text("n = 200 · Polychoric")).toBeVisible();
   await expect(page.getByText("are suggested")).toBeHidden();
   await user.tab("Suitability");
   await expect(user.card("Is the matrix suitable?")).toContainText("same rows’ Pearson");
-  //SHOT3
   await user.tab("Matrix");
   await expect(user.text("Polychoric, on complete rows.")).toBeVisible();
-  //SHOT4
 });
