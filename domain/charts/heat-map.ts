@@ -7,7 +7,7 @@ import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
 const TOP = 18;
 const LABEL_LINE = 12;
 const LARGEST_CELL = 56;
-const LONGEST_NAME = 9;
+const LONGEST_NAME = 12;
 
 export interface HeatMap extends Correlations {
   /** The places of the variables, in the order of the rows, and in blocks that lines divide. */
@@ -20,20 +20,21 @@ export interface HeatMapGrid {
   readonly cell: number;
   readonly side: number;
   readonly rowLabels: readonly string[];
+  readonly isNamed: boolean;
 }
 
 /** Rows are named while each has room for a line of text. Beyond that they are only numbered. */
 export function heatMapGrid({ varNames, blocks }: HeatMap, width: number): HeatMapGrid {
   const order = blocks.flat();
-  const gridWith = (rowLabels: string[]): HeatMapGrid => {
+  const gridWith = (rowLabels: string[], isNamed: boolean): HeatMapGrid => {
     const left = Math.max(...rowLabels.map(labelWidth)) + 4;
     const cell = Math.min(LARGEST_CELL, (width - left - 1) / order.length);
-    return { left, top: TOP, cell, side: cell * order.length, rowLabels };
+    return { left, top: TOP, cell, side: cell * order.length, rowLabels, isNamed };
   };
-  const named = gridWith(
-    order.map((place, i) => `${shorten(varNames[place], LONGEST_NAME)} ${i + 1}`),
-  );
-  return named.cell >= LABEL_LINE ? named : gridWith(order.map((_, i) => String(i + 1)));
+  const names = order.map((place, i) => `${shorten(varNames[place], LONGEST_NAME)} ${i + 1}`);
+  const numbers = order.map((_, i) => String(i + 1));
+  const named = gridWith(names, true);
+  return named.cell >= LABEL_LINE ? named : gridWith(numbers, false);
 }
 
 /** The places of the column's and the row's variable, at a point measured from the grid's corner. */
@@ -105,12 +106,18 @@ function drawHeatMap(canvas: SvgCanvas, map: HeatMap): string {
     ]),
   );
   drawMarks(canvas, marks, cell);
-  const size = Math.min(cell, 18);
-  const y = top + side + 18;
-  const legend = [-0.9, -0.3, 0.3, 0.9].map((r, i): [Point, number] => [[10 + i * 56, y], r]);
-  drawMarks(canvas, legend, size);
-  legend.forEach(([[x], r]) => canvas.label([x + 12, y + 4], `${r < 0 ? "−" : "+"}${Math.abs(r)}`));
-  return canvas.toSvg(Math.ceil(y + 12));
+  const y = top + side + 10 + cell / 2;
+  const legend = [-0.9, -0.3, 0.3, 0.9].map((r, i): [Point, number] => [
+    [canvas.width / 2 + (i - 1.5) * LARGEST_CELL, y],
+    r,
+  ]);
+  drawMarks(canvas, legend, cell);
+  legend.forEach(([[x], r]) =>
+    canvas.label([x, y + cell / 2 + 12], `${r < 0 ? "−" : "+"}${Math.abs(r)}`, {
+      anchor: "middle",
+    }),
+  );
+  return canvas.toSvg(Math.ceil(y + cell / 2 + 16));
 }
 
 export function heatMapChart(map: HeatMap): Chart {

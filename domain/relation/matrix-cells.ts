@@ -1,12 +1,11 @@
 import { loadingsView } from "@/domain/factors/loadings";
 import type { FactorStudy } from "@/domain/factors/study";
-import { showCount } from "@/domain/numbers/display";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 import { type Cell, fixedCell } from "@/domain/reports/report";
 import { correlationTest, isUnavailable } from "@/math";
 
-import { correlationLine } from "./relation-result";
+import { correlationLines } from "./relation-result";
 
 /** Each factor's variables, the strongest first, and then the rest. Without a study, one block. */
 export function factorBlocks({ varNames }: Correlations, study: FactorStudy | null): number[][] {
@@ -37,7 +36,9 @@ export function knownOfCell(
   const test = n !== null && correlationTest(r, n, confidence);
   return n !== null && test && !isUnavailable(test)
     ? {
-        line: [...correlationLine(test, confidence), `, n = ${showCount(n)}`],
+        line: correlationLines(test, n, confidence).flatMap((part, i) =>
+          i > 0 ? ["\n", ...part] : part,
+        ),
         lack: `${lack} The interval and p take r to be Pearson’s.`,
       }
     : { line, lack: `${lack} For an interval and p, give its n under Count.` };

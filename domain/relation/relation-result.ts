@@ -34,8 +34,8 @@ interface Predicted {
 
 export interface RelationResult {
   readonly finding: string;
-  /** r with its interval and p. */
-  readonly evidence: readonly Cell[];
+  /** r with its interval, then p and n. */
+  readonly evidence: readonly (readonly Cell[])[];
   readonly equation: readonly Cell[];
   readonly slope: readonly Cell[];
   readonly predicted: Predicted | null;
@@ -45,12 +45,13 @@ export interface RelationResult {
   readonly report: Report;
 }
 
-export function correlationLine(
-  { r, lower, upper, p }: CorrelationTest,
-  confidence: number,
-): Cell[] {
+function intervalLine({ r, lower, upper }: CorrelationTest, confidence: number): Cell[] {
   const limits = limitsLine([lower, upper].map(fixedCell));
-  return ["r = ", fixedCell(r), `, ${showLevel(confidence)} CI `, ...limits, ", ", ...pPhrase(p)];
+  return ["r = ", fixedCell(r), `, ${showLevel(confidence)} CI `, ...limits];
+}
+
+export function correlationLines(test: CorrelationTest, n: number, confidence: number): Cell[][] {
+  return [intervalLine(test, confidence), [...pPhrase(test.p), `, n = ${showCount(n)}`]];
 }
 
 function findingOf(
@@ -137,14 +138,23 @@ export function relationResult(
   const [x, y, level] = [scatter.x.title, scatter.y.title, showLevel(confidence)];
   const { start, slopes } = lineCells(study, found);
   const finding = findingOf(study, found, confidence);
-  const evidence = [...correlationLine(found, confidence), `, n = ${showCount(fit.n)}`];
+  const evidence = correlationLines(found, fit.n, confidence);
   const steepness = resolvedCell(Math.abs(found.slope), (found.slopeUpper - found.slopeLower) / 2);
   const equation = [`${y} = `, start, found.slope < 0 ? " − " : " + ", steepness, ` × ${x}`];
   const slope = ["Slope ", slopes[0], `, ${level} CI `, ...limitsLine(slopes.slice(1))];
   const predicted = predictAt === undefined ? null : predictedAt(study, predictAt, confidence);
   const cautions = cautionsOf(study);
   const forecast = predicted ? [" ", ...predicted.line] : [];
-  const conclusion = [`${finding} `, ...evidence, ". ", ...equation, ". ", ...slope];
+  const conclusion = [
+    `${finding} `,
+    ...evidence[0],
+    ", ",
+    ...evidence[1],
+    ". ",
+    ...equation,
+    ". ",
+    ...slope,
+  ];
   const report: Report = {
     kind: "relation",
     title: "Related",
@@ -154,7 +164,7 @@ export function relationResult(
     ],
     settings: { confidence, ...(predictAt === undefined ? {} : { predictAt }) },
     params: [["n", countCell(fit.n)], ...facts, ["Confidence", level]],
-    headline: evidence.map(storable),
+    headline: evidence[0].map(storable),
     tables: [
       tableOf(
         `Estimates, with ${level} intervals`,

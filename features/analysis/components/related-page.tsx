@@ -53,7 +53,9 @@ function LeadCard({ view, matrixR }: LeadCardProps): ReactElement | null {
         {result && (
           <>
             <ThemedText variant="heading">{result.finding}</ThemedText>
-            <ThemedText>{showLine(result.evidence, decimals)}</ThemedText>
+            <ThemedText>
+              {result.evidence.map((line) => showLine(line, decimals)).join("\n")}
+            </ThemedText>
             <Banner tone="caution" text={result.cautions.join(" ")} />
           </>
         )}
@@ -88,7 +90,7 @@ function LineCards({ result, at }: LineCardsProps): ReactElement {
         )}
         <Banner tone="caution" text={predicted?.caution} />
       </Card>
-      <Card compact title="Fit">
+      <Card title="Fit">
         <DataGrid compact {...showTable(report.tables[1], decimals)} />
         <ThemedText variant="small" color="secondary">
           {RELATION_METHOD}

@@ -42,6 +42,14 @@ function TappableMap({ map, onPair }: MapProps): ReactElement {
   return (
     <View onLayout={onLayout}>
       <ChartView {...chart} />
+      {!grid.isNamed && (
+        <ThemedText variant="small" color="secondary">
+          {map.blocks
+            .flat()
+            .map((place, i) => `${i + 1}\u00a0${map.varNames[place]}`)
+            .join(" · ")}
+        </ThemedText>
+      )}
       <Pressable
         aria-hidden
         accessible={false}
