@@ -10,7 +10,10 @@ function resultOf(columns, { reversed = [], range = {}, excluded = [] } = {}) {
   const items = Object.entries<number[]>(columns).map(([name, cells], i) => {
     const n = cells.filter((x) => x === x).length;
     const record = { id: name, name, n, tableId: "t", excluded: i === 0 ? excluded : [] };
-    return { column: sampleColumn(record as SampleRecord, cells), reversed: reversed.includes(name) };
+    return {
+      column: sampleColumn(record as SampleRecord, cells),
+      reversed: reversed.includes(name),
+    };
   });
   return scaleResult(runToEnd(studyScale(items, range)), 0.95);
 }
@@ -35,7 +38,11 @@ test("a constant item has reasons in place of figures, in a report that can be s
   const { report, cautions } = resultOf({ a, b, same: a.map(() => 3) });
   expect(cautions).toEqual([expect.stringContaining("the same answer to same")]);
   expect(reportSchema.parse(JSON.parse(JSON.stringify(report)))).toEqual(report);
-  expect(showReport(report, 3).tables[1].rows[2]).toEqual(["same", "none (zero variance)", "0.889"]);
+  expect(showReport(report, 3).tables[1].rows[2]).toEqual([
+    "same",
+    "none (zero variance)",
+    "0.889",
+  ]);
 });
 
 test("a stray code shows as a range that differs, until it is excluded", () => {

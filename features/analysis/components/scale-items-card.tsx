@@ -111,7 +111,8 @@ export function ScaleItemsCard({ items, view, samples }: ScaleItemsCardProps): R
         problem={firstRefused([lowest, highest])?.reason}
       >
         <ThemedText variant="small" color="secondary">
-          A reversed answer is the lowest plus the highest, less the answer. Type the questionnaire’s ends if no one gave those answers.
+          A reversed answer is the lowest plus the highest, less the answer. Type the
+          questionnaire’s ends if no one gave those answers.
         </ThemedText>
         <LabeledInput {...lowest.props} placeholder="From the answers" />
         <LabeledInput {...highest.props} placeholder="From the answers" />

@@ -6,8 +6,8 @@ import { counted } from "@/domain/numbers/display";
 import { oldestFirst } from "@/domain/records/sample";
 import { showCell, showLine } from "@/domain/reports/report";
 import type { ScaleResult } from "@/domain/scales/scale-result";
-import { rangeText } from "@/domain/scales/scale-score";
-import { commonTableId } from "@/domain/scales/scale-study";
+import { rangeText, type ScaleItem } from "@/domain/scales/scale-score";
+import { commonTableId, type ScaleStudy } from "@/domain/scales/scale-study";
 import { CopyLine } from "@/features/analysis/components/copy-line";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { LevelChips } from "@/features/analysis/components/level-chips";
@@ -54,6 +54,12 @@ function Reliability({ result, onReverseOpposed }: ReliabilityProps): ReactEleme
   );
 }
 
+function subtitleOf(items: readonly ScaleItem[], study: ScaleStudy | null): string {
+  const count = items.filter(({ reversed }) => reversed).length;
+  const range = study ? ` on ${rangeText(study.range)}` : "";
+  return counted(items.length, "item") + (count > 0 ? `, ${count} reversed${range}` : "");
+}
+
 export function ScaleScreen({ route: { params } }: ScreenProps<"Scale">): ReactElement {
   const all = useActiveFolder().contents?.samples ?? [];
   const name = params.name ?? "Scale";
@@ -68,18 +74,13 @@ export function ScaleScreen({ route: { params } }: ScreenProps<"Scale">): ReactE
   const listed = recordsOf(items.listed);
   const tableIds = listed.map((record) => record.tableId);
   const tableId = commonTableId(listed) ?? commonTableId(used);
-  const reversedCount = items.used.filter(({ reversed }) => reversed).length;
-  const range = study ? ` on ${rangeText(study.range)}` : "";
   const reverseOpposed = (): void =>
     items.turn(result?.items.flatMap(({ id, isOpposed }) => (isOpposed ? id : [])) ?? []);
   return (
     <FiguresPage
       samples={used}
       title={name}
-      subtitle={
-        counted(used.length, "item") +
-        (reversedCount > 0 ? `, ${reversedCount} reversed${range}` : "")
-      }
+      subtitle={subtitleOf(items.used, study)}
       footer={
         <ResultBar
           report={result?.report ?? null}
