@@ -20,13 +20,13 @@ test("ratings with blanks are correlated pairwise, then rebuilt as polychoric", 
   await user.tab("Factors");
   await user.tap("From samples", "Select all", "Build correlation matrix", "Correlate pairwise");
   await expect(user.text("n = 225 · Pearson, pairwise")).toBeVisible();
-  await expect(user.text("polychoric correlations are suggested")).toBeVisible();
+  await expect(user.text("polychoric is suggested")).toBeVisible();
   await user.tap("Change the correlations");
   await user.choose("Polychoric");
   await user.choose("Complete rows");
   await user.tap("Rebuild");
   await expect(user.text("n = 200 · Polychoric")).toBeVisible();
-  await expect(page.getByText("are suggested")).toBeHidden();
+  await expect(page.getByText("polychoric is suggested")).toBeHidden();
   await user.tab("Suitability");
   await expect(user.card("Is the matrix suitable?")).toContainText("same rows’ Pearson");
   await user.tab("Matrix");

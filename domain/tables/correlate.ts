@@ -17,6 +17,8 @@ import { type Alignment, alignmentRemarks, completeValues } from "./alignment";
 import type { SampleColumn } from "./column";
 
 const CORRECTED_NAMED = 5;
+/** Fewer measurements could have few different values by their number alone. */
+const LEAST_RATINGS = 2 * MOST_ANSWERS;
 
 export interface CorrelatedSamples extends Omit<Correlations, "varNames"> {
   readonly n: number;
@@ -75,7 +77,7 @@ export function* correlateSamples(
   let areRatings = true;
   for (const [i, cells] of alignment.columns.entries()) {
     columns.push(pairwise ? cells : completeValues(alignment, i));
-    areRatings &&= hasFewAnswers(cells);
+    areRatings &&= samples[i].record.n >= LEAST_RATINGS && hasFewAnswers(cells);
     yield 0;
   }
   function* correlated(method: CorrelationMethod): Generator<number, Correlation> {

@@ -66,7 +66,7 @@ function MethodSheet({ record, onClose }: MethodSheetProps): ReactElement {
 
 interface CorrelationLineProps {
   readonly record: MatrixRecord;
-  /** Show it also when there is nothing to suggest. */
+  /** Show it also for the usual kind, with nothing to suggest. */
   readonly always: boolean;
 }
 
@@ -79,11 +79,11 @@ export function CorrelationLine({ record, always }: CorrelationLineProps): React
   const now = `${KINDS[kind].name}, ${pairwise ? "pairwise" : "on complete rows"}.`;
   return (
     hasSamples &&
-    (always || suggests) && (
+    (always || suggests || kind !== "pearson" || pairwise) && (
       <View style={layout.row}>
         <ThemedText variant="small" color="secondary" style={layout.fill}>
           {suggests
-            ? "Every variable has few answers, so polychoric correlations are suggested."
+            ? `${now} For ratings, polychoric is suggested.`
             : now}
         </ThemedText>
         <TextButton
