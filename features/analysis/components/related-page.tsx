@@ -3,6 +3,7 @@ import { ActivityIndicator } from "react-native";
 
 import { type StackParams, useStack } from "@/core/navigation";
 import { useDecimals } from "@/core/state/services";
+import type { LoadedColumns } from "@/core/state/use-columns";
 import { showFixed } from "@/domain/numbers/display";
 import { RELATION_METHOD, type RelationResult } from "@/domain/relation/relation-result";
 import { showLine, showTable } from "@/domain/reports/report";
@@ -101,14 +102,18 @@ function LineCards({ result, at }: LineCardsProps): ReactElement {
   );
 }
 
+interface RelatedPageProps extends PropsWithChildren, Omit<StackParams["Related"], "sampleIds"> {
+  readonly loaded: LoadedColumns;
+}
+
 export function RelatedPage({
-  sampleIds,
+  loaded,
   matrixR,
   builtMatrixId,
   children,
-}: PropsWithChildren<StackParams["Related"]>): ReactElement {
+}: RelatedPageProps): ReactElement {
   const stack = useStack();
-  const view = useRelated(sampleIds, matrixR !== undefined || builtMatrixId !== undefined);
+  const view = useRelated(loaded, matrixR !== undefined || builtMatrixId !== undefined);
   const { samples, study, result, refused } = view;
   const [x, y] = samples;
   return (

@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 
 import { useActiveFolder } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
-import { useColumns } from "@/core/state/use-columns";
+import { type LoadedColumns, useColumns } from "@/core/state/use-columns";
 import type { Numbering, RowNoun } from "@/domain/inference/interval-caution";
 import { comparisonStudy, type Study } from "@/domain/inference/study";
 import type { SampleRecord } from "@/domain/records/index-records";
@@ -36,7 +36,7 @@ export interface ComparisonView extends Comparison {
   /** The first less the second. */
   readonly samples: readonly SampleRecord[];
   /** The oldest first, however they are swapped. */
-  readonly ids: readonly string[];
+  readonly loaded: LoadedColumns;
   /** Null until the user has said which it is: a wrong guess would give a wrong interval. */
   readonly design: Design | null;
   readonly setDesign: (design: Design) => void;
@@ -111,7 +111,7 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
     problem,
     ...outcome,
     samples: swapped ? [...records].reverse() : records,
-    ids: chosen.map(({ id }) => id),
+    loaded: { columns, problem },
     design,
     setDesign,
     swap: () => setSwapped(!swapped),

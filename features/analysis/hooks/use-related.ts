@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from "react";
 
 import { useChoice } from "@/core/state/use-choice";
-import { useColumns } from "@/core/state/use-columns";
+import type { LoadedColumns } from "@/core/state/use-columns";
 import { usePaced } from "@/core/state/use-paced";
 import { valueRule } from "@/domain/inference/input-rules";
 import type { SampleRecord } from "@/domain/records/index-records";
@@ -47,11 +47,11 @@ function withConsent(
 }
 
 /** Samples that a matrix has paired already need no consent again. */
-export function useRelated(sampleIds: readonly string[], isAgreed: boolean): RelatedView {
+export function useRelated({ columns, problem }: LoadedColumns, isAgreed: boolean): RelatedView {
+  const sampleIds = columns?.samples.map(({ record }) => record.id) ?? [];
   const subject = sampleIds.join(" and ");
   const [swapped, setSwapped] = useChoice(subject, "y first", false);
   const [agreedTo, setAgreedTo] = useChoice(subject, "agreed to", "");
-  const { columns, problem } = useColumns(sampleIds);
   const pair = useMemo(
     () => columns && (swapped ? [...columns.samples].reverse() : columns.samples),
     [columns, swapped],

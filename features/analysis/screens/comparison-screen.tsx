@@ -50,7 +50,7 @@ export function ComparisonScreen({ route: { params } }: ScreenProps<"Comparison"
     />
   );
   return design === "related" ? (
-    <RelatedPage sampleIds={view.ids}>{designs}</RelatedPage>
+    <RelatedPage loaded={view.loaded}>{designs}</RelatedPage>
   ) : (
     <DifferencePage view={view}>{designs}</DifferencePage>
   );
