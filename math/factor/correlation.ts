@@ -6,7 +6,7 @@ import {
   type Unavailable,
   ZERO_VARIANCE,
 } from "../unavailable";
-import { fewLevels, filledRows, type Levels, levelSteps, meanRanks } from "./levels";
+import { fewLevels, type Levels, levelSteps, meanRanks } from "./levels";
 import { type Blamed, pearsonOfPair, pearsonSteps } from "./pearson-matrix";
 import { MOST_ANSWERS, polychoricOfPair } from "./polychoric";
 import { asStage } from "./progress";
@@ -35,7 +35,13 @@ export const TOO_MANY_ANSWERS: Unavailable = {
 
 type Columns = readonly ArrayLike<number>[];
 type Work = Generator<number, Correlation | Blamed>;
-type PairEstimate = (i: number, j: number) => { r: number; isCorrected?: boolean } | Blamed;
+
+/** In two parts, so that no step is long. */
+interface PairEstimate<T> {
+  /** What column `i` brings to its pair with `j`. */
+  readonly side: (i: number, j: number) => T;
+  readonly estimate: (x: T, y: T) => { r: number; isCorrected?: boolean } | Blamed;
+}
 
 const LEAST_ROWS = 3;
 
@@ -49,16 +55,17 @@ function isPlain(column: ArrayLike<number>): boolean {
 }
 
 /** The values of `x` in the rows that `y` has too. */
-function shared(x: ArrayLike<number>, y: ArrayLike<number>): number[] {
-  const values: number[] = [];
+function shared(x: ArrayLike<number>, y: ArrayLike<number>): Float64Array {
+  const values = new Float64Array(x.length);
+  let count = 0;
   for (let i = 0, n = x.length; i < n; i++) {
     const value = x[i];
     const other = y[i];
     if (value === value && other === other) {
-      values.push(value);
+      values[count++] = value;
     }
   }
-  return values;
+  return values.subarray(0, count);
 }
 
 function* completeRows(columns: Columns, gapped: Columns): Generator<number, Columns> {
@@ -67,7 +74,7 @@ function* completeRows(columns: Columns, gapped: Columns): Generator<number, Col
     marks.forEach((mark, row) => (marks[row] = mark + column[row] * 0));
     yield 0;
   }
-  const kept: number[][] = [];
+  const kept: Float64Array[] = [];
   for (const column of columns) {
     kept.push(shared(column, marks));
     yield 0;
@@ -75,7 +82,24 @@ function* completeRows(columns: Columns, gapped: Columns): Generator<number, Col
   return kept;
 }
 
-function* eachPair(columns: Columns, hasBlanks: boolean, estimate: PairEstimate): Work {
+function* bothSides<T>(
+  side: PairEstimate<T>["side"],
+  [i, j]: readonly number[],
+  share: number,
+): Generator<number, [T, T]> {
+  yield share;
+  const x = side(i, j);
+  yield share;
+  const y = side(j, i);
+  yield share;
+  return [x, y];
+}
+
+function* eachPair<T>(
+  columns: Columns,
+  hasBlanks: boolean,
+  { side, estimate }: PairEstimate<T>,
+): Work {
   const k = columns.length;
   const matrix = columns.map(() => new Array<number>(k).fill(1));
   const corrected: [number, number][] = [];
@@ -83,8 +107,8 @@ function* eachPair(columns: Columns, hasBlanks: boolean, estimate: PairEstimate)
   for (let j = 1, done = 0; j < k; j++) {
     for (let i = 0; i < j; i++) {
       n = hasBlanks ? Math.min(n, shared(columns[i], columns[j]).length) : n;
-      yield (2 * done++) / (k * (k - 1));
-      const pair = n < LEAST_ROWS ? (TOO_FEW as Blamed) : estimate(i, j);
+      const [x, y] = yield* bothSides(side, [i, j], (2 * done++) / (k * (k - 1)));
+      const pair: ReturnType<typeof estimate> = n < LEAST_ROWS ? TOO_FEW : estimate(x, y);
       if (isUnavailable(pair)) {
         return { ...pair, variables: pair.variables?.[0] === 1 ? [j, i] : [i, j] };
       }
@@ -99,9 +123,10 @@ function* eachPair(columns: Columns, hasBlanks: boolean, estimate: PairEstimate)
 
 function* pearson(columns: Columns, hasBlanks: boolean): Work {
   if (hasBlanks) {
-    return yield* eachPair(columns, true, (i, j) =>
-      pearsonOfPair(shared(columns[i], columns[j]), shared(columns[j], columns[i])),
-    );
+    return yield* eachPair(columns, true, {
+      side: (i, j) => shared(columns[i], columns[j]),
+      estimate: pearsonOfPair,
+    });
   }
   const result = yield* pearsonSteps(columns);
   return isUnavailable(result) ? result : { ...result, n: columns[0].length, corrected: [] };
@@ -110,13 +135,16 @@ function* pearson(columns: Columns, hasBlanks: boolean): Work {
 function* spearman(columns: Columns, hasBlanks: boolean): Work {
   const half = 0.5 / columns.length;
   const levels: Levels[] = [];
-  const ranks: number[][] = [];
+  const ranks: Float64Array[] = [];
   for (const [i, column] of columns.entries()) {
     levels[i] = yield* asStage(levelSteps(column), i * half, (i + 1) * half);
-    ranks[i] = hasBlanks ? [] : meanRanks(levels[i], levels[i]);
+    yield (i + 1) * half;
+    ranks[i] = meanRanks(levels[i], levels[i]);
   }
-  const rankedAnew: PairEstimate = (i, j) =>
-    pearsonOfPair(meanRanks(levels[i], levels[j]), meanRanks(levels[j], levels[i]));
+  const rankedAnew = {
+    side: (i: number, j: number) => meanRanks(levels[i], levels[j]),
+    estimate: pearsonOfPair,
+  };
   return yield* asStage(
     hasBlanks ? eachPair(columns, true, rankedAnew) : pearson(ranks, false),
     0.5,
@@ -134,7 +162,10 @@ function* polychoric(columns: Columns, hasBlanks: boolean): Work {
     levels.push(found);
     yield 0;
   }
-  return yield* eachPair(columns, hasBlanks, (i, j) => polychoricOfPair(levels[i], levels[j]));
+  return yield* eachPair(columns, hasBlanks, {
+    side: (i) => levels[i],
+    estimate: polychoricOfPair,
+  });
 }
 
 const ESTIMATORS = { pearson, spearman, polychoric };
@@ -157,7 +188,7 @@ function* withBlanks(columns: Columns, { kind, pairwise }: Required<CorrelationO
   const gapped: ArrayLike<number>[] = [];
   for (const [i, column] of columns.entries()) {
     if (!isPlain(column)) {
-      if (!isPlain(filledRows(column).map((row) => column[row]))) {
+      if (!isPlain(shared(column, column))) {
         return { ...NOT_FINITE, variables: [i] };
       }
       gapped.push(column);

@@ -29,9 +29,9 @@ export function fewLevels(column: ArrayLike<number>, most: number): Levels | nul
 }
 
 /** Merges each two neighbouring runs of rows, which are in the order of their values. */
-function mergeRuns(column: ArrayLike<number>, rows: readonly number[], width: number): number[] {
+function mergeRuns(column: ArrayLike<number>, rows: Int32Array, width: number): Int32Array {
   const n = rows.length;
-  const merged = new Array<number>(n);
+  const merged = new Int32Array(n);
   for (let start = 0; start < n; start += 2 * width) {
     const middle = start + width < n ? start + width : n;
     const end = middle + width < n ? middle + width : n;
@@ -44,14 +44,15 @@ function mergeRuns(column: ArrayLike<number>, rows: readonly number[], width: nu
   return merged;
 }
 
-export function filledRows(column: ArrayLike<number>): number[] {
-  const rows: number[] = [];
+function filledRows(column: ArrayLike<number>): Int32Array {
+  const rows = new Int32Array(column.length);
+  let count = 0;
   for (let i = 0, n = column.length; i < n; i++) {
     if (column[i] === column[i]) {
-      rows.push(i);
+      rows[count++] = i;
     }
   }
-  return rows;
+  return rows.subarray(0, count);
 }
 
 /** A merge sort, since the engine's own cannot pause. */
@@ -61,13 +62,14 @@ export function* levelSteps(column: ArrayLike<number>): Generator<number, Levels
     yield Math.log(width) / Math.log(rows.length);
     rows = mergeRuns(column, rows, width);
   }
+  yield 1;
   return levelsInOrder(column, rows);
 }
 
-function levelsInOrder(column: ArrayLike<number>, rows: readonly number[]): Levels {
+function levelsInOrder(column: ArrayLike<number>, rows: Int32Array): Levels {
   const codes = new Array<number>(column.length).fill(-1);
   let count = 0;
-  for (let i = 0; i < rows.length; i++) {
+  for (let i = 0, n = rows.length; i < n; i++) {
     count += i === 0 || column[rows[i]] !== column[rows[i - 1]] ? 1 : 0;
     codes[rows[i]] = count - 1;
   }
@@ -75,14 +77,15 @@ function levelsInOrder(column: ArrayLike<number>, rows: readonly number[]): Leve
 }
 
 /** The ranks of the rows that `partner` has too. Ties share their mean rank. */
-export function meanRanks({ codes, count }: Levels, { codes: partner }: Levels): number[] {
+export function meanRanks({ codes, count }: Levels, { codes: partner }: Levels): Float64Array {
   const n = codes.length;
-  const shared: number[] = [];
-  const rankOf = new Array<number>(count).fill(0);
+  const shared = new Float64Array(n);
+  let size = 0;
+  const rankOf = new Float64Array(count);
   for (let i = 0; i < n; i++) {
     const code = codes[i];
     if (code >= 0 && partner[i] >= 0) {
-      shared.push(code);
+      shared[size++] = code;
       rankOf[code]++;
     }
   }
@@ -91,8 +94,8 @@ export function meanRanks({ codes, count }: Levels, { codes: partner }: Levels):
     rankOf[code] = below + (ties + 1) / 2;
     below += ties;
   }
-  for (let i = 0, end = shared.length; i < end; i++) {
+  for (let i = 0; i < size; i++) {
     shared[i] = rankOf[shared[i]];
   }
-  return shared;
+  return shared.subarray(0, size);
 }
