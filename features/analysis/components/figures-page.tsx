@@ -26,7 +26,7 @@ function DerivedNotes({ samples }: SamplesProps): ReactElement {
   const warnings = stale.map(({ id, name }) =>
     ids.includes(id)
       ? `${quoted(name)} is stale: the data behind it have changed.`
-      : `${quoted(name)} is stale, and cannot be rebuilt: a column behind it has been deleted.`,
+      : `${quoted(name)} is stale, and cannot be rebuilt: something behind it has been deleted.`,
   );
   return (
     <>

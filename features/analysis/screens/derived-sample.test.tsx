@@ -78,6 +78,6 @@ test("without its source it says why it cannot be rebuilt", async () => {
   await library.delete([length.id]);
   await launch(store);
   await press(/^Of A, Stale/);
-  expect(screen.getByText(/cannot be rebuilt: a column behind it/)).toBeOnTheScreen();
+  expect(screen.getByText(/cannot be rebuilt: something behind it/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Rebuild" })).toBeNull();
 }, 60_000);
