@@ -53,6 +53,7 @@ test("imported samples are correlated on their complete rows, and the result is 
   await press("Select all");
   await press("Build correlation matrix");
   await press("Use the 4 complete rows");
+  await press("Open the matrix");
   await press("Share");
   await press("Print");
   expect(files.written.get(files.shared[0])).toMatch(

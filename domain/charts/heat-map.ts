@@ -31,7 +31,7 @@ export function heatMapGrid({ varNames, blocks }: HeatMap, width: number): HeatM
     const cell = Math.min(LARGEST_CELL, (width - left - 1) / order.length);
     return { left, top: TOP, cell, side: cell * order.length, rowLabels, isNamed };
   };
-  const names = order.map((place, i) => `${shorten(varNames[place], LONGEST_NAME)} ${i + 1}`);
+  const names = order.map((place, i) => `${shorten(varNames[place], LONGEST_NAME)} (${i + 1})`);
   const numbers = order.map((_, i) => String(i + 1));
   const named = gridWith(names, true);
   return named.cell >= LABEL_LINE ? named : gridWith(numbers, false);

@@ -62,16 +62,16 @@ export function savedScores(
 
 /** It names the factor by its strongest variable, since its number can change. */
 export function describeScores(
-  { sampleIds, model, loadings }: FactorRecipe,
+  { matrixId, sampleIds, model, loadings }: FactorRecipe,
   nameOf: (id: string) => string,
 ): string {
   const { name, unit } = METHODS[model.method];
   const noun = unit.toLowerCase();
   const count = model.factors ?? 1;
-  const rotation = count > 1 ? [ROTATIONS[model.rotation].name] : [];
+  const rotation = count > 1 && model.rotation !== "none" ? [ROTATIONS[model.rotation].name] : [];
   const settings = [name, `${counted(count, noun)} of ${sampleIds.length} variables`, ...rotation];
   const strongest = nameOf(sampleIds[mainFactor(loadings)]);
-  return `regression scores on the ${noun} led by ${strongest} (${settings.join(", ").toLowerCase()})`;
+  return `regression scores on the ${noun} led by ${strongest} (${settings.join(", ").toLowerCase()}), from the matrix ${quoted(nameOf(matrixId))}`;
 }
 
 function refusal({ record }: ScoredMatrix, reason: string): Refusal {

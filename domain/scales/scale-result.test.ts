@@ -4,6 +4,7 @@ import { sampleColumn } from "@/domain/tables/column";
 import { runToEnd } from "@/math";
 
 import { scaleResult } from "./scale-result";
+import { scaleScores } from "./scale-score";
 import { studyScale } from "./scale-study";
 
 function resultOf(columns, { reversed = [], range = {}, excluded = [] } = {}) {
@@ -59,4 +60,22 @@ test.each([
   [{ a, b }, { min: 6 }, "must be below the highest"],
 ])("a scale with no α says why", (columns, range, reason) => {
   expect(() => resultOf(columns, { range })).toThrow(reason);
+});
+
+test("a slip does not stretch the range on which a score's items are reversed", () => {
+  const answers = [
+    [1, 2, 5, 4],
+    [5, 4, 1, 2],
+    [1, 33, 5, 3],
+  ];
+  const columns = answers.map((cells, i) => ({
+    record: { name: `A${i + 1}` },
+    cells,
+    excluded: [],
+  }));
+  const items = columns.map((_, i) => ({ sampleId: `${i}`, reversed: i === 1 }));
+  const recipe = { kind: "scale", items, range: null, score: "sum", leastShare: 1 };
+  expect(() => scaleScores(recipe, columns)).toThrow("“A3” has 33 in row 2");
+  columns[2].excluded = [1];
+  expect(scaleScores(recipe, columns)).toEqual([3, NaN, 15, 11]);
 });

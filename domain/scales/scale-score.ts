@@ -39,7 +39,7 @@ export function keyedCells(
   const row = cells.findIndex((answer) => answer < min || answer > max);
   if (row >= 0) {
     throw new Refusal(
-      `${quoted(item.record.name)} has ${exactText(cells[row])} in row ${showCount(row + 1)}, outside the answer range ${rangeText(range)}. Correct or exclude that answer, or widen the range.`,
+      `${quoted(item.record.name)} has ${exactText(cells[row])} in row ${showCount(row + 1)}, outside the answer range ${rangeText(range)}. Correct or exclude that answer, or make the scale with a wider range.`,
     );
   }
   return reversed ? cells.map((answer) => min + (max - answer)) : cells;
@@ -54,9 +54,28 @@ export function leastAnswers(itemCount: number, leastShare: number): number {
   return least;
 }
 
+/** One slip, such as 33 for 3, would stretch the range and so shift every reversed answer. */
+function rangeForReversing(items: readonly SampleColumn[]): AnswerRange | null {
+  const ranges = items.flatMap((item) => answerRange([item]) ?? []);
+  const middle = (ends: number[]): number => ends.sort((a, b) => a - b)[(ends.length - 1) >> 1];
+  const min = -middle(ranges.map((range) => -range.min));
+  const max = middle(ranges.map((range) => range.max));
+  const reach = Math.max(1, (max - min) / 2);
+  for (const item of items) {
+    const row = usedCells(item).findIndex((answer) => answer < min - reach || answer > max + reach);
+    if (row >= 0) {
+      throw new Refusal(
+        `${quoted(item.record.name)} has ${exactText(item.cells[row])} in row ${showCount(row + 1)}, far outside the other items’ answers, so the range for reversing is not clear. Correct or exclude that answer, or type the answer range.`,
+      );
+    }
+  }
+  return answerRange(items);
+}
+
 /** A score for each row, or NaN. `columns` are the recipe's items, in its order. */
 export function scaleScores(recipe: ScaleRecipe, columns: readonly SampleColumn[]): number[] {
-  const range = recipe.range ?? answerRange(columns);
+  const reverses = recipe.items.some(({ reversed }) => reversed);
+  const range = recipe.range ?? (reverses ? rangeForReversing(columns) : null);
   const keyed = columns.map((item, i) => keyedCells(item, recipe.items[i].reversed, range));
   const least = leastAnswers(keyed.length, recipe.leastShare);
   const times = recipe.score === "sum" ? keyed.length : 1;
