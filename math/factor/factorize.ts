@@ -50,7 +50,7 @@ export interface Unfactorable extends Unavailable {
 
 const EXTRACTION_SHARE = 0.7;
 /** Rounding leaves up to about 1e-14 of an eigenvalue that is zero. */
-const ZERO_BELOW = 1e-13;
+const ZERO_BELOW = 1e-14;
 export const SEMIDEFINITE_FROM = -1e-8;
 
 export function isCorrelationMatrix(matrix: Matrix): boolean {

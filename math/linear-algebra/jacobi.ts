@@ -1,4 +1,3 @@
-import { eigenpairs } from "./eigenpairs";
 import { diagonalOf, identity, type Matrix, scaleColumns } from "./matrix";
 import { rowProducts } from "./products";
 
@@ -22,6 +21,7 @@ const ROUND_CAP = 30;
 const SWEEP_CAP = 300;
 /** A sweep passes over entries below this share of the largest, which later rotations would refill. */
 const THRESHOLD_SHARE = 0.1;
+const ROUNDING = 1e-16;
 
 /** The smaller root of tan² + 2θ·tan − 1 = 0. */
 function smallerTangent(theta: number): number {
@@ -114,9 +114,11 @@ export function diagonalize(system: Eigensystem, slackOf: (diagonal: number[]) =
 }
 
 export function decompose(matrix: Matrix): Eigensystem {
-  const { values, vectors } = eigenpairs(matrix);
-  const system = { a: scaleColumns(identity(values.length), values), vectors };
-  sortByEigenvalue(system);
+  const system = {
+    a: matrix.map((row) => row.slice()),
+    vectors: identity(matrix.length),
+  };
+  diagonalize(system, (scales) => ({ floor: ROUNDING, scales, kept: 0, across: 0, within: 0 }));
   return system;
 }
 
