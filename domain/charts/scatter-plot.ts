@@ -9,7 +9,7 @@ import type { PlotData } from "./plot-data";
 /** A dot's place is stored in these steps of each variable's range: finer than a pixel. */
 const STEPS = 1000;
 const MOST_UNMERGED = 1000;
-const MERGED_GRID = [48, 26];
+const MERGED_GRID = [40, 22];
 const LONGEST_TITLE = 26;
 
 const spanSchema = z.tuple([z.number(), z.number()]);
@@ -40,23 +40,28 @@ interface Values {
 export function scatterDots(x: Values, y: Values): ScatterSpec["dots"] {
   const [xs, ys, left, bottom] = [x.values, y.values, x.min, y.min];
   const [width, height, n] = [x.max - left, y.max - bottom, xs.length];
+  const dotAt = (i: number): ScatterSpec["dots"][number] => [
+    Math.round(((xs[i] - left) / width) * STEPS),
+    Math.round(((ys[i] - bottom) / height) * STEPS),
+    1,
+  ];
   const [columns, rows] = n > MOST_UNMERGED ? MERGED_GRID : [STEPS, STEPS];
   const ends = [xs.indexOf(left), xs.indexOf(x.max), ys.indexOf(bottom), ys.indexOf(y.max)];
-  const [a, b, c, d] = n > MOST_UNMERGED ? ends : [];
-  const dots = new Map<number, ScatterSpec["dots"][number]>();
+  const [a, b, c, d] = n > MOST_UNMERGED ? ends : [-1, -1, -1, -1];
+  const dots: ScatterSpec["dots"] = [];
+  const dotOfCell = new Uint16Array((columns + 1) * (rows + 1));
   for (let i = 0; i < n; i++) {
-    const across = (xs[i] - left) / width;
-    const up = (ys[i] - bottom) / height;
-    const isEnd = i === a || i === b || i === c || i === d;
-    const cell = isEnd ? -1 - i : ((across * columns) | 0) * (rows + 1) + ((up * rows) | 0);
-    const dot = dots.get(cell);
-    if (dot) {
-      dot[2]++;
+    const across = (((xs[i] - left) / width) * columns) | 0;
+    const cell = across * (rows + 1) + ((((ys[i] - bottom) / height) * rows) | 0);
+    if (i === a || i === b || i === c || i === d) {
+      dots.push(dotAt(i));
+    } else if (dotOfCell[cell] > 0) {
+      dots[dotOfCell[cell] - 1][2]++;
     } else {
-      dots.set(cell, [Math.round(across * STEPS), Math.round(up * STEPS), 1]);
+      dotOfCell[cell] = dots.push(dotAt(i));
     }
   }
-  return [...dots.values()];
+  return dots;
 }
 
 export function scatterPlot({ x, y, dots, line }: ScatterSpec): PlotData {

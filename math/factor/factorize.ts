@@ -1,10 +1,10 @@
-import { decompose, eigenvaluesOf } from "../linear-algebra/jacobi";
+import { eigenvaluesOf } from "../linear-algebra/jacobi";
 import { dot, type Matrix, multiply, transpose } from "../linear-algebra/matrix";
 import { runToEnd } from "../steps";
 import { isUnavailable, type Outcome, type Unavailable } from "../unavailable";
-import { ABOVE_ONE, type Extract, type Extraction } from "./extraction";
+import { ABOVE_ONE, type Extraction } from "./extraction";
 import { communalitiesOf, NEGLIGIBLE, type Pattern, sortAndOrient, variancesOf } from "./loadings";
-import { type Method, METHODS } from "./methods";
+import { type Method, type MethodRow, METHODS } from "./methods";
 import { type ModelFit, modelFit } from "./model-fit";
 import { asStage } from "./progress";
 import { type Residuals, residualsOf } from "./residuals";
@@ -50,7 +50,7 @@ export interface Unfactorable extends Unavailable {
 
 const EXTRACTION_SHARE = 0.7;
 /** Rounding leaves up to about 1e-14 of an eigenvalue that is zero. */
-const ZERO_BELOW = 1e-14;
+const ZERO_BELOW = 1e-13;
 export const SEMIDEFINITE_FROM = -1e-8;
 
 export function isCorrelationMatrix(matrix: Matrix): boolean {
@@ -123,7 +123,8 @@ export function* factorizationSteps(
     return problem;
   }
   const k = matrix.length;
-  const system = decompose(matrix);
+  const { start, extract }: MethodRow = METHODS[options.method];
+  const system = start(matrix);
   yield 0;
   const smallestEigenvalue = system.a[k - 1][k - 1];
   if (smallestEigenvalue < SEMIDEFINITE_FROM) {
@@ -135,7 +136,6 @@ export function* factorizationSteps(
   if (!Number.isInteger(count) || count < 1 || count > k) {
     return { unavailable: `the number of factors must be 1 to ${k}` };
   }
-  const extract: Extract = METHODS[options.method];
   const extraction = yield* asStage(extract(matrix, system, count), 0, EXTRACTION_SHARE);
   return isUnavailable(extraction)
     ? extraction

@@ -19,7 +19,7 @@ import {
 
 import { useLevel } from "./use-level";
 
-const HEAD_START_MS = 50;
+const HEAD_START_MS = 90;
 const X_RULE = valueRule("x");
 
 export interface RelatedView {
