@@ -49,5 +49,5 @@ export function barOutlines(edges: readonly number[], heights: readonly number[]
 /** A circle in pixels. Hundreds of them in one path draw far faster than as many elements. */
 export function disc([x, y]: Point, radius: number): string {
   const r = Math.round(radius * 10) / 10;
-  return `M${(x - r).toFixed(1)} ${y.toFixed(1)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+  return `M${Math.round((x - r) * 10) / 10} ${Math.round(y * 10) / 10}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 }

@@ -55,7 +55,10 @@ function withCompleteRows(
     return usedCells(packed ? { cells: packed.values, excluded: packed.excluded } : sample);
   });
   const rowCount = columns[0].length;
-  let completeRows = columns[0].map((_, row) => row);
+  let completeRows = new Array<number>(rowCount);
+  for (let row = 0; row < rowCount; row++) {
+    completeRows[row] = row;
+  }
   columns.forEach((cells, i) => {
     if (samples[i].record.n - samples[i].excluded.length < rowCount) {
       completeRows = completeRows.filter((row) => cells[row] === cells[row]);

@@ -46,30 +46,20 @@ export interface Relation extends CorrelationTest {
   readonly slopeUpper: number;
 }
 
-/** With its deviations from the mean, in units of its range, whose squares cannot overflow. */
-function centred(
-  values: ArrayLike<number>,
-): Outcome<{ variable: Variable; deviations: Float64Array }> {
-  const n = values.length;
+function variableOf(values: ArrayLike<number>): Outcome<Variable> {
   const [min, max] = rangeOf(values);
   const range = max - min;
-  if (!(range > 0 && range < Infinity)) {
-    return range === 0
-      ? ZERO_VARIANCE
-      : Number.isFinite(min) && Number.isFinite(max)
-        ? OUT_OF_RANGE
-        : NOT_FINITE;
+  if (range === 0) {
+    return ZERO_VARIANCE;
   }
-  const deviations = new Float64Array(n);
+  if (!(range < Infinity)) {
+    return Number.isFinite(min) && Number.isFinite(max) ? OUT_OF_RANGE : NOT_FINITE;
+  }
   let sum = 0;
-  for (let i = 0; i < n; i++) {
-    sum += deviations[i] = (values[i] - min) / range;
+  for (let i = 0, n = values.length; i < n; i++) {
+    sum += (values[i] - min) / range;
   }
-  const mean = sum / n;
-  for (let i = 0; i < n; i++) {
-    deviations[i] -= mean;
-  }
-  return { variable: { min, max, rise: mean * range }, deviations };
+  return { min, max, rise: (sum / values.length) * range };
 }
 
 function rangeOf(values: ArrayLike<number>): [number, number] {
@@ -86,24 +76,29 @@ function rangeOf(values: ArrayLike<number>): [number, number] {
   return [min, max];
 }
 
-function dot(a: Float64Array, b: Float64Array): number {
-  let sum = 0;
-  for (let i = 0, n = a.length; i < n; i++) {
-    sum += a[i] * b[i];
+/** The sums of u², uv and (v − slope·u)², where u and v are deviations in units of their ranges. */
+function sumsOf([xs, ys]: Pair, { x, y }: Pick<LineFit, "x" | "y">, slope: number): number[] {
+  const [left, width, bottom, height] = [x.min, x.max - x.min, y.min, y.max - y.min];
+  const [uMean, vMean] = [x.rise / width, y.rise / height];
+  let uu = 0;
+  let uv = 0;
+  let squares = 0;
+  for (let i = 0, n = xs.length; i < n; i++) {
+    const u = (xs[i] - left) / width - uMean;
+    const v = (ys[i] - bottom) / height - vMean;
+    uu += u * u;
+    uv += u * v;
+    squares += (v - slope * u) * (v - slope * u);
   }
-  return sum;
+  return [uu, uv, squares];
 }
 
 /** The residuals are summed one by one, since 1 − r² loses its digits near an exact line. */
-function leastSquares(u: Float64Array, v: Float64Array): Omit<LineFit, "x" | "y"> {
-  const n = u.length;
-  const [uu, vv, uv] = [dot(u, u), dot(v, v), dot(u, v)];
+function leastSquares(pair: Pair, variables: Pick<LineFit, "x" | "y">): Omit<LineFit, "x" | "y"> {
+  const n = pair[0].length;
+  const [uu, uv, vv] = sumsOf(pair, variables, 0);
   const slope = uv / uu;
-  let squares = 0;
-  for (let i = 0; i < n; i++) {
-    const residual = v[i] - slope * u[i];
-    squares += residual * residual;
-  }
+  const [, , squares] = sumsOf(pair, variables, slope);
   const isExact = squares <= EXACT_SHARE * vv;
   const residualSd = isExact ? 0 : Math.sqrt(squares / (n - 2));
   const r = isExact ? Math.sign(uv) : Math.max(-1, Math.min(1, uv / Math.sqrt(uu * vv)));
@@ -114,18 +109,17 @@ export function* lineFitSteps([xs, ys]: Pair): Generator<number, Outcome<LineFit
   if (xs.length !== ys.length || xs.length < 3) {
     return xs.length === ys.length ? TOO_FEW : { unavailable: "unequal lengths" };
   }
-  const u = centred(xs);
+  const x = variableOf(xs);
   yield 1 / 3;
-  const v = centred(ys);
+  const y = variableOf(ys);
   yield 2 / 3;
-  if (isUnavailable(u)) {
-    return u;
+  if (isUnavailable(x)) {
+    return x;
   }
-  if (isUnavailable(v)) {
-    return v;
+  if (isUnavailable(y)) {
+    return y;
   }
-  const [x, y] = [u.variable, v.variable];
-  const { n, r, slope, slopeError, residualSd } = leastSquares(u.deviations, v.deviations);
+  const { n, r, slope, slopeError, residualSd } = leastSquares([xs, ys], { x, y });
   const unit = (y.max - y.min) / (x.max - x.min);
   return unit > 1e-300 && unit < 1e300
     ? {
