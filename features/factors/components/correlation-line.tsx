@@ -82,9 +82,7 @@ export function CorrelationLine({ record, always }: CorrelationLineProps): React
     (always || suggests || kind !== "pearson" || pairwise) && (
       <View style={layout.row}>
         <ThemedText variant="small" color="secondary" style={layout.fill}>
-          {suggests
-            ? `${now} For ratings, polychoric is suggested.`
-            : now}
+          {suggests ? `${now} For ratings, polychoric is suggested.` : now}
         </ThemedText>
         <TextButton
           label="Change"
