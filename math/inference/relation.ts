@@ -46,34 +46,23 @@ export interface Relation extends CorrelationTest {
   readonly slopeUpper: number;
 }
 
+/** Its sum is taken from the first value, so that data far from zero lose no digits. */
 function variableOf(values: ArrayLike<number>): Outcome<Variable> {
-  const [min, max] = rangeOf(values);
-  const range = max - min;
-  if (range === 0) {
-    return ZERO_VARIANCE;
-  }
-  if (!(range < Infinity)) {
-    return Number.isFinite(min) && Number.isFinite(max) ? OUT_OF_RANGE : NOT_FINITE;
-  }
+  const n = values.length;
+  const first = values[0];
+  let min = first;
+  let max = first;
   let sum = 0;
-  for (let i = 0, n = values.length; i < n; i++) {
-    sum += (values[i] - min) / range;
-  }
-  return { min, max, rise: (sum / values.length) * range };
-}
-
-function rangeOf(values: ArrayLike<number>): [number, number] {
-  let min = Infinity;
-  let max = -Infinity;
-  for (let i = 0; i < values.length; i++) {
+  for (let i = 0; i < n; i++) {
     const value = values[i];
-    if (value !== value) {
-      return [NaN, NaN];
-    }
     min = value < min ? value : min;
     max = value > max ? value : max;
+    sum += (value - first) / n;
   }
-  return [min, max];
+  if (Number.isFinite(sum + (max - min))) {
+    return min === max ? ZERO_VARIANCE : { min, max, rise: first - min + sum };
+  }
+  return Array.from(values).every(Number.isFinite) ? OUT_OF_RANGE : NOT_FINITE;
 }
 
 /** The sums of u², uv and (v − slope·u)², where u and v are deviations in units of their ranges. */
