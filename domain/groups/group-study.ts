@@ -1,12 +1,12 @@
 import { type Spread, spreadOf } from "@/domain/charts/interval-layout";
 import { signsOf } from "@/domain/inference/signs";
-import { exclusionText } from "@/domain/inference/study";
+import { exclusionsOf } from "@/domain/inference/study";
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import { Refusal } from "@/domain/refusal";
 import type { Report } from "@/domain/reports/report";
 import type { Columns } from "@/domain/tables/alignment";
-import { type SampleColumn, usedCells, usedValues } from "@/domain/tables/column";
+import { usedCells, usedValues } from "@/domain/tables/column";
 import { type Groups, groupsOfCodes, NO_GROUP } from "@/domain/tables/groups";
 import { isUnavailable, summarize, type Summary } from "@/math";
 
@@ -62,13 +62,6 @@ function groupOf(label: string, values: readonly number[]): Group {
   return { label, name: label, values, summary, data: spreadOf(values, summary), ...signs };
 }
 
-function excludedOf(samples: readonly SampleColumn[]): string {
-  return samples
-    .filter(({ excluded }) => excluded.length > 0)
-    .map((sample) => `${exclusionText(sample)} of ${sample.record.name}`)
-    .join("; ");
-}
-
 function partition(
   cells: readonly number[],
   { labels, codes }: Groups,
@@ -114,7 +107,7 @@ export function* studyByColumn({ samples, groups: [column] }: Columns): Steps<Gr
       { label: GROUPED_BY, name: record.name },
     ],
     groups,
-    excluded: excludedOf(samples),
+    excluded: exclusionsOf(samples).join("; "),
     unlabelled: unlabelled > 0 ? `${counted(unlabelled, "value")} with no ${record.name}` : "",
   };
 }
@@ -131,7 +124,7 @@ export function* studyOfSamples({ samples }: Columns): Steps<GroupStudy> {
     records: samples.map(({ record }) => record),
     sources: groups.map(({ label }, i) => ({ label: `Sample ${i + 1}`, name: label })),
     groups,
-    excluded: excludedOf(samples),
+    excluded: exclusionsOf(samples).join("; "),
     unlabelled: "",
   };
 }

@@ -63,6 +63,13 @@ export function exclusionText({ record, cells, excluded }: SampleColumn): string
         .join(", ");
 }
 
+/** A phrase for each sample that has exclusions, with its name. */
+export function exclusionsOf(samples: readonly SampleColumn[]): string[] {
+  return samples
+    .filter(({ excluded }) => excluded.length > 0)
+    .map((sample) => `${exclusionText(sample)} of ${sample.record.name}`);
+}
+
 export function sampleSources(name: string): Report["sources"] {
   return [{ label: "Sample", name }];
 }
@@ -140,9 +147,7 @@ export function comparisonStudy(
   alignment: Alignment | null,
 ): Study {
   const [a, b] = samples.map(({ record }) => record);
-  const excluded = samples
-    .filter((sample) => sample.excluded.length > 0)
-    .map((sample) => `${exclusionText(sample)} of ${sample.record.name}`)
+  const excluded = exclusionsOf(samples)
     .concat((alignment && excludedPairs(alignment)) || [])
     .join("; ");
   const about = (counts: Report["params"]): Provenance => ({

@@ -1,5 +1,5 @@
 import { scatterDots, type ScatterSpec } from "@/domain/charts/scatter-plot";
-import { exclusionText } from "@/domain/inference/study";
+import { exclusionsOf } from "@/domain/inference/study";
 import { quoted } from "@/domain/numbers/token";
 import { Refusal } from "@/domain/refusal";
 import { byPositionFact, droppedRowsFact, excludedFact } from "@/domain/reports/qualifiers";
@@ -40,9 +40,6 @@ export function* pairStudySteps(samples: readonly SampleColumn[]): Generator<num
   }
   yield 1;
   const { x, y } = fit;
-  const excluded = samples.flatMap((sample, i) =>
-    sample.excluded.length > 0 ? `${exclusionText(sample)} of ${names[i]}` : [],
-  );
   return {
     fit,
     scatter: {
@@ -56,7 +53,7 @@ export function* pairStudySteps(samples: readonly SampleColumn[]): Generator<num
     facts: [
       ...byPositionFact(alignment.isByPosition),
       ...droppedRowsFact({ kept: fit.n, rows: alignment.rowCount }),
-      ...excludedFact(excluded.join("; ")),
+      ...excludedFact(exclusionsOf(samples).join("; ")),
     ],
     remarks: alignmentRemarks(samples, alignment),
   };
