@@ -41,7 +41,7 @@ test.each([
     span: [from, to],
     top,
     series,
-  } = densityPlot(distribution, 1);
+  } = densityPlot(distribution, [[-Infinity, 1]]);
   const tall = Array.from({ length: 100 }, (_, i) =>
     series[0].shape(from + ((to - from) * (i + 0.5)) / 100),
   ).filter((y) => y > top / 4);
@@ -72,7 +72,7 @@ test("any valid input gives an answer in words or digits, and a finite frame or 
           p,
         });
         const found = answer(query);
-        const plot = densityPlot(query.distribution, found.x);
+        const plot = densityPlot(query.distribution, [[-Infinity, found.x]]);
         expect(found.value).toMatch(/^(out of range|(< )?-?[\d.]+(e-?\d+)?)$/);
         expect(plot === null || [...plot.span, plot.top].every(Number.isFinite)).toBe(true);
       },

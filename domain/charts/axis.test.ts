@@ -90,7 +90,10 @@ describe("values near 10000000.015", () => {
     ["histogram", chartOf({ kind: "histogram", histogram })],
     ["CDF", chartOf({ kind: "cdf", histogram, steps: [[high, 1]] })],
     ["Q-Q", chartOf({ kind: "qq", mean: middle, sd: 0.005, points })],
-    ["density", plotChart(densityPlot({ kind: "normal", mean: middle, sd: 0.003 }, middle))],
+    [
+      "density",
+      plotChart(densityPlot({ kind: "normal", mean: middle, sd: 0.003 }, [[-Infinity, middle]])),
+    ],
   ])("the %s chart has short labels, and names their origin", (_, chart) => {
     const svg = chart.draw(230, { colors: {}, fonts: {} });
     expect(svg).toMatch(/>\+0\.010?<.*>\+0\.020?</);

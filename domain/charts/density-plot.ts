@@ -1,10 +1,12 @@
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
+import { showBrief } from "@/domain/numbers/display";
 import { density, type Distribution, quantile } from "@/math";
 
+import type { Span } from "./axis";
 import { highestPoint, type PlotData } from "./plot-data";
 
-/** The body of the distribution, widened to take in x unless that would flatten the curve. */
-function windowOf(distribution: Distribution, x: number): PlotData["span"] {
+/** The body of the distribution, widened to take in each x that would not flatten the curve. */
+function windowOf(distribution: Distribution, xs: readonly number[]): Span {
   const [start, low, lower, upper, high, end] = [0, 0.0005, 0.25, 0.75, 0.9995, 1].map((p) =>
     quantile(distribution, p),
   );
@@ -13,17 +15,34 @@ function windowOf(distribution: Distribution, x: number): PlotData["span"] {
   const to = Math.min(high, upper + reach);
   const width = to - from;
   const margin = width / 12;
-  const near = x > from - 1.5 * width && x < to + 1.5 * width;
-  const [left, right] = near ? [Math.min(from, x - margin), Math.max(to, x + margin)] : [from, to];
+  const near = xs.filter((x) => x > from - 1.5 * width && x < to + 1.5 * width);
+  const left = Math.min(from, ...near.map((x) => x - margin));
+  const right = Math.max(to, ...near.map((x) => x + margin));
   if (end < Infinity) {
     return [Math.min(left, start - margin), Math.max(right, end + margin)];
   }
   return [left - start < margin ? start : left, right];
 }
 
-/** The density with P(X ≤ x) shaded, or null where doubles are too coarse to draw it. */
-export function densityPlot(distribution: Distribution, x: number): PlotData | null {
-  const span = windowOf(distribution, x);
+function inWords([from, to]: Span): string {
+  const resolution = to - from < Infinity ? to - from : 0;
+  const [low, high] = [showBrief(from, resolution), showBrief(to, resolution)];
+  if (from === -Infinity) {
+    return to === Infinity ? "throughout" : `up to ${high}`;
+  }
+  return to === Infinity ? `from ${low} up` : `from ${low} to ${high}`;
+}
+
+/**
+ * The density, shaded over each range and with an upright line at `mark`, or null where doubles are
+ * too coarse to draw it. An open end of a range is ±Infinity.
+ */
+export function densityPlot(
+  distribution: Distribution,
+  shaded: readonly Span[],
+  mark?: number,
+): PlotData | null {
+  const span = windowOf(distribution, [...shaded.flat(), mark ?? Infinity]);
   const width = span[1] - span[0];
   if (!(width > 1e-13 * Math.abs(span[1]) && width > 1e-290 && width < 1e290)) {
     return null;
@@ -34,11 +53,12 @@ export function densityPlot(distribution: Distribution, x: number): PlotData | n
     return null;
   }
   return {
-    summary: `The ${DISTRIBUTION_NAMES[distribution.kind]} density, with the area to the left of x shaded.`,
+    summary: `The ${DISTRIBUTION_NAMES[distribution.kind]} density, shaded ${shaded.map(inWords).join(" and ")}.`,
     span,
     top,
     xTitle: "x",
     yTitle: "Density",
-    series: [{ label: "Density; shaded area P(X ≤ x)", color: "accent", shape, shadeUpTo: x }],
+    series: [{ label: "Density and shaded area", color: "accent", shape, shaded }],
+    mark,
   };
 }

@@ -1,4 +1,4 @@
-import { areaUpTo, polyline, sampled } from "./paths";
+import { areaWithin, polyline, sampled } from "./paths";
 
 test("a curve has one point a pixel, from end to end", () => {
   expect(sampled((x) => 2 * x, [1, 3], 3)).toEqual([
@@ -20,17 +20,13 @@ test("an infinite height stops at the top", () => {
   ).toBe("M0.0 5.0L1.0 8.0");
 });
 
-test("only the area to the left of the limit is shaded", () => {
+test("an area is cut at the ends of its range, also between two points", () => {
   const points = [
     [0, 1],
     [1, 2],
     [2, 1],
   ];
-  expect(areaUpTo(points, 1)).toEqual([
-    [0, 0],
-    [0, 1],
-    [1, 2],
-    [1, 0],
-  ]);
-  expect(areaUpTo(points, -1)).toEqual([]);
+  expect(areaWithin(points, [-Infinity, 1]).join(" ")).toBe("0,0 0,1 1,2 1,0");
+  expect(areaWithin(points, [0.5, Infinity]).join(" ")).toBe("0.5,0 0.5,1.5 1,2 2,1 2,0");
+  expect(areaWithin(points, [-Infinity, -1])).toEqual([]);
 });

@@ -28,13 +28,22 @@ export function polyline(points: readonly Point[], { toX, toY, top }: Projection
     .join("");
 }
 
-/** The outline of the area under the points, from the first of them up to `limit`. */
-export function areaUpTo(points: readonly Point[], limit: number): Point[] {
-  const under = points.filter(([x]) => x <= limit);
-  if (under.length === 0) {
+/** The outline of the area under a curve's points, cut exactly at the ends of `range`. */
+export function areaWithin(points: readonly Point[], range: Span): Point[] {
+  const from = Math.max(range[0], points[0][0]);
+  const to = Math.min(range[1], points[points.length - 1][0]);
+  if (!(from < to)) {
     return [];
   }
-  return [[under[0][0], 0], ...under, [under[under.length - 1][0], 0]];
+  const inside = points.filter(([x]) => x > from && x < to);
+  return [[from, 0], pointAt(points, from), ...inside, pointAt(points, to), [to, 0]];
+}
+
+function pointAt(points: readonly Point[], x: number): Point {
+  const next = points.findIndex(([at]) => at >= x);
+  const [[x0, y0], [x1, y1]] = [points[Math.max(next - 1, 0)], points[next]];
+  const share = (x - x0) / (x1 - x0);
+  return [x, x === x1 ? y1 : (1 - share) * y0 + share * y1];
 }
 
 export function barOutlines(edges: readonly number[], heights: readonly number[]): Point[][] {

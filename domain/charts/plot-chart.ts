@@ -1,6 +1,6 @@
 import { linearScale, originOf, placedTicks, type Span, titleFrom } from "./axis";
 import { AXIS_HEIGHT, drawBottomAxis } from "./bottom-axis";
-import { areaUpTo, barOutlines, disc, polyline, type Projection, sampled } from "./paths";
+import { areaWithin, barOutlines, disc, polyline, type Projection, sampled } from "./paths";
 import type { PlotData, Series } from "./plot-data";
 import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
 
@@ -12,12 +12,12 @@ const SWATCH = 22;
 const SHARE_CORNER = 30;
 
 function drawSeries(canvas: SvgCanvas, series: Series, frame: Frame): void {
-  const { color, dash, shape, shadeUpTo } = series;
+  const { color, dash, shape, shaded = [] } = series;
   const { toX, toY, span } = frame;
   const pixels = Math.max(2, Math.floor(toX(span[1]) - toX(span[0])));
   const points = typeof shape === "function" ? sampled(shape, span, pixels) : shape;
-  if (shadeUpTo !== undefined) {
-    canvas.path(polyline(areaUpTo(points, shadeUpTo), frame), { fill: color, opacity: 0.3 });
+  for (const range of shaded) {
+    canvas.path(polyline(areaWithin(points, range), frame), { fill: color, opacity: 0.3 });
   }
   canvas.path(series.isScatter ? "" : polyline(points, frame), { stroke: color, width: 2, dash });
   if (points === shape) {
@@ -55,6 +55,12 @@ function drawDots(canvas: SvgCanvas, { dots = [] }: PlotData, { toX, toY }: Fram
   canvas.path(discs.join(""), { fill: "accent", opacity: 0.75 });
 }
 
+function drawMark(canvas: SvgCanvas, { mark }: PlotData, { toX, span }: Frame): void {
+  if (mark !== undefined && mark >= span[0] && mark <= span[1]) {
+    canvas.line([toX(mark), FLOOR], [toX(mark), CEILING], { stroke: "text", dash: "4 3" });
+  }
+}
+
 function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
   const { span, bottom = 0, top, whole = "", bars, series } = plot;
   const origin = originOf([bottom, top]);
@@ -77,6 +83,7 @@ function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
   }
   drawDots(canvas, plot, frame);
   series.forEach((one) => drawSeries(canvas, one, frame));
+  drawMark(canvas, plot, frame);
   drawBottomAxis(canvas, {
     span,
     pixels,

@@ -12,7 +12,8 @@ export interface Series {
   readonly shape: Curve | readonly Point[];
   /** Its points are not joined. */
   readonly isScatter?: boolean;
-  readonly shadeUpTo?: number;
+  /** The ranges of x under which the curve is filled. */
+  readonly shaded?: readonly Span[];
 }
 
 /** A chart in the data's own units. `plotChart` turns it into pixels. */
@@ -30,6 +31,8 @@ export interface PlotData {
   /** Under the series. The radius is in pixels. */
   readonly dots?: readonly (readonly [x: number, y: number, radius: number])[];
   readonly series: readonly Series[];
+  /** An x at which a dashed upright line stands. */
+  readonly mark?: number;
 }
 
 const PROBES = 60;

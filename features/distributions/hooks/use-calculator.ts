@@ -52,7 +52,7 @@ export function useCalculator(): Calculator {
     query &&
     ((): void => {
       const found = answer(query);
-      const plot = densityPlot(query.distribution, found.x);
+      const plot = densityPlot(query.distribution, [[-Infinity, found.x]]);
       setResult({
         ...found,
         chart: plot && shareable(plotChart(plot), [found.title, "Density"]),
