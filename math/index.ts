@@ -1,4 +1,19 @@
-export { cdf, density, type Distribution, quantile, upperTail } from "./distributions/distribution";
+export {
+  cdf,
+  density,
+  type Distribution,
+  isCountDistribution,
+  probabilityBetween,
+  quantile,
+  upperQuantile,
+  upperTail,
+} from "./distributions/distribution";
+export {
+  type CountDistribution,
+  countMoments,
+  MAX_COUNT,
+  MIN_GEOMETRIC_P,
+} from "./distributions/count-distribution";
 export { type IntervalWarnings, intervalWarnings } from "./inference/interval-warning";
 export {
   type Interval,
@@ -8,7 +23,12 @@ export {
   varianceInterval,
 } from "./inference/intervals";
 export { criticalValues } from "./inference/critical-values";
-export { differenceInterval, differenceTest, meanDifference } from "./inference/difference";
+export {
+  differenceInterval,
+  differenceTest,
+  differenceZTest,
+  meanDifference,
+} from "./inference/difference";
 export {
   driftInterval,
   type DriftIntervals,
@@ -16,12 +36,9 @@ export {
   driftTest,
 } from "./inference/drift";
 export type { Estimate } from "./inference/estimate";
-export {
-  type Proportion,
-  proportionInterval,
-  proportionTest,
-  waldInterval,
-} from "./inference/proportion";
+export type { Proportion } from "./inference/exact-tests";
+export { type ProportionDifference, proportionDifference } from "./inference/proportion-difference";
+export { proportionInterval, proportionTest, waldInterval } from "./inference/proportion";
 export { sampleSize } from "./inference/sample-size";
 export { skewInterval } from "./inference/skew-interval";
 export { farthestValue } from "./sample/farthest-value";

@@ -1,13 +1,16 @@
 import { readFileSync } from "node:fs";
 
+import { COUNT_TARGETS } from "@/math/testing/count-errors";
 import { INTERVAL_TARGETS } from "@/math/testing/interval-errors";
 import { hasHermes, runOnHermes } from "@/scripts/hermes";
 
 import { expectClose } from "./assertions";
 import { expectSamples } from "./expected-inputs";
 import inputs from "@/testing/fixtures/inputs/expected.json";
+import { points } from "@/testing/fixtures/reference/discrete.json";
 import distributions from "@/testing/fixtures/reference/distributions.json";
 import factorizations from "@/testing/fixtures/reference/factorizations.json";
+import { proportions } from "@/testing/fixtures/reference/groups.json";
 import intervals from "@/testing/fixtures/reference/intervals.json";
 import samples from "@/testing/fixtures/reference/samples.json";
 import quantiles from "@/testing/fixtures/reference/t-quantiles.json";
@@ -28,6 +31,7 @@ import quantiles from "@/testing/fixtures/reference/t-quantiles.json";
         distributions,
         samples,
         intervals,
+        counts: { points, proportions },
         factorizations,
         files,
         paste,
@@ -63,6 +67,10 @@ import quantiles from "@/testing/fixtures/reference/t-quantiles.json";
 
   test.each(Object.entries(INTERVAL_TARGETS))("%s meet the reference", (name, target) => {
     expect(Math.max(...got.intervalErrors[name])).toBeLessThanOrEqual(target);
+  });
+
+  test.each(Object.entries(COUNT_TARGETS))("%s meet the reference", (name, target) => {
+    expect(Math.max(...got.countErrors[name].map(Number))).toBeLessThanOrEqual(target);
   });
 
   test("correlation and factorization meet the reference", () => {

@@ -5,6 +5,7 @@ import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
 import { readValueText } from "@/domain/paste/read-values";
 import * as math from "@/math";
+import { countErrors } from "@/math/testing/count-errors";
 import { intervalErrors } from "@/math/testing/interval-errors";
 
 declare const INPUT;
@@ -56,6 +57,10 @@ print(
     ]).matrix[0][1],
     files: INPUT.files.map(read),
     intervalErrors: intervalErrors(INPUT.intervals),
+    // As text, since JSON would turn a NaN into null.
+    countErrors: Object.fromEntries(
+      Object.entries(countErrors(INPUT.counts)).map(([name, errors]) => [name, errors.map(String)]),
+    ),
     pasted: { n: pasted.summary.n, ...pasted.interval },
   }),
 );

@@ -1,4 +1,7 @@
+import { areaBetween } from "./between";
 import { chiSquareFunctions } from "./chi-square";
+import { type CountDistribution, lawOf } from "./count-distribution";
+import { countFunctions } from "./count-functions";
 import { exponentialFunctions } from "./exponential";
 import { fisherFunctions } from "./fisher";
 import type { DistributionFunctions } from "./distribution-functions";
@@ -12,7 +15,19 @@ export type Distribution =
   | { readonly kind: "chiSquare"; readonly df: number }
   | { readonly kind: "f"; readonly df1: number; readonly df2: number }
   | { readonly kind: "exponential"; readonly rate: number }
-  | { readonly kind: "uniform"; readonly min: number; readonly max: number };
+  | { readonly kind: "uniform"; readonly min: number; readonly max: number }
+  | CountDistribution;
+
+const COUNT_KINDS: Record<CountDistribution["kind"], true> = {
+  binomial: true,
+  poisson: true,
+  geometric: true,
+  hypergeometric: true,
+};
+
+export function isCountDistribution(d: Distribution): d is CountDistribution {
+  return d.kind in COUNT_KINDS;
+}
 
 function above(value: number, bound: number): number {
   if (value > bound && value < Infinity) {
@@ -36,6 +51,8 @@ export function functionsOf(d: Distribution): DistributionFunctions {
       return exponentialFunctions(above(d.rate, 0));
     case "uniform":
       return uniformFunctions(above(d.min, -Infinity), above(d.max, d.min));
+    default:
+      return countFunctions(lawOf(d));
   }
 }
 
@@ -46,6 +63,7 @@ function point(x: number): number {
   return x;
 }
 
+/** For counts, P(X = x). */
 export function density(d: Distribution, x: number): number {
   return functionsOf(d).density(point(x));
 }
@@ -60,6 +78,14 @@ export function upperTail(d: Distribution, x: number): number {
   return functionsOf(d).upperTail(point(x));
 }
 
+/** P(from ≤ X ≤ to), with its digits in a far tail and between close limits. */
+export function probabilityBetween(d: Distribution, from: number, to: number): number {
+  return isCountDistribution(d)
+    ? areaBetween(functionsOf(d), [Math.ceil(point(from)), Math.floor(point(to))], 1)
+    : areaBetween(functionsOf(d), [point(from), point(to)], 0);
+}
+
+/** The x with P(X ≤ x) = p. For counts, the least x with P(X ≤ x) ≥ p. */
 export function quantile(d: Distribution, p: number): number {
   // Building all its functions would take as long as the t quantile itself.
   if (p > 0 && p < 1) {
@@ -69,4 +95,12 @@ export function quantile(d: Distribution, p: number): number {
     return functionsOf(d).support[p];
   }
   throw new RangeError(`Expected a probability, not ${p}.`);
+}
+
+/** The x with P(X > x) = p, also for a tiny p. For counts, the least x with P(X > x) ≤ p. */
+export function upperQuantile(d: Distribution, p: number): number {
+  if (p > 0 && p < 1) {
+    return functionsOf(d).upperQuantile(p);
+  }
+  return quantile(d, p === 0 || p === 1 ? 1 - p : p);
 }

@@ -1,3 +1,4 @@
+import { normalFunctions } from "../distributions/normal";
 import { studentFunctions } from "../distributions/student";
 import { unlessNegligible } from "../sample/summary";
 import {
@@ -11,8 +12,8 @@ import { type Estimate, possibleEstimate } from "./estimate";
 import { type Alternative, type Test, testAgainst } from "./hypothesis-tests";
 import {
   intervalAround,
-  type IntervalOptions,
   type MeanInterval,
+  type MeanIntervalOptions,
   type Studentized,
 } from "./intervals";
 
@@ -46,9 +47,13 @@ export function meanDifference([a, b]: readonly [Estimate, Estimate], delta0 = 0
   return rounded - delta0 + ((a.meanRemainder ?? 0) - (b.meanRemainder ?? 0) + lost);
 }
 
-function differenceOf(pair: EstimatePair, delta0 = 0): Outcome<Studentized> {
-  const a = possibleEstimate(pair[0]);
-  const b = possibleEstimate(pair[1]);
+function differenceOf(
+  pair: EstimatePair,
+  delta0: number,
+  sigmaKnown?: boolean,
+): Outcome<Studentized> {
+  const a = possibleEstimate(pair[0], sigmaKnown);
+  const b = possibleEstimate(pair[1], sigmaKnown);
   if (isUnavailable(a)) {
     return a;
   }
@@ -58,20 +63,41 @@ function differenceOf(pair: EstimatePair, delta0 = 0): Outcome<Studentized> {
   const centre = meanDifference([a, b], delta0);
   const standardError = Math.hypot(a.sd / Math.sqrt(a.n), b.sd / Math.sqrt(b.n));
   return Number.isFinite(centre) && Number.isFinite(standardError)
-    ? { centre, standardError, df: welchDf(a, b, standardError) }
+    ? { centre, standardError, df: sigmaKnown ? Infinity : welchDf(a, b, standardError) }
     : OUT_OF_RANGE;
 }
 
-/** Welch's interval for μa − μb, from independent samples. */
+/** Welch's interval for μa − μb, from independent samples; with z where each SD is a known σ. */
 export function differenceInterval(
   pair: EstimatePair,
   confidence: number,
-  options?: IntervalOptions,
+  options?: MeanIntervalOptions,
 ): Outcome<MeanInterval> {
-  const difference = differenceOf(pair);
+  const difference = differenceOf(pair, 0, options?.sigmaKnown);
   return isUnavailable(difference)
     ? difference
     : intervalAround(difference, confidence, options?.side ?? "twoSided");
+}
+
+function testOfDifference(
+  pair: EstimatePair,
+  { delta0, sigmaKnown }: { readonly delta0: number; readonly sigmaKnown: boolean },
+  alternative: Alternative,
+): Outcome<DifferenceTest> {
+  if (!Number.isFinite(delta0)) {
+    return NOT_FINITE;
+  }
+  const difference = differenceOf(pair, delta0, sigmaKnown);
+  if (isUnavailable(difference)) {
+    return difference;
+  }
+  const { centre, standardError, df } = difference;
+  if (standardError === 0) {
+    return ZERO_VARIANCE;
+  }
+  const functions = sigmaKnown ? normalFunctions(0, 1) : studentFunctions(df);
+  const test = testAgainst(functions, centre / standardError, alternative);
+  return isUnavailable(test) ? test : { ...test, df };
 }
 
 /** Welch's test of μa − μb = δ0. */
@@ -80,17 +106,14 @@ export function differenceTest(
   delta0: number,
   alternative: Alternative,
 ): Outcome<DifferenceTest> {
-  if (!Number.isFinite(delta0)) {
-    return NOT_FINITE;
-  }
-  const difference = differenceOf(pair, delta0);
-  if (isUnavailable(difference)) {
-    return difference;
-  }
-  const { centre, standardError, df } = difference;
-  if (standardError === 0) {
-    return ZERO_VARIANCE;
-  }
-  const test = testAgainst(studentFunctions(df), centre / standardError, alternative);
-  return isUnavailable(test) ? test : { ...test, df };
+  return testOfDifference(pair, { delta0, sigmaKnown: false }, alternative);
+}
+
+/** The z test of μa − μb = δ0, where each estimate's SD is a known σ. Its df is Infinity. */
+export function differenceZTest(
+  pair: EstimatePair,
+  delta0: number,
+  alternative: Alternative,
+): Outcome<DifferenceTest> {
+  return testOfDifference(pair, { delta0, sigmaKnown: true }, alternative);
 }

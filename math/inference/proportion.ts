@@ -6,8 +6,8 @@ import {
   TOO_FEW,
   type Unavailable,
 } from "../unavailable";
-import { exactBinomialP } from "./binomial-test";
 import { confidenceFault, criticalMultiple } from "./confidence";
+import { exactBinomialP, type Proportion } from "./exact-tests";
 import { type Alternative, type Test, testAgainst } from "./hypothesis-tests";
 import {
   type Interval,
@@ -15,11 +15,6 @@ import {
   type IntervalOptions,
   type MeanInterval,
 } from "./intervals";
-
-export interface Proportion {
-  readonly successes: number;
-  readonly n: number;
-}
 
 export interface ProportionInterval extends Interval {
   readonly critical: number;
@@ -30,7 +25,7 @@ export interface ProportionTest extends Test {
   readonly exactP: number;
 }
 
-function countFault({ successes, n }: Proportion): Unavailable | null {
+export function countFault({ successes, n }: Proportion): Unavailable | null {
   if (n < 1) {
     return TOO_FEW;
   }
@@ -38,6 +33,15 @@ function countFault({ successes, n }: Proportion): Unavailable | null {
     return { unavailable: "counts must be whole numbers" };
   }
   return successes < 0 || successes > n ? { unavailable: "successes must lie from 0 to n" } : null;
+}
+
+export function wilsonLimits({ successes: x, n }: Proportion, z: number): Interval {
+  const far = x + (z * z) / 2 + z * Math.sqrt((x * (n - x)) / n + (z * z) / 4);
+  return {
+    // From the product of the two roots, since their difference cancels when x is small.
+    lower: x === 0 ? 0 : (x / n) * (x / far),
+    upper: x === n ? 1 : Math.min(1, far / (n + z * z)),
+  };
 }
 
 /** Wilson's (1927) score interval. An open end is 0 or 1. */
@@ -50,15 +54,9 @@ export function proportionInterval(
   if (fault) {
     return fault;
   }
-  const { successes: x, n } = proportion;
-  const z = criticalMultiple(Infinity, confidence, side);
-  const far = x + (z * z) / 2 + z * Math.sqrt((x * (n - x)) / n + (z * z) / 4);
-  return {
-    // From the product of the two roots, since their difference cancels when x is small.
-    lower: side === "less" || x === 0 ? 0 : (x / n) * (x / far),
-    upper: side === "greater" || x === n ? 1 : Math.min(1, far / (n + z * z)),
-    critical: z,
-  };
+  const critical = criticalMultiple(Infinity, confidence, side);
+  const { lower, upper } = wilsonLimits(proportion, critical);
+  return { lower: side === "less" ? 0 : lower, upper: side === "greater" ? 1 : upper, critical };
 }
 
 /** The textbook p̂ ± z·SE. Its limits are clipped to [0, 1]; its margin is not. */
@@ -95,6 +93,6 @@ export function proportionTest(
   const excess = p0 > 0.5 ? n * (1 - p0) - (n - x) : x - n * p0;
   const z = excess / Math.sqrt(n * p0 * (1 - p0));
   const test = testAgainst(normalFunctions(0, 1), z, alternative);
-  const exactP = exactBinomialP({ n, p: p0 }, x, alternative);
+  const exactP = exactBinomialP(proportion, p0, alternative);
   return isUnavailable(test) || Number.isNaN(exactP) ? OUT_OF_RANGE : { ...test, exactP };
 }

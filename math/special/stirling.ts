@@ -51,3 +51,13 @@ export function deviance(m: number, ratio: number): number {
   const u = m / (2 + m);
   return u * (m - 2 * atanhExcess(u));
 }
+
+/** ln k! − (k·ln k − k): what Loader's form of a probability keeps of each factorial. */
+export function factorialRest(k: number): number {
+  return k === 0 ? 0 : stirlingError(k) + Math.log(SQRT_2PI * Math.sqrt(k));
+}
+
+/** k·ln(k/e) + e − k for the expected count e. The caller gives k − e with all its digits. */
+export function countDeviance(k: number, expected: number, excess: number): number {
+  return k === 0 ? expected : k * deviance(-excess / k, expected / k);
+}
