@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { COUNT_TARGETS } from "@/math/testing/count-errors";
+import { COUNT_TARGETS } from "./count-errors";
 import { INTERVAL_TARGETS } from "@/math/testing/interval-errors";
 import { hasHermes, runOnHermes } from "@/scripts/hermes";
 

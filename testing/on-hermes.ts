@@ -5,7 +5,7 @@ import { readMatrix, requireMatrix } from "@/domain/csv/read-matrix";
 import { isTickedAtFirst, readSamples } from "@/domain/csv/read-samples";
 import { readValueText } from "@/domain/paste/read-values";
 import * as math from "@/math";
-import { countErrors } from "@/math/testing/count-errors";
+import { countErrors } from "./count-errors";
 import { intervalErrors } from "@/math/testing/interval-errors";
 
 declare const INPUT;

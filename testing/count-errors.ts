@@ -9,7 +9,7 @@ import {
   proportionDifference,
   quantile,
   upperTail,
-} from "..";
+} from "@/math";
 
 export interface CountReferences {
   readonly points: typeof discrete.points;
