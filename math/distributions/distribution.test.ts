@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { expectClose, assertProperty } from "@/testing/assertions";
 import reference from "@/testing/fixtures/reference/distributions.json";
 
-import { cdf, density, quantile, upperTail } from "..";
+import { cdf, density, quantile, upperQuantile, upperTail } from "..";
 
 test("quantiles, both tails and densities meet the reference", () => {
   for (const row of reference) {
@@ -120,4 +120,24 @@ test.each([
   ["density", { kind: "exponential", rate: 1e300 }, 8e-298, 3.6678745841777906e-48],
 ])("the %s of %j at %d holds at the ends of the doubles", (name, distribution, at, expected) => {
   expectClose({ cdf, density, quantile, upperTail }[name](distribution, at), expected, 1e-10);
+});
+
+// From R.
+test.each([
+  [{ kind: "normal", mean: 0, sd: 1 }, 1e-300, 37.0470962993612],
+  [{ kind: "t", df: 5 }, 1e-30, 1568392.55909797],
+  [{ kind: "chiSquare", df: 5 }, 1e-30, 150.589684135677],
+  [{ kind: "chiSquare", df: 5 }, 1, 0],
+  [{ kind: "chiSquare", df: 5 }, 0, Infinity],
+  [{ kind: "uniform", min: -1, max: 0 }, 1e-30, -1e-30],
+])("the upper quantile of %j at %d is %d", (d, p, x) => expectClose(upperQuantile(d, p), x, 1e-10));
+
+test("a uniform quantile that is zero but for rounding is zero", () => {
+  for (const scale of [10, 1000, 1e7]) {
+    for (let k = 1; k < 1000; k++) {
+      const d = { kind: "uniform", min: -k / scale, max: (1000 - k) / scale };
+      expect([quantile(d, k / 1000), upperQuantile(d, (1000 - k) / 1000)]).toEqual([0, 0]);
+    }
+  }
+  expectClose(quantile({ kind: "uniform", min: -7, max: 93 }, 0.070000000001), 1e-10, 1e-4);
 });
