@@ -7,4 +7,8 @@ export const DISTRIBUTION_NAMES: Record<Distribution["kind"], string> = {
   f: "F",
   exponential: "Exponential",
   uniform: "Uniform",
+  binomial: "Binomial",
+  poisson: "Poisson",
+  geometric: "Geometric",
+  hypergeometric: "Hypergeometric",
 };

@@ -1,8 +1,9 @@
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { showBrief } from "@/domain/numbers/display";
-import { density, type Distribution, quantile } from "@/math";
+import { density, type Distribution, isCountDistribution, quantile } from "@/math";
 
 import type { Span } from "./axis";
+import { countPlot } from "./count-plot";
 import { highestPoint, type PlotData } from "./plot-data";
 
 /** The body of the distribution, widened to take in each x that would not flatten the curve. */
@@ -35,14 +36,22 @@ function inWords([from, to]: Span): string {
 
 /**
  * The density, shaded over each range and with an upright line at `mark`, or null where doubles are
- * too coarse to draw it. An open end of a range is ±Infinity.
+ * too coarse to draw it. An open end of a range is ±Infinity. A discrete distribution is drawn as
+ * bars, and its ranges include both ends.
  */
 export function densityPlot(
   distribution: Distribution,
   shaded: readonly Span[],
   mark?: number,
 ): PlotData | null {
-  const span = windowOf(distribution, [...shaded.flat(), mark ?? Infinity]);
+  const xs = [...shaded.flat(), mark ?? Infinity];
+  const name = DISTRIBUTION_NAMES[distribution.kind];
+  const where = shaded.map(inWords).join(" and ");
+  if (isCountDistribution(distribution)) {
+    const summary = `The ${name} probability of each count, shaded ${where}.`;
+    return { ...countPlot(distribution, shaded, xs), summary, mark };
+  }
+  const span = windowOf(distribution, xs);
   const width = span[1] - span[0];
   if (!(width > 1e-13 * Math.abs(span[1]) && width > 1e-290 && width < 1e290)) {
     return null;
@@ -53,7 +62,7 @@ export function densityPlot(
     return null;
   }
   return {
-    summary: `The ${DISTRIBUTION_NAMES[distribution.kind]} density, shaded ${shaded.map(inWords).join(" and ")}.`,
+    summary: `The ${name} density, shaded ${where}.`,
     span,
     top,
     xTitle: "x",

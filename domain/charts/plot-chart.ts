@@ -1,6 +1,14 @@
 import { linearScale, originOf, placedTicks, type Span, titleFrom } from "./axis";
 import { AXIS_HEIGHT, drawBottomAxis } from "./bottom-axis";
-import { areaWithin, barOutlines, disc, polyline, type Projection, sampled } from "./paths";
+import {
+  areaWithin,
+  barOutlines,
+  disc,
+  polyline,
+  type Point,
+  type Projection,
+  sampled,
+} from "./paths";
 import type { PlotData, Series } from "./plot-data";
 import { type Chart, labelWidth, SvgCanvas } from "./svg-canvas";
 
@@ -10,6 +18,19 @@ const LEGEND_LINE = 18;
 const SWATCH = 22;
 /** The screen puts its share button there. */
 const SHARE_CORNER = 30;
+
+function drawCountBars(
+  canvas: SvgCanvas,
+  { color, shape, shaded = [] }: Series,
+  frame: Frame,
+): void {
+  const tops = typeof shape === "function" ? [] : shape;
+  const outlines = (points: readonly Point[]): string =>
+    points.map(([x, y]) => polyline(barOutlines([x - 0.4, x + 0.4], [y])[0], frame)).join("");
+  const filled = tops.filter(([x]) => shaded.some(([from, to]) => x >= from && x <= to));
+  canvas.path(outlines(filled), { fill: color, opacity: 0.6 });
+  canvas.path(outlines(tops), { stroke: color, width: 0.75 });
+}
 
 function drawSeries(canvas: SvgCanvas, series: Series, frame: Frame): void {
   const { color, dash, shape, shaded = [] } = series;
@@ -34,13 +55,15 @@ interface Frame extends Projection {
 /** Wraps at the canvas's width, and returns where it ends. */
 function drawLegend(canvas: SvgCanvas, series: readonly Series[], top: number): number {
   let [x, y] = [0, top];
-  for (const { label, color, dash, isScatter } of series) {
+  for (const { label, color, dash, isScatter, isBars } of series) {
     const width = SWATCH + 6 + labelWidth(label);
     if (x === 0 || x + width > canvas.width - SHARE_CORNER) {
       [x, y] = [0, y + LEGEND_LINE];
     }
     if (isScatter) {
       canvas.circle([x + SWATCH - 4, y - 8], 3, { fill: color });
+    } else if (isBars) {
+      canvas.path(`M${x + SWATCH - 10} ${y - 13}h10v10h-10z`, { fill: color, opacity: 0.6 });
     } else {
       canvas.line([x, y - 8], [x + SWATCH, y - 8], { stroke: color, width: 2, dash });
     }
@@ -50,9 +73,15 @@ function drawLegend(canvas: SvgCanvas, series: readonly Series[], top: number): 
   return y;
 }
 
-function drawDots(canvas: SvgCanvas, { dots = [] }: PlotData, { toX, toY }: Frame): void {
+function drawData(canvas: SvgCanvas, { bars, dots = [], series }: PlotData, frame: Frame): void {
+  const { toX, toY } = frame;
+  if (bars) {
+    const outlines = barOutlines(bars.edges, bars.counts).map((bar) => polyline(bar, frame));
+    canvas.path(outlines.join(""), { fill: "accentTint", stroke: "accent", width: 0.75 });
+  }
   const discs = dots.map(([x, y, radius]) => disc([toX(x), toY(y)], radius));
   canvas.path(discs.join(""), { fill: "accent", opacity: 0.75 });
+  series.forEach((one) => (one.isBars ? drawCountBars : drawSeries)(canvas, one, frame));
 }
 
 function drawMark(canvas: SvgCanvas, { mark }: PlotData, { toX, span }: Frame): void {
@@ -62,7 +91,7 @@ function drawMark(canvas: SvgCanvas, { mark }: PlotData, { toX, span }: Frame): 
 }
 
 function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
-  const { span, bottom = 0, top, whole = "", bars, series } = plot;
+  const { span, bottom = 0, top, whole = "", series } = plot;
   const origin = originOf([bottom, top]);
   const ticks = placedTicks(
     { span: [bottom, top], pixels: [FLOOR, CEILING], origin },
@@ -77,12 +106,7 @@ function drawPlot(canvas: SvgCanvas, plot: PlotData): string {
     canvas.line([left, pixel], [pixels[1], pixel], { stroke: "border" });
     canvas.label([left - 5, pixel + 4], label, { anchor: "end", font: "mono" });
   }
-  if (bars) {
-    const outlines = barOutlines(bars.edges, bars.counts).map((bar) => polyline(bar, frame));
-    canvas.path(outlines.join(""), { fill: "accentTint", stroke: "accent", width: 0.75 });
-  }
-  drawDots(canvas, plot, frame);
-  series.forEach((one) => drawSeries(canvas, one, frame));
+  drawData(canvas, plot, frame);
   drawMark(canvas, plot, frame);
   drawBottomAxis(canvas, {
     span,

@@ -12,7 +12,9 @@ export interface Series {
   readonly shape: Curve | readonly Point[];
   /** Its points are not joined. */
   readonly isScatter?: boolean;
-  /** The ranges of x under which the curve is filled. */
+  /** Its points, one unit of x apart, are the tops of bars. */
+  readonly isBars?: boolean;
+  /** The ranges of x in which the curve or the bars are filled. */
   readonly shaded?: readonly Span[];
 }
 

@@ -1,24 +1,15 @@
 import { useState } from "react";
 
 import { type ShareableChart, useChartSharing } from "@/core/state/use-shareable-chart";
-import {
-  type Answer,
-  answer,
-  type FieldName,
-  FIELDS,
-  fieldsOf,
-  type Kind,
-  type Mode,
-  readQuery,
-} from "@/domain/calculator";
+import { type Answer, answer } from "@/domain/calculator/answer";
+import { FIELDS } from "@/domain/calculator/fields";
+import { fieldsOf, type Input, readQuery, START_INPUT } from "@/domain/calculator/query";
 import { densityPlot } from "@/domain/charts/density-plot";
 import { plotChart } from "@/domain/charts/plot-chart";
-import { percentAsShare } from "@/domain/numbers/token";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 
-interface Input extends Record<FieldName, string> {
-  readonly kind: Kind;
-  readonly mode: Mode;
+export interface Result extends Answer {
+  readonly chart: ShareableChart | null;
 }
 
 export interface Calculator {
@@ -27,23 +18,14 @@ export interface Calculator {
   readonly fields: readonly LabeledInputProps[];
   /** Null while the input is invalid. */
   readonly compute: (() => void) | null;
-  readonly result: (Answer & { readonly chart: ShareableChart | null }) | null;
+  readonly result: Result | null;
 }
 
-const START = {
-  kind: "normal",
-  mode: "cdf",
-  ...Object.fromEntries(Object.entries(FIELDS).map(([name, { start }]) => [name, start])),
-} as Input;
-
 export function useCalculator(): Calculator {
-  const [input, setInput] = useState(START);
-  const [result, setResult] = useState<Calculator["result"]>(null);
+  const [input, setInput] = useState(START_INPUT);
+  const [result, setResult] = useState<Result | null>(null);
   const shareable = useChartSharing();
-  const { query, errors } = readQuery(input.kind, input.mode, {
-    ...input,
-    p: percentAsShare(input.p),
-  });
+  const { query, errors } = readQuery(input);
   const change: Calculator["change"] = (changed) => {
     setInput((last) => ({ ...last, ...changed }));
     setResult(null);
@@ -52,13 +34,13 @@ export function useCalculator(): Calculator {
     query &&
     ((): void => {
       const found = answer(query);
-      const plot = densityPlot(query.distribution, [[-Infinity, found.x]]);
+      const plot = densityPlot(query.distribution, [found.shaded]);
       setResult({
         ...found,
-        chart: plot && shareable(plotChart(plot), [found.title, "Density"]),
+        chart: plot && shareable(plotChart(plot), [found.title, plot.yTitle]),
       });
     });
-  const fields = fieldsOf(input.kind, input.mode).map((name): LabeledInputProps => ({
+  const fields = fieldsOf(input).map((name): LabeledInputProps => ({
     label: FIELDS[name].label,
     value: input[name],
     // A field that has not been filled in yet is asked for, not marked wrong.
