@@ -56,6 +56,9 @@ test.each([
   [{ mode: "between", from: "10", to: "11" }, "7.61966e-24"],
   [{ kind: "t", df: "7", mode: "quantile", p: "0,975" }, "2.36462"],
   [{ kind: "uniform", min: "-7", max: "93", mode: "quantile", p: "0.07" }, "0"],
+  [{ kind: "uniform", min: "-7", max: "93", mode: "quantile", tail: "upper", p: "0.93" }, "0"],
+  [{ kind: "uniform", min: "-7", max: "93", mode: "central", area: "0.86" }, "0; 86.0000"],
+  [{ mode: "quantile", tail: "upper", p: "0.5" }, "0"],
   [{ mode: "quantile", tail: "upper", p: "1e-20" }, "9.26234"],
   [{ kind: "chiSquare", df: "4", mode: "central", area: "0.95" }, "0.484419; 11.1433"],
 ])("%j is %s", (input, expected) => {

@@ -46,7 +46,7 @@ export function countPlot(
     whole: "x",
     series: [
       {
-        label: "P(X = x) and shaded area",
+        label: bars ? "Included counts" : "P(X = x) and shaded area",
         color: "accent",
         shape: bars || height,
         isBars: Boolean(bars),

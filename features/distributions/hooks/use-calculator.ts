@@ -35,9 +35,10 @@ export function useCalculator(): Calculator {
     ((): void => {
       const found = answer(query);
       const plot = densityPlot(query.distribution, [found.shaded]);
+      const caption = found.figures.map(({ label, value }) => `${label}: ${value}`);
       setResult({
         ...found,
-        chart: plot && shareable(plotChart(plot), [found.title, plot.yTitle]),
+        chart: plot && shareable(plotChart(plot), [found.title, plot.yTitle], caption),
       });
     });
   const fields = fieldsOf(input).map((name): LabeledInputProps => ({
