@@ -9,17 +9,19 @@ interface TextButtonProps {
   readonly label: string;
   /** Said in place of the label, where that needs its context. */
   readonly spoken?: string;
+  readonly disabled?: boolean;
   readonly onPress: () => void;
 }
 
 /** A minor action, where a pill would crowd the line. */
-export function TextButton({ label, spoken, onPress }: TextButtonProps): ReactElement {
+export function TextButton({ label, spoken, disabled, onPress }: TextButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={spoken ?? label}
+      disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [layout.centred, styles.button, touchFeedback(pressed)]}
+      style={({ pressed }) => [layout.centred, styles.button, touchFeedback(pressed, disabled)]}
     >
       <ThemedText variant="strong" color="accentText">
         {label}

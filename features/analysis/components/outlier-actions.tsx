@@ -23,19 +23,26 @@ export function OutlierActions({
 }: OutlierActionsProps): ReactElement {
   const outliers = result && !isUnavailable(result) && result.caution?.outliers;
   // After values are excluded, the next button may take the same place.
-  const { guarded } = useDoubleTapGuard();
+  const { resting, guarded } = useDoubleTapGuard();
   return (
     <>
       {outliers && (
         <TextButton
           label={`Exclude ${outliers.name}`}
+          disabled={resting}
           onPress={() => guarded(() => onExclude(outliers.rows))}
         />
       )}
       {excluded !== "" && (
         <>
           <Banner tone="accent" text={`Excluded: ${excluded}.`} />
-          {onInclude && <TextButton label="Include again" onPress={() => guarded(onInclude)} />}
+          {onInclude && (
+            <TextButton
+              label="Include again"
+              disabled={resting}
+              onPress={() => guarded(onInclude)}
+            />
+          )}
         </>
       )}
     </>
