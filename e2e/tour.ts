@@ -9,15 +9,16 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   const { normal, exponential } = seededRandom(2);
   await look("no samples");
   await user.tap("From a summary");
-  await user.fill({
-    "Sample size n": "40",
-    Mean: "72.5",
-    "SD s": "8.4",
-    "Hypothesized μ0": "70",
-    Margin: "1",
-  });
+  await user.fill({ "Sample size n": "40", Mean: "72.5", "SD s": "8.4" });
   await user.tap("Options", "The working");
   await look("summary");
+  await user.choose("Two samples");
+  await user.fill({ "Sample size n2": "30", "Mean 2": "68.1", "SD s2": "9.9" });
+  await user.tab("Test");
+  await look("summary test");
+  await user.tab("Sample size");
+  await user.fill({ Margin: "1" });
+  await look("summary sample size");
   await user.tap("Back");
   await user.tap("Load the example");
   for (const section of ["Intervals", "Descriptives", "Normality/Fit", "Histogram"]) {

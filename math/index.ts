@@ -39,6 +39,7 @@ export type { Estimate } from "./inference/estimate";
 export type { Proportion } from "./inference/exact-tests";
 export { type ProportionDifference, proportionDifference } from "./inference/proportion-difference";
 export { proportionInterval, proportionTest, waldInterval } from "./inference/proportion";
+export { waldDifference } from "./inference/wald-difference";
 export { sampleSize } from "./inference/sample-size";
 export { skewInterval } from "./inference/skew-interval";
 export { farthestValue } from "./sample/farthest-value";

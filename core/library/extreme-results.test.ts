@@ -8,7 +8,8 @@ import { testResult } from "@/domain/inference/hypothesis";
 import { intervalContext, intervalResult } from "@/domain/inference/interval-result";
 import { sizeResult } from "@/domain/inference/sample-size";
 import { sampleSpreadReport, spreadReport } from "@/domain/inference/spread-intervals";
-import { comparisonStudy, proportionStudy, summaryStudy } from "@/domain/inference/study";
+import { comparisonStudy } from "@/domain/inference/study";
+import { meanStudy, proportionStudy } from "@/domain/inference/summary-studies";
 import { resultSchema } from "@/domain/records/index-records";
 import { FITS } from "@/domain/records/saved-histogram";
 import { reportCsv } from "@/domain/reports/csv-export";
@@ -154,10 +155,17 @@ describe("at the ends of what the app takes, a result opens again and shows no N
     assertProperty(
       fc.property(count, value, size, choices, (n, mean, sd, chosen) => {
         const sigmaKnown = chosen.sigma !== null;
-        const study = summaryStudy({ n, mean, sd: chosen.sigma ?? sd }, sigmaKnown);
+        const study = meanStudy([{ n, mean, sd: chosen.sigma ?? sd }], sigmaKnown);
         expectStudy(study, chosen, { mean: chosen.mean, sd: chosen.positive });
         expectToOpen(spreadReport(study, chosen.confidence), chosen);
-        expectSound(sizeResult({ sd, sigmaKnown }, chosen.positive, chosen.confidence), chosen);
+        expectSound(
+          sizeResult(
+            { assumed: sigmaKnown ? "σ" : "s", values: [sd] },
+            chosen.positive,
+            chosen.confidence,
+          ),
+          chosen,
+        );
       }),
       5 * RUNS,
     );
@@ -166,9 +174,9 @@ describe("at the ends of what the app takes, a result opens again and shows no N
   test("of a proportion", () => {
     assertProperty(
       fc.property(count, share, share, choices, (n, seen, p0, chosen) => {
-        const study = proportionStudy({ successes: Math.round(n * seen), n });
+        const study = proportionStudy([{ successes: Math.round(n * seen), n }]);
         expectStudy(study, { ...chosen, sigma: null }, { proportion: p0 });
-        expectSound(sizeResult({ proportion: seen }, p0, chosen.confidence), chosen);
+        expectSound(sizeResult({ assumed: "π", values: [seen] }, p0, chosen.confidence), chosen);
       }),
       RUNS,
     );

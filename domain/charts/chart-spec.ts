@@ -9,6 +9,7 @@ import { cumulativePlot, histogramPlot } from "./fit-plots";
 import { groupChart, groupPlotSchema } from "./group-chart";
 import { intervalChart } from "./interval-chart";
 import { intervalPlotSchema } from "./interval-layout";
+import { pValuePlot, pValuePlotSchema } from "./p-value-plot";
 import { plotChart } from "./plot-chart";
 import { qqPlot } from "./qq-plot";
 import { runPlot, runPlotSchema } from "./run-plot";
@@ -32,6 +33,7 @@ export const chartSpecSchema = z.discriminatedUnion("kind", [
   scatterPlotSchema,
   screePlotSchema,
   factorDiagramSchema,
+  pValuePlotSchema,
 ]);
 
 export type ChartSpec = z.infer<typeof chartSpecSchema>;
@@ -47,6 +49,7 @@ export const CHART_TITLES: Record<ChartSpec["kind"], string> = {
   scatter: "Scatter plot",
   scree: "Scree chart",
   factorDiagram: "Factor diagram",
+  pValue: "The p-value as an area",
 };
 
 export function chartOf(spec: ChartSpec): Chart {
@@ -71,5 +74,7 @@ export function chartOf(spec: ChartSpec): Chart {
       return plotChart(screePlot(spec));
     case "factorDiagram":
       return factorDiagram(spec);
+    case "pValue":
+      return plotChart(pValuePlot(spec));
   }
 }

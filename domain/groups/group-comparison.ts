@@ -1,5 +1,6 @@
+import { type PValuePlot, pValuePlots } from "@/domain/charts/p-value-plot";
 import { differenceConclusion, pPhrase } from "@/domain/inference/conclusion";
-import { dfCell } from "@/domain/inference/interval-method";
+import { dfCell } from "@/domain/inference/interval-working";
 import { limitCells, limitsLine } from "@/domain/inference/limits";
 import { counted, OUT_OF_RANGE, showLevel } from "@/domain/numbers/display";
 import { isTooSmallToSquare, meanCell } from "@/domain/reports/descriptives";
@@ -35,6 +36,8 @@ export interface GroupComparison {
   /** The leading test, for a list of saved results. */
   readonly headline: readonly Cell[];
   readonly tests: readonly Table[];
+  /** Of the leading test, if there is one. */
+  readonly sketches: PValuePlot[];
   /** For three groups or more. */
   readonly pairs: { readonly table: Table; readonly names: readonly (readonly string[])[] } | null;
   readonly method: string;
@@ -83,6 +86,7 @@ function twoGroups(
         [rowOf("Welch", test, ({ statistic, df, p }) => [statistic, dfCell(df), pCell(p)])],
       ),
     ],
+    sketches: isUnavailable(test) ? [] : pValuePlots({ kind: "t", df: test.df }, test, "twoSided"),
     pairs: null,
     method: "Welch’s interval and t test do not assume equal SDs.",
   };
@@ -208,6 +212,9 @@ function manyGroups(groups: readonly Tested[], question: GroupQuestion): GroupCo
   );
   const comparison = {
     tests: testTables(tests, groups),
+    sketches: isUnavailable(welch)
+      ? []
+      : pValuePlots({ kind: "f", df1: welch.df1, df2: welch.df2 }, welch, "greater"),
     pairs: {
       table: tableOf(
         `Pairs, at ${showLevel(confidence)} together`,
@@ -241,7 +248,15 @@ function manyGroups(groups: readonly Tested[], question: GroupQuestion): GroupCo
 export function compareGroups(groups: readonly Tested[], question: GroupQuestion): GroupComparison {
   if (groups.length < 2) {
     const finding = ["Nothing to compare: a test needs two groups of at least 2 values"];
-    return { finding, evidence: [], headline: finding, tests: [], pairs: null, method: "" };
+    return {
+      finding,
+      evidence: [],
+      headline: finding,
+      tests: [],
+      sketches: [],
+      pairs: null,
+      method: "",
+    };
   }
   return (groups.length === 2 ? twoGroups : manyGroups)(groups, question);
 }

@@ -10,6 +10,7 @@ import {
 import {
   type Alternative,
   differenceTest,
+  differenceZTest,
   type Estimate,
   isUnavailable,
   meanDifference,
@@ -24,6 +25,7 @@ export interface Compared {
   readonly pair: readonly [Estimate, Estimate];
   /** Of the pairs, in a paired design. */
   readonly differences?: Estimate;
+  readonly sigmaKnown?: boolean;
 }
 
 export interface DifferenceQuestion {
@@ -116,7 +118,7 @@ export function pPhrase(p: number): Cell[] {
 }
 
 /**
- * What Welch's or the paired test shows, in the user's names. Cohen's d is a size, without a sign:
+ * What the test of the difference shows, in the user's names. Cohen's d is a size, without a sign:
  * in pooled SDs, or in SDs of the pairs' differences.
  */
 export function differenceConclusion(compared: Compared, question: DifferenceQuestion): Conclusion {
@@ -124,7 +126,7 @@ export function differenceConclusion(compared: Compared, question: DifferenceQue
   const { alpha, nullValue = 0, alternative = "twoSided" } = question;
   const test = differences
     ? meanTest(differences, nullValue, alternative)
-    : differenceTest(pair, nullValue, alternative);
+    : (compared.sigmaKnown ? differenceZTest : differenceTest)(pair, nullValue, alternative);
   const difference = differences?.mean ?? meanDifference(pair);
   const errors = (differences ? [differences] : pair).map(({ n, sd }) => sd / Math.sqrt(n));
   const resolution = 2 * Math.hypot(...errors);

@@ -1,5 +1,5 @@
+import { pValuePlots } from "@/domain/charts/p-value-plot";
 import { counted } from "@/domain/numbers/display";
-import type { ResultSettings } from "@/domain/records/result-settings";
 import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
 import {
   type Cell,
@@ -9,32 +9,19 @@ import {
   storable,
   tableOf,
 } from "@/domain/reports/report";
-import {
-  type Alternative,
-  criticalValues,
-  differenceTest,
-  type Distribution,
-  isUnavailable,
-  meanTest,
-  type Outcome,
-  proportionTest,
-  sdTest,
-  type Test,
-  zTest,
-} from "@/math";
+import { type Alternative, criticalValues, isUnavailable } from "@/math";
 
 import { type Conclusion, differenceConclusion, pPhrase } from "./conclusion";
 import { withDriftCaution } from "./drift-caution";
-import { dfCell } from "./interval-method";
-import { binaryProportion, reportLine, type Study, type StudyData } from "./study";
+import { dfCell } from "./interval-working";
+import { reportLine, type Study } from "./study";
+import { type Hypothesis, type Tested, type TestMethod, testMethod } from "./test-method";
 
 export const ALTERNATIVE_SIGNS: Record<Alternative, string> = {
   twoSided: "≠",
   less: "<",
   greater: ">",
 };
-
-export type Tested = NonNullable<ResultSettings["about"]>;
 
 export const TESTED_SYMBOLS: Record<Tested, string> = {
   mean: "μ",
@@ -47,7 +34,8 @@ const TESTED_NOUNS: Record<Tested, string> = {
   mean: "the mean",
   sd: "the SD",
   proportion: "the proportion",
-  difference: "the difference",
+  // Two means have a conclusion of their own.
+  difference: "the first proportion",
 };
 
 const RELATIONS: Record<Alternative, string> = {
@@ -55,14 +43,6 @@ const RELATIONS: Record<Alternative, string> = {
   less: "is below",
   greater: "is above",
 };
-
-export interface Hypothesis {
-  readonly about: Tested;
-  readonly nullValue: number;
-  readonly alternative: Alternative;
-  readonly alpha: number;
-  readonly sigma: number | null;
-}
 
 export interface TestResult {
   readonly line: readonly Cell[];
@@ -86,69 +66,8 @@ export function claimOf(
   return `${higher} is higher`;
 }
 
-interface Method {
-  readonly title: string;
-  readonly statistic: string;
-  readonly distribution: Distribution;
-  readonly test: Outcome<Test & { readonly exactP?: number }>;
-}
-
-const STANDARD_NORMAL: Distribution = { kind: "normal", mean: 0, sd: 1 };
-
-/** The mean of 0s and 1s is a proportion, and the t test only approximates its exact test. */
-function tTest(
-  { kind, estimate, observed }: Extract<StudyData, { kind: "mean" | "paired" }>,
-  { nullValue, alternative }: Hypothesis,
-): Pick<Method, "title" | "test"> {
-  const test = meanTest(estimate, nullValue, alternative);
-  const binary = kind === "mean" && observed && binaryProportion(observed);
-  const exact = binary && proportionTest(binary, nullValue, alternative);
-  return exact && !isUnavailable(exact)
-    ? { title: "Exact binomial test", test: { ...test, exactP: exact.exactP } }
-    : { title: kind === "paired" ? "Paired t test" : "t test of the mean", test };
-}
-
-function methodOf(study: StudyData, hypothesis: Hypothesis): Method {
-  const { about, nullValue, alternative, sigma } = hypothesis;
-  const z = { statistic: "z", distribution: STANDARD_NORMAL };
-  if (study.kind === "proportion") {
-    return {
-      ...z,
-      title: "Exact binomial test",
-      test: proportionTest(study.proportion, nullValue, alternative),
-    };
-  }
-  if (study.kind === "independent") {
-    const test = differenceTest(study.pair, nullValue, alternative);
-    return {
-      title: "Welch’s t test",
-      statistic: "t",
-      distribution: { kind: "t", df: isUnavailable(test) ? 1 : test.df },
-      test,
-    };
-  }
-  const { estimate, kind } = study;
-  const df = estimate.n - 1;
-  if (about === "sd") {
-    return {
-      title: "χ² test of the SD",
-      statistic: "χ²",
-      distribution: { kind: "chiSquare", df },
-      test: sdTest(estimate, nullValue, alternative),
-    };
-  }
-  if (sigma !== null && kind === "mean") {
-    return {
-      ...z,
-      title: "z test of the mean",
-      test: zTest({ ...estimate, sd: sigma }, nullValue, alternative),
-    };
-  }
-  return { statistic: "t", distribution: { kind: "t", df }, ...tTest(study, hypothesis) };
-}
-
 function criticalRows(
-  { statistic, distribution }: Method,
+  { statistic, distribution }: TestMethod,
   { alpha, alternative }: Hypothesis,
 ): Cell[][] {
   const bounds = criticalValues(distribution, alpha, alternative);
@@ -191,11 +110,12 @@ function verdictOf(
   const found = isAbove ? "greater" : "less";
   const evidence = rejected ? "give evidence" : "do not give enough evidence";
   const relation = RELATIONS[rejected && alternative === "twoSided" ? found : alternative];
-  return `At α = ${alpha}, the data ${evidence} that ${TESTED_NOUNS[about]} ${relation} ${nullValue}.`;
+  const against = about === "difference" ? "the second" : nullValue;
+  return `At α = ${alpha}, the data ${evidence} that ${TESTED_NOUNS[about]} ${relation} ${against}.`;
 }
 
-function findingOf(method: Method, hypothesis: Hypothesis): Finding {
-  const { test, statistic, distribution } = method;
+function findingOf(method: TestMethod, hypothesis: Hypothesis): Finding {
+  const { test, statistic, distribution, exactName } = method;
   if (isUnavailable(test)) {
     return {
       rows: [["No test", test.unavailable]],
@@ -217,14 +137,9 @@ function findingOf(method: Method, hypothesis: Hypothesis): Finding {
   ];
   const centre = distribution.kind === "chiSquare" ? distribution.df : 0;
   const verdict = [verdictOf(hypothesis, { rejected, isAbove: test.statistic > centre })];
-  if (test.exactP !== undefined) {
+  if (exactName) {
     return {
-      rows: [
-        ["Exact binomial p", p],
-        decision,
-        ...working,
-        [`${statistic} test’s p`, pCell(test.p)],
-      ],
+      rows: [[exactName, p], decision, ...working, [`${statistic} test’s p`, pCell(test.p)]],
       figures: ["exact ", ...stated],
       verdict,
       notes: disagreement(statistic, test.p < alpha, rejected),
@@ -245,7 +160,7 @@ function leadOf(conclusion?: Conclusion): Cell[] {
 
 /** What stands between the test's name and its figures in a line. */
 function askedOf(study: Study, hypothesis: Hypothesis): string {
-  if (study.compared) {
+  if (hypothesis.about === "difference") {
     return hypothesis.alternative === "twoSided" ? "two-sided: " : "one-sided: ";
   }
   const seen =
@@ -257,7 +172,7 @@ function askedOf(study: Study, hypothesis: Hypothesis): string {
 
 export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
   const { about, nullValue, alternative, alpha, sigma } = hypothesis;
-  const method = methodOf(study, hypothesis);
+  const method = testMethod(study, hypothesis);
   const symbol = TESTED_SYMBOLS[about];
   const claim = claimOf(hypothesis);
   const { rows, figures, verdict, notes } = findingOf(method, hypothesis);
@@ -270,12 +185,12 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
     sources: study.sources,
     settings: { about, nullValue, alternative, alpha, ...(usesSigma && { sigma }) },
     params: [...study.facts, ...known, ["Alternative", claim], ["α", exactCell(alpha)]],
-    headline: [`${claim} · α ${alpha} · `, ...figures, ...sigmaPhrase(known)],
+    headline: [`${claim} · α ${alpha} · `, ...figures, ...sigmaPhrase([...study.facts, ...known])],
     tables: [
       tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows),
       ...(conclusion?.tables ?? []),
     ],
-    charts: [],
+    charts: pValuePlots(method.distribution, method.test, alternative),
     conclusion: conclusion?.line ?? (verdict.length > 0 ? verdict : undefined),
     notes,
   };

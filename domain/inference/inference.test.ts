@@ -12,13 +12,8 @@ import { LEVEL_RULE } from "./input-rules";
 import { intervalContext, intervalResult } from "./interval-result";
 import { limitCells, limitsLine } from "./limits";
 import { spreadReport } from "./spread-intervals";
-import {
-  comparisonStudy,
-  proportionStudy,
-  sampleProvenance,
-  sampleStudy,
-  summaryStudy,
-} from "./study";
+import { comparisonStudy, sampleProvenance, sampleStudy } from "./study";
+import { meanStudy, proportionStudy } from "./summary-studies";
 
 const choices = { confidence: 0.95, side: "twoSided", sigma: null };
 const sample = (name, cells, tableId = null) => ({
@@ -57,7 +52,13 @@ describe("a sample of 0s and 1s", () => {
     expect(show(line)).toBe(`S: proportion 0.0500, 95% CI ${wilson} (Wilson), n = 20`);
     expect(show(report.headline)).toBe(`95% CI ${wilson} (Wilson)`);
     expect(plot.levels[1].lower).toBeCloseTo(0.008881449, 9);
-    expect(working.map(({ label }) => label)).toEqual(["Critical z", "Centre", "Half-width"]);
+    expect(working.map(({ label }) => label)).toEqual([
+      "Critical z",
+      "Centre",
+      "Half-width",
+      "Textbook standard error",
+      "Textbook margin",
+    ]);
     expect(showReport(report, 3).tables[0].rows.slice(0, 2)).toEqual([
       ["Proportion", "0.0500", "0.00888", "0.236"],
       ["Student’s t", "0.0500", "-0.0547", "0.155"],
@@ -102,7 +103,7 @@ test.each([
   [4, 16, 0.5, "0.0768", "Accept (do not reject)", [/z test would reject.*exact p decides/]],
   [0, 34, 0.1, "0.0447", "Reject", [/z test would not reject.*exact p decides/]],
 ])("for %p of %p against %p the exact p decides", (successes, n, p0, p, decision, remarks) => {
-  const { line, report } = testOf(proportionStudy({ successes, n }), "proportion", p0);
+  const { line, report } = testOf(proportionStudy([{ successes, n }]), "proportion", p0);
   expect(show(line)).toBe(
     `Exact binomial test, π ≠ ${p0}: ${successes} successes, exact p = ${p}, n = ${n}`,
   );
@@ -114,7 +115,7 @@ test.each([
 });
 
 test("a variance limit that overflows is out of range, not an open end", () => {
-  const study = summaryStudy({ n: 2, mean: 0, sd: 1e149 }, false);
+  const study = meanStudy([{ n: 2, mean: 0, sd: 1e149 }], false);
   const stored = reportSchema.parse(JSON.parse(JSON.stringify(spreadReport(study, 0.99999))));
   // 1e149 / sqrt(qchisq(c(1 - 5e-6, 5e-6), 1))
   expect(showReport(stored, 3).tables[0].rows).toEqual([
@@ -157,7 +158,7 @@ test("any study, level and side gives a report that can be stored, and a chart w
           ofValues(a),
           compared(a, b),
           compared(a, [...a].reverse(), true),
-          proportionStudy({ successes: a.length - 2, n: 6 }),
+          proportionStudy([{ successes: a.length - 2, n: 6 }]),
         ];
         for (const study of studies) {
           const { report, line, plot } = intervalOf(study, { confidence, side });
@@ -203,4 +204,38 @@ test("the exact binomial p decides a test of the mean of 0s and 1s, as it does f
     "t test’s p": "0.0410",
   });
   expect(notes[1]).toMatch(/^The t test would reject/);
+});
+
+test("two proportions get Newcombe's interval, and the textbook's under it", () => {
+  const study = proportionStudy([
+    { successes: 56, n: 70 },
+    { successes: 48, n: 80 },
+  ]);
+  const { limits, others, working, line } = intervalOf(study);
+  // Newcombe (1998), table II: 0.0524 to 0.3339, and 0.0575 to 0.3425 by the simple method.
+  expect(showLine(limits, 4)).toBe("[0.0524, 0.3339]");
+  expect(showLine(others[0].limits, 4)).toBe("[0.0575, 0.3425]");
+  expect(working.at(-1)).toMatchObject({
+    label: "Textbook margin",
+    value: expect.closeTo(0.1425, 4),
+  });
+  expect(show(line)).toBe("difference of proportions 0.200, 95% CI [0.052, 0.334], n = 70 and 80");
+  expect(show(testOf(study, "difference", 0).line)).toBe(
+    "Fisher’s exact test, two-sided: exact p = 0.0125, n = 70 and 80",
+  );
+});
+
+test("two known σs are stated wherever their figures go", () => {
+  const study = meanStudy(
+    [
+      { n: 1, mean: 5, sd: 3 },
+      { n: 1, mean: 2, sd: 4 },
+    ],
+    true,
+  );
+  // 3 ± 1.95996 × 5, and z = 0.6.
+  const [interval, test] = [intervalOf(study), testOf(study, "difference", 0)];
+  expect(show(interval.report.headline)).toBe("95% CI [-6.800, 12.800] (σ = 3 and 4)");
+  expect(show(test.line)).toContain("z = 0.600, p = 0.549 (σ = 3 and 4), n = 1 and 1");
+  expect(show(test.conclusion.figures)).toContain("p = 0.549");
 });

@@ -4,7 +4,8 @@ import { type Cell, countCell, exactCell, showLine } from "@/domain/reports/repo
 import { isUnavailable } from "@/math";
 
 import { driftCaution } from "./drift-caution";
-import { computeInterval, type IntervalChoices } from "./interval-method";
+import { computeInterval } from "./interval-method";
+import type { IntervalChoices } from "./interval-working";
 import { limitCells, limitsLine } from "./limits";
 import { signsOf } from "./signs";
 import { PARAMETERS, type Study } from "./study";
@@ -73,7 +74,7 @@ function flatCaution(study: Study, sigma: number | null): Caution | null {
     ];
     return flat === 0 ? null : { text: [texts[flat - 1]] };
   }
-  if (study.kind === "proportion" || study.estimate.sd > 0 || sigma !== null) {
+  if (!("estimate" in study) || study.estimate.sd > 0 || sigma !== null) {
     return null;
   }
   const cause = study.kind === "paired" ? "All the differences are equal" : "The SD is 0";

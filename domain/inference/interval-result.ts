@@ -11,7 +11,7 @@ import {
   storable,
   tableOf,
 } from "@/domain/reports/report";
-import { type Alternative, isUnavailable, type Outcome } from "@/math";
+import { type Alternative, isUnavailable, type Outcome, type Proportion } from "@/math";
 
 import { driftFacts } from "./drift-caution";
 import {
@@ -22,12 +22,8 @@ import {
   outlierRows,
   type RowNoun,
 } from "./interval-caution";
-import {
-  computeInterval,
-  type IntervalChoices,
-  type MethodResult,
-  type WorkingStep,
-} from "./interval-method";
+import { computeInterval } from "./interval-method";
+import type { IntervalChoices, MethodResult, WorkingStep } from "./interval-working";
 import { limitCells, limitsLine, proportionCells } from "./limits";
 import { FOR_DRIFT, otherIntervals } from "./other-intervals";
 import { signsOf } from "./signs";
@@ -59,9 +55,16 @@ export interface IntervalResult {
   readonly report: Report;
 }
 
+function outOf({ successes, n }: Proportion): Cell[] {
+  return [countCell(successes), " of ", countCell(n)];
+}
+
 function basisOf(study: Study, sigma: number | null): Cell[] {
   if (study.kind === "proportion") {
-    return [countCell(study.proportion.successes), " of ", countCell(study.proportion.n)];
+    return outOf(study.proportion);
+  }
+  if (study.kind === "twoProportions") {
+    return [...outOf(study.pair[0]), " and ", ...outOf(study.pair[1])];
   }
   if (study.kind === "independent") {
     return ["n\u00a0", countCell(study.pair[0].n), " and ", countCell(study.pair[1].n)];
@@ -75,9 +78,9 @@ function basisOf(study: Study, sigma: number | null): Cell[] {
 }
 
 function meaningOf({ kind }: Study, level: string): string {
-  return kind === "proportion"
-    ? `Of intervals built this way from random samples, about ${level} contain the true proportion.`
-    : `Of intervals built this way from random samples of a normal population, ${level} contain the true ${PARAMETERS[kind].noun}.`;
+  const isOfCounts = kind === "proportion" || kind === "twoProportions";
+  const premise = isOfCounts ? ", about" : " of a normal population,";
+  return `Of intervals built this way from random samples${premise} ${level} contain the true ${PARAMETERS[kind].noun}.`;
 }
 
 function plotOf(
@@ -122,7 +125,7 @@ function reportOf(
   { main, rows, headline, caution, plot }: ReportParts,
 ): Report {
   const { confidence, side, sigma } = choices;
-  const isComparison = study.kind === "paired" || study.kind === "independent";
+  const isComparison = study.kind === "paired" || "pair" in study;
   const known = sigmaFact(sigma);
   return {
     kind: isComparison ? "comparison" : "intervals",
@@ -143,7 +146,7 @@ function reportOf(
       ...known,
       ...driftFacts(study),
     ],
-    headline: [...headline, ...sigmaPhrase(known)],
+    headline: [...headline, ...sigmaPhrase([...study.facts, ...known])],
     tables: [
       tableOf("", ["Parameter", "Estimate", "Lower", "Upper"], rows),
       tableOf(

@@ -5,10 +5,13 @@ import {
   type Outcome,
   proportionInterval,
   skewInterval,
+  type Summary,
+  waldDifference,
   waldInterval,
 } from "@/math";
 
-import { computeInterval, type IntervalChoices } from "./interval-method";
+import { computeInterval } from "./interval-method";
+import type { IntervalChoices } from "./interval-working";
 import { limitCells, type Limits, proportionCells } from "./limits";
 import { signsOf } from "./signs";
 import type { Study } from "./study";
@@ -32,6 +35,11 @@ function withinZeroAndOne(interval: Outcome<Interval>): Outcome<Interval> {
     : { lower: Math.max(0, interval.lower), upper: Math.min(1, interval.upper) };
 }
 
+function skewableSummary(study: Study, sigma: number | null): Summary | null {
+  const summary = "observed" in study ? study.observed?.summary : undefined;
+  return summary && summary.sd > 0 && sigma === null && !signsOf(study).outliers ? summary : null;
+}
+
 /** The intervals that stand under the leading one. An interval for the mean has one at most. */
 export function otherIntervals(
   study: Study,
@@ -39,7 +47,7 @@ export function otherIntervals(
   { resolution, given }: Leading,
 ): NamedLimits[] {
   const { confidence, side, sigma } = choices;
-  const { binary, drift, outliers } = signsOf(given);
+  const { binary, drift } = signsOf(given);
   const named = (
     label: string,
     interval: Outcome<Interval>,
@@ -59,13 +67,13 @@ export function otherIntervals(
       ...named(TEXTBOOK, waldInterval(study.proportion, confidence, { side }), proportionCells),
     ];
   }
+  if (study.kind === "twoProportions") {
+    return named("Textbook p1 − p2 ± z·SE", waldDifference(study.pair, confidence, { side }));
+  }
   if (binary) {
     const wilson = proportionInterval(binary, confidence, { side });
     return named("As a proportion (Wilson)", wilson, proportionCells);
   }
-  const observed = study.kind === "independent" ? undefined : study.observed;
-  const allowsForSkew = observed && !outliers && sigma === null && observed.summary.sd > 0;
-  return allowsForSkew
-    ? named("Allowing for skew", skewInterval(observed.summary, confidence, { side }))
-    : [];
+  const summary = skewableSummary(study, sigma);
+  return summary ? named("Allowing for skew", skewInterval(summary, confidence, { side })) : [];
 }

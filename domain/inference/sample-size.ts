@@ -2,44 +2,45 @@ import { showCount, showLevel } from "@/domain/numbers/display";
 import { type Cell, countCell, exactCell, type Report, tableOf } from "@/domain/reports/report";
 import { isUnavailable, type Outcome, sampleSize } from "@/math";
 
-/** What a sample size is planned from. */
-export type SizeBasis =
-  { readonly sd: number; readonly sigmaKnown: boolean } | { readonly proportion: number };
+/** What a sample size is planned from: one figure, or one for each of two samples. */
+export interface SizeBasis {
+  readonly assumed: "s" | "σ" | "π";
+  readonly values: readonly number[];
+}
 
 export interface SizeResult {
-  readonly n: number;
+  /** Such as "n = 385 in each sample". */
+  readonly needed: string;
   readonly line: readonly Cell[];
   readonly report: Report;
 }
 
 /** The least n whose two-sided margin is no larger than `margin`. */
 export function sizeResult(
-  basis: SizeBasis,
+  { assumed, values }: SizeBasis,
   margin: number,
   confidence: number,
 ): Outcome<SizeResult> {
-  const spread =
-    "sd" in basis
-      ? basis
-      : { sd: Math.sqrt(basis.proportion * (1 - basis.proportion)), sigmaKnown: true };
-  const size =
-    spread.sd > 0 ? sampleSize({ ...spread, margin }, confidence) : { unavailable: "the SD is 0" };
+  const [sd, secondSd] = values.map((x) => (assumed === "π" ? Math.sqrt(x * (1 - x)) : x));
+  const size = values.some((value) => value > 0)
+    ? sampleSize({ sd, secondSd, margin, sigmaKnown: assumed !== "s" }, confidence)
+    : { unavailable: "the SD is 0" };
   if (isUnavailable(size)) {
     return size;
   }
-  const [assumed, value]: [string, number] =
-    "sd" in basis ? [basis.sigmaKnown ? "σ" : "s", basis.sd] : ["π", basis.proportion];
+  const each = values.length > 1 ? " in each sample" : "";
+  const needed = `n = ${showCount(size.n)}${each}`;
   const line = [
-    `n = ${showCount(size.n)} for a margin of ${margin} at ${showLevel(confidence)}, if ${assumed} is `,
-    value,
+    `${needed} for a margin of ${margin} at ${showLevel(confidence)}, if ${assumed} is `,
+    ...values.flatMap((value, i) => (i > 0 ? [" and ", value] : [value])),
   ];
   const rows = [
-    ["Values needed", countCell(size.n)],
+    [`Values needed${each}`, countCell(size.n)],
     ["Margin, two-sided", exactCell(margin)],
-    [`Assumed ${assumed}`, value],
+    ...values.map((value, i) => [`Assumed ${assumed}${each && i + 1}`, value]),
   ];
   return {
-    n: size.n,
+    needed,
     line,
     report: {
       kind: "sampleSize",
@@ -47,7 +48,7 @@ export function sizeResult(
       sources: [],
       settings: { confidence, margin },
       params: [["Confidence", showLevel(confidence)]],
-      headline: [`n ${showCount(size.n)} for ± ${margin} at ${showLevel(confidence)}`],
+      headline: [`n ${showCount(size.n)}${each} for ± ${margin} at ${showLevel(confidence)}`],
       tables: [tableOf("", ["Sample size", "Value"], rows)],
       charts: [],
       notes: [],

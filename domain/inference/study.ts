@@ -8,7 +8,7 @@ import {
   selectionPhrases,
   sigmaPhrase,
 } from "@/domain/reports/qualifiers";
-import { type Cell, countCell, exactCell, type Report } from "@/domain/reports/report";
+import { type Cell, countCell, type Report } from "@/domain/reports/report";
 import { type Alignment, completeValues, excludedPairs } from "@/domain/tables/alignment";
 import { rowNoun, type SampleColumn, usedValues } from "@/domain/tables/column";
 import {
@@ -40,8 +40,14 @@ export interface Observed {
 
 export type StudyData =
   | { readonly kind: "mean" | "paired"; readonly estimate: Estimate; readonly observed?: Observed }
-  | { readonly kind: "independent"; readonly pair: readonly [Estimate, Estimate] }
-  | { readonly kind: "proportion"; readonly proportion: Proportion };
+  | {
+      readonly kind: "independent";
+      readonly pair: readonly [Estimate, Estimate];
+      /** The estimates' SDs are the populations'. */
+      readonly sigmaKnown?: boolean;
+    }
+  | { readonly kind: "proportion"; readonly proportion: Proportion }
+  | { readonly kind: "twoProportions"; readonly pair: readonly [Proportion, Proportion] };
 
 /** What an interval or a test is about. */
 export type Study = Provenance & StudyData & { readonly compared?: Compared };
@@ -51,7 +57,10 @@ export const PARAMETERS: Record<Study["kind"], { symbol: string; noun: string; l
   paired: { symbol: "difference", noun: "mean difference", label: "Difference" },
   independent: { symbol: "difference", noun: "difference of means", label: "Difference" },
   proportion: { symbol: "π", noun: "proportion", label: "Proportion" },
+  twoProportions: { symbol: "difference", noun: "difference of proportions", label: "Difference" },
 };
+
+export const DIFFERENCE_FACT: [string, Cell] = ["Difference", "sample 1 − sample 2"];
 
 const EXCLUSIONS_NAMED = 5;
 
@@ -93,33 +102,6 @@ export function binaryProportion({ values, summary }: Observed): Proportion | nu
   return isBinary ? { successes: Math.round(n * mean), n } : null;
 }
 
-/** A known σ is stated by the interval or the test that uses it. */
-export function summaryStudy(estimate: Estimate, sigmaKnown: boolean): Study {
-  const facts: Report["params"] = [
-    ["n", countCell(estimate.n)],
-    ["Mean", exactCell(estimate.mean)],
-    ...(sigmaKnown ? [] : [["s", exactCell(estimate.sd)] satisfies [string, Cell]]),
-  ];
-  return { name: "", sources: [], facts, excluded: "", kind: "mean", estimate };
-}
-
-/** For the SD's interval and test, which need no mean. */
-export function sdStudy({ n, sd }: Omit<Estimate, "mean">): Study {
-  const facts: Report["params"] = [
-    ["n", countCell(n)],
-    ["s", exactCell(sd)],
-  ];
-  return { ...summaryStudy({ n, sd, mean: 0 }, false), facts };
-}
-
-export function proportionStudy(proportion: Proportion): Study {
-  const facts: Report["params"] = [
-    ["Successes", countCell(proportion.successes)],
-    ["n", countCell(proportion.n)],
-  ];
-  return { name: "", sources: [], facts, excluded: "", kind: "proportion", proportion };
-}
-
 function summaryOf(values: readonly number[]): Summary {
   const summary = summarize(values);
   if (isUnavailable(summary)) {
@@ -156,7 +138,7 @@ export function comparisonStudy(
       { label: "Sample 1", name: a.name },
       { label: "Sample 2", name: b.name },
     ],
-    facts: [["Difference", "sample 1 − sample 2"], ...counts, ...excludedFact(excluded)],
+    facts: [DIFFERENCE_FACT, ...counts, ...excludedFact(excluded)],
     excluded,
   });
   const names = [a.name, b.name] as const;
@@ -192,9 +174,7 @@ export function comparisonStudy(
 /** A report line: the study's name, the finding, n, and the report's facts that qualify them. */
 export function reportLine(study: Study, { params }: Report, finding: readonly Cell[]): Cell[] {
   const sizes =
-    study.kind === "independent"
-      ? study.pair
-      : ["estimate" in study ? study.estimate : study.proportion];
+    "pair" in study ? study.pair : ["estimate" in study ? study.estimate : study.proportion];
   return [
     study.name && `${study.name}: `,
     ...finding,

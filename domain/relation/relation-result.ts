@@ -1,3 +1,4 @@
+import { type PValuePlot, pValuePlots } from "@/domain/charts/p-value-plot";
 import { pPhrase } from "@/domain/inference/conclusion";
 import { limitCells, limitsLine } from "@/domain/inference/limits";
 import { showCount, showLevel } from "@/domain/numbers/display";
@@ -40,6 +41,8 @@ export interface RelationResult {
   readonly slope: readonly Cell[];
   readonly predicted: Predicted | null;
   readonly cautions: readonly string[];
+  /** Of the slope's t test, unless every point lies on the line. */
+  readonly sketches: PValuePlot[];
   /** To copy. */
   readonly line: readonly Cell[];
   readonly report: Report;
@@ -197,5 +200,7 @@ export function relationResult(
     ...forecast,
     predicted?.caution ? ` ${predicted.caution}` : "",
   ];
-  return { finding, evidence, equation, slope, predicted, cautions, line, report };
+  const test = { statistic: fit.slope / fit.slopeError, p: found.p };
+  const sketches = pValuePlots({ kind: "t", df: fit.n - 2 }, test, "twoSided");
+  return { finding, evidence, equation, slope, predicted, cautions, sketches, line, report };
 }

@@ -12,8 +12,9 @@ const DROPPED = "Rows dropped";
 const ROWS = "Rows";
 const CAUTION = "Caution";
 
-export function sigmaFact(sigma: number | null): Facts {
-  return sigma === null ? [] : [[SIGMA, exactCell(sigma)]];
+/** Two samples' σs are given in words. */
+export function sigmaFact(sigma: number | string | null): Facts {
+  return sigma === null ? [] : [[SIGMA, typeof sigma === "string" ? sigma : exactCell(sigma)]];
 }
 
 export function excludedFact(excluded: string): Facts {

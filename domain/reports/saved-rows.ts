@@ -32,13 +32,22 @@ function savedRow(all: ContentsByFolder, stored: SavedRecord): SavedRow {
   };
 }
 
-/** The saved results and histograms of a folder, or of a source in any folder, newest first. */
-export function savedRows(all: ContentsByFolder, holderId: string): SavedRow[] {
+function rowsWhere(all: ContentsByFolder, isListed: (record: SavedRecord) => boolean): SavedRow[] {
   return Object.values(all)
     .flatMap((contents): SavedRecord[] =>
       contents ? [...contents.results, ...contents.histograms] : [],
     )
-    .filter((record) => record.folderId === holderId || sourceIdsOf(record).includes(holderId))
+    .filter(isListed)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
     .map((record) => savedRow(all, record));
+}
+
+/** The saved results and histograms of a folder, or of a source in any folder, newest first. */
+export function savedRows(all: ContentsByFolder, holderId: string): SavedRow[] {
+  return rowsWhere(all, (one) => one.folderId === holderId || sourceIdsOf(one).includes(holderId));
+}
+
+/** A folder's results from typed summaries, which alone have no source. */
+export function savedSummaryRows(all: ContentsByFolder, folderId: string): SavedRow[] {
+  return rowsWhere(all, (one) => one.folderId === folderId && sourceIdsOf(one).length === 0);
 }

@@ -214,6 +214,18 @@ describe("properties", () => {
     );
   });
 
+  // From R, by trying each n with Welch's df.
+  test.each([
+    [1, 1, 0.5, 32],
+    [3, 0.2, 1, 38],
+    [2, 5, 4, 9],
+  ])(
+    "two samples with SDs %d and %d, for a margin of %d, need %d each",
+    (sd, secondSd, margin, n) => {
+      expect(sampleSize({ sd, secondSd, margin }, 0.95)).toEqual({ n });
+    },
+  );
+
   test("sampleSize is the least n", () => {
     assertProperty(
       fc.property(powerOfTen(-6.8, 3), level, fc.boolean(), (margin, c, sigmaKnown) => {

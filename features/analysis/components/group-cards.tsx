@@ -12,6 +12,7 @@ import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 
 import { CopyLine } from "./copy-line";
+import { PValueFold } from "./p-value-fold";
 
 /** More pairs than this are shown for one group at a time. */
 const PAIRS_AT_ONCE = 28;
@@ -78,6 +79,7 @@ export function GroupTables({ result }: ResultProps): ReactElement {
               <PairTable {...pairs} />
             </Fold>
           )}
+          <PValueFold result={result} />
         </Card>
       )}
     </>

@@ -22,6 +22,7 @@ import { useColors } from "@/shared/theme/colors";
 import { CopyLine } from "./copy-line";
 import { FiguresPage } from "./figures-page";
 import { LevelChips } from "./level-chips";
+import { PValueFold } from "./p-value-fold";
 import { ReportCharts } from "./report-charts";
 import { ResultBar } from "./result-bar";
 
@@ -97,6 +98,7 @@ function LineCards({ result, at }: LineCardsProps): ReactElement {
           {RELATION_METHOD}
         </ThemedText>
         <CopyLine line={line} />
+        <PValueFold result={result} />
       </Card>
     </>
   );

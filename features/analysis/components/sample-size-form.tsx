@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
-import { showCount } from "@/domain/numbers/display";
 import { selectionPhrases } from "@/domain/reports/qualifiers";
 import type { Report } from "@/domain/reports/report";
 import type { SampleSizeView } from "@/features/analysis/hooks/use-sample-size";
@@ -31,7 +30,7 @@ export function SampleSizeForm({
       )}
       {result && !isUnavailable(result) && (
         <>
-          <StatTile label="Values needed" value={`n = ${showCount(result.n)}`} />
+          <StatTile label="Values needed" value={result.needed} />
           <CopyLine line={[...result.line, ...selectionPhrases(facts)]} label="Copy sample size" />
         </>
       )}

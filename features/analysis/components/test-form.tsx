@@ -13,6 +13,7 @@ import { LabeledInput } from "@/shared/forms/labeled-input";
 
 import { AlphaChips } from "./alpha-chips";
 import { CopyLine } from "./copy-line";
+import { ReportCharts } from "./report-charts";
 
 const ALTERNATIVES = Object.keys(ALTERNATIVE_SIGNS) as Alternative[];
 
@@ -33,6 +34,7 @@ export function TestOutcome({
         <ThemedText key={note}>{note}</ThemedText>
       ))}
       <DataGrid {...showTable(report.tables[0], decimals)} caption={report.title} />
+      <ReportCharts report={report} />
       <CopyLine line={line} label="Copy test line" />
     </>
   );
@@ -47,7 +49,7 @@ export function TestForm({ test, children }: TestFormProps): ReactElement {
   const { nullValue, result } = test;
   return (
     <>
-      <LabeledInput help="The result appears as you type." {...nullValue.props} />
+      {nullValue && <LabeledInput help="The result appears as you type." {...nullValue} />}
       <ChoiceChips
         label="Alternative"
         options={ALTERNATIVES}

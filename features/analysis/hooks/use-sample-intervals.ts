@@ -32,9 +32,9 @@ function sizeBasis({ mean, sd }: Summary, sigma: NumberInput, isBinary: boolean)
     return null;
   }
   if (sigma.value !== undefined) {
-    return { sd: sigma.value, sigmaKnown: true };
+    return { assumed: "σ", values: [sigma.value] };
   }
-  return isBinary && sd > 0 ? { proportion: mean } : { sd, sigmaKnown: false };
+  return isBinary && sd > 0 ? { assumed: "π", values: [mean] } : { assumed: "s", values: [sd] };
 }
 
 export function useSampleIntervals(

@@ -5,13 +5,13 @@ import { useAlpha } from "@/core/state/use-levels";
 import {
   ALTERNATIVE_SIGNS,
   claimOf,
-  type Tested,
   TESTED_SYMBOLS,
   type TestResult,
   testResult,
 } from "@/domain/inference/hypothesis";
 import { positiveRule, shareRule, valueRule } from "@/domain/inference/input-rules";
 import type { Study } from "@/domain/inference/study";
+import type { Tested } from "@/domain/inference/test-method";
 import { orPercent } from "@/domain/numbers/number-field";
 import type { Alternative } from "@/math";
 import {
@@ -31,7 +31,8 @@ const BINARY_MEAN_RULE = orPercent(NULL_RULES.mean);
 
 export interface TestView {
   readonly nameOf: (alternative: Alternative) => string;
-  readonly nullValue: NumberInput;
+  /** Null for two proportions, whose tests are of no difference alone. */
+  readonly nullValue: NumberInput["props"] | null;
   readonly alternative: Alternative;
   readonly setAlternative: (alternative: Alternative) => void;
   /** The hypothesized value or σ, if either is. */
@@ -80,7 +81,7 @@ export function useTest(
       about === "difference"
         ? claimOf({ about, nullValue: value ?? 0, alternative: side }, study?.compared?.names)
         : `${TESTED_SYMBOLS[about]} ${ALTERNATIVE_SIGNS[side]} ${NULL_NAMES[about]}`,
-    nullValue,
+    nullValue: study?.kind === "twoProportions" ? null : nullValue.props,
     alternative,
     setAlternative,
     refused,

@@ -52,19 +52,23 @@ test("From a summary keeps what was typed, and a mean's margin is not taken for 
   await press("From a summary");
   await press("Mean and σ", "radio");
   const typed = {
-    "Sample size n": "16",
-    Mean: "10",
-    "Known σ": "4",
-    "Hypothesized μ0": "9",
-    Margin: "0.25",
+    Test: { "Sample size n": "16", Mean: "10", "Known σ": "4", "Hypothesized μ0": "9" },
+    "Sample size": { Margin: "0.25" },
   };
-  for (const [label, text] of Object.entries(typed)) {
-    await fill(label, text);
+  for (const [section, fields] of Object.entries(typed)) {
+    await press(section, "tab");
+    for (const [label, text] of Object.entries(fields)) {
+      await fill(label, text);
+    }
   }
   await press("Back");
   await press("From a summary");
-  Object.entries(typed).forEach(([label, text]) => expectTyped(label, text));
+  await press("Interval", "tab");
   expect(screen.getByText("[8.040, 11.960]")).toBeOnTheScreen();
+  for (const [section, fields] of Object.entries(typed)) {
+    await press(section, "tab");
+    Object.entries(fields).forEach(([label, text]) => expectTyped(label, text));
+  }
   await press("Proportion", "radio");
   expectTyped("Margin", "");
 });

@@ -84,6 +84,7 @@ test("a proportion's margin needs its unit, and no refused field leaves a sample
   await launch();
   await press("From a summary");
   await press("Proportion", "radio");
+  await press("Sample size", "tab");
   await fill("Margin", "5");
   expectText(/A percentage needs its sign/);
   expectNoText("Values needed");
@@ -98,6 +99,7 @@ test("a proportion's margin needs its unit, and no refused field leaves a sample
   expectNothingToSave("Sample size n");
   await fill("Sample size n", "100");
   await fill("Successes", "30");
+  await press("Test", "tab");
   await fill("Hypothesized π0", "10");
   expectNothingToSave("Hypothesized π0");
   await fill("Hypothesized π0", "10%");

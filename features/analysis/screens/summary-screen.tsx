@@ -1,80 +1,100 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
+import { useOpenSaved } from "@/core/navigation";
+import { useActiveFolder, useContentsByFolder } from "@/core/state/services";
+import { savedSummaryRows } from "@/domain/reports/saved-rows";
 import { IntervalCard } from "@/features/analysis/components/interval-card";
 import { LevelChips } from "@/features/analysis/components/level-chips";
 import { ResultBar } from "@/features/analysis/components/result-bar";
 import { SampleSizeForm } from "@/features/analysis/components/sample-size-form";
 import { SpreadCard } from "@/features/analysis/components/spread-card";
+import { SummaryForm } from "@/features/analysis/components/summary-form";
 import { TestForm } from "@/features/analysis/components/test-form";
-import { SUMMARY_KINDS, type SummaryKind, useSummary } from "@/features/analysis/hooks/use-summary";
+import {
+  SUMMARY_SECTIONS,
+  type SummaryView,
+  useSummary,
+} from "@/features/analysis/hooks/use-summary";
 import { Card } from "@/shared/components/card";
 import { Page } from "@/shared/components/page";
+import { SavedList } from "@/shared/components/saved-list";
+import { SectionTabs } from "@/shared/components/section-tabs";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
-import { layout } from "@/shared/theme/sizes";
 
-const KINDS = Object.keys(SUMMARY_KINDS) as SummaryKind[];
+interface SectionProps {
+  readonly view: SummaryView;
+}
 
-export function SummaryScreen(): ReactElement {
-  const view = useSummary();
-  const { interval, hasSpread, spread, test, report, refused } = view;
+function IntervalSection({ view: { typed, interval, spread } }: SectionProps): ReactElement {
   return (
-    <Page
-      title="From a summary"
-      footer={(report ?? refused) && <ResultBar report={report} refused={refused} sources={[]} />}
-    >
-      <Card>
-        <ChoiceChips
-          label="What you have"
-          options={KINDS}
-          nameOf={(kind) => SUMMARY_KINDS[kind]}
-          value={view.kind}
-          onChange={view.setKind}
-        />
-        <View style={[layout.wrap, styles.fields]}>
-          {view.fields.map((field) => (
-            <View key={field.label} style={styles.field}>
-              <LabeledInput {...field} />
-            </View>
-          ))}
-        </View>
-      </Card>
-      <IntervalCard interval={interval} />
-      {hasSpread && <SpreadCard report={spread}>{!interval.study && <LevelChips />}</SpreadCard>}
-      {test && (
-        <Card title="Test">
-          {hasSpread && interval.study && (
-            <ChoiceChips
-              hideLabel
-              label="What to test"
-              options={[false, true]}
-              nameOf={(sd) => (sd ? "Test the SD" : "Test the mean")}
-              value={view.testsSd}
-              onChange={view.setTestsSd}
-            />
-          )}
-          <TestForm test={test} />
-        </Card>
+    <>
+      {!typed.study && (
+        <ThemedText color="secondary">Fill in the fields above to see the interval.</ThemedText>
       )}
-      <Card title="How many values do I need?">
-        {!interval.study && !hasSpread && <LevelChips />}
-        <SampleSizeForm size={view.size}>
-          {view.expected ? (
-            <LabeledInput {...view.expected} />
-          ) : (
-            <ThemedText variant="small" color="secondary">
-              It needs only the SD above.
-            </ThemedText>
-          )}
-        </SampleSizeForm>
-      </Card>
-    </Page>
+      <IntervalCard interval={interval} />
+      {typed.spreadStudy && (
+        <SpreadCard report={spread}>{!typed.study && <LevelChips />}</SpreadCard>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { alignItems: "flex-start", rowGap: 12 },
-  field: { flexGrow: 1, flexBasis: 110 },
-});
+function TestSection({ view: { typed, testing } }: SectionProps): ReactElement {
+  if (!testing.test) {
+    return <ThemedText color="secondary">Fill in the fields above to test them.</ThemedText>;
+  }
+  return (
+    <Card lead title={testing.testsSd && !typed.study ? "Test of the SD" : "Test"}>
+      {typed.spreadStudy && typed.study && (
+        <ChoiceChips
+          hideLabel
+          label="What to test"
+          options={[false, true]}
+          nameOf={(sd) => (sd ? "Test the SD" : "Test the mean")}
+          value={testing.testsSd}
+          onChange={testing.setTestsSd}
+        />
+      )}
+      <TestForm test={testing.test} />
+    </Card>
+  );
+}
+
+function SizeSection({ view: { typed, sizing } }: SectionProps): ReactElement {
+  return (
+    <Card lead title="How many values do I need?">
+      <LevelChips />
+      <SampleSizeForm size={sizing.size}>
+        {sizing.expected ? (
+          <LabeledInput {...sizing.expected} />
+        ) : (
+          <ThemedText variant="small" color="secondary">
+            {`It needs only the ${typed.sampleCount === 1 ? "SD" : "two SDs"} above.`}
+          </ThemedText>
+        )}
+      </SampleSizeForm>
+    </Card>
+  );
+}
+
+const SECTIONS = { Interval: IntervalSection, Test: TestSection, "Sample size": SizeSection };
+
+export function SummaryScreen(): ReactElement {
+  const view = useSummary();
+  const { section, report, refused } = view;
+  const saved = savedSummaryRows(useContentsByFolder(), useActiveFolder().folder.id);
+  const OpenSection = SECTIONS[section];
+  return (
+    <Page
+      title="From a summary"
+      toolbar={<SectionTabs names={SUMMARY_SECTIONS} value={section} onChange={view.setSection} />}
+      footer={(report ?? refused) && <ResultBar report={report} refused={refused} sources={[]} />}
+    >
+      <SummaryForm typed={view.typed} />
+      <OpenSection view={view} />
+      <SavedList rows={saved} onOpen={useOpenSaved()} />
+    </Page>
+  );
+}

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { NEW_SAMPLE } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
@@ -13,7 +12,6 @@ import { Banner } from "@/shared/components/banner";
 import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { ConfirmDelete } from "@/shared/components/confirm-delete";
 import { TextButton } from "@/shared/components/text-button";
-import { layout } from "@/shared/theme/sizes";
 import { ButtonRow } from "@/shared/components/button-row";
 import { DraftRow } from "@/shared/components/draft-row";
 import { EmptyState } from "@/shared/components/empty-state";
@@ -30,16 +28,16 @@ interface ListProps {
 
 function ListActions({ list }: ListProps): ReactElement {
   return (
-    <View>
+    <>
       <ButtonRow>
         <PillButton grow label="New sample" onPress={list.create} />
         <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
       </ButtonRow>
-      <View style={[layout.wrap, { justifyContent: "space-between", marginBottom: -8 }]}>
-        <TextButton label="From a summary" onPress={list.openSummary} />
+      <ButtonRow>
+        <PillButton grow variant="outlined" label="From a summary" onPress={list.openSummary} />
         <TextButton label="Select" onPress={() => list.selection.start([])} />
-      </View>
-    </View>
+      </ButtonRow>
+    </>
   );
 }
 
