@@ -34,15 +34,15 @@ test("0s and 1s lead with Wilson's interval, until a σ is given", async ({ user
   await user.fill({ Name: "B", Values: `${"0 ".repeat(19)}1` });
   await user.tap("Save");
   await expect(user.card("Interval for the proportion")).toContainText(
-    /\[0.00888, 0.236\].*Student’s t\[-0.0547, 0.155\]/,
+    /\[0.0089, 0.2361\].*Student’s t\[-0.055, 0.155\]/,
   );
   await user.tap("Options");
   await user.field("Known σ").fill("0.1");
-  await expect(user.card("Interval for the mean")).toContainText("[0.00617, 0.0938]");
+  await expect(user.card("Interval for the mean")).toContainText("[0.0062, 0.0938]");
   await user.field("Known σ").fill("");
   await user.tap("Copy report line", "Save result");
-  expect(await copied(page)).toBe("B: proportion 0.0500, 95% CI [0.00888, 0.236] (Wilson), n = 20");
-  await expect(user.row("Intervals")).toContainText("95% CI [0.00888, 0.236] (Wilson)");
+  expect(await copied(page)).toBe("B: proportion 0.0500, 95% CI [0.0089, 0.2361] (Wilson), n = 20");
+  await expect(user.row("Intervals")).toContainText("95% CI [0.0089, 0.2361] (Wilson)");
 });
 
 test("the outlier is named, excluded, stated in exports, kept through an edit and taken back", async ({

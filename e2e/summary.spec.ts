@@ -102,9 +102,9 @@ test("two proportions are tested against no difference, and the test is saved as
   await expect(user.text("evidence that the first proportion is above the second.")).toBeVisible();
   await user.saveResult();
   await user.tab("Interval");
-  await expect(user.text("[0.0524, 0.334]")).toBeVisible();
+  await expect(user.text("[0.052, 0.334]")).toBeVisible();
   await user.saveResult();
-  await expect(user.row("Comparison")).toContainText("95% CI [0.0524, 0.334]");
+  await expect(user.row("Comparison")).toContainText("95% CI [0.052, 0.334]");
   await user.row("Fisher’s exact test").click();
   await expect(page.getByRole("img", { name: /the p-value of z = 2.65/ })).toBeVisible();
 });

@@ -15,6 +15,8 @@ import {
   isUnavailable,
   meanDifference,
   meanTest,
+  type Outcome,
+  type Test,
 } from "@/math";
 
 /** Two means, of which the second is taken from the first. */
@@ -111,6 +113,16 @@ function findingOf(
     : [notShown(compared, alternative)];
 }
 
+function testOf(
+  { pair, differences, sigmaKnown }: Compared,
+  nullValue: number,
+  alternative: Alternative,
+): Outcome<Test> {
+  return differences
+    ? meanTest(differences, nullValue, alternative)
+    : (sigmaKnown ? differenceZTest : differenceTest)(pair, nullValue, alternative);
+}
+
 /** "p = 0.0123", or "p < 1e-300". */
 export function pPhrase(p: number): Cell[] {
   const cell = pCell(p);
@@ -124,9 +136,7 @@ export function pPhrase(p: number): Cell[] {
 export function differenceConclusion(compared: Compared, question: DifferenceQuestion): Conclusion {
   const { names, pair, differences } = compared;
   const { alpha, nullValue = 0, alternative = "twoSided" } = question;
-  const test = differences
-    ? meanTest(differences, nullValue, alternative)
-    : (compared.sigmaKnown ? differenceZTest : differenceTest)(pair, nullValue, alternative);
+  const test = testOf(compared, nullValue, alternative);
   const difference = differences?.mean ?? meanDifference(pair);
   const errors = (differences ? [differences] : pair).map(({ n, sd }) => sd / Math.sqrt(n));
   const resolution = 2 * Math.hypot(...errors);

@@ -44,11 +44,11 @@ describe("a sample of 0s and 1s", () => {
 
   test("leads with Wilson's interval everywhere, and has Student's under it", () => {
     // R's prop.test(1, 20, correct = FALSE), and t.test.
-    const wilson = "[0.00888, 0.236]";
+    const wilson = "[0.0089, 0.2361]";
     const result = intervalOf(study);
     const { limits, line, plot, working, report } = result;
     expect(show(limits)).toBe(wilson);
-    expect(under(result)).toEqual(["Student’s t", "[-0.0547, 0.155]"]);
+    expect(under(result)).toEqual(["Student’s t", "[-0.055, 0.155]"]);
     expect(show(line)).toBe(`S: proportion 0.0500, 95% CI ${wilson} (Wilson), n = 20`);
     expect(show(report.headline)).toBe(`95% CI ${wilson} (Wilson)`);
     expect(plot.levels[1].lower).toBeCloseTo(0.008881449, 9);
@@ -71,7 +71,7 @@ describe("a sample of 0s and 1s", () => {
     const known = intervalOf(study, { sigma: 0.1 });
     const flat = intervalOf(ofValues(Array(20).fill(0)));
     expect([known, flat].map((result) => [show(result.limits), ...under(result)])).toEqual([
-      ["[0.00617, 0.0938]", "As a proportion (Wilson)", "[0.00888, 0.236]"],
+      ["[0.0062, 0.0938]", "As a proportion (Wilson)", "[0.0089, 0.2361]"],
       ["[0.000, 0.000]", "As a proportion (Wilson)", "[0, 0.161]"],
     ]);
   });
@@ -127,7 +127,7 @@ test("a variance limit that overflows is out of range, not an open end", () => {
 test("both limits are in one notation", () => {
   const shown = (lower, upper) =>
     show(limitsLine(limitCells({ lower, upper, resolution: (upper - lower) / 2 })));
-  expect(shown(9.51e-5, 1.23e-4)).toBe("[0.0000951, 0.000123]");
+  expect(shown(9.51e-5, 1.23e-4)).toBe("[0.000095, 0.000123]");
   expect(shown(9e14, 2e15)).toBe("[9.00e14, 2.00e15]");
 });
 
@@ -238,4 +238,22 @@ test("two known σs are stated wherever their figures go", () => {
   expect(show(interval.report.headline)).toBe("95% CI [-6.800, 12.800] (σ = 3 and 4)");
   expect(show(test.line)).toContain("z = 0.600, p = 0.549 (σ = 3 and 4), n = 1 and 1");
   expect(show(test.conclusion.figures)).toContain("p = 0.549");
+});
+
+test("the figures on a line share their decimals", () => {
+  const margins = [
+    [10.0237, 0.00321],
+    [2.001856, 0.000032],
+    [0.0421, 0.25],
+    [1234.5678, 12.3456],
+  ].map(([mean, margin]) => {
+    const study = meanStudy([{ n: 1, mean, sd: margin / 1.959964 }], true);
+    return show(intervalOf(study, { sigma: margin / 1.959964 }).estimate);
+  });
+  expect(margins).toEqual([
+    "10.0237 ± 0.0032",
+    "2.001856 ± 0.000032",
+    "0.042 ± 0.250",
+    "1234.568 ± 12.346",
+  ]);
 });

@@ -3,14 +3,7 @@ import { showLevel } from "@/domain/numbers/display";
 import { CONFIDENCE_LEVELS } from "@/domain/records/settings";
 import { meanCell } from "@/domain/reports/descriptives";
 import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
-import {
-  type Cell,
-  countCell,
-  exactCell,
-  type Report,
-  storable,
-  tableOf,
-} from "@/domain/reports/report";
+import { type Cell, countCell, exactCell, type Report, tableOf } from "@/domain/reports/report";
 import { type Alternative, isUnavailable, type Outcome, type Proportion } from "@/math";
 
 import { driftFacts } from "./drift-caution";
@@ -24,7 +17,7 @@ import {
 } from "./interval-caution";
 import { computeInterval } from "./interval-method";
 import type { IntervalChoices, MethodResult, WorkingStep } from "./interval-working";
-import { limitCells, limitsLine, proportionCells } from "./limits";
+import { limitCells, limitsLine, marginCell, proportionCells } from "./limits";
 import { FOR_DRIFT, otherIntervals } from "./other-intervals";
 import { signsOf } from "./signs";
 import { PARAMETERS, reportLine, type Study } from "./study";
@@ -233,7 +226,7 @@ export function intervalResult(
     limits,
     estimate:
       side === "twoSided" && main.margin !== null
-        ? [estimate, " ± ", storable(main.margin)]
+        ? [estimate, " ± ", marginCell(main.margin, main.estimate)]
         : [`${noun} `, estimate],
     basis: [...basisOf(study, sigma), ` · ${main.method}`],
     others: others.map((other) => ({

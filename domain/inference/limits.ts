@@ -1,4 +1,4 @@
-import { type Cell, exactCell } from "@/domain/reports/report";
+import { type Cell, exactCell, storable } from "@/domain/reports/report";
 import type { Alternative, Interval } from "@/math";
 
 const OPEN_END = "none";
@@ -15,6 +15,11 @@ export function limitCells({ lower, upper, resolution }: Limits): [Cell, Cell] {
   const cell = (value: number): Cell =>
     Number.isFinite(value) ? { value, format: resolution, size } : OPEN_END;
   return [cell(lower), cell(upper)];
+}
+
+/** What follows the ±, in the notation of the estimate unless it is the larger. */
+export function marginCell(margin: number, estimate: number): Cell {
+  return storable({ value: margin, format: margin, size: Math.max(margin, Math.abs(estimate)) });
 }
 
 /** A proportion's limit of exactly 0 or 1 needs no decimals. */

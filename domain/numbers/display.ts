@@ -9,6 +9,10 @@ function exponentOf(value: number): number {
   return Number(value.toExponential().split("e")[1]);
 }
 
+function isPlain(value: number): boolean {
+  return exponentOf(value) >= PLAIN_FROM && exponentOf(value) < PLAIN_BELOW;
+}
+
 /** Exactly `decimals` places, and no minus on a zero. */
 export function showFixed(value: number, decimals: number): string {
   const text = value.toFixed(decimals);
@@ -28,7 +32,7 @@ export function showFigure(value: number, decimals: number, resolution: number =
   }
   const exponent = exponentOf(value);
   const needed = Math.max(3, resolution > 0 ? exponent - exponentOf(resolution) + 2 : 0);
-  if (exponent < PLAIN_FROM || exponent >= PLAIN_BELOW) {
+  if (!isPlain(value)) {
     const digits = Math.min(Math.max(needed, decimals), DOUBLE_DIGITS);
     return value.toExponential(digits - 1).replace("e+", "e");
   }
@@ -36,24 +40,38 @@ export function showFigure(value: number, decimals: number, resolution: number =
   return value.toFixed(Math.min(places, DOUBLE_DIGITS - 1 - exponent));
 }
 
-/** One of a pair of limits, in the notation of `size`, the larger of the two. */
-export function showLimit(
-  value: number,
+/** A figure that is read against others, such as a limit or a margin. */
+export interface ResolvedFigure {
+  readonly value: number;
+  /** It takes the notation of this, the largest of them. */
+  readonly size?: number;
+}
+
+/**
+ * One of the figures on a line, which share their decimals: enough for 3 digits of the largest, and
+ * for 2 of the smallest and of `resolution`.
+ */
+export function showAmong(
+  { value, size = value }: ResolvedFigure,
   decimals: number,
-  { resolution, size }: { resolution: number; size: number },
+  { line, resolution }: { line: readonly ResolvedFigure[]; resolution: number },
 ): string {
-  const isPlain = (x: number): boolean =>
-    exponentOf(x) >= PLAIN_FROM && exponentOf(x) < PLAIN_BELOW;
-  if (value === 0 || isPlain(value) === isPlain(size)) {
-    return showFigure(value, decimals, resolution);
+  if (!isPlain(size)) {
+    const digits = Math.max(3, resolution > 0 ? exponentOf(value) - exponentOf(resolution) + 2 : 0);
+    return value !== 0 && isPlain(value)
+      ? value.toExponential(Math.min(digits, DOUBLE_DIGITS) - 1).replace("e+", "e")
+      : showFigure(value, decimals, resolution);
   }
-  const digits = Math.max(3, resolution > 0 ? exponentOf(value) - exponentOf(resolution) + 2 : 0);
-  return isPlain(size)
-    ? showFixed(
-        value,
-        Math.min(digits - 1 - exponentOf(value), DOUBLE_DIGITS - 1 - exponentOf(size)),
-      )
-    : value.toExponential(Math.min(digits, DOUBLE_DIGITS) - 1).replace("e+", "e");
+  const exponents = line
+    .filter((one) => one.value !== 0 && isPlain(one.size ?? one.value))
+    .map((one) => exponentOf(one.value));
+  if (exponents.length === 0) {
+    return showFixed(0, decimals);
+  }
+  const largest = Math.max(...exponents);
+  const finest = Math.min(...exponents, resolution > 0 ? exponentOf(resolution) : Infinity);
+  const places = Math.max(decimals, 2 - largest, 1 - finest);
+  return showFixed(value, Math.min(places, DOUBLE_DIGITS - 1 - largest));
 }
 
 export function showSignificant(value: number, digits: number): string {

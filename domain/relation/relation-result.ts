@@ -115,6 +115,11 @@ function predictedAt(
   };
 }
 
+function sketchesOf({ fit }: PairStudy, { p }: Relation): PValuePlot[] {
+  const test = { statistic: fit.slope / fit.slopeError, p };
+  return pValuePlots({ kind: "t", df: fit.n - 2 }, test, "twoSided");
+}
+
 function cautionsOf({ fit, remarks }: PairStudy): string[] {
   return [
     ...(fit.n === 3 ? ["Three pairs cannot narrow r down: its interval is the whole range."] : []),
@@ -200,7 +205,15 @@ export function relationResult(
     ...forecast,
     predicted?.caution ? ` ${predicted.caution}` : "",
   ];
-  const test = { statistic: fit.slope / fit.slopeError, p: found.p };
-  const sketches = pValuePlots({ kind: "t", df: fit.n - 2 }, test, "twoSided");
-  return { finding, evidence, equation, slope, predicted, cautions, sketches, line, report };
+  return {
+    finding,
+    evidence,
+    equation,
+    slope,
+    predicted,
+    cautions,
+    sketches: sketchesOf(study, found),
+    line,
+    report,
+  };
 }

@@ -3,10 +3,10 @@ import { z } from "zod";
 import { type ChartSpec, chartSpecSchema } from "@/domain/charts/chart-spec";
 import {
   OUT_OF_RANGE,
+  showAmong,
   showCount,
   showFigure,
   showFixed,
-  showLimit,
   SMALLEST_P,
 } from "@/domain/numbers/display";
 import { exactText } from "@/domain/numbers/token";
@@ -94,22 +94,26 @@ export function tableOf(caption: string, columns: string[], cells: readonly Cell
   return { caption, columns, rows: cells.map((row) => row.map(storable)) };
 }
 
-export function showCell(cell: Cell, decimals: number): string {
+/** Figures of one resolution share their decimals along a `line`. */
+export function showCell(cell: Cell, decimals: number, line: readonly Cell[] = [cell]): string {
   if (typeof cell === "number") {
     return showFigure(cell, decimals);
   }
   if (typeof cell === "string" || "rejected" in cell) {
     return String(cellValue(cell));
   }
-  const { value, format, size = value } = cell;
+  const { value, format } = cell;
   if (typeof format === "number") {
-    return showLimit(value, decimals, { resolution: format, size });
+    const alike = line.flatMap((one) =>
+      typeof one === "object" && "format" in one && one.format === format ? one : [],
+    );
+    return showAmong(cell, decimals, { line: alike, resolution: format });
   }
   return { count: showCount, fixed: showFixed, exact: exactText }[format](value, decimals);
 }
 
 export function showLine(cells: readonly Cell[], decimals: number): string {
-  return cells.map((cell) => showCell(cell, decimals)).join("");
+  return cells.map((cell) => showCell(cell, decimals, cells)).join("");
 }
 
 export type CellKind = "text" | "figure" | "large" | "small" | "accepted" | "rejected";
@@ -141,7 +145,7 @@ export function showTable({ caption, columns, rows }: Table, decimals: number): 
   return {
     caption,
     columns,
-    rows: rows.map((row) => row.map((cell) => showCell(cell, decimals))),
+    rows: rows.map((row) => row.map((cell) => showCell(cell, decimals, row))),
     kinds: rows.map((row) => row.map(kindOf)),
   };
 }
