@@ -70,7 +70,7 @@ test("two means get Welch's t, or z with known σs, and a size for each sample",
   const card = user.card("Test");
   await expect(user.cells(card, "df")).toHaveText("24.541");
   await expect(user.cells(card, "p")).toHaveText("0.0907");
-  await expect(card.getByRole("img")).toHaveAccessibleName(/up to -1.76.* and from 1.76.* up/);
+  await expect(card.getByRole("img", { name: /up to -1.76 and from 1.76 up/ })).toBeVisible();
   await user.choose("Mean and σ");
   await expect(user.cells(card, "p")).toHaveText("0.0783");
   await user.tab("Interval");

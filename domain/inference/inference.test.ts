@@ -60,8 +60,8 @@ describe("a sample of 0s and 1s", () => {
       "Textbook margin",
     ]);
     expect(showReport(report, 3).tables[0].rows.slice(0, 2)).toEqual([
-      ["Proportion", "0.0500", "0.00888", "0.236"],
-      ["Student’s t", "0.0500", "-0.0547", "0.155"],
+      ["Proportion", "0.0500", "0.0089", "0.2361"],
+      ["Student’s t", "0.050", "-0.055", "0.155"],
     ]);
     expect(show(intervalOf(study, { side: "less" }).limits)).toBe("π ≤ 0.196");
   });
@@ -256,4 +256,14 @@ test("the figures on a line share their decimals", () => {
     "0.042 ± 0.250",
     "1234.568 ± 12.346",
   ]);
+});
+
+test.each([0, 9])("two proportions with %d of 9 each have an interval and no test", (successes) => {
+  const study = proportionStudy(Array(2).fill({ successes, n: 9 }));
+  // Wilson's reach from 0 of 9 is z² / (9 + z²).
+  expect(show(intervalOf(study).limits)).toBe("[-0.299, 0.299]");
+  expect(testOf(study, "difference", 0).report).toMatchObject({
+    tables: [{ rows: [["No test", "every trial ended alike"]] }],
+    charts: [],
+  });
 });

@@ -7,6 +7,7 @@ import {
   isUnavailable,
   meanTest,
   type Outcome,
+  type Proportion,
   proportionDifference,
   proportionTest,
   sdTest,
@@ -65,14 +66,26 @@ function forTwoMeans(
   return { title: "Welch’s t test", statistic: "t", distribution: { kind: "t", df }, test };
 }
 
+function forTwoProportions(
+  pair: readonly [Proportion, Proportion],
+  { alpha, alternative }: Hypothesis,
+): TestMethod {
+  const areAllAlike =
+    pair.every(({ successes }) => successes === 0) ||
+    pair.every(({ successes, n }) => successes === n);
+  const test = areAllAlike
+    ? { unavailable: "every trial ended alike" }
+    : proportionDifference(pair, 1 - alpha, { side: alternative });
+  return { ...Z, ...FISHER, test };
+}
+
 export function testMethod(study: StudyData, hypothesis: Hypothesis): TestMethod {
   const { about, nullValue, alternative, sigma } = hypothesis;
   if (study.kind === "proportion") {
     return { ...Z, ...BINOMIAL, test: proportionTest(study.proportion, nullValue, alternative) };
   }
   if (study.kind === "twoProportions") {
-    const test = proportionDifference(study.pair, 1 - hypothesis.alpha, { side: alternative });
-    return { ...Z, ...FISHER, test };
+    return forTwoProportions(study.pair, hypothesis);
   }
   if (study.kind === "independent") {
     return forTwoMeans(study, hypothesis);

@@ -8,9 +8,11 @@ import {
   type Cell,
   countCell,
   fixedCell,
+  pCell,
   type Report,
   resolvedCell,
   storable,
+  type Table,
   tableOf,
 } from "@/domain/reports/report";
 import {
@@ -115,6 +117,16 @@ function predictedAt(
   };
 }
 
+function fitTable({ fit }: PairStudy, { r, p }: Relation, intercept: number): Table {
+  const rows = [
+    ["Intercept", intercept],
+    ["r²", fixedCell(r ** 2)],
+    ["Residual SD", fit.residualSd],
+    ["p", pCell(p)],
+  ];
+  return tableOf("", ["Fit", "Value"], rows);
+}
+
 function sketchesOf({ fit }: PairStudy, { p }: Relation): PValuePlot[] {
   const test = { statistic: fit.slope / fit.slopeError, p };
   return pValuePlots({ kind: "t", df: fit.n - 2 }, test, "twoSided");
@@ -183,16 +195,7 @@ export function relationResult(
           ...(predicted?.rows ?? []),
         ],
       ),
-      tableOf(
-        "",
-        ["Fit", "Value"],
-        [
-          ["Intercept", start],
-          ["r²", fixedCell(found.r ** 2)],
-          ["Residual SD", fit.residualSd],
-          ["p", pPhrase(found.p)[1]],
-        ],
-      ),
+      fitTable(study, found, start),
     ],
     charts: [scatter],
     conclusion: [...conclusion, ".", ...forecast].map(storable),
