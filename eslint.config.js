@@ -12,6 +12,11 @@ const MAY_IMPORT = {
   app: ["math", "domain", "shared", "core", "features"],
 };
 const LAYERS = Object.keys(MAY_IMPORT);
+/** The folders of domain/, of which each may import only those before it. */
+const DOMAIN = [
+  ...["numbers", "paste", "records", "tables", "csv", "charts", "reports", "sample-input"],
+  ...["inference", "analysis", "calculator", "groups", "scales", "factors", "relation", "derived"],
+].map((folder) => `./domain/${folder}`);
 const TOOLING = ["bench", "e2e", "plugins", "scripts", "testing"];
 const TESTS = ["**/*.test.{ts,tsx}", "e2e/**", "testing/**"];
 const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
@@ -25,6 +30,7 @@ const zones = [
       .filter((other) => other !== layer && !MAY_IMPORT[layer].includes(other))
       .map((other) => `./${other}`),
   })),
+  ...DOMAIN.slice(0, -1).map((target, i) => ({ target, from: DOMAIN.slice(i + 1) })),
   ...readdirSync("features").map((feature) => ({
     target: `./features/${feature}`,
     from: "./features",
@@ -73,7 +79,6 @@ module.exports = defineConfig([
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
       "no-restricted-syntax": ["error", ...NAMED_PROPS],
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-default-export": "error",
       "no-restricted-globals": ["error", ...NETWORK, "Buffer", "crypto"],
       "no-restricted-properties": [

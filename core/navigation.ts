@@ -5,7 +5,7 @@ import type {
 } from "@react-navigation/native-stack";
 
 import type { CorrelationMethod } from "@/domain/records/correlation-method";
-import type { SavedRow } from "@/domain/reports/saved-rows";
+import type { SavedRow } from "@/domain/records/saved-rows";
 
 export type TabParams = {
   Samples: undefined;

@@ -10,7 +10,7 @@ import { moveItem } from "@/core/library/folders";
 import { addSample, editSample, setCell, setExcluded } from "@/core/library/samples";
 import { saveResult } from "@/core/library/saved";
 import { importTable, renameLabel, setGroupCell } from "@/core/library/tables";
-import { columnAfterEdit } from "@/domain/records/sample-edit";
+import { columnAfterEdit } from "@/domain/tables/sample-edit";
 import { readSampleDraft, sampleDraftPieces } from "@/domain/sample-input/sample-draft";
 import * as editor from "@/domain/sample-input/sample-input";
 import { packColumn } from "@/domain/tables/column";

@@ -19,7 +19,7 @@ import {
   type ItemRecord,
 } from "@/domain/records/folder-contents";
 import type { BulkRef, Folder } from "@/domain/records/index-records";
-import { listFigures } from "@/domain/records/sample";
+import { listFigures } from "@/domain/tables/sample";
 import { messageForUser, Refusal } from "@/domain/refusal";
 
 import {

@@ -22,7 +22,7 @@ import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "@/domain/record
 
 import type { IndexReader } from "./index-reader";
 
-export interface Reading {
+export interface OpenedStore {
   readonly storage: TransactionalStore;
   readonly reader: IndexReader;
   readonly keys: readonly string[];
@@ -31,7 +31,7 @@ export interface Reading {
 }
 
 async function readFolderContents(
-  { storage, reader, deleted }: Reading,
+  { storage, reader, deleted }: OpenedStore,
   { id, name }: Folder,
 ): Promise<FolderContents> {
   // The lists of a deleted folder may be gone already.
@@ -58,7 +58,7 @@ async function readFolderContents(
   };
 }
 
-async function readSettings({ reader }: Reading): Promise<Settings> {
+async function readSettings({ reader }: OpenedStore): Promise<Settings> {
   const text = await reader.text("settings").catch(() => null);
   const json = parseJson(text);
   const settings = settingsSchema.safeParse(json).data ?? upgradeSettings(json);
@@ -77,7 +77,7 @@ function unlistedFolders(keys: readonly string[], listed: readonly Folder[]): Fo
 }
 
 /** Reads every index. `distrust` says that an earlier launch left damage to be dealt with. */
-export async function readCatalog(reading: Reading, distrust: boolean): Promise<Catalog> {
+export async function readCatalog(reading: OpenedStore, distrust: boolean): Promise<Catalog> {
   const { reader, keys } = reading;
   const listed = await reader.list("folders", {
     label: "list of folders",

@@ -2,7 +2,7 @@ import { countAdvice } from "@/domain/factors/counts";
 import { modelFit } from "@/domain/factors/model-fit";
 import { methodsParagraph } from "@/domain/factors/paragraph";
 import { unfactorableMessage } from "@/domain/factors/unfactorable";
-import { matrixFacts, matrixReport } from "@/domain/reports/matrix-table";
+import { matrixFacts, matrixReport } from "@/domain/factors/matrix-table";
 import { factorize } from "@/math";
 import { studyOf, withCounts } from "@/testing/factor-study";
 import { items } from "@/testing/fixtures/reference/studies.json";

@@ -2,7 +2,7 @@ import { type Pace, runPaced, stageOf } from "@/core/pacing";
 import { type CorrelationMethod, USUAL_CORRELATION } from "@/domain/records/correlation-method";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
-import { nameOfSelection, oldestFirst } from "@/domain/records/sample";
+import { nameOfSelection, oldestFirst } from "@/domain/tables/sample";
 import { sourcesById } from "@/domain/records/sources";
 import { Refusal } from "@/domain/refusal";
 import {

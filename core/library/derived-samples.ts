@@ -15,7 +15,7 @@ import { fingerprintOfSources, isStale, sourceIdsOf, sourcesById } from "@/domai
 import { Refusal } from "@/domain/refusal";
 import type { Columns } from "@/domain/tables/alignment";
 import { packColumn, withCells } from "@/domain/tables/column";
-import { deriveCells, type DerivedCells, withExclusionsOf } from "@/domain/tables/derive";
+import { deriveCells, type DerivedCells, withExclusionsOf } from "@/domain/derived/derive";
 
 import { columnRecord, readColumns, readSampleColumn, tableOfGroups } from "./columns";
 import { buildMatrix, type CorrelationOutcome, type CorrelationRequest } from "./correlations";

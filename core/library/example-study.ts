@@ -1,5 +1,5 @@
 import { pacer } from "@/core/pacing";
-import { EXAMPLE_SCHOOLS, EXAMPLE_TABLE_NAME, EXAMPLE_TESTS } from "@/domain/records/example-table";
+import { EXAMPLE_SCHOOLS, EXAMPLE_TABLE_NAME, EXAMPLE_TESTS } from "@/domain/tables/example-table";
 import type { FolderContents } from "@/domain/records/folder-contents";
 import { samplesOfTable } from "@/domain/records/tables";
 

@@ -1,23 +1,28 @@
 import * as fc from "fast-check";
 
-import { histogramOf, loadSample, noSpreadNote } from "@/domain/analysis/sample-analysis";
+import {
+  histogramOf,
+  loadSample,
+  noSpreadNote,
+  sampleSpreadReport,
+} from "@/domain/analysis/sample-analysis";
 import { samplePage } from "@/domain/analysis/sample-page";
 import { chartOf } from "@/domain/charts/chart-spec";
 import { cdfSteps } from "@/domain/charts/fit-plots";
 import { testResult } from "@/domain/inference/hypothesis";
 import { intervalContext, intervalResult } from "@/domain/inference/interval-result";
 import { sizeResult } from "@/domain/inference/sample-size";
-import { sampleSpreadReport, spreadReport } from "@/domain/inference/spread-intervals";
+import { spreadReport } from "@/domain/inference/spread-intervals";
 import { comparisonStudy } from "@/domain/inference/study";
 import { meanStudy, proportionStudy } from "@/domain/inference/summary-studies";
 import { resultSchema } from "@/domain/records/index-records";
 import { FITS } from "@/domain/records/saved-histogram";
 import { reportCsv } from "@/domain/reports/csv-export";
-import { descriptivesReport } from "@/domain/reports/descriptives";
+import { descriptivesReport } from "@/domain/analysis/descriptives";
 import { factorReport } from "@/domain/factors/factor-report";
 import { studyOf } from "@/testing/factor-study";
-import { fitResult } from "@/domain/reports/fit";
-import { histogramReport } from "@/domain/reports/histogram";
+import { fitResult } from "@/domain/analysis/fit";
+import { histogramReport } from "@/domain/analysis/histogram";
 import { printPage, reportPageHtml } from "@/domain/reports/print-page";
 import { reportSchema, showLine, showReport } from "@/domain/reports/report";
 import { alignSamples } from "@/domain/tables/alignment";

@@ -10,7 +10,7 @@ import type {
 import { type Correlations, correlationsSchema } from "@/domain/records/matrix";
 import type { MatrixData } from "@/domain/records/matrix-form";
 import { DEFAULT_FACTOR_SETTINGS } from "@/domain/records/result-settings";
-import { fingerprintOfValues, listFigures, type SampleData } from "@/domain/records/sample";
+import { fingerprintOfValues, listFigures, type SampleData } from "@/domain/tables/sample";
 import { fingerprintOfSources } from "@/domain/records/sources";
 import { factorizationProblem } from "@/domain/factors/unfactorable";
 import { type Report, showLine } from "@/domain/reports/report";

@@ -1,7 +1,7 @@
 import { type Bulk, numberBulk } from "@/core/storage/bulk";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { nameRule } from "@/domain/records/names";
-import { listFigures, type SampleData } from "@/domain/records/sample";
+import { listFigures, type SampleData } from "@/domain/tables/sample";
 import { Refusal } from "@/domain/refusal";
 import { sameValues } from "@/domain/same-values";
 import {

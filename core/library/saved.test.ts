@@ -1,5 +1,5 @@
 import { histogramOf, loadSample } from "@/domain/analysis/sample-analysis";
-import { descriptivesReport } from "@/domain/reports/descriptives";
+import { descriptivesReport } from "@/domain/analysis/descriptives";
 import { sampleColumn } from "@/domain/tables/column";
 import { backupOf, restore } from "@/testing/library-contents";
 import { MemoryStore } from "@/testing/memory-store";

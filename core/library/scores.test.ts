@@ -1,5 +1,5 @@
 import { scoreRecipes } from "@/domain/factors/factor-scores";
-import { describeDerivation } from "@/domain/tables/derive";
+import { describeDerivation } from "@/domain/derived/derive";
 import { relinkedRecipe, recipeSourceIds } from "@/domain/records/recipe";
 import { leastAnswers } from "@/domain/scales/scale-score";
 import { expectClose } from "@/testing/assertions";

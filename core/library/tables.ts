@@ -4,7 +4,7 @@ import { quoted } from "@/domain/numbers/token";
 import type { FolderContents } from "@/domain/records/folder-contents";
 import type { GroupColumnRecord, SampleRecord, TableRecord } from "@/domain/records/index-records";
 import { claimName, nameRule, namesOf } from "@/domain/records/names";
-import type { SampleData } from "@/domain/records/sample";
+import type { SampleData } from "@/domain/tables/sample";
 import { Refusal } from "@/domain/refusal";
 import { rowCountOf } from "@/domain/tables/column";
 import {

@@ -10,7 +10,7 @@ export type Stored<Item, Content> =
   | { readonly ready: true; readonly record: Item; readonly content: Content }
   | { readonly ready: false; readonly problem: string | null };
 
-type Reading<Content> = { readonly id: string } & (
+type ReadBulk<Content> = { readonly id: string } & (
   { readonly content: Content } | { readonly problem: string }
 );
 
@@ -20,7 +20,7 @@ export function useStored<Item extends { bulk: BulkRef }, Content>(
   read: (library: Library, record: Item) => Promise<Content>,
 ): Stored<Item, Content> {
   const { library } = useServices();
-  const [reading, setReading] = useState<Reading<Content>>();
+  const [reading, setReading] = useState<ReadBulk<Content>>();
   const id = record?.bulk.id;
   const readRecord = useEffectEvent(() => record && read(library, record));
 

@@ -7,7 +7,7 @@ import { fingerprint } from "@/domain/records/fingerprint";
 import { bulkRefsOf, type ContentRecord } from "@/domain/records/folder-contents";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { correlationsSchema } from "@/domain/records/matrix";
-import { fingerprintOfValues } from "@/domain/records/sample";
+import { fingerprintOfValues } from "@/domain/tables/sample";
 import { savedHistogramSchema } from "@/domain/records/saved-histogram";
 import type { PackedValues } from "@/domain/tables/column";
 import { fingerprintOfGroups, type Groups, NO_GROUP } from "@/domain/tables/groups";

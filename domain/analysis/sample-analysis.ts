@@ -1,6 +1,6 @@
-import type { Numbering } from "@/domain/inference/interval-caution";
+import { type Numbering, ZERO_VARIANCE_NOTE } from "@/domain/inference/interval-caution";
+import { spreadReport } from "@/domain/inference/spread-intervals";
 import {
-  exclusionText,
   type Observed,
   type Provenance,
   sampleProvenance,
@@ -8,8 +8,9 @@ import {
   type Study,
 } from "@/domain/inference/study";
 import { type FitName, type SavedHistogram, withCurves } from "@/domain/records/saved-histogram";
-import { ZERO_VARIANCE_NOTE } from "@/domain/reports/descriptives";
+import type { Report } from "@/domain/reports/report";
 import { rowOfUsed, type SampleColumn, usedValues } from "@/domain/tables/column";
+import { exclusionText } from "@/domain/tables/exclusions";
 import {
   binValues,
   bonettFor,
@@ -122,4 +123,11 @@ export function noSpreadNote({ summary }: LoadedSample): string | null {
   return isUnavailable(fittedDistributions(summary))
     ? "The spread of this sample is too small to test or bin."
     : null;
+}
+
+export function sampleSpreadReport(
+  { study, bonett }: LoadedSample,
+  confidence: number,
+): Report | null {
+  return spreadReport(study, confidence, bonett());
 }

@@ -1,11 +1,9 @@
 import type { TestResult } from "@/domain/inference/hypothesis";
 import type { IntervalResult } from "@/domain/inference/interval-result";
 import { signsOf } from "@/domain/inference/signs";
-import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
-import { exclusionText } from "@/domain/inference/study";
 import { counted, showSampleSize } from "@/domain/numbers/display";
-import { descriptivesReport } from "@/domain/reports/descriptives";
-import { fitResult } from "@/domain/reports/fit";
+import { descriptivesReport } from "./descriptives";
+import { fitResult } from "./fit";
 import type { PageSection, ReportPage } from "@/domain/reports/print-page";
 import {
   type Cell,
@@ -16,12 +14,14 @@ import {
   showTable,
   tableOf,
 } from "@/domain/reports/report";
+import { exclusionText } from "@/domain/tables/exclusions";
 
 import {
   type HistogramChoices,
   histogramOf,
   type LoadedSample,
   noSpreadNote,
+  sampleSpreadReport,
 } from "./sample-analysis";
 
 export interface PageChoices extends HistogramChoices {
@@ -75,6 +75,7 @@ function testSection({ report, line }: TestResult, decimals: number): PageSectio
     lead: [showLine(line, decimals), ...report.notes],
     cautions: report.caution && [showLine(report.caution, decimals)],
     tables: showReport(report, decimals).tables,
+    charts: report.charts,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { Placement } from "@/domain/csv/matrix/grid-lines";
 import type { Correlations } from "@/domain/records/matrix";
 import { Refusal } from "@/domain/refusal";
 import { splitBlocks, type TableRow } from "./matrix/blocks";
@@ -7,7 +8,7 @@ import { findGrid, type Grid } from "./matrix/grid";
 import { caseCounts, leftOutNotes, previewRows } from "./matrix/left-out";
 import { filledLines, type Line } from "./matrix/lines";
 import type { MatrixOptions } from "./matrix/matrix-options";
-import { type Placement, placeMatrix, WRONG_SIZE } from "./matrix/placement";
+import { placeMatrix, WRONG_SIZE } from "./matrix/placement";
 import { likeliestSeparator, lineSplitter } from "./matrix/split-lines";
 import type { Separator } from "./options";
 import { ask } from "@/domain/csv/6-preview/questions";
@@ -22,7 +23,7 @@ export interface MatrixSheet extends Sheet {
   readonly n: number | null;
 }
 
-type Reading = Omit<MatrixSheet, "separator" | "decimal">;
+type FoundMatrix = Omit<MatrixSheet, "separator" | "decimal">;
 
 function* tableRows(
   lines: readonly Line[],
@@ -57,7 +58,7 @@ function readPlaced(
   rows: readonly TableRow[],
   { grid, ...placement }: Placement & { grid: Grid },
   options: MatrixOptions,
-): Reading {
+): FoundMatrix {
   const { cells, question } = placement;
   const isOpen = !options.diagonal && (placement.mayBeEdge || mayBeCovariances(cells));
   const seemVariances =
@@ -84,7 +85,10 @@ function readPlaced(
   };
 }
 
-function* readRows(rows: readonly TableRow[], options: MatrixOptions): Generator<number, Reading> {
+function* readRows(
+  rows: readonly TableRow[],
+  options: MatrixOptions,
+): Generator<number, FoundMatrix> {
   let grid: Grid | null = null;
   let placement: Placement | null = null;
   try {

@@ -20,7 +20,7 @@ import type { Sheet } from "@/domain/csv/6-preview/sheet";
 import { withNamesQuoted } from "@/domain/csv/1-text/spaced-names";
 import { cellsOfRow, openSource } from "@/domain/csv/1-text/source";
 import { suspectCodes } from "@/domain/csv/5-columns/suspect-codes";
-import type { Job, Table } from "@/domain/csv/4-rows/table";
+import type { Job, ScannedTable } from "@/domain/csv/4-rows/table";
 import { readTables } from "@/domain/csv/2-layout/tables";
 import { codedText } from "@/domain/csv/1-text/text";
 
@@ -53,7 +53,7 @@ function rolesOf(
   ]);
 }
 
-function markDoubt(table: Table): Doubt | undefined {
+function markDoubt(table: ScannedTable): Doubt | undefined {
   const column = table.scan.marks.findIndex(({ unsettled }) => unsettled);
   const cell = table.scan.marks[column]?.unsettled;
   return cell ? decimalDoubt(cell, columnName(table, column)) : undefined;
@@ -61,7 +61,7 @@ function markDoubt(table: Table): Doubt | undefined {
 
 function* rowsDoubt(
   { source }: Job,
-  tables: readonly Table[],
+  tables: readonly ScannedTable[],
 ): Generator<number, Doubt | undefined> {
   const doubtful = tables.flatMap(({ findings }) => findings.filter(({ doubt }) => doubt !== ""));
   const [first] = doubtful.sort((a, b) => a.row - b.row);

@@ -1,6 +1,7 @@
+import { listed } from "@/domain/listed";
 import { counted } from "@/domain/numbers/display";
 import { USUAL_CUTOFF } from "@/domain/records/result-settings";
-import { rowFacts } from "@/domain/reports/matrix-table";
+import { rowFacts } from "./matrix-table";
 import { countCell, fixedCell, type Report } from "@/domain/reports/report";
 
 import { diagramSpec, screeSpec } from "./charts";
@@ -17,7 +18,6 @@ import {
   loadingsTable,
   obliqueTables,
 } from "./tables";
-import { listed } from "./wording";
 
 /** Where the matrix does not determine as many factors as are kept. */
 function countWarnings(study: FactorStudy): string[] {

@@ -1,10 +1,10 @@
+import { listed } from "@/domain/listed";
 import { counted, showFixed } from "@/domain/numbers/display";
 import { type FactorSettings, USUAL_CUTOFF } from "@/domain/records/result-settings";
 
 import { type FactorLabel, factorLabels, mainFactor, reaches } from "./factor-names";
 import { appliedRotation, isOblique, METHODS } from "./methods";
 import type { FactorStudy } from "./study";
-import { listed } from "./wording";
 
 export const CUTOFF_OPTIONS = [0, 0.2, USUAL_CUTOFF, 0.4, 0.5] as const;
 const FEWEST_VARIABLES = 3;

@@ -1,3 +1,4 @@
+import { listed } from "@/domain/listed";
 import { counted, journalFigure, showCount, showFixed } from "@/domain/numbers/display";
 import { KINDS, knownMethod } from "@/domain/records/correlation-method";
 import { isUnavailable } from "@/math";
@@ -9,7 +10,7 @@ import { appliedRotation, isOblique, METHODS, ROTATIONS } from "./methods";
 import { modelFit } from "./model-fit";
 import { factorCount, type FactorStudy, onPearson, type StudyFacts } from "./study";
 import { explainedVariance } from "./tables";
-import { chiSquarePhrase, listed } from "./wording";
+import { chiSquarePhrase } from "./wording";
 
 const unitOf = ({ settings }: FactorStudy): string => METHODS[settings.method].unit.toLowerCase();
 

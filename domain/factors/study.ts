@@ -2,7 +2,7 @@ import { MIN_VARIABLES } from "@/domain/limits";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 import type { FactorModel, FactorSettings } from "@/domain/records/result-settings";
-import type { MatrixFacts } from "@/domain/reports/matrix-table";
+import type { MatrixFacts } from "./matrix-table";
 import {
   type Adequacy,
   adequacy,

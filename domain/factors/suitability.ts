@@ -1,3 +1,4 @@
+import { listed } from "@/domain/listed";
 import { showFixed } from "@/domain/numbers/display";
 import { cellName } from "@/domain/records/matrix";
 import {
@@ -11,7 +12,7 @@ import {
 import { type Adequacy, isUnavailable } from "@/math";
 
 import { type MatrixStudy, NEEDS_N, onPearson } from "./study";
-import { chiSquarePhrase, listed } from "./wording";
+import { chiSquarePhrase } from "./wording";
 
 /** After Kaiser (1974), in today's words. */
 const KMO_GRADES = [

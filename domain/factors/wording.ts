@@ -1,12 +1,6 @@
 import { journalFigure, showFixed } from "@/domain/numbers/display";
 
-/** "a, b and c". */
-export function listed(items: readonly string[]): string {
-  const last = items.length - 1;
-  return last < 1 ? items.join("") : `${items.slice(0, last).join(", ")} and ${items[last]}`;
-}
-
-export function pPhrase(p: number): string {
+export function journalP(p: number): string {
   if (p < 0.001) {
     return "p < .001";
   }
@@ -14,5 +8,5 @@ export function pPhrase(p: number): string {
 }
 
 export function chiSquarePhrase(test: Readonly<Record<"statistic" | "df" | "p", number>>): string {
-  return `χ²(${test.df}) = ${showFixed(test.statistic, 2)}, ${pPhrase(test.p)}`;
+  return `χ²(${test.df}) = ${showFixed(test.statistic, 2)}, ${journalP(test.p)}`;
 }

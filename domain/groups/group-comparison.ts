@@ -3,8 +3,8 @@ import { differenceConclusion, pPhrase } from "@/domain/inference/conclusion";
 import { dfCell } from "@/domain/inference/interval-working";
 import { limitCells, limitsLine } from "@/domain/inference/limits";
 import { counted, OUT_OF_RANGE, showLevel } from "@/domain/numbers/display";
-import { isTooSmallToSquare, meanCell } from "@/domain/reports/descriptives";
 import { type Cell, countCell, pCell, rowOf, type Table, tableOf } from "@/domain/reports/report";
+import { isTooSmallToSquare, meanCell } from "@/domain/reports/rounding-noise";
 import {
   differenceTest,
   type FTest,
@@ -18,7 +18,7 @@ import {
 } from "@/math";
 
 /** A group of at least two values. */
-export interface Tested {
+export interface TestedGroup {
   readonly name: string;
   readonly summary: Summary;
 }
@@ -45,7 +45,7 @@ export interface GroupComparison {
 
 const PAIR_COLUMNS = ["Pair", "Difference", "Lower", "Upper"];
 
-function differenceCells([a, b]: readonly Tested[], pair: PairDifference): Cell[] {
+function differenceCells([a, b]: readonly TestedGroup[], pair: PairDifference): Cell[] {
   const size = Math.max(Math.abs(a.summary.mean), Math.abs(b.summary.mean));
   return [
     meanCell({ mean: pair.difference, min: -size, max: size }, pair.margin),
@@ -54,7 +54,7 @@ function differenceCells([a, b]: readonly Tested[], pair: PairDifference): Cell[
 }
 
 function twoGroups(
-  [a, b]: readonly Tested[],
+  [a, b]: readonly TestedGroup[],
   { subject, confidence, alpha }: GroupQuestion,
 ): GroupComparison {
   // The higher goes first, so that the interval has the sign of "higher by".
@@ -96,7 +96,7 @@ function fPhrase(name: string, { statistic, df1, df2, p }: FTest): Cell[] {
   return [`${name} F(${df1}, `, dfCell(df2), ") = ", statistic, ", ", ...pPhrase(p)];
 }
 
-function testTables(tests: Outcome<GroupTests>, groups: readonly Tested[]): Table[] {
+function testTables(tests: Outcome<GroupTests>, groups: readonly TestedGroup[]): Table[] {
   const cells = ({ statistic, df1, df2, p }: FTest): Cell[] => [
     statistic,
     countCell(df1),
@@ -134,11 +134,11 @@ function testTables(tests: Outcome<GroupTests>, groups: readonly Tested[]): Tabl
 }
 
 interface Pair {
-  readonly both: readonly Tested[];
+  readonly both: readonly TestedGroup[];
   readonly found: Outcome<PairDifference>;
 }
 
-function pairsOf(groups: readonly Tested[], confidence: number): Pair[] {
+function pairsOf(groups: readonly TestedGroup[], confidence: number): Pair[] {
   const all = pairwiseDifferences(
     groups.map(({ summary }) => summary),
     confidence,
@@ -178,7 +178,7 @@ function pairsEvidence(pairs: readonly Pair[], { confidence }: GroupQuestion): C
 }
 
 function overallFinding(
-  groups: readonly Tested[],
+  groups: readonly TestedGroup[],
   subject: string | undefined,
   differ: boolean,
 ): string {
@@ -194,7 +194,7 @@ function overallFinding(
   return `${subject ? `${subject} differs by group` : "The means differ"}: highest in ${at(Math.max(...means))}, lowest in ${at(Math.min(...means))}`;
 }
 
-function manyGroups(groups: readonly Tested[], question: GroupQuestion): GroupComparison {
+function manyGroups(groups: readonly TestedGroup[], question: GroupQuestion): GroupComparison {
   const { subject, confidence, alpha } = question;
   const tests = groupTests(groups.map(({ summary }) => summary));
   const welch = isUnavailable(tests) ? tests : tests.welch;
@@ -245,7 +245,10 @@ function manyGroups(groups: readonly Tested[], question: GroupQuestion): GroupCo
   };
 }
 
-export function compareGroups(groups: readonly Tested[], question: GroupQuestion): GroupComparison {
+export function compareGroups(
+  groups: readonly TestedGroup[],
+  question: GroupQuestion,
+): GroupComparison {
   if (groups.length < 2) {
     const finding = ["Nothing to compare: a test needs two groups of at least 2 values"];
     return {

@@ -2,7 +2,6 @@ import type { GroupPlot } from "@/domain/charts/group-chart";
 import { limitCells } from "@/domain/inference/limits";
 import { counted, showLevel } from "@/domain/numbers/display";
 import { exactText } from "@/domain/numbers/token";
-import { meanCell } from "@/domain/reports/descriptives";
 import type { ReportPage } from "@/domain/reports/print-page";
 import { excludedFact } from "@/domain/reports/qualifiers";
 import {
@@ -16,6 +15,7 @@ import {
   type Table,
   tableOf,
 } from "@/domain/reports/report";
+import { meanCell } from "@/domain/reports/rounding-noise";
 import { isUnavailable, type MeanInterval, meanInterval } from "@/math";
 
 import { compareGroups, type GroupComparison } from "./group-comparison";
@@ -35,16 +35,16 @@ type Estimated = Group & { readonly interval: MeanInterval | null };
 
 const NAMED_UP_TO = 5;
 
-function listed(groups: readonly Group[]): string {
+function groupNames(groups: readonly Group[]): string {
   return groups.length > NAMED_UP_TO
     ? counted(groups.length, "group")
     : groups.map(({ name }) => name).join(", ");
 }
 
 function cautionsOf({ groups, excluded, unlabelled }: GroupStudy): string[] {
-  const small = listed(groups.filter(({ summary }) => !summary));
-  const constant = listed(groups.filter(({ summary }) => summary?.sd === 0));
-  const drifting = listed(groups.filter(({ drifts }) => drifts));
+  const small = groupNames(groups.filter(({ summary }) => !summary));
+  const constant = groupNames(groups.filter(({ summary }) => summary?.sd === 0));
+  const drifting = groupNames(groups.filter(({ drifts }) => drifts));
   const far = groups.flatMap(({ name, outliers = [] }) =>
     outliers.map((x) => `${exactText(x)} in ${name}`),
   );

@@ -1,12 +1,12 @@
 import { type Spread, spreadOf } from "@/domain/charts/interval-layout";
 import { signsOf } from "@/domain/inference/signs";
-import { exclusionsOf } from "@/domain/inference/study";
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import { Refusal } from "@/domain/refusal";
 import type { Report } from "@/domain/reports/report";
 import type { Columns } from "@/domain/tables/alignment";
 import { usedCells, usedValues } from "@/domain/tables/column";
+import { exclusionsOf } from "@/domain/tables/exclusions";
 import { type Groups, groupsOfCodes, NO_GROUP } from "@/domain/tables/groups";
 import { isUnavailable, summarize, type Summary } from "@/math";
 

@@ -1,4 +1,3 @@
-import { meanCell } from "@/domain/reports/descriptives";
 import {
   type Cell,
   countCell,
@@ -7,6 +6,7 @@ import {
   type Table,
   tableOf,
 } from "@/domain/reports/report";
+import { meanCell } from "@/domain/reports/rounding-noise";
 import {
   type Alternative,
   differenceTest,

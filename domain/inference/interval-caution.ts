@@ -1,6 +1,6 @@
-import { showLevel } from "@/domain/numbers/display";
-import { ZERO_VARIANCE_NOTE } from "@/domain/reports/descriptives";
-import { type Cell, countCell, exactCell, showLine } from "@/domain/reports/report";
+import { listed, listedPieces } from "@/domain/listed";
+import { showCount, showLevel } from "@/domain/numbers/display";
+import { type Cell, exactCell } from "@/domain/reports/report";
 import { isUnavailable } from "@/math";
 
 import { driftCaution } from "./drift-caution";
@@ -9,6 +9,9 @@ import type { IntervalChoices } from "./interval-working";
 import { limitCells, limitsLine } from "./limits";
 import { signsOf } from "./signs";
 import { PARAMETERS, type Study } from "./study";
+
+export const ZERO_VARIANCE_NOTE =
+  "This sample has zero variance: all its values are equal. Its intervals have zero width, and the fit, the tests and the histogram are disabled.";
 
 export interface Caution {
   readonly text: readonly Cell[];
@@ -26,19 +29,12 @@ export type Numbering = (index: number) => number;
 
 export type RowNoun = "row" | "value" | "pair";
 
-/** "a", "a and b", or "a, b and c". */
-function listed(cells: readonly Cell[]): Cell[] {
-  return cells.flatMap((cell, i) =>
-    i === 0 ? [cell] : [i === cells.length - 1 ? " and " : ", ", cell],
-  );
-}
-
 export function outlierRows(study: Study, rowOf: Numbering, noun: RowNoun): NamedRows | null {
   const rows = signsOf(study).outliers?.indexes.map((index) => rowOf(index));
   if (!rows) {
     return null;
   }
-  const numbers = showLine(listed(rows.map((row) => countCell(row + 1))), 0);
+  const numbers = listed(rows.map((row) => showCount(row + 1)));
   return { rows, name: `${noun}${rows.length > 1 ? "s" : ""} ${numbers}` };
 }
 
@@ -52,8 +48,8 @@ function outlierText(study: Study, choices: IntervalChoices, { name }: NamedRows
   const [plural, lie, them] = far.length > 1 ? ["s", "lie", "them"] : ["", "lies", "it"];
   const named =
     study.kind === "paired"
-      ? [`The difference${plural} in ${name}, `, ...listed(far)]
-      : [`${name[0].toUpperCase()}${name.slice(1)}, `, ...listed(far.map(exactCell))];
+      ? [`The difference${plural} in ${name}, `, ...listedPieces(far)]
+      : [`${name[0].toUpperCase()}${name.slice(1)}, `, ...listedPieces(far.map(exactCell))];
   const without = computeInterval({ kind: "mean", estimate: outliers.rest }, choices);
   const instead = isUnavailable(without)
     ? []

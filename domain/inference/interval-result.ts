@@ -1,9 +1,9 @@
 import { type IntervalPlot, spreadOf } from "@/domain/charts/interval-layout";
 import { showLevel } from "@/domain/numbers/display";
 import { CONFIDENCE_LEVELS } from "@/domain/records/settings";
-import { meanCell } from "@/domain/reports/descriptives";
 import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
 import { type Cell, countCell, exactCell, type Report, tableOf } from "@/domain/reports/report";
+import { meanCell } from "@/domain/reports/rounding-noise";
 import { type Alternative, isUnavailable, type Outcome, type Proportion } from "@/math";
 
 import { driftFacts } from "./drift-caution";

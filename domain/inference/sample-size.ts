@@ -1,3 +1,4 @@
+import { listedPieces } from "@/domain/listed";
 import { showCount, showLevel } from "@/domain/numbers/display";
 import { type Cell, countCell, exactCell, type Report, tableOf } from "@/domain/reports/report";
 import { isUnavailable, type Outcome, sampleSize } from "@/math";
@@ -32,7 +33,7 @@ export function sizeResult(
   const needed = `n = ${showCount(size.n)}${each}`;
   const line = [
     `${needed} for a margin of ${margin} at ${showLevel(confidence)}, if ${assumed} is `,
-    ...values.flatMap((value, i) => (i > 0 ? [" and ", value] : [value])),
+    ...listedPieces(values),
   ];
   const rows = [
     [`Values needed${each}`, countCell(size.n)],

@@ -1,6 +1,4 @@
-import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { OUT_OF_RANGE, showLevel } from "@/domain/numbers/display";
-import { isTooSmallToSquare } from "@/domain/reports/descriptives";
 import {
   type Cell,
   type Report,
@@ -9,6 +7,7 @@ import {
   type Table,
   tableOf,
 } from "@/domain/reports/report";
+import { isTooSmallToSquare } from "@/domain/reports/rounding-noise";
 import { type Estimate, type Interval, type Outcome, sdInterval, varianceInterval } from "@/math";
 
 import { limitCells, limitsLine } from "./limits";
@@ -60,11 +59,4 @@ export function spreadReport(study: Study, confidence: number, bonett?: Bonett):
     charts: [],
     notes: [CHI_SQUARE_NOTE + (bonett ? BONETT_NOTE : "")],
   };
-}
-
-export function sampleSpreadReport(
-  { study, bonett }: LoadedSample,
-  confidence: number,
-): Report | null {
-  return spreadReport(study, confidence, bonett());
 }

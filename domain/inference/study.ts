@@ -1,16 +1,17 @@
-import { counted, showCount } from "@/domain/numbers/display";
-import { exactText } from "@/domain/numbers/token";
+import { showCount } from "@/domain/numbers/display";
 import { Refusal } from "@/domain/refusal";
 import {
   byPositionFact,
   droppedRowsFact,
   excludedFact,
+  sampleFacts,
   selectionPhrases,
   sigmaPhrase,
 } from "@/domain/reports/qualifiers";
 import { type Cell, countCell, type Report } from "@/domain/reports/report";
 import { type Alignment, completeValues, excludedPairs } from "@/domain/tables/alignment";
-import { rowNoun, type SampleColumn, usedValues } from "@/domain/tables/column";
+import { type SampleColumn, usedValues } from "@/domain/tables/column";
+import { exclusionsOf } from "@/domain/tables/exclusions";
 import {
   type Estimate,
   extentOf,
@@ -62,29 +63,8 @@ export const PARAMETERS: Record<Study["kind"], { symbol: string; noun: string; l
 
 export const DIFFERENCE_FACT: [string, Cell] = ["Difference", "sample 1 − sample 2"];
 
-const EXCLUSIONS_NAMED = 5;
-
-export function exclusionText({ record, cells, excluded }: SampleColumn): string {
-  return excluded.length > EXCLUSIONS_NAMED
-    ? counted(excluded.length, "value")
-    : excluded
-        .map((row) => `${rowNoun(record)} ${showCount(row + 1)} (${exactText(cells[row])})`)
-        .join(", ");
-}
-
-/** A phrase for each sample that has exclusions, with its name. */
-export function exclusionsOf(samples: readonly SampleColumn[]): string[] {
-  return samples
-    .filter(({ excluded }) => excluded.length > 0)
-    .map((sample) => `${exclusionText(sample)} of ${sample.record.name}`);
-}
-
 export function sampleSources(name: string): Report["sources"] {
   return [{ label: "Sample", name }];
-}
-
-export function sampleFacts(n: number, excluded: string = ""): Report["params"] {
-  return [["n", countCell(n)], ...excludedFact(excluded)];
 }
 
 export function sampleProvenance(name: string, n: number, excluded: string = ""): Provenance {

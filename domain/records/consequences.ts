@@ -1,4 +1,5 @@
 // What a confirmation says before items are deleted or moved.
+import { listed } from "@/domain/listed";
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 
@@ -30,10 +31,6 @@ function countedKinds(items: readonly ItemRecord[]): string[] {
     ),
     [groups.length, "group column", "group columns"] as const,
   ].flatMap(([count, one, many]) => (count > 0 ? counted(count, one, many) : []));
-}
-
-function listed(parts: readonly string[]): string {
-  return [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
 }
 
 function namedTables(items: readonly ItemRecord[]): string[] {

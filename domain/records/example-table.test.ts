@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { EXAMPLE_SCHOOLS, EXAMPLE_TESTS } from "./example-table";
+import { EXAMPLE_SCHOOLS, EXAMPLE_TESTS } from "@/domain/tables/example-table";
 
 test("the example is the published table, cell for cell", () => {
   const { name, labels, codes } = EXAMPLE_SCHOOLS;

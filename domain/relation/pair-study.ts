@@ -1,5 +1,4 @@
 import { scatterDots, type ScatterSpec } from "@/domain/charts/scatter-plot";
-import { exclusionsOf } from "@/domain/inference/study";
 import { quoted } from "@/domain/numbers/token";
 import { Refusal } from "@/domain/refusal";
 import { byPositionFact, droppedRowsFact, excludedFact } from "@/domain/reports/qualifiers";
@@ -11,6 +10,7 @@ import {
   type Consent,
 } from "@/domain/tables/alignment";
 import type { SampleColumn } from "@/domain/tables/column";
+import { exclusionsOf } from "@/domain/tables/exclusions";
 import { isUnavailable, lineAt, type LineFit, lineFitSteps } from "@/math";
 
 /** All of a relation that takes a pass over the values. */

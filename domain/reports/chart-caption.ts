@@ -1,6 +1,6 @@
 import type { ChartSpec } from "@/domain/charts/chart-spec";
 
-import { histogramFacts } from "./histogram";
+import { histogramFacts } from "./qualifiers";
 import { notesAreWarnings, type Report, showFacts } from "./report";
 import { STALE_NOTE } from "./staleness";
 

@@ -1,19 +1,18 @@
 import Papa from "papaparse";
 
-import { loadSample } from "@/domain/analysis/sample-analysis";
+import { loadSample, sampleSpreadReport } from "@/domain/analysis/sample-analysis";
 import { factorReport } from "@/domain/factors/factor-report";
 import { unfactorableMessage } from "@/domain/factors/unfactorable";
 import { testResult } from "@/domain/inference/hypothesis";
 import { intervalContext, intervalResult } from "@/domain/inference/interval-result";
-import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { factorize } from "@/math";
 import { studyOf } from "@/testing/factor-study";
 import factorizations from "@/testing/fixtures/reference/factorizations.json";
 import samples from "@/testing/fixtures/reference/samples.json";
 
 import { exportFileName, reportCsv } from "./csv-export";
-import { descriptivesReport } from "./descriptives";
-import { fitResult } from "./fit";
+import { descriptivesReport } from "@/domain/analysis/descriptives";
+import { fitResult } from "@/domain/analysis/fit";
 import { joinReports } from "./join-reports";
 import { printPage } from "./print-page";
 import { cellValue, decisionCells, reportSchema, showReport } from "./report";

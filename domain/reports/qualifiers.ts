@@ -1,8 +1,9 @@
 // The facts without which a figure would be misread. A report holds them among its params, and
 // the print, the CSV, a chart's image and a copied line all read them there.
 import { showCount } from "@/domain/numbers/display";
+import { type SavedHistogram, totalCount } from "@/domain/records/saved-histogram";
 
-import { type Cell, exactCell, type Report } from "./report";
+import { type Cell, countCell, exactCell, type Report } from "./report";
 
 type Facts = Report["params"];
 
@@ -19,6 +20,14 @@ export function sigmaFact(sigma: number | string | null): Facts {
 
 export function excludedFact(excluded: string): Facts {
   return excluded === "" ? [] : [[EXCLUDED, excluded]];
+}
+
+export function sampleFacts(n: number, excluded: string = ""): Facts {
+  return [["n", countCell(n)], ...excludedFact(excluded)];
+}
+
+export function histogramFacts(histogram: SavedHistogram): Facts {
+  return sampleFacts(totalCount(histogram), histogram.excluded);
 }
 
 export function droppedRowsFact({ kept, rows }: Record<"kept" | "rows", number>): Facts {

@@ -1,8 +1,8 @@
 import { MIN_VALUES } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
 import { isUnfinishedNumber, valueProblem } from "@/domain/paste/number-style";
-import { meanCell } from "@/domain/reports/descriptives";
 import { showCell } from "@/domain/reports/report";
+import { meanCell } from "@/domain/reports/rounding-noise";
 
 import { rowText, type ValueRow } from "./rows";
 import { boxRows, boxText, chosenReading, editStyle, type SampleInput } from "./sample-input";

@@ -1,9 +1,9 @@
-import { exclusionText } from "@/domain/inference/study";
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { Refusal } from "@/domain/refusal";
 import { alignSamples } from "@/domain/tables/alignment";
 import type { SampleColumn } from "@/domain/tables/column";
+import { exclusionsOf } from "@/domain/tables/exclusions";
 import { type Consistency, consistencySteps, isUnavailable, TOO_FEW } from "@/math";
 
 import { type AnswerRange, answerRange, keyedCells } from "./scale-score";
@@ -95,10 +95,7 @@ export function* studyScale(
     yield 0;
   }
   const columns = matchedRows(counted);
-  const excluded = keyed
-    .filter(({ column }) => column.excluded.length > 0)
-    .map(({ column }) => `${exclusionText(column)} of ${column.record.name}`)
-    .join("; ");
+  const excluded = exclusionsOf(keyed.map(({ column }) => column)).join("; ");
   const consistency = yield* consistencyOf(columns);
   return { items, range, rowCount: columns[0].length, excluded, consistency };
 }

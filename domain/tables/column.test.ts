@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { fingerprintOfValues } from "@/domain/records/sample";
+import { fingerprintOfValues } from "./sample";
 import { assertProperty } from "@/testing/assertions";
 
 import {

@@ -10,19 +10,19 @@ export interface Urn {
 }
 
 /** Successes drawn, successes left, failures drawn and failures left. */
-type Table = readonly [number, number, number, number];
+type TwoByTwo = readonly [number, number, number, number];
 
-function tableAt({ population, successes, draws }: Urn, x: number): Table {
+function tableAt({ population, successes, draws }: Urn, x: number): TwoByTwo {
   return [x, successes - x, draws - x, population - successes - (draws - x)];
 }
 
 /** The first cell less its mean, in the form that keeps the digits of the smallest cell. */
-function excessOf([a, b, c, d]: Table): number {
+function excessOf([a, b, c, d]: TwoByTwo): number {
   return (a * d - b * c) / (a + b + c + d);
 }
 
 /** Half the table's likelihood-ratio statistic. */
-function dropOf(table: Table): number {
+function dropOf(table: TwoByTwo): number {
   const [a, b, c, d] = table;
   const total = a + b + c + d;
   const excess = excessOf(table);
@@ -35,7 +35,7 @@ function dropOf(table: Table): number {
 }
 
 /** The masses of this table and of all with a smaller first cell, over the mass of this one. */
-function sumDownwards(table: Table): number {
+function sumDownwards(table: TwoByTwo): number {
   // The unary plus tells Hermes that these are numbers.
   const a = +table[0];
   const b = +table[1];
@@ -63,10 +63,10 @@ export function hypergeometricLaw(urn: Urn): CountLaw {
   const spread = (successes * failures * draws * left) / (size * size);
   const sd = Math.sqrt(spread / Math.max(population - 1, 1));
   const margins = sumOfRests([successes, failures, draws, left]) - factorialRest(population);
-  const logMassOf = (table: Table): number => margins - sumOfRests(table) - dropOf(table);
+  const logMassOf = (table: TwoByTwo): number => margins - sumOfRests(table) - dropOf(table);
 
   /** The tail beyond a table that lies halfway between two counts, away from the mean. */
-  const outerTail = (halfway: Table): number => {
+  const outerTail = (halfway: TwoByTwo): number => {
     const excess = excessOf(halfway);
     if (sd * sd > HUGE_SHAPE) {
       // Skovgaard's (1987) double saddle point, with his second continuity correction.
@@ -74,7 +74,7 @@ export function hypergeometricLaw(urn: Urn): CountLaw {
       return saddlePointTail(dropOf(halfway), excess / Math.sqrt(spread / size), skewness);
     }
     const [a, b, c, d] = halfway;
-    const edge: Table =
+    const edge: TwoByTwo =
       excess < 0 ? [a - 0.5, b + 0.5, c + 0.5, d - 0.5] : [b - 0.5, a + 0.5, d + 0.5, c - 0.5];
     return Math.exp(logMassOf(edge)) * sumDownwards(edge);
   };

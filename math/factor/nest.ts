@@ -5,7 +5,7 @@ import { type Draws, seededDraws } from "../seeded-draws";
 import { asStage } from "./progress";
 import { correlationsFromRoot, randomRoot, triangleProduct } from "./random-correlations";
 
-export interface Study {
+export interface ObservedMatrix {
   /** That many principal factors, a row for each. */
   readonly fit: (count: number) => Generator<number, Matrix>;
   readonly n: number;
@@ -38,7 +38,7 @@ function modelCorrelations(factors: Matrix): number[][] {
 
 /** Whether the eigenvalue after the first `count` is too large for a model of `count` factors. */
 function* needsAnother(
-  { fit, n, observed, thresholds }: Study,
+  { fit, n, observed, thresholds }: ObservedMatrix,
   count: number,
   { draws, roots }: Noise,
 ): Generator<number, boolean> {
@@ -63,7 +63,7 @@ function* needsAnother(
 }
 
 /** Achim's (2017) next eigenvalue sufficiency test. A model without degrees of freedom ends it. */
-export function* nestCount(study: Study): Generator<number, number> {
+export function* nestCount(study: ObservedMatrix): Generator<number, number> {
   const k = study.observed.length;
   const noise: Noise = { draws: seededDraws(SEED), roots: [] };
   let count = 0;

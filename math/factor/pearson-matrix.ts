@@ -6,7 +6,7 @@ import {
   type Unavailable,
   ZERO_VARIANCE,
 } from "../unavailable";
-import { productSteps, type Series } from "../linear-algebra/products";
+import { productSteps, type CentredValues } from "../linear-algebra/products";
 import { asStage } from "./progress";
 
 /** With the places of the columns that are at fault, the culprit first. */
@@ -15,7 +15,7 @@ export interface Blamed extends Unavailable {
 }
 
 /** A column, with its mean as the origin. */
-interface Centred extends Series {
+interface Centred extends CentredValues {
   /** What rounding left of the deviations' sum, which is taken out of every product. */
   readonly residue: number;
   /** The sum of squared distances from the first value. */

@@ -2,7 +2,7 @@ import { decompose } from "../linear-algebra/jacobi";
 import { type Matrix, transpose } from "../linear-algebra/matrix";
 import { runToEnd } from "../steps";
 import { isUnavailable, type Outcome } from "../unavailable";
-import { nestCount, type Study } from "./nest";
+import { nestCount, type ObservedMatrix } from "./nest";
 import { observedEigenvalues, sampleSizeProblem } from "./observed-eigenvalues";
 import { parallelCount, parallelThresholds } from "./parallel-analysis";
 import { principalFactors } from "./principal-factors";
@@ -25,7 +25,7 @@ const AFTER_PARALLEL = 0.6;
 const AFTER_NEST = 0.9;
 
 /** NEST and the search for minor factors ask for the same fits. */
-function rememberedFits(matrix: Matrix): Study["fit"] {
+function rememberedFits(matrix: Matrix): ObservedMatrix["fit"] {
   const fits: Matrix[] = [];
   return function* (count) {
     if (!fits[count]) {
@@ -39,7 +39,7 @@ function rememberedFits(matrix: Matrix): Study["fit"] {
 }
 
 /** Whether some factor holds the largest, salient loading of too few variables. */
-function* hasMinorFactor({ fit }: Study, count: number): Generator<number, boolean> {
+function* hasMinorFactor({ fit }: ObservedMatrix, count: number): Generator<number, boolean> {
   const unrotated = yield* asStage(fit(count), 0, 0.5);
   const pattern = yield* asStage(rotate(unrotated, "promax", true), 0.5, 1);
   if (isUnavailable(pattern)) {
@@ -55,7 +55,7 @@ function* hasMinorFactor({ fit }: Study, count: number): Generator<number, boole
 }
 
 function* withoutMinorFactors(
-  study: Study,
+  study: ObservedMatrix,
   most: number,
   least: number,
 ): Generator<number, number> {

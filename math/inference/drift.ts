@@ -9,7 +9,7 @@ const FEWEST_COSINES = 2;
 const MOST_COSINES = 20;
 
 /** Values in order, times `scale` so that their squares neither overflow nor vanish. */
-interface Series {
+interface OrderedValues {
   readonly values: ArrayLike<number>;
   readonly scale: number;
   readonly mean: number;
@@ -17,7 +17,7 @@ interface Series {
   readonly serial: number;
 }
 
-function seriesSums(values: ArrayLike<number>, mean: number): Omit<Series, "scale"> {
+function seriesSums(values: ArrayLike<number>, mean: number): Omit<OrderedValues, "scale"> {
   const n = +values.length;
   const centre = +mean;
   let previous = +values[0];
@@ -35,7 +35,7 @@ function seriesSums(values: ArrayLike<number>, mean: number): Omit<Series, "scal
   return { values, mean, sumOfSquares, serial: 1 - squaredSteps / (2 * sumOfSquares) };
 }
 
-function seriesOf(values: ArrayLike<number>, extent: Extent): Outcome<Series> {
+function seriesOf(values: ArrayLike<number>, extent: Extent): Outcome<OrderedValues> {
   if (values.length < LEAST_SIZE) {
     return TOO_FEW;
   }
@@ -65,7 +65,7 @@ export function driftTest(values: ArrayLike<number>): Outcome<Test> {
 }
 
 /** The deviations folded at the middle: all that even cosines see of them, and all that odd ones do. */
-function folded({ values, mean }: Series): [even: number[], odd: number[]] {
+function folded({ values, mean }: OrderedValues): [even: number[], odd: number[]] {
   const last = values.length - 1;
   const centre = +mean;
   const even = new Array<number>(Math.ceil(values.length / 2)).fill(0);

@@ -2,7 +2,7 @@ import { runToEnd } from "../steps";
 import type { Matrix } from "./matrix";
 
 /** Values that are measured from `origin`. */
-export interface Series {
+export interface CentredValues {
   readonly values: ArrayLike<number>;
   readonly origin: number;
 }
@@ -10,7 +10,7 @@ export interface Series {
 const BLOCK = 5;
 
 /** The series from `from` on. The last block is filled up with repeats, whose products are not read. */
-function blockAt(series: readonly Series[], from: number): Series[] {
+function blockAt(series: readonly CentredValues[], from: number): CentredValues[] {
   const block = series.slice(from, from + BLOCK);
   while (block.length < BLOCK) {
     block.push(block[0]);
@@ -24,7 +24,7 @@ function blockAt(series: readonly Series[], from: number): Series[] {
  */
 // prettier-ignore
 // eslint-disable-next-line max-statements -- the hot loop: each value read serves five products
-function productBlock(left: readonly Series[], right: readonly Series[]): number[][] {
+function productBlock(left: readonly CentredValues[], right: readonly CentredValues[]): number[][] {
   const a = left[0].values, b = left[1].values, c = left[2].values, d = left[3].values, e = left[4].values;
   const u = right[0].values, v = right[1].values, w = right[2].values, x = right[3].values, y = right[4].values;
   const a0 = +left[0].origin, b0 = +left[1].origin, c0 = +left[2].origin, d0 = +left[3].origin, e0 = +left[4].origin;
@@ -84,8 +84,8 @@ function place(sums: number[][], block: number[][], { i, j }: Record<"i" | "j", 
  * and above the diagonal. Rows and columns may run on past the last series. Yields the share done.
  */
 export function* productSteps(
-  left: readonly Series[],
-  right: readonly Series[],
+  left: readonly CentredValues[],
+  right: readonly CentredValues[],
   upperOnly: boolean,
 ): Generator<number, number[][]> {
   const sums: number[][] = [];
@@ -105,6 +105,6 @@ export function* productSteps(
 
 /** The same at once, for the rows of two matrices. */
 export function rowProducts(left: Matrix, right: Matrix, upperOnly: boolean): number[][] {
-  const fromZero = (values: readonly number[]): Series => ({ values, origin: 0 });
+  const fromZero = (values: readonly number[]): CentredValues => ({ values, origin: 0 });
   return runToEnd(productSteps(left.map(fromZero), right.map(fromZero), upperOnly));
 }

@@ -3,13 +3,13 @@ import { isNumber } from "@/domain/csv/3-cells/cells";
 import type { Frame } from "@/domain/csv/3-cells/scan-state";
 import { type Doubt, leftOutDoubt, tablesDoubt } from "@/domain/csv/6-preview/questions";
 import { cellsOfRows } from "@/domain/csv/1-text/source";
-import { type Job, scanFrame, settleTable, type Table } from "@/domain/csv/4-rows/table";
+import { type Job, scanFrame, settleTable, type ScannedTable } from "@/domain/csv/4-rows/table";
 import { commentLines, innerHeaders, type InnerLine } from "./inner-lines";
 
 export interface Tables {
   /** With the roles of the headers that were found among the data. */
   readonly job: Job;
-  readonly tables: readonly Table[];
+  readonly tables: readonly ScannedTable[];
   readonly doubt?: Doubt;
 }
 
@@ -60,7 +60,7 @@ export function* readTables(start: Job, layout: Layout): Generator<number, Table
     .filter((row) => roles.get(row) === "header" && row <= scan.row)
     .filter((row) => !headers.some((line) => line.row === row))
     .sort((a, b) => a - b);
-  const tables: Table[] = [];
+  const tables: ScannedTable[] = [];
   for (const frame of yield* framesOf(job, whole, inner)) {
     const isScanned = guessed.length + inner.length === 0;
     tables.push(yield* settleTable(job, frame, isScanned ? scan : yield* scanFrame(job, frame)));

@@ -21,7 +21,7 @@ const LIST = /^([1-9]\d?),([1-9]\d?)$/;
 const ADDRESS = /^ *(?:(?:1?\d?\d|2[0-4]\d|25[0-5])(?:\.| *$)){4}$/;
 
 /** How the cells of a column are read. */
-export interface Reading {
+export interface ColumnFormat {
   readonly mark: DecimalMark;
   /** A cell that reads only with the other mark is read so. */
   readonly takesOtherMark: boolean;
@@ -61,7 +61,7 @@ export interface ColumnCode {
 }
 
 export interface RawColumn {
-  readonly reading: Reading;
+  readonly reading: ColumnFormat;
   /** The character code of its decimal mark. */
   readonly markCode: number;
   readonly evidence: Evidence;
@@ -82,7 +82,7 @@ export interface RawColumn {
   readonly spellingByRow: number[];
 }
 
-export function newColumn(reading: Reading): RawColumn {
+export function newColumn(reading: ColumnFormat): RawColumn {
   return {
     reading,
     markCode: reading.mark === "point" ? 46 : 44,

@@ -9,7 +9,7 @@ import {
   newColumn,
   quickValue,
   type RawColumn,
-  type Reading,
+  type ColumnFormat,
 } from "./raw-column";
 import { isBlankRow, type Row } from "@/domain/csv/1-text/rows";
 import { writtenNumber } from "./written-number";
@@ -33,7 +33,7 @@ export interface ScanPlan extends Frame {
   readonly roles: ReadonlyMap<number, RowRole>;
   /** No other row is a note, a break or a header. */
   readonly isAllData: boolean;
-  readonly readingOf: (column: number) => Reading;
+  readonly readingOf: (column: number) => ColumnFormat;
 }
 
 export interface Scan {

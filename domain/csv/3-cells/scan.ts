@@ -1,10 +1,10 @@
 import { MAX_VALUES } from "@/domain/limits";
 import type { DecimalMark } from "@/domain/numbers/token";
-import { VALUE_RANGE } from "@/domain/records/sample";
+import { VALUE_RANGE } from "@/domain/tables/sample";
 import { Refusal } from "@/domain/refusal";
 import { columnMarks, type MarkChoice } from "./decimal-mark";
 import { addPlainRows } from "./plain-rows";
-import type { Reading } from "./raw-column";
+import type { ColumnFormat } from "./raw-column";
 import { addRow, newScan, type Scan, type ScanPlan } from "./scan-state";
 import {
   closeSlice,
@@ -77,7 +77,7 @@ function marksOf({ columns, plan }: Scan, decimal: DecimalMark | undefined): Mar
     : columnMarks(columns, plan.separator);
 }
 
-function readingsOf(scan: Scan, decimal: DecimalMark | undefined): Reading[] {
+function readingsOf(scan: Scan, decimal: DecimalMark | undefined): ColumnFormat[] {
   return marksOf(scan, decimal).map(({ mark, takesOtherMark }, c) => ({
     mark,
     takesOtherMark,
@@ -85,7 +85,7 @@ function readingsOf(scan: Scan, decimal: DecimalMark | undefined): Reading[] {
   }));
 }
 
-function isReadAs({ columns }: Scan, readings: readonly Reading[]): boolean {
+function isReadAs({ columns }: Scan, readings: readonly ColumnFormat[]): boolean {
   return columns.every(({ reading }, c) => JSON.stringify(reading) === JSON.stringify(readings[c]));
 }
 
@@ -95,10 +95,10 @@ export function* scanTable(
   table: Omit<ScanPlan, "readingOf">,
   decimal: DecimalMark | undefined,
 ): Generator<number, SettledScan> {
-  const usual: Reading = { mark: decimal ?? "point", takesOtherMark: !decimal, units: [] };
-  let readings: Reading[] = [];
+  const usual: ColumnFormat = { mark: decimal ?? "point", takesOtherMark: !decimal, units: [] };
+  let readings: ColumnFormat[] = [];
   for (let pass = 1; ; pass++) {
-    const plan = { ...table, readingOf: (c: number): Reading => readings[c] ?? usual };
+    const plan = { ...table, readingOf: (c: number): ColumnFormat => readings[c] ?? usual };
     const isInVain = (start: Scan): boolean =>
       pass === 1 && !isReadAs(start, readingsOf(start, decimal));
     const scan = yield* scanRows(source, plan, isInVain);

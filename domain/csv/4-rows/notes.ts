@@ -3,7 +3,8 @@ import { cellsOfRow, cellsOfRows, type Source } from "@/domain/csv/1-text/source
 import { isNumber, isWord } from "@/domain/csv/3-cells/cells";
 import type { Scan } from "@/domain/csv/3-cells/scan-state";
 import { writtenNumber } from "@/domain/csv/3-cells/written-number";
-import type { Finding } from "./table";
+
+import type { Finding } from "./finding";
 
 const MOST_NOTES = 200;
 const NUMBERED = /^\W*\d/;

@@ -2,7 +2,7 @@ import type { RawColumn } from "@/domain/csv/3-cells/raw-column";
 import { extentOf, isUnavailable, quartiles, summarize } from "@/math";
 
 /** Data rows by their places in the table, from the first up to the second. */
-export type Span = readonly [number, number];
+export type RowRange = readonly [number, number];
 
 type Values = readonly number[];
 
@@ -41,7 +41,7 @@ function countBefore({ gaps, values }: RawColumn, place: number): number {
   return Math.min(count, values.length);
 }
 
-export function valuesIn(column: RawColumn, spans: readonly Span[]): number[] {
+export function valuesIn(column: RawColumn, spans: readonly RowRange[]): number[] {
   const parts = spans.map(([from, to]) =>
     column.values.slice(countBefore(column, from), countBefore(column, to)),
   );

@@ -1,9 +1,9 @@
 import { cellsOfRow, type Source } from "@/domain/csv/1-text/source";
 import { isNumeric, type RawColumn } from "@/domain/csv/3-cells/raw-column";
 import type { Scan } from "@/domain/csv/3-cells/scan-state";
-import { isStatistic, type Span, type Statistic, stepOf, valuesIn } from "./statistics";
+import type { Finding } from "./finding";
+import { isStatistic, type RowRange, type Statistic, stepOf, valuesIn } from "./statistics";
 import { labelIn, labelOf, type SummaryLabel } from "./summary-labels";
-import type { Finding } from "./table";
 
 /** A longer table is searched only at its ends. */
 const ROWS_SEARCHED = { forLabels: 1000, forArithmetic: 200 };
@@ -27,11 +27,11 @@ function placesToSearch(count: number, purpose: keyof typeof END_ROWS): number[]
 }
 
 /** What a row may sum up: all other data, the group above it, or the group below. */
-function rangesFor(place: number, { count, summaries }: Figures): Span[][] {
+function rangesFor(place: number, { count, summaries }: Figures): RowRange[][] {
   const cuts = [-1, ...new Set([...summaries, place].sort((a, b) => a - b)), count];
   const groups = cuts
     .slice(1)
-    .map((cut, i): Span => [cuts[i] + 1, cut])
+    .map((cut, i): RowRange => [cuts[i] + 1, cut])
     .filter(([from, to]) => from < to);
   const above = groups.filter(([from]) => from < place);
   const below = groups.slice(above.length);
@@ -58,7 +58,7 @@ function addsUp(place: number, statistic: Statistic, figures: Figures): boolean 
 }
 
 /** The odds against every cell being that statistic by chance. Columns in proportion count once. */
-function oddsOf(cells: readonly Cell[], statistic: Statistic, range: Span[]): number {
+function oddsOf(cells: readonly Cell[], statistic: Statistic, range: RowRange[]): number {
   const odds = new Map<string, number>();
   for (const { column, value } of cells) {
     const others = valuesIn(column, range);

@@ -5,6 +5,7 @@ import type { CsvOptions, RowRole } from "@/domain/csv/options";
 import type { Frame } from "@/domain/csv/3-cells/scan-state";
 import { scanTable, type SettledScan } from "@/domain/csv/3-cells/scan";
 import type { Source } from "@/domain/csv/1-text/source";
+import type { Finding } from "./finding";
 import { summaryRows } from "./summary-rows";
 import { closingNotes } from "./notes";
 
@@ -19,16 +20,7 @@ export interface Job {
   readonly isOwnExport: boolean;
 }
 
-/** A row that is no data, or may be none. */
-export interface Finding {
-  /** From 1. */
-  readonly row: number;
-  readonly reason: string;
-  /** Why it is in doubt, as the end of a sentence about the row; empty if it is certain. */
-  readonly doubt: string;
-}
-
-export interface Table {
+export interface ScannedTable {
   readonly frame: Frame;
   readonly scan: SettledScan;
   readonly findings: readonly Finding[];
@@ -94,7 +86,11 @@ function* findRows(job: Job, frame: Frame, first: SettledScan): Generator<number
 }
 
 /** Takes out of a scanned table the rows that are no data. */
-export function* settleTable(job: Job, frame: Frame, first: SettledScan): Generator<number, Table> {
+export function* settleTable(
+  job: Job,
+  frame: Frame,
+  first: SettledScan,
+): Generator<number, ScannedTable> {
   const findings = job.isOwnExport ? [] : yield* findRows(job, frame, first);
   const scan = findings.length > 0 ? yield* scanFrame(job, frame, findings) : first;
   const isExcused = findings.some(({ row, doubt }) => row === first.misfit?.row && doubt === "");

@@ -2,7 +2,7 @@ import { MAX_MAGNITUDE, MAX_NAME, MAX_VALUES, MIN_VALUES } from "@/domain/limits
 import { counted } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 import { claimName } from "@/domain/records/names";
-import { type SampleData, VALUE_RANGE } from "@/domain/records/sample";
+import { type SampleData, VALUE_RANGE } from "@/domain/tables/sample";
 import { packColumn, unpackCells } from "@/domain/tables/column";
 import type { Groups } from "@/domain/tables/groups";
 import { headingText, isNumber } from "@/domain/csv/3-cells/cells";
@@ -13,7 +13,7 @@ import {
   type RawColumn,
   SKIPS_LISTED,
 } from "@/domain/csv/3-cells/raw-column";
-import { columnId, type Job, type Table } from "@/domain/csv/4-rows/table";
+import { columnId, type Job, type ScannedTable } from "@/domain/csv/4-rows/table";
 import { readTextColumns } from "./text-columns";
 import { unitProfile, type UnitProfile } from "@/domain/csv/3-cells/units";
 
@@ -44,7 +44,7 @@ const isEmpty = (column: RawColumn): boolean =>
   numberCount(column) + column.skippedTexts.size === 0;
 
 /** A long heading keeps its end, where a survey's questions differ. */
-export function columnName({ frame }: Table, c: number, unit: string = ""): string {
+export function columnName({ frame }: ScannedTable, c: number, unit: string = ""): string {
   const heading = headingText(frame.names[c]) || `Column ${c + 1}`;
   const hasUnit = unit === "" || heading.split(/[\s()[\],]+/).includes(unit);
   const name = hasUnit ? heading : `${heading} (${unit})`;
@@ -68,7 +68,7 @@ function problemOf(column: RawColumn, { mixed }: UnitProfile, magnitude: number)
 }
 
 /** A short list of keys and values, with an empty column between it and the table. */
-function isBesideTable({ scan: { columns }, frame }: Table, c: number): boolean {
+function isBesideTable({ scan: { columns }, frame }: ScannedTable, c: number): boolean {
   const keys = columns[c - 1];
   const isApart = [columns[c - 2], columns[c + 1]].some((other) => other && isEmpty(other));
   if (!keys || !isApart || keys.words === 0 || keys.values.length > 0) {
@@ -79,7 +79,7 @@ function isBesideTable({ scan: { columns }, frame }: Table, c: number): boolean 
   return keys.words < longest && (name === "" || isNumber(name));
 }
 
-function doubtOf(table: Table, c: number, { unit, isPartial }: UnitProfile): string | null {
+function doubtOf(table: ScannedTable, c: number, { unit, isPartial }: UnitProfile): string | null {
   const column = table.scan.columns[c];
   const { names } = table.frame;
   const isUnnamed = names.length > 1 && /^(unnamed: \d+|rownames)?$/i.test(names[c]?.trim() ?? "");
@@ -109,7 +109,7 @@ function skippedCells(column: RawColumn, rowNumbers: readonly number[]): CsvColu
   return cells;
 }
 
-function describe(table: Table, c: number, taken: Set<string>): CsvColumn {
+function describe(table: ScannedTable, c: number, taken: Set<string>): CsvColumn {
   const { columns, rowNumbers } = table.scan;
   const { values, gaps, codes, nextRow: end } = columns[c];
   const units = unitProfile(columns[c]);
@@ -142,7 +142,7 @@ function groupsDoubt({ labels, codes }: Groups): string | null {
 
 export function* describeColumns(
   job: Job,
-  tables: readonly Table[],
+  tables: readonly ScannedTable[],
 ): Generator<number, { described: DescribedColumn[]; groups: CsvGroupColumn[] }> {
   const [taken, takenByGroups] = [new Set<string>(), new Set<string>()];
   const described: DescribedColumn[] = [];

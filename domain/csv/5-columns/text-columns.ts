@@ -2,7 +2,7 @@ import { type Groups, groupsOfTexts, withRowCount } from "@/domain/tables/groups
 
 import { EXCLUDED, headingText, statusHeading } from "@/domain/csv/3-cells/cells";
 import { MOST_SPELLINGS, numberCount, type RawColumn } from "@/domain/csv/3-cells/raw-column";
-import type { Job, Table } from "@/domain/csv/4-rows/table";
+import type { Job, ScannedTable } from "@/domain/csv/4-rows/table";
 
 /** What a table's columns of text say about its rows. Each is keyed by a column's place. */
 export interface TextColumns {
@@ -30,7 +30,7 @@ function labelsOf({ spellings }: RawColumn, { isOwnExport }: Job): string[] {
 }
 
 /** The column that a status column names; under a bare "Status", the one to its left. */
-function markedColumn({ frame, scan }: Table, c: number): number {
+function markedColumn({ frame, scan }: ScannedTable, c: number): number {
   const heading = headingText(frame.names[c]);
   return scan.columns.findIndex(
     ({ values }, at) =>
@@ -41,7 +41,7 @@ function markedColumn({ frame, scan }: Table, c: number): number {
   );
 }
 
-export function* readTextColumns(job: Job, table: Table): Generator<number, TextColumns> {
+export function* readTextColumns(job: Job, table: ScannedTable): Generator<number, TextColumns> {
   const found: TextColumns = { groups: new Map(), excluded: new Map(), statuses: new Set() };
   const { columns } = table.scan;
   const hasNumbers = columns.some(({ values }) => values.length > 0);

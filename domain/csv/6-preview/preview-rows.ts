@@ -1,12 +1,12 @@
 import { isBlankRow } from "@/domain/csv/1-text/rows";
 import { cellsOfRow, lastBefore } from "@/domain/csv/1-text/source";
-import type { Job, Table } from "@/domain/csv/4-rows/table";
+import type { Job, ScannedTable } from "@/domain/csv/4-rows/table";
 import { runToEnd } from "@/math";
 
 import type { FileRows, PreviewRow } from "./sheet";
 
 /** Every row of the file. One is parsed only when it is asked for. */
-export function previewRows(job: Job, tables: readonly Table[]): FileRows {
+export function previewRows(job: Job, tables: readonly ScannedTable[]): FileRows {
   const { source, roles, options } = job;
   const reasons = new Map([
     ...job.reasons,

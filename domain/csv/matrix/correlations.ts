@@ -3,8 +3,8 @@ import { cellName, type Correlations, defaultVariable, mirrored } from "@/domain
 import { claimName } from "@/domain/records/names";
 import { Refusal } from "@/domain/refusal";
 import { type Entry, isCorrelation, isEmpty, isOne, isReliability, ROUNDING } from "./entry";
+import type { Placement } from "./grid-lines";
 import { withoutNumber } from "./labels";
-import type { Placement } from "./placement";
 
 function variableNames({ rows, columns }: Placement): string[] {
   const taken = new Set<string>();

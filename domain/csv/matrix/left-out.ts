@@ -3,8 +3,8 @@ import type { FileRows, PreviewRow } from "@/domain/csv/6-preview/sheet";
 import type { TableRow } from "./blocks";
 import { countsIn, isNumeric } from "./entry";
 import type { Grid } from "./grid";
+import type { Sides } from "./grid-lines";
 import { statisticNamed } from "./labels";
-import type { Sides } from "./variables";
 import type { LabelledRow } from "./row-groups";
 
 type Marking = Pick<PreviewRow, "role" | "reason">;

@@ -15,17 +15,10 @@ import {
   isReliability,
 } from "./entry";
 import { type Grid, RAW_DATA_HINT } from "./grid";
+import type { GridLine, Placement, Sides } from "./grid-lines";
 import { isNumbered, statisticNamed } from "./labels";
 import type { MatrixOptions } from "./matrix-options";
-import { cellsOf, isPair, type Series, type Sides, withoutStatistics } from "./variables";
-
-/** Each variable's row and column, of which a triangle's outermost may lack one. */
-export interface Placement extends Sides {
-  readonly cells: Entry[][];
-  /** Whether the diagonal may instead be the long edge of a triangle of correlations. */
-  readonly mayBeEdge: boolean;
-  readonly question: CsvQuestion | null;
-}
+import { cellsOf, isPair, withoutStatistics } from "./variables";
 
 export const WRONG_SIZE = `A correlation matrix has ${VARIABLE_RANGE}. ${RAW_DATA_HINT}`;
 
@@ -35,7 +28,7 @@ const isUpper = (cells: Entry[][]): boolean =>
   cells.every((row, i) => !row.slice(0, i).some(isNumeric));
 
 /** How many columns the diagonal is shifted to the right, if rows and columns share names. */
-function shiftByNames(rows: Series[], columns: Series[]): number | undefined {
+function shiftByNames(rows: GridLine[], columns: GridLine[]): number | undefined {
   const shared = rows.filter((row) => columns.some((column) => isPair(row, column)));
   if (shared.length === 0) {
     return undefined;
@@ -66,8 +59,8 @@ function mayBeStatistic(label: string, cells: Entry[]): boolean {
   return isLikeOne && label !== "" && !isNumbered(label) && !cells.some((c) => c.starred);
 }
 
-function variableQuestion(grid: Grid, series: Series, options: MatrixOptions): CsvQuestion {
-  const { side, index, label } = series;
+function variableQuestion(grid: Grid, line: GridLine, options: MatrixOptions): CsvQuestion {
+  const { side, index, label } = line;
   const { rowRoles, variableColumns } = options;
   const row = grid.rows[index]?.main.number;
   const answer = (isVariable: boolean): MatrixOptions =>
@@ -82,7 +75,7 @@ function variableQuestion(grid: Grid, series: Series, options: MatrixOptions): C
 }
 
 /** A triangle's outermost row may be a name alone, just before or after the rows of numbers. */
-function outerRows(named: Series[], rows: Series[]): (Series | undefined)[] {
+function outerRows(named: GridLine[], rows: GridLine[]): (GridLine | undefined)[] {
   return [named.indexOf(rows[0]) - 1, named.indexOf(rows[rows.length - 1]) + 1]
     .map((i) => named[i])
     .map((row) => (row && isNumbered(row.label) === isNumbered(rows[0].label) ? row : undefined));
@@ -122,9 +115,9 @@ export function placeMatrix(grid: Grid, options: MatrixOptions): Placement {
   const { rows, columns, cells } = placed;
   const lone = rows.flatMap((row, i) => {
     const column = columns[i];
-    const series = column ?? row;
+    const line = column ?? row;
     const isPaired = row && column && (row.chosen || isFilled(cells[i]) || isPair(row, column));
-    return isPaired || !series || series.chosen ? [] : { i, ...series };
+    return isPaired || !line || line.chosen ? [] : { i, ...line };
   });
   const isTriangle = isLower(cells) || isUpper(cells);
   const hasOutermost = isTriangle && cells.every((row, i) => isEmpty(row[i]));

@@ -1,34 +1,24 @@
 import { mayBeCovariances } from "./correlations";
 import { type Entry, isNumeric } from "./entry";
 import { cellAt, type Grid } from "./grid";
+import type { GridLine, Sides } from "./grid-lines";
 import { isNumbered, isSameVariable, statisticNamed } from "./labels";
 import type { MatrixOptions } from "./matrix-options";
 
-/** A row or a column of the grid. */
-export interface Series {
-  readonly side: "row" | "column";
-  readonly index: number;
-  readonly label: string;
-  /** Whether the user said that it is a variable. */
-  readonly chosen: boolean | undefined;
-}
-
-export type Sides = Record<"rows" | "columns", readonly (Series | undefined)[]>;
-
-const isPlain = ({ label }: Series): boolean => !statisticNamed(label);
-export const isPair = (a: Series, b: Series): boolean => isSameVariable(a.label, b.label);
+const isPlain = ({ label }: GridLine): boolean => !statisticNamed(label);
+export const isPair = (a: GridLine, b: GridLine): boolean => isSameVariable(a.label, b.label);
 
 /** The user's word, a number or a counterpart settles it; else undefined. */
-function isVariable(series: Series, across: Series[]): boolean | undefined {
-  const isPaired = across.some((other) => isPair(series, other));
-  return series.chosen ?? (isPaired || isNumbered(series.label) || undefined);
+function isVariable(line: GridLine, across: GridLine[]): boolean | undefined {
+  const isPaired = across.some((other) => isPair(line, other));
+  return line.chosen ?? (isPaired || isNumbered(line.label) || undefined);
 }
 
 export function cellsOf(grid: Grid, { rows, columns }: Sides): Entry[][] {
   return rows.map((row) => columns.map((c) => cellAt(grid, row?.index ?? -1, c?.index ?? -1)));
 }
 
-function seriesOf(grid: Grid, side: Series["side"], options: MatrixOptions): Series[] {
+function linesOf(grid: Grid, side: GridLine["side"], options: MatrixOptions): GridLine[] {
   return Array.from({ length: side === "row" ? grid.rows.length : grid.width }, (_, index) => {
     const row = grid.rows[index];
     return side === "row"
@@ -43,7 +33,7 @@ function seriesOf(grid: Grid, side: Series["side"], options: MatrixOptions): Ser
 }
 
 /** The numbers where a row crosses these columns, or a column these rows. */
-function numbersOf(grid: Grid, { side, index }: Series, across: Series[]): Entry[] {
+function numbersOf(grid: Grid, { side, index }: GridLine, across: GridLine[]): Entry[] {
   return across
     .map((other) =>
       side === "row" ? cellAt(grid, index, other.index) : cellAt(grid, other.index, index),
@@ -52,21 +42,21 @@ function numbersOf(grid: Grid, { side, index }: Series, across: Series[]): Entry
 }
 
 /** Without what is named as a statistic. N or SE may be initials, if no statistic is next to it. */
-function withoutNamed(own: Series[], across: Series[]): Series[] {
-  const mayBeInitials = ({ label }: Series, i: number): boolean =>
+function withoutNamed(own: GridLine[], across: GridLine[]): GridLine[] {
+  const mayBeInitials = ({ label }: GridLine, i: number): boolean =>
     /^[a-z]{1,3}$/i.test(label) && ![own[i - 1], own[i + 1]].some((next) => next && !isPlain(next));
   return own.filter(
-    (series, i) => isVariable(series, across) ?? (isPlain(series) || mayBeInitials(series, i)),
+    (line, i) => isVariable(line, across) ?? (isPlain(line) || mayBeInitials(line, i)),
   );
 }
 
 /** The rows and the columns, without those that are statistics by their labels or their numbers. */
-export function withoutStatistics(grid: Grid, options: MatrixOptions): [Series[], Series[]] {
-  const [allRows, allColumns] = [seriesOf(grid, "row", options), seriesOf(grid, "column", options)];
+export function withoutStatistics(grid: Grid, options: MatrixOptions): [GridLine[], GridLine[]] {
+  const [allRows, allColumns] = [linesOf(grid, "row", options), linesOf(grid, "column", options)];
   const rows = withoutNamed(allRows, allColumns);
   // Where the headings count from 1, only those that are numbered are variables.
   const isCounted = grid.headings.some((label) => /^\W?1\W?$/.test(label));
-  const isSpacer = (column: Series): boolean =>
+  const isSpacer = (column: GridLine): boolean =>
     grid.headings.length > 0 && column.label === "" && numbersOf(grid, column, rows).length === 0;
   const columns = withoutNamed(allColumns, allRows).filter(
     (column) => isVariable(column, allRows) ?? !(isCounted || isSpacer(column)),
@@ -74,11 +64,11 @@ export function withoutStatistics(grid: Grid, options: MatrixOptions): [Series[]
   if (rows.length === columns.length && mayBeCovariances(cellsOf(grid, { rows, columns }))) {
     return [rows, columns];
   }
-  const mostlySmall = (own: Series[], across: Series[]): Series[] =>
-    own.filter((series) => {
-      const cells = numbersOf(grid, series, across);
+  const mostlySmall = (own: GridLine[], across: GridLine[]): GridLine[] =>
+    own.filter((line) => {
+      const cells = numbersOf(grid, line, across);
       const large = cells.filter(({ value }) => Math.abs(value) > 1);
-      return isVariable(series, across) ?? (!series.label || 2 * large.length <= cells.length);
+      return isVariable(line, across) ?? (!line.label || 2 * large.length <= cells.length);
     });
   const small = mostlySmall(columns, rows);
   return [mostlySmall(rows, small), small];

@@ -5,7 +5,7 @@ import { useContentsByFolder, useServices } from "@/core/state/services";
 import { quoted } from "@/domain/numbers/token";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { hasAllSources, isStale } from "@/domain/records/sources";
-import { describeDerivation } from "@/domain/tables/derive";
+import { describeDerivation } from "@/domain/derived/derive";
 import { StaleContext, useAnyStale } from "@/features/analysis/hooks/use-staleness";
 import { Banner } from "@/shared/components/banner";
 import { Page } from "@/shared/components/page";

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useDecimals } from "@/core/state/services";
-import { type FitResult, LENIENT_KS_NOTE } from "@/domain/reports/fit";
+import { type FitResult, LENIENT_KS_NOTE } from "@/domain/analysis/fit";
 import { showTable } from "@/domain/reports/report";
 import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";

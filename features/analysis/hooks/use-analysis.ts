@@ -10,11 +10,11 @@ import { samplePage } from "@/domain/analysis/sample-page";
 import { SIGMA_RULE } from "@/domain/inference/input-rules";
 import { binaryProportion } from "@/domain/inference/study";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
-import { descriptivesReport } from "@/domain/reports/descriptives";
-import { type FitResult, fitResult } from "@/domain/reports/fit";
-import { histogramReport } from "@/domain/reports/histogram";
+import { descriptivesReport } from "@/domain/analysis/descriptives";
+import { type FitResult, fitResult } from "@/domain/analysis/fit";
+import { histogramReport } from "@/domain/analysis/histogram";
 import type { Report } from "@/domain/reports/report";
-import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
+import { type SavedRow, savedRows } from "@/domain/records/saved-rows";
 import { automaticBins, isUnavailable } from "@/math";
 import {
   firstRefused,

@@ -6,7 +6,7 @@ import { type LoadedColumns, useColumns } from "@/core/state/use-columns";
 import type { Numbering, RowNoun } from "@/domain/inference/interval-caution";
 import { comparisonStudy, type Study } from "@/domain/inference/study";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { oldestFirst } from "@/domain/records/sample";
+import { oldestFirst } from "@/domain/tables/sample";
 import { messageForUser } from "@/domain/refusal";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";

@@ -10,8 +10,8 @@ import {
 import { cdfSteps } from "@/domain/charts/fit-plots";
 import { wholeField } from "@/domain/numbers/number-field";
 import { type FitName, FITS, type SavedHistogram } from "@/domain/records/saved-histogram";
-import { type FitResult, fitResult } from "@/domain/reports/fit";
-import { histogramReport } from "@/domain/reports/histogram";
+import { type FitResult, fitResult } from "@/domain/analysis/fit";
+import { histogramReport } from "@/domain/analysis/histogram";
 import type { Report } from "@/domain/reports/report";
 import { automaticBins, exponentialApplies, MAX_BINS, MIN_BINS } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";

@@ -2,9 +2,8 @@ import { useMemo } from "react";
 
 import { setExcluded } from "@/core/library/samples";
 import { useServices } from "@/core/state/services";
-import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { type LoadedSample, sampleSpreadReport } from "@/domain/analysis/sample-analysis";
 import type { SizeBasis } from "@/domain/inference/sample-size";
-import { sampleSpreadReport } from "@/domain/inference/spread-intervals";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
 import { rowNoun } from "@/domain/tables/column";

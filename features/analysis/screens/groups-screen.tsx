@@ -6,7 +6,7 @@ import { useActiveFolder } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import type { Grouping } from "@/domain/groups/groupings";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { oldestFirst } from "@/domain/records/sample";
+import { oldestFirst } from "@/domain/tables/sample";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { GroupConclusion, GroupTables } from "@/features/analysis/components/group-cards";
 import { LevelChips } from "@/features/analysis/components/level-chips";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { ScreenProps } from "@/core/navigation";
 import { useActiveFolder, useDecimals } from "@/core/state/services";
 import { counted } from "@/domain/numbers/display";
-import { oldestFirst } from "@/domain/records/sample";
+import { oldestFirst } from "@/domain/tables/sample";
 import { showCell, showLine } from "@/domain/reports/report";
 import type { ScaleResult } from "@/domain/scales/scale-result";
 import { rangeText, type ScaleItem } from "@/domain/scales/scale-score";

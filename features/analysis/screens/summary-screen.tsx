@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { useOpenSaved } from "@/core/navigation";
 import { useActiveFolder, useContentsByFolder } from "@/core/state/services";
-import { savedSummaryRows } from "@/domain/reports/saved-rows";
+import { savedSummaryRows } from "@/domain/records/saved-rows";
 import { IntervalCard } from "@/features/analysis/components/interval-card";
 import { LevelChips } from "@/features/analysis/components/level-chips";
 import { ResultBar } from "@/features/analysis/components/result-bar";

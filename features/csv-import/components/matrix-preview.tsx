@@ -4,7 +4,7 @@ import type { PickedFile } from "@/core/files/file-gateway";
 import { useDecimals } from "@/core/state/services";
 import { counted, showCount } from "@/domain/numbers/display";
 import { factorizationProblem } from "@/domain/factors/unfactorable";
-import { showMatrix } from "@/domain/reports/matrix-table";
+import { showMatrix } from "@/domain/factors/matrix-table";
 import { useMatrixImport } from "@/features/csv-import/hooks/use-matrix-import";
 import { Banner } from "@/shared/components/banner";
 import { Card } from "@/shared/components/card";

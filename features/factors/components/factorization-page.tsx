@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { useOpenSaved, useStack } from "@/core/navigation";
 import { useContentsByFolder } from "@/core/state/services";
-import { matrixFacts } from "@/domain/reports/matrix-table";
-import { savedRows } from "@/domain/reports/saved-rows";
+import { matrixFacts } from "@/domain/factors/matrix-table";
+import { savedRows } from "@/domain/records/saved-rows";
 import { useFactorSettings } from "@/features/factors/hooks/use-factor-settings";
 import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
 import { useStudy } from "@/features/factors/hooks/use-study";

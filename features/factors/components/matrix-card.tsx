@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { useDecimals } from "@/core/state/services";
 import type { Correlations } from "@/domain/records/matrix";
-import { showMatrix } from "@/domain/reports/matrix-table";
+import { showMatrix } from "@/domain/factors/matrix-table";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
 import { PillButton } from "@/shared/components/pill-button";

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 
 import { useDecimals, useIsStale } from "@/core/state/services";
 import { useReportExporter } from "@/core/state/use-export-actions";
-import { matrixReport, showMatrix } from "@/domain/reports/matrix-table";
+import { matrixReport, showMatrix } from "@/domain/factors/matrix-table";
 import { ActionBar } from "@/shared/components/action-bar";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";

@@ -8,7 +8,7 @@ import { factorScales } from "@/domain/factors/factor-scales";
 import { savedScores, scoreRecipes } from "@/domain/factors/factor-scores";
 import { METHODS } from "@/domain/factors/methods";
 import type { FactorStudy } from "@/domain/factors/study";
-import { listed } from "@/domain/factors/wording";
+import { listed } from "@/domain/listed";
 import { quoted } from "@/domain/numbers/token";
 import type { MatrixRecord, SampleRecord } from "@/domain/records/index-records";
 import { currentSources, isStale } from "@/domain/records/sources";

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useOpenSaved } from "@/core/navigation";
 import { useCatalog } from "@/core/state/services";
-import { type SavedRow, savedRows } from "@/domain/reports/saved-rows";
+import { type SavedRow, savedRows } from "@/domain/records/saved-rows";
 import { type Search, useSearch } from "@/shared/hooks/use-search";
 
 export interface FolderResults {

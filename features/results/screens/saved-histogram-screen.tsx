@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { readHistogram } from "@/core/library/saved";
 import type { ScreenProps } from "@/core/navigation";
 import { useStored } from "@/core/state/use-stored";
-import { histogramReport } from "@/domain/reports/histogram";
+import { histogramReport } from "@/domain/analysis/histogram";
 import { DeleteSavedButton } from "@/features/results/components/delete-saved-button";
 import { SavedPage } from "@/features/results/components/saved-page";
 import { useSaved } from "@/features/results/hooks/use-saved";

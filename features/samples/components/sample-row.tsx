@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useCatalog, useIsStale } from "@/core/state/services";
 import { showTime } from "@/domain/numbers/display";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { describeDerivation } from "@/domain/tables/derive";
+import { describeDerivation } from "@/domain/derived/derive";
 import type { SampleList } from "@/features/samples/hooks/use-sample-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
 

@@ -6,7 +6,7 @@ import { useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
 import { freshId } from "@/core/storage/bulk";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
-import { exclusionRule } from "@/domain/records/sample-edit";
+import { exclusionRule } from "@/domain/tables/sample-edit";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { firstEndBlank } from "@/domain/sample-input/rows";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";

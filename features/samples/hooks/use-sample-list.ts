@@ -6,7 +6,7 @@ import { useStack } from "@/core/navigation";
 import { useDecimals, useServices } from "@/core/state/services";
 import { type FolderTab, useFolderTab } from "@/core/state/use-folder-tab";
 import { showCount, showFigure } from "@/domain/numbers/display";
-import { EXAMPLE_SAMPLE } from "@/domain/records/example";
+import { EXAMPLE_SAMPLE } from "@/domain/tables/example-sample";
 import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
 import type { SampleRecord, TableRecord } from "@/domain/records/index-records";
 import { listedMean } from "@/domain/records/listed-mean";

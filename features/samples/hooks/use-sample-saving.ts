@@ -2,7 +2,7 @@ import type { KeptDraft } from "@/core/drafts/use-draft";
 import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
-import { columnAfterEdit } from "@/domain/records/sample-edit";
+import { columnAfterEdit } from "@/domain/tables/sample-edit";
 import { allIds, allValues, type SampleInput } from "@/domain/sample-input/sample-input";
 import type { Column, SampleColumn } from "@/domain/tables/column";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";

@@ -12,7 +12,7 @@ import {
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices, useSession } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
-import { oldestFirst } from "@/domain/records/sample";
+import { oldestFirst } from "@/domain/tables/sample";
 
 interface Deletion {
   readonly title: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { NEW_SAMPLE } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
-import { EXAMPLE_CREDIT } from "@/domain/records/example";
+import { EXAMPLE_CREDIT } from "@/domain/tables/example-sample";
 import type { SampleListEntry } from "@/domain/records/sample-list";
 import { SampleRow } from "@/features/samples/components/sample-row";
 import { SelectionBar } from "@/features/samples/components/selection-bar";

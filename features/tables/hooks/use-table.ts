@@ -6,14 +6,14 @@ import type { TableRecord } from "@/domain/records/index-records";
 import { isStale } from "@/domain/records/sources";
 import { samplesOfTable } from "@/domain/records/tables";
 import type { TableColumn } from "@/features/tables/table-cells";
-import type { Span } from "@/shared/components/windowed-grid/grid-window";
+import type { IndexRange } from "@/shared/components/windowed-grid/grid-window";
 
 export function useTableRecord(tableId: string): TableRecord | undefined {
   return useActiveFolder().contents?.tables.find(({ id }) => id === tableId);
 }
 
 /** Its group columns, and then its samples. Only those that the grid draws are read. */
-export function useTableColumns(table: TableRecord, drawn: Span): readonly TableColumn[] {
+export function useTableColumns(table: TableRecord, drawn: IndexRange): readonly TableColumn[] {
   const all = useContentsByFolder();
   const records = useMemo(() => {
     const contents = all[table.folderId];

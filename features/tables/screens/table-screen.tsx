@@ -18,7 +18,7 @@ import { LoadingPage } from "@/shared/components/loading-page";
 import { Page } from "@/shared/components/page";
 import { ThemedText } from "@/shared/components/themed-text";
 import type { GridCell } from "@/shared/components/windowed-grid/grid-cell";
-import type { Span } from "@/shared/components/windowed-grid/grid-window";
+import type { IndexRange } from "@/shared/components/windowed-grid/grid-window";
 import { WindowedGrid } from "@/shared/components/windowed-grid/windowed-grid";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
@@ -40,7 +40,7 @@ function TablePage({ table }: TableProps): ReactElement {
   const stack = useStack();
   const [drawn, setDrawn] = useState(FIRST_COLUMNS);
   const onDrawColumns = useCallback(
-    ({ first, end }: Span) =>
+    ({ first, end }: IndexRange) =>
       setDrawn((old) => (first >= old.first && end <= old.end ? old : { first, end })),
     [],
   );

@@ -1,20 +1,20 @@
 export const CELL_PADDING = 10;
 
 /** From `first` up to, and without, `end`. */
-export interface Span {
+export interface IndexRange {
   readonly first: number;
   readonly end: number;
 }
 
-export function indexesOf({ first, end }: Span): number[] {
+export function indexesOf({ first, end }: IndexRange): number[] {
   return Array.from({ length: Math.max(0, end - first) }, (_, i) => first + i);
 }
 
-export function widened({ first, end }: Span, margin: number, count: number): Span {
+export function widened({ first, end }: IndexRange, margin: number, count: number): IndexRange {
   return { first: Math.max(0, first - margin), end: Math.min(count, end + margin) };
 }
 
-export function rowsInView(top: number, fitting: number, count: number): Span {
+export function rowsInView(top: number, fitting: number, count: number): IndexRange {
   const first = Math.max(0, Math.min(top, count - Math.ceil(fitting)));
   return { first, end: first + Math.ceil(fitting) };
 }
@@ -28,9 +28,9 @@ export function columnEdges(widths: readonly number[], available: number): numbe
 }
 
 export interface ColumnsInView {
-  readonly seen: Span;
+  readonly seen: IndexRange;
   /** Those whose text no edge cuts. If there is none, all that are seen. */
-  readonly whole: Span;
+  readonly whole: IndexRange;
 }
 
 export function columnsInView(

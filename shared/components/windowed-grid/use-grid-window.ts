@@ -10,7 +10,7 @@ import {
   columnsInView,
   indexesOf,
   rowsInView,
-  type Span,
+  type IndexRange,
   widened,
 } from "./grid-window";
 
@@ -31,7 +31,7 @@ export interface GridSource {
 export interface GridWindow {
   readonly rows: readonly number[];
   readonly columns: readonly number[];
-  readonly whole: Span;
+  readonly whole: IndexRange;
   readonly edges: readonly number[];
   readonly rowHeight: number;
   readonly headHeight: number;

@@ -22,7 +22,7 @@ import { useColors } from "@/shared/theme/colors";
 import { layout } from "@/shared/theme/sizes";
 
 import { CellView, type GridCell, HeadingView } from "./grid-cell";
-import type { Span } from "./grid-window";
+import type { IndexRange } from "./grid-window";
 import { type GridSource, type GridWindow, useGridWindow } from "./use-grid-window";
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
@@ -34,7 +34,7 @@ interface WindowedGridProps extends GridSource {
   /** Each new object scrolls to its row. */
   readonly revealed?: { readonly row: number };
   /** Tells which columns are drawn, so that only those need be read. */
-  readonly onDrawColumns?: (columns: Span) => void;
+  readonly onDrawColumns?: (columns: IndexRange) => void;
   readonly onPressHeading?: (column: number) => void;
   /** Keep these two stable between renders, or every cell is drawn again. */
   readonly onPressRow?: (row: number) => void;

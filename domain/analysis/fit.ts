@@ -1,10 +1,10 @@
-import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import type { LoadedSample } from "./sample-analysis";
 import { qqPoints } from "@/domain/charts/qq-plot";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { FITS } from "@/domain/records/saved-histogram";
+import { cellAboveNoise, shapeNoise } from "@/domain/reports/rounding-noise";
 import { type FitTests, shapeTests, type Summary, type Test } from "@/math";
 
-import { cellAboveNoise, shapeNoise } from "./descriptives";
 import { fitVerdicts, type Verdict } from "./fit-verdicts";
 import {
   type Cell,
@@ -15,7 +15,7 @@ import {
   rowOf,
   type Table,
   tableOf,
-} from "./report";
+} from "@/domain/reports/report";
 
 const ASYMPTOTIC_FROM = 35;
 

@@ -1,8 +1,8 @@
 import { counted, showTime } from "@/domain/numbers/display";
-import type { ContentsByFolder } from "@/domain/records/folder-contents";
-import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
-import { listName } from "@/domain/records/names";
-import { isStale, sourceIdsOf, withCurrentNames } from "@/domain/records/sources";
+import type { ContentsByFolder } from "./folder-contents";
+import type { HistogramRecord, ResultRecord } from "./index-records";
+import { listName } from "./names";
+import { isStale, sourceIdsOf, withCurrentNames } from "./sources";
 
 /** How a saved result or histogram is listed. */
 export interface SavedRow {

@@ -8,9 +8,9 @@ import { sourcesById } from "@/domain/records/sources";
 import { Refusal } from "@/domain/refusal";
 import { describeScale, scaleScores } from "@/domain/scales/scale-score";
 
-import type { Columns } from "./alignment";
-import { usedCells } from "./column";
-import { groupsOfCodes } from "./groups";
+import type { Columns } from "@/domain/tables/alignment";
+import { usedCells } from "@/domain/tables/column";
+import { groupsOfCodes } from "@/domain/tables/groups";
 
 export interface DerivedCells {
   readonly cells: readonly number[];

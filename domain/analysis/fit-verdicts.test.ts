@@ -1,9 +1,9 @@
-import { loadSample } from "@/domain/analysis/sample-analysis";
+import { loadSample } from "./sample-analysis";
 import { draw, seededRandom } from "@/testing/random";
 
 import { fitResult } from "./fit";
 import { fitVerdicts } from "./fit-verdicts";
-import { reportSchema, showTable } from "./report";
+import { reportSchema, showTable } from "@/domain/reports/report";
 
 const { round, floor, ceil } = Math;
 const loaded = (values) =>

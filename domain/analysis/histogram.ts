@@ -1,18 +1,10 @@
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
-import { sampleFacts, sampleSources } from "@/domain/inference/study";
-import {
-  binWidth,
-  FIT_PARAMETERS,
-  type SavedHistogram,
-  totalCount,
-} from "@/domain/records/saved-histogram";
+import { sampleSources } from "@/domain/inference/study";
+import { binWidth, FIT_PARAMETERS, type SavedHistogram } from "@/domain/records/saved-histogram";
 
-import { cellAboveNoise } from "./descriptives";
-import { type Cell, countCell, type Report, tableOf } from "./report";
-
-export function histogramFacts(histogram: SavedHistogram): Report["params"] {
-  return sampleFacts(totalCount(histogram), histogram.excluded);
-}
+import { histogramFacts } from "@/domain/reports/qualifiers";
+import { type Cell, countCell, type Report, tableOf } from "@/domain/reports/report";
+import { cellAboveNoise } from "@/domain/reports/rounding-noise";
 
 export function histogramReport(name: string, histogram: SavedHistogram): Report {
   const { edges, counts, fittedDensities } = histogram;

@@ -1,4 +1,4 @@
-import type { Column } from "@/domain/tables/column";
+import type { Column } from "./column";
 
 /** An excluded value stays so wherever it moves to, unless it was corrected. An id is a stored row. */
 export function exclusionRule(old: Column): (id: number, value: number) => boolean {

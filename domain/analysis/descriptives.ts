@@ -1,43 +1,16 @@
-import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import type { LoadedSample } from "./sample-analysis";
 import { runPoints } from "@/domain/charts/run-plot";
 import { OUT_OF_RANGE } from "@/domain/numbers/display";
-import { rowNoun, usedCells } from "@/domain/tables/column";
 import {
-  type BoxPlot,
-  type Extent,
-  isUnavailable,
-  type Outcome,
-  type Summary,
-  TOO_FEW,
-} from "@/math";
+  cellAboveNoise,
+  isTooSmallToSquare,
+  meanCell,
+  shapeNoise,
+} from "@/domain/reports/rounding-noise";
+import { rowNoun, usedCells } from "@/domain/tables/column";
+import { type BoxPlot, isUnavailable, type Outcome, type Summary, TOO_FEW } from "@/math";
 
-import { type Cell, countCell, fixedCell, type Report, resolvedCell, tableOf } from "./report";
-
-export const ZERO_VARIANCE_NOTE =
-  "This sample has zero variance: all its values are equal. Its intervals have zero width, and the fit, the tests and the histogram are disabled.";
-
-/** A figure that only rounding keeps from 0, such as the skewness of 0.1, 0.2, …, 0.5, reads as 0. */
-export function cellAboveNoise(value: number, noise: number, resolution: number = 0): Cell {
-  return Math.abs(value) < noise ? fixedCell(value) : resolvedCell(value, resolution);
-}
-
-/** The size of the rounding error that the values took on when they became doubles. */
-function valueNoise({ min, max }: Extent): number {
-  return Number.EPSILON * Math.max(-min, max);
-}
-
-export function shapeNoise(summary: Summary): number {
-  return Math.min(1e-6, (8 * valueNoise(summary)) / summary.sd);
-}
-
-export function meanCell(summary: Extent, resolution: number): Cell {
-  return cellAboveNoise(summary.mean, valueNoise(summary) / 2, resolution);
-}
-
-/** The square of a tiny SD is too small for a double, and must not read as 0. */
-export function isTooSmallToSquare(sd: number): boolean {
-  return sd > 0 && sd < 1e-150;
-}
+import { type Cell, countCell, type Report, resolvedCell, tableOf } from "@/domain/reports/report";
 
 function orderRows({ min, max, sd }: Summary, box: Outcome<BoxPlot>): Cell[][] {
   const middle: [string, number][] = isUnavailable(box)

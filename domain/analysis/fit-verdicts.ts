@@ -1,4 +1,4 @@
-import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import type { LoadedSample } from "./sample-analysis";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { showBrief } from "@/domain/numbers/display";
 import { type FitName, FITS } from "@/domain/records/saved-histogram";
@@ -13,7 +13,7 @@ import {
   type Ties,
 } from "@/math";
 
-import { type Cell, countCell, pCell, type Table, tableOf } from "./report";
+import { type Cell, countCell, pCell, type Table, tableOf } from "@/domain/reports/report";
 
 const LEAST_VALUES = 3;
 const PER_VALUE = ["Per-value χ²", "χ²"];

@@ -3,7 +3,7 @@ import { knownMethod, methodName } from "@/domain/records/correlation-method";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
 
-import { byPositionFact } from "./qualifiers";
+import { byPositionFact } from "@/domain/reports/qualifiers";
 import {
   countCell,
   fixedCell,
@@ -11,7 +11,7 @@ import {
   type ShownTable,
   showTable,
   type Table,
-} from "./report";
+} from "@/domain/reports/report";
 
 export type MatrixFacts = Pick<MatrixRecord, "name" | "n" | "remarks" | "pairedByPosition"> &
   Partial<Pick<MatrixRecord, "origin" | "correlation">>;

@@ -1,12 +1,12 @@
 import { MAX_EXCLUDED, MAX_MAGNITUDE, MAX_VALUES, MIN_VALUES } from "@/domain/limits";
 import { showCount } from "@/domain/numbers/display";
 import { Refusal } from "@/domain/refusal";
-import { innerGaps, type PackedColumn, type PackedValues } from "@/domain/tables/column";
+import { innerGaps, type PackedColumn, type PackedValues } from "./column";
 import { isUnavailable, summarize } from "@/math";
 
-import { fingerprint } from "./fingerprint";
-import type { SampleRecord } from "./index-records";
-import { listName } from "./names";
+import { fingerprint } from "@/domain/records/fingerprint";
+import type { SampleRecord } from "@/domain/records/index-records";
+import { listName } from "@/domain/records/names";
 
 /** A sample that is to be stored. */
 export interface SampleData extends Partial<PackedColumn> {
