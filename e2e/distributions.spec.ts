@@ -21,19 +21,19 @@ test("a count has its five probabilities, all in view on a small phone", async (
     "Success probability": "25%",
     "Count x": "3",
   });
-  await expect(result).toContainText("P(X = 3), exactly0.250282");
-  await expect(result).toContainText("P(X ≤ 3), at most0.775875");
+  await expect(result).toContainText("Exactly: P(X = 3)0.250282");
+  await expect(result).toContainText("At most: P(X ≤ 3)0.775875");
   await expect(result).toContainText("Mean2.50000SD1.36931");
-  await expect(user.text("P(X ≤ 3), at most")).toBeInViewport();
+  await expect(user.text("At most: P(X ≤ 3)")).toBeInViewport();
   await expect(user.text("0.224125")).toBeInViewport();
 
   await compute(user, ["Poisson"], { "Mean count λ": "2.5", "Count x": "5" });
-  await expect(result).toContainText("P(X ≥ 5), at least0.108822");
+  await expect(result).toContainText("At least: P(X ≥ 5)0.108822");
   await compute(user, ["Geometric"], { "Success probability": "0.2", "Count x": "3" });
-  await expect(result).toContainText("P(X = 3), exactly0.128000");
+  await expect(result).toContainText("Exactly: P(X = 3)0.128000");
   await expect(user.text("the trial of the first success, counted from 1")).toBeVisible();
   await compute(user, ["Hypergeometric"], { ...URN, "Count x": "2" });
-  await expect(result).toContainText("P(X = 2), exactly0.209840");
+  await expect(result).toContainText("Exactly: P(X = 2)0.209840");
 });
 
 test("between two values, the upper tail and central limits", async ({ user }) => {
@@ -64,7 +64,7 @@ test("bad input is named at its field", async ({ user }) => {
   await user.choose("Between values");
   const good = { ...URN, "Lower count x1": "1", "Upper count x2": "2" };
   for (const [label, text, message] of [
-    ["Lower count x1", "0.5", "x1 must be a whole number, 0 or more."],
+    ["Lower count x1", "0.5", "x1 must be a whole number, at least 0."],
     ["Upper count x2", "0", "x2 must be at least x1."],
     ["Draws n", "51", "n must be at most the population N."],
     ["Successes in the population K", "51", "K must be at most the population N."],

@@ -116,7 +116,7 @@ test("n is asked for where it is needed, and an edit keeps it", async ({ user })
   await user.tap("Enter n");
   await user.field("Sample size n").fill("2");
   await user.tap("Use this n");
-  await expect(user.text("Enter a whole number from 3")).toBeVisible();
+  await expect(user.text("n must be a whole number, from 3")).toBeVisible();
   await user.field("Sample size n").fill("100");
   await user.tap("Use this n");
   await expect(user.card("How many factors?")).toContainText("Suggested1 factor");

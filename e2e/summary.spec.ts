@@ -71,6 +71,8 @@ test("two means get Welch's t, or z with known σs, and a size for each sample",
   await expect(user.cells(card, "df")).toHaveText("24.541");
   await expect(user.cells(card, "p")).toHaveText("0.0907");
   await expect(card.getByRole("img", { name: /up to -1.76 and from 1.76 up/ })).toBeVisible();
+  await expect(user.text("that the first mean differs from the second")).toBeInViewport();
+  await user.tap("Edit the summary");
   await user.choose("Mean and σ");
   await expect(user.cells(card, "p")).toHaveText("0.0783");
   await user.tab("Interval");
@@ -78,6 +80,7 @@ test("two means get Welch's t, or z with known σs, and a size for each sample",
   await user.tab("Sample size");
   await user.fill({ Margin: "2" });
   await expect(user.text("n = 53 in each sample")).toBeVisible();
+  await user.tap("Edit the summary");
   await user.choose("Mean and s");
   await expect(user.text("n = 55 in each sample")).toBeVisible();
 });
@@ -104,7 +107,9 @@ test("two proportions are tested against no difference, and the test is saved as
   await user.tab("Interval");
   await expect(user.text("[0.052, 0.334]")).toBeVisible();
   await user.saveResult();
-  await expect(user.row("Comparison")).toContainText("95% CI [0.052, 0.334]");
+  await expect(user.row("Interval for the difference of proportions")).toContainText(
+    "95% CI [0.052, 0.334]",
+  );
   await user.row("Fisher’s exact test").click();
   await expect(page.getByRole("img", { name: /the p-value of z = 2.65/ })).toBeVisible();
 });

@@ -75,12 +75,12 @@ function atValue(d: Distribution, x: number): Finding {
     };
   }
   return {
-    figures: [probability(d, `P(X ≤ ${x}), at most`, shaded)],
+    figures: [probability(d, `At most: P(X ≤ ${x})`, shaded)],
     related: [
-      probability(d, `P(X = ${x}), exactly`, [x, x]),
-      probability(d, `P(X < ${x}), fewer`, [-Infinity, x - 1]),
-      probability(d, `P(X ≥ ${x}), at least`, [x, Infinity]),
-      probability(d, `P(X > ${x}), more`, [x + 1, Infinity]),
+      probability(d, `Exactly: P(X = ${x})`, [x, x]),
+      probability(d, `Fewer: P(X < ${x})`, [-Infinity, x - 1]),
+      probability(d, `At least: P(X ≥ ${x})`, [x, Infinity]),
+      probability(d, `More: P(X > ${x})`, [x + 1, Infinity]),
     ],
     shaded,
   };

@@ -1,7 +1,8 @@
 import { showCount } from "@/domain/numbers/display";
 import {
-  type NumberField,
+  countField,
   numberField,
+  type NumberField,
   orPercent,
   positiveField,
 } from "@/domain/numbers/number-field";
@@ -9,20 +10,10 @@ import { MAX_COUNT, MIN_GEOMETRIC_P } from "@/math";
 
 /** Below this, what is found by subtraction has fewer than 6 digits left. */
 const MILLIONTH = 1e-6;
-/** Doubles hold every count up to here, and its neighbours. */
-const LARGEST_X = 1e15;
 
 const dfField = (name: string): NumberField =>
   numberField(
     (df) => df < MILLIONTH && `${name} must be ${df > 0 ? "at least 0.000001" : "above 0"}.`,
-  );
-
-const countField = (name: string, least: number, most: number = MAX_COUNT): NumberField =>
-  numberField((count) =>
-    count > most
-      ? `${name} must be at most ${showCount(most)}.`
-      : !(Number.isInteger(count) && count >= least) &&
-        `${name} must be a whole number, ${least} or more.`,
   );
 
 const shareField = (isValid: (p: number) => boolean, message: string): NumberField =>
@@ -38,7 +29,7 @@ export const FIELDS = {
   rate: { label: "Rate λ", start: "1", rule: positiveField("λ") },
   min: { label: "Lower bound a", start: "0", rule: numberField() },
   max: { label: "Upper bound b", start: "1", rule: numberField() },
-  trials: { label: "Trials n", start: "10", rule: countField("n", 1) },
+  trials: { label: "Trials n", start: "10", rule: countField("n", 1, MAX_COUNT) },
   binomialP: {
     label: "Success probability",
     start: "0.5",
@@ -61,15 +52,19 @@ export const FIELDS = {
       `The success probability must be from ${MIN_GEOMETRIC_P} to 1.`,
     ),
   },
-  population: { label: "Population N", start: "50", rule: countField("N", 1) },
-  successes: { label: "Successes in the population K", start: "5", rule: countField("K", 0) },
-  draws: { label: "Draws n", start: "10", rule: countField("n", 1) },
+  population: { label: "Population N", start: "50", rule: countField("N", 1, MAX_COUNT) },
+  successes: {
+    label: "Successes in the population K",
+    start: "5",
+    rule: countField("K", 0, MAX_COUNT),
+  },
+  draws: { label: "Draws n", start: "10", rule: countField("n", 1, MAX_COUNT) },
   x: { label: "Value x", start: "", rule: numberField() },
   from: { label: "Lower value x1", start: "", rule: numberField() },
   to: { label: "Upper value x2", start: "", rule: numberField() },
-  count: { label: "Count x", start: "", rule: countField("x", 0, LARGEST_X) },
-  fromCount: { label: "Lower count x1", start: "", rule: countField("x1", 0, LARGEST_X) },
-  toCount: { label: "Upper count x2", start: "", rule: countField("x2", 0, LARGEST_X) },
+  count: { label: "Count x", start: "", rule: countField("x", 0) },
+  fromCount: { label: "Lower count x1", start: "", rule: countField("x1", 0) },
+  toCount: { label: "Upper count x2", start: "", rule: countField("x2", 0) },
   p: {
     label: "Probability p",
     start: "",
@@ -80,7 +75,7 @@ export const FIELDS = {
     start: "",
     rule: shareField(
       (area) => area >= MILLIONTH && area < 1,
-      "The area must be at least 0.000001, and below 1.",
+      "The area must be at least 0.000001, and below 1. A percentage needs its sign: 95%.",
     ),
   },
 };

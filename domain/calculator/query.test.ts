@@ -10,16 +10,22 @@ test.each([
     { max: "b must be above a.", p: "p must lie between 0 and 1, both excluded." },
   ],
   [{ mode: "between", from: "2", to: "1" }, { to: "x2 must be at least x1." }],
-  [{ mode: "central", area: "95" }, { area: "The area must be at least 0.000001, and below 1." }],
+  [
+    { mode: "central", area: "95" },
+    { area: "The area must be at least 0.000001, and below 1. A percentage needs its sign: 95%." },
+  ],
   [
     { kind: "binomial", trials: "2.5", binomialP: "101%", count: "-1" },
     {
-      trials: "n must be a whole number, 1 or more.",
+      trials: "n must be a whole number, from 1 to 1,000,000,000.",
       binomialP: "The success probability must be from 0 to 1.",
-      count: "x must be a whole number, 0 or more.",
+      count: "x must be a whole number, at least 0.",
     },
   ],
-  [{ kind: "binomial", trials: "1000000001" }, { trials: "n must be at most 1,000,000,000." }],
+  [
+    { kind: "binomial", trials: "1000000001" },
+    { trials: "n must be a whole number, from 1 to 1,000,000,000." },
+  ],
   [{ kind: "poisson", meanCount: "2e9" }, { meanCount: "λ must be at most 1,000,000,000." }],
   [
     { kind: "poisson", mode: "between", fromCount: "3", toCount: "2" },

@@ -10,13 +10,10 @@ import { meanCell } from "@/domain/reports/rounding-noise";
 import {
   type Alternative,
   differenceTest,
-  differenceZTest,
   type Estimate,
   isUnavailable,
   meanDifference,
   meanTest,
-  type Outcome,
-  type Test,
 } from "@/math";
 
 /** Two means, of which the second is taken from the first. */
@@ -27,7 +24,6 @@ export interface Compared {
   readonly pair: readonly [Estimate, Estimate];
   /** Of the pairs, in a paired design. */
   readonly differences?: Estimate;
-  readonly sigmaKnown?: boolean;
 }
 
 export interface DifferenceQuestion {
@@ -113,16 +109,6 @@ function findingOf(
     : [notShown(compared, alternative)];
 }
 
-function testOf(
-  { pair, differences, sigmaKnown }: Compared,
-  nullValue: number,
-  alternative: Alternative,
-): Outcome<Test> {
-  return differences
-    ? meanTest(differences, nullValue, alternative)
-    : (sigmaKnown ? differenceZTest : differenceTest)(pair, nullValue, alternative);
-}
-
 /** "p = 0.0123", or "p < 1e-300". */
 export function pPhrase(p: number): Cell[] {
   const cell = pCell(p);
@@ -130,13 +116,15 @@ export function pPhrase(p: number): Cell[] {
 }
 
 /**
- * What the test of the difference shows, in the user's names. Cohen's d is a size, without a sign:
+ * What Welch's or the paired test shows, in the user's names. Cohen's d is a size, without a sign:
  * in pooled SDs, or in SDs of the pairs' differences.
  */
 export function differenceConclusion(compared: Compared, question: DifferenceQuestion): Conclusion {
   const { names, pair, differences } = compared;
   const { alpha, nullValue = 0, alternative = "twoSided" } = question;
-  const test = testOf(compared, nullValue, alternative);
+  const test = differences
+    ? meanTest(differences, nullValue, alternative)
+    : differenceTest(pair, nullValue, alternative);
   const difference = differences?.mean ?? meanDifference(pair);
   const errors = (differences ? [differences] : pair).map(({ n, sd }) => sd / Math.sqrt(n));
   const resolution = 2 * Math.hypot(...errors);

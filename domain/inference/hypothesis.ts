@@ -1,6 +1,6 @@
 import { pValuePlots } from "@/domain/charts/p-value-plot";
 import { counted } from "@/domain/numbers/display";
-import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
+import { sigmaFact } from "@/domain/reports/qualifiers";
 import {
   type Cell,
   exactCell,
@@ -9,12 +9,12 @@ import {
   storable,
   tableOf,
 } from "@/domain/reports/report";
-import { type Alternative, criticalValues, isUnavailable } from "@/math";
+import { type Alternative, criticalValues, isUnavailable, type Test } from "@/math";
 
 import { type Conclusion, differenceConclusion, pPhrase } from "./conclusion";
 import { withDriftCaution } from "./drift-caution";
 import { dfCell } from "./interval-working";
-import { reportLine, type Study } from "./study";
+import { headlineOf, reportLine, type Study } from "./study";
 import { type Hypothesis, type Tested, type TestMethod, testMethod } from "./test-method";
 
 export const ALTERNATIVE_SIGNS: Record<Alternative, string> = {
@@ -34,8 +34,7 @@ const TESTED_NOUNS: Record<Tested, string> = {
   mean: "the mean",
   sd: "the SD",
   proportion: "the proportion",
-  // Two means have a conclusion of their own.
-  difference: "the first proportion",
+  difference: "the difference",
 };
 
 const RELATIONS: Record<Alternative, string> = {
@@ -51,13 +50,23 @@ export interface TestResult {
   readonly conclusion?: Conclusion;
 }
 
-/** The alternative in a few words. A difference is the first of `names` less the second. */
+type Claim = Pick<Hypothesis, "about" | "nullValue" | "alternative">;
+
+/** The alternative in a few words. Stored samples go by `names`, and typed ones by their symbols. */
 export function claimOf(
-  { about, nullValue, alternative }: Pick<Hypothesis, "about" | "nullValue" | "alternative">,
+  study: Study,
+  { about, nullValue, alternative }: Claim,
   names: readonly string[] = ["Sample 1", "Sample 2"],
 ): string {
+  const sign = ALTERNATIVE_SIGNS[alternative];
   if (about !== "difference") {
-    return `${TESTED_SYMBOLS[about]} ${ALTERNATIVE_SIGNS[alternative]} ${nullValue}`;
+    return `${TESTED_SYMBOLS[about]} ${sign} ${nullValue}`;
+  }
+  if (!study.compared) {
+    const [first, second] = study.kind === "twoProportions" ? ["π1", "π2"] : ["μ1", "μ2"];
+    return nullValue === 0
+      ? `${first} ${sign} ${second}`
+      : `${first} − ${second} ${sign} ${nullValue}`;
   }
   if (nullValue !== 0) {
     return `Difference ${alternative === "twoSided" ? "is not" : RELATIONS[alternative]} ${nullValue}`;
@@ -85,11 +94,15 @@ function criticalRows(
     : [[`Critical |${statistic}|`, bounds.upper]];
 }
 
+function rejects({ p, exactP = p }: Test & { exactP?: number }, alpha: number): boolean {
+  return exactP < alpha;
+}
+
 interface Finding {
   readonly rows: Cell[][];
   readonly figures: Cell[];
-  /** The decision, as a sentence; none without a test. */
-  readonly verdict: string[];
+  /** Of the alternative, in a word or two. */
+  readonly status: "shown" | "not shown" | "not tested";
   readonly notes: string[];
 }
 
@@ -105,13 +118,23 @@ function disagreement(statistic: string, itRejects: boolean, rejected: boolean):
 /** A two-sided test that rejects also tells on which side the truth lies. */
 function verdictOf(
   { about, nullValue, alternative, alpha }: Hypothesis,
-  { rejected, isAbove }: Record<"rejected" | "isAbove", boolean>,
-): string {
-  const found = isAbove ? "greater" : "less";
-  const evidence = rejected ? "give evidence" : "do not give enough evidence";
+  { test, distribution }: TestMethod,
+  { kind }: Study,
+): string[] {
+  if (isUnavailable(test)) {
+    return [];
+  }
+  const rejected = rejects(test, alpha);
+  const centre = distribution.kind === "chiSquare" ? distribution.df : 0;
+  const found = test.statistic > centre ? "greater" : "less";
   const relation = RELATIONS[rejected && alternative === "twoSided" ? found : alternative];
-  const against = about === "difference" ? "the second" : nullValue;
-  return `At α = ${alpha}, the data ${evidence} that ${TESTED_NOUNS[about]} ${relation} ${against}.`;
+  const claim =
+    about === "difference" && nullValue === 0
+      ? `the first ${kind === "twoProportions" ? "proportion" : "mean"} ${relation} the second`
+      : `${TESTED_NOUNS[about]} ${relation} ${nullValue}`;
+  return [
+    `At α = ${alpha}, the data ${rejected ? "give" : "do not give enough"} evidence that ${claim}.`,
+  ];
 }
 
 function findingOf(method: TestMethod, hypothesis: Hypothesis): Finding {
@@ -120,12 +143,12 @@ function findingOf(method: TestMethod, hypothesis: Hypothesis): Finding {
     return {
       rows: [["No test", test.unavailable]],
       figures: [test.unavailable],
-      verdict: [],
+      status: "not tested",
       notes: [],
     };
   }
   const { alpha } = hypothesis;
-  const rejected = (test.exactP ?? test.p) < alpha;
+  const rejected = rejects(test, alpha);
   const p = pCell(test.exactP ?? test.p);
   const stated = pPhrase(test.exactP ?? test.p);
   const decision = ["Decision", { rejected }];
@@ -135,13 +158,12 @@ function findingOf(method: TestMethod, hypothesis: Hypothesis): Finding {
     ...df.map((cell) => ["df", cell]),
     ...criticalRows(method, hypothesis),
   ];
-  const centre = distribution.kind === "chiSquare" ? distribution.df : 0;
-  const verdict = [verdictOf(hypothesis, { rejected, isAbove: test.statistic > centre })];
+  const status = rejected ? "shown" : "not shown";
   if (exactName) {
     return {
       rows: [[exactName, p], decision, ...working, [`${statistic} test’s p`, pCell(test.p)]],
       figures: ["exact ", ...stated],
-      verdict,
+      status,
       notes: disagreement(statistic, test.p < alpha, rejected),
     };
   }
@@ -149,7 +171,7 @@ function findingOf(method: TestMethod, hypothesis: Hypothesis): Finding {
   return {
     rows: [...working, ["p", p], decision],
     figures: [...named, " = ", storable(test.statistic), ", ", ...stated],
-    verdict,
+    status,
     notes: [],
   };
 }
@@ -160,22 +182,23 @@ function leadOf(conclusion?: Conclusion): Cell[] {
 
 /** What stands between the test's name and its figures in a line. */
 function askedOf(study: Study, hypothesis: Hypothesis): string {
-  if (hypothesis.about === "difference") {
+  if (study.compared) {
     return hypothesis.alternative === "twoSided" ? "two-sided: " : "one-sided: ";
   }
   const seen =
     study.kind === "proportion"
       ? `${counted(study.proportion.successes, "success", "successes")}, `
       : "";
-  return `${claimOf(hypothesis)}: ${seen}`;
+  return `${claimOf(study, hypothesis)}: ${seen}`;
 }
 
 export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
   const { about, nullValue, alternative, alpha, sigma } = hypothesis;
   const method = testMethod(study, hypothesis);
   const symbol = TESTED_SYMBOLS[about];
-  const claim = claimOf(hypothesis);
-  const { rows, figures, verdict, notes } = findingOf(method, hypothesis);
+  const claim = claimOf(study, hypothesis);
+  const { rows, figures, status, notes } = findingOf(method, hypothesis);
+  const verdict = verdictOf(hypothesis, method, study);
   const conclusion = study.compared && differenceConclusion(study.compared, hypothesis);
   const usesSigma = about === "mean" && sigma !== null;
   const known = sigmaFact(usesSigma ? sigma : null);
@@ -185,7 +208,7 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
     sources: study.sources,
     settings: { about, nullValue, alternative, alpha, ...(usesSigma && { sigma }) },
     params: [...study.facts, ...known, ["Alternative", claim], ["α", exactCell(alpha)]],
-    headline: [`${claim} · α ${alpha} · `, ...figures, ...sigmaPhrase([...study.facts, ...known])],
+    headline: headlineOf(study, known, [`${claim}: ${status} at α ${alpha} · `, ...figures]),
     tables: [
       tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows),
       ...(conclusion?.tables ?? []),

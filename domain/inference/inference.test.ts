@@ -221,7 +221,7 @@ test("two proportions get Newcombe's interval, and the textbook's under it", () 
   });
   expect(show(line)).toBe("difference of proportions 0.200, 95% CI [0.052, 0.334], n = 70 and 80");
   expect(show(testOf(study, "difference", 0).line)).toBe(
-    "Fisher’s exact test, two-sided: exact p = 0.0125, n = 70 and 80",
+    "Fisher’s exact test, π1 ≠ π2: exact p = 0.0125, n = 70 and 80",
   );
 });
 
@@ -235,9 +235,12 @@ test("two known σs are stated wherever their figures go", () => {
   );
   // 3 ± 1.95996 × 5, and z = 0.6.
   const [interval, test] = [intervalOf(study), testOf(study, "difference", 0)];
-  expect(show(interval.report.headline)).toBe("95% CI [-6.800, 12.800] (σ = 3 and 4)");
+  expect(show(interval.report.headline)).toBe("95% CI [-6.800, 12.800] (σ = 3 and 4), n = 1 and 1");
   expect(show(test.line)).toContain("z = 0.600, p = 0.549 (σ = 3 and 4), n = 1 and 1");
-  expect(show(test.conclusion.figures)).toContain("p = 0.549");
+  expect(show(test.report.headline)).toContain("μ1 ≠ μ2: not shown at α 0.05 · z = 0.600");
+  expect(test.report.conclusion).toEqual([
+    "At α = 0.05, the data do not give enough evidence that the first mean differs from the second.",
+  ]);
 });
 
 test("the figures on a line share their decimals", () => {

@@ -1,4 +1,6 @@
-import { countRule, LEVEL_RULE, SHARE_MARGIN_RULE, shareRule } from "./input-rules";
+import { countField } from "@/domain/numbers/number-field";
+
+import { LEVEL_RULE, SHARE_MARGIN_RULE, shareRule } from "./input-rules";
 
 const read = (rule, text) => {
   const { data, error } = rule.safeParse(text);
@@ -14,7 +16,9 @@ test.each([
   ["1.000.000", 1e6],
   ["10.0", 10],
   ["1000.000", 1000],
-])("the count %p gives %p", (text, outcome) => expect(read(countRule("n", 2), text)).toBe(outcome));
+])("the count %p gives %p", (text, outcome) =>
+  expect(read(countField("n", 2), text)).toBe(outcome),
+);
 
 test.each([
   ["5%", 0.05],
@@ -23,6 +27,8 @@ test.each([
   ["0.5%", 0.005],
   ["５％", 0.05],
   ["0.05", 0.05],
+  [" 1 / 6", 1 / 6],
+  ["1/0", "“1/0” is not a number."],
   ["5", "p0 must lie between 0 and 1. A percentage needs its sign: 5% is 0.05."],
   ["100%", "p0 must lie between 0 and 1. A percentage needs its sign: 5% is 0.05."],
   ["5%%", "“5%%” is not a number."],

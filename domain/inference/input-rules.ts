@@ -1,12 +1,10 @@
 import { z } from "zod";
 
 import { MAX_MAGNITUDE } from "@/domain/limits";
-import { showCount, showLevel } from "@/domain/numbers/display";
+import { showLevel } from "@/domain/numbers/display";
 import { type NumberField, numberField, orPercent } from "@/domain/numbers/number-field";
-import { parseField, parseMarked, quoted } from "@/domain/numbers/token";
+import { parseField } from "@/domain/numbers/token";
 import { CONFIDENCE_LEVELS, confidenceSchema } from "@/domain/records/settings";
-
-const MAX_COUNT = 1e15;
 
 const beyondLimit = (name: string, value: number): string | false =>
   Math.abs(value) > MAX_MAGNITUDE && `${name} must be within ±1e150.`;
@@ -34,33 +32,6 @@ export function shareRule(name: string, below: number = 1): NumberField {
 
 /** ± 0.5 already spans every proportion. */
 export const SHARE_MARGIN_RULE = shareRule("The margin", 0.5);
-
-/** `10.000` is a whole number whether its point marks decimals or thousands. */
-function readsTwoWays(count: number, text: string): string | false {
-  const grouped = parseMarked(text, "comma");
-  return (
-    Number.isInteger(count) &&
-    grouped > count &&
-    `${quoted(text.trim())} reads two ways. Write ${grouped} or ${count}.`
-  );
-}
-
-/** A count has no decimals, so `1,200` can only be thousands. */
-export function countRule(name: string, least: number, most: number = MAX_COUNT): NumberField {
-  const range = most === MAX_COUNT ? `at least ${least}` : `from ${least} to ${showCount(most)}`;
-  return z
-    .string()
-    .transform((text) => text.replace(/(\d),(?=\d{3}(?:,|\s*$))/g, "$1"))
-    .pipe(
-      numberField((count, text) =>
-        count > MAX_COUNT
-          ? `${name} must be at most 1e15.`
-          : readsTwoWays(count, text) ||
-            (!(Number.isInteger(count) && count >= least && count <= most) &&
-              `${name} must be a whole number, ${range}.`),
-      ),
-    );
-}
 
 export const LEVEL_LABEL = "Level in %";
 

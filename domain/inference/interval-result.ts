@@ -1,7 +1,7 @@
 import { type IntervalPlot, spreadOf } from "@/domain/charts/interval-layout";
 import { showLevel } from "@/domain/numbers/display";
 import { CONFIDENCE_LEVELS } from "@/domain/records/settings";
-import { sigmaFact, sigmaPhrase } from "@/domain/reports/qualifiers";
+import { sigmaFact } from "@/domain/reports/qualifiers";
 import { type Cell, countCell, exactCell, type Report, tableOf } from "@/domain/reports/report";
 import { meanCell } from "@/domain/reports/rounding-noise";
 import { type Alternative, isUnavailable, type Outcome, type Proportion } from "@/math";
@@ -20,7 +20,7 @@ import type { IntervalChoices, MethodResult, WorkingStep } from "./interval-work
 import { limitCells, limitsLine, marginCell, proportionCells } from "./limits";
 import { FOR_DRIFT, otherIntervals } from "./other-intervals";
 import { signsOf } from "./signs";
-import { PARAMETERS, reportLine, type Study } from "./study";
+import { headlineOf, PARAMETERS, reportLine, type Study } from "./study";
 
 export const SIDE_NAMES: Record<Alternative, string> = {
   twoSided: "Two-sided",
@@ -112,6 +112,10 @@ interface ReportParts extends Pick<IntervalResult, "caution" | "plot"> {
   readonly headline: Cell[];
 }
 
+function comparisonTitle({ kind, compared }: Study): string {
+  return compared ? "Comparison" : `Interval for the ${PARAMETERS[kind].noun}`;
+}
+
 function reportOf(
   study: Study,
   choices: IntervalChoices,
@@ -122,7 +126,7 @@ function reportOf(
   const known = sigmaFact(sigma);
   return {
     kind: isComparison ? "comparison" : "intervals",
-    title: isComparison ? "Comparison" : "Intervals",
+    title: isComparison ? comparisonTitle(study) : "Intervals",
     sources: study.sources,
     settings: {
       confidence,
@@ -139,7 +143,7 @@ function reportOf(
       ...known,
       ...driftFacts(study),
     ],
-    headline: [...headline, ...sigmaPhrase([...study.facts, ...known])],
+    headline: headlineOf(study, known, headline),
     tables: [
       tableOf("", ["Parameter", "Estimate", "Lower", "Upper"], rows),
       tableOf(

@@ -12,6 +12,8 @@ export interface SizeBasis {
 export interface SizeResult {
   /** Such as "n = 385 in each sample". */
   readonly needed: string;
+  /** What it rests on. */
+  readonly basis: readonly Cell[];
   readonly line: readonly Cell[];
   readonly report: Report;
 }
@@ -42,6 +44,7 @@ export function sizeResult(
   ];
   return {
     needed,
+    basis: [`With ${assumed === "s" ? "t" : "z"}, if ${assumed} is `, ...listedPieces(values)],
     line,
     report: {
       kind: "sampleSize",

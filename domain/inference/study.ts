@@ -151,15 +151,25 @@ export function comparisonStudy(
   return { ...about(facts), compared: { names, pair }, kind: "independent", pair };
 }
 
-/** A report line: the study's name, the finding, n, and the report's facts that qualify them. */
-export function reportLine(study: Study, { params }: Report, finding: readonly Cell[]): Cell[] {
+function sizePhrase(study: Study): string {
   const sizes =
     "pair" in study ? study.pair : ["estimate" in study ? study.estimate : study.proportion];
+  return `, n = ${sizes.map(({ n }) => showCount(n)).join(" and ")}`;
+}
+
+/** For a list of saved results, where a typed study has only its n to go by. */
+export function headlineOf(study: Study, known: Report["params"], finding: Cell[]): Cell[] {
+  const size = study.sources.length === 0 ? [sizePhrase(study)] : [];
+  return [...finding, ...sigmaPhrase([...study.facts, ...known]), ...size];
+}
+
+/** A report line: the study's name, the finding, n, and the report's facts that qualify them. */
+export function reportLine(study: Study, { params }: Report, finding: readonly Cell[]): Cell[] {
   return [
     study.name && `${study.name}: `,
     ...finding,
     ...sigmaPhrase(params),
-    `, n = ${sizes.map(({ n }) => showCount(n)).join(" and ")}`,
+    sizePhrase(study),
     study.kind === "paired" ? " pairs" : "",
     ...selectionPhrases(params),
   ];

@@ -38,8 +38,7 @@ export function meanStudy([a, b]: readonly Estimate[], sigmaKnown: boolean): Stu
     ...pair.flatMap((estimate, i) => meanFacts(estimate, sigmaKnown, String(i + 1))),
     ...(sigmaKnown ? sigmaFact(`${a.sd} and ${b.sd}`) : []),
   ];
-  const compared = { names: ["Sample 1", "Sample 2"] as const, pair, sigmaKnown };
-  return { ...typed(facts), kind: "independent", pair, sigmaKnown, compared };
+  return { ...typed(facts), kind: "independent", pair, sigmaKnown };
 }
 
 /** For the SD's interval and test, which need no mean. */

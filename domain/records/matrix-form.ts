@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
-import { numberField, wholeField } from "@/domain/numbers/number-field";
+import { numberField, countField } from "@/domain/numbers/number-field";
 import { exactText } from "@/domain/numbers/token";
 
 import { cellName, type Correlations, defaultVariable, mirrored } from "./matrix";
@@ -34,12 +34,12 @@ const PAIRS_PER_PAGE = 30;
 const ALL = Array.from({ length: MAX_VARIABLES }, (_, i) => i);
 const CORRELATION = numberField((r) => Math.abs(r) > 1 && "It must be from −1 to 1.");
 
-export const SIZE_RULE = wholeField(MIN_VARIABLES, MAX_VARIABLES);
+export const SIZE_RULE = countField("The size", MIN_VARIABLES, MAX_VARIABLES);
 /** The number of rows behind the correlations. It may be left blank. */
 export const SAMPLE_SIZE_RULE: z.ZodType<number | null, string> = z
   .string()
   .transform((text) => text.trim() || null)
-  .pipe(wholeField(FEWEST_ROWS, MOST_ROWS).nullable());
+  .pipe(countField("n", FEWEST_ROWS, MOST_ROWS).nullable());
 
 const textRow = z.array(z.string()).length(MAX_VARIABLES);
 const fieldsSchema: z.ZodType<MatrixFields> = z.object({

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
+import { useDecimals } from "@/core/state/services";
 import { selectionPhrases } from "@/domain/reports/qualifiers";
-import type { Report } from "@/domain/reports/report";
+import { type Report, showLine } from "@/domain/reports/report";
 import type { SampleSizeView } from "@/features/analysis/hooks/use-sample-size";
 import { isUnavailable } from "@/math";
 import { Banner } from "@/shared/components/banner";
@@ -21,6 +22,7 @@ export function SampleSizeForm({
   facts = [],
   children,
 }: SampleSizeFormProps): ReactElement {
+  const decimals = useDecimals();
   return (
     <>
       <LabeledInput {...margin} />
@@ -30,7 +32,11 @@ export function SampleSizeForm({
       )}
       {result && !isUnavailable(result) && (
         <>
-          <StatTile label="Values needed" value={result.needed} />
+          <StatTile
+            label="Values needed"
+            value={result.needed}
+            note={showLine(result.basis, decimals)}
+          />
           <CopyLine line={[...result.line, ...selectionPhrases(facts)]} label="Copy sample size" />
         </>
       )}

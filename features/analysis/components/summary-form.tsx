@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -7,6 +7,8 @@ import {
   type TypedSummary,
 } from "@/features/analysis/hooks/use-typed-summary";
 import { Card } from "@/shared/components/card";
+import { TextButton } from "@/shared/components/text-button";
+import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 import { layout } from "@/shared/theme/sizes";
@@ -15,11 +17,27 @@ const KINDS = Object.keys(SUMMARY_KINDS) as SummaryKind[];
 
 interface SummaryFormProps {
   readonly typed: TypedSummary;
+  /** A summary that is already whole starts as one line, which leaves the screen to its answer. */
+  readonly mayFold: boolean;
 }
 
 /** One sample's fields flow across the card. Two samples take a column each. */
-export function SummaryForm({ typed }: SummaryFormProps): ReactElement {
+export function SummaryForm({ typed, mayFold }: SummaryFormProps): ReactElement {
   const { fields, sampleCount } = typed;
+  const [isFolded, setFolded] = useState(mayFold && typed.study !== null);
+  if (isFolded) {
+    const lines = fields.map((own) => own.map(({ props }) => `${props.label}: ${props.value}`));
+    return (
+      <Card compact>
+        <View style={layout.row}>
+          <ThemedText variant="small" color="secondary" style={layout.fill}>
+            {lines.map((line) => line.join(" · ")).join("\n")}
+          </ThemedText>
+          <TextButton label="Edit" spoken="Edit the summary" onPress={() => setFolded(false)} />
+        </View>
+      </Card>
+    );
+  }
   const columns = sampleCount === 2 ? fields : fields[0].map((field) => [field]);
   return (
     <Card compact>

@@ -8,7 +8,7 @@ import {
   type LoadedSample,
 } from "@/domain/analysis/sample-analysis";
 import { cdfSteps } from "@/domain/charts/fit-plots";
-import { wholeField } from "@/domain/numbers/number-field";
+import { countField } from "@/domain/numbers/number-field";
 import { type FitName, FITS, type SavedHistogram } from "@/domain/records/saved-histogram";
 import { type FitResult, fitResult } from "@/domain/analysis/fit";
 import { histogramReport } from "@/domain/analysis/histogram";
@@ -17,7 +17,7 @@ import { automaticBins, exponentialApplies, MAX_BINS, MIN_BINS } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 import { type NumberInput, numberInput, type RefusedField } from "@/shared/forms/number-input";
 
-const BIN_RULE = wholeField(MIN_BINS, MAX_BINS);
+const BIN_RULE = countField("Bins", MIN_BINS, MAX_BINS);
 
 interface DrawnFit {
   readonly histogram: SavedHistogram;

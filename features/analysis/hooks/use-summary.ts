@@ -18,6 +18,7 @@ export const SUMMARY_SECTIONS = ["Interval", "Test", "Sample size"] as const;
 type Section = (typeof SUMMARY_SECTIONS)[number];
 
 const EXPECTED_RULE = shareRule("The expected proportion");
+const EXPECTED_HELP = "If it is empty, the counts above give it. With no idea, use 0.5.";
 const UNKNOWN_PROPORTION = 0.5;
 
 /** What a section's bar acts on, and the field that holds it up. */
@@ -75,7 +76,7 @@ function useSummarySize(typed: TypedSummary): SummarySize {
   const placeholder = seen.map((share) => showBrief(share, 0)).join(" and ");
   return {
     size,
-    expected: isProportion ? { placeholder, ...expected.props } : null,
+    expected: isProportion ? { placeholder, help: EXPECTED_HELP, ...expected.props } : null,
     report: size.report,
     refused: firstRefused([level, size, isProportion ? expected : null]),
   };

@@ -78,8 +78,8 @@ export function useTest(
   );
   return {
     nameOf: (side) =>
-      about === "difference"
-        ? claimOf({ about, nullValue: value ?? 0, alternative: side }, study?.compared?.names)
+      study && about === "difference"
+        ? claimOf(study, { about, nullValue: value ?? 0, alternative: side }, study.compared?.names)
         : `${TESTED_SYMBOLS[about]} ${ALTERNATIVE_SIGNS[side]} ${NULL_NAMES[about]}`,
     nullValue: study?.kind === "twoProportions" ? null : nullValue.props,
     alternative,

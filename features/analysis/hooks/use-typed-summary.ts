@@ -1,7 +1,8 @@
 import { useChoice } from "@/core/state/use-choice";
-import { countRule, SD_RULE, SIGMA_RULE, valueRule } from "@/domain/inference/input-rules";
+import { SD_RULE, SIGMA_RULE, valueRule } from "@/domain/inference/input-rules";
 import type { Study } from "@/domain/inference/study";
 import { meanStudy, proportionStudy, sdStudy } from "@/domain/inference/summary-studies";
+import { countField } from "@/domain/numbers/number-field";
 import { type NumberInput, numberInput } from "@/shared/forms/number-input";
 
 export const SUMMARY = "typed summary";
@@ -39,7 +40,7 @@ function useSampleFields(kind: SummaryKind, number: "" | "1" | "2"): SampleField
   const numbered = (word: string): string => `${word} ${number}`.trim();
   const n = numberInput(
     `Sample size n${number}`,
-    countRule(`n${number}`, kind === "s" ? 2 : 1),
+    countField(`n${number}`, kind === "s" ? 2 : 1),
     useChoice(subject, "n", ""),
   );
   const [sdLabel, sdRule] = kind === "s" ? ["SD s", SD_RULE] : ["Known σ", SIGMA_RULE];
@@ -49,7 +50,7 @@ function useSampleFields(kind: SummaryKind, number: "" | "1" | "2"): SampleField
     sd: numberInput(sdLabel + number, sdRule, useChoice(subject, "sd", "")),
     successes: numberInput(
       numbered("Successes"),
-      countRule("Successes", 0, n.value),
+      countField("Successes", 0, n.value),
       useChoice(subject, "successes", ""),
     ),
   };

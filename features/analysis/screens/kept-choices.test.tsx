@@ -67,6 +67,7 @@ test("From a summary keeps what was typed, and a mean's margin is not taken for 
   expect(screen.getByText("[8.040, 11.960]")).toBeOnTheScreen();
   for (const [section, fields] of Object.entries(typed)) {
     await press(section, "tab");
+    await press("Edit the summary");
     Object.entries(fields).forEach(([label, text]) => expectTyped(label, text));
   }
   await press("Proportion", "radio");

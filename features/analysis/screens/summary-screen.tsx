@@ -90,9 +90,10 @@ export function SummaryScreen(): ReactElement {
     <Page
       title="From a summary"
       toolbar={<SectionTabs names={SUMMARY_SECTIONS} value={section} onChange={view.setSection} />}
+      scrollKey={section}
       footer={(report ?? refused) && <ResultBar report={report} refused={refused} sources={[]} />}
     >
-      <SummaryForm typed={view.typed} />
+      <SummaryForm typed={view.typed} mayFold={section !== "Interval"} />
       <OpenSection view={view} />
       <SavedList rows={saved} onOpen={useOpenSaved()} />
     </Page>

@@ -70,7 +70,7 @@ export function DistributionsScreen(): ReactElement {
         <ChipRows
           label="Find"
           rows={MODE_ROWS}
-          names={MODE_NAMES}
+          names={counts ? { ...MODE_NAMES, cdf: "P(X = x), ≤, ≥" } : MODE_NAMES}
           value={input.mode}
           onChange={(mode) => change({ mode })}
         />

@@ -11,7 +11,7 @@ import {
 } from "@/domain/factors/methods";
 import { canLeaveOut, type KeptVariables, toggledLeftOut } from "@/domain/factors/study";
 import { MIN_VARIABLES } from "@/domain/limits";
-import { wholeField } from "@/domain/numbers/number-field";
+import { countField } from "@/domain/numbers/number-field";
 import type { FactorChoices } from "@/features/factors/hooks/use-factor-settings";
 import type { StudyProgress } from "@/features/factors/hooks/use-study";
 import { Banner } from "@/shared/components/banner";
@@ -33,7 +33,7 @@ interface CountFieldProps {
 function CountField({ count, most, choose }: CountFieldProps): ReactElement {
   const [text, setText] = useState(String(count));
   const { typedOrBefore, endTyping } = useValueBeforeTyping(count);
-  const rule = wholeField(1, most);
+  const rule = countField("The number", 1, most);
   return (
     <LabeledInput
       numeric
