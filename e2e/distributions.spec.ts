@@ -68,7 +68,7 @@ test("bad input is named at its field", async ({ user }) => {
     ["Upper count x2", "0", "x2 must be at least x1."],
     ["Draws n", "51", "n must be at most the population N."],
     ["Successes in the population K", "51", "K must be at most the population N."],
-    ["Population N", "2e9", "N must be at most 1,000,000,000."],
+    ["Population N", "2e9", "N must be a whole number, from 1 to 1,000,000,000."],
   ]) {
     await user.fill({ ...good, [label]: text });
     await expect(user.field(label)).toHaveAttribute("aria-invalid", "true");
