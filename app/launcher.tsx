@@ -99,9 +99,7 @@ export function Launcher(props: LauncherProps): ReactElement | null {
     case "open":
       return (
         <ServicesContext value={launch.services}>
-          <ErrorBoundary
-            rescue={<BackupCard files={files} openLibrary={async () => launch.services.library} />}
-          >
+          <ErrorBoundary>
             <Navigators />
           </ErrorBoundary>
         </ServicesContext>

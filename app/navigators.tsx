@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Fragment, type PropsWithChildren, type ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 
 import type { StackParams, TabParams } from "@/core/navigation";
 import { activeFolder } from "@/core/library/catalog";
@@ -32,6 +32,7 @@ import { TableScreen } from "@/features/tables/screens/table-screen";
 import { useColors } from "@/shared/theme/colors";
 
 import { FloatingTabs } from "./floating-tabs";
+import { ScreenBoundary } from "./screen-boundary";
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
@@ -39,7 +40,11 @@ const Stack = createNativeStackNavigator<StackParams>();
 /** Starts its screen afresh in each folder, with no selection, search or error left over. */
 function PerFolder({ children }: PropsWithChildren): ReactElement {
   const { id } = useCatalog(activeFolder);
-  return <Fragment key={id}>{children}</Fragment>;
+  return <ScreenBoundary key={id}>{children}</ScreenBoundary>;
+}
+
+function guarded({ children }: PropsWithChildren): ReactElement {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
 }
 
 function Tabs(): ReactElement {
@@ -47,6 +52,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <FloatingTabs {...props} />}
       screenOptions={{ headerShown: false }}
+      screenLayout={guarded}
     >
       <Tab.Group screenLayout={({ children }) => <PerFolder>{children}</PerFolder>}>
         <Tab.Screen name="Samples" component={SamplesScreen} />
@@ -67,6 +73,7 @@ export function Navigators(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={guarded}
         layout={({ state, children }) => (
           <TapShieldProvider>
             <ShieldedWindow scene={state.routes[state.index].key}>{children}</ShieldedWindow>
