@@ -25,7 +25,10 @@ const phone = (platform) => ({
   transform: {
     [SCRIPTS]: [
       "babel-jest",
-      { ...transform[SCRIPTS][1], caller: { name: "metro", bundler: "metro", platform } },
+      {
+        ...transform[SCRIPTS][1],
+        caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true },
+      },
     ],
   },
   testMatch: ["<rootDir>/**/*.test.tsx"],

@@ -10,6 +10,7 @@ import type { ReactElement } from "react";
 
 import { deviceClipboard } from "@/core/adapters/device-clipboard";
 import { clearTemporaryFiles, deviceFiles } from "@/core/adapters/device-files";
+import { deviceHaptics } from "@/core/adapters/device-haptics";
 import { deviceStore } from "@/core/adapters/device-store";
 import "@/core/adapters/text-decoder";
 
@@ -35,7 +36,13 @@ export function DeviceRoot(): ReactElement | null {
   return (
     <>
       <StatusBar style="auto" />
-      <Root store={deviceStore} files={deviceFiles} clipboard={deviceClipboard} onShown={hide} />
+      <Root
+        store={deviceStore}
+        files={deviceFiles}
+        clipboard={deviceClipboard}
+        haptics={deviceHaptics}
+        onShown={hide}
+      />
     </>
   );
 }

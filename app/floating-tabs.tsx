@@ -10,7 +10,8 @@ import { Icon, type IconName } from "@/shared/components/icon";
 import { useShieldedScene } from "@/shared/components/tap-shield";
 import { ThemedText } from "@/shared/components/themed-text";
 import { useColors } from "@/shared/theme/colors";
-import { layout, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { layout } from "@/shared/theme/sizes";
 
 const ICONS: Record<keyof TabParams, IconName> = {
   Samples: "flask-outline",
@@ -20,6 +21,7 @@ const ICONS: Record<keyof TabParams, IconName> = {
 };
 
 export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const colors = useColors();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   useShieldedScene(state.routes[state.index].key);

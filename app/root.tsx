@@ -5,18 +5,25 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { messageForUser } from "@/domain/refusal";
 import { NoticeProvider } from "@/shared/components/notices";
+import { type Haptics, HapticsContext } from "@/shared/hooks/use-haptics";
 import { ColorsContext, colorsFor } from "@/shared/theme/colors";
 
 import { Launcher, type LauncherProps } from "./launcher";
 
-export function Root(props: LauncherProps): ReactElement {
+interface RootProps extends LauncherProps {
+  readonly haptics: Haptics;
+}
+
+export function Root({ haptics, ...props }: RootProps): ReactElement {
   const colors = colorsFor(useColorScheme() === "dark");
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <ColorsContext value={colors}>
         <SafeAreaProvider>
           <NoticeProvider messageFor={messageForUser}>
-            <Launcher {...props} />
+            <HapticsContext value={haptics}>
+              <Launcher {...props} />
+            </HapticsContext>
           </NoticeProvider>
         </SafeAreaProvider>
       </ColorsContext>

@@ -15,10 +15,11 @@ export async function launch(store = new MemoryStore()) {
     write: async (text) => void (clipboard.text = text),
   };
   const files = new RecordingFiles();
-  render(<Root store={store} files={files} clipboard={clipboard} />);
+  const haptics = jest.fn();
+  render(<Root store={store} files={files} clipboard={clipboard} haptics={haptics} />);
   await settle();
   await settle();
-  return { store, files, clipboard };
+  return { store, files, clipboard, haptics };
 }
 
 export async function press(name, role = "button") {

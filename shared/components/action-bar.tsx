@@ -2,7 +2,8 @@ import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
-import { CONTROL_HEIGHT, layout, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { CONTROL_HEIGHT, layout } from "@/shared/theme/sizes";
 
 import { Banner } from "./banner";
 import { ButtonRow } from "./button-row";
@@ -34,6 +35,7 @@ export function ActionBar({
   saveLabel = "Save result",
   isSaved,
 }: ActionBarProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const { runAction, busy, problem } = useAsyncAction();
   const [choices, setChoices] = useState<Readonly<Record<string, Job>> | null>(null);
   const start = (job: Job) => () =>

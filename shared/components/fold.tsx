@@ -1,8 +1,10 @@
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { useColors } from "@/shared/theme/colors";
-import { CONTROL_HEIGHT, layout, touchFeedback } from "@/shared/theme/sizes";
+import { useReveal, useTouchFeedback } from "@/shared/theme/motion";
+import { CONTROL_HEIGHT, layout } from "@/shared/theme/sizes";
 
 import { Banner } from "./banner";
 import { Icon } from "./icon";
@@ -18,7 +20,9 @@ interface FoldProps extends PropsWithChildren {
 
 /** Options and detail that stay out of the way until they are asked for. */
 export function Fold({ title, detail, problem, children }: FoldProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const { border } = useColors();
+  const reveal = useReveal();
   const [open, setOpen] = useState(false);
   return (
     <View style={[styles.fold, { borderColor: border }]}>
@@ -39,7 +43,9 @@ export function Fold({ title, detail, problem, children }: FoldProps): ReactElem
         )}
         <Icon name={open ? "chevron-up" : "chevron-down"} color="secondary" />
       </Pressable>
-      {open && <View style={[layout.stack, styles.body]}>{children}</View>}
+      {open && (
+        <Animated.View style={[layout.stack, styles.body, reveal]}>{children}</Animated.View>
+      )}
       {!open && problem && (
         <View style={styles.body}>
           <Banner tone="bad" text={problem} />

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
-import { layout, PILL_RADIUS, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { layout, PILL_RADIUS, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 import { Icon } from "./icon";
 import { ThemedText } from "./themed-text";
@@ -13,6 +14,7 @@ interface FolderPickerProps {
 }
 
 export function FolderPicker({ name, onPress }: FolderPickerProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const colors = useColors();
   const paint = { backgroundColor: colors.card, borderColor: colors.border };
   return (

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
 import type { ColorName } from "@/shared/theme/colors";
-import { layout, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 import { Icon, type IconName } from "./icon";
 
@@ -22,6 +23,7 @@ export function IconButton({
   color = "secondary",
   resting,
 }: IconButtonProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   return (
     <Pressable
       role="button"

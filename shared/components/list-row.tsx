@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { type ColorName, textColorOn, type Tone, useColors } from "@/shared/theme/colors";
-import { CORNER_RADIUS, layout, PILL_RADIUS, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { CORNER_RADIUS, layout, PILL_RADIUS } from "@/shared/theme/sizes";
 
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -72,6 +73,7 @@ function RowText({ title, badge, figures, summary, detail, onResume }: RowProps)
 }
 
 export function ListRow(row: RowProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const { title, figures, summary, detail, rail = "accent", badge, ticked, disabled } = row;
   const { onPress, onLongPress, onMore, onResume } = row;
   const colors = useColors();

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { type ColorName, useColors } from "@/shared/theme/colors";
-import { CONTROL_HEIGHT, layout, PILL_RADIUS, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { CONTROL_HEIGHT, layout, PILL_RADIUS } from "@/shared/theme/sizes";
 
 import { Icon, type IconName } from "./icon";
 import { ThemedText } from "./themed-text";
@@ -31,6 +32,7 @@ export function PillButton({
   disabled,
   grow,
 }: PillButtonProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const colors = useColors();
   const { fill, edge, color } = VARIANTS[variant];
   const paint = {

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/shared/theme/colors";
-import { layout, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 import { ThemedText } from "./themed-text";
 
@@ -18,6 +19,7 @@ export function SectionTabs<Name extends string>({
   value,
   onChange,
 }: SectionTabsProps<Name>): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < 384;

@@ -3,7 +3,8 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useColors } from "@/shared/theme/colors";
-import { CORNER_RADIUS, layout, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { CORNER_RADIUS, layout } from "@/shared/theme/sizes";
 
 import { Icon } from "./icon";
 import type { ItemStep } from "./item-sheet";
@@ -20,6 +21,7 @@ interface SwipeRowProps extends Omit<RowProps, "onMore"> {
 }
 
 export function SwipeRow({ onManage, onPress, onLongPress, ...row }: SwipeRowProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
   const [open, setOpen] = useState(false);

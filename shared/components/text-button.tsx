@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
-import { layout, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 import { ThemedText } from "./themed-text";
 
@@ -15,6 +16,7 @@ interface TextButtonProps {
 
 /** A minor action, where a pill would crowd the line. */
 export function TextButton({ label, spoken, disabled, onPress }: TextButtonProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   return (
     <Pressable
       role="button"

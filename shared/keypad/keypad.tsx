@@ -3,6 +3,7 @@ import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from "reac
 
 import { Icon } from "@/shared/components/icon";
 import { ThemedText } from "@/shared/components/themed-text";
+import { useHaptics } from "@/shared/hooks/use-haptics";
 import { useColors } from "@/shared/theme/colors";
 import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
@@ -85,7 +86,12 @@ const Key = memo(function Key({ symbol, columns, held, onActivate }: KeyProps): 
 
 function Keys(): ReactElement {
   const keypad = useRef<View>(null);
-  const type = useTyping();
+  const send = useTyping();
+  const tick = useHaptics();
+  const type = (symbol: string): void => {
+    tick("key");
+    send(symbol);
+  };
   const { heldKey, touchProps } = useKeyTouches(keypad, type);
   const height = useWindowDimensions().height < TALL_SCREEN ? TOUCH_TARGET + KEY_INSET : TALL_KEY;
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 
 export const GUTTER = 20;
 export const CORNER_RADIUS = 14;
@@ -26,10 +26,3 @@ export const layout = StyleSheet.create({
   centred: { alignItems: "center", justifyContent: "center" },
   column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
 });
-
-export function touchFeedback(pressed: boolean, disabled: boolean = false): ViewStyle {
-  if (disabled) {
-    return { opacity: 0.4 };
-  }
-  return { opacity: pressed ? 0.6 : 1 };
-}

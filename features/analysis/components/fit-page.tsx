@@ -1,22 +1,20 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
-import { useFitView } from "@/features/analysis/hooks/use-fit-view";
+import { FIT_TITLE, useFitView } from "@/features/analysis/hooks/use-fit-view";
 import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
-import { Chip } from "@/shared/forms/choice-chips";
+import { ChipGroup } from "@/shared/forms/chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
-import { layout } from "@/shared/theme/sizes";
+import { untilCorrected } from "@/shared/forms/number-input";
+import { Withheld } from "@/shared/forms/withheld";
 
 import { BarChips } from "./bar-chips";
 import { FiguresPage } from "./figures-page";
 import { FitCards } from "./fit-cards";
 import { ReportCharts } from "./report-charts";
 import { ResultBar } from "./result-bar";
-
-export const FIT_TITLE = "Histogram and fit";
 
 interface FitPageProps {
   readonly sample: LoadedSample;
@@ -26,39 +24,37 @@ export function FitPage({ sample }: FitPageProps): ReactElement {
   const view = useFitView(sample);
   const { drawn, fit, refused } = view;
   const sources = [sample.record];
-  const whole = drawn && {
-    ...fit.report,
-    charts: [...drawn.bars.charts, ...drawn.cumulative.charts],
-  };
   return (
     <FiguresPage
       samples={sources}
       title={FIT_TITLE}
       subtitle={sample.record.name}
       footer={
-        (whole ?? refused) && <ResultBar report={whole} refused={refused} sources={sources} />
+        (drawn ?? refused) && (
+          <ResultBar
+            report={view.report}
+            refused={refused}
+            sources={sources}
+            histogram={drawn?.histogram}
+          />
+        )
       }
     >
       <Card lead title="Histogram">
-        <LabeledInput keyboardType="number-pad" {...view.bins} />
+        <Withheld because={untilCorrected("No histogram", refused)}>
+          {drawn && <ReportCharts report={drawn.bars} />}
+        </Withheld>
+        <ChipGroup
+          label="Fitted curves"
+          chips={view.applicable.map((name) => ({
+            role: "checkbox",
+            label: DISTRIBUTION_NAMES[name],
+            checked: view.curves.includes(name),
+            onPress: () => view.toggle(name),
+          }))}
+        />
         <BarChips sample={sample} isCentred={view.isCentred} onChange={view.setCentred} />
-        <View role="group" aria-label="Fitted curves" style={layout.wrap}>
-          {view.applicable.map((name) => (
-            <Chip
-              key={name}
-              role="checkbox"
-              label={DISTRIBUTION_NAMES[name]}
-              checked={view.curves.includes(name)}
-              onPress={() => view.toggle(name)}
-            />
-          ))}
-        </View>
-        {drawn && (
-          <>
-            <ReportCharts report={drawn.bars} />
-            <ResultBar report={drawn.bars} sources={sources} histogram={drawn.histogram} />
-          </>
-        )}
+        <LabeledInput keyboardType="number-pad" {...view.bins} />
       </Card>
       {drawn && (
         <BelowTheFold>

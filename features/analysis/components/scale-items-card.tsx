@@ -12,7 +12,7 @@ import { Fold } from "@/shared/components/fold";
 import { region } from "@/shared/components/region";
 import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
-import { Chip } from "@/shared/forms/choice-chips";
+import { ChipGroup } from "@/shared/forms/chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 import { firstRefused } from "@/shared/forms/number-input";
 import { useColors } from "@/shared/theme/colors";
@@ -92,17 +92,15 @@ export function ScaleItemsCard({ items, view, samples }: ScaleItemsCardProps): R
       </View>
       {others.length > 0 && (
         <Fold title="Add items">
-          <View style={layout.wrap}>
-            {others.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="checkbox"
-                label={name}
-                checked={false}
-                onPress={() => items.add(id)}
-              />
-            ))}
-          </View>
+          <ChipGroup
+            label="Other samples"
+            chips={others.map(({ id, name }) => ({
+              role: "checkbox",
+              label: name,
+              checked: false,
+              onPress: () => items.add(id),
+            }))}
+          />
         </Fold>
       )}
       <Fold

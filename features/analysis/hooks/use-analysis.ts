@@ -15,7 +15,7 @@ import { type FitResult, fitResult } from "@/domain/analysis/fit";
 import { histogramReport } from "@/domain/analysis/histogram";
 import type { Report } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/records/saved-rows";
-import { automaticBins, isUnavailable } from "@/math";
+import { isUnavailable } from "@/math";
 import {
   firstRefused,
   type NumberInput,
@@ -104,9 +104,8 @@ type SectionContent = Partial<Pick<AnalysisView, "report" | "refused" | "fit" | 
 function sectionContent(
   sample: LoadedSample,
   section: Section,
-  { alpha, isCentred }: { alpha: number; isCentred: boolean },
+  { alpha, isCentred, binCount }: { alpha: number; isCentred: boolean; binCount: number },
 ): SectionContent {
-  const binCount = automaticBins(sample.summary.n);
   if (section === "Descriptives") {
     return { report: descriptivesReport(sample) };
   }
@@ -157,7 +156,8 @@ export function useAnalysis(sample: LoadedSample): AnalysisView {
   const stack = useStack();
   const sampleId = sample.record.id;
   const [section, setSection] = useChoice<Section>(sampleId, "section", "Intervals");
-  const [isCentred, setCentred] = useChoice(sampleId, "centred bars", false);
+  const { isCentred, setCentred, ...bars } = useHistogramChoices(sample);
+  const binCount = useHeldWhileHidden(bars.binCount);
   const alpha = useHeldWhileHidden(useAlpha()[0]);
   const sigma = numberInput("Known σ", SIGMA_RULE, useChoice(sampleId, "sigma", ""));
   const isBinary = useMemo(() => binaryProportion(sample) !== null, [sample]);
@@ -165,8 +165,8 @@ export function useAnalysis(sample: LoadedSample): AnalysisView {
   const hypotheses = useHypotheses(sample, sigma, isBinary);
   const note = section === "Descriptives" || section === "Intervals" ? null : noSpreadNote(sample);
   const content = useMemo(
-    () => (note ? {} : sectionContent(sample, section, { alpha, isCentred })),
-    [sample, section, alpha, isCentred, note],
+    () => (note ? {} : sectionContent(sample, section, { alpha, isCentred, binCount })),
+    [sample, section, alpha, isCentred, binCount, note],
   );
   const own: Partial<Record<Section, SectionContent>> = {
     Intervals: intervals,

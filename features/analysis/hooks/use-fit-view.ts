@@ -12,10 +12,13 @@ import { countField } from "@/domain/numbers/number-field";
 import { type FitName, FITS, type SavedHistogram } from "@/domain/records/saved-histogram";
 import { type FitResult, fitResult } from "@/domain/analysis/fit";
 import { histogramReport } from "@/domain/analysis/histogram";
+import { joinReports } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
 import { automaticBins, exponentialApplies, MAX_BINS, MIN_BINS } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 import { type NumberInput, numberInput, type RefusedField } from "@/shared/forms/number-input";
+
+export const FIT_TITLE = "Histogram and fit";
 
 const BIN_RULE = countField("Bins", MIN_BINS, MAX_BINS);
 
@@ -36,6 +39,8 @@ export interface FitView {
   readonly fit: FitResult;
   /** Null while the bin count is refused, and for a sample with no spread. */
   readonly drawn: DrawnFit | null;
+  /** All that the screen shows, for its exports. */
+  readonly report: Report | null;
 }
 
 function drawFit(sample: LoadedSample, histogram: SavedHistogram | null): DrawnFit | null {
@@ -76,7 +81,9 @@ export function useFitView(sample: LoadedSample): FitView {
     () => drawFit(sample, histogramOf(sample, { binCount, isCentred, curves })),
     [sample, binCount, isCentred, curves],
   );
+  const whole = drawn && joinReports([drawn.bars, { ...fit.report, ...drawn.cumulative }]);
   return {
+    report: whole && { ...whole, title: FIT_TITLE },
     bins: {
       ...typed.props,
       placeholder: "Automatic",

@@ -14,7 +14,7 @@ import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { RowList } from "@/shared/components/row-list";
 import { TextButton } from "@/shared/components/text-button";
-import { Chip } from "@/shared/forms/choice-chips";
+import { Chip } from "@/shared/forms/chips";
 import { layout } from "@/shared/theme/sizes";
 
 import { ImportFooter } from "./import-footer";

@@ -5,36 +5,28 @@ import { isDiscrete, type Kind, KINDS } from "@/domain/calculator/kinds";
 import type { Mode, Tail } from "@/domain/calculator/query";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
 import { AnswerCard } from "@/features/distributions/components/answer-card";
-import { ChipRows } from "@/features/distributions/components/chip-rows";
 import { useCalculator } from "@/features/distributions/hooks/use-calculator";
 import { Card } from "@/shared/components/card";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
 import { SectionTabs } from "@/shared/components/section-tabs";
 import { ThemedText } from "@/shared/components/themed-text";
+import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 
 const FAMILIES = ["Continuous", "Discrete"] as const;
-const KIND_ROWS: Record<(typeof FAMILIES)[number], Kind[][]> = {
-  Continuous: [
-    ["normal", "t", "chiSquare"],
-    ["f", "exponential", "uniform"],
-  ],
-  Discrete: [
-    ["binomial", "poisson"],
-    ["geometric", "hypergeometric"],
-  ],
+const ALL_KINDS = Object.keys(KINDS) as Kind[];
+const FAMILY_KINDS = {
+  Continuous: ALL_KINDS.filter((kind) => !isDiscrete(kind)),
+  Discrete: ALL_KINDS.filter(isDiscrete),
 };
-const MODE_ROWS: Mode[][] = [
-  ["cdf", "quantile"],
-  ["between", "central"],
-];
 const MODE_NAMES: Record<Mode, string> = {
   cdf: "CDF P(X ≤ x)",
   quantile: "Quantile for p",
   between: "Between values",
   central: "Central limits",
 };
+const MODES = Object.keys(MODE_NAMES) as Mode[];
 const TAIL_NAMES: Record<Tail, string> = { lower: "Lower tail", upper: "Upper tail" };
 
 export function DistributionsScreen(): ReactElement {
@@ -50,15 +42,15 @@ export function DistributionsScreen(): ReactElement {
         <SectionTabs
           names={FAMILIES}
           value={family}
-          onChange={(name) => name !== family && change({ kind: KIND_ROWS[name][0][0] })}
+          onChange={(name) => name !== family && change({ kind: FAMILY_KINDS[name][0] })}
         />
       }
     >
       <Card>
-        <ChipRows
+        <ChoiceChips
           label="Distribution"
-          rows={KIND_ROWS[family]}
-          names={DISTRIBUTION_NAMES}
+          options={FAMILY_KINDS[family]}
+          nameOf={(kind) => DISTRIBUTION_NAMES[kind]}
           value={input.kind}
           onChange={(kind) => change({ kind })}
         />
@@ -67,18 +59,18 @@ export function DistributionsScreen(): ReactElement {
             {counts}
           </ThemedText>
         )}
-        <ChipRows
+        <ChoiceChips
           label="Find"
-          rows={MODE_ROWS}
-          names={counts ? { ...MODE_NAMES, cdf: "P(X = x), ≤, ≥" } : MODE_NAMES}
+          options={MODES}
+          nameOf={(mode) => (counts && mode === "cdf" ? "P(X = x), ≤, ≥" : MODE_NAMES[mode])}
           value={input.mode}
           onChange={(mode) => change({ mode })}
         />
         {input.mode === "quantile" && (
-          <ChipRows<Tail>
+          <ChoiceChips<Tail>
             label="p lies in the"
-            rows={[["lower", "upper"]]}
-            names={TAIL_NAMES}
+            options={["lower", "upper"]}
+            nameOf={(tail) => TAIL_NAMES[tail]}
             value={input.tail}
             onChange={(tail) => change({ tail })}
           />

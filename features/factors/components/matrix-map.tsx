@@ -17,7 +17,8 @@ import { useCardContentWidth } from "@/shared/components/card";
 import { Fold } from "@/shared/components/fold";
 import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
-import { Chip, ChoiceChips } from "@/shared/forms/choice-chips";
+import { Chip } from "@/shared/forms/chips";
+import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
 import { layout } from "@/shared/theme/sizes";
 

@@ -15,7 +15,8 @@ import { Icon } from "@/shared/components/icon";
 import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { useColors } from "@/shared/theme/colors";
-import { CONTROL_HEIGHT, CORNER_RADIUS, layout, touchFeedback } from "@/shared/theme/sizes";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { CONTROL_HEIGHT, CORNER_RADIUS, layout } from "@/shared/theme/sizes";
 
 import { SettingsSheet } from "./settings-sheet";
 
@@ -63,6 +64,7 @@ interface SettingsLineProps {
 }
 
 export function SettingsLine({ askForN, ...sheet }: SettingsLineProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const { card, border } = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const { choices, work } = sheet;

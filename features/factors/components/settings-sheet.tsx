@@ -19,10 +19,10 @@ import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { Fold } from "@/shared/components/fold";
 import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
-import { Chip, ChoiceChips } from "@/shared/forms/choice-chips";
+import { Chip, ChipGroup } from "@/shared/forms/chips";
+import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
 import { useValueBeforeTyping } from "@/shared/forms/use-value-before-typing";
-import { layout } from "@/shared/theme/sizes";
 
 interface CountFieldProps {
   readonly count: number;
@@ -67,21 +67,15 @@ function VariableChips({ varNames, variables, choose }: VariableChipsProps): Rea
       <ThemedText variant="small" color="secondary">
         {`Tap a variable to leave it out, and again to take it back. At least ${MIN_VARIABLES} stay.`}
       </ThemedText>
-      <View style={layout.wrap}>
-        {varNames.map((name, place) => {
-          const isKept = variables.places.includes(place);
+      <ChipGroup
+        label="Variables"
+        chips={varNames.map((label, place) => {
+          const checked = variables.places.includes(place);
           const toggle = (): void => choose({ leftOut: toggledLeftOut(variables, place) });
-          return (
-            <Chip
-              key={place}
-              role="checkbox"
-              label={name}
-              checked={isKept}
-              onPress={() => (isKept && !canLeaveOut(variables) ? undefined : toggle())}
-            />
-          );
+          const onPress = (): void => (checked && !canLeaveOut(variables) ? undefined : toggle());
+          return { role: "checkbox", label, checked, onPress };
         })}
-      </View>
+      />
     </Fold>
   );
 }

@@ -7,6 +7,7 @@ import type { SampleRecord } from "@/domain/records/index-records";
 import { describeDerivation } from "@/domain/derived/derive";
 import type { SampleList } from "@/features/samples/hooks/use-sample-list";
 import { SwipeRow } from "@/shared/components/swipe-row";
+import { useHaptics } from "@/shared/hooks/use-haptics";
 
 /** Sets a table's samples apart from a lone one that follows them. */
 const INDENT = 16;
@@ -19,6 +20,7 @@ interface SampleRowProps {
 export function SampleRow({ sample, list }: SampleRowProps): ReactElement {
   const { id, derived } = sample;
   const { selection } = list;
+  const haptics = useHaptics();
   const derivation = useCatalog(
     ({ contentsByFolder }) => derived && describeDerivation(contentsByFolder, derived),
   );
@@ -32,7 +34,10 @@ export function SampleRow({ sample, list }: SampleRowProps): ReactElement {
         badge={useIsStale(sample) && { text: "Stale", tone: "caution" }}
         ticked={selection.ids?.includes(id)}
         onPress={selection.ids ? tick : () => list.open(id)}
-        onLongPress={tick}
+        onLongPress={() => {
+          haptics("longPress");
+          tick();
+        }}
         onResume={list.hasDraft(id) && (() => list.edit(id))}
         onManage={(step) => list.manage(sample, step)}
       />

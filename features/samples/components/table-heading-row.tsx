@@ -7,7 +7,9 @@ import type { SampleList } from "@/features/samples/hooks/use-sample-list";
 import { Icon, type IconName } from "@/shared/components/icon";
 import { IconButton } from "@/shared/components/icon-button";
 import { ThemedText } from "@/shared/components/themed-text";
-import { layout, TOUCH_TARGET, touchFeedback } from "@/shared/theme/sizes";
+import { useHaptics } from "@/shared/hooks/use-haptics";
+import { useTouchFeedback } from "@/shared/theme/motion";
+import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 interface TableHeadingRowProps {
   readonly heading: TableHeading;
@@ -22,8 +24,10 @@ const TICK_ICONS: Record<string, IconName> = {
 
 /** A tap folds the table's samples away, or in Select ticks them all. */
 export function TableHeadingRow({ heading, list }: TableHeadingRowProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
   const { table, sampleIds, sampleCount, isOpen } = heading;
   const { selection } = list;
+  const haptics = useHaptics();
   const isSelecting = selection.ids !== null;
   const ticked = selection.tickOf(sampleIds);
   const found = sampleIds.length < sampleCount ? `${showCount(sampleIds.length)} of ` : "";
@@ -39,7 +43,10 @@ export function TableHeadingRow({ heading, list }: TableHeadingRowProps): ReactE
         aria-checked={isSelecting ? ticked : undefined}
         aria-expanded={isSelecting ? undefined : isOpen}
         onPress={isSelecting ? tick : fold}
-        onLongPress={tick}
+        onLongPress={() => {
+          haptics("longPress");
+          tick();
+        }}
         style={({ pressed }) => [layout.row, styles.body, touchFeedback(pressed)]}
       >
         <Icon
