@@ -29,11 +29,6 @@ export function pacer(onProgress?: (share: number) => void, signal?: AbortSignal
   };
 }
 
-/** The pace of a stage that takes the work from one share to another. */
-export function stageOf(pace: Pace, from: number, to: number): Pace {
-  return (share) => pace(from + (to - from) * share);
-}
-
 export async function runPaced<T>(steps: Generator<number, T>, pace: Pace): Promise<T> {
   let step = steps.next();
   while (!step.done) {

@@ -37,9 +37,8 @@ export {
 } from "./inference/drift";
 export type { Estimate } from "./inference/estimate";
 export type { Proportion } from "./inference/exact-tests";
-export { type ProportionDifference, proportionDifference } from "./inference/proportion-difference";
+export { proportionDifference } from "./inference/proportion-difference";
 export { proportionInterval, proportionTest, waldInterval } from "./inference/proportion";
-export { waldDifference } from "./inference/wald-difference";
 export { sampleSize } from "./inference/sample-size";
 export { skewInterval } from "./inference/skew-interval";
 export { farthestValue } from "./sample/farthest-value";
@@ -67,7 +66,6 @@ export {
   correlationSteps,
   TOO_MANY_ANSWERS,
 } from "./factor/correlation";
-export { asStage } from "./factor/progress";
 export { MOST_ANSWERS } from "./factor/polychoric";
 export {
   type Factorization,
@@ -94,10 +92,10 @@ export {
   zTest,
 } from "./inference/hypothesis-tests";
 export { empiricalCdf, type OrderStatistics, orderStatistics } from "./sample/order-statistics";
-export { runToEnd } from "./steps";
+export { asStage, runToEnd } from "./steps";
 export { bonettFor, bonettInterval } from "./inference/bonett";
-export { shapiroWilk } from "./inference/shapiro-wilk";
-export { type BoxPlot, boxPlot } from "./sample/box-plot";
+export { shapiroWilk, shapiroWilkOf } from "./inference/shapiro-wilk";
+export { type BoxPlot, boxPlot, boxPlotOf } from "./sample/box-plot";
 export { quartiles } from "./sample/quartiles";
 export { type RoundedFitTests, roundedFitTests } from "./inference/rounded-fit-tests";
 export { findTies, type Ties } from "./sample/ties";

@@ -1,4 +1,4 @@
-import { type Pace, runPaced, stageOf } from "@/core/pacing";
+import { type Pace, runPaced } from "@/core/pacing";
 import { type CorrelationMethod, USUAL_CORRELATION } from "@/domain/records/correlation-method";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import type { Correlations } from "@/domain/records/matrix";
@@ -85,7 +85,9 @@ export async function buildMatrix(
   pace: Pace,
 ): Promise<CorrelationOutcome> {
   const existing = matrixId === undefined ? undefined : matrixById(library, matrixId);
-  const loaded = await loadColumns(library, sampleIds, { pace: stageOf(pace, 0, READING_SHARE) });
+  const loaded = await loadColumns(library, sampleIds, {
+    pace: (share) => pace(share * READING_SHARE),
+  });
   const samples =
     existing || sampleIds.length === 0 ? loaded.samples : inListOrder(library, loaded.samples);
   const correlation = method ?? existing?.correlation ?? USUAL_CORRELATION;
@@ -98,7 +100,7 @@ export async function buildMatrix(
   }
   const { n, remarks, hasFewAnswers, ...numbers } = await runPaced(
     correlateSamples(samples, alignment, correlation),
-    stageOf(pace, READING_SHARE, 1),
+    pace,
   );
   const source = {
     origin: "computed" as const,

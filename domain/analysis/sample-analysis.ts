@@ -14,7 +14,7 @@ import { exclusionText } from "@/domain/tables/exclusions";
 import {
   binValues,
   bonettFor,
-  boxPlot,
+  boxPlotOf,
   type BoxPlot,
   fittedDistributions,
   type FitTests,
@@ -25,7 +25,7 @@ import {
   orderStatistics,
   type Outcome,
   prepareFitTests,
-  shapiroWilk,
+  shapiroWilkOf,
   summarize,
   type Test,
 } from "@/math";
@@ -75,7 +75,7 @@ export function loadSample(column: SampleColumn): LoadedSample | null {
     return null;
   }
   const provenance = sampleProvenance(column.record.name, summary.n, exclusionText(column));
-  const sorted = once(() => orderStatistics(values, summary));
+  const sorted = once(() => orderStatistics(values));
   const tester = once(() => prepareFitTests(sorted(), summary));
   const binned: Partial<Record<number, Outcome<Histogram>>> = {};
   const bins: LoadedSample["bins"] = (count) =>
@@ -88,9 +88,9 @@ export function loadSample(column: SampleColumn): LoadedSample | null {
     study: sampleStudy(provenance, { values, summary }),
     rowOf: (index) => rowOfUsed(column, index),
     sorted,
-    box: once(() => boxPlot(values)),
-    shapiroWilk: once(() => shapiroWilk(values)),
-    bonett: once(() => bonettFor(values, summary)),
+    box: once(() => boxPlotOf(sorted())),
+    shapiroWilk: once(() => shapiroWilkOf(sorted(), summary)),
+    bonett: once(() => bonettFor(values, summary, sorted())),
     bins,
     centredBins: once(() => countEachValue({ values, summary })),
     fitTests: (binCount, alpha) => tester()(bins(binCount), alpha),

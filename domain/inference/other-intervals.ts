@@ -6,7 +6,6 @@ import {
   proportionInterval,
   skewInterval,
   type Summary,
-  waldDifference,
   waldInterval,
 } from "@/math";
 
@@ -68,7 +67,7 @@ export function otherIntervals(
     ];
   }
   if (study.kind === "twoProportions") {
-    return named("Textbook p1 − p2 ± z·SE", waldDifference(study.pair, confidence, { side }));
+    return named("Textbook p1 − p2 ± z·SE", waldInterval(study.pair, confidence, { side }));
   }
   if (binary) {
     const wilson = proportionInterval(binary, confidence, { side });

@@ -7,7 +7,6 @@ import {
   type Proportion,
   proportionDifference,
   proportionInterval,
-  waldDifference,
   waldInterval,
 } from "@/math";
 
@@ -75,7 +74,7 @@ export function forTwoProportions(
   if (isUnavailable(interval)) {
     return interval;
   }
-  const textbook = waldDifference(pair, choices.confidence, choices);
+  const textbook = waldInterval(pair, choices.confidence, choices);
   const { lower, upper } = interval;
   const [first, second] = pair.map(({ successes, n }) => successes / n);
   const estimate = first - second;

@@ -1,4 +1,5 @@
 import { MAX_VALUES } from "@/domain/limits";
+import { asStage } from "@/math";
 
 import { withBrokenValueJoined } from "./broken-value";
 import { excerptOf } from "./excerpt";
@@ -40,7 +41,7 @@ function parseNumberedCell(cell: string, style: NumberStyle): number {
 function* parseCells(
   cells: readonly string[],
   { label, style }: ReadingPlan,
-  { kind, shareOf }: { kind: TextShape["kind"]; shareOf: (done: number) => number },
+  kind: TextShape["kind"],
 ): Generator<number, TextReading> {
   const tooMany = cells.length > MAX_VALUES;
   const count = tooMany ? CELLS_OF_REFUSED_TEXT : cells.length;
@@ -54,7 +55,7 @@ function* parseCells(
       marked.set(i, cells[i]);
     }
     if (values.length % CELLS_A_STEP === 0) {
-      yield shareOf(i / count);
+      yield i / count;
     }
   }
   const isPlain = style.decimal === "point" && style.thousands === "" && style.unit === "";
@@ -71,12 +72,12 @@ export function* readValueText(text: string, context: PasteContext): Generator<n
   const readings: TextReading[] = [];
   let cells: string[] = [];
   for (const [i, plan] of plans.entries()) {
-    const shareOf = (done: number): number => (i + done) / plans.length;
+    const [from, to] = [i / plans.length, (i + 1) / plans.length];
     if (plan.splitting !== plans[i - 1]?.splitting) {
-      cells = yield* splitCells(text, plan.splitting, shareOf(0));
+      cells = yield* splitCells(text, plan.splitting, from);
     }
     const checked = shape.kind === "list" ? withBrokenValueJoined(cells, plan.style) : cells;
-    readings.push(yield* parseCells(checked, plan, { kind: shape.kind, shareOf }));
+    readings.push(yield* asStage(parseCells(checked, plan, shape.kind), from, to));
   }
   return { readings, question, isTable: shape.kind === "table" || shape.kind === "pairs" };
 }

@@ -1,4 +1,4 @@
-import { runToEnd } from "../steps";
+import { asStage, runToEnd } from "../steps";
 import {
   isUnavailable,
   NOT_FINITE,
@@ -9,7 +9,6 @@ import {
 import { fewLevels, type Levels, levelSteps, meanRanks } from "./levels";
 import { type Blamed, pearsonOfPair, pearsonSteps } from "./pearson-matrix";
 import { MOST_ANSWERS, polychoricOfPair } from "./polychoric";
-import { asStage } from "./progress";
 
 export const CORRELATION_KINDS = ["pearson", "spearman", "polychoric"] as const;
 

@@ -1,12 +1,11 @@
 import { eigenvaluesOf } from "../linear-algebra/jacobi";
 import { dot, type Matrix, multiply, transpose } from "../linear-algebra/matrix";
-import { runToEnd } from "../steps";
+import { asStage, runToEnd } from "../steps";
 import { isUnavailable, type Outcome, type Unavailable } from "../unavailable";
 import { ABOVE_ONE, type Extraction } from "./extraction";
 import { communalitiesOf, NEGLIGIBLE, type Pattern, sortAndOrient, variancesOf } from "./loadings";
 import { type Method, type MethodRow, METHODS } from "./methods";
 import { type ModelFit, modelFit } from "./model-fit";
-import { asStage } from "./progress";
 import { type Residuals, residualsOf } from "./residuals";
 import { isRotation, rotate, type Rotation } from "./rotations";
 

@@ -2,7 +2,7 @@ import { cholesky } from "../linear-algebra/cholesky";
 import { countEigenvaluesAbove } from "../linear-algebra/inertia";
 import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
 import { type Draws, seededDraws } from "../seeded-draws";
-import { asStage } from "./progress";
+import { asStage } from "../steps";
 import { correlationsFromRoot, randomRoot, triangleProduct } from "./random-correlations";
 
 export interface ObservedMatrix {

@@ -1,4 +1,5 @@
 import { extentOf, safeScale } from "../sample/summary";
+import { asStage } from "../steps";
 import {
   NOT_FINITE,
   isUnavailable,
@@ -7,7 +8,6 @@ import {
   ZERO_VARIANCE,
 } from "../unavailable";
 import { productSteps, type CentredValues } from "../linear-algebra/products";
-import { asStage } from "./progress";
 
 /** With the places of the columns that are at fault, the culprit first. */
 export interface Blamed extends Unavailable {

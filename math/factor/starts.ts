@@ -1,4 +1,4 @@
-import { asStage } from "./progress";
+import { asStage } from "../steps";
 
 /** A later start must beat the best by more than this, so that rounding never chooses. */
 const BETTER_BY = 1e-9;

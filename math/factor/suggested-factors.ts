@@ -1,12 +1,11 @@
 import { decompose } from "../linear-algebra/jacobi";
 import { type Matrix, transpose } from "../linear-algebra/matrix";
-import { runToEnd } from "../steps";
+import { asStage, runToEnd } from "../steps";
 import { isUnavailable, type Outcome } from "../unavailable";
 import { nestCount, type ObservedMatrix } from "./nest";
 import { observedEigenvalues, sampleSizeProblem } from "./observed-eigenvalues";
 import { parallelCount, parallelThresholds } from "./parallel-analysis";
 import { principalFactors } from "./principal-factors";
-import { asStage } from "./progress";
 import { rotate } from "./rotations";
 
 /** Each count is 0 where the correlations are no larger than chance would give. */

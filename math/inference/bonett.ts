@@ -1,21 +1,24 @@
-import { valuesAtRanks } from "../sample/ranks";
+import { type OrderStatistics, orderStatistics } from "../sample/order-statistics";
 import { safeScale, summarize, type Summary } from "../sample/summary";
 import { isUnavailable, OUT_OF_RANGE, type Outcome, TOO_FEW } from "../unavailable";
 import { confidenceFault, criticalMultiple } from "./confidence";
 import { requireSpread } from "./hypothesis-tests";
-import type { Interval } from "./intervals";
+import { type Interval, squared } from "./intervals";
 
 const LEAST_SIZE = 5;
 
 /** The trimmed mean less the mean, times `scale`. Far from zero, the sum of the two would round. */
-function trimmedOffset(values: ArrayLike<number>, summary: Summary): number {
+function trimmedOffset(
+  values: ArrayLike<number>,
+  summary: Summary,
+  { at }: OrderStatistics,
+): number {
   const n = +summary.n;
   const scale = +safeScale(summary);
   const centre = summary.mean * scale;
   const dropped = Math.floor(n / (2 * Math.sqrt(n - 4)));
-  const cuts = valuesAtRanks(values, [dropped, n - 1 - dropped]);
-  const low = cuts[0] * scale - centre;
-  const high = cuts[1] * scale - centre;
+  const low = at(dropped) * scale - centre;
+  const high = at(n - 1 - dropped) * scale - centre;
   // Pulling each dropped value in to its cut, and taking those out again, gets ties right.
   let sum = -dropped * (low + high);
   for (let i = 0; i < n; i++) {
@@ -26,11 +29,15 @@ function trimmedOffset(values: ArrayLike<number>, summary: Summary): number {
 }
 
 /** γ = n·Σ(x − m)⁴/(Σ(x − x̄)²)², where m is the trimmed mean. */
-function trimmedKurtosis(values: ArrayLike<number>, summary: Summary): number {
+function trimmedKurtosis(
+  values: ArrayLike<number>,
+  summary: Summary,
+  sorted: OrderStatistics,
+): number {
   const n = +summary.n;
   const scale = +safeScale(summary);
   const centre = summary.mean * scale;
-  const offset = +trimmedOffset(values, summary);
+  const offset = +trimmedOffset(values, summary, sorted);
   let fourthPowers = 0;
   for (let i = 0; i < n; i++) {
     const deviation = values[i] * scale - centre - offset;
@@ -44,13 +51,14 @@ function trimmedKurtosis(values: ArrayLike<number>, summary: Summary): number {
 export function bonettFor(
   values: ArrayLike<number>,
   summary: Outcome<Summary>,
+  sorted: OrderStatistics = orderStatistics(values),
 ): (confidence: number) => Outcome<Interval> {
   const sample = values.length < LEAST_SIZE ? TOO_FEW : requireSpread(summary);
   if (isUnavailable(sample)) {
     return () => sample;
   }
   const { n, sd } = sample;
-  const logError = Math.sqrt((trimmedKurtosis(values, sample) - (n - 3) / n) / (n - 1));
+  const logError = Math.sqrt((trimmedKurtosis(values, sample, sorted) - (n - 3) / n) / (n - 1));
   return (confidence) => {
     const fault = confidenceFault(confidence, "twoSided");
     if (fault) {
@@ -70,10 +78,5 @@ export function bonettFor(
 
 /** The same for σ². */
 export function bonettInterval(values: ArrayLike<number>, confidence: number): Outcome<Interval> {
-  const ofSd = bonettFor(values, summarize(values))(confidence);
-  if (isUnavailable(ofSd)) {
-    return ofSd;
-  }
-  const upper = ofSd.upper ** 2;
-  return upper < Infinity ? { lower: ofSd.lower ** 2, upper } : OUT_OF_RANGE;
+  return squared(bonettFor(values, summarize(values))(confidence));
 }

@@ -62,15 +62,6 @@ function deviationCdf({ meanRemainder = 0, sd }: Summary): (deviation: number) =
   return normalFunctions(meanRemainder, sd).cdf;
 }
 
-function normalCdf(summary: Summary): (x: number) => number {
-  const { mean, meanRemainder, sd } = summary;
-  if (!meanRemainder) {
-    return normalFunctions(mean, sd).cdf;
-  }
-  const cdf = deviationCdf(summary);
-  return (x) => cdf(x - mean);
-}
-
 function pearsonTests(bins: Outcome<Histogram>, summary: Summary): FitTests["pearson"] {
   if (isUnavailable(bins)) {
     return { normal: bins, uniform: bins };
@@ -101,8 +92,9 @@ export function kolmogorovTests(
     return distributions;
   }
   const { uniform, exponential } = distributions;
+  const cdf = deviationCdf(summary);
   return {
-    normal: kolmogorovTest(sorted, normalCdf(summary)),
+    normal: kolmogorovTest(sorted, (x) => cdf(x - summary.mean)),
     uniform: kolmogorovTest(sorted, functionsOf(uniform).cdf),
     exponential: isUnavailable(exponential)
       ? exponential
@@ -115,16 +107,9 @@ function corrected(
   test: Outcome<Test>,
   { n, alpha }: { readonly n: number; readonly alpha: number },
 ): Outcome<Test & Correction> {
-  if (isUnavailable(test)) {
-    return test;
-  }
-  const { statistic, p } = test;
-  const { modified, limit, correctedRejected } = stephensCorrection(
-    kind,
-    { distance: statistic, n },
-    alpha,
-  );
-  return { statistic, p, modified, limit, correctedRejected };
+  return isUnavailable(test)
+    ? test
+    : { ...test, ...stephensCorrection(kind, { distance: test.statistic, n }, alpha) };
 }
 
 export function withCorrections(
@@ -159,6 +144,6 @@ export function fitTests(values: ArrayLike<number>, alpha: number, binCount?: nu
   if (isUnavailable(summary)) {
     return noFit(summary);
   }
-  const testsAt = prepareFitTests(orderStatistics(values, summary), summary);
+  const testsAt = prepareFitTests(orderStatistics(values), summary);
   return testsAt(binValues(values, summary, binCount), alpha);
 }

@@ -1,5 +1,4 @@
 import { chiSquareFunctions } from "../distributions/chi-square";
-import { criticalT } from "../distributions/student";
 import { isUnavailable, OUT_OF_RANGE, type Outcome } from "../unavailable";
 import { confidenceFault, criticalMultiple } from "./confidence";
 import { type Estimate, possibleEstimate } from "./estimate";
@@ -60,34 +59,12 @@ export function intervalAround(
   };
 }
 
-/** Two-sided Student on sound input, or null. On Hermes the general path's calls add a third. */
-function usualInterval({ n, mean, sd }: Estimate, confidence: number): MeanInterval | null {
-  if (!(n >= 2 && n % 1 === 0 && sd >= 0 && confidence > 0 && confidence < 1)) {
-    return null;
-  }
-  const df = n - 1;
-  const critical = criticalT(df, confidence, 1 - confidence);
-  const standardError = sd / Math.sqrt(n);
-  const margin = critical * standardError;
-  const lower = mean - margin;
-  const upper = mean + margin;
-  return lower > -Infinity && upper < Infinity
-    ? { lower, upper, margin, standardError, df, critical }
-    : null;
-}
-
 /** Student's interval, x̄ ± t(1 − α/2, n − 1)·s/√n, or x̄ ± z·σ/√n where σ is known. */
 export function meanInterval(
   estimate: Outcome<Estimate>,
   confidence: number,
   options?: MeanIntervalOptions,
 ): Outcome<MeanInterval> {
-  if (options === undefined && !isUnavailable(estimate)) {
-    const usual = usualInterval(estimate, confidence);
-    if (usual) {
-      return usual;
-    }
-  }
   const sigmaKnown = options?.sigmaKnown;
   const sample = possibleEstimate(estimate, sigmaKnown);
   if (isUnavailable(sample)) {
@@ -115,15 +92,18 @@ export function sdInterval(estimate: Outcome<Estimate>, confidence: number): Out
   return upper < Infinity ? { lower, upper } : OUT_OF_RANGE;
 }
 
-/** The same for σ². */
-export function varianceInterval(
-  estimate: Outcome<Estimate>,
-  confidence: number,
-): Outcome<Interval> {
-  const ofSd = sdInterval(estimate, confidence);
+/** The interval for σ² that an interval for σ gives. */
+export function squared(ofSd: Outcome<Interval>): Outcome<Interval> {
   if (isUnavailable(ofSd)) {
     return ofSd;
   }
   const upper = ofSd.upper ** 2;
   return upper < Infinity ? { lower: ofSd.lower ** 2, upper } : OUT_OF_RANGE;
+}
+
+export function varianceInterval(
+  estimate: Outcome<Estimate>,
+  confidence: number,
+): Outcome<Interval> {
+  return squared(sdInterval(estimate, confidence));
 }

@@ -59,20 +59,24 @@ export function proportionInterval(
   return { lower: side === "less" ? 0 : lower, upper: side === "greater" ? 1 : upper, critical };
 }
 
-/** The textbook p̂ ± z·SE. Its limits are clipped to [0, 1]; its margin is not. */
+/**
+ * The textbook p̂ ± z·SE, or the same for p̂a − p̂b. Its limits are clipped to what is possible; its
+ * margin is not.
+ */
 export function waldInterval(
-  proportion: Proportion,
+  counts: Proportion | readonly [Proportion, Proportion],
   confidence: number,
   { side = "twoSided" }: IntervalOptions = {},
 ): Outcome<MeanInterval> {
-  const { successes: x, n } = proportion;
-  const standardError = Math.sqrt((x * (n - x)) / n) / n;
-  const interval =
-    countFault(proportion) ??
-    intervalAround({ centre: x / n, standardError, df: Infinity }, confidence, side);
+  const [a, b] = "n" in counts ? [counts, { successes: 0, n: 1 }] : counts;
+  const errors = [a, b].map(({ successes: x, n }) => Math.sqrt((x * (n - x)) / n) / n);
+  const centre = a.successes / a.n - b.successes / b.n;
+  const estimate = { centre, standardError: Math.hypot(...errors), df: Infinity };
+  const interval = countFault(a) ?? countFault(b) ?? intervalAround(estimate, confidence, side);
+  const least = "n" in counts ? 0 : -1;
   return isUnavailable(interval)
     ? interval
-    : { ...interval, lower: Math.max(0, interval.lower), upper: Math.min(1, interval.upper) };
+    : { ...interval, lower: Math.max(least, interval.lower), upper: Math.min(1, interval.upper) };
 }
 
 /** The z test of p = p0, with no continuity correction, and the exact binomial p-value. */

@@ -3,7 +3,7 @@ import { draw, seededRandom } from "@/testing/random";
 
 import { findTies, orderStatistics, roundedFitTests, summarize } from "..";
 
-const tiesIn = (values) => findTies(orderStatistics(values, summarize(values)));
+const tiesIn = (values) => findTies(orderStatistics(values));
 
 /** The counts are those of 0, 1, 2, … steps. */
 function testsOf(counts, { step = 1, offset = 0 } = {}) {
@@ -19,7 +19,7 @@ test("ties are found with their step, and only where there are some", () => {
 
 test("a large continuous sample is told from a few of its values", () => {
   const values = draw(100_000, seededRandom(2).normal);
-  const { n, at } = orderStatistics(values, summarize(values));
+  const { n, at } = orderStatistics(values);
   const counting = jest.fn(at);
   expect(findTies({ n, at: counting })).toBeNull();
   expect(counting.mock.calls.length).toBeLessThan(500);

@@ -1,7 +1,8 @@
 // Royston (1992), "Approximating the Shapiro–Wilk W-test for non-normality", and AS R94 (1995).
 import { normalFunctions } from "../distributions/normal";
 import { standardQuantile } from "../distributions/normal-quantile";
-import { safeScale, summarize } from "../sample/summary";
+import { type OrderStatistics, orderStatistics } from "../sample/order-statistics";
+import { safeScale, summarize, type Summary } from "../sample/summary";
 import { isUnavailable, type Outcome, TOO_FEW, type Unavailable } from "../unavailable";
 import { requireP, requireSpread, type Test } from "./hypothesis-tests";
 
@@ -65,17 +66,19 @@ function approximateP(w: number, n: number): number {
 }
 
 /** The Shapiro–Wilk test of normality; the statistic is W. */
-export function shapiroWilk(values: ArrayLike<number>): Outcome<Test> {
-  const n = values.length;
+export function shapiroWilkOf(
+  { n, at }: OrderStatistics,
+  summary: Outcome<Summary>,
+): Outcome<Test> {
   if (n > SHAPIRO_WILK_MAX_SIZE) {
     return TOO_MANY_FOR_SHAPIRO_WILK;
   }
-  const sample = n < 3 ? TOO_FEW : requireSpread(summarize(values));
+  const sample = n < 3 ? TOO_FEW : requireSpread(summary);
   if (isUnavailable(sample)) {
     return sample;
   }
   const scale = safeScale(sample);
-  const sorted = new Float64Array(values).sort().map((x) => x * scale);
+  const sorted = new Float64Array(n).map((_, rank) => at(rank) * scale);
   // At the ends of the double range, the sample's own SD overflows or loses digits.
   const scaled = scale === 1 ? sample : summarize(sorted);
   if (isUnavailable(scaled)) {
@@ -85,4 +88,8 @@ export function shapiroWilk(values: ArrayLike<number>): Outcome<Test> {
   const slope = weights(n).reduce((sum, a, i) => sum + a * (sorted[n - 1 - i] - sorted[i]), 0);
   const statistic = Math.min(1, (slope / scaled.sd) ** 2 / (n - 1));
   return requireP({ statistic, p: n === 3 ? pOfThree(sorted) : approximateP(statistic, n) });
+}
+
+export function shapiroWilk(values: ArrayLike<number>): Outcome<Test> {
+  return shapiroWilkOf(orderStatistics(values), summarize(values));
 }

@@ -1,6 +1,7 @@
 import { isUnavailable, type Outcome } from "../unavailable";
 import { decimalFences } from "./decimal-fences";
-import { type Quartiles, quartiles } from "./quartiles";
+import { countLowest, type OrderStatistics } from "./order-statistics";
+import { checkedOrder, type Quartiles, quartilesOf } from "./quartiles";
 
 export interface BoxPlot extends Quartiles {
   /** The farthest values within 1.5 IQR of the box. With few values, one may lie inside the box. */
@@ -15,49 +16,29 @@ export interface BoxPlot extends Quartiles {
 const WHISKER_REACH = 1.5;
 const MAX_OUTLIERS = 200;
 
-function thinned(outliers: Float64Array): number[] {
-  const length = Math.min(outliers.length, MAX_OUTLIERS);
-  const step = length > 1 ? (outliers.length - 1) / (length - 1) : 0;
-  const sorted = outliers.sort();
-  return Array.from({ length }, (_, i) => sorted[Math.round(i * step)]);
-}
-
-/** The exact fences cost two more passes, so they wait until a value needs them. */
-function exactTest(values: ArrayLike<number>): (x: number) => boolean {
-  let fences: ReturnType<typeof decimalFences> | undefined;
-  return (x) => {
-    fences ??= decimalFences(values);
-    return x < fences.lower || x > fences.upper;
-  };
-}
-
-function withWhiskers(values: ArrayLike<number>, box: Quartiles): BoxPlot {
-  const q1 = +box.q1;
-  const q3 = +box.q3;
-  const reach = WHISKER_REACH * (q3 - q1);
-  // This close to a fence, rounding to binary may have put a value on the wrong side.
-  const doubt = 64 * Number.EPSILON * Math.max(-q1, q3);
-  const near = +Math.max(0, reach - doubt);
-  const far = +(reach + doubt);
-  const isBeyond = exactTest(values);
-  const beyond = new Float64Array(values.length);
-  let outlierCount = 0;
-  let low = Infinity;
-  let high = -Infinity;
-  for (let i = 0, n = +values.length; i < n; i++) {
-    const x = +values[i];
-    if ((q1 - x > near || x - q3 > near) && (q1 - x > far || x - q3 > far || isBeyond(x))) {
-      beyond[outlierCount++] = x;
-    } else {
-      low = x < low ? x : low;
-      high = x > high ? x : high;
-    }
-  }
-  return { ...box, low, high, outliers: thinned(beyond.subarray(0, outlierCount)), outlierCount };
-}
-
 /** Tukey's (1977) box plot, on the interpolated quartiles. A value on a fence, in decimal, is inside. */
+export function boxPlotOf(sorted: OrderStatistics): BoxPlot {
+  const { n, at } = sorted;
+  const box = quartilesOf(sorted);
+  const fences = decimalFences(sorted);
+  const reach = WHISKER_REACH * (box.q3 - box.q1);
+  // This close to a fence, rounding to binary may have put a value on the wrong side.
+  const doubt = 64 * Number.EPSILON * Math.max(-box.q1, box.q3);
+  const isOut = (distance: number, inDecimal: boolean): boolean =>
+    Math.abs(distance - reach) < doubt ? inDecimal : distance > reach;
+  const below = countLowest(sorted, (x) => isOut(box.q1 - x, x < fences.lower));
+  const inside = countLowest(sorted, (x) => !isOut(x - box.q3, x > fences.upper)) - below;
+  const outlierCount = n - inside;
+  const length = Math.min(outlierCount, MAX_OUTLIERS);
+  const step = length > 1 ? (outlierCount - 1) / (length - 1) : 0;
+  const outliers = Array.from({ length }, (_, i) => {
+    const place = Math.round(i * step);
+    return at(place < below ? place : place + inside);
+  });
+  return { ...box, low: at(below), high: at(below + inside - 1), outliers, outlierCount };
+}
+
 export function boxPlot(values: ArrayLike<number>): Outcome<BoxPlot> {
-  const box = quartiles(values);
-  return isUnavailable(box) ? box : withWhiskers(values, box);
+  const sorted = checkedOrder(values);
+  return isUnavailable(sorted) ? sorted : boxPlotOf(sorted);
 }

@@ -1,4 +1,4 @@
-import { valuesAtRanks } from "./ranks";
+import type { OrderStatistics } from "./order-statistics";
 
 /** The numbers as they are written, in units of one power of ten. */
 function asWholeNumbers(values: readonly number[]): { wholes: bigint[]; power: number } {
@@ -13,13 +13,10 @@ function asWholeNumbers(values: readonly number[]): { wholes: bigint[]; power: n
 }
 
 /** The points 1.5 IQR below and above the box, computed exactly in decimal and rounded once. */
-export function decimalFences(values: ArrayLike<number>): { lower: number; upper: number } {
+export function decimalFences({ n, at }: OrderStatistics): { lower: number; upper: number } {
   // Each quartile is the mean of four values, some of them the same one.
   const around = (quarters: number): number[] =>
-    valuesAtRanks(
-      values,
-      [0, 1, 2, 3].map((i) => (quarters * (values.length - 1) + i) >> 2),
-    );
+    [0, 1, 2, 3].map((i) => at((quarters * (n - 1) + i) >> 2));
   const { wholes, power } = asWholeNumbers([...around(1), ...around(3)]);
   const [first, third] = [0, 4].map((i) => wholes.slice(i, i + 4).reduce((a, b) => a + b));
   const fence = (near: bigint, far: bigint): number =>

@@ -1,5 +1,5 @@
-import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
-import type { Summary } from "./summary";
+import { isUnavailable, type Outcome, ZERO_VARIANCE } from "../unavailable";
+import { summarize, type Summary } from "./summary";
 
 export interface Histogram {
   readonly edges: number[];
@@ -67,24 +67,7 @@ export function binValues(
   return { edges, counts };
 }
 
-/** A third of the work of a summary. */
-function finiteRange(values: ArrayLike<number>): Outcome<Pick<Summary, "min" | "max">> {
-  let min = +values[0];
-  let max = min;
-  for (let i = 1, n = +values.length; i < n; i++) {
-    const x = +values[i];
-    if (x < min) {
-      min = x;
-    } else if (x > max) {
-      max = x;
-    } else if (!(x <= max)) {
-      return NOT_FINITE;
-    }
-  }
-  return min > -Infinity && max < Infinity ? { min, max } : NOT_FINITE;
-}
-
 export function histogram(values: ArrayLike<number>, binCount?: number): Outcome<Histogram> {
-  const range = values.length < 2 ? TOO_FEW : finiteRange(values);
-  return isUnavailable(range) ? range : binValues(values, range, binCount);
+  const summary = summarize(values);
+  return isUnavailable(summary) ? summary : binValues(values, summary, binCount);
 }

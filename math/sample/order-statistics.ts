@@ -1,42 +1,45 @@
-import type { Summary } from "./summary";
-
 export interface OrderStatistics {
   readonly n: number;
   /** The value at this place in sorted order, counted from 0. */
   readonly at: (rank: number) => number;
 }
 
-const VALUES_PER_BUCKET = 3;
-/** Below this, one sort costs less than the buckets. */
-const BUCKETS_FROM = 1000;
+const VALUES_PER_BUCKET = 8;
 
-/** A value x belongs in bucket ⌊(x − min)·scale⌋. */
-interface BucketGrid {
-  readonly min: number;
-  readonly scale: number;
-  readonly buckets: number;
+/** Equal buckets from low to high, and one more at each end for whatever lies beyond. */
+type Grid = Readonly<Record<"low" | "high" | "scale" | "last", number>>;
+
+/** It spans √n of the values and not the whole range, which one wild value would stretch. */
+function gridFor(values: ArrayLike<number>): Grid {
+  const stride = Math.ceil(Math.sqrt(values.length));
+  const probes = Array.from({ length: values.length / stride }, (_, i) => values[i * stride]);
+  const [low, high] = [Math.min(...probes), Math.max(...probes)];
+  const buckets = Math.ceil(values.length / VALUES_PER_BUCKET);
+  return { low, high, scale: buckets / (high - low), last: buckets + 2 };
 }
 
 /** Where each bucket starts, and the values grouped by bucket. */
 function groupByBucket(
   values: ArrayLike<number>,
-  grid: BucketGrid,
-): { starts: Int32Array; grouped: Float64Array } {
-  const n = values.length;
-  const min = +grid.min;
+  grid: Grid,
+): { starts: number[]; grouped: Float64Array } {
+  const n = +values.length;
+  const low = +grid.low;
+  const high = +grid.high;
   const scale = +grid.scale;
-  const buckets = +grid.buckets;
-  const starts = new Int32Array(buckets + 2);
+  const last = +grid.last;
+  const starts = new Array<number>(last + 2).fill(0);
   for (let i = 0; i < n; i++) {
-    starts[((values[i] - min) * scale) | 0]++;
+    const x = +values[i];
+    starts[x < low ? 0 : x > high ? last : (((x - low) * scale) | 0) + 1]++;
   }
-  for (let b = 1; b < buckets + 2; b++) {
+  for (let b = 1; b < last + 2; b++) {
     starts[b] += starts[b - 1];
   }
   const grouped = new Float64Array(n);
   for (let i = 0; i < n; i++) {
     const x = +values[i];
-    grouped[--starts[((x - min) * scale) | 0]] = x;
+    grouped[--starts[x < low ? 0 : x > high ? last : (((x - low) * scale) | 0) + 1]] = x;
   }
   return { starts, grouped };
 }
@@ -53,43 +56,42 @@ function sortRange(grouped: Float64Array, start: number, end: number): void {
 }
 
 /**
- * The sorted sample, made on demand. Values are grouped into equal-width buckets, and a bucket is
- * sorted only once a rank in it is asked for. The KS search asks for few.
+ * Finite values in sorted order, made on demand. They are grouped into buckets, and a bucket is
+ * sorted only once a rank in it is asked for. Quartiles and the KS search ask for few.
  */
-export function orderStatistics(
-  values: ArrayLike<number>,
-  { n, min, max }: Summary,
-): OrderStatistics {
-  const buckets = Math.ceil(n / VALUES_PER_BUCKET);
-  const scale = buckets / (max - min);
-  if (n < BUCKETS_FROM || !(scale > 0 && scale < Infinity)) {
-    const sorted = new Float64Array(values).sort();
-    return { n, at: (rank) => sorted[rank] };
-  }
-  const { starts, grouped } = groupByBucket(values, { min, scale, buckets });
-  const isSorted = new Uint8Array(buckets + 1);
+export function orderStatistics(values: ArrayLike<number>): OrderStatistics {
+  const grid = gridFor(values);
+  const { low, high, scale, last } = grid;
+  const { starts, grouped } = groupByBucket(values, grid);
+  const isSorted = new Uint8Array(last + 1);
   const at = (rank: number): number => {
-    const bucket = ((grouped[rank] - min) * scale) | 0;
+    const x = grouped[rank];
+    const bucket = x < low ? 0 : x > high ? last : (((x - low) * scale) | 0) + 1;
     if (isSorted[bucket] === 0) {
       sortRange(grouped, starts[bucket], starts[bucket + 1]);
+      isSorted[bucket] = 1;
     }
-    isSorted[bucket] = 1;
     return grouped[rank];
   };
-  return { n, at };
+  return { n: values.length, at };
 }
 
-/** The share of the values that are at most x. */
-export function empiricalCdf({ n, at }: OrderStatistics, x: number): number {
+/** How many values pass a test that only the lowest can pass. */
+export function countLowest({ n, at }: OrderStatistics, passes: (x: number) => boolean): number {
   let low = 0;
   let high = n;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (at(middle) <= x) {
+    if (passes(at(middle))) {
       low = middle + 1;
     } else {
       high = middle;
     }
   }
-  return low / n;
+  return low;
+}
+
+/** The share of the values that are at most x. */
+export function empiricalCdf(sorted: OrderStatistics, x: number): number {
+  return countLowest(sorted, (value) => value <= x) / sorted.n;
 }
