@@ -173,3 +173,7 @@ export function planRestore(catalog: Catalog, backup: Backup): RestorePlan {
 export function restoreBackup(library: Library, backup: Backup, pace: Pace): Promise<void> {
   return library.change(({ catalog }) => ({ ...planRestore(catalog, backup), onProgress: pace }));
 }
+
+export function changesNothing({ isBlank, bulk, next }: RestorePlan, catalog: Catalog): boolean {
+  return !isBlank && bulk.length === 0 && next.folders.length === catalog.folders.length;
+}

@@ -1,7 +1,9 @@
 import type { FileGateway } from "@/core/files/file-gateway";
 import type { Library } from "@/core/library/library";
+import { changeSettings } from "@/core/library/settings";
 import type { Pace } from "@/core/pacing";
 import { checksum } from "@/core/storage/checksum";
+import { succeeds } from "@/core/storage/transactional-store";
 import { COLLECTIONS, type ItemRecord } from "@/domain/records/folder-contents";
 
 import { BACKUP_KIND, BACKUP_VERSION, type BackupHeader } from "./backup-format";
@@ -85,4 +87,9 @@ export function writeBackup(
     await writer.end();
     return { uri, createdAt: header.createdAt, unread, itemCount: written };
   });
+}
+
+/** False, and no error, if it cannot: a store that is too full for the date most needs its backup. */
+export function noteBackupDate(library: Library, { createdAt }: WrittenBackup): Promise<boolean> {
+  return succeeds(changeSettings(library, { lastBackupAt: createdAt }));
 }

@@ -16,3 +16,8 @@ export function fitFileName(name: string): string {
   }
   return fitted;
 }
+
+/** A picked file's name without its ending, as the name of what is imported from it. */
+export function withoutEnding(fileName: string): string {
+  return fileName.replace(/(?!^)\.\w{1,4}$/, "");
+}

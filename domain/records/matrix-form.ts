@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { MAX_VARIABLES, MIN_VARIABLES } from "@/domain/limits";
 import { numberField, countField } from "@/domain/numbers/number-field";
-import { exactText } from "@/domain/numbers/token";
+import { exactText, parseField } from "@/domain/numbers/token";
 
 import { cellName, type Correlations, defaultVariable, mirrored } from "./matrix";
 import { type NameRule, nameRule } from "./names";
@@ -115,4 +115,18 @@ export function matrixFormRule(ownName: NameRule): z.ZodType<MatrixEntry, Matrix
     );
     return { name, n, varNames, values };
   });
+}
+
+/** Where the work on a draft stopped: its first unfinished cell, or else its last changed one. */
+export function cellToResume(
+  draft: MatrixFields | null | undefined,
+  saved: Correlations | undefined,
+  pairs: readonly Pair[],
+): Pair | undefined {
+  if (!draft) {
+    return undefined;
+  }
+  const valueOf = ([i, j]: Pair): number => parseField(draft.cells[i][j]);
+  const changed = pairs.filter((pair) => valueOf(pair) !== saved?.values[pair[0]]?.[pair[1]]);
+  return changed.find((pair) => !(Math.abs(valueOf(pair)) <= 1)) ?? changed.at(-1);
 }

@@ -1,4 +1,5 @@
 import type { PickedFile } from "@/core/files/file-gateway";
+import { withoutEnding } from "@/core/files/file-name";
 import { addMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
@@ -25,7 +26,7 @@ export function useMatrixImport(file: PickedFile): MatrixImport {
   const csvImport = useCsvImport(file.bytes, readMatrix);
   const { matrix = null, n = null } = csvImport.sheet ?? {};
   const store = async (correlations: Correlations): Promise<void> => {
-    const name = file.name.replace(/\.\w+$/, "").trim() || "Matrix";
+    const name = withoutEnding(file.name).trim() || "Matrix";
     const source = { origin: "imported", n } as const;
     const matrixId = await addMatrix(library, folder.id, { ...correlations, name, source });
     if (stack.isFocused()) {

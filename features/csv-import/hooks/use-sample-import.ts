@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { withoutEnding } from "@/core/files/file-name";
 import { importTable } from "@/core/library/tables";
 import { useStack } from "@/core/navigation";
 import { pacer } from "@/core/pacing";
@@ -100,7 +101,7 @@ export function useSampleImport({
     run: () =>
       runAction(async () => {
         await importTable(library, folder.id, {
-          name: fileName.replace(/(?!^)\.\w{1,4}$/, ""),
+          name: withoutEnding(fileName),
           fileName: onImported ? null : fileName,
           samples: chosen,
           groups: groups.filter(isKept),

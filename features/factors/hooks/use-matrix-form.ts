@@ -13,8 +13,8 @@ import { type KeptDraft, type RestoredDraft, useKeptDraft } from "@/core/drafts/
 import { addMatrix, editMatrix } from "@/core/library/matrices";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices } from "@/core/state/services";
-import { parseField } from "@/domain/numbers/token";
 import {
+  cellToResume,
   type MatrixEntry,
   type MatrixFields,
   matrixFields,
@@ -102,19 +102,6 @@ function useDraftedForm({ original, restored }: MatrixFormSource): DraftedForm {
   };
 }
 
-/** Where the work on a draft stopped: its first unfinished cell, or else its last changed one. */
-function cellToResume({ original, restored }: MatrixFormSource, pairs: Pair[]): Pair | undefined {
-  const cells = restored.content?.cells;
-  if (!cells) {
-    return undefined;
-  }
-  const valueOf = ([i, j]: Pair): number => parseField(cells[i][j]);
-  const changed = pairs.filter(
-    (pair) => valueOf(pair) !== original?.content.values[pair[0]]?.[pair[1]],
-  );
-  return changed.find((pair) => !(Math.abs(valueOf(pair)) <= 1)) ?? changed.at(-1);
-}
-
 export function useMatrixForm(source: MatrixFormSource): MatrixForm {
   const { original } = source;
   const { library } = useServices();
@@ -126,7 +113,9 @@ export function useMatrixForm(source: MatrixFormSource): MatrixForm {
   const cursor = usePairCursor(size.data ?? 0);
   const { runAction, busy, problem } = useAsyncAction();
   const resume = useEffectEvent(() =>
-    cursor.goTo(cellToResume(source, cursor.pages.flat()), { resumes: true }),
+    cursor.goTo(cellToResume(source.restored.content, original?.content, cursor.pages.flat()), {
+      resumes: true,
+    }),
   );
   useEffect(() => void resume(), []);
 

@@ -1,22 +1,16 @@
 import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 
-import { type Backup, readBackup } from "@/core/backup/read-backup";
-import { planRestore, restoreBackup, type RestorePlan } from "@/core/backup/restore-backup";
-import { writeBackup, type WrittenBackup } from "@/core/backup/write-backup";
+import { backupFacts, madeText } from "@/core/backup/backup-wording";
+import { readBackup } from "@/core/backup/read-backup";
+import { changesNothing, planRestore, restoreBackup } from "@/core/backup/restore-backup";
+import { noteBackupDate, writeBackup, type WrittenBackup } from "@/core/backup/write-backup";
 import type { FileGateway, OpenFile } from "@/core/files/file-gateway";
 import type { Library } from "@/core/library/library";
-import { changeSettings } from "@/core/library/settings";
 import { type Pace, pacer } from "@/core/pacing";
-import { succeeds } from "@/core/storage/transactional-store";
-import { counted, showCount, showTime } from "@/domain/numbers/display";
-import { quoted } from "@/domain/numbers/token";
-import { showItemCounts } from "@/domain/records/folder-contents";
 import { Refusal } from "@/domain/refusal";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 import type { Tone } from "@/shared/theme/colors";
-
-const MOST_NAMED = 5;
 
 export interface BackupSource {
   readonly files: FileGateway;
@@ -66,26 +60,17 @@ interface Flow extends BackupSource {
   readonly close: () => void;
 }
 
-function madeText({ unread, itemCount }: WrittenBackup, tone: Tone): Message {
-  const made = `The backup holds ${counted(itemCount, "item")}`;
-  if (unread.length === 0) {
-    return { tone, text: `${made}. Keep the file somewhere other than this device.` };
-  }
-  const names = unread.slice(0, MOST_NAMED).map(quoted).join(", ");
-  const more = unread.length > MOST_NAMED ? " and more" : "";
-  return { tone: "caution", text: `${made}. It lacks what could not be read of ${names}${more}.` };
+function made(written: WrittenBackup, tone: Tone): Message {
+  return { tone: written.unread.length > 0 ? "caution" : tone, text: madeText(written) };
 }
 
 async function backUp(flow: Flow, pace: Pace): Promise<void> {
   const { files, show, run } = flow;
   const library = await flow.openLibrary();
   const written = await writeBackup(library, files, pace);
-  const done = { step: "done", ...madeText(written, "good") } as const;
+  const done = { step: "done", ...made(written, "good") } as const;
   const record = async (onRecorded: () => void): Promise<void> => {
-    // A store that is too full to note the date is the one that most needs its backup.
-    const isNoted =
-      flow.lastBackupAt === undefined ||
-      (await succeeds(changeSettings(library, { lastBackupAt: written.createdAt })));
+    const isNoted = flow.lastBackupAt === undefined || (await noteBackupDate(library, written));
     return isNoted
       ? onRecorded()
       : show({ ...done, text: `${done.text} Storage is too full to note its date.` });
@@ -100,7 +85,7 @@ async function backUp(flow: Flow, pace: Pace): Promise<void> {
     await files.share(written.uri);
     show({
       step: "askIfKept",
-      made: madeText(written, "accent"),
+      made: made(written, "accent"),
       kept: () => run(() => record(flow.close)),
       ways: { "Try again": () => run(share), ...toFolder },
     });
@@ -114,31 +99,6 @@ async function backUp(flow: Flow, pace: Pace): Promise<void> {
   return files.canSave
     ? show({ step: "deliver", ways: { ...toFolder, Share: () => run(share) } })
     : share();
-}
-
-function backupFacts(
-  { createdAt, folders, contentsByFolder }: Backup,
-  { isBlank, counts: { added, present, mended }, renamed }: RestorePlan,
-): string[] {
-  const counts = showItemCounts(Object.values(contentsByFolder));
-  const unnamed = renamed.length - MOST_NAMED;
-  const merging = [
-    `${counted(added, "item")} will be added.`,
-    present > 0 && `${showCount(present)} already here will be skipped.`,
-    mended > 0 && `${showCount(mended)} damaged here will be mended.`,
-    "Nothing is overwritten.",
-  ];
-  return [
-    `Made ${showTime(createdAt)}`,
-    `${counted(folders.length, "folder")}, ${counts}`,
-    isBlank
-      ? "This device has no data yet, so it also gets the backup’s settings and active folder."
-      : merging.filter(Boolean).join(" "),
-    ...renamed
-      .slice(0, MOST_NAMED)
-      .map(({ from, to }) => `“${from}” differs from the one here, and is added as “${to}”.`),
-    ...(unnamed > 0 ? [`The same goes for ${counted(unnamed, "more table")}.`] : []),
-  ];
 }
 
 async function previewBackup(flow: Flow, pace: (label: string) => Pace): Promise<void> {
@@ -160,11 +120,7 @@ async function previewBackup(flow: Flow, pace: (label: string) => Pace): Promise
     });
   const catalog = library.catalog.getState();
   const plan = planRestore(catalog, backup);
-  if (
-    !plan.isBlank &&
-    plan.bulk.length === 0 &&
-    plan.next.folders.length === catalog.folders.length
-  ) {
+  if (changesNothing(plan, catalog)) {
     flow.show({ step: "done", tone: "accent", text: "Everything in this backup is already here." });
     return;
   }
