@@ -12,14 +12,11 @@ import {
   UNMATCHED_REMARK,
 } from "@/domain/tables/alignment";
 import type { SampleColumn } from "@/domain/tables/column";
-import { correlateSamples } from "@/domain/tables/correlate";
+import { correlateSamples, READING_SHARE } from "@/domain/tables/correlate";
 
 import { loadColumns } from "./columns";
 import { contentsOf, type Library } from "./library";
 import { addMatrix, type MatrixSource, readCorrelations, rebuildMatrix } from "./matrices";
-
-/** Reading the values is about this share of the work. */
-const READING_SHARE = 0.5;
 
 export interface CorrelationRequest {
   readonly sampleIds: readonly string[];

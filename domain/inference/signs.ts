@@ -8,7 +8,7 @@ import {
 
 import { binaryProportion, type Observed, type StudyData } from "./study";
 
-export interface Drift {
+interface Drift {
   readonly serial: number;
   readonly intervalAt: DriftIntervals;
 }
@@ -28,7 +28,11 @@ function findSigns(observed: Observed, mayBeBinary: boolean): Signs {
   const { values, summary } = observed;
   const binary = mayBeBinary ? binaryProportion(observed) : null;
   const { serial, ...shape } = intervalWarnings(values, summary);
-  const drift = serial === null ? null : { serial, intervalAt: driftIntervalsFor(values, summary) };
+  // Groups ask only whether there is drift, and are spared the passes of its interval.
+  let intervals: DriftIntervals | undefined;
+  const intervalAt: DriftIntervals = (confidence, options) =>
+    (intervals ??= driftIntervalsFor(values, summary))(confidence, options);
+  const drift = serial === null ? null : { serial, intervalAt };
   return { ...(binary ? NO_SIGNS : shape), binary, drift };
 }
 

@@ -16,6 +16,8 @@ import {
 import { type Alignment, alignmentRemarks, completeValues } from "./alignment";
 import type { SampleColumn } from "./column";
 
+/** Reading the values is about this share of the work, and correlating them goes on from there. */
+export const READING_SHARE = 0.5;
 const CORRECTED_NAMED = 5;
 /** Fewer measurements could have few different values by their number alone. */
 const LEAST_RATINGS = 2 * MOST_ANSWERS;
@@ -78,7 +80,7 @@ export function* correlateSamples(
   for (const [i, cells] of alignment.columns.entries()) {
     columns.push(pairwise ? cells : completeValues(alignment, i));
     areRatings &&= samples[i].record.n >= LEAST_RATINGS && hasFewAnswers(cells);
-    yield 0;
+    yield READING_SHARE;
   }
   function* correlated(method: CorrelationMethod): Generator<number, Correlation> {
     const result = yield* correlationSteps(columns, method);
@@ -87,7 +89,7 @@ export function* correlateSamples(
     }
     return result;
   }
-  const result = yield* correlated({ kind, pairwise });
+  const result = yield* asStage(correlated({ kind, pairwise }), READING_SHARE, 1);
   const plain =
     kind === "polychoric" && (yield* asStage(correlated({ kind: "pearson", pairwise }), 1, 1));
   return {

@@ -85,6 +85,22 @@ test.each(CORRELATION_KINDS)("%s: a pair is its shared rows, and turns with an i
   ),
 );
 
+test("pairwise Spearman is Pearson's r of the ranks within the shared rows", () =>
+  assertProperty(
+    fc.property(fc.nat(), fc.constantFrom(1, 20, 1e9), (seed, fineness) => {
+      const { normal, uniform } = seededRandom(seed);
+      const cell = () => (uniform() < 0.2 ? NaN : Math.round(fineness * normal()));
+      const pair = draw(2, () => draw(80, cell));
+      const ranks = pair
+        .map((column) => column.filter((_, row) => !Number.isNaN(pair[0][row] + pair[1][row])))
+        .map((kept) => kept.map((x) => kept.reduce((sum, y) => sum + Math.sign(x - y) / 2, 0)));
+      const { matrix, n } = correlate(pair, { kind: "spearman", pairwise: true });
+      expect(n).toBe(ranks[0].length);
+      expect(matrix[0][1]).toBeCloseTo(correlate(ranks).matrix[0][1], 13);
+    }),
+    100,
+  ));
+
 test.each(CORRELATION_KINDS)("%s names the columns at fault", (kind) => {
   const _ = NaN;
   const fault = (...columns) =>

@@ -6,9 +6,10 @@ import {
   type Unavailable,
   ZERO_VARIANCE,
 } from "../unavailable";
-import { fewLevels, type Levels, levelSteps, meanRanks } from "./levels";
+import { fewLevels, type Levels, levelSteps } from "./levels";
 import { type Blamed, pearsonOfPair, pearsonSteps } from "./pearson-matrix";
 import { MOST_ANSWERS, polychoricOfPair } from "./polychoric";
+import { ranksWithout, spearmanOfPair } from "./spearman";
 
 export const CORRELATION_KINDS = ["pearson", "spearman", "polychoric"] as const;
 
@@ -33,24 +34,27 @@ export const TOO_MANY_ANSWERS: Unavailable = {
 };
 
 type Columns = readonly ArrayLike<number>[];
+/** The rows that each column lacks. */
+type Blanks = readonly (readonly number[])[];
 type Work = Generator<number, Correlation | Blamed>;
 
-/** In two parts, so that no step is long. */
 interface PairEstimate<T> {
-  /** What column `i` brings to its pair with `j`. */
-  readonly side: (i: number, j: number) => T;
+  /** What column `i` brings to its pair with `j`, with which it shares `n` rows. */
+  readonly side: (i: number, j: number, n: number) => T;
   readonly estimate: (x: T, y: T) => { r: number; isCorrected?: boolean } | Blamed;
 }
 
 const LEAST_ROWS = 3;
 
-/** Whether every value is finite. A sum is quicker than a test of each. */
-function isPlain(column: ArrayLike<number>): boolean {
-  let sum = 0;
+/** The rows that are blank or infinite. */
+function gapsOf(column: ArrayLike<number>): number[] {
+  const rows: number[] = [];
   for (let i = 0, n = column.length; i < n; i++) {
-    sum += column[i] * 0;
+    if (column[i] * 0 !== 0) {
+      rows.push(i);
+    }
   }
-  return sum === 0;
+  return rows;
 }
 
 /** The values of `x` in the rows that `y` has too. */
@@ -67,10 +71,10 @@ function shared(x: ArrayLike<number>, y: ArrayLike<number>): Float64Array {
   return values.subarray(0, count);
 }
 
-function* completeRows(columns: Columns, gapped: Columns): Generator<number, Columns> {
+function* completeRows(columns: Columns, blanks: Blanks): Generator<number, Columns> {
   const marks = new Array<number>(columns[0].length).fill(0);
-  for (const column of gapped) {
-    marks.forEach((mark, row) => (marks[row] = mark + column[row] * 0));
+  for (const rows of blanks) {
+    rows.forEach((row) => (marks[row] = NaN));
     yield 0;
   }
   const kept: Float64Array[] = [];
@@ -81,33 +85,26 @@ function* completeRows(columns: Columns, gapped: Columns): Generator<number, Col
   return kept;
 }
 
-function* bothSides<T>(
-  side: PairEstimate<T>["side"],
-  [i, j]: readonly number[],
-  share: number,
-): Generator<number, [T, T]> {
-  yield share;
-  const x = side(i, j);
-  yield share;
-  const y = side(j, i);
-  yield share;
-  return [x, y];
+function sharedCount(column: ArrayLike<number>, own: Blanks[0], partners: Blanks[0]): number {
+  let count = column.length - own.length;
+  for (let i = 0, n = partners.length; i < n; i++) {
+    count -= column[partners[i]] * 0 === 0 ? 1 : 0;
+  }
+  return count;
 }
 
-function* eachPair<T>(
-  columns: Columns,
-  hasBlanks: boolean,
-  { side, estimate }: PairEstimate<T>,
-): Work {
+function* eachPair<T>(columns: Columns, blanks: Blanks, { side, estimate }: PairEstimate<T>): Work {
   const k = columns.length;
   const matrix = columns.map(() => new Array<number>(k).fill(1));
   const corrected: [number, number][] = [];
   let n = columns[0].length;
   for (let j = 1, done = 0; j < k; j++) {
     for (let i = 0; i < j; i++) {
-      n = hasBlanks ? Math.min(n, shared(columns[i], columns[j]).length) : n;
-      const [x, y] = yield* bothSides(side, [i, j], (2 * done++) / (k * (k - 1)));
-      const pair: ReturnType<typeof estimate> = n < LEAST_ROWS ? TOO_FEW : estimate(x, y);
+      const rows = sharedCount(columns[i], blanks[i], blanks[j]);
+      n = Math.min(n, rows);
+      yield (2 * done++) / (k * (k - 1));
+      const pair: ReturnType<typeof estimate> =
+        n < LEAST_ROWS ? TOO_FEW : estimate(side(i, j, rows), side(j, i, rows));
       if (isUnavailable(pair)) {
         return { ...pair, variables: pair.variables?.[0] === 1 ? [j, i] : [i, j] };
       }
@@ -120,9 +117,13 @@ function* eachPair<T>(
   return { matrix, n, corrected };
 }
 
-function* pearson(columns: Columns, hasBlanks: boolean): Work {
-  if (hasBlanks) {
-    return yield* eachPair(columns, true, {
+function hasAny(blanks: Blanks): boolean {
+  return blanks.some((rows) => rows.length > 0);
+}
+
+function* pearson(columns: Columns, blanks: Blanks): Work {
+  if (hasAny(blanks)) {
+    return yield* eachPair(columns, blanks, {
       side: (i, j) => shared(columns[i], columns[j]),
       estimate: pearsonOfPair,
     });
@@ -131,37 +132,41 @@ function* pearson(columns: Columns, hasBlanks: boolean): Work {
   return isUnavailable(result) ? result : { ...result, n: columns[0].length, corrected: [] };
 }
 
-function* spearman(columns: Columns, hasBlanks: boolean): Work {
+function* spearman(columns: Columns, blanks: Blanks): Work {
   const half = 0.5 / columns.length;
   const levels: Levels[] = [];
-  const ranks: Float64Array[] = [];
+  const ranks: number[][] = [];
+  const hasBlanks = hasAny(blanks);
   for (const [i, column] of columns.entries()) {
-    levels[i] = yield* asStage(levelSteps(column), i * half, (i + 1) * half);
+    levels[i] =
+      fewLevels(column, MOST_ANSWERS) ??
+      (yield* asStage(levelSteps(column, shared(column, column)), i * half, (i + 1) * half));
     yield (i + 1) * half;
-    ranks[i] = meanRanks(levels[i], levels[i]);
+    if (!hasBlanks) {
+      const { codes, ofCode } = ranksWithout(levels[i], [], column.length);
+      ranks[i] = codes.map((code) => ofCode[code]);
+    }
   }
-  const rankedAnew = {
-    side: (i: number, j: number) => meanRanks(levels[i], levels[j]),
-    estimate: pearsonOfPair,
-  };
-  return yield* asStage(
-    hasBlanks ? eachPair(columns, true, rankedAnew) : pearson(ranks, false),
-    0.5,
-    1,
-  );
+  const pairs = hasBlanks
+    ? eachPair(columns, blanks, {
+        side: (i, j, n) => ranksWithout(levels[i], blanks[j], n),
+        estimate: spearmanOfPair,
+      })
+    : pearson(ranks, []);
+  return yield* asStage(pairs, 0.5, 1);
 }
 
-function* polychoric(columns: Columns, hasBlanks: boolean): Work {
+function* polychoric(columns: Columns, blanks: Blanks): Work {
   const levels: Levels[] = [];
   for (const [i, column] of columns.entries()) {
     const found = fewLevels(column, MOST_ANSWERS);
-    if (!found || found.count === 1) {
+    if (!found || found.sizes.length === 1) {
       return { ...(found ? ZERO_VARIANCE : TOO_MANY_ANSWERS), variables: [i] };
     }
     levels.push(found);
     yield 0;
   }
-  return yield* eachPair(columns, hasBlanks, {
+  return yield* eachPair(columns, blanks, {
     side: (i) => levels[i],
     estimate: polychoricOfPair,
   });
@@ -184,21 +189,20 @@ function shapeProblem(columns: Columns, kind: CorrelationKind): Unavailable | nu
 }
 
 function* withBlanks(columns: Columns, { kind, pairwise }: Required<CorrelationOptions>): Work {
-  const gapped: ArrayLike<number>[] = [];
+  const blanks: number[][] = [];
   for (const [i, column] of columns.entries()) {
-    if (!isPlain(column)) {
-      if (!isPlain(shared(column, column))) {
-        return { ...NOT_FINITE, variables: [i] };
-      }
-      gapped.push(column);
+    blanks[i] = gapsOf(column);
+    if (!blanks[i].every((row) => Number.isNaN(column[row]))) {
+      return { ...NOT_FINITE, variables: [i] };
     }
     yield 0;
   }
-  if (pairwise || gapped.length === 0) {
-    return yield* ESTIMATORS[kind](columns, gapped.length > 0);
+  if (pairwise || !hasAny(blanks)) {
+    return yield* ESTIMATORS[kind](columns, blanks);
   }
-  const kept = yield* completeRows(columns, gapped);
-  return shapeProblem(kept, kind) ?? (yield* ESTIMATORS[kind](kept, false));
+  const kept = yield* completeRows(columns, blanks);
+  const none = kept.map(() => []);
+  return shapeProblem(kept, kind) ?? (yield* ESTIMATORS[kind](kept, none));
 }
 
 /** NaN is a blank. The steps are short, and each yields the share done. */
@@ -211,7 +215,7 @@ export function* correlationSteps(
     return problem;
   }
   // Pearson's sums meet any blank by themselves, so whole columns need no search for one.
-  const whole = kind === "pearson" ? yield* pearson(columns, false) : TOO_FEW;
+  const whole = kind === "pearson" ? yield* pearson(columns, []) : TOO_FEW;
   return isUnavailable(whole) ? yield* withBlanks(columns, { kind, pairwise }) : whole;
 }
 

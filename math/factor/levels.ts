@@ -1,8 +1,13 @@
+import { orderStatistics } from "../sample/order-statistics";
+
 /** Each row's place among a column's distinct values, in rising order, or −1 for a blank. */
 export interface Levels {
   readonly codes: number[];
-  readonly count: number;
+  /** How many rows each place has. */
+  readonly sizes: number[];
 }
+
+const ROWS_A_STEP = 10_000;
 
 /** Null if the column has more than `most` distinct values. */
 export function fewLevels(column: ArrayLike<number>, most: number): Levels | null {
@@ -22,80 +27,52 @@ export function fewLevels(column: ArrayLike<number>, most: number): Levels | nul
   }
   const seen = [...places.keys()];
   const rising = seen.map((value) => seen.filter((other) => other < value).length);
+  const sizes = seen.map(() => 0);
   for (let i = 0; i < n; i++) {
-    codes[i] = codes[i] < 0 ? -1 : rising[codes[i]];
-  }
-  return { codes, count: seen.length };
-}
-
-/** Merges each two neighbouring runs of rows, which are in the order of their values. */
-function mergeRuns(column: ArrayLike<number>, rows: Int32Array, width: number): Int32Array {
-  const n = rows.length;
-  const merged = new Int32Array(n);
-  for (let start = 0; start < n; start += 2 * width) {
-    const middle = start + width < n ? start + width : n;
-    const end = middle + width < n ? middle + width : n;
-    for (let i = start, left = start, right = middle; i < end; i++) {
-      const takesLeft =
-        right === end || (left < middle && column[rows[left]] <= column[rows[right]]);
-      merged[i] = takesLeft ? rows[left++] : rows[right++];
+    if (codes[i] >= 0) {
+      sizes[(codes[i] = rising[codes[i]])]++;
     }
   }
-  return merged;
+  return { codes, sizes };
 }
 
-function filledRows(column: ArrayLike<number>): Int32Array {
-  const rows = new Int32Array(column.length);
-  let count = 0;
-  for (let i = 0, n = column.length; i < n; i++) {
-    if (column[i] === column[i]) {
-      rows[count++] = i;
+function placeOf(value: number, distinct: readonly number[]): number {
+  let low = 0;
+  for (let high = distinct.length - 1; low < high;) {
+    const middle = (low + high) >> 1;
+    if (distinct[middle] < value) {
+      low = middle + 1;
+    } else {
+      high = middle;
     }
   }
-  return rows.subarray(0, count);
+  return low;
 }
 
-/** A merge sort, since the engine's own cannot pause. */
-export function* levelSteps(column: ArrayLike<number>): Generator<number, Levels> {
-  let rows = filledRows(column);
-  for (let width = 1; width < rows.length; width *= 2) {
-    yield Math.log(width) / Math.log(rows.length);
-    rows = mergeRuns(column, rows, width);
+/** For any number of distinct values. A Map of many would stall Hermes's garbage collector. */
+export function* levelSteps(
+  column: ArrayLike<number>,
+  filled: ArrayLike<number>,
+): Generator<number, Levels> {
+  const { n, at } = orderStatistics(filled);
+  const distinct: number[] = [];
+  const sizes: number[] = [];
+  for (let rank = 0, place = -1; rank < n; rank++) {
+    if (rank % ROWS_A_STEP === 0) {
+      yield rank / n / 2;
+    }
+    if (place < 0 || at(rank) > distinct[place]) {
+      distinct[++place] = at(rank);
+      sizes[place] = 0;
+    }
+    sizes[place]++;
   }
-  yield 1;
-  return levelsInOrder(column, rows);
-}
-
-function levelsInOrder(column: ArrayLike<number>, rows: Int32Array): Levels {
   const codes = new Array<number>(column.length).fill(-1);
-  let count = 0;
-  for (let i = 0, n = rows.length; i < n; i++) {
-    count += i === 0 || column[rows[i]] !== column[rows[i - 1]] ? 1 : 0;
-    codes[rows[i]] = count - 1;
-  }
-  return { codes, count };
-}
-
-/** The ranks of the rows that `partner` has too. Ties share their mean rank. */
-export function meanRanks({ codes, count }: Levels, { codes: partner }: Levels): Float64Array {
-  const n = codes.length;
-  const shared = new Float64Array(n);
-  let size = 0;
-  const rankOf = new Float64Array(count);
-  for (let i = 0; i < n; i++) {
-    const code = codes[i];
-    if (code >= 0 && partner[i] >= 0) {
-      shared[size++] = code;
-      rankOf[code]++;
+  for (let row = 0; row < codes.length; row++) {
+    if (row % ROWS_A_STEP === 0) {
+      yield (1 + row / codes.length) / 2;
     }
+    codes[row] = column[row] === column[row] ? placeOf(column[row], distinct) : -1;
   }
-  for (let code = 0, below = 0; code < count; code++) {
-    const ties = rankOf[code];
-    rankOf[code] = below + (ties + 1) / 2;
-    below += ties;
-  }
-  for (let i = 0; i < size; i++) {
-    shared[i] = rankOf[shared[i]];
-  }
-  return shared.subarray(0, size);
+  return { codes, sizes };
 }

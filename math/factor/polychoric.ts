@@ -17,8 +17,8 @@ const MOST_STEPS = 100;
 
 function crossTable(x: Levels, y: Levels): number[][] {
   const [down, across] = [x.codes, y.codes];
-  const width = y.count;
-  const cells = new Array<number>(x.count * width).fill(0);
+  const width = y.sizes.length;
+  const cells = new Array<number>(x.sizes.length * width).fill(0);
   for (let i = 0, n = down.length; i < n; i++) {
     const row = down[i];
     const column = across[i];
@@ -27,7 +27,7 @@ function crossTable(x: Levels, y: Levels): number[][] {
     }
   }
   const table: number[][] = [];
-  for (let row = 0; row < x.count; row++) {
+  for (let row = 0; row < x.sizes.length; row++) {
     table[row] = cells.slice(row * width, (row + 1) * width);
   }
   return table;

@@ -1,7 +1,7 @@
 import { upperTail } from "../distributions/distribution";
-import { type Extent, extentOf, safeScale } from "../sample/summary";
-import { isUnavailable, NOT_FINITE, type Outcome, TOO_FEW, ZERO_VARIANCE } from "../unavailable";
-import type { Test } from "./hypothesis-tests";
+import { safeScale, summarize, type Summary } from "../sample/summary";
+import { isUnavailable, type Outcome, TOO_FEW } from "../unavailable";
+import { requireSpread, type Test } from "./hypothesis-tests";
 import { type Interval, intervalAround, type IntervalOptions } from "./intervals";
 
 const LEAST_SIZE = 3;
@@ -17,40 +17,36 @@ interface OrderedValues {
   readonly serial: number;
 }
 
-function seriesSums(values: ArrayLike<number>, mean: number): Omit<OrderedValues, "scale"> {
-  const n = +values.length;
-  const centre = +mean;
+function squaredSteps(values: ArrayLike<number>): number {
   let previous = +values[0];
-  let deviations = 0;
-  let squares = 0;
-  let squaredSteps = 0;
-  for (let i = 0; i < n; i++) {
+  let sum = 0;
+  for (let i = 1, n = +values.length; i < n; i++) {
     const x = +values[i];
-    deviations += x - centre;
-    squares += (x - centre) * (x - centre);
-    squaredSteps += (x - previous) * (x - previous);
+    sum += (x - previous) * (x - previous);
     previous = x;
   }
-  const sumOfSquares = squares - (deviations * deviations) / n;
-  return { values, mean, sumOfSquares, serial: 1 - squaredSteps / (2 * sumOfSquares) };
+  return sum;
 }
 
-function seriesOf(values: ArrayLike<number>, extent: Extent): Outcome<OrderedValues> {
-  if (values.length < LEAST_SIZE) {
-    return TOO_FEW;
+function seriesOf(given: ArrayLike<number>, summary: Outcome<Summary>): Outcome<OrderedValues> {
+  const sample = given.length < LEAST_SIZE ? TOO_FEW : requireSpread(summary);
+  if (isUnavailable(sample)) {
+    return sample;
   }
-  const scale = safeScale(extent);
-  const scaled = scale === 1 ? values : Float64Array.from(values, (x) => x * scale);
-  const { mean } = scale === 1 ? extent : extentOf(scaled);
-  if (!Number.isFinite(mean)) {
-    return NOT_FINITE;
+  const scale = safeScale(sample);
+  const values = scale === 1 ? given : Float64Array.from(given, (x) => x * scale);
+  const scaled = scale === 1 ? sample : summarize(values);
+  if (isUnavailable(scaled)) {
+    return scaled;
   }
-  return extent.min === extent.max ? ZERO_VARIANCE : { ...seriesSums(scaled, mean), scale };
+  const sumOfSquares = (scaled.n - 1) * scaled.variance;
+  const serial = 1 - squaredSteps(values) / (2 * sumOfSquares);
+  return { values, scale, mean: scaled.mean, sumOfSquares, serial };
 }
 
-/** `driftTest`, a pass shorter where the mean and the range are known. */
-export function driftTestWith(values: ArrayLike<number>, extent: Extent): Outcome<Test> {
-  const series = seriesOf(values, extent);
+/** `driftTest`, where the summary is known. */
+export function driftTestWith(values: ArrayLike<number>, summary: Outcome<Summary>): Outcome<Test> {
+  const series = seriesOf(values, summary);
   if (isUnavailable(series)) {
     return series;
   }
@@ -61,7 +57,7 @@ export function driftTestWith(values: ArrayLike<number>, extent: Extent): Outcom
 
 /** Von Neumann's (1941) test that neighbours are alike. Its statistic is Young's (1941) serial correlation. */
 export function driftTest(values: ArrayLike<number>): Outcome<Test> {
-  return driftTestWith(values, extentOf(values));
+  return driftTestWith(values, summarize(values));
 }
 
 /** The deviations folded at the middle: all that even cosines see of them, and all that odd ones do. */
@@ -79,16 +75,43 @@ function folded({ values, mean }: OrderedValues): [even: number[], odd: number[]
   return [even, odd];
 }
 
-/** Σ xᵢ·cos(θ(i + ½)) from i = 0, by Reinsch's form of Clenshaw's recurrence, which is stable at small θ. */
-function cosineSum(terms: readonly number[], angle: number): number {
-  const curvature = 4 * Math.sin(angle / 2) * Math.sin(angle / 2);
-  let level = 0;
-  let step = 0;
+/**
+ * Σ xᵢ·cos(θ(i + ½)) from i = 0, by Reinsch's form of Clenshaw's recurrence, which is stable at
+ * small θ. Reading costs Hermes more than sums, so a pass serves three angles.
+ */
+function cosineSums(terms: readonly number[], angles: readonly number[]): number[] {
+  const curvatures = angles.map((angle) => 4 * Math.sin(angle / 2) ** 2);
+  const a = +curvatures[0];
+  const b = +curvatures[1];
+  const c = +curvatures[2];
+  let levelA = 0,
+    levelB = 0,
+    levelC = 0,
+    stepA = 0,
+    stepB = 0,
+    stepC = 0;
   for (let i = terms.length - 1; i >= 0; i--) {
-    step += terms[i] - curvature * level;
-    level += step;
+    const term = +terms[i];
+    levelA += stepA += term - a * levelA;
+    levelB += stepB += term - b * levelB;
+    levelC += stepC += term - c * levelC;
   }
-  return step * Math.cos(angle / 2);
+  return [stepA, stepB, stepC].map((step, i) => step * Math.cos(angles[i] / 2));
+}
+
+/** Λ₁² + … + Λq². */
+function cosineSquares(series: OrderedValues, count: number): number {
+  const n = series.values.length;
+  const halves = folded(series);
+  let squares = 0;
+  for (let first = 1; first <= count; first += first % 2 === 1 ? 1 : 5) {
+    const orders = [first, first + 2, first + 4];
+    const angles = orders.map((j) => (Math.PI * j) / n);
+    cosineSums(halves[first % 2], angles).forEach((sum, i) => {
+      squares += orders[i] <= count ? (2 / n) * sum ** 2 : 0;
+    });
+  }
+  return squares;
 }
 
 function cosineCount(n: number, serial: number): number {
@@ -100,19 +123,18 @@ function cosineCount(n: number, serial: number): number {
 export type DriftIntervals = (confidence: number, options?: IntervalOptions) => Outcome<Interval>;
 
 /** `driftInterval` at any level, after one set of passes over the values. */
-export function driftIntervalsFor(values: ArrayLike<number>, extent: Extent): DriftIntervals {
-  const series = seriesOf(values, extent);
+export function driftIntervalsFor(
+  values: ArrayLike<number>,
+  summary: Outcome<Summary>,
+): DriftIntervals {
+  const series = seriesOf(values, summary);
   if (isUnavailable(series)) {
     return () => series;
   }
   const n = values.length;
   const { mean, scale, sumOfSquares, serial } = series;
   const count = cosineCount(n, serial);
-  const halves = folded(series);
-  let squares = 0;
-  for (let j = 1; j <= count; j++) {
-    squares += (2 / n) * cosineSum(halves[j % 2], (Math.PI * j) / n) ** 2;
-  }
+  const squares = cosineSquares(series, count);
   return (confidence, options) => {
     const [student, cosine] = [
       [sumOfSquares, n - 1],
@@ -138,5 +160,5 @@ export function driftInterval(
   confidence: number,
   options?: IntervalOptions,
 ): Outcome<Interval> {
-  return driftIntervalsFor(values, extentOf(values))(confidence, options);
+  return driftIntervalsFor(values, summarize(values))(confidence, options);
 }

@@ -4,7 +4,7 @@ export interface OrderStatistics {
   readonly at: (rank: number) => number;
 }
 
-const VALUES_PER_BUCKET = 8;
+const VALUES_PER_BUCKET = 4;
 
 /** Equal buckets from low to high, and one more at each end for whatever lies beyond. */
 type Grid = Readonly<Record<"low" | "high" | "scale" | "last", number>>;
@@ -15,23 +15,27 @@ function gridFor(values: ArrayLike<number>): Grid {
   const probes = Array.from({ length: values.length / stride }, (_, i) => values[i * stride]);
   const [low, high] = [Math.min(...probes), Math.max(...probes)];
   const buckets = Math.ceil(values.length / VALUES_PER_BUCKET);
-  return { low, high, scale: buckets / (high - low), last: buckets + 2 };
+  const scale = buckets / (high - low);
+  // Where the probes are all equal or too far apart, only `low` divides the values.
+  return scale > 0 && scale < Infinity
+    ? { low, high, scale, last: buckets + 2 }
+    : { low, high: low, scale: 0, last: 2 };
 }
 
 /** Where each bucket starts, and the values grouped by bucket. */
 function groupByBucket(
   values: ArrayLike<number>,
   grid: Grid,
-): { starts: number[]; grouped: Float64Array } {
+): { starts: Int32Array; grouped: Float64Array } {
   const n = +values.length;
   const low = +grid.low;
   const high = +grid.high;
   const scale = +grid.scale;
   const last = +grid.last;
-  const starts = new Array<number>(last + 2).fill(0);
+  const starts = new Int32Array(last + 2);
   for (let i = 0; i < n; i++) {
     const x = +values[i];
-    starts[x < low ? 0 : x > high ? last : (((x - low) * scale) | 0) + 1]++;
+    starts[x < low ? 0 : x > high ? last : ((x - low) * scale + 1) | 0]++;
   }
   for (let b = 1; b < last + 2; b++) {
     starts[b] += starts[b - 1];
@@ -39,7 +43,7 @@ function groupByBucket(
   const grouped = new Float64Array(n);
   for (let i = 0; i < n; i++) {
     const x = +values[i];
-    grouped[--starts[x < low ? 0 : x > high ? last : (((x - low) * scale) | 0) + 1]] = x;
+    grouped[--starts[x < low ? 0 : x > high ? last : ((x - low) * scale + 1) | 0]] = x;
   }
   return { starts, grouped };
 }
@@ -66,7 +70,7 @@ export function orderStatistics(values: ArrayLike<number>): OrderStatistics {
   const isSorted = new Uint8Array(last + 1);
   const at = (rank: number): number => {
     const x = grouped[rank];
-    const bucket = x < low ? 0 : x > high ? last : (((x - low) * scale) | 0) + 1;
+    const bucket = x < low ? 0 : x > high ? last : ((x - low) * scale + 1) | 0;
     if (isSorted[bucket] === 0) {
       sortRange(grouped, starts[bucket], starts[bucket + 1]);
       isSorted[bucket] = 1;
