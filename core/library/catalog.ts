@@ -17,7 +17,7 @@ import { sourcesById } from "@/domain/records/sources";
 
 /** Damaged data that is kept, though the app cannot open it. */
 export const setAsideSchema = z.object({ label: z.string(), keys: z.array(z.string()) });
-export type SetAside = z.infer<typeof setAsideSchema>;
+type SetAside = z.infer<typeof setAsideSchema>;
 
 /** Every index in the store, held in memory. It has no sample values. */
 export interface Catalog {

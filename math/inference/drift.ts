@@ -64,8 +64,8 @@ export function driftTest(values: ArrayLike<number>): Outcome<Test> {
 function folded({ values, mean }: OrderedValues): [even: number[], odd: number[]] {
   const last = values.length - 1;
   const centre = +mean;
-  const even = new Array<number>(Math.ceil(values.length / 2)).fill(0);
-  const odd = even.slice();
+  const even = new Array<number>(Math.ceil(values.length / 2));
+  const odd = new Array<number>(even.length);
   for (let i = 0; i <= last - i; i++) {
     const early = values[i] - centre;
     const late = i < last - i ? values[last - i] - centre : 0;

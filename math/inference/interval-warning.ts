@@ -19,7 +19,7 @@ export interface IntervalWarnings {
   readonly isSkewed: boolean;
 }
 
-function isSorted(values: readonly number[]): boolean {
+function isSorted(values: ArrayLike<number>): boolean {
   const direction = values[0] < values[values.length - 1] ? 1 : -1;
   let i = 1;
   while (i < values.length && direction * (values[i] - values[i - 1]) >= 0) {
@@ -29,7 +29,7 @@ function isSorted(values: readonly number[]): boolean {
 }
 
 /** Sorted values have lost the order in which they came, and so say nothing of drift. */
-function evidentSerial(values: readonly number[], summary: Summary): number | null {
+function evidentSerial(values: ArrayLike<number>, summary: Summary): number | null {
   if (values.length < DRIFT_LEAST_SIZE || isSorted(values)) {
     return null;
   }
@@ -37,18 +37,6 @@ function evidentSerial(values: readonly number[], summary: Summary): number | nu
   return !isUnavailable(test) && test.p < DRIFT_LEVEL && test.statistic > LEAST_SERIAL
     ? test.statistic
     : null;
-}
-
-function without(values: readonly number[], { indexes }: Outliers): number[] {
-  const rest = new Array<number>(values.length - indexes.length);
-  for (let i = 0, passed = 0, next = indexes[0], n = +values.length; i < n; i++) {
-    if (i === next) {
-      next = indexes[++passed];
-    } else {
-      rest[i - passed] = values[i];
-    }
-  }
-  return rest;
 }
 
 function isTooSkewed({ n, skewness }: Summary): boolean {
@@ -64,7 +52,7 @@ export function intervalWarnings(values: readonly number[], summary: Summary): I
   const outliers = findOutliers(values, summary);
   const serial = evidentSerial(values, summary);
   const isTheirDoing =
-    serial !== null && outliers && evidentSerial(without(values, outliers), outliers.rest) === null;
+    serial !== null && outliers && evidentSerial(outliers.others, outliers.rest) === null;
   return {
     outliers,
     serial: isTheirDoing ? null : serial,

@@ -15,6 +15,8 @@ export interface Outliers {
   /** In order. */
   readonly indexes: readonly number[];
   readonly rest: Summary;
+  /** The other values, in their order. */
+  readonly others: Float64Array;
 }
 
 /** The farthest value's share of the sum of squares. */
@@ -27,25 +29,17 @@ function grubbsShare(n: number, level: number): number {
   return (((n - 1) / n) * t * t) / (n - 2 + t * t);
 }
 
-/** Where these values first stand, each index taken once. */
-function indexesOf(values: readonly number[], chosen: readonly number[]): number[] {
-  const latest = new Map<number, number>();
-  return chosen
-    .map((value) => {
-      const index = values.indexOf(value, (latest.get(value) ?? -1) + 1);
-      latest.set(value, index);
-      return index;
-    })
-    .sort((a, b) => a - b);
-}
-
-/** Takes the farthest value out. The last takes its place, which spares a copy. */
-function takeFarthest(pool: number[], summary: Summary): number {
-  const place = farthestValue(pool, summary);
-  const value = pool[place];
-  pool[place] = pool[pool.length - 1];
-  pool.pop();
-  return value;
+/** Sets the farthest of the others aside too. */
+function withFarthest({ indexes, others, rest }: Outliers): Outliers | null {
+  const place = farthestValue(others, rest);
+  const index = indexes.reduce((moved, taken) => (taken <= moved ? moved + 1 : moved), place);
+  const left = new Float64Array(others.length - 1);
+  left.set(others.subarray(0, place));
+  left.set(others.subarray(place + 1), place);
+  const summary = summarize(left);
+  return isUnavailable(summary)
+    ? null
+    : { indexes: [...indexes, index].sort((a, b) => a - b), others: left, rest: summary };
 }
 
 /**
@@ -53,25 +47,20 @@ function takeFarthest(pool: number[], summary: Summary): number {
  * stands out then makes outliers of those before it.
  */
 export function findOutliers(values: readonly number[], summary: Summary): Outliers | null {
-  const taken: number[] = [];
-  let found: { far: number[]; rest: Summary } | undefined;
-  let pool: number[] | undefined;
-  let rest = summary;
+  let found: Outliers | null = null;
+  let taken: Outliers | null = null;
   for (const [step, level] of LEVELS.entries()) {
+    const rest: Summary = taken?.rest ?? summary;
     const [n, share] = [rest.n, farthestShare(rest)];
     if (n - 1 < Math.max(LEAST_REST, step + 2) || !(share > LEAST_HIDING_SHARE)) {
       break;
     }
-    pool ??= values.slice();
-    taken.push(takeFarthest(pool, rest));
-    const without = summarize(pool);
+    taken = withFarthest(taken ?? { indexes: [], others: new Float64Array(values), rest });
     // Beside equal values anything stands out, as the two 4s among a rating's 5s would.
-    if (isUnavailable(without) || (step > 0 && without.sd === 0)) {
+    if (!taken || (step > 0 && taken.rest.sd === 0)) {
       break;
     }
-    rest = without;
-    found =
-      share > Math.max(grubbsShare(n, level), LEAST_SHARE) ? { far: [...taken], rest } : found;
+    found = share > Math.max(grubbsShare(n, level), LEAST_SHARE) ? taken : found;
   }
-  return found ? { indexes: indexesOf(values, found.far), rest: found.rest } : null;
+  return found;
 }

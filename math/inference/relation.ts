@@ -17,7 +17,7 @@ type Pair = readonly [x: ArrayLike<number>, y: ArrayLike<number>];
 const EXACT_SHARE = 1e-26;
 
 /** The mean is `min + rise`, kept in two parts so that data far from zero lose no digits. */
-export interface Variable {
+interface Variable {
   readonly min: number;
   readonly max: number;
   readonly rise: number;

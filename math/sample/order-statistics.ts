@@ -4,7 +4,7 @@ export interface OrderStatistics {
   readonly at: (rank: number) => number;
 }
 
-const VALUES_PER_BUCKET = 4;
+const VALUES_PER_BUCKET = 6;
 
 /** Equal buckets from low to high, and one more at each end for whatever lies beyond. */
 type Grid = Readonly<Record<"low" | "high" | "scale" | "last", number>>;
@@ -37,8 +37,8 @@ function groupByBucket(
     const x = +values[i];
     starts[x < low ? 0 : x > high ? last : ((x - low) * scale + 1) | 0]++;
   }
-  for (let b = 1; b < last + 2; b++) {
-    starts[b] += starts[b - 1];
+  for (let b = 0, below = 0; b < last + 2; b++) {
+    starts[b] = below += +starts[b];
   }
   const grouped = new Float64Array(n);
   for (let i = 0; i < n; i++) {
