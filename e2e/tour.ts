@@ -3,6 +3,7 @@ import { draw, seededRandom } from "@/testing/random";
 import { expect, type User } from "./user";
 
 const LONG_NAME = "Tensile strength of the annealed specimens from the second furnace run, in MPa";
+const SITES = ["North", "South", "Head office"];
 
 /** Visits every screen and state, calling `look` with a name at each. */
 export async function tour(user: User, look: (name: string) => Promise<void>) {
@@ -34,7 +35,12 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await user.tap("Test the mean");
   await user.field("Hypothesized μ0").fill("792.458");
   await look("hypothesis");
+  await user.saveResult();
   await user.tap("Close");
+  await user.card("Saved results").getByRole("button").first().click();
+  await expect(user.text(/^Saved /)).toBeVisible();
+  await look("saved test");
+  await user.tap("Back");
   await user.tab("Histogram");
   await user.tap("Open histogram and fit", "Save histogram");
   await look("fit");
@@ -68,12 +74,21 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   const items = draw(30, (i) => (i === 1 ? `"${LONG_NAME}"` : `Item ${i + 1}`));
   const answers = draw(200, (row) => {
     const traits = draw(4, normal);
-    return `north,${items.map((_, i) => (row === 7 && i === 0 ? "NA" : (traits[i % 4] + normal()).toFixed(2)))}`;
+    return `${SITES[row % SITES.length]},${items.map((_, i) => (row === 7 && i === 0 ? "NA" : (traits[i % 4] + normal()).toFixed(2)))}`;
   });
   await user.openCsv("survey.csv", ["Staff survey", `Site,${items}`, ...answers].join("\n"));
   await expect(user.button("Import 30 samples")).toBeVisible();
   await look("import");
   await user.tap("Import 30 samples");
+  await user.page.getByRole("button", { name: /^Open table/ }).click();
+  await expect(user.button("Item 1, row 8: blank")).toBeVisible();
+  await look("table");
+  await user.tap("Item 1, row 8: blank");
+  await look("cell");
+  await user.tap("Close", "Column Item 1", "By group");
+  await expect(user.card("Groups")).toBeVisible();
+  await look("by group");
+  await user.tap("Back", "Back", "Back");
   await user.tab("Factors");
   await look("no matrices");
   await user.tap("From samples", "Select all");
@@ -92,7 +107,7 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await user.tap("Name the factors");
   await look("factor names");
   await user.tap("Done");
-  for (const section of ["Diagram", "Count", "Suitability", "Fit"]) {
+  for (const section of ["Diagram", "Count", "Suitability", "Fit", "Matrix"]) {
     await user.tab(section);
     await look(`factor ${section.toLowerCase()}`);
   }
@@ -119,6 +134,10 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await user.field("Value x").fill("2");
   await user.tap("Compute");
   await look("distributions");
+  await user.tab("Discrete");
+  await user.fill({ "Trials n": "10", "Success probability": "25%", "Count x": "3" });
+  await user.tap("Compute");
+  await look("discrete");
   await user.tab("Folders");
   await look("folders");
   await user.tap("Saved results");
@@ -131,8 +150,18 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await user.tab("Samples");
   await user.tap("Select");
   await user.row("Item 1", "checkbox").click();
-  await user.row("Item 3", "checkbox").click();
+  await user.row("Item 5", "checkbox").click();
   await user.tap("Compare");
+  await look("designs");
   await user.choose("Independent");
   await look("comparison");
+  await user.choose("Related");
+  await user.tap("Use the 199 complete rows");
+  await expect(user.card("Line")).toBeVisible();
+  await look("related");
+  await user.tap("Back");
+  await user.row("Item 9", "checkbox").click();
+  await user.tap("Make a scale");
+  await expect(user.text("Cronbach’s α")).toBeVisible();
+  await look("scale");
 }
