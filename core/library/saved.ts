@@ -5,6 +5,7 @@ import type { FolderContents } from "@/domain/records/folder-contents";
 import type { HistogramRecord, ResultRecord, SampleRecord } from "@/domain/records/index-records";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
 import { fingerprintOfSources, type Source, sourceIdsOf } from "@/domain/records/sources";
+import { listedHistogramFacts, listedResultFacts } from "@/domain/reports/listed-facts";
 import type { Report } from "@/domain/reports/report";
 import { sameValues } from "@/domain/same-values";
 
@@ -71,11 +72,13 @@ export function saveResult(
 ): Promise<void> {
   return library.changeContents(folderId, (contents, { catalog }) => {
     const bulk = recordBulk(report);
+    const { decimals } = catalog.settings;
     const record = {
-      ...resultRecord(newItem(folderId, bulk.ref), report, catalog.settings.decimals),
+      ...resultRecord(newItem(folderId, bulk.ref), report, decimals),
       sources: sources.map(({ id, name }) => ({ id, name })),
       sourceFingerprint: fingerprintOfSources(sources),
       digest: digestOf(report),
+      facts: listedResultFacts(report, decimals),
     };
     const [results, added] = addedOnce(contents.results, record, bulk);
     return { contents: { ...contents, results }, bulk: added };
@@ -87,7 +90,7 @@ export function saveHistogram(
   sample: SampleRecord,
   histogram: SavedHistogram,
 ): Promise<void> {
-  return library.changeContents(sample.folderId, (contents) => {
+  return library.changeContents(sample.folderId, (contents, { catalog }) => {
     const bulk = recordBulk(histogram);
     const record = {
       ...newItem(sample.folderId, bulk.ref),
@@ -97,6 +100,7 @@ export function saveHistogram(
       sourceFingerprint: fingerprintOfSources([sample]),
       binCount: histogram.counts.length,
       digest: digestOf(histogram),
+      facts: listedHistogramFacts(histogram, catalog.settings.decimals),
     };
     const [histograms, added] = addedOnce(contents.histograms, record, bulk);
     return { contents: { ...contents, histograms }, bulk: added };

@@ -19,6 +19,8 @@ const content = {
 const sourceFingerprint = z.string().nullable();
 /** Of a saved item's content, so that it is not saved twice. Items of release 1.1.0 and before have none. */
 const digest = z.string().optional();
+/** A saved item's n and choices, in words, to tell it from its like. Those items have none either. */
+const facts = z.array(z.string()).optional();
 
 export const folderSchema = z.object({
   id,
@@ -102,6 +104,7 @@ export const resultSchema = z.object({
   /** Its settings and main figure, for its row in a list. */
   line: z.string(),
   digest,
+  facts,
 });
 
 export const histogramSchema = z.object({
@@ -113,6 +116,7 @@ export const histogramSchema = z.object({
   sourceFingerprint,
   binCount: z.int(),
   digest,
+  facts,
 });
 
 export type BulkRef = z.infer<typeof bulkRefSchema>;

@@ -17,7 +17,31 @@ export interface SavedRow {
 
 type SavedRecord = ResultRecord | HistogramRecord;
 
-function savedRow(all: ContentsByFolder, stored: SavedRecord): SavedRow {
+function titleOf(record: SavedRecord): string {
+  return "sources" in record ? record.title : `Histogram of ${counted(record.binCount, "bin")}`;
+}
+
+function lineOf(record: SavedRecord): string {
+  return "sources" in record ? record.line : "";
+}
+
+/** Gives a record's facts that are not shared by all the records that would read as it does. */
+function tellingFacts(records: readonly SavedRecord[]): (record: SavedRecord) => string[] {
+  const counts = new Map<string, number>();
+  const keyOf = (record: SavedRecord, fact: string = ""): string =>
+    [titleOf(record), lineOf(record), sourceIdsOf(record), fact].join("\n");
+  for (const record of records) {
+    for (const fact of record.facts ? new Set(["", ...record.facts]) : []) {
+      const key = keyOf(record, fact);
+      counts.set(key, (counts.get(key) ?? 0) + 1);
+    }
+  }
+  return (record) =>
+    record.facts?.filter((fact) => counts.get(keyOf(record, fact)) !== counts.get(keyOf(record))) ??
+    [];
+}
+
+function savedRow(all: ContentsByFolder, stored: SavedRecord, facts: readonly string[]): SavedRow {
   const record = withCurrentNames(all, stored);
   const isResult = "sources" in record;
   const names = isResult ? record.sources.map(({ name }) => name) : [record.sourceName];
@@ -25,21 +49,22 @@ function savedRow(all: ContentsByFolder, stored: SavedRecord): SavedRow {
     id: record.id,
     folderId: record.folderId,
     collection: isResult ? "results" : "histograms",
-    title: isResult ? record.title : `Histogram of ${counted(record.binCount, "bin")}`,
-    figures: (isResult && record.line) || undefined,
+    title: titleOf(record),
+    figures: [lineOf(record), ...facts].filter(Boolean).join(" · ") || undefined,
     detail: [listName(names, false), showTime(record.createdAt)].filter(Boolean).join(" · "),
     stale: isStale(all, record),
   };
 }
 
 function rowsWhere(all: ContentsByFolder, isListed: (record: SavedRecord) => boolean): SavedRow[] {
-  return Object.values(all)
+  const records = Object.values(all)
     .flatMap((contents): SavedRecord[] =>
       contents ? [...contents.results, ...contents.histograms] : [],
     )
     .filter(isListed)
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-    .map((record) => savedRow(all, record));
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  const factsOf = tellingFacts(records);
+  return records.map((record) => savedRow(all, record, factsOf(record)));
 }
 
 /** The saved results and histograms of a folder, or of a source in any folder, newest first. */

@@ -1,10 +1,10 @@
 import { type ReactElement, useDeferredValue } from "react";
 
-import { useIsStale } from "@/core/state/services";
+import { useDecimals, useIsStale } from "@/core/state/services";
 import { useReportExport } from "@/core/state/use-export-actions";
 import { showTime } from "@/domain/numbers/display";
 import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
-import { notesAreWarnings, type Report } from "@/domain/reports/report";
+import { notesAreWarnings, type Report, showLine } from "@/domain/reports/report";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { ChartView } from "@/shared/charts/chart-view";
 import { ActionBar } from "@/shared/components/action-bar";
@@ -27,7 +27,10 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
   const { shown, charts, actions } = useReportExport(report, stale);
   // Of a long report, the tables that are screens away are drawn a moment later.
   const tables = useDeferredValue(true, false) ? shown.tables : shown.tables.slice(0, 2);
-  const isWarning = notesAreWarnings(report.kind);
+  const decimals = useDecimals();
+  const { conclusion, headline, caution, notes } = report;
+  const [warnings, remarks] = notesAreWarnings(report.kind) ? [notes, []] : [[], notes];
+  const answer = showLine(conclusion ?? headline, decimals);
   return (
     <Page
       title={report.title}
@@ -37,23 +40,31 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
     >
       {stale && <Banner tone="caution" text={STALE_NOTE} />}
       {stale && "sources" in record && <RecomputeButton record={record} />}
-      <Card compact>
-        <ThemedText variant="small" color="secondary">
-          {shown.subtitle}
-        </ThemedText>
-        {shown.notes.map((note) =>
-          isWarning ? (
-            <Banner key={note} tone="caution" text={note} />
-          ) : (
-            <ThemedText key={note}>{note}</ThemedText>
-          ),
+      <Card lead>
+        {answer !== "" && (
+          <ThemedText selectable variant="strong">
+            {answer}
+          </ThemedText>
         )}
+        <Banner tone="caution" text={caution && showLine(caution, decimals)} />
+        {warnings.map((warning) => (
+          <Banner key={warning} tone="caution" text={warning} />
+        ))}
+        {charts.length > 0 && <ChartView {...charts[0]} />}
+      </Card>
+      <Card compact>
         {tables.map((table, i) => (
           <DataGrid key={i} {...table} compact />
         ))}
-        {charts.map((chart, i) => (
+        {charts.slice(1).map((chart, i) => (
           <ChartView key={i} {...chart} />
         ))}
+        {remarks.map((remark) => (
+          <ThemedText key={remark}>{remark}</ThemedText>
+        ))}
+        <ThemedText variant="small" color="secondary">
+          {shown.subtitle}
+        </ThemedText>
       </Card>
     </Page>
   );
