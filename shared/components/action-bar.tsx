@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
+import { useHandler } from "@/shared/hooks/use-handler";
 import { useTouchFeedback } from "@/shared/theme/motion";
 import { CONTROL_HEIGHT, layout } from "@/shared/theme/sizes";
 
@@ -21,6 +22,31 @@ const ICONS: Partial<Record<string, IconName>> = {
   Print: "printer-outline",
 };
 
+interface ActionProps {
+  readonly label: string;
+  readonly busy: boolean;
+  readonly onPress: () => void;
+}
+
+function Action({ label, busy, onPress }: ActionProps): ReactElement {
+  const touchFeedback = useTouchFeedback();
+  const press = useHandler(onPress);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      onPress={press}
+      style={({ pressed }) => [layout.centred, styles.action, touchFeedback(pressed || busy)]}
+    >
+      <Icon name={ICONS[label] ?? "content-save-outline"} color="accentText" />
+      <ThemedText variant="tag" color="accentText">
+        {label}
+      </ThemedText>
+    </Pressable>
+  );
+}
+
 export interface ActionBarProps {
   /** By their labels. */
   readonly actions: Readonly<Record<string, Job>>;
@@ -35,7 +61,6 @@ export function ActionBar({
   saveLabel = "Save result",
   isSaved,
 }: ActionBarProps): ReactElement {
-  const touchFeedback = useTouchFeedback();
   const { runAction, busy, problem } = useAsyncAction();
   const [choices, setChoices] = useState<Readonly<Record<string, Job>> | null>(null);
   const start = (job: Job) => () =>
@@ -51,19 +76,7 @@ export function ActionBar({
     <>
       <View style={styles.bar}>
         {Object.entries(jobs).map(([label, job], i) => (
-          <Pressable
-            key={i}
-            role="button"
-            aria-label={label}
-            aria-busy={busy}
-            onPress={start(job)}
-            style={({ pressed }) => [layout.centred, styles.action, touchFeedback(pressed || busy)]}
-          >
-            <Icon name={ICONS[label] ?? "content-save-outline"} color="accentText" />
-            <ThemedText variant="tag" color="accentText">
-              {label}
-            </ThemedText>
-          </Pressable>
+          <Action key={i} label={label} busy={busy} onPress={start(job)} />
         ))}
       </View>
       {choices && (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { memo, type PropsWithChildren, type ReactElement, useDeferredValue, useState } from "react";
 import { Animated, Platform, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { useMeasuredWidth } from "@/shared/hooks/use-measured-width";
@@ -84,6 +84,33 @@ const rowContent = ({ cells, kinds, columns, widths }: RowProps): string =>
 // A change of setting rebuilds a whole report, though most of its rows stay as they were.
 const StableRow = memo(Row, (a, b) => rowContent(a) === rowContent(b) && a.scroll === b.scroll);
 
+interface SidewaysProps extends PropsWithChildren {
+  readonly scroll: Animated.Value;
+}
+
+function Sideways({ scroll, children }: SidewaysProps): ReactElement {
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scroll } } }], {
+    useNativeDriver: Platform.OS !== "web",
+  });
+  return (
+    <>
+      <ThemedText variant="tag" color="accentText" style={{ textAlign: "right" }}>
+        Scroll for more columns →
+      </ThemedText>
+      <Animated.ScrollView
+        horizontal
+        tabIndex={0}
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+        contentContainerStyle={styles.grow}
+      >
+        {children}
+      </Animated.ScrollView>
+    </>
+  );
+}
+
 interface DataGridProps extends GridContent {
   /** It is in a compact card. */
   readonly compact?: boolean;
@@ -94,17 +121,11 @@ export function DataGrid({ caption, columns, rows, kinds, compact }: DataGridPro
   const [available, onLayout] = useMeasuredWidth(useCardContentWidth(compact));
   const [scroll] = useState(() => new Animated.Value(0));
   const { fontScale } = useWindowDimensions();
-  const natural = useMemo(() => columnWidths(columns, rows, fontScale), [columns, rows, fontScale]);
+  const natural = columnWidths(columns, rows, fontScale);
   const { widths, scale, scrolls } = fitGrid(natural, available, fontScale);
   const shape = { columns, widths, scale, scroll: scrolls ? scroll : null };
-  const onScroll = useMemo(
-    () =>
-      Animated.event([{ nativeEvent: { contentOffset: { x: scroll } } }], {
-        useNativeDriver: Platform.OS !== "web",
-      }),
-    [scroll],
-  );
-  const isSettled = useDeferredValue(columns.length, 0) === columns.length;
+  const longColumns = rows.length > FIRST_ROWS ? columns.length : 0;
+  const isSettled = useDeferredValue(longColumns, 0) === longColumns;
   const heading = caption !== "" && <ThemedText variant="strong">{caption}</ThemedText>;
   if (scrolls && columns.length <= STACKED_UP_TO && rows.length <= 12) {
     return (
@@ -114,29 +135,18 @@ export function DataGrid({ caption, columns, rows, kinds, compact }: DataGridPro
       </View>
     );
   }
+  const table = (
+    <View role="table" aria-label={caption || undefined} style={styles.grow}>
+      <StableRow isHead cells={columns} {...shape} />
+      {rows.slice(0, isSettled ? undefined : FIRST_ROWS).map((cells, i) => (
+        <StableRow key={i} cells={cells} kinds={kinds[i]} {...shape} />
+      ))}
+    </View>
+  );
   return (
     <View onLayout={onLayout} style={layout.tight}>
       {heading}
-      {scrolls && (
-        <ThemedText variant="tag" color="accentText" style={{ textAlign: "right" }}>
-          Scroll for more columns →
-        </ThemedText>
-      )}
-      <Animated.ScrollView
-        horizontal
-        tabIndex={scrolls ? 0 : undefined}
-        bounces={false}
-        scrollEventThrottle={16}
-        onScroll={onScroll}
-        contentContainerStyle={styles.grow}
-      >
-        <View role="table" aria-label={caption || undefined} style={styles.grow}>
-          <StableRow isHead cells={columns} {...shape} />
-          {rows.slice(0, isSettled ? undefined : FIRST_ROWS).map((cells, i) => (
-            <StableRow key={i} cells={cells} kinds={kinds[i]} {...shape} />
-          ))}
-        </View>
-      </Animated.ScrollView>
+      {scrolls ? <Sideways scroll={scroll}>{table}</Sideways> : table}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
+import { useHandler } from "@/shared/hooks/use-handler";
 import type { ColorName } from "@/shared/theme/colors";
 import { useTouchFeedback } from "@/shared/theme/motion";
 import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
@@ -24,12 +25,13 @@ export function IconButton({
   resting,
 }: IconButtonProps): ReactElement {
   const touchFeedback = useTouchFeedback();
+  const press = useHandler(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={resting}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [
         layout.centred,
         { width: TOUCH_TARGET, height: TOUCH_TARGET },

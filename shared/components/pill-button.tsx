@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
+import { useHandler } from "@/shared/hooks/use-handler";
 import { type ColorName, useColors } from "@/shared/theme/colors";
 import { useTouchFeedback } from "@/shared/theme/motion";
 import { CONTROL_HEIGHT, layout, PILL_RADIUS } from "@/shared/theme/sizes";
@@ -33,6 +34,7 @@ export function PillButton({
   grow,
 }: PillButtonProps): ReactElement {
   const touchFeedback = useTouchFeedback();
+  const press = useHandler(onPress);
   const colors = useColors();
   const { fill, edge, color } = VARIANTS[variant];
   const paint = {
@@ -45,7 +47,7 @@ export function PillButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [layout.row, styles.pill, paint, touchFeedback(pressed, disabled)]}
     >
       {icon && <Icon name={icon} color={color} size={20} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
+import { useHandler } from "@/shared/hooks/use-handler";
 import { useTouchFeedback } from "@/shared/theme/motion";
 import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
@@ -17,12 +18,13 @@ interface TextButtonProps {
 /** A minor action, where a pill would crowd the line. */
 export function TextButton({ label, spoken, disabled, onPress }: TextButtonProps): ReactElement {
   const touchFeedback = useTouchFeedback();
+  const press = useHandler(onPress);
   return (
     <Pressable
       role="button"
       aria-label={spoken ?? label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [layout.centred, styles.button, touchFeedback(pressed, disabled)]}
     >
       <ThemedText variant="strong" color="accentText">

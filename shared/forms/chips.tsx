@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useCardContentWidth } from "@/shared/components/card";
 import { Icon } from "@/shared/components/icon";
 import { ThemedText } from "@/shared/components/themed-text";
+import { useHandler } from "@/shared/hooks/use-handler";
 import { useColors } from "@/shared/theme/colors";
 import { useTouchFeedback } from "@/shared/theme/motion";
 import { layout, TOUCH_TARGET } from "@/shared/theme/sizes";
@@ -24,6 +25,7 @@ export interface ChipProps {
 export function Chip({ label, role, checked, onPress, leastWidth }: ChipProps): ReactElement {
   const colors = useColors();
   const touchFeedback = useTouchFeedback();
+  const press = useHandler(onPress);
   const paint = checked
     ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
     : { borderColor: colors.border };
@@ -34,7 +36,7 @@ export function Chip({ label, role, checked, onPress, leastWidth }: ChipProps): 
       role={role}
       aria-label={label}
       aria-checked={checked}
-      onPress={onPress}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         isShared && { flexGrow: 1, flexShrink: 1, minWidth: Math.max(TOUCH_TARGET, leastWidth) },
