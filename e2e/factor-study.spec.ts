@@ -57,6 +57,10 @@ test("names, the display and a variable left out are kept, and reach the export"
   await loadExample(user);
   await user.tap("Use suggested settings", "Name the factors");
   await user.field("Name of F1").pressSequentially("Verbal skill");
+  await user.field("Name of F2").pressSequentially("verbal skill");
+  await expect(user.text("F1 already has that name.")).toBeVisible();
+  await expect(user.button("Done")).toBeDisabled();
+  await user.field("Name of F2").fill("");
   await user.tap("Done");
   const loadings = table(page, "Pattern loadings");
   await expect(user.cells(loadings, "Sentences").nth(1)).toHaveText("");

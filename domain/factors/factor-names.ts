@@ -59,6 +59,16 @@ export function factorLabels(study: FactorStudy): FactorLabel[] {
   });
 }
 
+/** A factor's name goes on to name its scale and its scores, so no two may share one. */
+export function factorNameProblem(
+  typed: string,
+  others: readonly FactorLabel[],
+): string | undefined {
+  const wanted = typed.trim().toLowerCase();
+  const holder = others.find(({ name }) => name !== "" && name.toLowerCase() === wanted);
+  return holder && `${holder.code} already has that name.`;
+}
+
 /** The settings' `names` once this factor is named. An empty name takes its name away. */
 export function renamedFactor(
   study: FactorStudy,

@@ -156,4 +156,7 @@ test("a refused number of factors does not store its first digit", async () => {
   await typeKeys("Number of factors", "23");
   const [, index] = [...store.data].find(([key]) => key.startsWith("matrices:"));
   expect(JSON.parse(index)[0].factorSettings.factors).toBe(1);
+  expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+  await press("Eigenvalue > 1", "radio");
+  expect(screen.getByRole("button", { name: "Done" })).toBeEnabled();
 });

@@ -1,6 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { LONGEST_FACTOR_NAME, renamedFactor } from "@/domain/factors/factor-names";
+import {
+  factorNameProblem,
+  LONGEST_FACTOR_NAME,
+  renamedFactor,
+} from "@/domain/factors/factor-names";
 import { CUTOFF_OPTIONS, type LoadingColumn } from "@/domain/factors/loadings";
 import type { FactorStudy } from "@/domain/factors/study";
 import { showFixed } from "@/domain/numbers/display";
@@ -11,6 +15,7 @@ import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
 import { LabeledInput } from "@/shared/forms/labeled-input";
+import { useValueBeforeTyping } from "@/shared/forms/use-value-before-typing";
 
 interface SheetProps {
   readonly study: FactorStudy;
@@ -47,30 +52,55 @@ interface NamesSheetProps extends SheetProps {
   readonly columns: readonly LoadingColumn[];
 }
 
+interface NameFieldProps {
+  readonly column: LoadingColumn;
+  readonly others: readonly LoadingColumn[];
+  readonly onName: (name: string) => void;
+  readonly onRefused: (isRefused: boolean) => void;
+}
+
+function NameField({ column, others, onName, onRefused }: NameFieldProps): ReactElement {
+  const { code, name, canBeNamed, variables } = column;
+  const [text, setText] = useState(name);
+  const [error, setError] = useState<string>();
+  const { typedOrBefore, endTyping } = useValueBeforeTyping(name);
+  return (
+    <LabeledInput
+      label={`Name of ${code}`}
+      help={
+        canBeNamed ? listName(variables, false) : "No variable belongs to it, so it takes no name."
+      }
+      error={error}
+      readOnly={!canBeNamed}
+      maxLength={LONGEST_FACTOR_NAME}
+      value={text}
+      onChangeText={(typed) => {
+        const problem = factorNameProblem(typed, others);
+        setText(typed);
+        setError(problem);
+        onRefused(problem !== undefined);
+        onName(typedOrBefore(problem ? undefined : typed));
+      }}
+      onBlur={endTyping}
+    />
+  );
+}
+
 /** Each key is stored, so closing the sheet loses nothing. */
 export function NamesSheet({ study, columns, choose, onClose }: NamesSheetProps): ReactElement {
-  const [typed, setTyped] = useState<Partial<Record<string, string>>>({});
+  const [refused, setRefused] = useState<Record<string, boolean>>({});
   return (
     <BottomSheet title="Name the factors" onClose={onClose}>
-      {columns.map(({ code, name, canBeNamed, variables }, factor) => (
-        <LabeledInput
-          key={code}
-          label={`Name of ${code}`}
-          help={
-            canBeNamed
-              ? listName(variables, false)
-              : "No variable belongs to it, so it takes no name."
-          }
-          readOnly={!canBeNamed}
-          maxLength={LONGEST_FACTOR_NAME}
-          value={typed[code] ?? name}
-          onChangeText={(text) => {
-            setTyped({ ...typed, [code]: text });
-            choose({ names: renamedFactor(study, factor, text) });
-          }}
+      {columns.map((column, factor) => (
+        <NameField
+          key={column.code}
+          column={column}
+          others={columns.filter((other) => other !== column)}
+          onName={(name) => choose({ names: renamedFactor(study, factor, name) })}
+          onRefused={(isRefused) => setRefused({ ...refused, [column.code]: isRefused })}
         />
       ))}
-      <PillButton label="Done" onPress={onClose} />
+      <PillButton label="Done" disabled={Object.values(refused).includes(true)} onPress={onClose} />
     </BottomSheet>
   );
 }

@@ -26,14 +26,15 @@ import { useValueBeforeTyping } from "@/shared/forms/use-value-before-typing";
 
 interface CountFieldProps {
   readonly count: number;
-  readonly most: number;
+  readonly rule: ReturnType<typeof countField>;
+  readonly text: string;
+  readonly error: string | undefined;
+  readonly onText: (text: string) => void;
   readonly choose: FactorChoices["choose"];
 }
 
-function CountField({ count, most, choose }: CountFieldProps): ReactElement {
-  const [text, setText] = useState(String(count));
+function CountField({ count, rule, text, error, onText, choose }: CountFieldProps): ReactElement {
   const { typedOrBefore, endTyping } = useValueBeforeTyping(count);
-  const rule = countField("The number", 1, most);
   return (
     <LabeledInput
       numeric
@@ -41,9 +42,9 @@ function CountField({ count, most, choose }: CountFieldProps): ReactElement {
       keyboardType="number-pad"
       label="Number of factors"
       value={text}
-      error={rule.safeParse(text).error?.issues[0].message}
+      error={error}
       onChangeText={(typed) => {
-        setText(typed);
+        onText(typed);
         choose({ factors: typedOrBefore(rule.safeParse(typed).data) });
       }}
       onBlur={endTyping}
@@ -96,6 +97,10 @@ export function SettingsSheet({
   const { variables, examined } = work;
   const byRule = examined && countAdvice(examined).rules.find(({ factors }) => factors === null);
   const kaiser = kaiserSentence(settings);
+  const [typedCount, setTypedCount] = useState<string | null>(null);
+  const rule = countField("The number", 1, variables.places.length);
+  const text = typedCount ?? String(settings.factors ?? 1);
+  const error = rule.safeParse(text).error?.issues[0].message;
   return (
     <BottomSheet title="Factor settings" onClose={onClose}>
       <ChoiceChips
@@ -110,10 +115,17 @@ export function SettingsSheet({
         options={[false, true]}
         nameOf={(byHand) => (byHand ? "By hand" : "Eigenvalue > 1")}
         value={settings.factors !== null}
-        onChange={(byHand) => choose({ factors: byHand ? (byRule?.count ?? 1) : null })}
+        onChange={(byHand) => {
+          setTypedCount(null);
+          choose({ factors: byHand ? (byRule?.count ?? 1) : null });
+        }}
       />
       {settings.factors !== null && (
-        <CountField count={settings.factors} most={variables.places.length} choose={choose} />
+        <CountField
+          count={settings.factors}
+          onText={setTypedCount}
+          {...{ rule, text, error, choose }}
+        />
       )}
       <ChoiceChips
         label="Rotation"
@@ -137,7 +149,8 @@ export function SettingsSheet({
       )}
       <VariableChips varNames={varNames} variables={variables} choose={choose} />
       <Banner tone="bad" text={choices.problem ?? work.problem} />
-      <PillButton label="Done" onPress={onClose} />
+      <Banner tone="caution" text={error && "Correct the number of factors first."} />
+      <PillButton label="Done" disabled={error !== undefined} onPress={onClose} />
     </BottomSheet>
   );
 }
