@@ -92,4 +92,6 @@ test("typed text keeps its meaning, and a result goes with its input", async ({ 
   await expect(user.field("Mean count λ")).toHaveValue("1");
   await user.tab("Continuous");
   await expect(user.field("Mean μ")).toHaveValue("100");
+  await user.tab("Discrete");
+  await expect(user.field("Mean count λ")).toHaveValue("1");
 });

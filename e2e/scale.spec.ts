@@ -78,6 +78,9 @@ test("items and their range can be changed, and changed back", async ({ user, pa
   await expect(user.text("“Tense” has 5 in row 5, outside the answer range 1 to 4")).toBeVisible();
   await user.fill({ "Highest answer": "7" });
   await expect(user.text("3 items, 1 reversed on 1 to 7")).toBeVisible();
+  await user.tap("Back", "Make a scale");
+  await expect(user.text("3 items, 1 reversed on 1 to 7")).toBeVisible();
+  await expect(user.button("Put back Age")).toBeVisible();
   await user.tap("Save as a sample");
   await expect(user.text("Calm (reversed on 1 to 7)")).toBeVisible();
 });

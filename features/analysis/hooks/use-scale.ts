@@ -1,5 +1,7 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 
+import { useActiveFolder } from "@/core/state/services";
+import { useChoice } from "@/core/state/use-choice";
 import { useColumns } from "@/core/state/use-columns";
 import { usePaced } from "@/core/state/use-paced";
 import { valueRule } from "@/domain/inference/input-rules";
@@ -25,6 +27,8 @@ export interface ListedItem extends ScaleItem {
 }
 
 export interface ScaleItems {
+  /** What the scale's choices are kept under. */
+  readonly subject: string;
   readonly listed: readonly ListedItem[];
   readonly used: readonly ScaleItem[];
   readonly add: (sampleId: string) => void;
@@ -33,13 +37,18 @@ export interface ScaleItems {
 }
 
 export function useScaleItems(start: readonly ScaleItem[]): ScaleItems {
-  const [listed, setListed] = useState<readonly ListedItem[]>(start);
+  const samples = useActiveFolder().contents?.samples ?? [];
+  const subject = JSON.stringify(start);
+  const [kept, setListed] = useChoice<readonly ListedItem[]>(subject, "items", start);
+  const allExist = kept.every(({ sampleId }) => samples.some(({ id }) => id === sampleId));
+  const listed: readonly ListedItem[] = allExist ? kept : start;
   const used = useMemo(
     () =>
       listed.flatMap(({ sampleId, reversed, leftOut }) => (leftOut ? [] : { sampleId, reversed })),
     [listed],
   );
   return {
+    subject,
     listed,
     used,
     add: (sampleId) => setListed([...listed, { sampleId, reversed: false }]),
@@ -65,10 +74,10 @@ export interface ScaleView {
   readonly givenRange: AnswerRange | null;
 }
 
-export function useScale(items: readonly ScaleItem[], name?: string): ScaleView {
+export function useScale({ subject, used: items }: ScaleItems, name?: string): ScaleView {
   const { columns, problem } = useColumns(items.map(({ sampleId }) => sampleId));
-  const lowest = numberInput("Lowest answer", ANSWER_RULE, useState(""));
-  const highest = numberInput("Highest answer", ANSWER_RULE, useState(""));
+  const lowest = numberInput("Lowest answer", ANSWER_RULE, useChoice(subject, "lowest", ""));
+  const highest = numberInput("Highest answer", ANSWER_RULE, useChoice(subject, "highest", ""));
   const [min, max] = [lowest.value, highest.value];
   const steps = useCallback(
     function* (): Generator<number, ScaleStudy | null> {

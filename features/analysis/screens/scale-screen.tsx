@@ -66,7 +66,7 @@ export function ScaleScreen({ route: { params } }: ScreenProps<"Scale">): ReactE
   const items = useScaleItems(params.items);
   // A change of the items moves other buttons under the finger.
   useShieldedScene(JSON.stringify(items.listed));
-  const view = useScale(items.used, params.name);
+  const view = useScale(items, params.name);
   const { study, result } = view;
   const recordsOf = (some: typeof items.used): typeof all =>
     some.flatMap(({ sampleId }) => all.find(({ id }) => id === sampleId) ?? []);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { isDiscrete, type Kind, KINDS } from "@/domain/calculator/kinds";
@@ -33,18 +33,19 @@ export function DistributionsScreen(): ReactElement {
   const { input, change, fields, compute, result } = useCalculator();
   const family = isDiscrete(input.kind) ? "Discrete" : "Continuous";
   const { counts } = KINDS[input.kind];
+  const [otherKind, setOtherKind] = useState(FAMILY_KINDS.Discrete[0]);
+  const openFamily = (name: typeof family): void => {
+    if (name !== family) {
+      setOtherKind(input.kind);
+      change({ kind: otherKind });
+    }
+  };
   return (
     <Page
       title="Distributions"
       showEnd={result !== null}
       scrollKey={family}
-      toolbar={
-        <SectionTabs
-          names={FAMILIES}
-          value={family}
-          onChange={(name) => name !== family && change({ kind: FAMILY_KINDS[name][0] })}
-        />
-      }
+      toolbar={<SectionTabs names={FAMILIES} value={family} onChange={openFamily} />}
     >
       <Card>
         <ChoiceChips
