@@ -17,6 +17,9 @@ test.each([
   [["None", "Varimax", "Oblimin", "Promax"], 200, [2, 2]],
   [["Normal", "Student t", "χ²", "F", "Exponential", "Uniform"], 300, [3, 3]],
   [["Principal components", "Principal factors", "Maximum likelihood"], 200, [1, 1, 1]],
+  [["2", "3", "4", "5", "6", "7", "8"], 300, [4, 3]],
+  [["Either is higher", "Item 1 is higher", "Item 5 is higher"], 250, [3]],
+  [["a", "Tensile strength of the annealed specimens from the second run", "b", "c"], 250, [2, 2]],
   [[], 250, []],
 ])("%j in %d take rows of %j", (labels, width, sizes) => {
   expect(rowsOf(labels, width).map(({ length }) => length)).toEqual(sizes);

@@ -1,30 +1,46 @@
 export const CHIP_GAP = 8;
 export const CHIP_PADDING = 6;
-const LETTER = 7.4;
 const TICK = 20;
+/** A touch target's width. */
+const NARROWEST_CHIP = 44;
+/** A longer label takes more than two lines, and does not turn its whole group into a list. */
+const LONGEST_LINE = 90;
+const LETTER = 8;
+const OTHER_LETTERS: readonly (readonly [RegExp, number])[] = [
+  [/[ijlI .,:]/, 3.7],
+  [/[ftr1()-]/, 5.8],
+  [/[mwMW%]|[^\u0000-\u2e7f]/, 12.5],
+  [/[A-Z]/, 9.4],
+];
 
 interface ChipText {
   readonly label: string;
   readonly role: "radio" | "checkbox";
 }
 
-function widthOf(text: string, { role }: ChipText, fontScale: number): number {
-  return (
-    text.length * LETTER * fontScale + 2 * (CHIP_PADDING + 1) + (role === "checkbox" ? TICK : 0)
+function textWidth(text: string): number {
+  return Array.from(text).reduce(
+    (sum, letter) => sum + (OTHER_LETTERS.find(([kind]) => kind.test(letter))?.[1] ?? LETTER),
+    0,
   );
 }
 
-/** The least width at which the label takes two lines at most, and no word breaks. */
+function chipWidth(line: number, { role }: ChipText, fontScale: number): number {
+  const frame = 2 * (CHIP_PADDING + 1) + (role === "checkbox" ? TICK : 0);
+  return Math.max(NARROWEST_CHIP, line * fontScale + frame);
+}
+
+/** The least width at which the label takes two lines, and no word breaks. */
 export function narrowestWidth(chip: ChipText, fontScale: number): number {
-  const words = chip.label.split(" ");
-  const longerLines = words.map((_, at) =>
-    Math.max(
-      ...[words.slice(0, at), words.slice(at)].map((line) =>
-        widthOf(line.join(" "), chip, fontScale),
-      ),
-    ),
-  );
-  return Math.min(...longerLines);
+  const words = chip.label.split(" ").map(textWidth);
+  const whole = textWidth(chip.label);
+  const space = textWidth(" ");
+  let [first, line] = [-space, whole];
+  for (const word of words) {
+    first += space + word;
+    line = Math.min(line, Math.max(first, whole - first - space));
+  }
+  return chipWidth(Math.max(...words, Math.min(line, LONGEST_LINE)), chip, fontScale);
 }
 
 function dealt<Chip>(chips: readonly Chip[], rowCount: number): Chip[][] {
@@ -41,19 +57,17 @@ export function chipRows<Chip extends ChipText>(
   available: number,
   fontScale: number,
 ): Chip[][] {
-  const fit = (rows: Chip[][], width: (chip: Chip) => number): boolean =>
-    rows.every(
-      (row) => row.reduce((sum, chip) => sum + width(chip) + CHIP_GAP, -CHIP_GAP) <= available,
-    );
+  const whole = new Map(
+    chips.map((chip) => [chip, chipWidth(textWidth(chip.label), chip, fontScale)]),
+  );
   const most = Math.floor(chips.length / 2);
   for (let count = 1; count <= most; count++) {
     const rows = dealt(chips, count);
-    const mayWrap = count === most;
-    if (
-      fit(rows, (chip) =>
-        mayWrap ? narrowestWidth(chip, fontScale) : widthOf(chip.label, chip, fontScale),
-      )
-    ) {
+    const width = (chip: Chip): number =>
+      count === most ? narrowestWidth(chip, fontScale) : (whole.get(chip) ?? 0);
+    const fits = (row: readonly Chip[]): boolean =>
+      row.reduce((sum, chip) => sum + width(chip) + CHIP_GAP, -CHIP_GAP) <= available;
+    if (rows.every(fits)) {
       return rows;
     }
   }
