@@ -3,7 +3,15 @@ import { differenceConclusion, pPhrase } from "@/domain/inference/conclusion";
 import { dfCell } from "@/domain/inference/interval-working";
 import { limitCells, limitsLine } from "@/domain/inference/limits";
 import { counted, OUT_OF_RANGE, showLevel } from "@/domain/numbers/display";
-import { type Cell, countCell, pCell, rowOf, type Table, tableOf } from "@/domain/reports/report";
+import {
+  type Cell,
+  countCell,
+  fixedCell,
+  pCell,
+  rowOf,
+  type Table,
+  tableOf,
+} from "@/domain/reports/report";
 import { isTooSmallToSquare, meanCell } from "@/domain/reports/rounding-noise";
 import {
   differenceTest,
@@ -237,7 +245,7 @@ function manyGroups(groups: readonly TestedGroup[], question: GroupQuestion): Gr
     ...comparison,
     finding: [overallFinding(groups, subject, differ)],
     evidence: [
-      [...headline, ` at α = ${alpha} · η² `, tests.etaSquared],
+      [...headline, ` at α = ${alpha} · η² `, fixedCell(tests.etaSquared)],
       ...(ofPairs ? [differ ? ofPairs : ["Even so, ", ...ofPairs]] : []),
       ...(differ && !ofPairs ? [["No single pair is shown to differ"]] : []),
     ],

@@ -1,6 +1,7 @@
 import {
   type Cell,
   countCell,
+  fixedCell,
   pCell,
   storable,
   type Table,
@@ -54,7 +55,8 @@ function pooledSd([a, b]: Compared["pair"]): number {
 /** None without a spread to measure it in. */
 function effectCells({ pair, differences }: Compared, difference: number): Cell[] {
   const sd = differences?.sd ?? pooledSd(pair);
-  return sd > 0 ? [storable(Math.abs(difference) / sd)] : [];
+  const d = Math.abs(difference) / sd;
+  return sd > 0 ? [d < 1 ? fixedCell(d) : storable(d)] : [];
 }
 
 /** The name at `higher` is said to be the higher one. */
