@@ -197,7 +197,7 @@ test("a matrix paired by position says so, and its export imports back unchanged
   await expect(user.text("n = 4 · paired by position")).toBeVisible();
   const exported = async () => {
     await user.tab("Matrix");
-    return user.fileFrom(user.button("Export", user.card("Correlation matrix")));
+    return user.fileFrom(user.button("Export"));
   };
   const csv = await exported();
   expect(csv).toContain("Rows,paired by position");

@@ -9,6 +9,8 @@ import { ThemedText } from "./themed-text";
 
 interface CardProps extends PropsWithChildren {
   readonly title?: string;
+  /** For a title that the screen already shows. It still names the card. */
+  readonly hideTitle?: boolean;
   readonly lead?: boolean;
   /** Less padding, for a wide table. */
   readonly compact?: boolean;
@@ -24,14 +26,14 @@ export function useCardContentWidth(compact?: boolean): number {
   return Math.min(width, COLUMN_WIDTH) - 2 * (GUTTER + paddingAt(width, compact) + 1);
 }
 
-export function Card({ title, lead, compact, children }: CardProps): ReactElement {
+export function Card({ title, hideTitle, lead, compact, children }: CardProps): ReactElement {
   const colors = useColors();
   const padding = paddingAt(useWindowDimensions().width, compact);
   const paint = { backgroundColor: colors.card, borderColor: colors.border, padding };
   return (
     <View {...region(title)} style={[layout.stack, styles.card, paint]}>
       {lead && <View style={[styles.dash, { backgroundColor: colors.accent }]} />}
-      {title && <ThemedText variant="heading">{title}</ThemedText>}
+      {title && !hideTitle && <ThemedText variant="heading">{title}</ThemedText>}
       {children}
     </View>
   );

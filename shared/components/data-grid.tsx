@@ -15,6 +15,8 @@ import { textVariants, ThemedText } from "./themed-text";
 const STACKED_UP_TO = 5;
 /** A table with new columns draws this many rows at once, and the others a moment later. */
 const FIRST_ROWS = 12;
+/** Of a cell that takes its row's spare width, so as not to wrap. */
+const ALL_SPARE = 100;
 
 interface RowProps {
   readonly columns: readonly string[];
@@ -51,7 +53,7 @@ function Row({
       fontSize,
       paddingLeft: (CELL_GAP - 4) * scale,
       width: spanned.reduce((sum, width) => sum + width),
-      flexGrow: spanned.length,
+      flexGrow: columns.length === 2 && kinds[1] === "accepted" ? ALL_SPARE : spanned.length,
       color: colors[cellColor(kinds[i + 1])],
       backgroundColor: kinds[i + 1] === "large" ? colors.accentTint : undefined,
     };

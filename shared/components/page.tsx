@@ -11,7 +11,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/shared/theme/colors";
-import { GUTTER, layout } from "@/shared/theme/sizes";
+import { GUTTER, layout, TOUCH_TARGET } from "@/shared/theme/sizes";
 
 import { IconButton } from "./icon-button";
 import { PageMessages } from "./page-messages";
@@ -70,20 +70,24 @@ export function Page({
     // Android draws edge to edge, so the keyboard covers the window there as it does on iOS.
     <KeyboardAvoidingView behavior="padding" style={[layout.fill, frame]}>
       <View style={[layout.column, styles.header, { paddingLeft: isTab ? GUTTER : 6 }]}>
-        {!isTab && (
-          <IconButton label="Back" icon="arrow-left" color="text" onPress={navigation.goBack} />
-        )}
-        <View style={isTab ? styles.tabTitle : layout.fill}>
-          <ThemedText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {title}
-          </ThemedText>
-          {subtitle && (
-            <ThemedText color="secondary" numberOfLines={1}>
+        <View style={styles.titleRow}>
+          {!isTab && (
+            <IconButton label="Back" icon="arrow-left" color="text" onPress={navigation.goBack} />
+          )}
+          <View style={isTab ? styles.tabTitle : layout.fill}>
+            <ThemedText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {title}
+            </ThemedText>
+          </View>
+          {action}
+        </View>
+        {subtitle && (
+          <View style={[styles.subtitle, !isTab && styles.pastBack]}>
+            <ThemedText color="secondary" numberOfLines={2}>
               {subtitle}
             </ThemedText>
-          )}
-        </View>
-        {action}
+          </View>
+        )}
       </View>
       <PageMessages problem={problem} />
       {toolbar && <View style={[layout.column, styles.toolbar]}>{toolbar}</View>}
@@ -117,14 +121,11 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    minHeight: 68,
-    paddingRight: 12,
-    paddingVertical: 8,
-  },
+  header: { justifyContent: "center", minHeight: 68, paddingRight: 12, paddingVertical: 4 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 4 },
+  // It runs under the actions, and must not take their touches.
+  subtitle: { marginTop: -8, paddingBottom: 4, pointerEvents: "none" },
+  pastBack: { paddingLeft: TOUCH_TARGET + 4 },
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: 12, gap: 8 },
   tabTitle: { flexGrow: 1, paddingRight: 8 },
   content: { paddingHorizontal: GUTTER, gap: GUTTER },

@@ -34,7 +34,7 @@ function DescriptivesSection({ sample, view: { report, open } }: SectionProps): 
   return (
     <>
       {report && (
-        <Card lead title="Descriptives">
+        <Card lead hideTitle title="Descriptives">
           <DataGrid {...showTable(report.tables[0], decimals)} />
           <ReportCharts report={report} />
         </Card>
@@ -53,7 +53,7 @@ function HypothesesSection({
 }: SectionProps): ReactElement {
   const { about, test, isOpen, open, close } = hypotheses;
   return (
-    <Card lead title="Hypotheses">
+    <Card lead hideTitle title="Hypotheses">
       <ThemedText color="secondary">
         Compare the mean or the SD with a value that you expect.
       </ThemedText>
@@ -88,7 +88,7 @@ function HypothesesSection({
 
 function HistogramSection({ sample, view }: SectionProps): ReactElement {
   return (
-    <Card lead title="Histogram">
+    <Card lead hideTitle title="Histogram">
       <BarChips sample={sample} isCentred={view.isCentred} onChange={view.setCentred} />
       {view.report && <ReportCharts report={view.report} />}
       <PillButton

@@ -17,16 +17,14 @@ export function DifferenceCard({ test: { result, refused } }: DifferenceCardProp
   const decimals = useDecimals();
   const conclusion = result?.conclusion;
   return (
-    <Card title="Conclusion">
+    <Card lead hideTitle title="Conclusion">
       <Withheld because={untilCorrected("No conclusion", refused)}>
         {conclusion && (
           <>
-            <ThemedText selectable variant="strong">
+            <ThemedText selectable variant="heading">
               {`${showLine(conclusion.finding, decimals)}.`}
             </ThemedText>
-            <ThemedText selectable color="secondary">
-              {showLine(conclusion.figures, decimals)}
-            </ThemedText>
+            <ThemedText selectable>{showLine(conclusion.figures, decimals)}</ThemedText>
           </>
         )}
       </Withheld>

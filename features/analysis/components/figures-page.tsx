@@ -13,6 +13,9 @@ import { PillButton } from "@/shared/components/pill-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
+/** Two names of this length both stay in view under a title. */
+export const NAME_IN_SUBTITLE = 28;
+
 interface SamplesProps {
   readonly samples: readonly SampleRecord[];
 }

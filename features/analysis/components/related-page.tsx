@@ -7,6 +7,7 @@ import type { LoadedColumns } from "@/core/state/use-columns";
 import { showFixed } from "@/domain/numbers/display";
 import { RELATION_METHOD, type RelationResult } from "@/domain/relation/relation-result";
 import { showLine, showTable } from "@/domain/reports/report";
+import { shorten } from "@/domain/shorten";
 import { type RelatedView, useRelated } from "@/features/analysis/hooks/use-related";
 import { Banner } from "@/shared/components/banner";
 import { BelowTheFold } from "@/shared/components/below-the-fold";
@@ -20,7 +21,7 @@ import { Withheld } from "@/shared/forms/withheld";
 import { useColors } from "@/shared/theme/colors";
 
 import { CopyLine } from "./copy-line";
-import { FiguresPage } from "./figures-page";
+import { FiguresPage, NAME_IN_SUBTITLE } from "./figures-page";
 import { LevelChips } from "./level-chips";
 import { PValueFold } from "./p-value-fold";
 import { ReportCharts } from "./report-charts";
@@ -117,12 +118,12 @@ export function RelatedPage({
   const stack = useStack();
   const view = useRelated(loaded, matrixR !== undefined || builtMatrixId !== undefined);
   const { samples, study, result, refused } = view;
-  const [x, y] = samples;
+  const [x, y] = samples.map(({ name }) => shorten(name, NAME_IN_SUBTITLE));
   return (
     <FiguresPage
       samples={samples}
       title="Related"
-      subtitle={x && y && `x: ${x.name} · y: ${y.name}`}
+      subtitle={x && y && `x: ${x} · y: ${y}`}
       problem={view.problem}
       action={<TextButton label="Swap x and y" onPress={view.swap} />}
       footer={

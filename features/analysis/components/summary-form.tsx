@@ -26,7 +26,9 @@ export function SummaryForm({ typed, mayFold }: SummaryFormProps): ReactElement 
   const { fields, sampleCount } = typed;
   const [isFolded, setFolded] = useState(mayFold && typed.study !== null);
   if (isFolded) {
-    const lines = fields.map((own) => own.map(({ props }) => `${props.label}: ${props.value}`));
+    const lines = fields.map((own) =>
+      own.map(({ props }) => `${props.label}:\u00a0${props.value}`),
+    );
     return (
       <Card compact>
         <View style={layout.row}>

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { View } from "react-native";
 
 import type { ScreenProps } from "@/core/navigation";
+import { shorten } from "@/domain/shorten";
 import { DifferenceCard } from "@/features/analysis/components/difference-card";
-import { FiguresPage } from "@/features/analysis/components/figures-page";
+import { FiguresPage, NAME_IN_SUBTITLE } from "@/features/analysis/components/figures-page";
 import { IntervalCard } from "@/features/analysis/components/interval-card";
 import { OutlierActions } from "@/features/analysis/components/outlier-actions";
 import { RelatedPage } from "@/features/analysis/components/related-page";
@@ -23,7 +23,6 @@ import { PillButton } from "@/shared/components/pill-button";
 import { TextButton } from "@/shared/components/text-button";
 import { ThemedText } from "@/shared/components/themed-text";
 import { ChoiceChips } from "@/shared/forms/choice-chips";
-import { layout } from "@/shared/theme/sizes";
 
 const DESIGN_NAMES = { paired: "Paired", independent: "Independent", related: "Related" };
 
@@ -61,36 +60,31 @@ function DifferencePage({
   children,
 }: PropsWithChildren<{ readonly view: ComparisonView }>): ReactElement {
   const { samples, design, consent, study, report, refused } = view;
-  const [first, second] = samples.map(({ name }) => name);
   return (
     <FiguresPage
       samples={samples}
       title="Compare"
+      subtitle={samples.map(({ name }) => shorten(name, NAME_IN_SUBTITLE)).join(" − ")}
+      action={<TextButton label="Swap" onPress={view.swap} />}
       footer={
         (report ?? refused) && <ResultBar report={report} refused={refused} sources={samples} />
       }
     >
-      <Card>
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            <ThemedText variant="small" color="secondary">
-              The difference is
-            </ThemedText>
-            <ThemedText variant="strong">{`${first} − ${second}`}</ThemedText>
-          </View>
-          <TextButton label="Swap" onPress={view.swap} />
-        </View>
-        {children}
-        {design === null && (
-          <ThemedText color="secondary">
-            Paired: each row is one subject, measured twice. Independent: two separate groups.
-            Related: whether one rises with the other.
-          </ThemedText>
-        )}
-        <Banner tone="bad" text={view.problem} />
-        <Banner tone="caution" text={consent?.question} />
-        {consent && <PillButton label={consent.answer} onPress={view.agree} />}
-      </Card>
+      {children}
+      {design === null && (
+        <Card title="How were they measured?">
+          <ThemedText>Paired: each row is one subject, measured twice.</ThemedText>
+          <ThemedText>Independent: two separate groups.</ThemedText>
+          <ThemedText>Related: whether one rises with the other.</ThemedText>
+        </Card>
+      )}
+      <Banner tone="bad" text={view.problem} />
+      {consent && (
+        <Card>
+          <Banner tone="caution" text={consent.question} />
+          <PillButton label={consent.answer} onPress={view.agree} />
+        </Card>
+      )}
       {study && <DifferenceCard test={view.test} />}
       <IntervalCard
         interval={ledBy(view.test, view.interval)}

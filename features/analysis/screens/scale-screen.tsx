@@ -89,7 +89,7 @@ export function ScaleScreen({ route: { params } }: ScreenProps<"Scale">): ReactE
         />
       }
     >
-      <Card lead>
+      <Card lead title="Reliability">
         <LevelChips />
         <Withheld because={view.noResult}>
           {result && <Reliability result={result} onReverseOpposed={reverseOpposed} />}

@@ -45,8 +45,9 @@ function TestSection({ view: { typed, testing } }: SectionProps): ReactElement {
   if (!testing.test) {
     return <ThemedText color="secondary">Fill in the fields above to test them.</ThemedText>;
   }
+  const isOfSd = testing.testsSd && !typed.study;
   return (
-    <Card lead title={testing.testsSd && !typed.study ? "Test of the SD" : "Test"}>
+    <Card lead hideTitle={!isOfSd} title={isOfSd ? "Test of the SD" : "Test"}>
       {typed.spreadStudy && typed.study && (
         <ChoiceChips
           hideLabel

@@ -14,7 +14,7 @@ interface DiagramSectionProps {
 
 export function DiagramSection({ record, study }: DiagramSectionProps): ReactElement {
   return (
-    <Card compact title="Diagram">
+    <Card compact hideTitle title="Diagram">
       <ChartView {...useStudyChart(record, study, diagramSpec)} />
     </Card>
   );

@@ -18,6 +18,7 @@ import { TextButton } from "@/shared/components/text-button";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
 
 import { CorrelationLine } from "./correlation-line";
+import { MatrixBar } from "./matrix-section";
 import { OpenSection, type Section, SECTIONS } from "./open-section";
 import { SectionScroll } from "./section-scroll";
 import { SettingsLine } from "./settings-line";
@@ -60,7 +61,7 @@ export function FactorizationPage({
         </>
       }
       toolbar={<SectionTabs names={SECTIONS} value={section} onChange={onSection} />}
-      footer={showsStudy && exports && <ActionBar {...exports.bar} />}
+      footer={showsStudy ? exports && <ActionBar {...exports.bar} /> : <MatrixBar {...matrix} />}
     >
       <SectionScroll key={section}>
         <StaleNotice record={record} />

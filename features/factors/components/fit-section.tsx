@@ -29,7 +29,7 @@ export function FitSection({ record, study }: FitSectionProps): ReactElement {
           </ThemedText>
         )}
         {needsN && <SampleSizeForm record={record} />}
-        <FigureTable table={indices} />
+        <FigureTable table={{ ...indices, caption: "" }} />
       </Card>
       <Card>
         <FigureTable table={residuals} />

@@ -38,18 +38,20 @@ function LoadingsCard({ study, choose }: LoadingsSectionProps): ReactElement {
         <Banner key={note} tone="caution" text={note} />
       ))}
       <ThemedText variant="small" color="secondary">
-        {`${kept} · ${showFixed(explainedVariance(study), 1)}% of variance. ${hidden}h² is the communality.`}
+        {`${kept} · ${showFixed(explainedVariance(study), 1)}% of variance`}
       </ThemedText>
       <View style={[layout.wrap, { justifyContent: "space-between", marginVertical: -10 }]}>
         <TextButton label="Name the factors" onPress={() => setSheet("names")} />
         <TextButton label="Display" onPress={() => setSheet("display")} />
       </View>
       <LoadingsTable view={view} isSorted={sorted} />
-      {[named.join(" · "), ...view.marks].filter(Boolean).map((line) => (
-        <ThemedText key={line} variant="small" color="secondary">
-          {line}
-        </ThemedText>
-      ))}
+      {[named.join(" · "), `${hidden}h² is the communality.`, ...view.marks]
+        .filter(Boolean)
+        .map((line) => (
+          <ThemedText key={line} variant="small" color="secondary">
+            {line}
+          </ThemedText>
+        ))}
       {sheet === "names" && <NamesSheet {...sheetProps} columns={view.columns} />}
       {sheet === "display" && <DisplaySheet {...sheetProps} />}
     </Card>

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { useDecimals, useIsStale } from "@/core/state/services";
 import { useReportExporter } from "@/core/state/use-export-actions";
 import { matrixReport, showMatrix } from "@/domain/factors/matrix-table";
+import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
 import { ActionBar } from "@/shared/components/action-bar";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
@@ -15,12 +16,15 @@ export function MatrixSection({
   content,
   study,
 }: ComponentProps<typeof MatrixMap>): ReactElement {
-  const actions = useReportExporter()(matrixReport(record, content), useIsStale(record));
   return (
-    <Card title="Correlation matrix">
+    <Card hideTitle title="Correlation matrix">
       <MatrixMap record={record} content={content} study={study} />
       <DataGrid {...showMatrix(content, useDecimals())} />
-      <ActionBar actions={actions} />
     </Card>
   );
+}
+
+export function MatrixBar({ record, content }: StoredMatrix): ReactElement {
+  const actions = useReportExporter()(matrixReport(record, content), useIsStale(record));
+  return <ActionBar actions={actions} />;
 }

@@ -23,7 +23,7 @@ export function SuitabilitySection({ record, examined }: SuitabilitySectionProps
         <Banner tone={tone} text={verdict} />
         <ThemedText>{reasons.join(" ")}</ThemedText>
         {needsN && <SampleSizeForm record={record} />}
-        <FigureTable table={overall} />
+        <FigureTable table={{ ...overall, caption: "" }} />
       </Card>
       {byVariable && (
         <Card>

@@ -35,9 +35,9 @@ export function FactorsScreen(): ReactElement {
   const all = useContentsByFolder();
   const matrices = list.contents?.matrices ?? null;
   const hasList = matrices !== null && matrices.length > 0;
-  const actions = (
+  const create = <PillButton label="New matrix" onPress={list.create} />;
+  const otherWays = (
     <>
-      <PillButton grow label="New matrix" onPress={list.create} />
       <PillButton grow variant="outlined" label="Import CSV" onPress={list.importCsv} />
       <PillButton grow variant="outlined" label="From samples" onPress={list.pickSamples} />
     </>
@@ -60,7 +60,8 @@ export function FactorsScreen(): ReactElement {
           title="No matrices yet"
           hint="Add a correlation matrix to extract its components or factors."
         >
-          {actions}
+          {create}
+          {otherWays}
           <PillButton variant="outlined" label="Load the example" onPress={list.loadExample} />
           <ThemedText variant="small" color="secondary" style={{ textAlign: "center" }}>
             {EXAMPLE_TABLE_CREDIT}
@@ -73,7 +74,8 @@ export function FactorsScreen(): ReactElement {
           search={list.search}
           header={
             <>
-              <ButtonRow>{actions}</ButtonRow>
+              {create}
+              <ButtonRow>{otherWays}</ButtonRow>
               {draft}
             </>
           }

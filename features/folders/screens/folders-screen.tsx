@@ -16,7 +16,7 @@ export function FoldersScreen(): ReactElement {
   const stopCreating = (): void => list.setCreating(false);
   const header = (
     <ButtonRow>
-      <PillButton grow label="New folder" icon="plus" onPress={() => list.setCreating(true)} />
+      <PillButton grow label="New folder" onPress={() => list.setCreating(true)} />
       <PillButton grow variant="outlined" label="Saved results" onPress={list.openResults} />
     </ButtonRow>
   );

@@ -41,13 +41,8 @@ export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
           )}
         </View>
       </View>
+      <PillButton label="Build correlation matrix" disabled={!fits} onPress={selection.build} />
       <ButtonRow>
-        <PillButton
-          grow
-          label="Build correlation matrix"
-          disabled={!fits}
-          onPress={selection.build}
-        />
         <PillButton
           grow
           variant="outlined"
