@@ -45,6 +45,23 @@ function exclusion(item: Item, row: number, verb: string): Change {
   return withCell(item, row, value + (verb === "Exclude" ? EXCLUDED : ""));
 }
 
+/** On the analysis, or in its list of values. */
+function valuesChange({ name }: Tap, item: Item): Change {
+  const [, verb, row] = /^(Exclude|Include) (?:row|value) (\d+)$/.exec(name) ?? [];
+  const included = ({ cells }: Item) => cells.map((cell) => cell.replace(EXCLUDED, ""));
+  if (verb) {
+    return exclusion(item, Number(row) - 1, verb);
+  }
+  if (name === "Include again") {
+    return becomes(item, { cells: included(item) });
+  }
+  const excludesMore = (after: Item) =>
+    same(item, { ...after, cells: item.cells }) &&
+    String(included(after)) === String(included(item)) &&
+    item.cells.every((cell, i) => after.cells[i].startsWith(cell));
+  return { explains: ({ id }, after) => id === item.id && after && excludesMore(after) };
+}
+
 function cellChange(tap: Tap, item: Item, row: number): Change | undefined {
   if (item.kind === "groups") {
     const label = tap.role === "radio" ? tap.name : tap.name === "Clear" && BLANK;
@@ -126,6 +143,12 @@ function cellOfSheet({ title, sheet }: Tap, items: Items): [Item | undefined, nu
   return [name && columnOf(items, title, name), Number(row?.replace(",", "")) - 1];
 }
 
+/** Of an analysis, or of its list of values. */
+export function sampleShown({ title, text }: Scene, items: Items): Item | undefined {
+  const name = title === "Values" ? /^(.*) · [\d,]+ values/m.exec(text)?.[1] : title;
+  return named(items, "sample", name);
+}
+
 /** The item that this tap opens a sheet or an editor on, which may not name it again. */
 export function subjectOf(tap: Tap, items: Items): Item | undefined {
   const [, table, name] = /^(?:Actions for|Resume editing) (table )?(.*)$/s.exec(tap.name) ?? [];
@@ -142,13 +165,11 @@ export function subjectOf(tap: Tap, items: Items): Item | undefined {
 
 export function changeOf(tap: Tap, items: Items, subject?: Item): Change | undefined {
   const [column, row] = cellOfSheet(tap, items);
-  const [, verb, place] = /^(Exclude|Include) (?:row|value) (\d+)$/.exec(tap.name) ?? [];
-  const shown = tap.title === "Values" ? /^(.*) · [\d,]+ values/m.exec(tap.text)?.[1] : tap.title;
-  const sample = verb && named(items, "sample", shown);
+  const sample = sampleShown(tap, items);
   const rules: [RegExp, () => Change | undefined][] = [
     [/> Rebuild[^>]*$/, () => REBUILD],
     [/, row [\d,]+ > /, () => column && cellChange(tap, column, row)],
-    [/> (Ex|In)clude /, () => sample && exclusion(sample, Number(place) - 1, verb)],
+    [/> (Ex|In)clude /, () => sample && valuesChange(tap, sample)],
     [/^Rename “.*> (Save|Merge)$/, () => labelChange(tap, subject)],
     [/^(Rename|Edit matrix) > Save/, () => becomes(subject, { name: typedName(tap) })],
     [/^Edit sample > Save$/, () => editorSave(tap, subject)],

@@ -1,5 +1,5 @@
 /** Holds what a screen shows against the model. Each check gives what is wrong, if anything. */
-import { hasEditorRows } from "./changes";
+import { hasEditorRows, sampleShown } from "./changes";
 import type { Control, Look } from "./in-page";
 import { cellAt, columnOf, EXCLUDED, type Item, named } from "./items";
 import type { Model } from "./model";
@@ -98,11 +98,11 @@ function analysisFault({ title, text, controls }: Look, model: Model) {
   return !agrees && `The analysis is not that of ${sample?.cells.join(" | ")}`;
 }
 
-function valuesFault({ title, text, controls }: Look, { items }: Model) {
-  const shown = title === "Values" && /^(.*) · [\d,]+ values/m.exec(text)?.[1];
-  const wrong = controls.find(({ name }) => {
+function valuesFault(look: Look, { items }: Model) {
+  const sample = sampleShown(look, items);
+  const wrong = look.controls.find(({ name }) => {
     const [, verb, row] = /^(Exclude|Include) \w+ (\d+)$/.exec(name) ?? [];
-    const cell = shown && verb && cellAt(named(items, "sample", shown), count(row) - 1);
+    const cell = sample && verb && cellAt(sample, count(row) - 1);
     return cell && cell.endsWith(EXCLUDED) !== (verb === "Include");
   });
   return wrong && `The values offer “${wrong.name}”`;
