@@ -1,4 +1,4 @@
-import { resumable } from "./resumable";
+import { resumable } from "./pacing";
 
 test("cancelled work goes on where it stopped, and two runs take each step once", async () => {
   const taken = [];

@@ -29,11 +29,19 @@ export function pacer(onProgress?: (share: number) => void, signal?: AbortSignal
   };
 }
 
-export async function runPaced<T>(steps: Generator<number, T>, pace: Pace): Promise<T> {
-  let step = steps.next();
-  while (!step.done) {
-    await pace(step.value);
-    step = steps.next();
-  }
-  return step.value;
+/** A job that goes on from where it was cancelled, and whose runs share one pass through the steps. */
+export function resumable<T>(steps: Generator<number, T>): (pace: Pace) => Promise<T> {
+  let step: IteratorResult<number, T> | undefined;
+  return async (pace) => {
+    step ??= steps.next();
+    while (!step.done) {
+      await pace(step.value);
+      step = step.done ? step : steps.next();
+    }
+    return step.value;
+  };
+}
+
+export function runPaced<T>(steps: Generator<number, T>, pace: Pace): Promise<T> {
+  return resumable(steps)(pace);
 }

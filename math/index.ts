@@ -66,6 +66,7 @@ export {
   correlationSteps,
   TOO_MANY_ANSWERS,
 } from "./factor/correlation";
+export { levelSteps } from "./factor/levels";
 export { MOST_ANSWERS } from "./factor/polychoric";
 export {
   type Factorization,
@@ -92,6 +93,8 @@ export {
   zTest,
 } from "./inference/hypothesis-tests";
 export { empiricalCdf, type OrderStatistics, orderStatistics } from "./sample/order-statistics";
+export { sumOf } from "./linear-algebra/matrix";
+export { ABOVE_ONE } from "./factor/extraction";
 export { asStage, runToEnd } from "./steps";
 export { bonettFor, bonettInterval } from "./inference/bonett";
 export { shapiroWilk, shapiroWilkOf } from "./inference/shapiro-wilk";

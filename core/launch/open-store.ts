@@ -23,7 +23,7 @@ import { FORMAT_KEY, RECOVERY_MARK, UNFINISHED } from "@/core/storage/write-orde
 import { Refusal } from "@/domain/refusal";
 
 import { IndexReader } from "./index-reader";
-import { readCatalog, type OpenedStore } from "./read-catalog";
+import { readCatalog, type StoreScan } from "./read-catalog";
 import { recoverOrphans } from "./recover-orphans";
 
 const NEWER_FORMAT =
@@ -58,7 +58,7 @@ async function storedFormat(
 }
 
 /** The writes that make the store hold this catalog. What could not be read is left alone. */
-async function repairs({ storage, reader }: OpenedStore, catalog: Catalog): Promise<Write[]> {
+async function repairs({ storage, reader }: StoreScan, catalog: Catalog): Promise<Write[]> {
   const wanted: Write[] = [[FORMAT_KEY, String(FORMAT_VERSION)]];
   for (const [key, content] of indexesOf(catalog).filter(([one]) => !reader.failed.has(one))) {
     // A schema puts fields in its own order, which is no reason to write them again.
@@ -70,7 +70,7 @@ async function repairs({ storage, reader }: OpenedStore, catalog: Catalog): Prom
 }
 
 /** Keeps the damaged texts under keys of their own. */
-function withDamageKept({ storage, reader }: OpenedStore, catalog: Catalog): Catalog {
+function withDamageKept({ storage, reader }: StoreScan, catalog: Catalog): Catalog {
   const setAside = reader.damaged.map(({ label, text }) => {
     const [key] = bulkKeys({ id: freshId(), parts: 1 });
     storage.owe([[key, text]]);
@@ -84,7 +84,7 @@ function orphansOf(catalog: Catalog, keys: readonly string[]): string[] {
   return keys.filter((key) => (isBulkKey(key) || folderOfKey(key)) && !inUse.has(key));
 }
 
-interface Opening extends OpenedStore {
+interface Opening extends StoreScan {
   readonly catalog: Catalog;
   /** An index may have lost records, so an orphan may be the user's data. */
   readonly inDoubt: boolean;

@@ -22,7 +22,8 @@ import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "@/domain/record
 
 import type { IndexReader } from "./index-reader";
 
-export interface OpenedStore {
+/** What launch has found in storage, before a library is built from it. */
+export interface StoreScan {
   readonly storage: TransactionalStore;
   readonly reader: IndexReader;
   readonly keys: readonly string[];
@@ -31,7 +32,7 @@ export interface OpenedStore {
 }
 
 async function readFolderContents(
-  { storage, reader, deleted }: OpenedStore,
+  { storage, reader, deleted }: StoreScan,
   { id, name }: Folder,
 ): Promise<FolderContents> {
   // The lists of a deleted folder may be gone already.
@@ -58,7 +59,7 @@ async function readFolderContents(
   };
 }
 
-async function readSettings({ reader }: OpenedStore): Promise<Settings> {
+async function readSettings({ reader }: StoreScan): Promise<Settings> {
   const text = await reader.text("settings").catch(() => null);
   const json = parseJson(text);
   const settings = settingsSchema.safeParse(json).data ?? upgradeSettings(json);
@@ -77,7 +78,7 @@ function unlistedFolders(keys: readonly string[], listed: readonly Folder[]): Fo
 }
 
 /** Reads every index. `distrust` says that an earlier launch left damage to be dealt with. */
-export async function readCatalog(reading: OpenedStore, distrust: boolean): Promise<Catalog> {
+export async function readCatalog(reading: StoreScan, distrust: boolean): Promise<Catalog> {
   const { reader, keys } = reading;
   const listed = await reader.list("folders", {
     label: "list of folders",

@@ -13,7 +13,7 @@ import { claimName, namesOf } from "@/domain/records/names";
 import { savedHistogramSchema } from "@/domain/records/saved-histogram";
 import { DEFAULT_SETTINGS } from "@/domain/records/settings";
 
-import type { OpenedStore } from "./read-catalog";
+import type { StoreScan } from "./read-catalog";
 
 const RECOVERED = "Recovered";
 
@@ -71,7 +71,7 @@ function withRecovered(
 }
 
 async function recoverIntoFolder(
-  { storage, reader }: OpenedStore,
+  { storage, reader }: StoreScan,
   catalog: Catalog,
   orphans: readonly Orphan[],
 ): Promise<Catalog> {
@@ -108,7 +108,7 @@ async function recoverIntoFolder(
  * as an item is set aside. Nothing is deleted.
  */
 export async function recoverOrphans(
-  reading: OpenedStore,
+  reading: StoreScan,
   catalog: Catalog,
   keys: readonly string[],
 ): Promise<Catalog> {

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { counted } from "@/domain/numbers/display";
 import { shorten } from "@/domain/shorten";
+import { sumOf } from "@/math";
 
 import { linearScale, padded, type Span } from "./axis";
 import type { PlotData } from "./plot-data";
@@ -66,7 +67,7 @@ export function scatterDots(x: Values, y: Values): ScatterSpec["dots"] {
 
 export function scatterPlot({ x, y, dots, line }: ScatterSpec): PlotData {
   const counts = dots.map(([, , count]) => count);
-  const [n, most] = [counts.reduce((sum, count) => sum + count, 0), Math.max(...counts)];
+  const [n, most] = [sumOf(counts), Math.max(...counts)];
   const [toX, toY] = [x, y].map(({ span }) => linearScale([0, STEPS], span));
   const radii: Span =
     dots.length > 200 ? [1.2, most > 1 ? 3.2 : 1.2] : [2.5, Math.min(8, 2.5 * Math.sqrt(most))];

@@ -1,11 +1,9 @@
 import { counted } from "@/domain/numbers/display";
 import { countCell, type Table, tableOf } from "@/domain/reports/report";
-import { type SuggestedFactors, isUnavailable } from "@/math";
+import { ABOVE_ONE, isUnavailable, type SuggestedFactors } from "@/math";
 
 import { isPolychoric, type MatrixStudy, onPearson } from "./study";
 
-/** An eigenvalue exceeds 1 only if it does so by more than rounding. */
-const ABOVE_ONE = 1 + 1e-9;
 const BY_EIGENVALUE = "Eigenvalue > 1";
 
 export interface CountRule {

@@ -11,14 +11,14 @@ const FEWEST_VARIABLES = 3;
 
 export const MARK_SIGNS = { none: "°", several: "*", few: "†" } as const;
 
-export interface Loading {
+interface Loading {
   readonly value: number;
   /** It reaches the cut-off, or the usual one while all loadings are shown. */
   readonly isSalient: boolean;
   readonly isHidden: boolean;
 }
 
-export interface LoadingRow {
+interface LoadingRow {
   readonly name: string;
   /** In the whole matrix, as `leftOut` holds it. */
   readonly place: number;

@@ -42,7 +42,7 @@ export interface Suitability {
 /** Graded as it is shown, so that 0.500 is never called less than 0.5. */
 const asShown = (kmo: number): number => Number(kmo.toFixed(3));
 
-export function kmoGrade(kmo: number): string {
+function kmoGrade(kmo: number): string {
   return KMO_GRADES.find(([from]) => asShown(kmo) >= from)?.[1] ?? "unacceptable";
 }
 

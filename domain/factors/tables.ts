@@ -1,5 +1,6 @@
 import { USUAL_CUTOFF } from "@/domain/records/result-settings";
 import { type Cell, countCell, fixedCell, type Table, tableOf } from "@/domain/reports/report";
+import { sumOf } from "@/math";
 
 import { factorLabels, reaches } from "./factor-names";
 import { loadingsCaption } from "./loadings";
@@ -96,5 +97,5 @@ export function extractionTables(study: FactorStudy): Table[] {
 
 /** In percent. */
 export function explainedVariance({ solution, eigenvalues }: FactorStudy): number {
-  return (100 * solution.extractedVariance.reduce((sum, x) => sum + x)) / eigenvalues.length;
+  return (100 * sumOf(solution.extractedVariance)) / eigenvalues.length;
 }

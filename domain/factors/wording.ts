@@ -1,6 +1,6 @@
 import { journalFigure, showFixed } from "@/domain/numbers/display";
 
-export function journalP(p: number): string {
+function journalP(p: number): string {
   if (p < 0.001) {
     return "p < .001";
   }

@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { type Distribution, type FittedDistributions, type Histogram, isUnavailable } from "@/math";
+import {
+  type Distribution,
+  type FittedDistributions,
+  type Histogram,
+  isUnavailable,
+  sumOf,
+} from "@/math";
 
 export const FITS = ["normal", "uniform", "exponential"] as const;
 export type FitName = (typeof FITS)[number];
@@ -54,5 +60,5 @@ export function binWidth({ edges, counts }: SavedHistogram): number {
 }
 
 export function totalCount({ counts }: SavedHistogram): number {
-  return counts.reduce((sum, count) => sum + count, 0);
+  return sumOf(counts);
 }

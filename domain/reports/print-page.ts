@@ -108,11 +108,7 @@ function sectionHtml({
 }
 
 /** A whole page, which loads nothing from outside. */
-export function pageHtml(
-  title: string,
-  subtitle: string,
-  sections: readonly PageSection[],
-): string {
+function pageHtml(title: string, subtitle: string, sections: readonly PageSection[]): string {
   const head = `<meta charset="utf-8">${tag("title", title)}<style>${STYLE}</style>`;
   const body = tag("h1", title) + tag("p", subtitle) + sections.map(sectionHtml).join("");
   return `<!doctype html><html lang="en"><head>${head}</head><body>${body}</body></html>`;

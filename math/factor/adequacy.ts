@@ -1,8 +1,9 @@
 import { chiSquareFunctions } from "../distributions/chi-square";
 import { requireP, type Test } from "../inference/hypothesis-tests";
 import { inverse } from "../linear-algebra/cholesky";
-import type { Matrix } from "../linear-algebra/matrix";
+import { type Matrix, sumOf } from "../linear-algebra/matrix";
 import { isUnavailable, type Outcome, type Unavailable } from "../unavailable";
+import { SINGULAR_BELOW } from "./extraction";
 import { observedEigenvalues, sampleSizeProblem } from "./observed-eigenvalues";
 
 export interface Adequacy {
@@ -14,13 +15,10 @@ export interface Adequacy {
   readonly bartlett: Outcome<Test & { readonly df: number }>;
 }
 
-const SINGULAR_BELOW = 1e-8;
 const SINGULAR: Unavailable = { unavailable: "the matrix is singular" };
 
-const total = (values: readonly number[]): number => values.reduce((sum, x) => sum + x, 0);
-
 function offDiagonalSquares(matrix: Matrix): number[] {
-  return matrix.map((row, i) => total(row.map((x, j) => (i === j ? 0 : x * x))));
+  return matrix.map((row, i) => sumOf(row.map((x, j) => (i === j ? 0 : x * x))));
 }
 
 /** Kaiser and Rice (1974): squared correlations against squared partial correlations. */
@@ -29,12 +27,12 @@ function samplingAdequacy(matrix: Matrix, inverted: Matrix): Pick<Adequacy, "kmo
   const partial = offDiagonalSquares(
     inverted.map((row, i) => row.map((x, j) => x / Math.sqrt(row[i] * inverted[j][j]))),
   );
-  if (total(plain) === 0) {
+  if (sumOf(plain) === 0) {
     const uncorrelated = { unavailable: "no variables correlate" };
     return { kmo: uncorrelated, msa: uncorrelated };
   }
   return {
-    kmo: total(plain) / (total(plain) + total(partial)),
+    kmo: sumOf(plain) / (sumOf(plain) + sumOf(partial)),
     msa: plain.includes(0)
       ? { unavailable: "a variable correlates with no other" }
       : plain.map((squares, i) => squares / (squares + partial[i])),
@@ -63,7 +61,7 @@ export function adequacy(matrix: Matrix, n?: number): Outcome<Adequacy> {
   if (!inverted) {
     return { kmo: SINGULAR, msa: SINGULAR, determinant: 0, bartlett: SINGULAR };
   }
-  const logDeterminant = total(values.map(Math.log));
+  const logDeterminant = sumOf(values.map(Math.log));
   return {
     ...samplingAdequacy(matrix, inverted),
     determinant: Math.exp(logDeterminant),

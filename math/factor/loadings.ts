@@ -1,5 +1,5 @@
 import type { Eigensystem } from "../linear-algebra/jacobi";
-import { dot, identity, type Matrix, multiply, transpose } from "../linear-algebra/matrix";
+import { dot, identity, type Matrix, multiply, sumOf, transpose } from "../linear-algebra/matrix";
 
 export interface Pattern {
   /** A row of loadings for each factor. */
@@ -39,7 +39,7 @@ export function variancesOf({ factors, correlations }: Omit<Pattern, "converged"
 }
 
 function orientation(factor: readonly number[]): number {
-  const sum = factor.reduce((total, x) => total + x);
+  const sum = sumOf(factor);
   return Math.sign([sum, ...factor].find((x) => Math.abs(x) > 1e-9) ?? 1);
 }
 

@@ -3,6 +3,7 @@ import { countEigenvaluesAbove } from "../linear-algebra/inertia";
 import { dot, type Matrix, transpose } from "../linear-algebra/matrix";
 import { type Draws, seededDraws } from "../seeded-draws";
 import { asStage } from "../steps";
+import { degreesOfFreedom } from "./model-fit";
 import { correlationsFromRoot, randomRoot, triangleProduct } from "./random-correlations";
 
 export interface ObservedMatrix {
@@ -68,7 +69,7 @@ export function* nestCount(study: ObservedMatrix): Generator<number, number> {
   const noise: Noise = { draws: seededDraws(SEED), roots: [] };
   let count = 0;
   while (
-    (k - count) ** 2 > k + count &&
+    degreesOfFreedom(k, count) > 0 &&
     (yield* asStage(needsAnother(study, count, noise), count / k, (count + 1) / k))
   ) {
     count++;

@@ -1,5 +1,6 @@
 // Olsson's (1979) two-step estimate: thresholds from the margins, then the ρ of greatest likelihood.
 import { standardQuantile } from "../distributions/normal-quantile";
+import { sumOf } from "../linear-algebra/matrix";
 import { ZERO_VARIANCE } from "../unavailable";
 import type { Levels } from "./levels";
 import { NormalCells, type Thresholds } from "./normal-cells";
@@ -53,7 +54,7 @@ function withoutEmptyLines(table: Counts): Counts {
 }
 
 function thresholds(margin: readonly number[]): Thresholds {
-  const n = margin.reduce((sum, count) => sum + count);
+  const n = sumOf(margin);
   const [cuts, shares] = [[-Infinity], [0]];
   for (let i = 0, below = 0; i < margin.length; i++) {
     below += margin[i];

@@ -1,4 +1,5 @@
 import { fisherFunctions } from "../distributions/fisher";
+import { sumOf } from "../linear-algebra/matrix";
 import { isUnavailable, OUT_OF_RANGE, type Outcome, ZERO_VARIANCE } from "../unavailable";
 import { confidenceFault } from "./confidence";
 import { differenceInterval, differenceTest, meanDifference } from "./difference";
@@ -26,8 +27,6 @@ export interface PairDifference extends Interval {
   readonly p: number;
 }
 
-const sum = (terms: readonly number[]): number => terms.reduce((total, x) => total + x, 0);
-
 function possibleGroups(estimates: readonly Outcome<Estimate>[]): Outcome<Estimate[]> {
   const groups: Estimate[] = [];
   for (const estimate of estimates) {
@@ -50,8 +49,8 @@ function fTest(statistic: number, df1: number, df2: number): Outcome<FTest> {
 function deviations(groups: readonly Estimate[], weights: readonly number[]): number[] {
   const heaviest = groups[weights.indexOf(Math.max(...weights))];
   const offsets = groups.map((group) => meanDifference([group, heaviest]));
-  const total = sum(weights);
-  const centre = sum(offsets.map((offset, i) => offset * (weights[i] / total)));
+  const total = sumOf(weights);
+  const centre = sumOf(offsets.map((offset, i) => offset * (weights[i] / total)));
   return offsets.map((offset) => offset - centre);
 }
 
@@ -64,10 +63,10 @@ function welchTest(groups: readonly Estimate[]): Outcome<FTest> {
     return ZERO_VARIANCE;
   }
   const weights = errors.map((error) => (least / error) ** 2);
-  const total = sum(weights);
-  const between = sum(deviations(groups, weights).map((d, i) => (d / errors[i]) ** 2)) / (k - 1);
+  const total = sumOf(weights);
+  const between = sumOf(deviations(groups, weights).map((d, i) => (d / errors[i]) ** 2)) / (k - 1);
   const lambda =
-    sum(groups.map(({ n }, i) => (1 - weights[i] / total) ** 2 / (n - 1))) / (k * k - 1);
+    sumOf(groups.map(({ n }, i) => (1 - weights[i] / total) ** 2 / (n - 1))) / (k * k - 1);
   return fTest(between / (1 + 2 * (k - 2) * lambda), k - 1, 1 / (3 * lambda));
 }
 
@@ -82,9 +81,9 @@ export function groupTests(estimates: readonly Outcome<Estimate>[]): Outcome<Gro
     return ZERO_VARIANCE;
   }
   const sizes = groups.map(({ n }) => n);
-  const between = sum(deviations(groups, sizes).map((d, i) => sizes[i] * (d / unit) ** 2));
-  const within = sum(groups.map(({ n, sd }) => (n - 1) * (sd / unit) ** 2));
-  const [df1, df2] = [groups.length - 1, sum(sizes) - groups.length];
+  const between = sumOf(deviations(groups, sizes).map((d, i) => sizes[i] * (d / unit) ** 2));
+  const within = sumOf(groups.map(({ n, sd }) => (n - 1) * (sd / unit) ** 2));
+  const [df1, df2] = [groups.length - 1, sumOf(sizes) - groups.length];
   const classic = fTest(between / df1 / (within / df2), df1, df2);
   return isUnavailable(classic)
     ? classic

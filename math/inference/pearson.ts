@@ -1,3 +1,4 @@
+import { sumOf } from "../linear-algebra/matrix";
 import { gammaTails } from "../special/incomplete-gamma";
 import type { Outcome, Unavailable } from "../unavailable";
 import { requireP, type Test } from "./hypothesis-tests";
@@ -46,7 +47,7 @@ export function pearsonTest(
 
 /** Pearson's χ² for counts that are all equally likely, and each expect 5 values or more. */
 export function equalCountsTest(counts: readonly number[]): Outcome<PearsonTest> {
-  const expected = counts.reduce((sum, count) => sum + count, 0) / counts.length;
+  const expected = sumOf(counts) / counts.length;
   const df = counts.length - 1;
   if (df < 1 || expected < LEAST_EXPECTED) {
     return NOT_ENOUGH;

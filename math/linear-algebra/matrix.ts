@@ -1,6 +1,10 @@
 export type Matrix = readonly (readonly number[])[];
 
-export function dot(x: readonly number[], y: readonly number[]): number {
+export function sumOf(terms: readonly number[]): number {
+  return terms.reduce((sum, term) => sum + term, 0);
+}
+
+export function dot(x: ArrayLike<number>, y: ArrayLike<number>): number {
   let sum = 0;
   for (let i = 0, n = x.length; i < n; i++) {
     sum += x[i] * y[i];

@@ -1,4 +1,4 @@
-import type { Matrix } from "../linear-algebra/matrix";
+import { dot, type Matrix } from "../linear-algebra/matrix";
 import { NOT_FINITE, OUT_OF_RANGE, type Outcome, TOO_FEW } from "../unavailable";
 
 export type Items = readonly (readonly number[])[];
@@ -26,19 +26,12 @@ function deviationsOf(cells: readonly number[], rows: readonly number[]): Float6
   return deviations;
 }
 
-function sumOfProducts(x: Float64Array, y: Float64Array): number {
-  let sum = 0;
-  for (let i = 0, n = x.length; i < n; i++) {
-    sum += x[i] * y[i];
-  }
-  return sum;
-}
-
-function* productSteps(deviations: readonly Float64Array[]): Generator<number, number[][]> {
+/** A pair a step, since one block of `productSteps` over the longest columns would hold the thread. */
+function* pairSteps(deviations: readonly Float64Array[]): Generator<number, number[][]> {
   const matrix = deviations.map(() => deviations.map(() => 0));
   for (let i = 0; i < deviations.length; i++) {
     for (let j = 0; j <= i; j++) {
-      matrix[i][j] = matrix[j][i] = sumOfProducts(deviations[i], deviations[j]);
+      matrix[i][j] = matrix[j][i] = dot(deviations[i], deviations[j]);
       yield (i / deviations.length) ** 2;
     }
   }
@@ -63,7 +56,7 @@ export function* covarianceSteps(items: Items): Generator<number, Outcome<Covari
     deviations.push(deviationsOf(cells, rows));
     yield 0;
   }
-  const matrix = yield* productSteps(deviations);
+  const matrix = yield* pairSteps(deviations);
   const isInRange = (row: number[], i: number): boolean =>
     row[i] < 1e300 && (row[i] > 1e-290 || deviations[i].every((x) => x === 0));
   return matrix.every(isInRange) ? { n: rows.length, matrix } : OUT_OF_RANGE;

@@ -2,7 +2,7 @@ import { quantile } from "../distributions/distribution";
 import { factorizationSteps } from "../factor/factorize";
 import { confidenceFault } from "../inference/confidence";
 import type { Interval } from "../inference/intervals";
-import type { Matrix } from "../linear-algebra/matrix";
+import { diagonalOf, type Matrix, sumOf } from "../linear-algebra/matrix";
 import { runToEnd } from "../steps";
 import { isUnavailable, type Outcome, type Unavailable, ZERO_VARIANCE } from "../unavailable";
 import { correlationsOf, covarianceSteps, type Items } from "./covariances";
@@ -28,12 +28,9 @@ export type Reliability = Consistency & Interval;
 /** A total whose variance is a smaller share of its items' has only rounding error left. */
 const CANCELLED_BELOW = 1e-12;
 
-const sum = (values: readonly number[]): number => values.reduce((total, x) => total + x, 0);
-const variancesOf = (matrix: Matrix): number[] => matrix.map((row, i) => row[i]);
-
 function totalVariance(matrix: Matrix): number {
-  const total = sum(matrix.map(sum));
-  return total > CANCELLED_BELOW * sum(variancesOf(matrix)) ? total : 0;
+  const total = sumOf(matrix.map(sumOf));
+  return total > CANCELLED_BELOW * sumOf(diagonalOf(matrix)) ? total : 0;
 }
 
 function without(matrix: Matrix, item: number): Matrix {
@@ -47,19 +44,19 @@ function alphaOf(matrix: Matrix): Outcome<number> {
   }
   const total = totalVariance(matrix);
   return total > 0
-    ? Math.min(1, (k / (k - 1)) * (1 - sum(variancesOf(matrix)) / total))
+    ? Math.min(1, (k / (k - 1)) * (1 - sumOf(diagonalOf(matrix)) / total))
     : ZERO_VARIANCE;
 }
 
 function itemRestOf(matrix: Matrix, item: number): Outcome<number> {
   const spread = Math.sqrt(matrix[item][item]) * Math.sqrt(totalVariance(without(matrix, item)));
-  const covariance = sum(matrix[item].filter((_, j) => j !== item));
+  const covariance = sumOf(matrix[item].filter((_, j) => j !== item));
   return spread > 0 ? Math.max(-1, Math.min(1, covariance / spread)) : ZERO_VARIANCE;
 }
 
 /** McDonald's (1999) total ω, on the items' own scale. A loading keeps its sign. */
 function* omegaSteps(matrix: Matrix): Generator<number, Pick<Consistency, "omega" | "heywood">> {
-  const variances = variancesOf(matrix);
+  const variances = diagonalOf(matrix);
   const none = (omega: Unavailable): Pick<Consistency, "omega" | "heywood"> => ({
     omega,
     heywood: false,
@@ -75,8 +72,8 @@ function* omegaSteps(matrix: Matrix): Generator<number, Pick<Consistency, "omega
   if (isUnavailable(fit) || !fit.converged) {
     return none(isUnavailable(fit) ? fit : { unavailable: "its factor did not converge" });
   }
-  const common = sum(variances.map((v, i) => fit.loadings[i][0] * Math.sqrt(v))) ** 2;
-  const unique = sum(variances.map((v, i) => v * (1 - fit.communalities[i])));
+  const common = sumOf(variances.map((v, i) => fit.loadings[i][0] * Math.sqrt(v))) ** 2;
+  const unique = sumOf(variances.map((v, i) => v * (1 - fit.communalities[i])));
   return { omega: common / (common + unique), heywood: fit.heywood };
 }
 
@@ -100,7 +97,7 @@ export function* consistencySteps(items: Items): Generator<number, Outcome<Consi
     itemRest: matrix.map((_, i) => itemRestOf(matrix, i)),
     alphaIfDropped: matrix.map((_, i) => alphaOf(without(matrix, i))),
     opposed: opposedItems(matrix),
-    constant: variancesOf(matrix).flatMap((variance, i) => (variance === 0 ? [i] : [])),
+    constant: diagonalOf(matrix).flatMap((variance, i) => (variance === 0 ? [i] : [])),
     ...(yield* omegaSteps(matrix)),
   };
 }

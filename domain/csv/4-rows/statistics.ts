@@ -18,7 +18,7 @@ function median(values: Values): number[] {
 }
 
 /** The figures that may go by each name. */
-export const STATISTICS = {
+const STATISTICS = {
   sum: (values: Values) => [extentOf(values).mean * values.length],
   mean: (values: Values) => [extentOf(values).mean],
   median,

@@ -4,7 +4,7 @@ import { BLANK, type Entry, isCorrelation, isFilled } from "./entry";
 import { isSameVariable, labelText, withoutNumber } from "./labels";
 import { labelColumns, type RowGroup, rowGroups } from "./row-groups";
 
-export interface GridRow extends RowGroup {
+interface GridRow extends RowGroup {
   readonly cells: readonly Entry[];
   /** One group, or one from each block of a wrapped table. */
   readonly groups: readonly RowGroup[];

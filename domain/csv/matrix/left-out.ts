@@ -1,5 +1,6 @@
 import { quoted } from "@/domain/numbers/token";
 import type { FileRows, PreviewRow } from "@/domain/csv/6-preview/sheet";
+import { sumOf } from "@/math";
 import type { TableRow } from "./blocks";
 import { countsIn, isNumeric } from "./entry";
 import type { Grid } from "./grid";
@@ -80,7 +81,7 @@ function statedCounts(prose: string): number[] {
     .flatMap((phrase) => phrase.split(/[-–]|to/).map((part) => Number(part.replace(/\D/g, ""))))
     .filter((count) => count > 1);
   const most = Math.max(...counts);
-  return counts.length > 2 && counts.reduce((a, b) => a + b) === 2 * most ? [most] : counts;
+  return counts.length > 2 && sumOf(counts) === 2 * most ? [most] : counts;
 }
 
 /** Every n that the table's cells give or, failing that, its title and notes. */

@@ -5,9 +5,8 @@ import { useServices } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import { usePaced } from "@/core/state/use-paced";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { sortedRows } from "@/domain/analysis/sorted-rows";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
-
-const ROWS_A_STEP = 10_000;
 
 export interface ValuesView {
   readonly isSorted: boolean;
@@ -18,32 +17,6 @@ export interface ValuesView {
   readonly rowAt: ((index: number) => number) | null;
   readonly toggle: (row: number) => void;
   readonly problem: string | null;
-}
-
-/** The rows of the values from least to greatest. A sort with a comparator would hold the thread. */
-function* sortedRows(cells: readonly number[]): Generator<number, Uint32Array> {
-  const sorted = Float64Array.from(cells.filter((cell) => cell === cell)).sort();
-  const [rows, ties] = [new Uint32Array(sorted.length), new Uint32Array(sorted.length)];
-  for (let row = 0; row < cells.length; row++) {
-    if (row % ROWS_A_STEP === 0) {
-      yield row / cells.length;
-    }
-    if (cells[row] !== cells[row]) {
-      continue;
-    }
-    let low = 0;
-    let high = sorted.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (sorted[middle] < cells[row]) {
-        low = middle + 1;
-      } else {
-        high = middle;
-      }
-    }
-    rows[low + ties[low]++] = row;
-  }
-  return rows;
 }
 
 export function useValues({ record, cells, excluded }: LoadedSample): ValuesView {

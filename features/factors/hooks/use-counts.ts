@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
 
+import { resumable } from "@/core/pacing";
 import { type Paced, type PacedJob, usePacedJob } from "@/core/state/use-paced";
 import { countSteps } from "@/domain/factors/study";
 import type { Correlations } from "@/domain/records/matrix";
-import { resumable } from "@/features/factors/resumable";
 import type { SuggestedFactors, Outcome } from "@/math";
 
 export interface Counting extends Paced<Outcome<SuggestedFactors>> {
