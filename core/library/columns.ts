@@ -2,7 +2,12 @@ import type { Pace } from "@/core/pacing";
 import { type BulkReader, parseGroups, parseValues, readContent } from "@/core/storage/content";
 import { quoted } from "@/domain/numbers/token";
 import type { ContentsByFolder } from "@/domain/records/folder-contents";
-import type { GroupColumnRecord, SampleRecord, TableRecord } from "@/domain/records/index-records";
+import type {
+  BulkRef,
+  GroupColumnRecord,
+  SampleRecord,
+  TableRecord,
+} from "@/domain/records/index-records";
 import { sourcesById } from "@/domain/records/sources";
 import { tableOfSample } from "@/domain/records/tables";
 import { Refusal } from "@/domain/refusal";
@@ -38,14 +43,16 @@ export function tableOfGroups(all: ContentsByFolder, groupsId: string): TableRec
 }
 
 /** The screens of one sample lie on each other, and share one reading of it. */
-const lastRead = new WeakMap<BulkReader, { bulkId: string; packed: PackedValues }>();
+let lastRead: { bulk: BulkRef; packed: PackedValues } | undefined;
+
+/** The sample's values, if they were the last to be read. */
+export function packedAtHand({ bulk }: SampleRecord): PackedValues | undefined {
+  return lastRead?.bulk === bulk ? lastRead.packed : undefined;
+}
 
 export async function readPacked(storage: BulkReader, record: SampleRecord): Promise<PackedValues> {
-  const last = lastRead.get(storage);
-  const bulkId = record.bulk.id;
-  const packed =
-    last?.bulkId === bulkId ? last.packed : await readContent(storage, record, parseValues);
-  lastRead.set(storage, { bulkId, packed });
+  const packed = packedAtHand(record) ?? (await readContent(storage, record, parseValues));
+  lastRead = { bulk: record.bulk, packed };
   return packed;
 }
 

@@ -1,12 +1,13 @@
 import { useMemo } from "react";
 
-import { readPacked } from "@/core/library/columns";
+import { activeFolder } from "@/core/library/catalog";
+import { packedAtHand, readPacked } from "@/core/library/columns";
 import type { Library } from "@/core/library/library";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { tableOfSample } from "@/domain/records/tables";
 import { type PackedValues, unpackCells } from "@/domain/tables/column";
 
-import { useActiveFolder, useCatalog } from "./services";
+import { useCatalog } from "./services";
 import { type Stored, useStored } from "./use-stored";
 
 function readValues(library: Library, record: SampleRecord): Promise<PackedValues> {
@@ -14,7 +15,9 @@ function readValues(library: Library, record: SampleRecord): Promise<PackedValue
 }
 
 export function useSampleRecord(id: string | undefined): SampleRecord | undefined {
-  return useActiveFolder().contents?.samples.find((sample) => sample.id === id);
+  return useCatalog((catalog) =>
+    catalog.contentsByFolder[activeFolder(catalog).id]?.samples.find((sample) => sample.id === id),
+  );
 }
 
 /** A sample's cells, one for each row of its table. */
@@ -24,7 +27,7 @@ export function useSampleCells(
   const rowCount = useCatalog(
     ({ contentsByFolder }) => (record && tableOfSample(contentsByFolder, record)?.rowCount) ?? 0,
   );
-  const stored = useStored(record, readValues);
+  const stored = useStored(record, readValues, packedAtHand);
   const packed = stored.ready && stored.content;
   const content = useMemo(() => (packed ? unpackCells(packed, rowCount) : []), [packed, rowCount]);
   return stored.ready ? { ...stored, content } : stored;

@@ -14,15 +14,24 @@ type ReadBulk<Content> = { readonly id: string } & (
   { readonly content: Content } | { readonly problem: string }
 );
 
-/** A record with its bulk, read again whenever that is replaced. Old bulk is never shown. */
+/**
+ * A record with its bulk, read again whenever that is replaced. Old bulk is never shown. A screen
+ * opens at once on what is `atHand`.
+ */
 export function useStored<Item extends { bulk: BulkRef }, Content>(
   record: Item | undefined,
   read: (library: Library, record: Item) => Promise<Content>,
+  atHand?: (record: Item) => Content | undefined,
 ): Stored<Item, Content> {
   const { library } = useServices();
-  const [reading, setReading] = useState<ReadBulk<Content>>();
+  const [reading, setReading] = useState<ReadBulk<Content> | undefined>(() => {
+    const content = record && atHand?.(record);
+    return record && content ? { id: record.bulk.id, content } : undefined;
+  });
   const id = record?.bulk.id;
-  const readRecord = useEffectEvent(() => record && read(library, record));
+  const readRecord = useEffectEvent(() =>
+    record && reading?.id !== id ? read(library, record) : undefined,
+  );
 
   useEffect(() => {
     if (id === undefined) {

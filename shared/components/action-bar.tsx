@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
@@ -25,18 +25,17 @@ const ICONS: Partial<Record<string, IconName>> = {
 interface ActionProps {
   readonly label: string;
   readonly busy: boolean;
-  readonly onPress: () => void;
+  readonly onPress: (label: string) => void;
 }
 
-function Action({ label, busy, onPress }: ActionProps): ReactElement {
+const Action = memo(function Action({ label, busy, onPress }: ActionProps): ReactElement {
   const touchFeedback = useTouchFeedback();
-  const press = useHandler(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={busy}
-      onPress={press}
+      onPress={() => onPress(label)}
       style={({ pressed }) => [layout.centred, styles.action, touchFeedback(pressed || busy)]}
     >
       <Icon name={ICONS[label] ?? "content-save-outline"} color="accentText" />
@@ -45,7 +44,7 @@ function Action({ label, busy, onPress }: ActionProps): ReactElement {
       </ThemedText>
     </Pressable>
   );
-}
+});
 
 export interface ActionBarProps {
   /** By their labels. */
@@ -63,7 +62,7 @@ export function ActionBar({
 }: ActionBarProps): ReactElement {
   const { runAction, busy, problem } = useAsyncAction();
   const [choices, setChoices] = useState<Readonly<Record<string, Job>> | null>(null);
-  const start = (job: Job) => () =>
+  const start = (job: Job): Promise<void> =>
     runAction(async () => {
       const further = await job();
       setChoices(choices || !further ? null : further);
@@ -72,17 +71,24 @@ export function ActionBar({
     ...(save && (isSaved ? { Saved: async () => undefined } : { [saveLabel]: save })),
     ...actions,
   };
+  const press = useHandler((label: string) => start(jobs[label]));
   return (
     <>
       <View style={styles.bar}>
-        {Object.entries(jobs).map(([label, job], i) => (
-          <Action key={i} label={label} busy={busy} onPress={start(job)} />
+        {Object.keys(jobs).map((label, i) => (
+          <Action key={i} label={label} busy={busy} onPress={press} />
         ))}
       </View>
       {choices && (
         <ButtonRow>
           {Object.entries(choices).map(([label, job]) => (
-            <PillButton key={label} grow variant="outlined" label={label} onPress={start(job)} />
+            <PillButton
+              key={label}
+              grow
+              variant="outlined"
+              label={label}
+              onPress={() => start(job)}
+            />
           ))}
         </ButtonRow>
       )}

@@ -41,7 +41,11 @@ function Row({
   const colors = useColors();
   const Label = scroll ? Animated.Text : Text;
   const fontSize = CELL_SIZE * scale;
-  const labelStyle = { fontSize, width: widths[0], color: isHead ? colors.text : colors.secondary };
+  const labelStyle = {
+    fontSize,
+    width: widths[0],
+    color: isHead ? colors.text : colors.secondary,
+  };
   const pinned = scroll && { backgroundColor: colors.card, transform: [{ translateX: scroll }] };
   const cell = (text: string, i: number): ReactElement => {
     const spanned = widths.slice(i + 1, i + 1 < cells.length ? i + 2 : undefined);
@@ -83,7 +87,7 @@ function Row({
 const rowContent = ({ cells, kinds, columns, widths }: RowProps): string =>
   JSON.stringify([cells, kinds, columns, widths]);
 
-// A change of setting rebuilds a whole report, though most of its rows stay as they were.
+// A change of setting rebuilds a whole report, though most of its tables and rows stay as they were.
 const StableRow = memo(Row, (a, b) => rowContent(a) === rowContent(b) && a.scroll === b.scroll);
 
 interface SidewaysProps extends PropsWithChildren {
@@ -118,8 +122,7 @@ interface DataGridProps extends GridContent {
   readonly compact?: boolean;
 }
 
-/** A wide table scrolls sideways; the first column stays in view. */
-export function DataGrid({ caption, columns, rows, kinds, compact }: DataGridProps): ReactElement {
+function Grid({ caption, columns, rows, kinds, compact }: DataGridProps): ReactElement {
   const [available, onLayout] = useMeasuredWidth(useCardContentWidth(compact));
   const [scroll] = useState(() => new Animated.Value(0));
   const { fontScale } = useWindowDimensions();
@@ -152,6 +155,9 @@ export function DataGrid({ caption, columns, rows, kinds, compact }: DataGridPro
     </View>
   );
 }
+
+/** A wide table scrolls sideways; the first column stays in view. */
+export const DataGrid = memo(Grid, (a, b) => JSON.stringify(a) === JSON.stringify(b));
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },

@@ -25,7 +25,7 @@ export function IconButton({
   resting,
 }: IconButtonProps): ReactElement {
   const touchFeedback = useTouchFeedback();
-  const press = useHandler(onPress);
+  const press = useHandler(() => onPress());
   return (
     <Pressable
       role="button"

@@ -34,7 +34,7 @@ export function PillButton({
   grow,
 }: PillButtonProps): ReactElement {
   const touchFeedback = useTouchFeedback();
-  const press = useHandler(onPress);
+  const press = useHandler(() => onPress());
   const colors = useColors();
   const { fill, edge, color } = VARIANTS[variant];
   const paint = {

@@ -18,7 +18,7 @@ interface TextButtonProps {
 /** A minor action, where a pill would crowd the line. */
 export function TextButton({ label, spoken, disabled, onPress }: TextButtonProps): ReactElement {
   const touchFeedback = useTouchFeedback();
-  const press = useHandler(onPress);
+  const press = useHandler(() => onPress());
   return (
     <Pressable
       role="button"

@@ -25,7 +25,7 @@ export interface ChipProps {
 export function Chip({ label, role, checked, onPress, leastWidth }: ChipProps): ReactElement {
   const colors = useColors();
   const touchFeedback = useTouchFeedback();
-  const press = useHandler(onPress);
+  const press = useHandler(() => onPress());
   const paint = checked
     ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
     : { borderColor: colors.border };

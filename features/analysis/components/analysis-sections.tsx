@@ -5,7 +5,7 @@ import { useValuesExport } from "@/core/state/use-export-actions";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { reportIn } from "@/domain/reports/join-reports";
 import { showTable } from "@/domain/reports/report";
-import type { AnalysisView } from "@/features/analysis/hooks/use-analysis";
+import { type AnalysisView, useAnalysisView } from "@/features/analysis/hooks/use-analysis";
 import { ActionBar } from "@/shared/components/action-bar";
 import { Banner } from "@/shared/components/banner";
 import { BottomSheet } from "@/shared/components/bottom-sheet";
@@ -100,7 +100,8 @@ function HistogramSection({ sample, view }: SectionProps): ReactElement {
   );
 }
 
-export function OpenSection({ sample, view }: SectionProps): ReactElement | null {
+export function OpenSection({ sample }: Pick<SectionProps, "sample">): ReactElement | null {
+  const view = useAnalysisView();
   if (view.note) {
     return <Banner tone="caution" text={view.note} />;
   }
@@ -122,4 +123,11 @@ export function OpenSection({ sample, view }: SectionProps): ReactElement | null
     case "Histogram":
       return <HistogramSection sample={sample} view={view} />;
   }
+}
+
+export function SectionBar({ sample }: Pick<SectionProps, "sample">): ReactElement {
+  const { report, refused, histogram } = useAnalysisView();
+  return (
+    <ResultBar report={report} refused={refused} sources={[sample.record]} histogram={histogram} />
+  );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useDecimals } from "@/core/state/services";
@@ -11,6 +11,25 @@ import { ThemedText } from "@/shared/components/themed-text";
 
 import { AlphaChips } from "./alpha-chips";
 
+function Verdict({
+  name,
+  finding,
+  sentence,
+  isRejected,
+}: FitResult["verdicts"][number]): ReactElement {
+  return (
+    <View accessible>
+      <ThemedText
+        variant="strong"
+        color={isRejected ? "bad" : "text"}
+      >{`${name}: ${finding}`}</ThemedText>
+      <ThemedText variant="small" color="secondary">
+        {sentence}
+      </ThemedText>
+    </View>
+  );
+}
+
 interface FitCardsProps {
   readonly fit: FitResult;
   /** The chart that goes with the verdicts. */
@@ -18,25 +37,14 @@ interface FitCardsProps {
 }
 
 /** One verdict for each distribution, and beneath it every test. */
-export const FitCards = memo(function FitCards({
-  fit: { verdicts, report },
-  children,
-}: FitCardsProps): ReactElement {
+export function FitCards({ fit: { verdicts, report }, children }: FitCardsProps): ReactElement {
   const decimals = useDecimals();
   return (
     <>
       <Card lead title="Verdicts">
         <AlphaChips />
-        {verdicts.map(({ name, finding, sentence, isRejected }) => (
-          <View key={name} accessible>
-            <ThemedText
-              variant="strong"
-              color={isRejected ? "bad" : "text"}
-            >{`${name}: ${finding}`}</ThemedText>
-            <ThemedText variant="small" color="secondary">
-              {sentence}
-            </ThemedText>
-          </View>
+        {verdicts.map((verdict) => (
+          <Verdict key={verdict.name} {...verdict} />
         ))}
         {children}
       </Card>
@@ -52,4 +60,4 @@ export const FitCards = memo(function FitCards({
       </BelowTheFold>
     </>
   );
-});
+}

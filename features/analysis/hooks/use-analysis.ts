@@ -1,18 +1,17 @@
-import { useMemo, useState } from "react";
+import { createContext, useContext, useMemo, useState } from "react";
 
 import { useOpenSaved, useStack } from "@/core/navigation";
 import { useContentsByFolder, useDecimals } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
 import { type ReportPageView, useReportPage } from "@/core/state/use-report-page";
-import { histogramOf, type LoadedSample, noSpreadNote } from "@/domain/analysis/sample-analysis";
+import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { samplePage } from "@/domain/analysis/sample-page";
 import { SIGMA_RULE } from "@/domain/inference/input-rules";
 import { binaryProportion } from "@/domain/inference/study";
 import type { SavedHistogram } from "@/domain/records/saved-histogram";
-import { descriptivesReport } from "@/domain/analysis/descriptives";
-import { type FitResult, fitResult } from "@/domain/analysis/fit";
-import { histogramReport } from "@/domain/analysis/histogram";
+import type { FitResult } from "@/domain/analysis/fit";
+import { type Section, sectionContent } from "@/domain/analysis/sections";
 import type { Report } from "@/domain/reports/report";
 import { type SavedRow, savedRows } from "@/domain/records/saved-rows";
 import { isUnavailable } from "@/math";
@@ -24,23 +23,13 @@ import {
   untilCorrected,
 } from "@/shared/forms/number-input";
 import { useAsyncAction } from "@/shared/hooks/use-async-action";
+import { useHandler } from "@/shared/hooks/use-handler";
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 
 import { useHistogramChoices } from "./use-fit-view";
 import type { IntervalView } from "./use-interval";
 import { type SampleIntervals, useSampleIntervals } from "./use-sample-intervals";
 import { type TestView, useTest } from "./use-test";
-
-export const SECTIONS = [
-  "Descriptives",
-  "Intervals",
-  "Normality/Fit",
-  "Hypotheses",
-  "Histogram",
-] as const;
-export type Section = (typeof SECTIONS)[number];
-
-const NORMAL_ONLY = ["normal"] as const;
 
 export interface Hypotheses {
   readonly about: "mean" | "sd";
@@ -74,6 +63,17 @@ export interface AnalysisView {
   readonly problem: string | null;
 }
 
+/** The page's frame does not pass the view down, so a new result renders only what shows it. */
+export const AnalysisContext = createContext<AnalysisView | null>(null);
+
+export function useAnalysisView(): AnalysisView {
+  const view = useContext(AnalysisContext);
+  if (!view) {
+    throw new Error("This part is outside the AnalysisContext.");
+  }
+  return view;
+}
+
 function useHypotheses(
   { record: { id }, study }: LoadedSample,
   sigma: NumberInput,
@@ -96,28 +96,6 @@ function useHypotheses(
     },
     close: () => setOpen(false),
   };
-}
-
-type SectionContent = Partial<Pick<AnalysisView, "report" | "refused" | "fit" | "histogram">>;
-
-/** Only the open section makes its passes over the values. */
-function sectionContent(
-  sample: LoadedSample,
-  section: Section,
-  { alpha, isCentred, binCount }: { alpha: number; isCentred: boolean; binCount: number },
-): SectionContent {
-  if (section === "Descriptives") {
-    return { report: descriptivesReport(sample) };
-  }
-  if (section === "Normality/Fit") {
-    const fit = fitResult(sample, { alpha, binCount });
-    return { fit, report: fit.report };
-  }
-  const histogram =
-    section === "Histogram"
-      ? histogramOf(sample, { binCount, isCentred, curves: NORMAL_ONLY })
-      : null;
-  return { histogram, report: histogram && histogramReport(sample.record.name, histogram) };
 }
 
 function usePageSharing(
@@ -145,8 +123,9 @@ function usePageSharing(
       );
     }
   };
+  const sharePage = useHandler(() => (refused ? setAsked(true) : runAction(share)));
   return {
-    sharePage: () => (refused ? setAsked(true) : runAction(share)),
+    sharePage,
     reportNote: page.note,
     problem: wasAsked ? untilCorrected("No report", refused) : problem,
   };
@@ -163,20 +142,25 @@ export function useAnalysis(sample: LoadedSample): AnalysisView {
   const isBinary = useMemo(() => binaryProportion(sample) !== null, [sample]);
   const intervals = useSampleIntervals(sample, sigma, isBinary);
   const hypotheses = useHypotheses(sample, sigma, isBinary);
-  const note = section === "Descriptives" || section === "Intervals" ? null : noSpreadNote(sample);
   const content = useMemo(
-    () => (note ? {} : sectionContent(sample, section, { alpha, isCentred, binCount })),
-    [sample, section, alpha, isCentred, binCount, note],
+    () => sectionContent(sample, section, { alpha, isCentred, binCount }),
+    [sample, section, alpha, isCentred, binCount],
   );
-  const own: Partial<Record<Section, SectionContent>> = {
+  const sharing = usePageSharing(sample, intervals.interval, hypotheses.all);
+  const all = useContentsByFolder();
+  const open: AnalysisView["open"] = (screen) => stack.navigate(screen, { sampleId });
+  const openSaved = useOpenSaved();
+  const own: Partial<Record<Section, Partial<Pick<AnalysisView, "report" | "refused">>>> = {
     Intervals: intervals,
     Hypotheses: { report: hypotheses.test.result?.report, refused: hypotheses.test.refused },
   };
-  const { report = null, refused = null } = (!note && own[section]) || content;
+  const { report = null, refused = null } = (!content.note && own[section]) || {
+    report: content.report,
+  };
   return {
     section,
     setSection,
-    note,
+    note: content.note ?? null,
     report,
     refused,
     intervals,
@@ -185,9 +169,9 @@ export function useAnalysis(sample: LoadedSample): AnalysisView {
     histogram: content.histogram ?? null,
     isCentred,
     setCentred,
-    saved: savedRows(useContentsByFolder(), sampleId),
-    openSaved: useOpenSaved(),
-    open: (screen) => stack.navigate(screen, { sampleId }),
-    ...usePageSharing(sample, intervals.interval, hypotheses.all),
+    saved: savedRows(all, sampleId),
+    openSaved,
+    open,
+    ...sharing,
   };
 }

@@ -3,15 +3,11 @@ import { useMemo, useState } from "react";
 import { useActiveFolder } from "@/core/state/services";
 import { useChoice } from "@/core/state/use-choice";
 import { type LoadedColumns, useColumns } from "@/core/state/use-columns";
-import type { Numbering, RowNoun } from "@/domain/inference/interval-caution";
-import { comparisonStudy, type Study } from "@/domain/inference/study";
+import { compareSamples, type Comparison } from "@/domain/inference/comparison";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { oldestFirst } from "@/domain/tables/sample";
-import { messageForUser } from "@/domain/refusal";
 import { joinReports, reportIn } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
-import { alignSamples, type Consent, pairNoun, withoutRows } from "@/domain/tables/alignment";
-import type { SampleColumn } from "@/domain/tables/column";
 import { firstRefused, type RefusedField } from "@/shared/forms/number-input";
 
 import { type IntervalView, useInterval } from "./use-interval";
@@ -20,17 +16,6 @@ import { type TestView, useTest } from "./use-test";
 export type Design = "paired" | "independent" | "related";
 
 const NO_ROWS: readonly number[] = [];
-
-interface Comparison {
-  readonly pairs?: {
-    readonly rowOf: Numbering;
-    readonly noun: RowNoun;
-    readonly hasExcluded: boolean;
-  };
-  readonly study?: Study;
-  readonly consent?: Consent;
-  readonly problem?: string;
-}
 
 export interface ComparisonView extends Comparison {
   /** The first less the second. */
@@ -49,37 +34,6 @@ export interface ComparisonView extends Comparison {
   readonly test: TestView;
   readonly report: Report | null;
   readonly refused: RefusedField | null;
-}
-
-interface Answers {
-  readonly design: Design;
-  readonly agreedTo: string;
-  readonly excludedRows: readonly number[];
-}
-
-function compare(
-  samples: readonly SampleColumn[],
-  { design, agreedTo, excludedRows }: Answers,
-): Comparison {
-  try {
-    if (design === "independent") {
-      return { study: comparisonStudy(samples, null) };
-    }
-    const alignment = withoutRows(alignSamples(samples, "comparison"), excludedRows);
-    if (alignment.consent && alignment.consent.question !== agreedTo) {
-      return { consent: alignment.consent };
-    }
-    return {
-      study: comparisonStudy(samples, alignment),
-      pairs: {
-        rowOf: (index) => alignment.completeRows[index],
-        noun: pairNoun(alignment),
-        hasExcluded: excludedRows.length > 0,
-      },
-    };
-  } catch (error) {
-    return { problem: messageForUser(error) };
-  }
 }
 
 export function useComparison(sampleIds: readonly string[]): ComparisonView {
@@ -101,7 +55,11 @@ export function useComparison(sampleIds: readonly string[]): ComparisonView {
   const outcome = useMemo<Comparison>(
     () =>
       loaded && design && design !== "related"
-        ? compare(swapped ? [...loaded].reverse() : loaded, { design, agreedTo, excludedRows })
+        ? compareSamples(swapped ? [...loaded].reverse() : loaded, {
+            design,
+            agreedTo,
+            excludedRows,
+          })
         : {},
     [loaded, design, swapped, agreedTo, excludedRows],
   );

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 
 import type { ScreenProps } from "@/core/navigation";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
+import { SECTIONS } from "@/domain/analysis/sections";
 import { showSampleSize } from "@/domain/numbers/display";
-import { OpenSection } from "@/features/analysis/components/analysis-sections";
+import { OpenSection, SectionBar } from "@/features/analysis/components/analysis-sections";
 import { ByGroupLink } from "@/features/analysis/components/by-group-link";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
-import { ResultBar } from "@/features/analysis/components/result-bar";
-import { SECTIONS, useAnalysis } from "@/features/analysis/hooks/use-analysis";
+import { AnalysisContext, useAnalysis } from "@/features/analysis/hooks/use-analysis";
 import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { IconButton } from "@/shared/components/icon-button";
 import { LoadingPage } from "@/shared/components/loading-page";
@@ -23,7 +23,8 @@ interface AnalysisPageProps {
 function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
   const view = useAnalysis(sample);
   const { record } = sample;
-  const { section, report, refused, histogram } = view;
+  const { section, open } = view;
+  const hasBar = (view.report ?? view.refused) !== null && !view.hypotheses.isOpen;
   const actions = (
     <>
       <TextButton label="Report" onPress={view.sharePage} />
@@ -32,32 +33,29 @@ function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
           label="Edit sample"
           icon="pencil-outline"
           color="text"
-          onPress={() => view.open("SampleEditor")}
+          onPress={() => open("SampleEditor")}
         />
       )}
     </>
   );
   return (
-    <FiguresPage
-      samples={[record]}
-      title={record.name}
-      subtitle={showSampleSize(record)}
-      problem={view.problem}
-      action={actions}
-      toolbar={<SectionTabs names={SECTIONS} value={section} onChange={view.setSection} />}
-      scrollKey={section}
-      footer={
-        (report ?? refused) &&
-        !view.hypotheses.isOpen && (
-          <ResultBar report={report} refused={refused} sources={[record]} histogram={histogram} />
-        )
-      }
-    >
-      <ByGroupLink sample={record} />
-      <OpenSection sample={sample} view={view} />
-      <ReportNote {...view.reportNote} onReport={view.sharePage} />
-      <SavedList rows={view.saved} onOpen={view.openSaved} />
-    </FiguresPage>
+    <AnalysisContext value={view}>
+      <FiguresPage
+        samples={[record]}
+        title={record.name}
+        subtitle={showSampleSize(record)}
+        problem={view.problem}
+        action={actions}
+        toolbar={<SectionTabs names={SECTIONS} value={section} onChange={view.setSection} />}
+        scrollKey={section}
+        footer={hasBar && <SectionBar sample={sample} />}
+      >
+        <ByGroupLink sample={record} />
+        <OpenSection sample={sample} />
+        <ReportNote {...view.reportNote} onReport={view.sharePage} />
+        <SavedList rows={view.saved} onOpen={view.openSaved} />
+      </FiguresPage>
+    </AnalysisContext>
   );
 }
 

@@ -1,7 +1,9 @@
 import type { KeptDraft } from "@/core/drafts/use-draft";
+import { activeFolder } from "@/core/library/catalog";
+import { loadColumns } from "@/core/library/columns";
 import { addSample, editSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
-import { useActiveFolder, useServices } from "@/core/state/services";
+import { useCatalog, useServices } from "@/core/state/services";
 import { columnAfterEdit } from "@/domain/tables/sample-edit";
 import { allIds, allValues, type SampleInput } from "@/domain/sample-input/sample-input";
 import type { Column, SampleColumn } from "@/domain/tables/column";
@@ -20,7 +22,7 @@ export function useSampleSaving(
 ): SampleSaving {
   const { library } = useServices();
   const stack = useStack();
-  const { folder } = useActiveFolder();
+  const folder = useCatalog(activeFolder);
   const { runAction, busy, problem } = useAsyncAction();
   const store = async (name: string): Promise<void> => {
     const values = allValues(input);
@@ -30,6 +32,8 @@ export function useSampleSaving(
         ? editSample(library, original.record, { name, change }).then(() => original.record.id)
         : addSample(library, folder.id, { id: newId, name, values }),
     );
+    // Read now, the analysis opens on its figures. If the reading fails, it says so itself.
+    await loadColumns(library, [sampleId]).catch(() => undefined);
     // This replaces the editor if the analysis is not already beneath it.
     stack.popTo("Analysis", { sampleId });
   };
