@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useCardContentWidth } from "@/shared/components/card";
@@ -19,11 +19,7 @@ interface ChartViewProps {
 }
 
 /** Fills the width of a card. */
-export const ChartView = memo(function ChartView({
-  summary,
-  draw,
-  image,
-}: ChartViewProps): ReactElement {
+export function ChartView({ summary, draw, image }: ChartViewProps): ReactElement {
   const colors = useColors();
   const [width, onLayout] = useMeasuredWidth(useCardContentWidth());
   return (
@@ -34,4 +30,4 @@ export const ChartView = memo(function ChartView({
       {image && <ShareImageButton {...image} />}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactElement, useMemo, useState } from "react";
+import { createContext, type PropsWithChildren, type ReactElement, useState } from "react";
 
 interface NoticeActions {
   /** Turns what a job threw into words for the user. */
@@ -19,7 +19,7 @@ type NoticeProviderProps = PropsWithChildren<Pick<NoticeActions, "messageFor">>;
 export function NoticeProvider({ messageFor, children }: NoticeProviderProps): ReactElement {
   const [notice, announce] = useState<string | null>(null);
   return (
-    <NoticeActionsContext value={useMemo(() => ({ messageFor, announce }), [messageFor])}>
+    <NoticeActionsContext value={{ messageFor, announce }}>
       <NoticeContext value={notice}>{children}</NoticeContext>
     </NoticeActionsContext>
   );

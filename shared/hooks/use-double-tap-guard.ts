@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 export const DOUBLE_TAP_MS = 350;
 
@@ -24,12 +24,12 @@ export function useDoubleTapGuard(): DoubleTapGuard {
     return () => clearTimeout(timer);
   }, [resting]);
 
-  const guarded = useCallback((action: () => void) => {
+  const guarded = (action: () => void): void => {
     if (!blocked.current) {
       blocked.current = true;
       setResting(true);
       action();
     }
-  }, []);
+  };
   return { resting, guarded };
 }

@@ -8,6 +8,7 @@ import { showTable } from "@/domain/reports/report";
 import { type AnalysisView, useAnalysisView } from "@/features/analysis/hooks/use-analysis";
 import { ActionBar } from "@/shared/components/action-bar";
 import { Banner } from "@/shared/components/banner";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { BottomSheet } from "@/shared/components/bottom-sheet";
 import { ButtonRow } from "@/shared/components/button-row";
 import { Card } from "@/shared/components/card";
@@ -31,18 +32,23 @@ interface SectionProps {
 
 function DescriptivesSection({ sample, view: { report, open } }: SectionProps): ReactElement {
   const decimals = useDecimals();
+  const valuesExport = useValuesExport(sample);
   return (
     <>
       {report && (
         <Card lead hideTitle title="Descriptives">
           <DataGrid {...showTable(report.tables[0], decimals)} />
-          <ReportCharts report={report} />
+          <BelowTheFold>
+            <ReportCharts report={report} />
+          </BelowTheFold>
         </Card>
       )}
-      <Card title="Values">
-        <PillButton variant="outlined" label="Show values" onPress={() => open("Values")} />
-        <ActionBar actions={useValuesExport(sample)} />
-      </Card>
+      <BelowTheFold>
+        <Card title="Values">
+          <PillButton variant="outlined" label="Show values" onPress={() => open("Values")} />
+          <ActionBar actions={valuesExport} />
+        </Card>
+      </BelowTheFold>
     </>
   );
 }

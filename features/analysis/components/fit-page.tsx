@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 
+import { FIT_TITLE } from "@/domain/analysis/drawn-fit";
 import type { LoadedSample } from "@/domain/analysis/sample-analysis";
 import { DISTRIBUTION_NAMES } from "@/domain/distribution-names";
-import { FIT_TITLE, useFitView } from "@/features/analysis/hooks/use-fit-view";
+import { useFitView } from "@/features/analysis/hooks/use-fit-view";
 import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { ChipGroup } from "@/shared/forms/chips";

@@ -13,16 +13,15 @@ interface SpreadCardProps extends PropsWithChildren {
 
 export function SpreadCard({ report, children }: SpreadCardProps): ReactElement {
   const decimals = useDecimals();
+  const note = report?.notes[0];
   return (
     <Card title="Variance and SD">
       {children}
-      {report && (
-        <>
-          <DataGrid {...showTable(report.tables[0], decimals)} />
-          <ThemedText variant="small" color="secondary">
-            {report.notes[0]}
-          </ThemedText>
-        </>
+      {report && <DataGrid {...showTable(report.tables[0], decimals)} />}
+      {note && (
+        <ThemedText variant="small" color="secondary">
+          {note}
+        </ThemedText>
       )}
     </Card>
   );

@@ -2,31 +2,17 @@ import { useMemo } from "react";
 
 import { useChoice } from "@/core/state/use-choice";
 import { useAlpha } from "@/core/state/use-levels";
-import {
-  type HistogramChoices,
-  histogramOf,
-  type LoadedSample,
-} from "@/domain/analysis/sample-analysis";
-import { cdfSteps } from "@/domain/charts/fit-plots";
+import { drawFit, type DrawnFit, wholeFitReport } from "@/domain/analysis/drawn-fit";
+import type { HistogramChoices, LoadedSample } from "@/domain/analysis/sample-analysis";
 import { countField } from "@/domain/numbers/number-field";
-import { type FitName, FITS, type SavedHistogram } from "@/domain/records/saved-histogram";
+import { type FitName, FITS } from "@/domain/records/saved-histogram";
 import { type FitResult, fitResult } from "@/domain/analysis/fit";
-import { histogramReport } from "@/domain/analysis/histogram";
-import { joinReports } from "@/domain/reports/join-reports";
 import type { Report } from "@/domain/reports/report";
 import { automaticBins, exponentialApplies, MAX_BINS, MIN_BINS } from "@/math";
 import type { LabeledInputProps } from "@/shared/forms/labeled-input";
 import { type NumberInput, numberInput, type RefusedField } from "@/shared/forms/number-input";
 
-export const FIT_TITLE = "Histogram and fit";
-
 const BIN_RULE = countField("Bins", MIN_BINS, MAX_BINS);
-
-interface DrawnFit {
-  readonly histogram: SavedHistogram;
-  readonly bars: Report;
-  readonly cumulative: Pick<Report, "charts" | "sources">;
-}
 
 export interface FitView {
   readonly bins: LabeledInputProps;
@@ -41,19 +27,6 @@ export interface FitView {
   readonly drawn: DrawnFit | null;
   /** All that the screen shows, for its exports. */
   readonly report: Report | null;
-}
-
-function drawFit(sample: LoadedSample, histogram: SavedHistogram | null): DrawnFit | null {
-  return (
-    histogram && {
-      histogram,
-      bars: histogramReport(sample.record.name, histogram),
-      cumulative: {
-        sources: sample.provenance.sources,
-        charts: [{ kind: "cdf", histogram, steps: cdfSteps(sample.sorted()) }],
-      },
-    }
-  );
 }
 
 interface ChosenHistogram extends HistogramChoices {
@@ -78,12 +51,11 @@ export function useFitView(sample: LoadedSample): FitView {
   const automatic = automaticBins(summary.n);
   const fit = useMemo(() => fitResult(sample, { alpha, binCount }), [sample, alpha, binCount]);
   const drawn = useMemo(
-    () => drawFit(sample, histogramOf(sample, { binCount, isCentred, curves })),
+    () => drawFit(sample, { binCount, isCentred, curves }),
     [sample, binCount, isCentred, curves],
   );
-  const whole = drawn && joinReports([drawn.bars, { ...fit.report, ...drawn.cumulative }]);
   return {
-    report: whole && { ...whole, title: FIT_TITLE },
+    report: drawn && wholeFitReport(drawn, fit),
     bins: {
       ...typed.props,
       placeholder: "Automatic",

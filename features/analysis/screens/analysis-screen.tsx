@@ -9,6 +9,7 @@ import { ByGroupLink } from "@/features/analysis/components/by-group-link";
 import { FiguresPage } from "@/features/analysis/components/figures-page";
 import { AnalysisContext, useAnalysis } from "@/features/analysis/hooks/use-analysis";
 import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { IconButton } from "@/shared/components/icon-button";
 import { LoadingPage } from "@/shared/components/loading-page";
 import { ReportNote } from "@/shared/components/report-note";
@@ -53,7 +54,9 @@ function AnalysisPage({ sample }: AnalysisPageProps): ReactElement {
         <ByGroupLink sample={record} />
         <OpenSection sample={sample} />
         <ReportNote {...view.reportNote} onReport={view.sharePage} />
-        <SavedList rows={view.saved} onOpen={view.openSaved} />
+        <BelowTheFold>
+          <SavedList rows={view.saved} onOpen={view.openSaved} />
+        </BelowTheFold>
       </FiguresPage>
     </AnalysisContext>
   );

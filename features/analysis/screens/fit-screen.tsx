@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import type { ScreenProps } from "@/core/navigation";
+import { FIT_TITLE } from "@/domain/analysis/drawn-fit";
 import { FitPage } from "@/features/analysis/components/fit-page";
-import { FIT_TITLE } from "@/features/analysis/hooks/use-fit-view";
 import { useLoadedSample } from "@/features/analysis/hooks/use-loaded-sample";
 import { LoadingPage } from "@/shared/components/loading-page";
 
