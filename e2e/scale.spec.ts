@@ -59,6 +59,20 @@ test("a forgotten reversal of half the items is named everywhere, and mended in 
   await expect(user.text("That name is already in use.")).toBeVisible();
 });
 
+test("a saved scale opens on its α and its warning, above the tables", async ({ user }) => {
+  await openScale(user, ["Tense", "Calm", "Worried", "Rested"]);
+  await user.saveResult();
+  await user.tap("Back");
+  await user.tab("Folders");
+  await user.tap("Saved results");
+  await user.row("Reliability").click();
+  await expect(user.text(/^α = .*95% CI/)).toBeInViewport();
+  const [warning, table] = await Promise.all(
+    ["A negative α is no reliability", "Coefficient"].map((text) => user.text(text).boundingBox()),
+  );
+  expect(warning.y).toBeLessThan(table.y);
+});
+
 test("items and their range can be changed, and changed back", async ({ user, page }) => {
   await openScale(user, ["Tense", "Worried"]);
   await expect(user.text("none (needs 3 items)")).toBeVisible();

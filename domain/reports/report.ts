@@ -169,6 +169,14 @@ export function notesAreWarnings(kind: ResultKind): boolean {
   return kind === "factorization";
 }
 
+/** The notes that qualify the answer. A report that states its method does so last, after them. */
+export function warningsOf({ kind, notes }: Report): string[] {
+  if (notesAreWarnings(kind)) {
+    return notes;
+  }
+  return ["groups", "relation", "scale"].includes(kind) ? notes.slice(0, -1) : [];
+}
+
 /** The report rounded for reading. */
 export function showReport(report: Report, decimals: number): ShownReport {
   return {

@@ -5,6 +5,8 @@ const TICK = 20;
 const NARROWEST_CHIP = 44;
 /** A longer label takes more than two lines, and does not turn its whole group into a list. */
 const LONGEST_LINE = 90;
+/** A shorter label, such as "Item 12", stays on one line. */
+const SHORTEST_WRAPPED = 50;
 const LETTER = 8;
 const OTHER_LETTERS: readonly (readonly [RegExp, number])[] = [
   [/[ijlI .,:]/, 3.7],
@@ -40,7 +42,11 @@ export function narrowestWidth(chip: ChipText, fontScale: number): number {
     first += space + word;
     line = Math.min(line, Math.max(first, whole - first - space));
   }
-  return chipWidth(Math.max(...words, Math.min(line, LONGEST_LINE)), chip, fontScale);
+  return chipWidth(
+    whole < SHORTEST_WRAPPED ? whole : Math.max(...words, Math.min(line, LONGEST_LINE)),
+    chip,
+    fontScale,
+  );
 }
 
 function dealt<Chip>(chips: readonly Chip[], rowCount: number): Chip[][] {

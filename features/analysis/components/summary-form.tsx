@@ -27,7 +27,7 @@ export function SummaryForm({ typed, mayFold }: SummaryFormProps): ReactElement 
   const [isFolded, setFolded] = useState(mayFold && typed.study !== null);
   if (isFolded) {
     const lines = fields.map((own) =>
-      own.map(({ props }) => `${props.label}:\u00a0${props.value}`),
+      own.map(({ props }) => `${props.label}: ${props.value}`.replace(/ /g, "\u00a0")),
     );
     return (
       <Card compact>

@@ -17,10 +17,14 @@ export function MatrixSection({
   study,
 }: ComponentProps<typeof MatrixMap>): ReactElement {
   return (
-    <Card hideTitle title="Correlation matrix">
-      <MatrixMap record={record} content={content} study={study} />
-      <DataGrid {...showMatrix(content, useDecimals())} />
-    </Card>
+    <>
+      <Card>
+        <MatrixMap record={record} content={content} study={study} />
+      </Card>
+      <Card title="Correlation matrix">
+        <DataGrid {...showMatrix(content, useDecimals())} />
+      </Card>
+    </>
   );
 }
 

@@ -4,7 +4,8 @@ import { useDecimals, useIsStale } from "@/core/state/services";
 import { useReportExport } from "@/core/state/use-export-actions";
 import { showTime } from "@/domain/numbers/display";
 import type { HistogramRecord, ResultRecord } from "@/domain/records/index-records";
-import { notesAreWarnings, type Report, showLine } from "@/domain/reports/report";
+import { listName } from "@/domain/records/names";
+import { type Report, showLine, warningsOf } from "@/domain/reports/report";
 import { STALE_NOTE } from "@/domain/reports/staleness";
 import { ChartView } from "@/shared/charts/chart-view";
 import { ActionBar } from "@/shared/components/action-bar";
@@ -29,12 +30,16 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
   const tables = useDeferredValue(true, false) ? shown.tables : shown.tables.slice(0, 2);
   const decimals = useDecimals();
   const { conclusion, headline, caution, notes } = report;
-  const [warnings, remarks] = notesAreWarnings(report.kind) ? [notes, []] : [[], notes];
+  const warnings = warningsOf(report);
+  const names = listName(
+    report.sources.map(({ name }) => name),
+    false,
+  );
   const answer = showLine(conclusion ?? headline, decimals);
   return (
     <Page
       title={report.title}
-      subtitle={`Saved ${showTime(record.createdAt)}`}
+      subtitle={[`Saved ${showTime(record.createdAt)}`, names].filter(Boolean).join("\n")}
       action={<DeleteSavedButton record={record} />}
       footer={<ActionBar actions={actions} />}
     >
@@ -59,7 +64,7 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
         {charts.slice(1).map((chart, i) => (
           <ChartView key={i} {...chart} />
         ))}
-        {remarks.map((remark) => (
+        {notes.slice(warnings.length).map((remark) => (
           <ThemedText key={remark}>{remark}</ThemedText>
         ))}
         <ThemedText variant="small" color="secondary">
