@@ -141,7 +141,8 @@ test("a long import and correlation show progress, and cancelling makes no matri
   });
   await user.tap("Build correlation matrix");
   await expect(page.getByRole("progressbar", { name: "Correlating" })).toBeVisible();
-  await user.tap("Cancel");
+  // The spot of the last tap is shielded for as long as the clock stands still.
+  await user.button("Cancel").click({ position: { x: 30, y: 24 } });
   await page.clock.resume();
   await user.tab("Factors");
   await page.clock.runFor(5000);
