@@ -1,3 +1,6 @@
+// The compiler would import its runtime first, from the React that real-views then replaces.
+"use no memo";
+
 import "@/testing/real-views";
 
 import * as fc from "fast-check";
