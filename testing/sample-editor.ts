@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { VirtualizedList } from "react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { activeFolder } from "@/core/library/catalog";
 import { readSampleColumn } from "@/core/library/columns";
@@ -40,7 +40,8 @@ export async function tapField(label, index = Infinity) {
 export const rowTexts = () =>
   screen.queryAllByLabelText(/^(Value|Row) \d+$/).map(({ props }) => props.value);
 
-export const valueList = () => screen.UNSAFE_getAllByType(VirtualizedList).at(-1);
+export const valueList = () =>
+  screen.UNSAFE_getAllByType(ScrollView).findLast((list) => within(list).queryByLabelText("Name"));
 
 /** Gives the list its sizes, as a phone does. Without them it draws only its first rows. */
 export async function layOutList(height) {

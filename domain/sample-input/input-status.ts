@@ -4,7 +4,7 @@ import { isUnfinishedNumber, valueProblem } from "@/domain/paste/number-style";
 import { showCell } from "@/domain/reports/report";
 import { meanCell } from "@/domain/reports/rounding-noise";
 
-import { rowText, type ValueRow } from "./rows";
+import { isBlank, rowText, type ValueRow } from "./rows";
 import { boxRows, boxText, chosenReading, editStyle, type SampleInput } from "./sample-input";
 import { joinTallies, type Tally, tallyRows } from "./tally";
 
@@ -62,6 +62,17 @@ export function inputStatus(
     canSave:
       tally.n >= MIN_VALUES && tally.markedRows.length === 0 && chosenReading(open) !== undefined,
   };
+}
+
+/** The id of the row that Next leads to: a blank just below, or the next to mend. Null for the box. */
+export function rowAfter(status: InputStatus, id: number): number | null {
+  const { tally, rowCount, indexOf, idAt, rowAt } = status;
+  const from = indexOf(id);
+  if (from + 1 < rowCount && isBlank(rowAt(from + 1))) {
+    return idAt(from + 1);
+  }
+  const marked = tally.markedRows.find((index) => index > from && index < rowCount);
+  return marked === undefined ? null : idAt(marked);
 }
 
 export function showRunningMean({ n, sum, min, max }: Tally, decimals: number): string {

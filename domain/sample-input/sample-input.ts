@@ -106,6 +106,11 @@ export function inputOfSample({ record, cells }: Omit<SampleColumn, "excluded">)
   return { ...inputOf(cells), inTable: record.tableId !== null };
 }
 
+export function hasChanged(input: SampleInput, original: SampleColumn | null): boolean {
+  const rowsChanged = original ? input.rows !== original.cells : input.rows.length > 0;
+  return rowsChanged || input.open.text !== "";
+}
+
 /** Undefined while the text waits for an answer. */
 export function chosenReading({ read, answer }: OpenText): TextReading | undefined {
   return read.question === null

@@ -1,3 +1,6 @@
+import type { SampleColumn } from "@/domain/tables/column";
+import { exclusionRule } from "@/domain/tables/sample-edit";
+
 import { isBlank, type ValueRow } from "./rows";
 
 /** The running figures of the editor's rows. */
@@ -41,6 +44,19 @@ export function tallyRows(
     }
   }
   return { n, sum, min, max, markedRows, excludedRows };
+}
+
+/** What was excluded in the stored sample stays so, until it is corrected. */
+export function listedTally(
+  rows: readonly ValueRow[],
+  ids: readonly number[],
+  original: SampleColumn | null,
+): Tally {
+  if (!original?.record.excluded.length) {
+    return tallyRows(rows);
+  }
+  const rule = exclusionRule(original);
+  return tallyRows(rows, { isExcluded: (index, value) => rule(ids[index], value) });
 }
 
 export function joinTallies(first: Tally, second: Tally): Tally {

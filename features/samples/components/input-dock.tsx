@@ -13,12 +13,13 @@ import { CONTROL_HEIGHT, layout } from "@/shared/theme/sizes";
 
 import { InputStatusLine } from "./input-status-line";
 import { PasteQuestion } from "./paste-question";
+import { useFormInScope } from "./sample-form-scope";
 
-interface InputDockProps {
+interface ValuesBoxProps {
   readonly form: SampleForm;
 }
 
-function ValuesBox({ form }: InputDockProps): ReactElement {
+function ValuesBox({ form }: ValuesBoxProps): ReactElement {
   const { input, status, actions, focus } = form;
   const { resting, guarded } = useDoubleTapGuard();
   const height = CONTROL_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
@@ -58,7 +59,8 @@ function ValuesBox({ form }: InputDockProps): ReactElement {
 }
 
 /** Stays under the rows: the running figures, the box that takes new values, and the keypad. */
-export function InputDock({ form }: InputDockProps): ReactElement {
+export function InputDock(): ReactElement {
+  const form = useFormInScope();
   const { open, refusal } = form.input;
   const asking = chosenReading(open) === undefined;
   return (

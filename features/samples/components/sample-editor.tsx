@@ -1,34 +1,33 @@
 import type { ReactElement } from "react";
 
-import { type SampleFormSource, useSampleForm } from "@/features/samples/hooks/use-sample-form";
+import type { SampleFormSource } from "@/features/samples/hooks/use-sample-form";
 import { Page } from "@/shared/components/page";
 import { PillButton } from "@/shared/components/pill-button";
-import { LeaveGuard } from "@/shared/forms/leave-guard";
 import { KeypadScope } from "@/shared/keypad/keypad-scope";
 
 import { InputDock } from "./input-dock";
+import { SampleFormScope, useFormInScope } from "./sample-form-scope";
 import { ValueList } from "./value-list";
 
+function SaveButton(): ReactElement {
+  const { status, busy, progress, save } = useFormInScope();
+  const disabled = !status.canSave || busy || progress !== null;
+  return <PillButton label="Save" disabled={disabled} onPress={save} />;
+}
+
 export function SampleEditor(source: SampleFormSource): ReactElement {
-  const form = useSampleForm(source);
-  const save = (
-    <PillButton
-      label="Save"
-      disabled={!form.status.canSave || form.busy || form.progress !== null}
-      onPress={form.save}
-    />
-  );
   return (
     <KeypadScope>
-      <Page
-        hasList
-        title={source.original ? "Edit sample" : "New sample"}
-        action={save}
-        footer={<InputDock form={form} />}
-      >
-        <ValueList form={form} />
-        <LeaveGuard unsaved={form.unsaved} draft={form.draft} />
-      </Page>
+      <SampleFormScope source={source}>
+        <Page
+          hasList
+          title={source.original ? "Edit sample" : "New sample"}
+          action={<SaveButton />}
+          footer={<InputDock />}
+        >
+          <ValueList />
+        </Page>
+      </SampleFormScope>
     </KeypadScope>
   );
 }

@@ -43,7 +43,7 @@ export const ValueRow = memo(function ValueRow({
   handlers,
 }: ValueRowProps): ReactElement {
   return (
-    <View style={[styles.row, { height }]}>
+    <View style={[styles.row, { top: index * height, height }]}>
       <ThemedText variant="cell" color="secondary" style={styles.number}>
         {showCount(index + 1)}
       </ThemedText>
@@ -86,7 +86,7 @@ export const ValueRow = memo(function ValueRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { position: "absolute", left: 0, right: 0, flexDirection: "row", alignItems: "center" },
   number: { minWidth: 32, paddingRight: 8, textAlign: "right" },
   field: { minHeight: 0 },
   struck: { textDecorationLine: "line-through" },

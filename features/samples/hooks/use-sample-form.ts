@@ -6,12 +6,16 @@ import { useStack } from "@/core/navigation";
 import { useActiveFolder, useDecimals, useServices } from "@/core/state/services";
 import { freshId } from "@/core/storage/bulk";
 import { nameRule, nextNumberedName } from "@/domain/records/names";
-import { exclusionRule } from "@/domain/tables/sample-edit";
 import { type InputStatus, inputStatus, showRunningMean } from "@/domain/sample-input/input-status";
 import { firstEndBlank } from "@/domain/sample-input/rows";
 import { sampleDraftPieces, type UnsavedSample } from "@/domain/sample-input/sample-draft";
-import { inputOf, inputOfSample, type SampleInput } from "@/domain/sample-input/sample-input";
-import { type Tally, tallyRows } from "@/domain/sample-input/tally";
+import {
+  hasChanged,
+  inputOf,
+  inputOfSample,
+  type SampleInput,
+} from "@/domain/sample-input/sample-input";
+import { listedTally, type Tally } from "@/domain/sample-input/tally";
 import type { SampleColumn } from "@/domain/tables/column";
 import { useNameForm } from "@/shared/forms/use-name-form";
 
@@ -41,11 +45,6 @@ export interface SampleFormSource {
   readonly restored: RestoredDraft<UnsavedSample>;
 }
 
-function hasChanged(input: SampleInput, original: SampleColumn | null): boolean {
-  const rowsChanged = original ? input.rows !== original.cells : input.rows.length > 0;
-  return rowsChanged || input.open.text !== "";
-}
-
 function useSampleName({ original, restored }: SampleFormSource): {
   form: ReturnType<typeof useNameForm>;
   changedName: string | null;
@@ -57,14 +56,9 @@ function useSampleName({ original, restored }: SampleFormSource): {
   return { form, changedName: name === first ? null : name };
 }
 
+/** A key in the box must not go over the listed rows again. */
 function useListedTally({ rows, ids }: SampleInput, original: SampleColumn | null): Tally {
-  return useMemo(() => {
-    if (!original?.record.excluded.length) {
-      return tallyRows(rows);
-    }
-    const rule = exclusionRule(original);
-    return tallyRows(rows, { isExcluded: (index, value) => rule(ids[index], value) });
-  }, [rows, ids, original]);
+  return useMemo(() => listedTally(rows, ids, original), [rows, ids, original]);
 }
 
 function useSampleDraft(

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -209,6 +209,6 @@ export function useSampleInput(
 ): InputState & { actions: InputActions } {
   const { clipboard } = useServices();
   const [store] = useState(() => createStore<InputState>(() => ({ input: first, progress: null })));
-  const actions = useMemo(() => inputActions(store, clipboard, moves), [store, clipboard, moves]);
+  const actions = inputActions(store, clipboard, moves);
   return { ...useStore(store), actions };
 }

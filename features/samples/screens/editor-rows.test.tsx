@@ -63,7 +63,7 @@ test("✕ leaves the list where it is", async () => {
   await pasteInNewSample(...draw(24, (i) => i + 1));
   await keys("25 ");
   await layOutList(400);
-  const scrolls = jest.spyOn(valueList().instance, "scrollToOffset");
+  const scrolls = jest.spyOn(valueList().instance, "scrollTo").mockClear();
   await tap("Remove value 3");
   await layOutList(400);
   expect(scrolls).not.toHaveBeenCalled();
@@ -74,13 +74,22 @@ test("✕ leaves the list where it is", async () => {
 test("a key brings back the row that it goes to, if that has been scrolled away", async () => {
   await pasteInNewSample(...draw(25, (i) => i + 1));
   await layOutList(400);
-  const scrolls = jest.spyOn(valueList().instance, "scrollToOffset");
+  const scrolls = jest.spyOn(valueList().instance, "scrollTo").mockClear();
   await tapField("Value 2");
   await keys("5");
   expect(scrolls).not.toHaveBeenCalled();
   fireEvent.scroll(valueList(), { nativeEvent: { contentOffset: { y: 300 } } });
   await keys("5");
-  expect(scrolls).toHaveBeenCalledWith({ offset: 0, animated: false });
+  expect(scrolls).toHaveBeenCalledWith({ y: 0, animated: false });
+});
+
+test("a long list draws the rows near its view, and the row that takes the keys", async () => {
+  await pasteInNewSample(...draw(200, (i) => i + 1));
+  await layOutList(92);
+  await tapField("Value 2");
+  fireEvent.scroll(valueList(), { nativeEvent: { contentOffset: { y: 100 * 46 } } });
+  await keys("5");
+  expect(rowTexts()).toEqual(["25", "99", "100", "101", "102", "103", "104"]);
 });
 
 test("Next leaves a row even when the only marked value is the one in the box", async () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Library } from "@/core/library/library";
 import { MemoryStore } from "@/testing/memory-store";
 import { createSample, fill, launch, layOut, press } from "@/testing/phone";
-import { rowTexts } from "@/testing/sample-editor";
+import { rowTexts, storeWithSample } from "@/testing/sample-editor";
 
 test("a sample goes from the editor to its interval and the clipboard", async () => {
   const { clipboard } = await launch();
@@ -27,6 +27,16 @@ test("the keypad types values, and raises no system keyboard", async () => {
   await press("Save");
   await press("Copy report line");
   expect(clipboard.text).toMatch(/^Sample 1: mean 14.500,.*n = 2$/);
+});
+
+test("a keypad key and a long press on a sample are each felt", async () => {
+  const { haptics } = await launch(await storeWithSample({ values: [1, 2, 4] }));
+  fireEvent(screen.getByRole("button", { name: /^x,/ }), "longPress");
+  expect(haptics.mock.calls).toEqual([["longPress"]]);
+  await press("Cancel selection");
+  await press("New sample");
+  await press("7");
+  expect(haptics.mock.calls).toEqual([["longPress"], ["key"]]);
 });
 
 test("a late report of the selection does not move the keypad's caret", async () => {
