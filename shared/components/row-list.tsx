@@ -1,11 +1,16 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, startTransition, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { useHeldWhileHidden } from "@/shared/hooks/use-held-while-hidden";
 import { GUTTER, layout } from "@/shared/theme/sizes";
 
 import { useBottomRoom } from "./page";
+
+const ROWS_A_STEP = 3;
+const SCREENFUL = 12;
+/** Of a row that is still to be drawn. */
+const LIKELY_HEIGHT = 90;
 
 interface RowListProps<T> {
   readonly items: readonly T[];
@@ -16,8 +21,21 @@ interface RowListProps<T> {
   readonly showEnd?: boolean;
 }
 
-/** Never feed it from useDeferredValue: FlashList then draws rows that its data lacks, and throws. */
-export function RowList<T extends { readonly id: string }>({
+/**
+ * FlashList draws its first screenful in one go, which would hold up the screen's opening. So that
+ * comes in steps, the header with the first.
+ */
+function useRowsDrawn(hasContent: boolean): number {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (hasContent) {
+      startTransition(() => setCount(count < SCREENFUL ? count + ROWS_A_STEP : Infinity));
+    }
+  }, [count, hasContent]);
+  return count;
+}
+
+function Rows<T extends { readonly id: string }>({
   items,
   row,
   header,
@@ -25,6 +43,7 @@ export function RowList<T extends { readonly id: string }>({
   showEnd,
 }: RowListProps<T>): ReactElement {
   const paddingBottom = useBottomRoom();
+  const drawn = useRowsDrawn(items.length > 0 || Boolean(header));
   const scroller = useRef<FlashListRef<T>>(null);
   const count = useRef(items.length);
   useEffect(() => {
@@ -33,20 +52,22 @@ export function RowList<T extends { readonly id: string }>({
     }
     count.current = items.length;
   }, [showEnd, items.length]);
-  const list = (
+  return (
     <FlashList
       ref={scroller}
       data={items}
       drawDistance={header ? 400 : 120}
       keyExtractor={({ id }) => id}
       // The key stops a recycled row from keeping another item's swipe.
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View key={item.id} style={{ paddingBottom: 10 }}>
-          {row(item)}
+          {index < drawn ? row(item) : <View style={{ height: LIKELY_HEIGHT }} />}
         </View>
       )}
       ListHeaderComponent={
-        header ? <View style={[layout.stack, { paddingBottom: GUTTER }]}>{header}</View> : null
+        header && drawn > 0 ? (
+          <View style={[layout.stack, { paddingBottom: GUTTER }]}>{header}</View>
+        ) : null
       }
       ListEmptyComponent={empty}
       // Left on, this would hold a new first item out of view.
@@ -55,5 +76,9 @@ export function RowList<T extends { readonly id: string }>({
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
-  return <>{useHeldWhileHidden<ReactElement | null>(list, null)}</>;
+}
+
+/** Never feed it from useDeferredValue: FlashList then draws rows that its data lacks, and throws. */
+export function RowList<T extends { readonly id: string }>(props: RowListProps<T>): ReactElement {
+  return <>{useHeldWhileHidden<ReactElement | null>(<Rows {...props} />, null)}</>;
 }

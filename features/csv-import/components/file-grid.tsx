@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import type { FileRows } from "@/domain/csv/6-preview/sheet";
@@ -29,7 +29,7 @@ function leftOutSummary({ leftOut, at }: FileRows): string {
 
 /** Every row of the file. A tap leaves one out or takes it back, and offers its other roles. */
 export function FileGrid({ rows, asked, onSetRole }: FileGridProps): ReactElement {
-  const source = useMemo(() => gridSource(rows), [rows]);
+  const source = gridSource(rows);
   const [chosen, setChosen] = useState(0);
   const [revealed, setRevealed] = useState<{ row: number }>();
   const [lastAsked, setLastAsked] = useState<number>();
@@ -37,16 +37,13 @@ export function FileGrid({ rows, asked, onSetRole }: FileGridProps): ReactElemen
     setLastAsked(asked);
     setRevealed({ row: asked - 1 });
   }
-  const toggle = useCallback(
-    (index: number) => {
-      const { number, role } = rows.at(index + 1);
-      setChosen(number);
-      if (role !== "header") {
-        onSetRole(number, role === "data" ? "leftOut" : "data");
-      }
-    },
-    [rows, onSetRole],
-  );
+  const toggle = (index: number): void => {
+    const { number, role } = rows.at(index + 1);
+    setChosen(number);
+    if (role !== "header") {
+      onSetRole(number, role === "data" ? "leftOut" : "data");
+    }
+  };
   const next = rows.leftOut.find((row) => row > chosen) ?? rows.leftOut.at(0);
   const current = chosen > 0 && chosen <= rows.count && rows.at(chosen);
   return (

@@ -55,8 +55,8 @@ export function useSampleImport({
   const [expanded, setExpanded] = useState<readonly string[]>([]);
   const [stored, setStored] = useState(0);
   const { runAction, busy, problem } = useAsyncAction();
-  const columns = csvImport.sheet?.columns ?? [];
   const [taken] = useState(() => namesOf(contents?.samples ?? []));
+  const columns = csvImport.sheet?.columns ?? [];
   const isTicked = (column: CsvColumn): boolean =>
     !column.problem && (ticks[column.id] ?? isTickedAtFirst(column));
   const chosen = columns.filter(isTicked);
@@ -90,9 +90,10 @@ export function useSampleImport({
       codes: codeSwitches(column, csvImport.options),
     };
   };
+  const rows = [...columns.map(rowOfColumn), ...groups.map(rowOfGroups)];
   return {
     csvImport,
-    rows: [...columns.map(rowOfColumn), ...groups.map(rowOfGroups)],
+    rows,
     chosenCount: chosen.length,
     tickAll: (ticked) =>
       setTicks(Object.fromEntries([...columns, ...groups].map(({ id }) => [id, ticked]))),

@@ -52,7 +52,10 @@ function useIsPastFirstFrame(): boolean {
 }
 
 /** The rows and columns to draw. A column widens to the widest cell that it has shown. */
-export function useGridWindow({ headings, rowCount, rowHeading, cellAt }: GridSource): GridWindow {
+export function useGridWindow(
+  { headings, rowCount, rowHeading, cellAt }: GridSource,
+  mostRows: number = Infinity,
+): GridWindow {
   const { fontScale, ...screen } = useWindowDimensions();
   const [size, setSize] = useState({
     width: Math.min(screen.width, COLUMN_WIDTH),
@@ -66,7 +69,11 @@ export function useGridWindow({ headings, rowCount, rowHeading, cellAt }: GridSo
   const line = textVariants.cell.lineHeight * fontScale;
   const rowHeight = Math.max(TOUCH_TARGET, Math.ceil(line) + 8);
   const rows = indexesOf(
-    widened(rowsInView(top, size.height / rowHeight, rowCount), spare * SPARE_ROWS, rowCount),
+    widened(
+      rowsInView(top, Math.min(size.height / rowHeight, mostRows), rowCount),
+      spare * SPARE_ROWS,
+      rowCount,
+    ),
   );
   const sideWidth = [...rows, ...(rowCount > 0 ? [rowCount - 1] : [])].reduce(
     (widest, row) => Math.max(widest, cellWidth(rowHeading(row), fontScale)),

@@ -118,7 +118,7 @@ function useRevealingScroller(
 export function WindowedGrid(props: WindowedGridProps): ReactElement {
   const { label, headings, rowCount, rowHeading, onPressHeading, onPressRow, onPressCell } = props;
   const colors = useColors();
-  const view = useGridWindow(props);
+  const view = useGridWindow(props, props.mostRows);
   const { rows, columns, edges, rowHeight, headHeight, sideWidth } = view;
   const [first, end, report] = [columns[0] ?? 0, (columns.at(-1) ?? -1) + 1, props.onDrawColumns];
   useEffect(() => report?.({ first, end }), [report, first, end]);
