@@ -112,9 +112,23 @@ export class DraftStore {
     return this.keys.has(headKey(owner));
   }
 
-  /** Whether it takes room that a save might need. */
-  isLarge(owner: string): boolean {
-    return this.keysOf(owner).length > 1;
+  /** Runs a save. A large draft may have taken the room that it needs, and gives way for a second try. */
+  async makingRoom<T>(
+    { owner, pieces }: { readonly owner: string; readonly pieces: DraftPieces | null },
+    save: () => Promise<T>,
+  ): Promise<T> {
+    try {
+      return await save();
+    } catch (error) {
+      if (this.keysOf(owner).length <= 1) {
+        throw error;
+      }
+    }
+    await succeeds(this.write(owner, null));
+    return save().catch(async (error: unknown) => {
+      await succeeds(this.write(owner, pieces));
+      throw error;
+    });
   }
 
   /** Resolves to the draft's JSON, parsed, or to null if there is none. Rejects if it is damaged. */

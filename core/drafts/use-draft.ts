@@ -80,7 +80,7 @@ export function useKeptDraft(
 
   useEffect(() => {
     // A draft that could not be read is left alone until there is a new one.
-    mayWrite.current ||= pieces !== null;
+    mayWrite.current = mayWrite.current || pieces !== null;
     if (mayWrite.current && !closed.current) {
       drafts.write(owner, pieces).then(
         () => setProblem(null),
@@ -89,21 +89,12 @@ export function useKeptDraft(
     }
   }, [drafts, owner, pieces]);
 
-  const write = (state: DraftPieces | null): Promise<void> =>
-    drafts.write(owner, state).catch(() => undefined);
   const close = (): Promise<void> => {
     closed.current = true;
-    return write(null);
+    return drafts.write(owner, null).catch(() => undefined);
   };
   const save: KeptDraft["save"] = async (job) => {
-    const result = await job().catch(async (error: unknown) => {
-      if (!drafts.isLarge(owner)) {
-        throw error;
-      }
-      // The draft itself may have taken the room that the save needs.
-      await write(null);
-      return job().catch((again: unknown) => write(pieces).then(() => Promise.reject(again)));
-    });
+    const result = await drafts.makingRoom({ owner, pieces }, job);
     await close();
     return result;
   };

@@ -1,6 +1,6 @@
 // What a confirmation says before items are deleted or moved.
 import { listed } from "@/domain/listed";
-import { counted } from "@/domain/numbers/display";
+import { counted, showCount } from "@/domain/numbers/display";
 import { quoted } from "@/domain/numbers/token";
 
 import { withoutItems } from "./delete-items";
@@ -11,8 +11,12 @@ import {
   type FolderContents,
   type ItemRecord,
 } from "./folder-contents";
+import type { SampleRecord, TableRecord } from "./index-records";
 import { itemsThatMove } from "./move-items";
 import { sourceIdsOf } from "./sources";
+
+const LONE_DELETION =
+  "Its values and saved histograms are deleted. Its saved results stay, marked as stale.";
 
 /** Each kind by a field that only it has, and its name in the singular and the plural. */
 const KINDS = [
@@ -51,6 +55,42 @@ export function deletionConsequence(all: ContentsByFolder, ids: readonly string[
     `This deletes ${listed([...namedTables(gone), ...countedKinds(gone)])}.` +
     (outdated.length > 0 ? ` ${listed(countedKinds(outdated))} ${verb}, marked as stale.` : "")
   );
+}
+
+export function sampleOrTableConsequence(
+  all: ContentsByFolder,
+  item: SampleRecord | TableRecord,
+): string {
+  const isLone = "tableId" in item && item.tableId === null;
+  return isLone ? LONE_DELETION : deletionConsequence(all, [item.id]);
+}
+
+export interface DeletionQuestion {
+  readonly title: string;
+  /** Those that the search hides come first. */
+  readonly names: readonly string[];
+  readonly consequence: string;
+}
+
+/** For the ticked samples of a folder, of which a search may show only some. */
+export function deletionQuestion(
+  { all, contents }: { all: ContentsByFolder; contents: FolderContents },
+  ids: readonly string[],
+  shown: readonly SampleRecord[],
+): DeletionQuestion {
+  const ticked = new Set(ids);
+  const inView = new Set(shown.map(({ id }) => id));
+  const hidden = contents.samples.filter(({ id }) => ticked.has(id) && !inView.has(id));
+  const ofThem = ids.length === 1 ? "it" : `${showCount(hidden.length)} of them`;
+  return {
+    title: `Delete ${counted(ids.length, "sample")}?`,
+    names: [
+      ...hidden.map(({ name }) => `${name} (hidden)`),
+      ...shown.filter(({ id }) => ticked.has(id)).map(({ name }) => name),
+    ],
+    consequence:
+      (hidden.length > 0 ? `The search hides ${ofThem}. ` : "") + deletionConsequence(all, ids),
+  };
 }
 
 export function moveConsequence(

@@ -5,11 +5,10 @@ import { addSample } from "@/core/library/samples";
 import { useStack } from "@/core/navigation";
 import { useDecimals, useServices } from "@/core/state/services";
 import { type FolderTab, useFolderTab } from "@/core/state/use-folder-tab";
-import { showCount, showFigure } from "@/domain/numbers/display";
 import { EXAMPLE_SAMPLE } from "@/domain/tables/example-sample";
 import { EMPTY_FOLDER, type FolderContents } from "@/domain/records/folder-contents";
 import type { SampleRecord, TableRecord } from "@/domain/records/index-records";
-import { listedMean } from "@/domain/records/listed-mean";
+import { showListFigures } from "@/domain/records/list-figures";
 import { type SampleListEntry, samplesFound, underHeadings } from "@/domain/records/sample-list";
 import { type Search, useSearch } from "@/shared/hooks/use-search";
 import type { ManagedList } from "@/shared/hooks/use-managed-list";
@@ -61,14 +60,7 @@ export function useSampleList(): SampleList {
   return {
     ...tab,
     ...list,
-    figuresOf: (sample) => {
-      const { n, excluded, standardError } = sample;
-      const mean = showFigure(listedMean(sample), decimals, standardError);
-      return (
-        `n ${showCount(n - excluded.length)} · mean ${mean}` +
-        (excluded.length > 0 ? ` · ${showCount(excluded.length)} excluded` : "")
-      );
-    },
+    figuresOf: (sample) => showListFigures(sample, decimals),
     open,
     edit,
     hasDraft: useHasDraft(),

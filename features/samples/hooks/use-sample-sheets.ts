@@ -3,7 +3,7 @@ import { renameSample } from "@/core/library/samples";
 import { renameTable } from "@/core/library/tables";
 import { useContentsByFolder, useServices } from "@/core/state/services";
 import { useMoveOffer } from "@/core/state/use-move-offer";
-import { deletionConsequence } from "@/domain/records/consequences";
+import { sampleOrTableConsequence } from "@/domain/records/consequences";
 import type { FolderContents } from "@/domain/records/folder-contents";
 import type { SampleRecord, TableRecord } from "@/domain/records/index-records";
 import { nameRule } from "@/domain/records/names";
@@ -11,9 +11,6 @@ import { hasAllSources, isStale } from "@/domain/records/sources";
 import type { ManagedItem } from "@/shared/components/item-sheet";
 import type { AsyncAction } from "@/shared/hooks/use-async-action";
 import { type ManagedList, useManagedList } from "@/shared/hooks/use-managed-list";
-
-const LONE_DELETION =
-  "Its values and saved histograms are deleted. Its saved results stay, marked as stale.";
 
 /** What the sheet of a sample or a table offers. */
 export function useSampleSheets(
@@ -34,10 +31,9 @@ export function useSampleSheets(
   };
   return useManagedList((item: SampleRecord | TableRecord, action) => {
     const isTable = "groups" in item;
-    const isLone = !isTable && item.tableId === null;
     return {
       nameRule: nameRule(isTable ? tables : samples, item.id),
-      consequence: isLone ? LONE_DELETION : deletionConsequence(all, [item.id]),
+      consequence: sampleOrTableConsequence(all, item),
       extra: isTable ? undefined : extraOf(item, action),
       move: moveOffer(item),
       rename: (name) =>

@@ -2,23 +2,14 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
-import { counted, showCount } from "@/domain/numbers/display";
-import { deletionConsequence } from "@/domain/records/consequences";
-import {
-  type ContentsByFolder,
-  EMPTY_FOLDER,
-  type FolderContents,
-} from "@/domain/records/folder-contents";
+import { type DeletionQuestion, deletionQuestion } from "@/domain/records/consequences";
+import { EMPTY_FOLDER } from "@/domain/records/folder-contents";
 import { useStack } from "@/core/navigation";
 import { useActiveFolder, useServices, useSession } from "@/core/state/services";
 import type { SampleRecord } from "@/domain/records/index-records";
 import { oldestFirst } from "@/domain/tables/sample";
 
-interface Deletion {
-  readonly title: string;
-  /** Those that the search hides come first. */
-  readonly names: readonly string[];
-  readonly consequence: string;
+interface Deletion extends DeletionQuestion {
   readonly remove: () => Promise<void>;
 }
 
@@ -40,26 +31,6 @@ export interface Selection {
   readonly compare: () => void;
   readonly build: () => void;
   readonly makeScale: () => void;
-}
-
-function describeDeletion(
-  { all, contents }: { all: ContentsByFolder; contents: FolderContents },
-  ids: readonly string[],
-  shown: readonly SampleRecord[],
-): Omit<Deletion, "remove"> {
-  const ticked = new Set(ids);
-  const inView = new Set(shown.map(({ id }) => id));
-  const hidden = contents.samples.filter(({ id }) => ticked.has(id) && !inView.has(id));
-  const ofThem = ids.length === 1 ? "it" : `${showCount(hidden.length)} of them`;
-  return {
-    title: `Delete ${counted(ids.length, "sample")}?`,
-    names: [
-      ...hidden.map(({ name }) => `${name} (hidden)`),
-      ...shown.filter(({ id }) => ticked.has(id)).map(({ name }) => name),
-    ],
-    consequence:
-      (hidden.length > 0 ? `The search hides ${ofThem}. ` : "") + deletionConsequence(all, ids),
-  };
 }
 
 export function useSelection(shown: readonly SampleRecord[]): Selection {
@@ -107,7 +78,7 @@ export function useSelection(shown: readonly SampleRecord[]): Selection {
     deletion,
     askToDelete: () =>
       setDeletion({
-        ...describeDeletion(
+        ...deletionQuestion(
           { all: library.catalog.getState().contentsByFolder, contents },
           chosen,
           shown,
