@@ -85,9 +85,11 @@ test("a key brings back the row that it goes to, if that has been scrolled away"
 
 test("a long list draws the rows near its view, and the row that takes the keys", async () => {
   await pasteInNewSample(...draw(200, (i) => i + 1));
-  await layOutList(92);
+  // At the font scale of Jest's phone, which is 2.
+  const rowHeight = 68;
+  await layOutList(2 * rowHeight);
   await tapField("Value 2");
-  fireEvent.scroll(valueList(), { nativeEvent: { contentOffset: { y: 100 * 46 } } });
+  fireEvent.scroll(valueList(), { nativeEvent: { contentOffset: { y: 100 * rowHeight } } });
   await keys("5");
   expect(rowTexts()).toEqual(["25", "99", "100", "101", "102", "103", "104"]);
 });
