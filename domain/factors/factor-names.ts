@@ -60,24 +60,30 @@ export function factorLabels(study: FactorStudy): FactorLabel[] {
 }
 
 /** A factor's name goes on to name its scale and its scores, so no two may share one. */
-export function factorNameProblem(
-  typed: string,
-  others: readonly FactorLabel[],
-): string | undefined {
-  const wanted = typed.trim().toLowerCase();
-  const holder = others.find(({ name }) => name !== "" && name.toLowerCase() === wanted);
-  return holder && `${holder.code} already has that name.`;
+export function factorNameProblems(
+  labels: readonly FactorLabel[],
+  typed: readonly string[],
+): (string | undefined)[] {
+  const names = typed.map((text) => text.trim().toLowerCase());
+  return names.map((name, factor) => {
+    const other = labels.find((_, i) => i !== factor && name !== "" && names[i] === name);
+    return other && `${other.code} has that name too.`;
+  });
 }
 
-/** The settings' `names` once this factor is named. An empty name takes its name away. */
-export function renamedFactor(
+/** The settings' `names` once each factor is named so. An empty name takes its name away. */
+export function renamedFactors(
   study: FactorStudy,
-  factor: number,
-  typed: string,
+  typed: readonly string[],
 ): FactorSettings["names"] {
-  const name = Array.from(typed.trim()).slice(0, LONGEST_FACTOR_NAME).join("");
-  const replaced = fittingNames(study, factor);
+  const labels = factorLabels(study);
+  const changed = typed
+    .map((text) => Array.from(text.trim()).slice(0, LONGEST_FACTOR_NAME).join(""))
+    .flatMap((name, factor) => (name === labels[factor].name ? [] : { name, factor }));
+  const replaced = changed.flatMap(({ factor }) => fittingNames(study, factor));
   const others = study.settings.names.filter((named) => !replaced.includes(named));
-  const added = name === "" ? [] : [{ name, markers: markersOf(study, factor) }];
+  const added = changed.flatMap(({ name, factor }) =>
+    name === "" ? [] : { name, markers: markersOf(study, factor) },
+  );
   return [...added, ...others].slice(0, MOST_NAMES);
 }

@@ -13,7 +13,7 @@ import studies from "@/testing/fixtures/reference/studies.json";
 
 import { diagramSpec, screeSpec } from "./charts";
 import { countAdvice } from "./counts";
-import { factorLabels, renamedFactor } from "./factor-names";
+import { factorLabels, renamedFactors } from "./factor-names";
 import { factorPage } from "./factor-page";
 import { exportedFactorReport, factorReport, solutionWarnings } from "./factor-report";
 import { loadingsView } from "./loadings";
@@ -86,10 +86,7 @@ describe("the loadings", () => {
 });
 
 describe("a factor's name", () => {
-  const names = ["Verbal", "Speed", "Spatial"].reduce(
-    (given, name, factor) => renamedFactor(example({ names: given }), factor, name),
-    [],
-  );
+  const names = renamedFactors(example(), ["Verbal", "Speed", "Spatial"]);
   const namesWith = (settings) =>
     factorLabels(example({ names, ...settings })).map(({ name }) => name);
 
@@ -109,13 +106,23 @@ describe("a factor's name", () => {
   });
 
   test("can be replaced and removed", () => {
-    const rename = (text) => namesWith({ names: renamedFactor(example({ names }), 0, text) });
+    const rename = (text) => namesWith({ names: renamedFactors(example({ names }), [text]) });
     expect(rename(" Language ")).toEqual(["Language", "Speed", "Spatial"]);
     expect(rename("")).toEqual(["", "Speed", "Spatial"]);
   });
 
+  test("keeps a variable that was left out while another factor was renamed", () => {
+    const study = example({ names, leftOut: [3] });
+    const typed = factorLabels(study).map(({ name }) => (name === "Speed" ? "Pace" : name));
+    expect(namesWith({ names: renamedFactors(study, typed) })).toEqual([
+      "Verbal",
+      "Pace",
+      "Spatial",
+    ]);
+  });
+
   test("stays text on the page", () => {
-    const study = example({ names: renamedFactor(example(), 0, "<i>&") });
+    const study = example({ names: renamedFactors(example(), ["<i>&"]) });
     expect(pageOf(study)).toContain("F1 &#60;i&#62;&#38;");
     expect(pageOf(study)).not.toContain("<i>");
   });

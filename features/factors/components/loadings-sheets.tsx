@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
 import {
-  factorNameProblem,
+  factorNameProblems,
   LONGEST_FACTOR_NAME,
-  renamedFactor,
+  renamedFactors,
 } from "@/domain/factors/factor-names";
 import { CUTOFF_OPTIONS, type LoadingColumn } from "@/domain/factors/loadings";
 import type { FactorStudy } from "@/domain/factors/study";
@@ -52,55 +52,37 @@ interface NamesSheetProps extends SheetProps {
   readonly columns: readonly LoadingColumn[];
 }
 
-interface NameFieldProps {
-  readonly column: LoadingColumn;
-  readonly others: readonly LoadingColumn[];
-  readonly onName: (name: string) => void;
-  readonly onRefused: (isRefused: boolean) => void;
-}
-
-function NameField({ column, others, onName, onRefused }: NameFieldProps): ReactElement {
-  const { code, name, canBeNamed, variables } = column;
-  const [text, setText] = useState(name);
-  const [error, setError] = useState<string>();
-  const { typedOrBefore, endTyping } = useValueBeforeTyping(name);
-  return (
-    <LabeledInput
-      label={`Name of ${code}`}
-      help={
-        canBeNamed ? listName(variables, false) : "No variable belongs to it, so it takes no name."
-      }
-      error={error}
-      readOnly={!canBeNamed}
-      maxLength={LONGEST_FACTOR_NAME}
-      value={text}
-      onChangeText={(typed) => {
-        const problem = factorNameProblem(typed, others);
-        setText(typed);
-        setError(problem);
-        onRefused(problem !== undefined);
-        onName(typedOrBefore(problem ? undefined : typed));
-      }}
-      onBlur={endTyping}
-    />
-  );
-}
-
 /** Each key is stored, so closing the sheet loses nothing. */
 export function NamesSheet({ study, columns, choose, onClose }: NamesSheetProps): ReactElement {
-  const [refused, setRefused] = useState<Record<string, boolean>>({});
+  const [texts, setTexts] = useState(columns.map(({ name }) => name));
+  const { typedOrBefore, endTyping } = useValueBeforeTyping(study.settings.names);
+  const problems = factorNameProblems(columns, texts);
+  const type = (factor: number, typed: string): void => {
+    const next = texts.map((text, i) => (i === factor ? typed : text));
+    const isRefused = factorNameProblems(columns, next).some(Boolean);
+    setTexts(next);
+    choose({ names: typedOrBefore(isRefused ? undefined : renamedFactors(study, next)) });
+  };
   return (
     <BottomSheet title="Name the factors" onClose={onClose}>
-      {columns.map((column, factor) => (
-        <NameField
-          key={column.code}
-          column={column}
-          others={columns.filter((other) => other !== column)}
-          onName={(name) => choose({ names: renamedFactor(study, factor, name) })}
-          onRefused={(isRefused) => setRefused({ ...refused, [column.code]: isRefused })}
+      {columns.map(({ code, canBeNamed, variables }, factor) => (
+        <LabeledInput
+          key={code}
+          label={`Name of ${code}`}
+          help={
+            canBeNamed
+              ? listName(variables, false)
+              : "No variable belongs to it, so it takes no name."
+          }
+          error={problems[factor]}
+          readOnly={!canBeNamed}
+          maxLength={LONGEST_FACTOR_NAME}
+          value={texts[factor]}
+          onChangeText={(typed) => type(factor, typed)}
+          onBlur={endTyping}
         />
       ))}
-      <PillButton label="Done" disabled={Object.values(refused).includes(true)} onPress={onClose} />
+      <PillButton label="Done" disabled={problems.some(Boolean)} onPress={onClose} />
     </BottomSheet>
   );
 }
