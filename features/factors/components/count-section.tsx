@@ -12,6 +12,7 @@ import type { FactorChoices } from "@/features/factors/hooks/use-factor-settings
 import { useStudyChart } from "@/features/factors/hooks/use-study-chart";
 import { ChartView } from "@/shared/charts/chart-view";
 import { Banner } from "@/shared/components/banner";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { PillButton } from "@/shared/components/pill-button";
 import { ProgressBar } from "@/shared/components/progress-bar";
@@ -98,16 +99,18 @@ export function CountSection({
           <RuleRow key={rule.name} rule={rule} choices={choices} />
         ))}
       </Card>
-      <Card title="Eigenvalues">
-        <ChartView {...scree} />
-        <FigureTable table={{ ...table, rows }} />
-        {rows.length < table.rows.length && (
-          <TextButton
-            label={`Show all ${table.rows.length} eigenvalues`}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-      </Card>
+      <BelowTheFold>
+        <Card title="Eigenvalues">
+          <ChartView {...scree} />
+          <FigureTable table={{ ...table, rows }} />
+          {rows.length < table.rows.length && (
+            <TextButton
+              label={`Show all ${table.rows.length} eigenvalues`}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </Card>
+      </BelowTheFold>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useReportExporter } from "@/core/state/use-export-actions";
 import { matrixReport, showMatrix } from "@/domain/factors/matrix-table";
 import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
 import { ActionBar } from "@/shared/components/action-bar";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { DataGrid } from "@/shared/components/data-grid";
 
@@ -21,9 +22,11 @@ export function MatrixSection({
       <Card>
         <MatrixMap record={record} content={content} study={study} />
       </Card>
-      <Card title="Correlation matrix">
-        <DataGrid {...showMatrix(content, useDecimals())} />
-      </Card>
+      <BelowTheFold>
+        <Card title="Correlation matrix">
+          <DataGrid {...showMatrix(content, useDecimals())} />
+        </Card>
+      </BelowTheFold>
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { FactorChoices } from "@/features/factors/hooks/use-factor-settings
 import type { StoredMatrix } from "@/features/factors/hooks/use-matrix";
 import type { StudyProgress } from "@/features/factors/hooks/use-study";
 import type { StudyExports } from "@/features/factors/hooks/use-study-exports";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { ProgressBar } from "@/shared/components/progress-bar";
 
 import { CountSection } from "./count-section";
@@ -40,7 +41,9 @@ export function OpenSection({
     Loadings: study && exports && (
       <>
         <LoadingsSection study={study} choose={choices.choose} />
-        <ScalesCard record={record} study={study} />
+        <BelowTheFold>
+          <ScalesCard record={record} study={study} />
+        </BelowTheFold>
         <WriteUpCard study={study} exports={exports} />
       </>
     ),

@@ -4,6 +4,7 @@ import type { MatrixStudy } from "@/domain/factors/study";
 import { suitability } from "@/domain/factors/suitability";
 import type { MatrixRecord } from "@/domain/records/index-records";
 import { Banner } from "@/shared/components/banner";
+import { BelowTheFold } from "@/shared/components/below-the-fold";
 import { Card } from "@/shared/components/card";
 import { ThemedText } from "@/shared/components/themed-text";
 
@@ -26,9 +27,11 @@ export function SuitabilitySection({ record, examined }: SuitabilitySectionProps
         <FigureTable table={{ ...overall, caption: "" }} />
       </Card>
       {byVariable && (
-        <Card>
-          <FigureTable table={byVariable} />
-        </Card>
+        <BelowTheFold>
+          <Card>
+            <FigureTable table={byVariable} />
+          </Card>
+        </BelowTheFold>
       )}
     </>
   );
