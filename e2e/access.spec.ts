@@ -8,7 +8,10 @@ function clipped() {
   return [
     ...document.querySelectorAll("[role=button], [role=radio], [role=tab], input, div[dir=auto]"),
   ]
-    .filter((element) => !element.closest("[role=table], [aria-label='Rows of the file'], [aria-label=Table]"))
+    .filter(
+      (element) =>
+        !element.closest("[role=table], [aria-label='Rows of the file'], [aria-label=Table]"),
+    )
     .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
     .map((element) => element.textContent);
 }

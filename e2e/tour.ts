@@ -51,8 +51,8 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await user.tap("Back");
   await look("leaving");
   await user.tap("Keep editing");
-  await user.field("Add values").fill("");
   await user.field("Value 1").fill("851");
+  await user.field("Add values").fill("");
   await user.tap("Save");
   await user.row("Histogram of 8 bins, Stale").click();
   await look("stale histogram");
