@@ -103,5 +103,7 @@ test("two samples are compared, paired or independent, and the result goes stale
   await user.tap("Save result", "Back", "Cancel selection", "Actions for Drug 1", "Edit values");
   await user.field("Row 1").fill("0.8");
   await user.tap("Save");
-  await expect(user.row("Comparison, Stale")).toBeVisible();
+  await expect(user.row("Comparison, Stale")).toContainText(
+    "Independent: No difference is shown between Drug 2 and Drug 1, at α 0.05",
+  );
 });

@@ -186,3 +186,24 @@ test("matrices and saved results can be searched", async ({ user }) => {
   await expect(user.page.getByRole("button", { name: /CAFE noir ·/ })).toBeVisible();
   await expect(user.page.getByRole("button", { name: /Soy ·/ })).toBeHidden();
 });
+
+test("a long press selects its row, which stays where it is and lets go", async ({
+  user,
+  page,
+}) => {
+  await importAll(user);
+  await user.row("Tea").click({ trial: true });
+  await expect(user.field("Search samples")).toBeVisible();
+  const before = await user.row("Tea").boundingBox();
+  const tools = await page.context().newCDPSession(page);
+  const touchPoints = [{ x: before.x + 100, y: before.y + 20 }];
+  await tools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints });
+  await expect(user.text("1 selected")).toBeVisible();
+  await tools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  const row = user.row("Tea", "checkbox");
+  await expect(row).toHaveCSS("opacity", "1");
+  await expect(row).toBeChecked();
+  await expect.poll(async () => (await row.boundingBox()).y).toBe(before.y);
+  await user.tap("Cancel selection");
+  await expect(user.row("Tea")).toHaveCSS("opacity", "1");
+});

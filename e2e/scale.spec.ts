@@ -87,7 +87,7 @@ test("items and their range can be changed, and changed back", async ({ user, pa
   await page.getByRole("checkbox", { name: "Calm" }).click();
   await expect(user.card("Calm")).toContainText("Runs against the rest");
   await user.button("Reverse it").dblclick();
-  await user.tap("Unreverse Calm", "Reverse Calm", "Answer range");
+  await user.tap("Unreverse Calm", "Reverse Calm", "Reverse Tense", "Unreverse it", "Answer range");
   await user.fill({ "Highest answer": "4" });
   await expect(user.text("“Tense” has 5 in row 5, outside the answer range 1 to 4")).toBeVisible();
   await user.fill({ "Highest answer": "7" });

@@ -268,7 +268,7 @@ async function expectRoundTrips(sound, killedAfter) {
   // That release kept no table's name, and only a mark for what was stale.
   const asKept = ({ tables, items, ...rest }) => ({
     ...rest,
-    items: items.map(({ digest, tableId, sourceFingerprint, ...item }) => item),
+    items: items.map(({ digest, facts, tableId, sourceFingerprint, ...item }) => item),
   });
   expect(asKept(await everything(await Library.open(old)))).toEqual(asKept(whole));
   const [text, blank] = [await backupOf(library), await Library.open(new MemoryStore())];

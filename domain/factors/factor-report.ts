@@ -1,8 +1,8 @@
 import { listed } from "@/domain/listed";
-import { counted } from "@/domain/numbers/display";
+import { counted, showFixed } from "@/domain/numbers/display";
 import { USUAL_CUTOFF } from "@/domain/records/result-settings";
 import { rowFacts } from "./matrix-table";
-import { countCell, fixedCell, type Report } from "@/domain/reports/report";
+import { countCell, type Report } from "@/domain/reports/report";
 
 import { diagramSpec, screeSpec } from "./charts";
 import { eigenvaluesAboveOne, arrivedCounts, countsTable } from "./counts";
@@ -98,8 +98,7 @@ export function factorReport(study: FactorStudy): Report {
     headline: [
       `${counted(factorCount(study), unit.toLowerCase())} · `,
       applied === "none" ? "" : `${ROTATIONS[applied].name} · `,
-      fixedCell(explainedVariance(study)),
-      "% of variance",
+      `${showFixed(explainedVariance(study), 1)}% of variance`,
       study.variables.leftOutNames.length > 0
         ? ` · ${study.variables.leftOutNames.length} left out`
         : "",

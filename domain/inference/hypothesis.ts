@@ -180,6 +180,11 @@ function leadOf(conclusion?: Conclusion): Cell[] {
   return conclusion ? [...conclusion.finding, ". ", ...conclusion.sizes, ". "] : [];
 }
 
+function listedFinding(study: Study, { alternative }: Hypothesis, { finding }: Conclusion): Cell[] {
+  const design = study.kind === "paired" ? "Paired" : "Independent";
+  return [`${design}${alternative === "twoSided" ? "" : ", one-sided"}: `, ...finding, ", "];
+}
+
 /** What stands between the test's name and its figures in a line. */
 function askedOf(study: Study, hypothesis: Hypothesis): string {
   if (study.compared) {
@@ -208,7 +213,11 @@ export function testResult(study: Study, hypothesis: Hypothesis): TestResult {
     sources: study.sources,
     settings: { about, nullValue, alternative, alpha, ...(usesSigma && { sigma }) },
     params: [...study.facts, ...known, ["Alternative", claim], ["α", exactCell(alpha)]],
-    headline: headlineOf(study, known, [`${claim}: ${status} at α ${alpha} · `, ...figures]),
+    headline: headlineOf(study, known, [
+      ...(conclusion ? listedFinding(study, hypothesis, conclusion) : [`${claim}: ${status} `]),
+      `at α ${alpha} · `,
+      ...figures,
+    ]),
     tables: [
       tableOf("", [`H0: ${symbol} = ${nullValue}`, "Value"], rows),
       ...(conclusion?.tables ?? []),

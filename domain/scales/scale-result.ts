@@ -21,6 +21,8 @@ export interface ScaleResult {
   readonly items: readonly ItemFigures[];
   /** Names the items that run against the rest; null if none does. */
   readonly opposition: string | null;
+  /** Those items are all reversed, so the reversal is the slip, and not the lack of one. */
+  readonly isMisreversed: boolean;
   readonly cautions: readonly string[];
   /** To copy. */
   readonly line: readonly Cell[];
@@ -100,7 +102,10 @@ export function scaleResult(study: ScaleStudy, confidence: number, name?: string
   const reversed = namesOf(study.items.filter((item) => item.reversed));
   const selection = selectionFacts(study);
   const rows = `${showCount(consistency.n)} of ${counted(rowCount, "row")} complete`;
-  const warning = opposition ? [`${opposition}, which may be a forgotten reversal.`] : [];
+  const isMisreversed = consistency.opposed.every((i) => study.items[i].reversed);
+  const warning = opposition
+    ? [`${opposition}, which may be a ${isMisreversed ? "mistaken" : "forgotten"} reversal.`]
+    : [];
   const report: Report = {
     kind: "scale",
     title: name ? `Reliability of ${name}` : "Reliability",
@@ -144,5 +149,16 @@ export function scaleResult(study: ScaleStudy, confidence: number, name?: string
     [".", ...warning, ...cautions].join(" "),
   ];
   const basis = [rows, ...selectionPhrases(selection)].join("");
-  return { alpha, interval, omega, rows: basis, items, opposition, cautions, line, report };
+  return {
+    alpha,
+    interval,
+    omega,
+    rows: basis,
+    items,
+    opposition,
+    isMisreversed,
+    cautions,
+    line,
+    report,
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { type ColorName, textColorOn, type Tone, useColors } from "@/shared/theme/colors";
@@ -78,6 +78,12 @@ export function ListRow(row: RowProps): ReactElement {
   const { onPress, onLongPress, onMore, onResume } = row;
   const colors = useColors();
   const isTickBox = ticked !== undefined;
+  const [pressed, setPressed] = useState(false);
+  // A browser never reports the end of a touch whose button has become a tick box.
+  const letGo = (): void => {
+    setPressed(false);
+    onLongPress?.();
+  };
   return (
     <View
       style={[
@@ -93,8 +99,10 @@ export function ListRow(row: RowProps): ReactElement {
           .filter(Boolean)
           .join(", ")}
         onPress={onPress}
-        onLongPress={onLongPress}
-        style={({ pressed }) => [styles.body, touchFeedback(pressed)]}
+        onPressIn={() => setPressed(true)}
+        onPressOut={() => setPressed(false)}
+        onLongPress={onLongPress && letGo}
+        style={[styles.body, touchFeedback(pressed)]}
       >
         {isTickBox ? (
           <TickMark ticked={ticked} disabled={disabled} />

@@ -83,7 +83,7 @@ export function Page({
         </View>
         {subtitle && (
           <View style={[styles.subtitle, !isTab && styles.pastBack]}>
-            <ThemedText color="secondary" numberOfLines={2}>
+            <ThemedText aria-live="polite" color="secondary" numberOfLines={2}>
               {subtitle}
             </ThemedText>
           </View>

@@ -63,9 +63,15 @@ export function ScoreCard({ scale, result, onReverseOpposed }: ScoreCardProps): 
         />
       </Fold>
       {asking && result?.opposition && (
-        <BottomSheet title="A forgotten reversal?" onClose={() => setAsking(false)}>
+        <BottomSheet
+          title={`A ${result.isMisreversed ? "mistaken" : "forgotten"} reversal?`}
+          onClose={() => setAsking(false)}
+        >
           <ThemedText>{`${result.opposition}, and would cancel part of the score.`}</ThemedText>
-          <PillButton label="Reverse, and look again" onPress={answer(onReverseOpposed)} />
+          <PillButton
+            label={`${result.isMisreversed ? "Unreverse" : "Reverse"}, and look again`}
+            onPress={answer(onReverseOpposed)}
+          />
           <PillButton variant="outlined" label="Save as it is" onPress={answer(save)} />
         </BottomSheet>
       )}

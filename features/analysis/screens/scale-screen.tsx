@@ -44,7 +44,7 @@ function Reliability({ result, onReverseOpposed }: ReliabilityProps): ReactEleme
       <Banner tone="caution" text={opposition && `${opposition}.`} />
       {opposition && (
         <PillButton
-          label={opposedCount === 1 ? "Reverse it" : "Reverse them"}
+          label={`${result.isMisreversed ? "Unreverse" : "Reverse"} ${opposedCount === 1 ? "it" : "them"}`}
           onPress={onReverseOpposed}
         />
       )}

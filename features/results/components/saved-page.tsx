@@ -36,6 +36,7 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
     false,
   );
   const answer = showLine(conclusion ?? headline, decimals);
+  const finding = /^.*?\.(?= )/.exec(answer)?.[0] ?? answer;
   return (
     <Page
       title={report.title}
@@ -47,8 +48,9 @@ export function SavedPage({ record, report }: SavedPageProps): ReactElement {
       {stale && "sources" in record && <RecomputeButton record={record} />}
       <Card lead>
         {answer !== "" && (
-          <ThemedText selectable variant="strong">
-            {answer}
+          <ThemedText selectable>
+            <ThemedText variant="strong">{finding}</ThemedText>
+            {answer.slice(finding.length)}
           </ThemedText>
         )}
         <Banner tone="caution" text={caution && showLine(caution, decimals)} />

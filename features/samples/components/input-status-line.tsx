@@ -29,7 +29,11 @@ function overwrittenText({ input }: SampleForm): string | null {
   return count > 0 ? `The paste replaced ${counted(count, "value")}.` : null;
 }
 
-function remarkText({ note, input: { open }, status: { tally } }: SampleForm): string {
+function remarkText({ note, input: { open }, status }: SampleForm): string {
+  const { tally, focusedRow } = status;
+  if (tally.markedRows.includes(focusedRow)) {
+    return `Row ${showCount(focusedRow + 1)} is unfinished.`;
+  }
   if (note) {
     return note;
   }

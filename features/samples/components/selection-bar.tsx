@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { MAX_GROUPS, MAX_VARIABLES, MIN_GROUPS, MIN_VARIABLES } from "@/domain/limits";
-import { showCount } from "@/domain/numbers/display";
 import type { Selection } from "@/features/samples/hooks/use-selection";
 import { ButtonRow } from "@/shared/components/button-row";
 import { IconButton } from "@/shared/components/icon-button";
@@ -15,20 +14,30 @@ interface SelectionBarProps {
   readonly selection: Selection;
 }
 
+/** In the header, so that the bar beneath is as high as the one it replaces, and no row moves. */
+export function SelectionControls({ selection }: SelectionBarProps): ReactElement {
+  return (
+    <>
+      <TextButton
+        label={selection.hasAll ? "Select none" : "Select all"}
+        onPress={selection.toggleAll}
+      />
+      <IconButton label="Cancel selection" icon="close" color="text" onPress={selection.cancel} />
+    </>
+  );
+}
+
 export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
   const count = selection.ids?.length ?? 0;
   const fits = count >= MIN_VARIABLES && count <= MAX_VARIABLES;
   return (
     <>
       <View style={[layout.row, { gap: 0 }]}>
-        <IconButton label="Cancel selection" icon="close" color="text" onPress={selection.cancel} />
-        <ThemedText
-          aria-live="polite"
-          style={layout.fill}
-        >{`${showCount(count)} selected`}</ThemedText>
-        <TextButton
-          label={selection.hasAll ? "Select none" : "Select all"}
-          onPress={selection.toggleAll}
+        <PillButton
+          grow
+          label="Build correlation matrix"
+          disabled={!fits}
+          onPress={selection.build}
         />
         <View style={{ width: TOUCH_TARGET }}>
           {count > 0 && (
@@ -41,7 +50,6 @@ export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
           )}
         </View>
       </View>
-      <PillButton label="Build correlation matrix" disabled={!fits} onPress={selection.build} />
       <ButtonRow>
         <PillButton
           grow

@@ -1,11 +1,12 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
 import { NEW_SAMPLE } from "@/core/drafts/draft-store";
 import { UNREADABLE_FOLDER } from "@/core/library/catalog";
+import { showCount } from "@/domain/numbers/display";
 import { EXAMPLE_CREDIT } from "@/domain/tables/example-sample";
 import type { SampleListEntry } from "@/domain/records/sample-list";
 import { SampleRow } from "@/features/samples/components/sample-row";
-import { SelectionBar } from "@/features/samples/components/selection-bar";
+import { SelectionBar, SelectionControls } from "@/features/samples/components/selection-bar";
 import { TableHeadingRow } from "@/features/samples/components/table-heading-row";
 import { type SampleList, useSampleList } from "@/features/samples/hooks/use-sample-list";
 import { Banner } from "@/shared/components/banner";
@@ -63,6 +64,23 @@ function draftRow({ hasDraft, create }: SampleList): ReactElement | false {
   return hasDraft(NEW_SAMPLE) && <DraftRow title="Unsaved sample" onPress={create} />;
 }
 
+function headerOf(
+  list: SampleList,
+  hasList: boolean,
+): Pick<ComponentProps<typeof Page>, "subtitle" | "action" | "toolbar"> {
+  const { selection } = list;
+  return hasList && selection.ids
+    ? {
+        subtitle: `${showCount(selection.ids.length)} selected`,
+        action: <SelectionControls selection={selection} />,
+        toolbar: <SelectionBar selection={selection} />,
+      }
+    : {
+        action: <FolderPicker name={list.folder.name} onPress={list.openFolders} />,
+        toolbar: hasList && <ListActions list={list} />,
+      };
+}
+
 export function SamplesScreen(): ReactElement {
   const list = useSampleList();
   const { selection } = list;
@@ -75,17 +93,8 @@ export function SamplesScreen(): ReactElement {
       <SampleRow sample={entry} list={list} />
     );
   const draft = draftRow(list);
-  const toolbar =
-    hasList &&
-    (selection.ids ? <SelectionBar selection={selection} /> : <ListActions list={list} />);
   return (
-    <Page
-      title="Samples"
-      problem={list.problem}
-      hasList={hasList}
-      toolbar={toolbar}
-      action={<FolderPicker name={list.folder.name} onPress={list.openFolders} />}
-    >
+    <Page title="Samples" problem={list.problem} hasList={hasList} {...headerOf(list, hasList)}>
       {samples === null && <Banner tone="bad" text={UNREADABLE_FOLDER} />}
       {samples?.length === 0 && (
         <>
