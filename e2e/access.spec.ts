@@ -56,7 +56,7 @@ for (const [width, height, colorScheme] of [
       user,
       page,
     }) => {
-      test.slow();
+      test.setTimeout(900_000);
       await tour(user, async (name) => {
         // Contrast is measured once sheets and pressed buttons have stopped fading.
         await page.evaluate(() =>

@@ -24,7 +24,7 @@ test("a format 1 store opens, is backed up, and is restored on a fresh install",
   await expect(user.row("Michelson 1879")).toContainText("mean 852.4000");
   await user.tab("Folders");
   await user.tap("Actions for Default", "Saved results");
-  await user.row("Intervals").last().click();
+  await user.row("Intervals").filter({ hasText: "[3.21" }).first().click();
   await expect(user.cells(page, "Mean")).toHaveText(["5.0000", "3.2125", "6.7875"]);
 });
 
