@@ -69,6 +69,10 @@ function* rowsDoubt(
   return first && leftOutDoubt(rows, yield* cellsOfRow(source, first.row), first.doubt);
 }
 
+function usableNotes(columns: readonly CsvColumn[]): string[] {
+  return columns.every(({ problem }) => problem) ? ["No column can become a sample."] : [];
+}
+
 function* readSheet(
   start: Job,
   layout: Layout,
@@ -100,7 +104,7 @@ function* readSheet(
     decimal: options.decimal ?? (hasCommas ? "comma" : "point"),
     missingCodes: options.missingCodes ?? [],
     question: doubt ? questionFrom(doubt, options) : null,
-    notes: columns.every(({ problem }) => problem) ? ["No column can become a sample."] : [],
+    notes: usableNotes(columns),
   };
 }
 

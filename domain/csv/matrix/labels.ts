@@ -19,7 +19,8 @@ export function labelText(cell: string = ""): string {
 
 /** The 2 of "2", "(2)" or "2. Gloom"; else NaN. */
 function labelNumber(label: string): number {
-  return Number(NUMBERED.exec(label)?.slice(1).join(""));
+  const found = NUMBERED.exec(label);
+  return found ? Number(found[1] ?? found[2]) : NaN;
 }
 
 export const isNumbered = (label: string): boolean => NUMBERED.test(label);
