@@ -44,7 +44,7 @@ function namedTables(items: readonly ItemRecord[]): string[] {
     : names.map((name) => `the table ${quoted(name)}`);
 }
 
-export function deletionConsequence(all: ContentsByFolder, ids: readonly string[]): string {
+function deletionConsequence(all: ContentsByFolder, ids: readonly string[]): string {
   const left = allItems(withoutItems(all, ids));
   const leftIds = new Set(left.map(({ id }) => id));
   const gone = allItems(all).filter(({ id }) => !leftIds.has(id));

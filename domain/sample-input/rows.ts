@@ -2,7 +2,7 @@ import { exactText } from "@/domain/numbers/token";
 import type { TextReading } from "@/domain/paste/read-values";
 
 /** A row as the user wrote it. Its value is NaN while it is marked. */
-export interface WrittenRow {
+interface WrittenRow {
   readonly text: string;
   readonly value: number;
 }

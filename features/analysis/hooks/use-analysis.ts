@@ -31,7 +31,7 @@ import type { IntervalView } from "./use-interval";
 import { type SampleIntervals, useSampleIntervals } from "./use-sample-intervals";
 import { type TestView, useTest } from "./use-test";
 
-export interface Hypotheses {
+interface Hypotheses {
   readonly about: "mean" | "sd";
   readonly test: TestView;
   readonly all: readonly TestView[];

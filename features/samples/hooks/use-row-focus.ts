@@ -1,8 +1,7 @@
 import { useMemo, useState } from "react";
 
 /** What the list keeps in view. Each request is a new object, so that it can be repeated. */
-export type ListTarget =
-  { readonly to: "name" | "end" } | { readonly to: "row"; readonly id: number };
+type ListTarget = { readonly to: "name" | "end" } | { readonly to: "row"; readonly id: number };
 
 interface FocusState {
   /** The id of the row that takes the keys. Null for the box, here and in every move. */
