@@ -36,7 +36,7 @@ export function Fold({ title, detail, problem, children }: FoldProps): ReactElem
         <ThemedText variant="strong" style={layout.fill}>
           {title}
         </ThemedText>
-        {detail && (
+        {Boolean(detail) && (
           <ThemedText variant="small" color="accentText" style={{ flexShrink: 1 }}>
             {detail}
           </ThemedText>

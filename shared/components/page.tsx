@@ -81,7 +81,7 @@ export function Page({
           </View>
           {action}
         </View>
-        {subtitle && (
+        {Boolean(subtitle) && (
           <View style={[styles.subtitle, !isTab && styles.pastBack]}>
             <ThemedText aria-live="polite" color="secondary" numberOfLines={2}>
               {subtitle}
