@@ -29,6 +29,11 @@ test("cars under Compare give r, the line and a prediction, which are saved and 
   await expect(user.text("r = 0.807, 95% CI [0.682, 0.886]")).toBeVisible();
   await expect(user.card("Line")).toContainText(/Distance = [-−]17.579 \+ 3.932 × Speed/);
   await expect(user.card("Line")).toContainText("[3.097, 4.768]");
+  await user.field("Predict at x").click();
+  await user.slowCpu(4);
+  await user.page.keyboard.type("1234.5");
+  await expect(user.field("Predict at x")).toHaveValue("1234.5");
+  await user.slowCpu(1);
   await user.fill({ "Predict at x": "40" });
   await expect(user.card("Line")).toContainText("40 lies outside the data");
   await user.fill({ "Predict at x": "21" });

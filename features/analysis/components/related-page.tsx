@@ -93,14 +93,16 @@ function LineCards({ result, at }: LineCardsProps): ReactElement {
         )}
         <Banner tone="caution" text={predicted?.caution} />
       </Card>
-      <Card title="Fit">
-        <DataGrid compact {...showTable(report.tables[1], decimals)} />
-        <ThemedText variant="small" color="secondary">
-          {RELATION_METHOD}
-        </ThemedText>
-        <CopyLine line={line} />
-        <PValueFold result={result} />
-      </Card>
+      <BelowTheFold>
+        <Card title="Fit">
+          <DataGrid compact {...showTable(report.tables[1], decimals)} />
+          <ThemedText variant="small" color="secondary">
+            {RELATION_METHOD}
+          </ThemedText>
+          <CopyLine line={line} />
+          <PValueFold result={result} />
+        </Card>
+      </BelowTheFold>
     </>
   );
 }
@@ -132,7 +134,7 @@ export function RelatedPage({
     >
       {children}
       <LeadCard view={view} matrixR={matrixR} />
-      <BelowTheFold>{result && <LineCards result={result} at={view.at} />}</BelowTheFold>
+      {result && <LineCards result={result} at={view.at} />}
       {builtMatrixId && (
         <PillButton
           variant="outlined"
