@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { rowAfter } from "@/domain/sample-input/input-status";
@@ -10,6 +10,7 @@ import { PillButton } from "@/shared/components/pill-button";
 import { indexesOf, rowsInView, widened } from "@/shared/components/windowed-grid/grid-window";
 import { FormInput } from "@/shared/forms/form-input";
 import { useDoubleTapGuard } from "@/shared/hooks/use-double-tap-guard";
+import { useHandler } from "@/shared/hooks/use-handler";
 import { GUTTER, layout } from "@/shared/theme/sizes";
 
 import { useFormInScope } from "./sample-form-scope";
@@ -52,14 +53,10 @@ function ListHead({ control, moves, isEmpty, onClear, onMeasure }: ListHeadProps
 
 function useRowHandlers({ actions, focus: { moves }, status }: SampleForm): [RowHandlers, boolean] {
   const { resting, guarded } = useDoubleTapGuard();
-  const latest = useRef(status);
-  useLayoutEffect(() => {
-    latest.current = status;
-  });
-  const next = (id: number): void => {
-    const nextId = rowAfter(latest.current, id);
+  const next = useHandler((id: number) => {
+    const nextId = rowAfter(status, id);
     return nextId === null ? moves.goToBox() : moves.goToRow(nextId);
-  };
+  });
   const remove = (id: number): void => guarded(() => actions.remove(id));
   return [{ ...actions, remove, focused: moves.focused, next }, resting];
 }
